@@ -1,0 +1,6 @@
+import { AppRegistry } from 'react-native';
+
+import app from './app.json';
+import { App } from './src/App.js';
+
+AppRegistry.registerComponent(app.name, () => App);
