@@ -1,0 +1,89 @@
+import moment from 'moment';
+
+import { daysBetween } from './businessDay.js';
+import { invalidField } from './errors.js';
+import { scaleAmount, sumAmounts } from './money.js';
+
+const MONTHLY_STEP = 1000;
+
+/** Throws unless the down payment leaves something to finance. */
+export const checkDownPayment = (total, downPayment) => {
+  if (downPayment >= total) {
+    throw invalidField('downPayment', 'must be less than the total', {
+      reason: 'downPaymentTooLarge',
+    });
+  }
+};
+
+// Counted from the start each time, so that a short February does not pull later dates back.
+const dueDateOf = (startDate, n) => moment.utc(startDate).add(n, 'months').format('YYYY-MM-DD');
+
+const monthlyAmount = ({ total, downPayment, months }) =>
+  scaleAmount(total - downPayment, 1n, BigInt(months * MONTHLY_STEP), 'down') * MONTHLY_STEP;
+
+/** The `{ n, dueDate, amount }` items of a contract's terms. The last absorbs the remainder. */
+export const plannedSchedule = terms => {
+  const { total, downPayment, months, startDate } = terms;
+  const monthly = monthlyAmount(terms);
+  return Array.from({ length: months }, (_, index) => ({
+    n: index + 1,
+    dueDate: dueDateOf(startDate, index + 1),
+    amount: index < months - 1 ? monthly : total - downPayment - monthly * (months - 1),
+  }));
+};
+
+/** The so'm still owed. `paid` counts payments after the down payment. */
+export const contractRemaining = ({ total, downPayment, paid, cancelled }) =>
+  cancelled ? 0 : total - downPayment - paid;
+
+/** The due date of the oldest item that is not paid in full, or null when nothing is owed. */
+export const nextDueDate = contract => {
+  if (contractRemaining(contract) <= 0) return null;
+  const monthly = monthlyAmount(contract);
+  const paidItems = monthly ? scaleAmount(contract.paid, 1n, BigInt(monthly), 'down') : Infinity;
+  return dueDateOf(contract.startDate, Math.min(paidItems + 1, contract.months));
+};
+
+/** Days since a contract's `nextDueDate`; 0 until the day after it. */
+export const daysOverdue = (contract, today) =>
+  contract.nextDueDate && contract.nextDueDate < today
+    ? daysBetween(contract.nextDueDate, today)
+    : 0;
+
+/** A contract's status on a day, from its `cancelled` and `nextDueDate`. */
+export const contractStatus = (contract, today) => {
+  if (contract.cancelled) return 'cancelled';
+  if (!contract.nextDueDate) return 'closed';
+  return daysOverdue(contract, today) > 0 ? 'overdue' : 'active';
+};
+
+const itemStatus = ({ amount, dueDate }, paid, overdueBefore) => {
+  if (paid === amount) return 'paid';
+  if (dueDate < overdueBefore) return 'overdue';
+  return paid > 0 ? 'partial' : 'due';
+};
+
+/** The schedule with what is paid on each item, oldest first, and its status on a day. */
+export const scheduleOn = (contract, today) => {
+  const overdueBefore = contract.cancelled ? '' : today;
+  let unspent = contract.paid;
+  return plannedSchedule(contract).map(item => {
+    const paid = Math.min(unspent, item.amount);
+    unspent -= paid;
+    return {
+      contractId: contract.id,
+      ...item,
+      paid,
+      status: itemStatus(item, paid, overdueBefore),
+    };
+  });
+};
+
+/** What to ask for on a day: all that is overdue, or else the rest of the next item. */
+export const amountDue = (contract, today) => {
+  if (contract.cancelled) return 0;
+  const unpaid = scheduleOn(contract, today).filter(item => item.status !== 'paid');
+  const overdue = unpaid.filter(item => item.status === 'overdue');
+  const asked = overdue.length > 0 ? overdue : unpaid.slice(0, 1);
+  return sumAmounts(asked.map(item => item.amount - item.paid));
+};
