@@ -1,0 +1,114 @@
+import { RuleError } from '../../domain/errors.js';
+import { MAX_SALE_LINES } from '../../domain/limits.js';
+import { convert } from '../../domain/money.js';
+import { priceProblem } from '../../domain/saleRules.js';
+import {
+  cartReducer,
+  lineRemoved,
+  lineRestored,
+  priceTyped,
+  rateApplied,
+  unitAdded,
+} from '../reducers/cart.js';
+import { cartParked, cartReplaced, cartResumed } from '../reducers/carts.js';
+import {
+  selectCart,
+  selectChosenWarehouseId,
+  selectIsCompleting,
+  selectLastAccountIds,
+  selectParkedCarts,
+} from '../selectors/carts.js';
+import { selectEmployee } from '../selectors/session.js';
+import { emptyCart, lineFor } from '../till/cart.js';
+import { priceCart } from '../till/cartPricing.js';
+import { serialProblem } from '../till/cartReview.js';
+import { placeCart, viewCart, viewPayment } from '../till/tillView.js';
+
+/** What the till's rules read besides the cart. */
+export const tillContext = (state, shop, now) => ({
+  shop,
+  now,
+  employee: selectEmployee(state),
+  chosenWarehouseId: selectChosenWarehouseId(state),
+  lastAccountIds: selectLastAccountIds(state),
+});
+
+// What is being sent must stay as it is: an edit made now would vanish with the finished cart.
+const openCart = (state, { shop, clock }) => {
+  if (selectIsCompleting(state)) throw new RuleError('completing', 'The sale is being saved');
+  const context = tillContext(state, shop, clock.now());
+  return { context, cart: placeCart(selectCart(state), context) };
+};
+
+/** Applies an action of `reducers/cart.js`, or throws the RuleError of a cart that it would spoil. */
+export const editCart = action => (dispatch, getState, services) => {
+  const { cart, context } = openCart(getState(), services);
+  const edited = cartReducer(cart, action);
+  if (edited.lines.length > MAX_SALE_LINES) {
+    throw new RuleError('too_many_lines', 'The cart is full', { limit: MAX_SALE_LINES });
+  }
+  // These throw on an amount past the limit, or on dollars with no rate.
+  convert(0, edited.currency, 'UZS', edited.rate);
+  viewPayment({ cart: edited, review: priceCart(edited) }, context);
+  if (selectCart(getState()).rate !== cart.rate) dispatch(rateApplied(cart.rate));
+  dispatch(action);
+};
+
+const checkSerial = (serial, cart, parked, context) => {
+  const holds = ({ lines }) => lines.some(line => line.serialId === serial.id);
+  const details = { code: serial.code };
+  if (holds(cart)) throw new RuleError('serial_in_cart', 'It is in this cart', details);
+  if (parked.some(holds)) throw new RuleError('serial_parked', 'It is in a parked cart', details);
+  const problem = serialProblem(serial, cart.warehouseId, context);
+  if (problem) throw problem;
+};
+
+/** Adds one of a product, or one serial of it. Throws a RuleError and adds nothing if it cannot. */
+export const addToCart = (product, serial) => (dispatch, getState, services) => {
+  const { cart, context } = openCart(getState(), services);
+  if (product.deleted) throw new RuleError('product_gone', 'The product is no longer sold');
+  if (serial) checkSerial(serial, cart, selectParkedCarts(getState()), context);
+  else if (product.serialTracked)
+    throw new RuleError('serial_needed', 'Which serial?', { product });
+  const { warehouseId, rate } = cart;
+  dispatch(editCart(unitAdded({ line: lineFor(product, serial), warehouseId, rate })));
+};
+
+/** Removes a line, and returns the action that puts it back. */
+export const removeLine = lineId => (dispatch, getState) => {
+  const { lines, clientId } = selectCart(getState());
+  const index = lines.findIndex(line => line.id === lineId);
+  if (index < 0) return null;
+  dispatch(editCart(lineRemoved(lineId)));
+  return editCart(lineRestored({ line: lines[index], index, clientId }));
+};
+
+/** Sets a line's price. Under the minimum it throws, unless the owner has confirmed it. */
+export const setLinePrice =
+  (lineId, amount, { belowMinConfirmed = false } = {}) =>
+  (dispatch, getState, services) => {
+    const { cart, context } = openCart(getState(), services);
+    const { product } = viewCart(cart, context).review.rows.find(row => row.line.id === lineId);
+    const problem = priceProblem(product, amount, cart);
+    if (problem && !(belowMinConfirmed && context.employee.role === 'owner')) throw problem;
+    const price = { amount, currency: cart.currency, belowMinConfirmed };
+    dispatch(editCart(priceTyped({ lineId, price })));
+  };
+
+/** Starts afresh: no customer, no prices and a new clientId. */
+export const clearCart = () => (dispatch, getState, services) => {
+  openCart(getState(), services);
+  dispatch(cartReplaced(emptyCart(services.newId)));
+};
+
+/** Sets the cart in hand aside and starts an empty one. */
+export const parkCart = () => (dispatch, getState, services) => {
+  const { context } = openCart(getState(), services);
+  dispatch(cartParked({ next: emptyCart(services.newId), at: context.now }));
+};
+
+/** Takes a parked cart in hand, parking the present one if it has lines. */
+export const resumeCart = clientId => (dispatch, getState, services) => {
+  const { context } = openCart(getState(), services);
+  dispatch(cartResumed({ clientId, at: context.now }));
+};

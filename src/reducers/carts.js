@@ -1,0 +1,91 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { cartReducer, isCartEdit } from './cart.js';
+
+const UNLOADED = {
+  current: null,
+  parked: [],
+  lastAccountIds: {},
+  warehouseId: null,
+  isCompleting: false,
+  isUnsaved: false,
+};
+
+const parkCurrent = (state, at) => {
+  if (state.current.lines.length > 0) state.parked.push({ ...state.current, parkedAt: at });
+};
+
+const slice = createSlice({
+  name: 'carts',
+  initialState: UNLOADED,
+  reducers: {
+    cartsUnloaded: () => UNLOADED,
+    cartsLoaded: (_, { payload: stored }) => ({ ...UNLOADED, ...stored }),
+    cartsSaveEnded: (state, { payload: isSaved }) => {
+      state.isUnsaved = !isSaved;
+    },
+    cartReplaced: (state, { payload: cart }) => {
+      state.current = cart;
+    },
+    cartParked: (state, { payload: { next, at } }) => {
+      parkCurrent(state, at);
+      state.current = next;
+    },
+    cartResumed: (state, { payload: { clientId, at } }) => {
+      const index = state.parked.findIndex(cart => cart.clientId === clientId);
+      if (index < 0) return;
+      const [resumed] = state.parked.splice(index, 1);
+      parkCurrent(state, at);
+      state.current = resumed;
+    },
+    parkedCartDropped: (state, { payload: clientId }) => {
+      state.parked = state.parked.filter(cart => cart.clientId !== clientId);
+    },
+    warehouseChosen: (state, { payload: warehouseId }) => {
+      state.warehouseId = warehouseId;
+      state.current.warehouseId = warehouseId;
+    },
+    reservationAnswered: (state, { payload: { serialId, refusal } }) => {
+      const lines = [state.current, ...state.parked].flatMap(cart => cart?.lines ?? []);
+      for (const line of lines) if (line.serialId === serialId) line.reservationRefusal = refusal;
+    },
+    completionStarted: state => {
+      state.isCompleting = true;
+      state.current.refusal = null;
+    },
+    completionRefused: (state, { payload: { clientId, refusal } }) => {
+      if (state.current?.clientId !== clientId) return;
+      state.isCompleting = false;
+      state.current.refusal = refusal;
+    },
+    completionFinished: (state, { payload: { clientId, next, lastAccountIds } }) => {
+      if (state.current?.clientId !== clientId) return;
+      state.isCompleting = false;
+      state.current = next;
+      Object.assign(state.lastAccountIds, lastAccountIds);
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isCartEdit, (state, action) => {
+      cartReducer(state.current, action);
+      state.current.refusal = null;
+    }),
+});
+
+/** The signed-in employee's carts: the one in hand, the parked ones, and the till's last choices. */
+export const cartsReducer = slice.reducer;
+
+export const {
+  cartParked,
+  cartReplaced,
+  cartResumed,
+  cartsLoaded,
+  cartsSaveEnded,
+  cartsUnloaded,
+  completionFinished,
+  completionRefused,
+  completionStarted,
+  parkedCartDropped,
+  reservationAnswered,
+  warehouseChosen,
+} = slice.actions;

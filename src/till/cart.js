@@ -1,0 +1,55 @@
+const REFERENCE_LENGTH = 7;
+
+// No 0, 1, I, L, O or U, which are misread from a receipt or over the phone.
+const REFERENCE_LETTERS = 'ABCDEFGHJKMNPQRSTVWXYZ';
+const REFERENCE_SIGNS = `23456789${REFERENCE_LETTERS}`;
+
+export const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice', 'priceCurrency'];
+
+/**
+ * An empty cart. Its ids are made now, before any tap on Complete, so that every try at completing
+ * it is the same command.
+ */
+export const emptyCart = newId => ({
+  clientId: newId(),
+  saleId: newId(),
+  contractId: newId(),
+  warehouseId: null,
+  currency: 'UZS',
+  rate: null,
+  payType: 'cash',
+  customerId: null,
+  discountPct: 0,
+  lines: [],
+  payment: {},
+  refusal: null,
+});
+
+/** The prices of a product that a line keeps, so that a later change is shown and not applied. */
+export const pricesOf = product =>
+  Object.fromEntries(PRICE_FIELDS.map(field => [field, product[field]]));
+
+/** A line of one unit. A cart has one line for each product, or for each serial. */
+export const lineFor = (product, serial) => ({
+  id: serial?.id ?? product.id,
+  productId: product.id,
+  name: product.name,
+  unit: product.unit,
+  serialId: serial?.id ?? null,
+  serialCode: serial?.code ?? null,
+  qty: 1,
+  prices: pricesOf(product),
+  typedPrice: null,
+  reservationRefusal: null,
+});
+
+/** A sale's short reference. It starts with a letter, so it is never taken for a sale's number. */
+export const referenceOf = saleId => {
+  let rest = parseInt(saleId.slice(-12), 16);
+  return Array.from({ length: REFERENCE_LENGTH }, (_, position) => {
+    const signs = position === 0 ? REFERENCE_LETTERS : REFERENCE_SIGNS;
+    const sign = signs[rest % signs.length];
+    rest = Math.floor(rest / signs.length);
+    return sign;
+  }).join('');
+};

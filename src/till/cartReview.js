@@ -1,0 +1,78 @@
+import { RuleError } from '../../domain/errors.js';
+import { listPrice } from '../../domain/pricing.js';
+import { priceProblem, quantityProblem, stockProblems } from '../../domain/saleRules.js';
+import { serialObstacle, serialUnavailable } from '../../domain/serialRules.js';
+import { PRICE_FIELDS, pricesOf } from './cart.js';
+import { priceCart } from './cartPricing.js';
+
+/** The refusal for selling a serial from `warehouseId`, as far as this phone knows, or null. */
+export const serialProblem = (serial, warehouseId, { shop, employee, now }) => {
+  const obstacle = serialObstacle(serial, { warehouseId, employeeId: employee.id, now });
+  if (!obstacle) return null;
+  return serialUnavailable(serial, obstacle, shop.get('warehouse', serial.warehouseId)?.name);
+};
+
+const unitProblem = (line, cart, context) => {
+  if (!line.serialId) return null;
+  const serial = context.shop.get('serial', line.serialId);
+  if (!serial) return new RuleError('product_gone', 'The unit is no longer in the shop');
+  return serialProblem(serial, cart.warehouseId, context) ?? line.reservationRefusal;
+};
+
+// The new price needs a rate that the cart may not have; the notice then asks to apply the change.
+const canPrice = (product, currency, rate) => rate || product.priceCurrency === currency;
+
+const reviewRow = (row, cart, currency, context) => {
+  const { line, price } = row;
+  const product = context.shop.get('product', line.productId);
+  if (!product || product.deleted) {
+    return { ...row, problem: new RuleError('product_gone', 'The product is no longer sold') };
+  }
+  const priceRefusal = canPrice(product, currency, cart.rate)
+    ? priceProblem(product, price, { ...cart, currency })
+    : new RuleError('price_changed', 'The price has changed');
+  const isOverride =
+    priceRefusal?.code === 'below_min_price' &&
+    context.employee.role === 'owner' &&
+    Boolean(line.typedPrice?.belowMinConfirmed);
+  const hasNewPrices = PRICE_FIELDS.some(field => product[field] !== line.prices[field]);
+  return {
+    ...row,
+    product,
+    isOverride,
+    newPrices: hasNewPrices ? pricesOf(product) : null,
+    listedPrice: listPrice(line.prices, 'salePrice', currency, cart.rate),
+    problem:
+      unitProblem(line, cart, context) ??
+      quantityProblem(product, line.qty) ??
+      (isOverride ? null : priceRefusal),
+  };
+};
+
+/**
+ * A priced cart, held against the shop as it is now. Each row has the `problem` that stops the sale,
+ * if any; `newRate` and a row's `newPrices` are changes that the cashier has not applied.
+ */
+export const reviewCart = (cart, context) => {
+  const { shop } = context;
+  const priced = priceCart(cart);
+  const shortages = new Map(
+    stockProblems(cart.lines, productId => shop.stock(productId, cart.warehouseId)).map(problem => [
+      problem.details.productId,
+      problem,
+    ])
+  );
+  const rows = priced.rows.map(row => {
+    const reviewed = reviewRow(row, cart, priced.currency, context);
+    reviewed.problem ??= shortages.get(row.line.productId) ?? null;
+    return reviewed;
+  });
+  const rate = shop.company()?.usdRate ?? null;
+  return {
+    ...priced,
+    rows,
+    blockedRow: rows.find(row => row.problem) ?? null,
+    repricedRows: rows.filter(row => row.newPrices),
+    newRate: rows.length > 0 && rate !== cart.rate ? rate : null,
+  };
+};

@@ -1,0 +1,86 @@
+import { convert } from '../../domain/money.js';
+import { unpaidUzs } from '../../domain/settlement.js';
+
+const DEFAULT_MONTHS = 6;
+const QUICK_AMOUNT_COUNT = 3;
+
+/** The round sums that buyers hand over, in so'm and in cents. */
+const NOTE_STEPS = {
+  UZS: [5000, 10_000, 50_000, 100_000, 200_000, 500_000, 1_000_000],
+  USD: [100, 500, 1000, 2000, 5000, 10_000],
+};
+
+/** The next round amounts above what is due. */
+export const quickAmounts = (due, currency) => {
+  const rounded = NOTE_STEPS[currency].map(step => Math.ceil(due / step) * step);
+  return [...new Set(rounded)]
+    .filter(amount => amount > due)
+    .sort((one, other) => one - other)
+    .slice(0, QUICK_AMOUNT_COUNT);
+};
+
+/** The accounts that a sale can pay into. With no rate, dollars are out. */
+export const usableAccounts = (accounts, rate) =>
+  accounts.filter(account => account.active && (rate || account.currency === 'UZS'));
+
+const accountFinder =
+  (accounts, lastAccountIds) =>
+  (currency, ...preferredIds) =>
+    [...preferredIds, lastAccountIds[currency]]
+      .map(id => accounts.find(account => account.id === id))
+      .find(Boolean) ??
+    accounts.find(account => account.currency === currency) ??
+    accounts[0];
+
+const asEntry = ({ account, amount }) => ({ currency: account.currency, amount: amount ?? 0 });
+
+// In a cash sale, the last tender that is left blank takes whatever the others leave unpaid.
+const planTenders = (cart, owed, findAccount) => {
+  const drafts = (cart.payment.tenders ?? [{ amount: null }]).map(({ accountId, amount }) => ({
+    account: findAccount(owed.currency, accountId),
+    amount,
+  }));
+  const open = cart.payType === 'cash' ? drafts.findLast(draft => draft.amount === null) : null;
+  return drafts.map(draft => {
+    const others = drafts.filter(other => other !== draft).map(asEntry);
+    const left = Math.max(0, unpaidUzs(owed, others));
+    const due = convert(left, 'UZS', draft.account.currency, owed.rate);
+    return {
+      ...draft,
+      due,
+      typed: draft.amount,
+      amount: draft.amount ?? (draft === open ? due : 0),
+    };
+  });
+};
+
+const planChange = (cart, overUzs, tenders, accounts, findAccount) => {
+  const somAccountIds = [...tenders.map(tender => tender.account), findAccount('UZS'), ...accounts]
+    .filter(account => account.currency === 'UZS')
+    .map(account => account.id);
+  const account = findAccount('UZS', cart.payment.changeAccountId, ...somAccountIds);
+  return { account, amount: convert(overUzs, 'UZS', account.currency, cart.rate) };
+};
+
+/**
+ * How a priced cart is paid, with defaults for all that the cashier left alone: the `terms` and
+ * `account` of an installment, or else the `tenders`, the `change` and the so'm left on `credit`.
+ */
+export const planPayment = (cart, priced, { accounts, lastAccountIds, today }) => {
+  const findAccount = accountFinder(accounts, lastAccountIds);
+  if (cart.payType === 'installment') {
+    const { downPayment, months = DEFAULT_MONTHS, startDate = today, accountId } = cart.payment;
+    return {
+      terms: { downPayment: downPayment ?? 0, months, startDate },
+      account: findAccount('UZS', accountId),
+    };
+  }
+  const owed = { total: priced.total, currency: priced.currency, rate: cart.rate };
+  const tenders = accounts.length > 0 ? planTenders(cart, owed, findAccount) : [];
+  const unpaid = unpaidUzs(owed, tenders.filter(tender => tender.amount > 0).map(asEntry));
+  return {
+    tenders,
+    change: unpaid < 0 ? planChange(cart, -unpaid, tenders, accounts, findAccount) : null,
+    credit: Math.max(0, unpaid),
+  };
+};
