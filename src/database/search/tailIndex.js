@@ -1,0 +1,60 @@
+import { createBacklog } from './backlog.js';
+
+const TAIL = 4;
+
+/** Finds records by a whole code, or by its last four or more characters, without case. */
+export const createTailIndex = ({ onReady } = {}) => {
+  const codesById = new Map();
+  const idsByTail = new Map();
+
+  const unlist = id => {
+    for (const code of codesById.get(id) ?? []) {
+      const tail = code.slice(-TAIL);
+      idsByTail.set(
+        tail,
+        idsByTail.get(tail).filter(other => other !== id)
+      );
+    }
+    codesById.delete(id);
+  };
+
+  const list = (id, givenCodes) => {
+    unlist(id);
+    const codes = givenCodes.map(code => code.toUpperCase());
+    codesById.set(id, codes);
+    for (const code of codes) {
+      const tail = code.slice(-TAIL);
+      const ids = idsByTail.get(tail);
+      if (!ids) idsByTail.set(tail, [id]);
+      else if (ids[ids.length - 1] !== id) ids.push(id);
+    }
+  };
+
+  const backlog = createBacklog({ apply: list, onReady });
+
+  return {
+    /** Adds or replaces a record, given all its codes. */
+    put: backlog.add,
+
+    remove(id) {
+      backlog.cancel(id);
+      unlist(id);
+    },
+
+    /** The ids with such a code, whole matches first. */
+    search(query, limit) {
+      backlog.settle();
+      const text = query.trim().toUpperCase();
+      const whole = [];
+      const partial = [];
+      for (const id of idsByTail.get(text.slice(-TAIL)) ?? []) {
+        const codes = codesById.get(id);
+        if (codes.includes(text)) whole.push(id);
+        else if (codes.some(code => code.endsWith(text))) partial.push(id);
+      }
+      return whole.concat(partial).slice(0, limit);
+    },
+
+    isReady: backlog.isShort,
+  };
+};
