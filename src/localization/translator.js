@@ -1,0 +1,36 @@
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import access from './access.json';
+import common from './common.json';
+import errors from './errors.json';
+import history from './history.json';
+import money from './money.json';
+import sale from './sale.json';
+import setup from './setup.json';
+import stock from './stock.json';
+import sync from './sync.json';
+
+const TOPICS = { access, common, errors, history, money, sale, setup, stock, sync };
+
+/** The app's languages, each under its own name for itself. */
+export const LANGUAGE_LABELS = { uz: 'Oʻzbekcha', ru: 'Русский', en: 'English' };
+
+const stringsOf = language =>
+  Object.fromEntries(Object.entries(TOPICS).map(([name, topic]) => [name, topic[language]]));
+
+/** An i18next instance in `language` (English if we lack it), with one namespace for each topic. */
+export const createTranslator = language => {
+  const languages = Object.keys(LANGUAGE_LABELS);
+  const translator = createInstance();
+  translator.init({
+    lng: languages.includes(language) ? language : 'en',
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    resources: Object.fromEntries(languages.map(code => [code, stringsOf(code)])),
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+};

@@ -1,0 +1,2 @@
+/** The screens of sales history. */
+export const HISTORY_SCREENS = [];

@@ -1,0 +1,2 @@
+/** The screens of contracts, collection, cash and debts. */
+export const MONEY_SCREENS = [];

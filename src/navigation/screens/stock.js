@@ -1,0 +1,2 @@
+/** The screens of the warehouse. */
+export const STOCK_SCREENS = [];

@@ -1,0 +1,2 @@
+/** The screens of the till. */
+export const TILL_SCREENS = [];

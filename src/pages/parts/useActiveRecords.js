@@ -1,0 +1,12 @@
+import { useShop } from '../../hooks/useShop.js';
+
+/** The warehouses, accounts, employees or suppliers that are not archived, by name. */
+export const useActiveRecords = type =>
+  useShop(
+    shop =>
+      shop
+        .all(type)
+        .filter(record => record.active)
+        .sort((one, other) => one.name.localeCompare(other.name)),
+    [type]
+  );

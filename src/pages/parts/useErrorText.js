@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from './useFormat.js';
+
+/** For each code whose message carries figures: those figures, if the refusal has them. */
+const FIGURES = {
+  insufficient_stock: ({ left }, format) => left !== undefined && { left: format.qty(left) },
+  below_min_price: ({ minPrice, currency }, format) =>
+    minPrice !== undefined && { minimum: format.money(minPrice, currency) },
+  rate_changed: ({ rate }, format) => rate && { rate: format.rate(rate) },
+  overpayment: ({ owed }, format) => owed !== undefined && { owed: format.money(owed) },
+  insufficient_balance: ({ balance, currency }, format) =>
+    balance !== undefined && { balance: format.money(balance, currency) },
+};
+
+// These cover many causes, which the server's own (English) message tells apart.
+const BROAD_CODES = ['invalid', 'duplicate', 'in_use', 'already_done', 'forbidden'];
+
+const describe = ({ code, message, details }, { t, format, language }) => {
+  const known = details ?? {};
+  const fallback = { defaultValue: message || t('unexpected') };
+  if (code === 'serial_unavailable' && known.status) {
+    const context = known.warehouseName ? 'named' : undefined;
+    return t(`serial.${known.status}`, { ...known, context, ...fallback });
+  }
+  const figures = FIGURES[code]?.(known, format);
+  if (figures) return t(`withFigures.${code}`, figures);
+  if (language === 'en' && message && BROAD_CODES.includes(code)) return message;
+  return t(`codes.${code}`, fallback);
+};
+
+/** `errorText(error)` puts a refusal `{ code, message, details }` into the app's language. */
+export const useErrorText = () => {
+  const { t, i18n } = useTranslation('errors');
+  const format = useFormat();
+  const { language } = i18n;
+  return useCallback(error => describe(error, { t, format, language }), [t, format, language]);
+};

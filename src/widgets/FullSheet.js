@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useCallback, useContext, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { HEADER_BAR_HEIGHT, SHEET_MAX_WIDTH, SPACE } from '../globalStyles/metrics.js';
+import { PALETTE } from '../globalStyles/palette.js';
+import { AppText } from './AppText.js';
+import { GlyphButton } from './GlyphButton.js';
+import { OverlayLayer } from './overlay/OverlayLayer.js';
+import { OverlayStateContext } from './overlay/OverlayProvider.js';
+import { SheetGuardContext } from './overlay/useLeaveGuard.js';
+import { InsideFrameContext, PageFrame } from './PageFrame.js';
+
+/**
+ * A full-screen charcoal sheet that slides up when it is mounted. Its body is a `PageFrame` and takes
+ * that frame's props; with `dark`, the children stand on the charcoal itself.
+ */
+export const FullSheet = ({ title, onClose, dark, children, ...frameProps }) => {
+  const { t } = useTranslation('common');
+  const { question } = useContext(OverlayStateContext);
+  const guard = useRef(null);
+
+  const setGuard = useCallback(mayLeave => {
+    guard.current = mayLeave;
+    return () => {
+      guard.current = null;
+    };
+  }, []);
+
+  const close = () => {
+    if (question) question.answer(false);
+    else if (guard.current) guard.current().then(mayLeave => mayLeave && onClose());
+    else onClose();
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <StatusBar barStyle="light-content" />
+      <OverlayLayer>
+        <SafeAreaView edges={dark ? ['top', 'bottom'] : ['top']} style={styles.sheet}>
+          <View style={styles.titleBar}>
+            <AppText role="heading" size="heading" tone="white" bold style={styles.title}>
+              {title}
+            </AppText>
+            <GlyphButton icon="close" label={t('close')} color={PALETTE.white} onPress={close} />
+          </View>
+          <SheetGuardContext value={setGuard}>
+            <InsideFrameContext value={false}>
+              <BottomTabBarHeightContext value={undefined}>
+                {dark ? (
+                  children
+                ) : (
+                  <View style={styles.body}>
+                    <PageFrame {...frameProps}>{children}</PageFrame>
+                  </View>
+                )}
+              </BottomTabBarHeightContext>
+            </InsideFrameContext>
+          </SheetGuardContext>
+        </SafeAreaView>
+      </OverlayLayer>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  sheet: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SHEET_MAX_WIDTH,
+    backgroundColor: PALETTE.charcoal,
+  },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: HEADER_BAR_HEIGHT,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+  },
+  title: { flex: 1, paddingVertical: SPACE.xs },
+  body: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: SPACE.sm,
+    borderTopRightRadius: SPACE.sm,
+  },
+});

@@ -1,0 +1,8 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+
+import { PALETTE } from '../globalStyles/palette.js';
+
+/** A Material Design icon. It is decoration: the control around it carries the label. */
+export const Glyph = ({ name, size = 24, color = PALETTE.accent, style }) => (
+  <MaterialDesignIcons name={name} size={size} color={color} style={style} aria-hidden />
+);

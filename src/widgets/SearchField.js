@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { SPACE, TOUCH_SIZE } from '../globalStyles/metrics.js';
+import { PALETTE } from '../globalStyles/palette.js';
+import { INPUT_TEXT, TEXT_SIZES } from '../globalStyles/typography.js';
+import { Glyph } from './Glyph.js';
+import { GlyphButton } from './GlyphButton.js';
+
+/** An underlined search input. Enter keeps the focus, so a keyboard scanner can go on scanning. */
+export const SearchField = ({ label, value, onChange, onSubmit, style, ...inputProps }) => {
+  const { t } = useTranslation('common');
+  return (
+    <View style={[styles.field, style]}>
+      <Glyph name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={PALETTE.secondary}
+        selectionColor={PALETTE.accent}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        blurOnSubmit={!onSubmit}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={event => onSubmit?.(event?.nativeEvent?.text ?? value)}
+        style={styles.input}
+        {...inputProps}
+      />
+      {value !== '' && (
+        <GlyphButton
+          icon="close-circle"
+          label={t('clearSearch')}
+          color={PALETTE.secondary}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: PALETTE.accent,
+  },
+  input: {
+    ...INPUT_TEXT,
+    fontSize: TEXT_SIZES.body.fontSize,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+  },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../ActionButton.js';
+import { NoticeBanner } from '../NoticeBanner.js';
+import { PageFrame } from '../PageFrame.js';
+import { FormFields } from './FormFields.js';
+import { useDeclaredForm } from './useDeclaredForm.js';
+
+const resolve = (slot, form) =>
+  typeof slot === 'function' ? slot(form.values, form.change) : slot;
+
+/**
+ * A whole form from fields declared as data, with its button fixed below. What `onSubmit` throws is
+ * shown at the field that it names, or above the button, and everything typed stays.
+ */
+export const DeclaredForm = ({ submitLabel, above, below, ...options }) => {
+  const { t } = useTranslation('common');
+  const form = useDeclaredForm(options);
+
+  const footer = (
+    <>
+      {form.failureText ? <NoticeBanner tone="bad" text={form.failureText} /> : null}
+      <ActionButton label={submitLabel ?? t('save')} busy={form.isSaving} onPress={form.submit} />
+    </>
+  );
+
+  return (
+    <PageFrame scroll white footer={footer}>
+      {resolve(above, form)}
+      <FormFields form={form} />
+      {resolve(below, form)}
+    </PageFrame>
+  );
+};

@@ -1,0 +1,51 @@
+import { typeOfField } from './fieldTypes.js';
+
+const isBlank = value => value === null || value === undefined || value === '';
+
+/** The values as they are saved: text trimmed, phones in E.164, anything never set as null. */
+export const cleanValues = (fields, values) => {
+  const cleaned = fields.map(field => {
+    const { clean = value => value ?? null } = typeOfField(field);
+    return [field.name, clean(values[field.name])];
+  });
+  return { ...values, ...Object.fromEntries(cleaned) };
+};
+
+const fieldProblem = (field, entered, cleaned, t) => {
+  const value = cleaned[field.name];
+  const problemKey = typeOfField(field).problemKey?.(entered[field.name]);
+  if (problemKey) return t(problemKey);
+  if (isBlank(value)) return field.required ? t('problem.required') : undefined;
+  return field.validate?.(value, cleaned);
+};
+
+/** Each field's own fault, by name. `refusals` are those of number fields that hold unreadable text. */
+export const findFieldProblems = ({ fields, values, refusals, t }) => {
+  const cleaned = cleanValues(fields, values);
+  return Object.fromEntries(
+    fields
+      .map(field => [field.name, refusals[field.name] ?? fieldProblem(field, values, cleaned, t)])
+      .filter(([, problem]) => problem)
+  );
+};
+
+const describeIssue = ({ code, origin, minimum, maximum, inclusive }, t) => {
+  const isText = origin === 'string';
+  if (code === 'too_big') {
+    return isText ? t('problem.tooLong', { maximum }) : t('numberProblem.tooLarge');
+  }
+  if (code !== 'too_small') return t('problem.invalid');
+  if (isText) return t('problem.tooShort', { minimum });
+  const isAboveZero = minimum === 1 || (minimum === 0 && !inclusive);
+  return isAboveZero ? t('numberProblem.zero') : t('problem.invalid');
+};
+
+/** What a request's zod schema finds wrong in the form's own fields, by name. */
+export const findSchemaProblems = ({ fields, schema, body, t }) => {
+  const issues = schema.safeParse(body).error?.issues ?? [];
+  return Object.fromEntries(
+    issues
+      .filter(({ path }) => fields.some(field => field.name === path[0]))
+      .map(issue => [issue.path[0], describeIssue(issue, t)])
+  );
+};

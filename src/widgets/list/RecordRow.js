@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../globalStyles/metrics.js';
+import { PALETTE } from '../../globalStyles/palette.js';
+import { AppText } from '../AppText.js';
+import { StatusTag } from '../StatusTag.js';
+import { Tappable } from '../Tappable.js';
+import { columnStyle } from './columnStyle.js';
+
+const readCell = (column, item) => ({
+  text: column.text?.(item),
+  subtext: column.subtext?.(item),
+  tag: column.tag?.(item),
+  tone: column.tone?.(item) ?? 'heading',
+});
+
+const CellWords = ({ text, subtext, tag, tone, align }) => (
+  <>
+    {text ? (
+      <AppText tone={tone} align={align} numberOfLines={2} style={styles.words}>
+        {text}
+      </AppText>
+    ) : null}
+    {subtext ? (
+      <AppText size="small" tone="secondary" align={align} numberOfLines={3} style={styles.words}>
+        {subtext}
+      </AppText>
+    ) : null}
+    {tag ? <StatusTag {...tag} style={[styles.tag, align === 'right' && styles.tagRight]} /> : null}
+  </>
+);
+
+const RowOfCells = ({ item, columns, isStriped, onPress, renderAction }) => {
+  const { t } = useTranslation('common');
+  const cells = columns.map(column => readCell(column, item));
+  const pendingLabel = item.pending ? t('pending') : null;
+  const spoken = cells.flatMap(({ text, subtext, tag }) => [text, subtext, tag?.label]);
+  const action = renderAction?.(item);
+
+  const content = columns.map((column, index) => (
+    <View key={column.key} style={columnStyle(column, index)}>
+      <CellWords {...cells[index]} align={column.align} />
+      {index === 0 && pendingLabel && (
+        <StatusTag label={pendingLabel} tone="accent" icon="clock-outline" style={styles.tag} />
+      )}
+    </View>
+  ));
+
+  return (
+    <View style={[styles.row, isStriped && styles.striped]}>
+      {onPress ? (
+        <Tappable
+          label={[...spoken, pendingLabel].filter(Boolean).join(', ')}
+          onPress={() => onPress(item)}
+          pressedStyle={styles.pressed}
+          style={styles.cells}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.cells}>{content}</View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+};
+
+/** One row of a `RecordList`. It renders again only when its item or the columns change. */
+export const RecordRow = memo(RowOfCells);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', backgroundColor: PALETTE.white },
+  striped: { backgroundColor: PALETTE.ground },
+  cells: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 56,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  pressed: { backgroundColor: PALETTE.panel },
+  words: { maxWidth: '100%' },
+  tag: { marginTop: 2 },
+  tagRight: { alignSelf: 'flex-end' },
+  action: { justifyContent: 'center', paddingRight: SPACE.sm },
+});
