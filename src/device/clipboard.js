@@ -1,0 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+/** Puts text on the clipboard. */
+export const copyText = text => Clipboard.setString(text);

@@ -1,0 +1,2 @@
+/** A phone has no server until the first-use page is given one. */
+export const defaultServerUrl = null;
