@@ -6,11 +6,13 @@ import { serviceWorkerPlugin } from './serviceWorkerPlugin.js';
 
 const fromRoot = path => normalizePath(fileURLToPath(new URL(`../${path}`, import.meta.url)));
 
+const isOurs = id => ['src/', 'web/'].some(folder => id?.startsWith(fromRoot(folder)));
+
 const jsxInJs = {
   name: 'jsx-in-js',
   enforce: 'pre',
   transform: (code, id) =>
-    id.endsWith('.js') && [fromRoot('src/'), fromRoot('web/')].some(dir => id.startsWith(dir))
+    id.endsWith('.js') && isOurs(id)
       ? transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' } })
       : null,
 };
@@ -20,7 +22,7 @@ const deviceTwins = {
   name: 'device-twins',
   enforce: 'pre',
   async resolveId(source, importer) {
-    if (!source.startsWith('.') || !importer?.startsWith(fromRoot('src/'))) return null;
+    if (!source.startsWith('.') || !isOurs(importer)) return null;
     const resolved = await this.resolve(source, importer);
     if (!resolved?.id.startsWith(fromRoot('src/device/'))) return resolved;
     const twin = resolved.id.replace(/\.js$/, '.web.js');
