@@ -1,0 +1,3 @@
+import { closeAll } from './cleanUp.js';
+
+afterEach(closeAll);

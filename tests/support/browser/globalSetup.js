@@ -1,0 +1,3 @@
+import { buildApp } from './buildApp.js';
+
+export default () => buildApp();

@@ -1,0 +1,93 @@
+import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { auditLayout } from './auditLayout.js';
+import { onClose } from './cleanUp.js';
+import { createFakeCamera } from './fakeCamera.js';
+import { launchChromium } from './launchChromium.js';
+
+export const LARGE_PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 360, height: 640 };
+
+const ACTION_TIMEOUT_MS = 20_000;
+const SETTLE_MS = 400;
+// Chromium logs each failed request as an error, though the app handles it.
+const FAILED_REQUEST = /^Failed to load resource/;
+
+const cameraFlags = (access, file) => {
+  if (access === 'absent') return ['--use-fake-device-for-media-stream=device-count=0'];
+  const device = [
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${file}`,
+  ];
+  return access === 'unasked' ? [...device, '--use-fake-ui-for-media-stream'] : device;
+};
+
+const failOnProblems = (context, url) => {
+  const problems = [];
+  context.on('weberror', event => problems.push(`Page error: ${event.error().stack}`));
+  context.on('console', message => {
+    if (message.type() !== 'error' || FAILED_REQUEST.test(message.text())) return;
+    problems.push(`Console error: ${message.text()}`);
+  });
+  context.on('request', request => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol.startsWith('http') && origin !== new URL(url).origin) {
+      problems.push(`Request to another host: ${request.url()}`);
+    }
+  });
+  onClose(() => {
+    if (problems.length > 0) throw new Error([...new Set(problems)].join('\n'));
+  });
+};
+
+/**
+ * Opens the app in a Chromium of its own, as on a new phone.
+ * `camera` is 'granted', 'unasked' (granted once asked for), 'denied' or 'absent'.
+ */
+export const openBrowser = async (
+  url,
+  { size = LARGE_PHONE, language = 'en', camera = 'granted' } = {}
+) => {
+  const fakeCamera = createFakeCamera();
+  const browser = await launchChromium(cameraFlags(camera, fakeCamera.file));
+  onClose(() => browser.close());
+
+  const context = await browser.newContext({ viewport: size, locale: language });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // Granting some permissions denies all the others.
+  if (camera !== 'unasked') {
+    await context.grantPermissions([
+      'clipboard-read',
+      'clipboard-write',
+      ...(camera === 'granted' ? ['camera'] : []),
+    ]);
+  }
+  failOnProblems(context, url);
+  const page = await context.newPage();
+  await page.goto(url);
+
+  return {
+    page,
+    context,
+    language,
+    camera: fakeCamera,
+    clipboard: () => page.evaluate('navigator.clipboard.readText()'),
+    /** Resolves once the browser holds the whole app, so that a reload needs no server. */
+    whenInstalled: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+    audit: async options => {
+      await page.waitForTimeout(SETTLE_MS);
+      return auditLayout(page, options);
+    },
+    /** Saves NAME.png in `SCREENSHOT_DIR`, or else in the system's temporary folder. */
+    screenshot: async name => {
+      const folder = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'store-warehouse-screenshots');
+      mkdirSync(folder, { recursive: true });
+      const path = join(folder, `${name}.png`);
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path });
+      return path;
+    },
+  };
+};
