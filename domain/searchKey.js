@@ -24,33 +24,25 @@ const SAME_SOUND = [
   [/w/g, 'v'],
 ];
 
-// The letter that would make a word's last one into a pair that folds differently.
-const PAIRED_WITH = { c: 'h', k: 'h', z: 'h', t: 's', d: 'j', y: 'e' };
-
 const APOSTROPHES = /['`´‘’‛′ʹʻʼʽˈˊˋ＇]/g;
 const NOT_ASCII = /[^ -~]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
-const WORD = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+|\d+(?:[.,]\d+)?/g;
+const WORD = /[a-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+|\d+(?:\.\d+)?/g;
 
 const latinLetter = letter => LATIN_OF[letter] ?? letter.normalize('NFD').replace(ACCENTS, '');
 
-const latinWords = text => {
+/** The words of a text in lower-case Latin letters, as spelled. Digits are words of their own. */
+export const latinWords = text => {
   const lower = text.replace(APOSTROPHES, '').normalize('NFKC').toLowerCase();
-  const words = lower.replace(NOT_ASCII, latinLetter).match(WORD) ?? [];
-  return words.join(' ').replace(/,/g, '.');
+  return lower.replace(NOT_ASCII, latinLetter).replace(/,/g, '.').match(WORD) ?? [];
 };
 
-const fold = latin => SAME_SOUND.reduce((text, [from, to]) => text.replace(from, to), latin);
+/** Joins Latin words with spaces, and gives every spelling of a sound the same letters. */
+export const foldWords = words =>
+  SAME_SOUND.reduce((text, [from, to]) => text.replace(from, to), words.join(' '));
 
 /**
- * The words of a name or query, joined by spaces, in a spelling that is the same whatever the case,
- * apostrophe or script. Letters and digits are separate words. It is for comparing, not showing.
+ * The words of a name or query in a spelling that is the same whatever the case, apostrophe or
+ * script. It is for comparing, not for showing.
  */
-export const searchKey = text => fold(latinWords(text));
-
-/** The key that `text` has if its last letter is half of a pair ("oc" for "och"), or null. */
-export const unfinishedKey = text => {
-  const latin = latinWords(text);
-  const next = PAIRED_WITH[latin[latin.length - 1]];
-  return next ? fold(latin + next) : null;
-};
+export const searchKey = text => foldWords(latinWords(text));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { searchKey, unfinishedKey } from '../../domain/searchKey.js';
+import { searchKey } from '../../domain/searchKey.js';
 
 const SPELLINGS = [
   [
@@ -62,12 +62,6 @@ test('punctuation only separates words', () => {
 
 test('letters of other scripts stay searchable', () => {
   expect(searchKey('Ramen 라면')).toBe('ramen 라면'.normalize('NFD'));
-});
-
-test('a last letter may be half of a pair', () => {
-  expect(unfinishedKey("o'c")).toBe('och');
-  expect(unfinishedKey('Мак')).toBe(searchKey('Max'));
-  expect(unfinishedKey('non')).toBeNull();
 });
 
 test('any text gives single-spaced words with no character that a pattern would read', () => {

@@ -53,6 +53,9 @@ describe('a small shop', () => {
     ['чой', ['Choy']],
     ['ёғ', ['Yogʻ']],
     ['sut', ['Sut']],
+    ['ocohq', ['Oʻchoq']],
+    ['ocjoq', ['Oʻchoq']],
+    ['y c', ['Chorva yemi']],
   ])('%j finds %j', (query, names) => {
     expect(index.search(query, 10)).toEqual(names);
   });

@@ -1,15 +1,19 @@
-import { searchKey, unfinishedKey } from '../../../domain/searchKey.js';
-import { spellingsNear } from './typos.js';
+import { foldWords, latinWords } from '../../../domain/searchKey.js';
+import { pairsMended, spellingsNear } from './typos.js';
 
 /** What it costs a name to match a typed word in each way. The cheapest names come first. */
-export const COST = { exact: 1, prefix: 2, unfinished: 3, typo: 4, typoInPrefix: 5 };
+const COST = { exact: 1, prefix: 2, unfinished: 3, typo: 4, typoInPrefix: 5 };
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TERMS = 10;
 const SHORTEST_WITH_TYPO = 4;
 const SHORTEST_PREFIX_WITH_TYPO = 5;
 
-const createTerm = (text, unfinished, { words, byText, byPrefix }) => {
+// A word cut short may end in half of a pair that folds differently: "oc" on the way to "ochoq".
+const PAIRED_WITH = { c: 'h', k: 'h', z: 'h', t: 's', d: 'j', y: 'e' };
+
+const createTerm = (typed, { words, byText, byPrefix }) => {
+  const text = foldWords([typed]);
   const term = { text, costs: new Uint8Array(words.length), sources: [], size: 0 };
 
   const addSource = (cost, ranks) => {
@@ -32,18 +36,23 @@ const createTerm = (text, unfinished, { words, byText, byPrefix }) => {
     addSource(cost, branch.ranks);
   };
 
+  const addTypos = spellings => {
+    const known = spellings.filter(spelling => byPrefix.has(spelling));
+    for (const spelling of known) addWord(COST.typo, byText.get(spelling));
+    if (typed.length < SHORTEST_PREFIX_WITH_TYPO) return;
+    for (const spelling of known) addBranch(COST.typoInPrefix, byPrefix.get(spelling));
+  };
+
   // Cheapest first: a word keeps the first cost that it is given.
   addWord(COST.exact, byText.get(text));
   addBranch(COST.prefix, byPrefix.get(text));
-  if (unfinished) addBranch(COST.unfinished, byPrefix.get(unfinished));
+  const next = PAIRED_WITH[typed[typed.length - 1]];
+  if (next) addBranch(COST.unfinished, byPrefix.get(foldWords([typed + next])));
 
   // A wrong digit is another model or size, not a typo.
-  if (text.length >= SHORTEST_WITH_TYPO && !/^\d/.test(text)) {
-    const spellings = spellingsNear(text, byPrefix).filter(spelling => byPrefix.has(spelling));
-    for (const spelling of spellings) addWord(COST.typo, byText.get(spelling));
-    if (text.length >= SHORTEST_PREFIX_WITH_TYPO) {
-      for (const spelling of spellings) addBranch(COST.typoInPrefix, byPrefix.get(spelling));
-    }
+  if (typed.length >= SHORTEST_WITH_TYPO && !/^\d/.test(typed)) {
+    addTypos(spellingsNear(text, byPrefix));
+    if (term.size === 0) addTypos(foldWords(pairsMended(typed)).split(' '));
   }
   return term;
 };
@@ -52,11 +61,7 @@ const createTerm = (text, unfinished, { words, byText, byPrefix }) => {
  * A term for each typed word. `costs` gives its cost by word number (0 for no match), `sources`
  * are the lists of names that match it, cheapest first, and `size` is their total length.
  */
-export const readTerms = (query, vocabulary) => {
-  const typed = query.slice(0, MAX_QUERY_LENGTH);
-  const texts = searchKey(typed).split(' ').filter(Boolean);
-  const unfinished = unfinishedKey(typed)?.split(' ').pop();
-  return texts
+export const readTerms = (query, vocabulary) =>
+  latinWords(query.slice(0, MAX_QUERY_LENGTH))
     .slice(0, MAX_TERMS)
-    .map((text, at) => createTerm(text, at === texts.length - 1 ? unfinished : null, vocabulary));
-};
+    .map(typed => createTerm(typed, vocabulary));

@@ -1,6 +1,7 @@
 // One Cyrillic letter is two in a key, so slipping on it is still one typo.
 const PAIRS = ['sh', 'ch', 'ph', 'ia', 'iu'];
 const LETTERS = [...'abcdeghijklmnoprstuvz', ...PAIRS];
+const PAIRING_LETTERS = [...'cehosty'];
 
 /** The letters that `text` may be read as starting with: one character, and a pair if it is one. */
 const firstLetters = text => {
@@ -36,3 +37,18 @@ export const spellingsNear = (text, prefixes) => {
   }
   return spellings;
 };
+
+/**
+ * A slip inside a pair such as "ch" or "yo" changes how the word folds, and so is more than one
+ * typo in its key. These are the unfolded spellings that undo such a slip.
+ */
+export const pairsMended = typed =>
+  typed.split('').flatMap((letter, at) => {
+    const head = typed.slice(0, at);
+    const tail = typed.slice(at + 1);
+    return [
+      head + tail,
+      head + tail.slice(0, 1) + letter + tail.slice(1),
+      ...PAIRING_LETTERS.flatMap(other => [head + other + tail, head + other + letter + tail]),
+    ];
+  });
