@@ -1,0 +1,83 @@
+import { RuleError } from '../../domain/errors.js';
+import { identityOf, nameIdentity, refusalOfRows } from './readCatalogue.js';
+
+const BATCH_SIZE = 500;
+
+const listAll = async (call, route) => {
+  const items = [];
+  let cursor;
+  do {
+    const page = await call(route, { limit: BATCH_SIZE, cursor });
+    items.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return items;
+};
+
+// A company's first warehouse is made on the way, so a new shop can import before anything else.
+const findWarehouse = async (call, name) => {
+  const warehouses = (await listAll(call, 'GET /warehouses')).filter(each => each.active);
+  if (warehouses.length === 0) {
+    if (name) return call('POST /warehouses', { name });
+    throw new RuleError('invalid', 'Opening stock needs a warehouse. Name one with --warehouse.');
+  }
+  const matches = warehouses.filter(each => !name || nameIdentity(each) === nameIdentity({ name }));
+  if (matches.length === 1) return matches[0];
+  const cause = name ? `No one warehouse is named "${name}"` : 'Opening stock needs a warehouse';
+  const names = warehouses.map(each => `"${each.name}"`).join(', ');
+  throw new RuleError('invalid', `${cause}. Give --warehouse one of: ${names}.`);
+};
+
+const knownProducts = async call =>
+  new Map(
+    (await listAll(call, 'GET /products')).flatMap(product => [
+      [identityOf(product), product],
+      [nameIdentity(product), product],
+    ])
+  );
+
+const addBatch = async (call, batch, warehouse) => {
+  const products = batch.map(({ product, qty }) => ({ ...product, ...(qty > 0 && { qty }) }));
+  try {
+    await call('POST /product-imports', { warehouseId: warehouse?.id, products });
+  } catch (error) {
+    const entry = batch[error.details?.line];
+    throw entry ? refusalOfRows([{ line: entry.line, message: error.message }]) : error;
+  }
+};
+
+const addNewEntries = async (call, entries, { warehouseName, onProgress }) => {
+  const known = await knownProducts(call);
+  const rows = entries.map(entry => ({ ...entry, existing: known.get(entry.identity) }));
+  const added = rows.filter(row => !row.existing);
+  const needsWarehouse = warehouseName || added.some(row => row.qty > 0);
+  const warehouse = needsWarehouse ? await findWarehouse(call, warehouseName) : null;
+  for (let done = 0; done < added.length; done += BATCH_SIZE) {
+    const batch = added.slice(done, done + BATCH_SIZE);
+    await addBatch(call, batch, warehouse);
+    onProgress(done + batch.length, added.length);
+  }
+  return { rows, warehouse };
+};
+
+/**
+ * Adds the entries that the shop lacks, with their opening stock, in one transaction. Resolves with
+ * `{ rows, warehouse }`; a row's `existing` is the product that it matched and left as it was.
+ */
+export const importCatalogue = async (owner, entries, { dryRun, ...options }) => {
+  if (owner.employee.role !== 'owner') {
+    throw new RuleError('forbidden', "Only an owner imports products. Give an owner's --login.");
+  }
+  // A dry run does the same work and undoes it, so it meets every refusal that the real one would.
+  const undo = new Error('Dry run');
+  let outcome;
+  try {
+    await owner.atomically(async call => {
+      outcome = await addNewEntries(call, entries, options);
+      if (dryRun) throw undo;
+    });
+  } catch (error) {
+    if (error !== undo) throw error;
+  }
+  return outcome;
+};

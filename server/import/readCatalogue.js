@@ -1,0 +1,126 @@
+import { barcodeKey } from '../../domain/codes.js';
+import { RuleError } from '../../domain/errors.js';
+import { isGtin } from '../../domain/gtin.js';
+import { isHeader, readTitles, vocabulary } from './columns.js';
+import { isBlank, textOf } from './readCells.js';
+import { readProduct } from './readProduct.js';
+import { readTables } from './readTables.js';
+
+const HEADER_WITHIN_ROWS = 50;
+const MAX_ROWS = 200_000;
+const FAULTS_SHOWN = 100;
+
+const isTotalWord = vocabulary({ total: ['total', 'grand total', 'итого', 'всего', 'jami'] });
+
+/** What a product with no barcode is known by. */
+export const nameIdentity = ({ name }) => `name ${textOf(name).toLowerCase()}`;
+
+/** What makes two rows, or a row and a product, the same: the barcode, or with none, the name. */
+export const identityOf = product =>
+  product.barcode ? `barcode ${barcodeKey(product.barcode)}` : nameIdentity(product);
+
+const findHeaderRow = table =>
+  table.rows(HEADER_WITHIN_ROWS).find(row => isHeader(readTitles(row.cells)));
+
+const chooseTable = (tables, sheet) => {
+  const named = tables.filter(
+    table => !sheet || table.sheet?.toLowerCase() === sheet.toLowerCase()
+  );
+  if (named.length === 0) throw new RuleError('invalid', `The file has no sheet "${sheet}".`);
+  const found = named.filter(findHeaderRow);
+  if (found.length === 0) {
+    throw new RuleError(
+      'invalid',
+      `None of the first ${HEADER_WITHIN_ROWS} rows has the column titles. Two are needed: ` +
+        'Name and Price (or Наименование and Цена, or Nomi and Narxi).'
+    );
+  }
+  if (found.length > 1 && found[0].sheet) {
+    const names = found.map(table => `"${table.sheet}"`).join(', ');
+    throw new RuleError('invalid', `The sheets ${names} all list products. Pick one with --sheet.`);
+  }
+  return found[0];
+};
+
+const readHeader = ({ line, cells }) => {
+  const titles = readTitles(cells);
+  const columns = titles.filter(column => column.field);
+  for (const column of columns) {
+    const first = columns.find(other => other.field === column.field);
+    if (first === column) continue;
+    throw new RuleError(
+      'invalid',
+      `line ${line}: the columns "${first.title}" and "${column.title}" mean the same. Rename one.`
+    );
+  }
+  const ignored = titles.filter(column => !column.field).map(column => column.title);
+  return { line, width: cells.length, columns, ignored };
+};
+
+const skipReason = ({ cells }, header) => {
+  const first = textOf(cells.find(cell => !isBlank(cell)));
+  if (first.length < 12 && isTotalWord(first)) return 'a total';
+  const repeatsTitles = header.columns.every(({ index, title }) => cells[index] === title);
+  return repeatsTitles ? 'the column titles again' : null;
+};
+
+const mayHaveLostZero = ({ barcode }) => barcode?.length === 11 && isGtin(`0${barcode}`);
+
+/** The refusal of a whole import for its `{ line, message }` faults. */
+export const refusalOfRows = faults => {
+  const shown = faults
+    .slice(0, FAULTS_SHOWN)
+    .map(({ line, message }) => `line ${line}: ${message}`);
+  if (faults.length > FAULTS_SHOWN) shown.push(`and ${faults.length - FAULTS_SHOWN} more`);
+  const count = faults.length === 1 ? '1 row needs' : `${faults.length} rows need`;
+  return new RuleError('invalid', [`Nothing was imported: ${count} fixing.`, ...shown].join('\n'));
+};
+
+const readEntries = (rows, header, decimalMark) => {
+  const [entries, notes, faults] = [[], [], []];
+  const lineOf = new Map();
+  const readEntry = ({ line, ...row }) => {
+    const { product, qty } = readProduct(row, header, decimalMark);
+    const identity = identityOf(product);
+    if (lineOf.has(identity)) {
+      const what = product.barcode ? `barcode ${product.barcode}` : `name "${product.name}"`;
+      throw new RuleError('duplicate', `the ${what} is also on line ${lineOf.get(identity)}`);
+    }
+    lineOf.set(identity, line);
+    entries.push({ line, identity, product, qty });
+    if (mayHaveLostZero(product)) {
+      notes.push(`The barcode on line ${line} may have lost a leading 0: ${product.barcode}.`);
+    }
+  };
+  for (const row of rows) {
+    const skipped = skipReason(row, header);
+    try {
+      if (skipped) notes.push(`Line ${row.line} was skipped: it is ${skipped}.`);
+      else readEntry(row);
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      faults.push({ line: row.line, message: error.message });
+    }
+  }
+  if (faults.length > 0) throw refusalOfRows(faults);
+  return { entries, notes };
+};
+
+/**
+ * Reads a CSV or XLSX catalogue into `{ entries: [{ line, identity, product, qty }], notes }`, or
+ * throws one RuleError that names every bad row.
+ */
+export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMark } = {}) => {
+  const table = chooseTable(await readTables(file, encoding), sheet);
+  const header = readHeader(findHeaderRow(table));
+  const rows = table.rows().filter(row => row.line > header.line && !row.cells.every(isBlank));
+  if (rows.length === 0) throw new RuleError('invalid', 'There are no rows under the titles.');
+  if (rows.length > MAX_ROWS) {
+    throw new RuleError('invalid', `The file has over ${MAX_ROWS} rows. Split it in parts.`);
+  }
+  const { entries, notes } = readEntries(rows, header, decimalMark);
+  if (header.ignored.length > 0) {
+    notes.push(`These columns were not read: ${header.ignored.map(textOf).join(', ')}.`);
+  }
+  return { entries, notes };
+};

@@ -1,0 +1,96 @@
+import { RuleError } from '../../domain/errors.js';
+import { checkPriceOrder } from '../../domain/pricing.js';
+import { standardUnit } from '../../domain/quantity.js';
+import { productSchema } from '../../domain/schemas/catalogue.js';
+import { splitCurrency } from './currencyMarks.js';
+import {
+  cellFault,
+  isBlank,
+  readBarcodeCell,
+  readCurrencyCell,
+  readFlagCell,
+  readPriceCell,
+  readQuantityCell,
+  textOf,
+} from './readCells.js';
+
+const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
+
+const checkShape = ({ cells, hasBadQuote }, header) => {
+  if (hasBadQuote) {
+    throw new RuleError('invalid', 'a cell opens with a quotation mark but does not end with one');
+  }
+  if (!cells.slice(header.width).every(isBlank)) {
+    throw new RuleError(
+      'invalid',
+      `it has ${cells.length} cells under ${header.width} column titles. Put quotation marks around a cell that holds the separator`
+    );
+  }
+};
+
+/** The row's filled cells by field, each as `{ title, currency, value }`. */
+const filledCells = ({ cells }, header) => {
+  const filled = {};
+  for (const { field, index, title, currency } of header.columns) {
+    const value = cells[index] ?? '';
+    if (!isBlank(value)) filled[field] = { title, currency, value };
+    else if (field === 'name' || field === 'salePrice') {
+      throw cellFault({ title, value }, 'is missing');
+    }
+  }
+  return filled;
+};
+
+// The Currency column, a price's title and a price's own sign may each name it, and must agree.
+const currencyOf = filled => {
+  const prices = PRICE_FIELDS.map(field => filled[field]).filter(Boolean);
+  const named = new Set(
+    [
+      filled.priceCurrency && readCurrencyCell(filled.priceCurrency),
+      ...prices.flatMap(cell => [cell.currency, splitCurrency(textOf(cell.value)).currency]),
+    ].filter(Boolean)
+  );
+  if (named.size > 1) throw new RuleError('invalid', 'its prices are marked both UZS and USD');
+  return named.has('USD') ? 'USD' : 'UZS';
+};
+
+const checkProduct = (product, filled) => {
+  try {
+    checkPriceOrder(product);
+  } catch {
+    const cause = 'is above the sale price or the installment price';
+    if (filled.minPrice) throw cellFault(filled.minPrice, cause);
+    throw cellFault(
+      filled.installmentPrice,
+      'is under the sale price, so give a minimum price too'
+    );
+  }
+  const [issue] = productSchema.safeParse(product).error?.issues ?? [];
+  if (issue) throw cellFault(filled[issue.path[0]], `is refused: ${issue.message}`);
+};
+
+/** One row as `{ product, qty }`. Throws a RuleError that names what is wrong with it. */
+export const readProduct = (row, header, decimalMark) => {
+  checkShape(row, header);
+  const filled = filledCells(row, header);
+  const priceCurrency = currencyOf(filled);
+  const price = field =>
+    readPriceCell(filled[field] ?? filled.salePrice, priceCurrency, decimalMark);
+  const product = {
+    name: textOf(filled.name.value),
+    barcode: filled.barcode ? readBarcodeCell(filled.barcode) : null,
+    unit: filled.unit ? standardUnit(textOf(filled.unit.value)) : 'pcs',
+    serialTracked: filled.serialTracked ? readFlagCell(filled.serialTracked) : false,
+    priceCurrency,
+    ...Object.fromEntries(PRICE_FIELDS.map(field => [field, price(field)])),
+  };
+  checkProduct(product, filled);
+  const qty = filled.qty ? readQuantityCell(filled.qty, product.unit, decimalMark) : 0;
+  if (qty > 0 && product.serialTracked) {
+    throw cellFault(
+      filled.qty,
+      'has no serials. Leave it empty, and receive these goods in the app'
+    );
+  }
+  return { product, qty };
+};

@@ -1,0 +1,75 @@
+import { readFile, stat } from 'node:fs/promises';
+import { extname } from 'node:path';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/node';
+import { RuleError } from '../../domain/errors.js';
+
+const MAX_FILE_MEGABYTES = 50;
+const DELIMITERS = [',', ';', '\t', '|'];
+const WORKBOOK_EXTENSIONS = ['.xlsx', '.xlsm', '.xls', '.ods'];
+
+const decode = (bytes, encoding) => {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  try {
+    return decoder.decode(bytes);
+  } catch {
+    throw new RuleError(
+      'invalid',
+      `The file is not ${encoding.toUpperCase()} text. Save it as "CSV UTF-8", or name its encoding: ` +
+        '--encoding windows-1251 for Excel\'s plain CSV, --encoding utf-16le for its "Unicode Text".'
+    );
+  }
+};
+
+const splitRows = (text, delimiter, rowLimit) => {
+  const rows = [];
+  let line = 1;
+  let start = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    preview: rowLimit,
+    step: ({ data, errors, meta }) => {
+      rows.push({ line, cells: data, hasBadQuote: errors.length > 0 });
+      // A quoted cell may hold line breaks, so rows and lines are counted apart.
+      line += text.slice(start, meta.cursor).split('\n').length - 1;
+      start = meta.cursor;
+    },
+  });
+  return rows;
+};
+
+const csvTables = (bytes, encoding) => {
+  const text = decode(bytes, encoding).replace(/\r+\n?/g, '\n');
+  return DELIMITERS.map(delimiter => ({ rows: limit => splitRows(text, delimiter, limit) }));
+};
+
+const workbookTables = async bytes => {
+  const sheets = await readWorkbook(bytes).catch(error => {
+    throw new RuleError(
+      'invalid',
+      `The file is not a readable XLSX workbook (${error.message}). Save it again as XLSX or CSV.`
+    );
+  });
+  return sheets.map(({ sheet, data }) => ({
+    sheet,
+    rows: limit =>
+      data
+        .slice(0, limit)
+        .map((cells, index) => ({ line: index + 1, cells: cells.map(cell => cell ?? '') })),
+  }));
+};
+
+/**
+ * Each way to read a file as a table: a workbook's sheets, or a text split at each delimiter.
+ * A table's `rows(limit)` are `{ line, cells }`, and only a workbook has cells that are not text.
+ */
+export const readTables = async (file, encoding) => {
+  if ((await stat(file)).size > MAX_FILE_MEGABYTES * 2 ** 20) {
+    throw new RuleError('invalid', `The file is over ${MAX_FILE_MEGABYTES} MB. Split it in parts.`);
+  }
+  const bytes = await readFile(file);
+  return WORKBOOK_EXTENSIONS.includes(extname(file).toLowerCase())
+    ? workbookTables(bytes)
+    : csvTables(bytes, encoding);
+};

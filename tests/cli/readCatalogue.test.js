@@ -1,0 +1,180 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import writeWorkbook from 'write-excel-file/node';
+import { readCatalogue } from '../../server/import/readCatalogue.js';
+import { scratchFolder } from './runBin.js';
+
+const folder = scratchFolder();
+const flat = ({ entries }) => entries.map(({ product, qty }) => ({ ...product, qty }));
+
+const readCsv = (content, options, name = 'goods.csv') => {
+  writeFileSync(join(folder, name), content);
+  return readCatalogue(join(folder, name), options);
+};
+
+const readXlsx = async (sheets, options) =>
+  readCsv(await writeWorkbook(sheets).toBuffer(), options, 'goods.xlsx');
+
+const product = (
+  name,
+  barcode,
+  unit,
+  [salePrice, minPrice, installmentPrice],
+  priceCurrency,
+  qty
+) => ({
+  name,
+  barcode,
+  unit,
+  serialTracked: false,
+  salePrice,
+  minPrice,
+  installmentPrice,
+  priceCurrency,
+  qty,
+});
+
+const GOODS = [
+  product('Чайник, 1,7 л', '036000291452', 'pcs', [100_000, 90_000, 120_000], 'UZS', 5),
+  product('TV 43"', '4780000123454', 'pcs', [125_050, 125_050, 125_050], 'USD', 0),
+  product('Kabel', null, 'm', [3000, 3000, 3000], 'UZS', 1200.5),
+];
+
+const PLAIN = `name,barcode,unit,salePrice,minPrice,installmentPrice,currency,qty
+"Чайник, 1,7 л",036000291452,pcs,100000,90000,120000,UZS,5
+"TV 43""",4780000123454,,1250.50,,,USD,
+Kabel,,m,3000,,,,1200.5
+`;
+
+const RUSSIAN = `Прайс-лист, январь;;;;;;;
+;;;;;;;
+НАИМЕНОВАНИЕ;Штрих-код;Ед. изм.;Цена;Мин. цена;Цена в рассрочку;Валюта;Кол-во
+Чайник, 1,7 л;036000291452;шт.;100\u00a0000,00;90 000;120 000;сум;5
+
+TV 43";4780000123454;Шт;1 250,5;;;usd.;0
+Kabel;;м;3 000;-;-;;1 200,5
+Итого;;;103 000;;;;1 205,5
+`;
+
+const UZBEK = `Soni\tMahsulot nomi\tTannarx\tNarxi\tEng kam narx\tNasiya narxi\tOʻlchov birligi\tShtrix kod
+5\t Чайник, \u0000 1,7 л \t80000\t100,000 so'm\t90.000\t120000\tdona\t="036000291452"
+\tTV 43"\t900\t$1,250.50\t\t\tdona\t4 780000 123454
+1200,500\tKabel\t2000\t3000\t\t\tmetr\t
+`;
+
+test.each([
+  ['commas', PLAIN],
+  ['a BOM and CRLF', `\ufeff${PLAIN.replaceAll('\n', '\r\n')}`],
+  ['CR alone', PLAIN.replaceAll('\n', '\r')],
+  ['Russian titles, semicolons, a heading, empty rows and a total', RUSSIAN],
+  ['Uzbek titles in another order, tabs and currency signs', UZBEK],
+])('a CSV with %s gives the same products', async (_name, content) => {
+  expect(flat(await readCsv(content))).toEqual(GOODS);
+});
+
+test('a workbook gives them too, from the sheet that has the titles, by its row numbers', async () => {
+  const data = [
+    ['Baraka'],
+    [],
+    [null, 'Name', 'Barcode', 'Unit', 'Price', 'Min price', 'Installment price', 'Currency', 'Qty'],
+    [null, 'Чайник, 1,7 л', '036000291452', 'pcs', 100000.00000000001, 90000, 120000, 'UZS', 5],
+    [null, 'TV 43"', 4780000123454, null, 1250.5, null, null, 'USD'],
+    [],
+    [null, 'Kabel', null, 'm', 3000, null, null, null, 1200.5],
+  ];
+  const read = await readXlsx([
+    { sheet: 'Cover', data: [['Notes']] },
+    { sheet: 'Goods', data },
+  ]);
+  expect(flat(read)).toEqual(GOODS);
+  expect(read.entries.map(entry => entry.line)).toEqual([4, 5, 7]);
+});
+
+test("a workbook's number is never ambiguous, and one too long for it is refused", async () => {
+  const titles = ['Name', 'Price', 'Unit', 'Qty', 'Barcode'];
+  expect(flat(await readXlsx([titles, ['Mix', 9000, 'kg', 1.255]]))).toMatchObject([
+    { qty: 1.255 },
+  ]);
+  await expect(readXlsx([titles, ['Mix', 9000, 'kg', 1, 1234567890123450000]])).rejects.toThrow(
+    /line 2: Barcode .* lost digits/
+  );
+});
+
+test('of two sheets with products, the owner picks one', async () => {
+  const sheets = ['Old', 'New'].map(sheet => ({
+    sheet,
+    data: [
+      ['Name', 'Price'],
+      [sheet, 1],
+    ],
+  }));
+  await expect(readXlsx(sheets)).rejects.toThrow('"Old", "New" all list products');
+  expect(flat(await readXlsx(sheets, { sheet: 'new' }))).toMatchObject([{ name: 'New' }]);
+});
+
+test('a currency in the title of the price counts for its rows', async () => {
+  expect(flat(await readCsv('Nomi;Narxi ($)\nFen;12,5'))).toMatchObject([
+    { salePrice: 1250, priceCurrency: 'USD' },
+  ]);
+});
+
+test.each([
+  [',', 1.25],
+  ['.', 1250],
+])('with --decimal-mark %s, 1,250 kg is %d', async (decimalMark, qty) => {
+  const read = await readCsv('name;price;unit;qty\nMix;9000;kg;1,250', { decimalMark });
+  expect(flat(read)).toMatchObject([{ qty }]);
+});
+
+test('what was not read is said', async () => {
+  const { notes } = await readCsv('name,price,cost price,ean\nA,5,4,36000291452\nTotal,5');
+  expect(notes).toEqual([
+    'The barcode on line 2 may have lost a leading 0: 36000291452.',
+    'Line 3 was skipped: it is a total.',
+    'These columns were not read: cost price.',
+  ]);
+});
+
+test.each([
+  [';100', 'Name is missing'],
+  ['Fen;', 'Price is missing'],
+  ['Fen;free', 'Price "free" is not a number'],
+  ['Fen;1.25E+07', 'Price "1.25E+07" may be rounded'],
+  ['Fen;-5', 'Price "-5" is below 0'],
+  ['Fen;12,5', `Price "12,5" has decimals, which so'm do not`],
+  ['Fen;$1.250', 'Price "$1.250" can be read two ways'],
+  ['Fen;100;4.78E+12', 'Barcode "4.78E+12" lost digits'],
+  ['Fen;100;4,78E+12', 'Barcode "4,78E+12" lost digits'],
+  ['Fen;100;4780000123454, 036000291452', 'Barcode "4780000123454, 036000291452" holds more'],
+  ['Fen;100;0036000291452', 'the barcode 0036000291452 is also on line 3'],
+  ['CHOY;100', 'the name "CHOY" is also on line 5'],
+  ['Fen;100;;EUR', 'Currency "EUR" is neither UZS nor USD'],
+  ['Fen;$100;;UZS', 'its prices are marked both UZS and USD'],
+  ['Fen;100;;;0,5', 'Qty "0,5" has decimals, but pcs are counted whole'],
+  ['Fen;100;;;1,000', 'Qty "1,000" can be read two ways'],
+  ['Fen;100;;;;101', 'Min "101" is above the sale price or the installment price'],
+  ['Fen;100;;;2;;yes', 'Qty "2" has no serials'],
+  ['Fen;100;;;;;;extra', 'it has 8 cells under 7 column titles'],
+  ['"Fen;100', 'a cell opens with a quotation mark'],
+  [`${'x'.repeat(999)};100`, `Name "${'x'.repeat(40)}" is refused`],
+])('bad row %# is named by its own line, with its cause', async (row, cause) => {
+  const above =
+    'Name;Price;Barcode;Currency;Qty;Min;Serial tracked\n\n"Two\nlines";5;036000291452\nChoy;7\n';
+  await expect(readCsv(above + row)).rejects.toThrow(`1 row needs fixing.\nline 6: ${cause}`);
+});
+
+test.each([
+  ['', 'has the column titles'],
+  ['Name,Cost price\nFen,5', 'has the column titles'],
+  ['Name,Price\n\n', 'no rows under the titles'],
+  ['Name,Price,Цена\nFen,5,6', '"Price" and "Цена" mean the same'],
+])('the file %j is refused', async (content, cause) => {
+  await expect(readCsv(content)).rejects.toThrow(cause);
+});
+
+test('a file that is not UTF-8 says so, and --encoding reads it', async () => {
+  const windows1251 = Buffer.from('name;price\n\xd7\xe0\xe9;5000', 'latin1');
+  await expect(readCsv(windows1251)).rejects.toThrow(/not UTF-8.*--encoding windows-1251/);
+  const read = await readCsv(windows1251, { encoding: 'windows-1251' });
+  expect(flat(read)).toMatchObject([{ name: 'Чай' }]);
+});
