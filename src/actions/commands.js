@@ -1,0 +1,28 @@
+/**
+ * Stores and sends `{ kind, body, preview }`, a write that also works offline. Resolves with
+ * `{ status: 'posted', record }` or `{ status: 'queued' }`. A rejection means that nothing was kept.
+ */
+export const submitCommand =
+  command =>
+  (dispatch, getState, { engine }) =>
+    engine.submit(command);
+
+/** A write that needs the server. Resolves with its record once the copy shows it. */
+export const sendWrite =
+  (method, path, body) =>
+  (dispatch, getState, { engine, newId }) => {
+    const content = { ...body, clientId: body?.clientId ?? newId() };
+    return engine.write(method, path, method === 'DELETE' ? { query: content } : { body: content });
+  };
+
+/** Sends a set-aside command again, and rejects if it fails again. */
+export const retryCommand =
+  clientId =>
+  (dispatch, getState, { engine }) =>
+    engine.retry(clientId);
+
+/** The owner sends the command of an employee who can no longer sign in. */
+export const sendForMaker =
+  clientId =>
+  (dispatch, getState, { engine }) =>
+    engine.sendForMaker(clientId);

@@ -1,0 +1,104 @@
+import { RuleError } from '../../domain/errors.js';
+import { createListeners } from '../utilities/listeners.js';
+
+const BASE_PATH = '/api/v1';
+const TIMEOUT_MS = 15_000;
+
+/** A path with its query. Parameters with no value are left out. */
+export const withQuery = (path, query = {}) => {
+  const pairs = Object.entries(query)
+    .filter(([, value]) => value !== undefined && value !== null && value !== '')
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+};
+
+/** The refusal for anything that needs a session when there is none. */
+export const signedOutError = () => new RuleError('signed_out', 'Sign in again to go on');
+
+const noAnswer = (cause, more) =>
+  new RuleError('offline', 'The server did not answer', { cause, ...more });
+
+const errorOf = (status, error = {}) => {
+  if (status === 401) return signedOutError();
+  if (status === 429 || status >= 500) return noAnswer('server', { serverError: error });
+  return new RuleError(error.code ?? 'invalid', error.message ?? `HTTP ${status}`, error.details);
+};
+
+const readAnswer = async response => {
+  // A Wi-Fi login page or a proxy can answer with any status, 200 and 401 included.
+  if (response.headers.get('x-store-warehouse') !== '1') throw noAnswer('foreign');
+  const json = response.status === 204 ? null : await response.json();
+  if (response.status < 300) return json;
+  throw Object.assign(errorOf(response.status, json?.error), { status: response.status });
+};
+
+/**
+ * The one way to the server. A request resolves with the answer's JSON, or rejects with a
+ * `RuleError`: `offline` when it is unknown whether the server acted, `signed_out` for a 401, and
+ * otherwise the server's own refusal.
+ */
+export const createClient = ({ fetch, clock }) => {
+  const reachability = createListeners();
+  const expiry = createListeners();
+  const inFlight = new Set();
+  let session = null;
+
+  const exchange = (url, init) =>
+    new Promise((resolve, reject) => {
+      const controller = new AbortController();
+      const finish = () => {
+        clock.clearTimeout(timer);
+        inFlight.delete(giveUp);
+      };
+      const giveUp = cause => {
+        finish();
+        reject(noAnswer(cause));
+        controller.abort();
+      };
+      const timer = clock.setTimeout(() => giveUp('timeout'), TIMEOUT_MS);
+      inFlight.add(giveUp);
+      fetch(url, { ...init, signal: controller.signal })
+        .then(readAnswer)
+        .finally(finish)
+        .then(resolve, error => reject(error instanceof RuleError ? error : noAnswer('network')));
+    });
+
+  const send = ({ serverUrl, token }, method, path, { query, body } = {}) =>
+    exchange(`${serverUrl}${BASE_PATH}${withQuery(path, query)}`, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+    });
+
+  const requestIn = async (own, ...request) => {
+    if (!own) throw signedOutError();
+    try {
+      const answer = await send(own, ...request);
+      if (own === session) reachability.notify(true);
+      return answer;
+    } catch (error) {
+      if (own === session) reachability.notify(error.code !== 'offline');
+      if (own === session && error.code === 'signed_out') expiry.notify();
+      throw error;
+    }
+  };
+
+  return {
+    /** Sets the `{ serverUrl, token }` of later requests, or null when nobody is signed in. */
+    setSession: next => {
+      session = next;
+    },
+    request: (...request) => requestIn(session, ...request),
+    /** A `request` that stays with the present employee, whoever signs in later. */
+    pinned: () => requestIn.bind(null, session),
+    /** A request that needs no session. */
+    requestAt: (serverUrl, ...request) => send({ serverUrl }, ...request),
+    /** Stops waiting for every answer, as when the phone loses its network. */
+    abandonAll: () => [...inFlight].forEach(giveUp => giveUp('network')),
+    onReachability: reachability.subscribe,
+    onExpiry: expiry.subscribe,
+  };
+};

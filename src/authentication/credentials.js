@@ -1,0 +1,29 @@
+import { RuleError } from '../../domain/errors.js';
+import { wrongPassword } from './tokenKeeper.js';
+
+const isSameLogin = (one, other) => one.trim().toLowerCase() === other.trim().toLowerCase();
+
+/** The server's own words where it gave any, as for too many attempts. */
+export const explained = error => {
+  const { code, message, details } = error.details?.serverError ?? {};
+  return error.status === 429 && code ? new RuleError(code, message, details) : error;
+};
+
+/**
+ * Resolves with `{ token, employee, isNew }` for a login and password. The server decides whenever
+ * it answers. When it does not, the last employee's password still opens their last token.
+ */
+export const checkCredentials = async ({ client, keeper, session }, { login, password }) => {
+  const { serverUrl, employee, lastLogin } = session;
+  try {
+    const body = { login, password };
+    return { ...(await client.requestAt(serverUrl, 'POST', '/sessions', { body })), isNew: true };
+  } catch (error) {
+    if (error.code === 'signed_out') throw wrongPassword();
+    const mayFallBack =
+      error.code === 'offline' && error.status !== 429 && employee && isSameLogin(login, lastLogin);
+    const token = mayFallBack && (await keeper.locked(employee, password));
+    if (!token) throw explained(error);
+    return { token, employee, isNew: false };
+  }
+};

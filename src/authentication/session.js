@@ -1,0 +1,170 @@
+import { RuleError } from '../../domain/errors.js';
+import { findServer } from '../api/findServer.js';
+import { scopeOf } from '../sync/engine.js';
+import { createTurns } from '../utilities/turns.js';
+import { checkCredentials, explained } from './credentials.js';
+
+/** Who is signed in, and every way in and out. Its steps run one at a time. */
+export const createSession = ({ state, keeper, client, engine, outbox, device }) => {
+  const inTurn = createTurns();
+  const isAt = (...stages) => stages.includes(state.get().stage);
+  const usesBiometrics = employee => state.get().biometricChoices[employee.id] === true;
+  let token = null;
+
+  const enter = async (employee, nextToken) => {
+    await engine.enter({ serverUrl: state.get().serverUrl, token: nextToken, employee });
+    token = nextToken;
+    state.show({ stage: 'signedIn', employee, isExpired: false });
+  };
+
+  const leave = changes => {
+    token = null;
+    state.show(changes);
+    engine.leave();
+  };
+
+  const hasNoCompany = () =>
+    findServer(client, state.get().serverUrl).then(
+      ({ needsCompany }) => needsCompany,
+      () => false
+    );
+
+  // A server that was emptied has nobody to sign in as.
+  const watchForEmptyServer = async () => {
+    if ((await hasNoCompany()) && isAt('signedOut')) state.show({ stage: 'needsCompany' });
+  };
+
+  const resume = async () => {
+    await Promise.all([outbox.load(), state.load()]);
+    const isEnrolled = await device.biometrics.isEnrolled().catch(() => false);
+    const { employee, isSignedIn } = state.get();
+    const serverUrl = state.get().serverUrl ?? device.defaultServerUrl;
+    state.show({ serverUrl, isEnrolled, startError: null });
+
+    if (!serverUrl) return state.show({ stage: 'needsServer' });
+    if (!employee)
+      return state.show({ stage: (await hasNoCompany()) ? 'needsCompany' : 'signedOut' });
+    if (isSignedIn && usesBiometrics(employee)) {
+      await keeper.forgetPlain();
+      return state.show({ stage: isEnrolled ? 'locked' : 'signedOut' });
+    }
+    // A keychain that lost its key must lead to the password, not to a dead end.
+    const kept = isSignedIn && (await keeper.plain(employee).catch(() => null));
+    if (kept) return enter(employee, kept);
+    state.show({ stage: 'signedOut' });
+    watchForEmptyServer();
+  };
+
+  const orStartError = step =>
+    step().catch(error => leave({ stage: 'starting', startError: error.code ?? 'storage_failed' }));
+
+  const admit = async ({ token: nextToken, employee, isNew }, { login, password }) => {
+    if (isNew) await keeper.keepLocked(employee, nextToken, password);
+    if (usesBiometrics(employee)) {
+      await keeper.forgetPlain();
+      await keeper.keepGuarded(employee, nextToken);
+    } else {
+      await keeper.forgetGuarded();
+      await keeper.keepPlain(employee, nextToken);
+    }
+    await state.save({ employee, lastLogin: login.trim(), isSignedIn: true });
+    await enter(employee, nextToken);
+  };
+
+  // Either step alone keeps the next start out, so one that fails does not stop the others.
+  const forgetTokens = (...more) =>
+    Promise.allSettled([
+      keeper.forgetPlain(),
+      keeper.forgetGuarded(),
+      state.save({ isSignedIn: false }),
+      ...more,
+    ]);
+
+  const expire = async () => {
+    leave({ stage: 'signedOut', isExpired: true });
+    // The employee may have been deactivated, so the password stops working offline too.
+    await inTurn(() => forgetTokens(keeper.forgetLocked()));
+    await watchForEmptyServer();
+  };
+
+  const adoptOwnRecord = async record => {
+    const { serverUrl, employee } = state.get();
+    const next = { ...employee, ...record };
+    const isSame = JSON.stringify(next) === JSON.stringify(employee);
+    if (!isAt('signedIn') || record.id !== employee.id || isSame) return;
+    if (scopeOf(serverUrl, next) === scopeOf(serverUrl, employee)) state.show({ employee: next });
+    else await orStartError(() => enter(next, token));
+    // If this is not stored, the next start learns it from the feed again.
+    await state.save({}).catch(() => {});
+  };
+
+  client.onExpiry(expire);
+  engine.onOwnRecord(record => inTurn(() => adoptOwnRecord(record)));
+
+  const steps = {
+    start: () => isAt('starting') && orStartError(resume),
+    stop: () => leave({ stage: 'starting' }),
+
+    chooseServer: async text => {
+      const { serverUrl, needsCompany } = await findServer(client, text);
+      // No token may reach a server other than the one that gave it.
+      const isOther = serverUrl !== state.get().serverUrl;
+      await state.save({ serverUrl, isSignedIn: false, ...(isOther && { employee: null }) });
+      state.show({ stage: needsCompany ? 'needsCompany' : 'signedOut', isExpired: false });
+    },
+    changeServer: () => !isAt('signedIn') && state.show({ stage: 'needsServer' }),
+
+    createCompany: async body => {
+      const answer = await client
+        .requestAt(state.get().serverUrl, 'POST', '/companies', { body })
+        .catch(error => {
+          // The company may exist by now, its answer lost on the way.
+          findServer(client, state.get().serverUrl).then(
+            found =>
+              !found.needsCompany && isAt('needsCompany') && state.show({ stage: 'signedOut' }),
+            () => {}
+          );
+          throw explained(error);
+        });
+      state.show({ stage: 'signedOut' });
+      await admit({ ...answer, isNew: true }, body);
+    },
+
+    signIn: async credentials => {
+      if (isAt('signedIn')) return;
+      const granted = await checkCredentials({ client, keeper, session: state.get() }, credentials);
+      await admit(granted, credentials);
+    },
+
+    unlock: async (...prompt) => {
+      if (!isAt('locked')) return;
+      const { employee } = state.get();
+      const kept = await keeper.guarded(employee, ...prompt);
+      if (!kept) throw new RuleError('biometrics_failed', 'Not recognised. Enter your password');
+      await enter(employee, kept);
+    },
+
+    signOut: async () => {
+      const request = client.pinned();
+      leave({ stage: 'signedOut' });
+      // With no network the token is only forgotten, and expires unused.
+      request('DELETE', '/sessions/current').catch(() => {});
+      await forgetTokens();
+    },
+
+    chooseBiometrics: async isOn => {
+      if (!isAt('signedIn')) return;
+      const { employee, biometricChoices } = state.get();
+      if (!isOn) await keeper.keepPlain(employee, token);
+      else if (!(await keeper.keepGuarded(employee, token))) {
+        throw new RuleError('biometrics_unavailable', 'No face or fingerprint is set up here');
+      }
+      await state.save({ biometricChoices: { ...biometricChoices, [employee.id]: isOn } });
+      await (isOn ? keeper.forgetPlain() : keeper.forgetGuarded());
+    },
+  };
+
+  return Object.fromEntries(
+    Object.entries(steps).map(([name, step]) => [name, (...args) => inTurn(() => step(...args))])
+  );
+};

@@ -1,0 +1,53 @@
+import { RuleError } from '../../domain/errors.js';
+import { orStorageFailure } from '../utilities/storageAccess.js';
+import { lockWithPassword, openWithPassword } from './passwordLock.js';
+
+const TOKEN = 'token';
+const PASSWORD_LOCK = 'passwordLock';
+
+// A token is kept with its employee's id. The keychain and the saved session are written apart, and
+// a kill between the two must not pair one employee with another's token.
+const tagged = (employee, token) => `${employee.id} ${token}`;
+const tokenIn = (text, employee) => {
+  const [id, token] = text?.split(' ') ?? [];
+  return id === employee.id ? token : null;
+};
+
+/** The refusal for a login and password that do not match. */
+export const wrongPassword = () => new RuleError('wrong_password', 'Wrong login or password');
+
+/**
+ * The session token in the keychain: encrypted under the password, for signing in with no server,
+ * and either behind biometrics or, without them, as it is.
+ */
+export const createTokenKeeper = ({ vault, randomBytes, passwordCost }) => ({
+  keepPlain: (employee, token) => orStorageFailure(() => vault.set(TOKEN, tagged(employee, token))),
+  plain: async employee => tokenIn(await orStorageFailure(() => vault.get(TOKEN)), employee),
+  forgetPlain: () => orStorageFailure(() => vault.remove(TOKEN)),
+
+  /** Resolves with whether the phone could guard it. */
+  keepGuarded: (employee, token) =>
+    vault.setGuarded(TOKEN, tagged(employee, token)).then(
+      () => true,
+      () => false
+    ),
+  /** Prompts, and resolves with null if that fails or is cancelled. */
+  guarded: async (employee, ...prompt) =>
+    tokenIn(await vault.getGuarded(TOKEN, ...prompt).catch(() => null), employee),
+  forgetGuarded: () => orStorageFailure(() => vault.removeGuarded(TOKEN)),
+
+  keepLocked: async (employee, token, password) => {
+    const options = { randomBytes, cost: passwordCost };
+    const lock = await lockWithPassword(tagged(employee, token), password, options);
+    await orStorageFailure(() => vault.set(PASSWORD_LOCK, JSON.stringify(lock)));
+  },
+  /** Resolves with null if none is kept for this employee, and rejects a wrong password. */
+  locked: async (employee, password) => {
+    const lock = JSON.parse(await orStorageFailure(() => vault.get(PASSWORD_LOCK)));
+    if (!lock) return null;
+    const text = await openWithPassword(lock, password);
+    if (text === null) throw wrongPassword();
+    return tokenIn(text, employee);
+  },
+  forgetLocked: () => orStorageFailure(() => vault.remove(PASSWORD_LOCK)),
+});

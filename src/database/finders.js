@@ -1,0 +1,69 @@
+import { serialKey } from '../../domain/codes.js';
+import { searchKey } from '../../domain/searchKey.js';
+import { createCustomerIndex } from './search/customerIndex.js';
+import { createTailIndex } from './search/tailIndex.js';
+import { createWordIndex } from './search/wordIndex.js';
+
+// The first screen draws, and the first scan is taken, before any of this work begins.
+const WARM_UP_AFTER_MS = 500;
+const SLICE_MS = 10;
+
+const INDEXED = {
+  product: { create: createWordIndex, entryOf: product => [product.searchKey] },
+  serial: { create: createTailIndex, entryOf: serial => [serial.codes.map(serialKey)] },
+  customer: { create: createCustomerIndex, entryOf: each => [each.searchKey, each.phone] },
+};
+
+/** A feed item whose name is normalised, so that no later start has to do it. */
+export const withSearchKey = item =>
+  item.record && ['product', 'customer'].includes(item.type)
+    ? { ...item, record: { ...item.record, searchKey: searchKey(item.record.name) } }
+    : item;
+
+/** The search indexes of a copy. They fill in the background, or at the first search if sooner. */
+export const createFinders = (copy, { clock, onReady }) => {
+  const indexes = new Map();
+  let timer = null;
+
+  const put = (type, id, record) => {
+    if (!record || record.deleted) indexes.get(type).remove(id);
+    else indexes.get(type).put(id, ...INDEXED[type].entryOf(record));
+  };
+
+  const indexOf = type => {
+    if (!indexes.has(type)) {
+      indexes.set(type, INDEXED[type].create({ onReady }));
+      for (const record of copy.table(type).all()) put(type, record.id, record);
+    }
+    return indexes.get(type);
+  };
+
+  const warmUp = () => {
+    const type = Object.keys(INDEXED).find(each => !indexes.has(each));
+    if (!type) return;
+    const deadline = clock.now() + SLICE_MS;
+    let hasMore = true;
+    while (hasMore && clock.now() < deadline) hasMore = copy.table(type).parseNext();
+    if (!hasMore) indexOf(type);
+    timer = clock.setTimeout(warmUp, 0);
+  };
+
+  const stop = () => clock.clearTimeout(timer);
+  if (copy.isLoaded()) timer = clock.setTimeout(warmUp, WARM_UP_AFTER_MS);
+
+  return {
+    /** The ids that match typed text, best first. `unsynced` records are searched too. */
+    search: (type, query, limit, unsynced = []) => {
+      if (!query.trim()) return [];
+      const index = indexOf(type);
+      for (const record of unsynced) put(type, record.id, withSearchKey({ type, record }).record);
+      return index.search(query, limit);
+    },
+    update: changes => {
+      for (const type of indexes.keys()) {
+        changes.get(type)?.forEach((record, id) => put(type, id, record));
+      }
+    },
+    stop,
+  };
+};

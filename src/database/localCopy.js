@@ -1,0 +1,104 @@
+import { createListeners } from '../utilities/listeners.js';
+import {
+  HEAD_KEY,
+  chunkKey,
+  createTables,
+  emptyHead,
+  leaseStorage,
+  packParts,
+  partKey,
+  readCopy,
+  readParts,
+  removeLeftovers,
+} from './copyStorage.js';
+import { createReadCache } from './readCache.js';
+import { changesByTable } from './tableKinds.js';
+
+/**
+ * Opens the phone's copy of the shop for one scope. A pull's pages wait in a stored draft, and its
+ * last page commits the records, the cursor and the commands that they include in one write. Until
+ * then the copy shows what it showed before, even during a reload.
+ */
+export const openCopy = async (sharedStorage, scope) => {
+  const stored = await readCopy(sharedStorage, scope);
+  const storage = leaseStorage(sharedStorage, { isForeign: !stored });
+  const reads = createReadCache(storage);
+  const listeners = createListeners();
+  let head = stored?.head ?? emptyHead(scope);
+  let tables = stored?.tables ?? createTables();
+  let applied = new Set(head.applied);
+
+  const writeHead = async (changes, entries) => {
+    const next = { ...head, ...changes };
+    await storage.write({ ...entries, [HEAD_KEY]: JSON.stringify(next) });
+    return next;
+  };
+
+  const adopt = next => {
+    head = next;
+    applied = new Set(head.applied);
+  };
+
+  const draftBefore = page => {
+    if (page.reset) return { isFresh: true, parts: 0 };
+    return head.draft ?? { isFresh: head.cursor === null, parts: 0 };
+  };
+
+  const stage = async page => {
+    const { isFresh, parts } = draftBefore(page);
+    const texts = packParts(page.items);
+    const draft = { isFresh, parts: parts + texts.length, cursor: page.cursor };
+    const entries = Object.fromEntries(texts.map((text, index) => [partKey(parts + index), text]));
+    adopt(await writeHead({ draft }, entries));
+  };
+
+  const commit = async (page, { syncedAt, isWatched }) => {
+    const { isFresh, parts } = draftBefore(page);
+    const items = (await readParts(storage, parts)).concat(page.items);
+    if (isFresh) await reads.clear();
+
+    const target = isFresh ? createTables() : tables;
+    const changes = changesByTable(items, target);
+    const shapes = isFresh ? {} : { ...head.shapes };
+    const entries = {};
+    const plans = [...changes].map(([name, records]) => {
+      const plan = target[name].plan(records);
+      if (plan.texts.length > 0) shapes[name] = plan.shape;
+      for (const [index, text] of plan.texts) entries[chunkKey(name, index)] = text;
+      return plan;
+    });
+    const commandIds = items.filter(({ type }) => type === 'command').map(({ id }) => id);
+    const included = [...new Set(isFresh ? commandIds : head.applied.concat(commandIds))];
+    const next = await writeHead(
+      { cursor: page.cursor, syncedAt, shapes, applied: included.filter(isWatched), draft: null },
+      entries
+    );
+
+    plans.forEach(plan => plan.apply());
+    tables = target;
+    adopt(next);
+    if (isFresh || items.length > 0) listeners.notify({ isFresh, changes });
+    if (isFresh || parts > 0) await removeLeftovers(storage, head);
+  };
+
+  return {
+    scope,
+    reads,
+    table: name => tables[name],
+    isLoaded: () => head.cursor !== null,
+    syncedAt: () => head.syncedAt,
+    /** Whether the records already show what this command did. */
+    includes: clientId => applied.has(clientId),
+    /** Where the next page of the feed starts. */
+    cursor: () => head.draft?.cursor ?? head.cursor,
+    /** Whether a page belongs to a load from nothing, and not to changes since the last pull. */
+    isFresh: page => draftBefore(page).isFresh,
+    stage,
+    commit,
+    /** Notes commands that the records include, before they return to the queue. */
+    markIncluded: async clientIds =>
+      adopt(await writeHead({ applied: [...new Set([...applied, ...clientIds])] })),
+    subscribe: listeners.subscribe,
+    close: storage.end,
+  };
+};

@@ -1,0 +1,33 @@
+import { createTurns } from '../utilities/turns.js';
+
+const INDEX_KEY = 'reads';
+const MAX_ENTRIES = 100;
+const MAX_ENTRY_LENGTH = 200_000;
+
+const entryKey = name => `read/${name}`;
+
+/** The last answers to the most recent reads, for when the server is out of reach. */
+export const createReadCache = storage => {
+  const inTurn = createTurns();
+  const storedNames = async () => (await storage.readJson(INDEX_KEY)) ?? [];
+
+  const keep = async (name, text) => {
+    const names = [name, ...(await storedNames()).filter(other => other !== name)];
+    await storage.remove(names.slice(MAX_ENTRIES).map(entryKey));
+    await storage.write({
+      [entryKey(name)]: text,
+      [INDEX_KEY]: JSON.stringify(names.slice(0, MAX_ENTRIES)),
+    });
+  };
+
+  return {
+    /** The `{ data, cachedAt }` kept under a name, or null. */
+    get: name => inTurn(() => storage.readJson(entryKey(name))),
+    set: async (name, entry) => {
+      const text = JSON.stringify(entry);
+      if (text.length <= MAX_ENTRY_LENGTH) await inTurn(() => keep(name, text));
+    },
+    clear: () =>
+      inTurn(async () => storage.remove([...(await storedNames()).map(entryKey), INDEX_KEY])),
+  };
+};

@@ -1,0 +1,136 @@
+import { businessDay } from '../../domain/businessDay.js';
+import { daysOverdue } from '../../domain/contracts.js';
+import { createListeners } from '../utilities/listeners.js';
+import { createTables } from './copyStorage.js';
+import { createFinders } from './finders.js';
+import { createOverlay } from './overlay.js';
+import { stockId } from './tableKinds.js';
+
+const NO_TABLES = createTables();
+const NO_COPY = {
+  table: name => NO_TABLES[name],
+  isLoaded: () => false,
+  subscribe: () => () => {},
+};
+const NONE = [];
+
+/** Remembers `derive(list, key)` for as long as the list and the key stay the same. */
+const perList = derive => {
+  const results = new WeakMap();
+  return (list, key) => {
+    if (!results.has(list) || results.get(list).key !== key) {
+      results.set(list, { key, value: derive(list, key) });
+    }
+    return results.get(list).value;
+  };
+};
+
+const groupedBy = perList((list, field) => {
+  const groups = new Map();
+  for (const record of list) {
+    if (!groups.has(record[field])) groups.set(record[field], []);
+    groups.get(record[field]).push(record);
+  }
+  return groups;
+});
+
+const overdueOn = perList((contracts, today) =>
+  contracts
+    .filter(contract => daysOverdue(contract, today) > 0)
+    .sort((one, other) => Date.parse(one.nextDueDate) - Date.parse(other.nextDueDate))
+);
+
+/**
+ * What the screens read: the copy with this phone's own commands already counted. A record that a
+ * command touched has `pending: true`. `countedCommands()` gives those that the copy does not show.
+ */
+export const createShop = ({ clock, countedCommands }) => {
+  const listeners = createListeners();
+  let copy = NO_COPY;
+  let finders = createFinders(copy, { clock });
+  let unsubscribe = () => {};
+  let overlay = null;
+  let isCurrent = false;
+  let version = 0;
+
+  const changed = () => {
+    isCurrent = false;
+    version += 1;
+    listeners.notify();
+  };
+
+  const reset = () => {
+    finders.stop();
+    finders = createFinders(copy, { clock, onReady: changed });
+    overlay = null;
+    changed();
+  };
+
+  const onPulled = ({ isFresh, changes }) => {
+    if (isFresh) return reset();
+    finders.update(changes);
+    overlay = null;
+    changed();
+  };
+
+  const view = () => {
+    if (!isCurrent) {
+      const commands = countedCommands();
+      if (!overlay?.extendTo(commands)) {
+        overlay = createOverlay(copy);
+        overlay.extendTo(commands);
+      }
+      isCurrent = true;
+    }
+    return overlay;
+  };
+
+  const get = (type, id) => view().get(type, id);
+  const all = type => view().all(type);
+  const today = () => businessDay(clock.now());
+
+  const searchIn = type => (query, limit) =>
+    finders
+      .search(type, query, limit, view().added(type))
+      .map(id => get(type, id))
+      .filter(Boolean);
+
+  const ownerOf = (table, keys) => keys.map(key => get(table, key)?.owner).find(Boolean);
+
+  const findCode = ({ serialKeys, barcodeKeys }) => {
+    const serial = get('serial', ownerOf('serialCode', serialKeys));
+    const product = get('product', serial?.productId ?? ownerOf('barcode', barcodeKeys));
+    if (!product) return null;
+    return serial ? { serial, product } : { product };
+  };
+
+  const shop = {
+    get,
+    all,
+    company: () => all('company')[0] ?? null,
+    stock: (productId, warehouseId) => get('stock', stockId(productId, warehouseId))?.qty ?? 0,
+    serialsOf: productId => groupedBy(all('serial'), 'productId').get(productId) ?? NONE,
+    contractsOf: customerId => groupedBy(all('contract'), 'customerId').get(customerId) ?? NONE,
+    todayTotal: () => get('day', today())?.total ?? 0,
+    /** Longest overdue first. */
+    overdueContracts: () => overdueOn(all('contract'), today()),
+    searchProducts: searchIn('product'),
+    searchCustomers: searchIn('customer'),
+    searchSerials: searchIn('serial'),
+    findCode,
+    customerByPhone: phone =>
+      (phone && all('customer').find(each => each.phone === phone && !each.deleted)) || null,
+    subscribe: listeners.subscribe,
+    /** A number that changes whenever an answer above may have. */
+    version: () => version,
+  };
+
+  const showCopy = next => {
+    unsubscribe();
+    copy = next ?? NO_COPY;
+    unsubscribe = copy.subscribe(onPulled);
+    reset();
+  };
+
+  return { shop, showCopy, recount: changed };
+};

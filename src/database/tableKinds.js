@@ -1,0 +1,66 @@
+import { barcodeKey, serialKey } from '../../domain/codes.js';
+
+/** The id of a product's balance in a warehouse. */
+export const stockId = (productId, warehouseId) => `${productId}:${warehouseId}`;
+
+const byId = perChunk => ({ idOf: record => record.id, perChunk });
+
+/**
+ * The copy's tables. Those that a sale changes have small chunks, to write little; the others have
+ * large ones, to start with few reads. A review can hold a whole sale.
+ */
+export const TABLE_KINDS = {
+  company: byId(256),
+  warehouse: byId(256),
+  employee: byId(256),
+  account: byId(256),
+  supplier: byId(256),
+  day: byId(64),
+  review: byId(4),
+  product: byId(512),
+  customer: byId(256),
+  serial: byId(256),
+  contract: byId(128),
+  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 256 },
+  barcode: byId(2048),
+  serialCode: byId(2048),
+};
+
+// Stored like records, so that the first scan parses one chunk of codes and not the catalogue.
+const CODE_TABLES = [
+  {
+    name: 'barcode',
+    type: 'product',
+    keysOf: ({ barcode, deleted }) => (barcode && !deleted ? [barcodeKey(barcode)] : []),
+  },
+  { name: 'serialCode', type: 'serial', keysOf: ({ codes }) => codes.map(serialKey) },
+];
+
+const codeChanges = ({ name, type, keysOf }, changes, tables) => {
+  const owners = new Map();
+  changes.forEach((_, id) => {
+    const before = tables[type].get(id);
+    for (const key of before ? keysOf(before) : []) {
+      if (tables[name].get(key)?.owner === id) owners.set(key, null);
+    }
+  });
+  changes.forEach((record, id) => {
+    for (const key of record ? keysOf(record) : []) owners.set(key, id);
+  });
+  const moved = [...owners].filter(([key, owner]) => tables[name].get(key)?.owner !== owner);
+  return new Map(moved.map(([key, owner]) => [key, owner && { id: key, owner }]));
+};
+
+/** Feed items as a map of table name to its changes, the code tables' included. */
+export const changesByTable = (items, tables) => {
+  const changes = new Map();
+  for (const { type, id, record } of items) {
+    if (!TABLE_KINDS[type]) continue;
+    if (!changes.has(type)) changes.set(type, new Map());
+    changes.get(type).set(id, record);
+  }
+  for (const codeTable of CODE_TABLES.filter(({ type }) => changes.has(type))) {
+    changes.set(codeTable.name, codeChanges(codeTable, changes.get(codeTable.type), tables));
+  }
+  return changes;
+};

@@ -1,0 +1,154 @@
+import { signedOutError } from '../api/client.js';
+import { openCopy } from '../database/localCopy.js';
+import { createShop } from '../database/shop.js';
+import { createListeners } from '../utilities/listeners.js';
+import { oneAtATime } from '../utilities/turns.js';
+import { pullChanges } from './pull.js';
+import { createScheduler } from './scheduler.js';
+import { createSender } from './sender.js';
+import { createServerReads } from './serverReads.js';
+import { createSyncRound } from './syncRound.js';
+import { createStatus } from './syncStatus.js';
+
+/** What a copy belongs to. When any part of it changes, the copy is loaded anew. */
+export const scopeOf = (serverUrl, { companyId, role, warehouseId }) =>
+  [serverUrl, companyId, role, warehouseId ?? ''].join(' ');
+
+/** Keeps the signed-in employee's copy and queue in step with the server. */
+export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) => {
+  const status = createStatus(onStatus);
+  const pulled = createListeners();
+  const ownRecord = createListeners();
+  let active = null;
+
+  const current = () => {
+    if (!active) throw signedOutError();
+    return active;
+  };
+  const isOnline = () => status.get().isOnline;
+  const isIncluded = clientId => Boolean(active?.copy.includes(clientId));
+  const sender = createSender({ outbox, clock, isOnline, isIncluded });
+
+  const countedCommands = () =>
+    outbox
+      .openOf(active?.employee.companyId)
+      .filter(({ clientId, answer }) => !answer?.held && !isIncluded(clientId));
+  const { shop, showCopy, recount } = createShop({ clock, countedCommands });
+
+  const pending = () =>
+    active
+      ? sender.statesFor(active.employee).filter(({ command }) => !isIncluded(command.clientId))
+      : [];
+
+  shop.subscribe(() => {
+    const states = pending();
+    const setAsideCount = states.filter(({ state }) => state === 'setAside').length;
+    status.set({ pendingCount: states.length, setAsideCount });
+  });
+  outbox.subscribe(recount);
+  client.onReachability(isReached => status.set({ isOnline: isReached }));
+
+  const showCopyStatus = copy =>
+    status.set({ isLoaded: copy.isLoaded(), lastSyncAt: copy.syncedAt(), progress: null });
+
+  const pull = oneAtATime(async () => {
+    const actor = current();
+    const onPage = ({ items, progress }) => {
+      if (actor !== active) return;
+      if (progress) status.set({ progress });
+      const own = items.find(({ type, id }) => type === 'employee' && id === actor.employee.id);
+      if (!own?.record) return;
+      // A new role's records must not enter the old role's copy.
+      if (scopeOf(actor.serverUrl, own.record) !== actor.copy.scope) actor.copy.close();
+      ownRecord.notify(own.record);
+    };
+    const hasNews = await pullChanges({ ...actor, outbox, clock, onPage });
+    if (actor !== active) return;
+    showCopyStatus(actor.copy);
+    pulled.notify(hasNews);
+  });
+
+  const round = createSyncRound({ pull, sender, clock, current });
+  const scheduler = createScheduler({
+    clock,
+    hasBacklog: () => Boolean(active) && sender.hasBacklog(active.employee),
+    round: async () => {
+      const actor = active;
+      try {
+        // The steady pull is not worth a spinner.
+        if (!status.get().isLoaded || status.get().pendingCount > 0) status.set({ isBusy: true });
+        const hasMore = await round.run();
+        status.set({ isBusy: hasMore, problem: null });
+        return hasMore;
+      } catch (error) {
+        status.set({
+          isBusy: false,
+          problem: actor === active ? (error.code ?? 'internal') : null,
+        });
+        throw error;
+      }
+    },
+  });
+
+  const leave = () => {
+    scheduler.stop();
+    client.setSession(null);
+    active?.copy.close();
+    active = null;
+    showCopy(null);
+    status.set({ isLoaded: false, isBusy: false, lastSyncAt: null, progress: null, problem: null });
+  };
+
+  const enter = async ({ serverUrl, token, employee }) => {
+    leave();
+    const copy = await openCopy(copyStorage, scopeOf(serverUrl, employee));
+    client.setSession({ serverUrl, token });
+    active = { serverUrl, employee, copy, request: client.pinned() };
+    showCopy(copy);
+    showCopyStatus(copy);
+    scheduler.start();
+  };
+
+  const thenSync = async work => {
+    try {
+      return await work(current());
+    } finally {
+      scheduler.wake();
+    }
+  };
+
+  return {
+    shop,
+    enter,
+    leave,
+    pending,
+    read: createServerReads({ clock, isOnline, current }),
+    submit: draft => thenSync(actor => sender.submit(actor, draft)),
+    retry: clientId => thenSync(actor => sender.retry(actor, clientId)),
+    sendForMaker: clientId => thenSync(actor => sender.sendForMaker(actor, clientId)),
+    write: async (method, path, content) => {
+      const record = await current().request(method, path, content);
+      // The write stands even if the copy can only show it later.
+      await pull().catch(() => {});
+      return record;
+    },
+    syncNow: () => {
+      if (active) status.set({ isBusy: true });
+      round.retrySoon();
+      return scheduler.wake();
+    },
+    setConnected: isConnected => {
+      if (isConnected) {
+        scheduler.wake();
+      } else {
+        status.set({ isOnline: false });
+        client.abandonAll();
+      }
+    },
+    setForeground: scheduler.setForeground,
+    /** Calls back after each pull, with whether the shop has moved on since the one before. */
+    onPulled: pulled.subscribe,
+    /** Calls back with the signed-in employee's own record when the feed brings it. */
+    onOwnRecord: ownRecord.subscribe,
+  };
+};

@@ -1,0 +1,131 @@
+import { inBatches } from '../utilities/inBatches.js';
+import { createListeners } from '../utilities/listeners.js';
+import {
+  COMMAND_FORMAT,
+  byOrder,
+  expiredAmong,
+  openKey,
+  parseSettledKey,
+  readOutbox,
+  settledKey,
+} from './outboxStorage.js';
+
+const COMMANDS_PER_WRITE = 100;
+
+const entriesOf = (commands, keyOf) =>
+  Object.fromEntries(commands.map(command => [keyOf(command), JSON.stringify(command)]));
+
+const ownOpenKey = ({ clientId }) => openKey(clientId);
+
+/**
+ * Every command made on this phone, under a key of its own. A command is open until the server has
+ * answered it and the copy shows its result. It is then settled, and kept for a week in case the
+ * server is restored from a backup. A move writes the new key before it removes the old one.
+ */
+export const createOutbox = ({ storage, clock }) => {
+  const listeners = createListeners();
+  const live = new Set();
+  let open = new Map();
+  let settled = new Map();
+  let lastOrder = 0;
+
+  const write = commands => storage.write(entriesOf(commands, ownOpenKey));
+
+  const load = async () => {
+    const stored = await readOutbox(storage);
+    open = new Map(stored.open.map(command => [command.clientId, command]));
+    settled = new Map(stored.settled.map(entry => [entry.clientId, entry]));
+    lastOrder = Math.max(stored.open.at(-1)?.order ?? 0, stored.settled.at(-1)?.order ?? 0);
+  };
+
+  const add = async (fields, { isLive }) => {
+    lastOrder += 1;
+    const command = { format: COMMAND_FORMAT, order: lastOrder, ...fields };
+    await write([command]);
+    if (isLive) live.add(command.clientId);
+    open.set(command.clientId, command);
+    listeners.notify();
+    return command;
+  };
+
+  const update = (clientId, changes) => {
+    const command = { ...open.get(clientId), ...changes };
+    open.set(clientId, command);
+    live.delete(clientId);
+    // If this note is lost, the command is sent once more after a restart, which does no harm.
+    write([command]).catch(() => {});
+    listeners.notify();
+  };
+
+  const discard = async clientId => {
+    await storage.remove([openKey(clientId)]);
+    open.delete(clientId);
+    live.delete(clientId);
+    listeners.notify();
+  };
+
+  const forget = async entries => {
+    await storage.remove(entries.map(({ key }) => key));
+    for (const { clientId } of entries) settled.delete(clientId);
+  };
+
+  const settle = async commands => {
+    const now = clock.now();
+    const keyOf = command => settled.get(command.clientId)?.key ?? settledKey(command, now);
+    for (const batch of inBatches(commands, COMMANDS_PER_WRITE)) {
+      await storage.write(entriesOf(batch, keyOf));
+      for (const command of batch) settled.set(command.clientId, parseSettledKey(keyOf(command)));
+      await storage.remove(batch.map(ownOpenKey));
+      for (const { clientId } of batch) open.delete(clientId);
+    }
+    if (commands.length > 0) await forget(expiredAmong([...settled.values()]));
+  };
+
+  const find = async clientId => {
+    if (open.has(clientId)) return open.get(clientId);
+    return settled.has(clientId) ? storage.readJson(settled.get(clientId).key) : null;
+  };
+
+  // All in one write, so that the sender never meets a sale before the customer made for it.
+  const reopen = async clientIds => {
+    const found = await Promise.all(clientIds.map(find));
+    const commands = found.map(({ answer, ...command }) => ({
+      ...command,
+      at: answer?.at ?? command.at,
+    }));
+    await write(commands);
+    const all = [...open.values(), ...commands].sort(byOrder);
+    open = new Map(all.map(command => [command.clientId, command]));
+    listeners.notify();
+  };
+
+  const ofCompany = (entries, companyId) =>
+    [...entries.values()].filter(entry => entry.companyId === companyId);
+
+  return {
+    load,
+    /** Whether a command was stored here and not refused. */
+    has: clientId => open.has(clientId) || settled.has(clientId),
+    isOpen: clientId => open.has(clientId),
+    find,
+    /** A company's open commands, oldest first, less one whose maker still waits for its answer. */
+    openOf: companyId => ofCompany(open, companyId).filter(({ clientId }) => !live.has(clientId)),
+    /** The clientIds of all that is kept for a company. */
+    idsOf: companyId =>
+      [...ofCompany(open, companyId), ...ofCompany(settled, companyId)].map(each => each.clientId),
+    /** Stores a command. A live one is not pending until `release`, as it may yet be refused. */
+    add,
+    release: clientId => {
+      live.delete(clientId);
+      listeners.notify();
+    },
+    discard,
+    answer: (clientId, answer) => update(clientId, { answer, problem: null }),
+    setAside: (clientId, { code, message, details }) =>
+      update(clientId, { problem: { code, message, details } }),
+    settle,
+    /** Returns answered commands to the queue, in their first order and at the server's time. */
+    reopen,
+    subscribe: listeners.subscribe,
+  };
+};

@@ -1,0 +1,51 @@
+import { oneAtATime } from '../utilities/turns.js';
+
+const PULL_EVERY_MS = 10_000;
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = 30_000;
+
+/**
+ * Runs `round` when woken, and again by itself: at once while it resolves true, after a growing
+ * wait while it fails, and steadily in the foreground. In the background only a backlog runs it.
+ */
+export const createScheduler = ({ round, hasBacklog, clock }) => {
+  let isRunning = false;
+  let isForeground = true;
+  let retryDelay = FIRST_RETRY_MS;
+  let timer = null;
+
+  const runRounds = async () => {
+    try {
+      while (isRunning && (await round()));
+      retryDelay = FIRST_RETRY_MS;
+      return PULL_EVERY_MS;
+    } catch {
+      const delay = retryDelay;
+      retryDelay = Math.min(delay * 2, LAST_RETRY_MS);
+      return delay;
+    }
+  };
+
+  const wake = oneAtATime(async () => {
+    clock.clearTimeout(timer);
+    const delay = await runRounds();
+    if (isRunning && (isForeground || hasBacklog())) timer = clock.setTimeout(wake, delay);
+  });
+
+  return {
+    wake,
+    start: () => {
+      isRunning = true;
+      retryDelay = FIRST_RETRY_MS;
+      wake();
+    },
+    stop: () => {
+      isRunning = false;
+      clock.clearTimeout(timer);
+    },
+    setForeground: value => {
+      isForeground = value;
+      if (isForeground) wake();
+    },
+  };
+};
