@@ -1,0 +1,93 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { usePendingCommands } from '../../hooks/usePendingCommands.js';
+import { useShop } from '../../hooks/useShop.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
+import { StateMessage } from '../../widgets/StateMessage.js';
+import { QueryList } from '../parts/QueryList.js';
+import { useFormat } from '../parts/useFormat.js';
+import { CashOpButtons } from './CashOpButtons.js';
+import { pendingCashOps } from './pendingCashOps.js';
+
+const useHistoryColumns = currency => {
+  const { t } = useTranslation('money');
+  const format = useFormat();
+  const accounts = useShop(shop => shop.all('account'), []);
+
+  return useMemo(() => {
+    const nameOf = id => accounts.find(account => account.id === id)?.name;
+    const titleOf = ({ type, category, refId, delta, fromAccountId, toAccountId }) => {
+      if (type === 'transfer') {
+        return delta < 0
+          ? t('cash.transferTo', { name: nameOf(toAccountId) })
+          : t('cash.transferFrom', { name: nameOf(fromAccountId) });
+      }
+      // A category that was typed stays as it was typed.
+      return refId ? t(`cash.categories.${category}`) : category;
+    };
+    return [
+      {
+        key: 'what',
+        text: titleOf,
+        subtext: ({ at, byName, note }) =>
+          [format.time(at), byName, note].filter(Boolean).join(' · '),
+        tag: ({ overdraftBy }) => overdraftBy && { label: t('overdraft.allowed'), tone: 'bad' },
+      },
+      {
+        key: 'amount',
+        align: 'right',
+        text: ({ delta }) => `${delta > 0 ? '+' : ''}${format.money(delta, currency)}`,
+        tone: ({ delta }) => (delta > 0 ? 'good' : undefined),
+      },
+    ];
+  }, [t, format, accounts, currency]);
+};
+
+/** One account: its balance, and all that went in or out, newest first. */
+export const AccountHistoryPage = ({ navigation, route }) => {
+  const { accountId } = route.params;
+  const { t } = useTranslation('money');
+  const format = useFormat();
+  const account = useShop(shop => shop.get('account', accountId), [accountId]);
+  const query = usePagedQuery('/cash-ops', { accountId });
+  const commands = usePendingCommands();
+  const columns = useHistoryColumns(account?.currency);
+  const dayOf = useCallback(row => format.date(row.at), [format]);
+  const posted = query.items;
+  const title = account?.name;
+
+  const rows = useShop(
+    shop => [...pendingCashOps(shop, commands, accountId, posted), ...posted],
+    [commands, accountId, posted]
+  );
+
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  if (!account) return <StateMessage text={t('errors:codes.not_found')} />;
+
+  const balance = (
+    <DetailLine
+      strong
+      label={t('cash.balance')}
+      value={format.money(account.balance, account.currency)}
+      tone={account.balance < 0 ? 'bad' : undefined}
+    />
+  );
+
+  return (
+    <PageFrame header={balance} footer={account.active && <CashOpButtons accountId={accountId} />}>
+      <QueryList
+        query={query}
+        items={rows}
+        columns={columns}
+        sectionOf={dayOf}
+        empty={{ icon: 'history', text: t('cash.noHistory'), hint: t('cash.noHistoryHint') }}
+      />
+    </PageFrame>
+  );
+};

@@ -1,0 +1,51 @@
+import { convert } from '../../../domain/money.js';
+
+const transferLegs = ({ accountId, toAccountId, amount, rate, note }, shop) => {
+  const [from, to] = [accountId, toAccountId].map(id => shop.get('account', id));
+  const shared = { type: 'transfer', fromAccountId: accountId, toAccountId, note };
+  // The server holds a transfer whose account is gone, so nothing will arrive.
+  if (!from || !to) return [];
+  return [
+    { ...shared, accountId, delta: -amount },
+    { ...shared, accountId: toAccountId, delta: convert(amount, from.currency, to.currency, rate) },
+  ];
+};
+
+/** For each kind of command, the cash operations that the server will write for it. */
+const CASH_OPS_OF = {
+  cashOp: ({ body }, shop) =>
+    body.type === 'transfer'
+      ? transferLegs(body, shop)
+      : [{ ...body, delta: body.type === 'income' ? body.amount : -body.amount }],
+
+  payment: ({ body: { kind, refId, accountId, amount, note } }) => [
+    { category: kind, refId, accountId, note, delta: kind === 'supplier' ? -amount : amount },
+  ],
+
+  sale: ({ preview: { id: refId, tenders, change } }) => [
+    ...(change ? [{ ...change, category: 'change', refId, delta: -change.amount }] : []),
+    ...tenders.map(tender => ({ ...tender, category: 'sale', refId, delta: tender.amount })),
+  ],
+};
+
+/** The rows, newest first, that waiting commands will add to an account's `posted` history. */
+export const pendingCashOps = (shop, commands, accountId, posted) => {
+  // The server may have a command whose answer was lost.
+  const known = new Set(posted.flatMap(({ clientId, refId }) => [clientId, refId]));
+  return commands
+    .filter(
+      ({ kind, clientId, body }) => CASH_OPS_OF[kind] && !known.has(clientId) && !known.has(body.id)
+    )
+    .reverse()
+    .flatMap(command =>
+      CASH_OPS_OF[command.kind](command, shop)
+        .filter(row => row.accountId === accountId)
+        .map((row, index) => ({
+          ...row,
+          id: `${command.clientId} ${index}`,
+          at: command.at,
+          byName: command.makerName,
+          pending: true,
+        }))
+    );
+};

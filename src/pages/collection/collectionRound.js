@@ -1,0 +1,13 @@
+import { daysOverdue } from '../../../domain/contracts.js';
+
+/**
+ * The contracts to visit, longest overdue first. One that a waiting payment has brought up to date
+ * stays, at the end, until the server has that payment.
+ */
+export const collectionRound = (shop, waitingPayments, today) => {
+  const paidIds = new Set(waitingPayments.map(({ body }) => body.refId));
+  const upToDate = [...paidIds]
+    .map(id => shop.get('contract', id))
+    .filter(contract => contract && daysOverdue(contract, today) === 0);
+  return [...shop.overdueContracts(), ...upToDate];
+};

@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { contractRemaining, scheduleOn } from '../../../domain/contracts.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { useShop } from '../../hooks/useShop.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { FullSheet } from '../../widgets/FullSheet.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
+import { PaymentForm } from '../parts/PaymentForm.js';
+import { QueryView } from '../parts/QueryView.js';
+import { ScheduleTable } from '../parts/ScheduleTable.js';
+import { useToday } from '../parts/useToday.js';
+import { ContractGoods } from './ContractGoods.js';
+import { ContractPayments } from './ContractPayments.js';
+import { ContractSummary } from './ContractSummary.js';
+import { useContractWords } from './useContractWords.js';
+
+/** One contract with its schedule and payments. An open one is read from the phone's copy. */
+export const ContractDetailPage = ({ navigation, route }) => {
+  const { contractId } = route.params;
+  const { t } = useTranslation('money');
+  const words = useContractWords();
+  const today = useToday();
+  const copied = useShop(shop => shop.get('contract', contractId), [contractId]);
+  const isUnsent = copied?.number === null;
+  const query = useQuery(isUnsent ? null : `/contracts/${contractId}`);
+  const [isPaying, setIsPaying] = useState(false);
+  const contract = copied ?? query.data;
+  const title = contract && words.title(contract);
+
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  if (!contract) return <QueryView query={query} />;
+
+  const stopPaying = () => setIsPaying(false);
+  const footer = copied && contractRemaining(copied) > 0 && (
+    <ActionButton icon="cash-plus" label={t('payment.accept')} onPress={() => setIsPaying(true)} />
+  );
+
+  return (
+    <>
+      <PageFrame scroll footer={footer}>
+        {contract.pending && (
+          <NoticeBanner tone="accent" icon="clock-outline" text={t('contract.pending')} />
+        )}
+        <ContractSummary contract={contract} />
+        <DetailSection title={t('contract.schedule')}>
+          <ScheduleTable schedule={scheduleOn(contract, today)} />
+        </DetailSection>
+        <ContractPayments contractId={contractId} query={query} />
+        {query.data && <ContractGoods lines={query.data.lines} saleId={contract.saleId} />}
+      </PageFrame>
+      {isPaying && (
+        <FullSheet title={t('payment.accept')} onClose={stopPaying}>
+          <PaymentForm kind="contract" refId={contractId} onDone={stopPaying} />
+        </FullSheet>
+      )}
+    </>
+  );
+};

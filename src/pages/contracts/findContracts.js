@@ -1,0 +1,26 @@
+import { contractStatus } from '../../../domain/contracts.js';
+
+const MOST_CUSTOMERS = 200;
+
+// One that has no number yet is the newest of all.
+const placeOf = contract => contract.number ?? Number.MAX_SAFE_INTEGER;
+
+const matcher = (shop, { text, status, today }) => {
+  const customers = text ? shop.searchCustomers(text, MOST_CUSTOMERS) : [];
+  const customerIds = new Set(customers.map(customer => customer.id));
+  return contract =>
+    (!text || String(contract.number) === text || customerIds.has(contract.customerId)) &&
+    (!status || contractStatus(contract, today) === status);
+};
+
+/**
+ * The contracts with a `status` and a number or customer that `text` names, newest first: those that
+ * the server has `listed` with this phone's unsent work counted, or else those of the phone's copy.
+ */
+export const findContracts = (shop, filter, listed) => {
+  const own = shop.all('contract').filter(contract => !listed || contract.pending);
+  const untouched = (listed ?? []).filter(({ id }) => !shop.get('contract', id)?.pending);
+  return [...own.filter(matcher(shop, filter)), ...untouched].sort(
+    (one, other) => placeOf(other) - placeOf(one)
+  );
+};

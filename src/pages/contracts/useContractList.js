@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { useShop } from '../../hooks/useShop.js';
+import { useQueryWords } from '../parts/useQueryWords.js';
+import { useToday } from '../parts/useToday.js';
+import { findContracts } from './findContracts.js';
+
+/**
+ * A `RecordList`'s props for the contracts that match. The phone's copy, which holds the open ones,
+ * answers at once and offline; the server's list, which has the finished ones too, takes over.
+ */
+export const useContractList = (text, status) => {
+  const { t } = useTranslation('money');
+  const today = useToday();
+  const query = usePagedQuery('/contracts', { q: text || undefined, status: status ?? undefined });
+  const { errorText } = useQueryWords(query);
+  const isOffline = Boolean(query.cachedAt) || query.error?.code === 'offline';
+  const listed = isOffline || query.items.length === 0 ? null : query.items;
+
+  const items = useShop(
+    shop => findContracts(shop, { text, status, today }, listed),
+    [listed, text, status, today]
+  );
+
+  return {
+    items,
+    loading: query.loadingMore || (query.loading && items.length === 0),
+    errorText: isOffline ? null : errorText,
+    staleText: isOffline ? t('contract.offline') : null,
+    onRefresh: query.reload,
+    onEndReached: query.loadMore,
+  };
+};

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from './useFormat.js';
+
+/** The columns of a list of payments. */
+export const usePaymentColumns = () => {
+  const { t } = useTranslation('money');
+  const format = useFormat();
+  return useMemo(
+    () => [
+      {
+        key: 'when',
+        text: payment => format.dateTime(payment.at),
+        subtext: ({ accountName, byName, note }) =>
+          [accountName, byName, note].filter(Boolean).join(' · '),
+      },
+      {
+        key: 'amount',
+        align: 'right',
+        text: payment => format.money(payment.amount, payment.currency),
+        subtext: ({ currency, amountUzs }) =>
+          currency === 'USD' && amountUzs ? format.money(amountUzs) : undefined,
+        tag: payment => (payment.voided ? { label: t('voided'), tone: 'bad' } : undefined),
+      },
+    ],
+    [t, format]
+  );
+};
