@@ -6,13 +6,15 @@ import access from './access.json';
 import common from './common.json';
 import errors from './errors.json';
 import history from './history.json';
+import home from './home.json';
 import money from './money.json';
+import reviews from './reviews.json';
 import sale from './sale.json';
 import setup from './setup.json';
 import stock from './stock.json';
 import sync from './sync.json';
 
-const TOPICS = { access, common, errors, history, money, sale, setup, stock, sync };
+const TOPICS = { access, common, errors, history, home, money, reviews, sale, setup, stock, sync };
 
 /** The app's languages, each under its own name for itself. */
 export const LANGUAGE_LABELS = { uz: 'Oʻzbekcha', ru: 'Русский', en: 'English' };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../ActionButton.js';
+import { ButtonRow } from '../ButtonRow.js';
 import { NoticeBanner } from '../NoticeBanner.js';
 import { PageFrame } from '../PageFrame.js';
 import { FormFields } from './FormFields.js';
@@ -13,14 +14,17 @@ const resolve = (slot, form) =>
  * A whole form from fields declared as data, with its button fixed below. What `onSubmit` throws is
  * shown at the field that it names, or above the button, and everything typed stays.
  */
-export const DeclaredForm = ({ submitLabel, above, below, ...options }) => {
+export const DeclaredForm = ({ submitLabel, otherAction, above, below, ...options }) => {
   const { t } = useTranslation('common');
   const form = useDeclaredForm(options);
 
   const footer = (
     <>
       {form.failureText ? <NoticeBanner tone="bad" text={form.failureText} /> : null}
-      <ActionButton label={submitLabel ?? t('save')} busy={form.isSaving} onPress={form.submit} />
+      <ButtonRow>
+        {otherAction}
+        <ActionButton label={submitLabel ?? t('save')} busy={form.isSaving} onPress={form.submit} />
+      </ButtonRow>
     </>
   );
 

@@ -29,7 +29,9 @@ export const findFieldProblems = ({ fields, values, refusals, t }) => {
   );
 };
 
-const describeIssue = ({ code, origin, minimum, maximum, inclusive }, t) => {
+const describeIssue = ({ code, origin, minimum, maximum, inclusive, params }, t) => {
+  if (params?.reason === 'required' || (origin === 'string' && minimum === 1))
+    return t('problem.required');
   const isText = origin === 'string';
   if (code === 'too_big') {
     return isText ? t('problem.tooLong', { maximum }) : t('numberProblem.tooLarge');

@@ -36,7 +36,7 @@ export const useDeclaredForm = ({
   const change = (name, value, refusal) => {
     setValues(current => {
       const next = { ...current, [name]: value };
-      return { ...next, ...derive?.(next, name) };
+      return { ...next, ...derive?.(next, name, current) };
     });
     setRefusals(current => ({ ...current, [name]: refusal }));
     setFailure(null);

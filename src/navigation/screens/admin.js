@@ -1,0 +1,12 @@
+import { HomePage } from '../../pages/home/HomePage.js';
+import { ReviewsPage } from '../../pages/reviews/ReviewsPage.js';
+import { SetupPage } from '../../pages/setup/SetupPage.js';
+import { PendingPage } from '../../pages/sync/PendingPage.js';
+
+/** Home, and the screens that look after the shop and its sync. Every role has the `home` section. */
+export const ADMIN_SCREENS = [
+  { name: 'Home', component: HomePage, sections: ['home'] },
+  { name: 'Pending', component: PendingPage, sections: ['home'], title: 'sync:pendingTitle' },
+  { name: 'Setup', component: SetupPage, sections: ['setup'] },
+  { name: 'Reviews', component: ReviewsPage, sections: ['reviews'] },
+];

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { disableBiometrics, enableBiometrics, signOut } from '../../actions/session.js';
+import {
+  selectBiometricsEnrolled,
+  selectBiometricsOn,
+  selectEmployee,
+} from '../../selectors/session.js';
+import { selectPendingCount } from '../../selectors/sync.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { SwitchField } from '../../widgets/fields/SwitchField.js';
+import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { StatusTag } from '../../widgets/StatusTag.js';
+import { LanguageToggle } from '../parts/LanguageToggle.js';
+import { useAttempt } from '../parts/useAttempt.js';
+
+/** Who is signed in, with their language, biometric unlock and sign-out. */
+export const EmployeeSection = () => {
+  const { t } = useTranslation('access');
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const employee = useSelector(selectEmployee);
+  const isEnrolled = useSelector(selectBiometricsEnrolled);
+  const isUnlockOn = useSelector(selectBiometricsOn);
+  const pending = useSelector(selectPendingCount);
+
+  const leave = async () => {
+    const question = {
+      title: t('signOutQuestion'),
+      text: t('signOutPending', { pending }),
+      confirmLabel: t('signOut'),
+    };
+    if (pending === 0 || (await confirm(question))) await attempt(signOut());
+  };
+
+  return (
+    <DetailSection
+      title={employee.name}
+      aside={<StatusTag label={t(`common:roles.${employee.role}`)} />}
+    >
+      {(isEnrolled || isUnlockOn) && (
+        <SwitchField
+          label={t('biometricUnlock')}
+          value={isUnlockOn}
+          onChange={isOn => attempt(isOn ? enableBiometrics() : disableBiometrics())}
+        />
+      )}
+      <LanguageToggle />
+      <ActionButton variant="text" icon="power" label={t('signOut')} onPress={leave} />
+    </DetailSection>
+  );
+};

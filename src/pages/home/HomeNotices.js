@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useScreens } from '../../hooks/useScreens.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { useNeedsSetup } from '../parts/useNeedsSetup.js';
+import { useSyncSummary } from '../sync/useSyncSummary.js';
+
+/** Banners for unsent work, for the owner's reviews, and for a shop that cannot sell yet. */
+export const HomeNotices = ({ reviewCount }) => {
+  const { t } = useTranslation('home');
+  const { canOpen, openScreen } = useScreens();
+  const sync = useSyncSummary();
+  const needsSetup = useNeedsSetup() && canOpen('Setup');
+
+  const notices = [
+    sync.status !== 'synced' && { route: 'Pending', icon: sync.icon, text: sync.text },
+    reviewCount > 0 && { route: 'Reviews', text: t('toReview', { waiting: reviewCount }) },
+    needsSetup && { route: 'Setup', icon: 'cog-outline', text: t('setup:firstSteps') },
+  ];
+
+  return notices
+    .filter(Boolean)
+    .map(({ route, ...notice }) => (
+      <NoticeBanner key={route} tone="accent" {...notice} onPress={() => openScreen(route)} />
+    ));
+};

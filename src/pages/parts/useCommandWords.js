@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { linesTotal } from '../../../domain/money.js';
+import { useShop } from '../../hooks/useShop.js';
+import { useFormat } from './useFormat.js';
+
+const titleOf = ({ kind, body }, t) => {
+  if (kind === 'sale') return t('command.sale', { reference: body.reference ?? '' }).trim();
+  if (kind === 'payment') return t(`command.payment.${body.kind}`);
+  if (kind === 'cashOp') return t(`command.cashOp.${body.type}`);
+  return t('command.customer', { name: body.name });
+};
+
+/** Names a queued or reviewed `{ kind, body }` command: `{ title, amount }`, both in words. */
+export const useCommandWords = () => {
+  const { t } = useTranslation('sync');
+  const format = useFormat();
+  const accounts = useShop(shop => shop.all('account'), []);
+
+  return useCallback(
+    command => {
+      const { kind, body } = command;
+      const title = titleOf(command, t);
+      if (kind === 'customer') return { title };
+      if (kind === 'sale') {
+        return { title, amount: format.money(linesTotal(body.lines), body.currency) };
+      }
+      const account = accounts.find(({ id }) => id === body.accountId);
+      return { title, amount: format.money(body.amount, account?.currency) };
+    },
+    [t, format, accounts]
+  );
+};

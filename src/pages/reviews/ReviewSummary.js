@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { lineTotal } from '../../../domain/money.js';
+import { useServices } from '../../hooks/useServices.js';
+import { AppText } from '../../widgets/AppText.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { useCommandWords } from '../parts/useCommandWords.js';
+import { useErrorText } from '../parts/useErrorText.js';
+import { useFormat } from '../parts/useFormat.js';
+
+const payerOf = ({ kind, refId, customerId }, shop) => {
+  if (kind === 'contract') return shop.get('contract', refId)?.customer.name;
+  if (kind === 'supplier') return shop.get('supplier', refId)?.name;
+  return shop.get('customer', customerId ?? refId)?.name;
+};
+
+/** Why a command waits, and what it was. */
+export const ReviewSummary = ({ review }) => {
+  const { t } = useTranslation('reviews');
+  const { shop } = useServices();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const { amount } = useCommandWords()(review);
+  const { body } = review;
+  const productName = productId => shop.get('product', productId)?.name;
+
+  const reasonText = ({ code, message, ...details }) =>
+    [productName(details.productId), errorText({ code, message, details })]
+      .filter(Boolean)
+      .join(' — ');
+
+  const facts = [
+    [t('madeBy'), review.byName],
+    [t('madeAt'), format.dateTime(review.at)],
+    [t('party'), payerOf(body, shop)],
+    [t('category'), body.category],
+    [t('common:note'), body.note],
+  ];
+
+  return (
+    <>
+      {review.details.map((reason, index) => (
+        <NoticeBanner key={index} tone="bad" text={reasonText(reason)} />
+      ))}
+      <AppText size="small">{t(`meaning.${review.state}`)}</AppText>
+      <DetailSection>
+        {facts.map(
+          ([label, value]) => value && <DetailLine key={label} label={label} value={value} />
+        )}
+        {body.lines?.map(({ productId, qty, price, serialCode }, index) => (
+          <DetailLine
+            key={index}
+            label={productName(productId) ?? t('deletedProduct')}
+            value={format.money(lineTotal(qty, price), body.currency)}
+            note={serialCode ?? `${format.qty(qty)} × ${format.money(price, body.currency)}`}
+          />
+        ))}
+        {amount && <DetailLine strong label={t('common:total')} value={amount} />}
+      </DetailSection>
+    </>
+  );
+};

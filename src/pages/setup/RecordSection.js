@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useShop } from '../../hooks/useShop.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { AppText } from '../../widgets/AppText.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { useFormat } from '../parts/useFormat.js';
+import { RECORD_KINDS } from './recordKinds.js';
+import { RecordSheet } from './RecordSheet.js';
+
+const activeFirstByName = (one, other) =>
+  other.active - one.active || one.name.localeCompare(other.name);
+
+/** The company's warehouses, accounts or employees, with archived ones last. */
+export const RecordSection = ({ type }) => {
+  const { t } = useTranslation('setup');
+  const format = useFormat();
+  const records = useShop(shop => [...shop.all(type)].sort(activeFirstByName), [type]);
+  const [editing, setEditing] = useState(null);
+
+  return (
+    <DetailSection title={t(`titles.${type}`)}>
+      <View>
+        {records.map(record => (
+          <DetailLine
+            key={record.id}
+            label={record.name}
+            {...RECORD_KINDS[type].summary(record, { t, format })}
+            {...(!record.active && { value: t('inArchive'), tone: 'secondary' })}
+            onPress={() => setEditing({ record })}
+          />
+        ))}
+        {records.length === 0 && (
+          <AppText size="small" tone="secondary">
+            {t(`purpose.${type}`)}
+          </AppText>
+        )}
+      </View>
+      <ActionButton
+        variant={records.length === 0 ? 'filled' : 'outlined'}
+        icon="plus"
+        label={t(`add.${type}`)}
+        onPress={() => setEditing({})}
+      />
+      {editing && <RecordSheet type={type} {...editing} onClose={() => setEditing(null)} />}
+    </DetailSection>
+  );
+};

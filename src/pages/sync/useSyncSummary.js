@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import {
+  selectIsOnline,
+  selectPendingCount,
+  selectSetAsideCount,
+  selectSyncProblem,
+} from '../../selectors/sync.js';
+
+const ICONS = {
+  offline: 'cloud-off-outline',
+  troubled: 'cloud-alert-outline',
+  sending: 'cloud-upload-outline',
+  synced: 'cloud-check-outline',
+};
+
+const statusOf = ({ isOnline, isTroubled, pendingCount }) => {
+  if (!isOnline) return 'offline';
+  if (isTroubled) return 'troubled';
+  return pendingCount > 0 ? 'sending' : 'synced';
+};
+
+/** The state of sync as one `status`, with its icon and its words ("offline, 3 pending"). */
+export const useSyncSummary = () => {
+  const { t } = useTranslation('sync');
+  const isOnline = useSelector(selectIsOnline);
+  const pendingCount = useSelector(selectPendingCount);
+  const setAsideCount = useSelector(selectSetAsideCount);
+  const problem = useSelector(selectSyncProblem);
+  const isTroubled = setAsideCount > 0 || problem !== null;
+  const status = statusOf({ isOnline, isTroubled, pendingCount });
+  const text = t(`status.${status}`, { pending: pendingCount });
+
+  return { status, text, icon: ICONS[status], pendingCount, problem };
+};
