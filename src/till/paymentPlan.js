@@ -36,10 +36,11 @@ const asEntry = ({ account, amount }) => ({ currency: account.currency, amount: 
 
 // In a cash sale, the last tender that is left blank takes whatever the others leave unpaid.
 const planTenders = (cart, owed, findAccount) => {
-  const drafts = (cart.payment.tenders ?? [{ amount: null }]).map(({ accountId, amount }) => ({
-    account: findAccount(owed.currency, accountId),
-    amount,
-  }));
+  const drafts = (cart.payment.tenders ?? [{}]).map(({ accountId, amount }) => {
+    const account = findAccount(owed.currency, accountId);
+    // An amount typed for an account that has since gone may be in another currency.
+    return { account, amount: account.id === accountId ? amount : null };
+  });
   const open = cart.payType === 'cash' ? drafts.findLast(draft => draft.amount === null) : null;
   return drafts.map(draft => {
     const others = drafts.filter(other => other !== draft).map(asEntry);

@@ -1,0 +1,2 @@
+/** Whether any text field has the keyboard's focus. */
+export const isTextFocused = () => document.activeElement instanceof HTMLInputElement;

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { completeSale } from '../../actions/checkout.js';
+import { useTill } from '../sale/useTill.js';
+import { Checkout } from './Checkout.js';
+
+/** Takes payment for the cart in hand, and leads to its receipt. */
+export const CheckoutPage = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const liveTill = useTill();
+  // Held still from the tap on, or the page would show the emptied cart before the receipt.
+  const [sentTill, setSentTill] = useState(null);
+
+  const complete = async () => {
+    Keyboard.dismiss();
+    setSentTill(liveTill);
+    try {
+      const sale = await dispatch(completeSale());
+      if (!sale) return;
+      if (navigation.isFocused()) navigation.replace('SaleReceipt', { sale });
+      else navigation.navigate('SaleReceipt', { sale });
+    } catch (error) {
+      setSentTill(null);
+      throw error;
+    }
+  };
+
+  const till = sentTill ?? liveTill;
+  return till && <Checkout till={till} onComplete={complete} />;
+};

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { OpenerField } from '../../widgets/fields/OpenerField.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { useCustomerStanding } from '../parts/useCustomerStanding.js';
+import { useFormat } from '../parts/useFormat.js';
+
+/** The sale's customer, with what they already owe. */
+export const CustomerField = ({ shop, customer, required, onPress }) => {
+  const { t } = useTranslation('common');
+  const format = useFormat();
+  const standingOf = useCustomerStanding();
+  const { owesText, overdueText } = customer ? standingOf(shop, customer) : {};
+
+  return (
+    <>
+      <OpenerField
+        label={t('customer')}
+        icon="account-search-outline"
+        text={customer?.name}
+        hint={[format.phone(customer?.phone), customer?.address].filter(Boolean).join(' · ')}
+        required={required}
+        onPress={onPress}
+      />
+      {owesText ? (
+        <NoticeBanner
+          tone={overdueText ? 'bad' : 'accent'}
+          text={[owesText, overdueText].filter(Boolean).join(' · ')}
+        />
+      ) : null}
+    </>
+  );
+};

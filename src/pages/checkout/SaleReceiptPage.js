@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../globalStyles/metrics.js';
+import { PALETTE } from '../../globalStyles/palette.js';
+import { usePendingCommands } from '../../hooks/usePendingCommands.js';
+import { useScreens } from '../../hooks/useScreens.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { AppText } from '../../widgets/AppText.js';
+import { ButtonRow } from '../../widgets/ButtonRow.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { Glyph } from '../../widgets/Glyph.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
+import { useFormat } from '../parts/useFormat.js';
+import { useReceipt } from '../parts/useReceipt.js';
+import { KeyboardScanner } from '../sale/KeyboardScanner.js';
+
+/** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */
+export const SaleReceiptPage = ({ route }) => {
+  const { t } = useTranslation('sale');
+  const format = useFormat();
+  const { openScreen } = useScreens();
+  const { sale } = route.params;
+  const receipt = useReceipt(sale);
+  const isPending = usePendingCommands('sale').some(command => command.clientId === sale.clientId);
+  const { change } = sale;
+
+  const footer = (
+    <ButtonRow>
+      <ActionButton
+        variant="outlined"
+        icon="share-variant-outline"
+        label={t('receipt.share')}
+        onPress={receipt.share}
+      />
+      <ActionButton label={t('receipt.newSale')} onPress={() => openScreen('Sale')} />
+    </ButtonRow>
+  );
+
+  return (
+    <PageFrame scroll footer={footer}>
+      <KeyboardScanner onScan={scanned => openScreen('Sale', { scanned })} />
+      <View style={styles.outcome}>
+        <Glyph name="check-circle" size={40} color={PALETTE.good} />
+        <AppText role="heading" size="heading" tone="good" bold>
+          {t('receipt.done')}
+        </AppText>
+        <AppText size="total" tone="heading" bold align="center">
+          {change
+            ? `${t('pay.change')} ${format.money(change.amount, change.currency)}`
+            : format.money(sale.total, sale.currency)}
+        </AppText>
+      </View>
+      {isPending && <NoticeBanner tone="accent" icon="clock-outline" text={t('receipt.pending')} />}
+      <DetailSection>
+        <AppText size="small" selectable>
+          {receipt.text}
+        </AppText>
+      </DetailSection>
+    </PageFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  outcome: { alignItems: 'center', gap: SPACE.xs },
+});

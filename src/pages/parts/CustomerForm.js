@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { toE164 } from '../../../domain/phone.js';
+import { customerSchema } from '../../../domain/schemas/catalogue.js';
+import { sendWrite, submitCommand } from '../../actions/commands.js';
+import { useClientId } from '../../hooks/useClientId.js';
+import { useShop } from '../../hooks/useShop.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { ShopForm } from './ShopForm.js';
+
+const KnownPhoneOffer = ({ typedPhone, onPick }) => {
+  const { t } = useTranslation('sale');
+  const phone = toE164(typedPhone ?? '');
+  const known = useShop(shop => phone && shop.customerByPhone(phone), [phone]);
+  if (!known) return null;
+  return (
+    <NoticeBanner
+      tone="accent"
+      text={t('customer.knownPhone', { name: known.name })}
+      action={{ label: t('common:choose'), onPress: () => onPick(known) }}
+    />
+  );
+};
+
+/**
+ * Edits a `customer`, or makes a new one from `initialValues`, which works offline. A phone that the
+ * shop knows offers its customer instead. `needsContacts` requires the phone and the address.
+ */
+export const CustomerForm = ({ customer, initialValues, needsContacts, onDone }) => {
+  const { t } = useTranslation('sale');
+  const dispatch = useDispatch();
+  const [clientId] = useClientId();
+  const [id] = useClientId();
+
+  const fields = [
+    { name: 'name', label: t('common:name'), required: true, autoCapitalize: 'words' },
+    { name: 'phone', label: t('common:phone'), type: 'phone', required: needsContacts },
+    { name: 'address', label: t('customer.address'), required: needsContacts },
+    { name: 'passport', label: t('customer.passport'), type: 'code', autoCapitalize: 'characters' },
+  ];
+  const ownValues = source =>
+    Object.fromEntries(fields.map(({ name }) => [name, source?.[name] ?? '']));
+
+  const save = async values => {
+    if (customer) {
+      onDone(await dispatch(sendWrite('PATCH', `/customers/${customer.id}`, values)));
+      return;
+    }
+    const preview = { ...values, id, creditBalance: 0, deleted: false };
+    await dispatch(submitCommand({ kind: 'customer', body: { ...values, id, clientId }, preview }));
+    onDone(preview);
+  };
+
+  return (
+    <ShopForm
+      fields={fields}
+      initialValues={ownValues(customer ?? initialValues)}
+      schema={customerSchema}
+      above={values => !customer && <KnownPhoneOffer typedPhone={values.phone} onPick={onDone} />}
+      onSubmit={save}
+    />
+  );
+};

@@ -1,0 +1,53 @@
+import { plannedSchedule } from '../../../domain/contracts.js';
+
+const describeLine = (line, currency, { t, format }) => [
+  line.name,
+  line.serialCode && t('receipt.serial', { code: line.serialCode }),
+  `${format.qty(line.qty, line.unit)} × ${format.money(line.price, currency)} = ${format.money(line.total, currency)}`,
+];
+
+const describeContract = (contract, { t, format }) => [
+  contract.number
+    ? t('receipt.contractNumbered', { number: contract.number })
+    : t('receipt.contract'),
+  `${t('installment.downPayment')}: ${format.money(contract.downPayment)}`,
+  `${t('installment.financed')}: ${format.money(contract.total - contract.downPayment)}`,
+  ...plannedSchedule(contract).map(
+    ({ n, dueDate, amount }) => `${n}. ${format.day(dueDate)} — ${format.money(amount)}`
+  ),
+];
+
+/** A sale's receipt as plain text. `words` are the `sale` topic's `t`, and `format`. */
+export const receiptText = (sale, shopName, words) => {
+  const { t, format } = words;
+  const { currency, change } = sale;
+  const paragraphs = [
+    [
+      shopName,
+      sale.number && t('receipt.number', { number: sale.number }),
+      sale.reference && t('receipt.reference', { reference: sale.reference }),
+      format.dateTime(sale.at),
+      `${t('receipt.seller')}: ${sale.sellerName}`,
+      sale.customerName && `${t('common:customer')}: ${sale.customerName}`,
+      sale.status === 'voided' && t('receipt.voided'),
+    ],
+    sale.lines.flatMap(line => describeLine(line, currency, words)),
+    [
+      `${t('common:total')}: ${format.money(sale.total, currency)}`,
+      currency !== 'UZS' && `${t('receipt.totalInSom')}: ${format.money(sale.totalUzs)}`,
+      sale.rate && `${t('receipt.rate')}: ${format.rate(sale.rate)}`,
+      ...sale.tenders.map(
+        tender =>
+          `${t('receipt.paid')} (${tender.accountName}): ${format.money(tender.amount, tender.currency)}`
+      ),
+      change && `${t('pay.change')}: ${format.money(change.amount, change.currency)}`,
+      sale.credit > 0 && `${t('pay.onCredit')}: ${format.money(sale.credit)}`,
+    ],
+    sale.contract ? describeContract(sale.contract, words) : [],
+    [t('receipt.notFiscal')],
+  ];
+  return paragraphs
+    .map(lines => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+};

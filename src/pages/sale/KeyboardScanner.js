@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { isTextFocused } from '../../device/textFocus.js';
+
+const REFOCUS_MS = 250;
+
+/**
+ * An unseen field that holds the focus while no other wants it, with no on-screen keyboard, so that a
+ * scanner which types and presses Enter works without a tap on search.
+ */
+export const KeyboardScanner = ({ onScan }) => {
+  const input = useRef(null);
+  const isPageInView = useIsFocused();
+
+  useEffect(() => {
+    if (!isPageInView) return undefined;
+    const field = input.current;
+    const takeFocus = () => isTextFocused() || field.focus();
+    takeFocus();
+    // No event tells that the focus has gone to nothing.
+    const timer = setInterval(takeFocus, REFOCUS_MS);
+    return () => {
+      clearInterval(timer);
+      field.blur();
+    };
+  }, [isPageInView]);
+
+  const submit = ({ nativeEvent }) => {
+    input.current.clear();
+    onScan(nativeEvent.text);
+  };
+
+  return (
+    <TextInput
+      ref={input}
+      testID="keyboard-scanner"
+      aria-hidden
+      tabIndex={-1}
+      inputMode="none"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      blurOnSubmit={false}
+      caretHidden
+      onSubmitEditing={submit}
+      style={styles.unseen}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+});

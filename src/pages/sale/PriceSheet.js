@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { listPrice } from '../../../domain/pricing.js';
+import { editCart, setLinePrice } from '../../actions/cart.js';
+import { priceTyped } from '../../reducers/cart.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DeclaredForm } from '../../widgets/form/DeclaredForm.js';
+import { FullSheet } from '../../widgets/FullSheet.js';
+import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { useFormat } from '../parts/useFormat.js';
+import { useTillErrorText } from './useTillErrorText.js';
+
+/** Edits one line's price, with the minimum in view. `isCode(text)` tells a scanner's typing. */
+export const PriceSheet = ({ row, till: { cart, context }, isCode, onClose }) => {
+  const { t } = useTranslation('sale');
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const format = useFormat();
+  const errorText = useTillErrorText();
+  const { line, product } = row;
+  const { currency, rate } = cart;
+  const money = amount => format.money(amount, currency);
+  const minimum = listPrice(rate ? product : line.prices, 'minPrice', currency, rate);
+
+  const confirmOverride = price =>
+    confirm({
+      title: t('price.overrideTitle'),
+      text: t('price.overrideText', { price: money(price), minimum: money(minimum) }),
+      confirmLabel: t('price.overrideConfirm'),
+    });
+
+  const save = async ({ price }) => {
+    // A price that was only converted for show must not replace the one it came from.
+    if (price === row.price && !row.problem) return onClose();
+    const isOverride = price < minimum && context.employee.role === 'owner';
+    if (isOverride && !(await confirmOverride(price))) return false;
+    dispatch(setLinePrice(line.id, price, { belowMinConfirmed: isOverride }));
+    return onClose();
+  };
+
+  const restore = () => {
+    dispatch(editCart(priceTyped({ lineId: line.id, price: null })));
+    onClose();
+  };
+
+  const field = {
+    name: 'price',
+    type: 'amount',
+    label: t('price.title'),
+    currency,
+    required: true,
+    autoFocus: true,
+    validate: price =>
+      isCode(String(currency === 'USD' ? price / 100 : price)) && t('price.isCode'),
+  };
+
+  return (
+    <FullSheet title={line.name} onClose={onClose}>
+      <DeclaredForm
+        fields={[field]}
+        initialValues={{ price: row.price }}
+        guardLeaving={false}
+        errorFields={{ below_min_price: 'price' }}
+        describeError={errorText}
+        onSubmit={save}
+        below={
+          <>
+            <DetailLine label={t('price.minimum')} value={money(minimum)} strong />
+            <DetailLine label={t('price.listed')} value={money(row.listedPrice)} />
+            {line.typedPrice && (
+              <ActionButton variant="outlined" label={t('price.restore')} onPress={restore} />
+            )}
+          </>
+        }
+      />
+    </FullSheet>
+  );
+};

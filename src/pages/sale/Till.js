@@ -1,0 +1,165 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../globalStyles/metrics.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { payTypeSet } from '../../reducers/cart.js';
+import { sellingWarehouses } from '../../till/tillView.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { useToast } from '../../widgets/overlay/useToast.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
+import { SearchField } from '../../widgets/SearchField.js';
+import { CameraPanel } from '../parts/CameraPanel.js';
+import { useCameraSwitch } from '../parts/useCameraSwitch.js';
+import { CartList } from './CartList.js';
+import { CartTools } from './CartTools.js';
+import { ChangeNotices } from './ChangeNotices.js';
+import { KeyboardScanner } from './KeyboardScanner.js';
+import { MissNotice } from './MissNotice.js';
+import { OfferList } from './OfferList.js';
+import { SerialSheet } from './SerialSheet.js';
+import { TillSheet } from './TillSheet.js';
+import { TotalBar } from './TotalBar.js';
+import { useCartActions } from './useCartActions.js';
+import { useScanning } from './useScanning.js';
+import { useTillErrorText } from './useTillErrorText.js';
+import { useTillSearch } from './useTillSearch.js';
+
+/** The counter: search and camera above, the cart between, the total below. */
+export const Till = ({ till, request }) => {
+  const { t } = useTranslation('sale');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const errorText = useTillErrorText();
+  const { edit } = useCartActions();
+  const { cart, review, context } = till;
+  const { shop } = context;
+  const cartList = useRef(null);
+  const camera = useCameraSwitch();
+  const [sheet, setSheet] = useState(null);
+  const scanning = useScanning(
+    shop,
+    useCallback(() => cartList.current?.showNewest(), [])
+  );
+  const search = useTillSearch(shop, scanning);
+  const bestSellers = useQuery('/best-sellers', { warehouseId: cart.warehouseId }).data?.items;
+  const { takeText, serialProduct } = scanning;
+
+  // Other pages send a new contract here, or a code that was scanned over the last receipt.
+  useEffect(() => {
+    if (!request?.payType && !request?.scanned) return;
+    navigation.setParams({ payType: undefined, scanned: undefined });
+    if (request.payType) edit(payTypeSet(request.payType));
+    if (request.scanned) takeText(request.scanned);
+  }, [request, navigation, edit, takeText]);
+
+  const hasLines = cart.lines.length > 0;
+  const isInstallment = cart.payType === 'installment';
+  const isCovered = Boolean(sheet || serialProduct);
+  const warehouses = sellingWarehouses(context);
+  const openSheet = useCallback(name => setSheet({ name }), []);
+
+  const editPrice = useCallback(
+    ({ id, productId }) => {
+      if (isInstallment) toast(t('installment.fixedPrice'));
+      else if (shop.get('product', productId)?.deleted === false)
+        setSheet({ name: 'price', lineId: id });
+    },
+    [isInstallment, shop, toast, t]
+  );
+
+  const pay = () => {
+    Keyboard.dismiss();
+    const { blockedRow } = review;
+    scanning.dismissMiss();
+    if (!blockedRow) return navigation.navigate('Checkout');
+    cartList.current.showLine(blockedRow.line.id);
+    return toast(`${blockedRow.line.name}: ${errorText(blockedRow.problem)}`, { tone: 'bad' });
+  };
+
+  const header = (
+    <View style={styles.searchRow}>
+      <SearchField label={t('search.label')} style={styles.grow} {...search.fieldProps} />
+      {search.isOpen && (
+        <ActionButton variant="text" label={t('common:cancel')} onPress={search.close} />
+      )}
+    </View>
+  );
+
+  return (
+    <PageFrame
+      white
+      header={header}
+      footer={!search.isOpen && <TotalBar till={till} camera={camera} onPay={pay} />}
+    >
+      {!isCovered && <KeyboardScanner onScan={takeText} />}
+      {camera.isOpen && !search.isOpen && (
+        <CameraPanel paused={isCovered} onCodes={scanning.takeFrame} onClose={camera.close} />
+      )}
+      <MissNotice scanning={scanning} style={styles.notice} />
+      {!search.isOpen && <ChangeNotices till={till} style={styles.notice} />}
+      {isInstallment && !search.isOpen && (
+        <NoticeBanner
+          icon="calendar-clock"
+          text={t('installment.pricesShown')}
+          action={{ label: t('installment.leave'), onPress: () => edit(payTypeSet('cash')) }}
+          style={styles.notice}
+        />
+      )}
+      {search.isOpen || !hasLines ? (
+        <OfferList
+          query={search.query}
+          cart={cart}
+          bestSellers={bestSellers}
+          onPick={search.pick}
+        />
+      ) : (
+        <CartList
+          ref={cartList}
+          cart={cart}
+          review={review}
+          onEditPrice={editPrice}
+          onTyped={scanning.takeFromNumberField}
+        />
+      )}
+      {!search.isOpen && !camera.isOpen && (
+        <CartTools
+          hasLines={hasLines}
+          canDiscount={!isInstallment}
+          discountPct={cart.discountPct}
+          customerName={shop.get('customer', cart.customerId)?.name}
+          warehouseName={
+            warehouses.length > 1 ? shop.get('warehouse', cart.warehouseId).name : null
+          }
+          onOpen={openSheet}
+        />
+      )}
+      {sheet && (
+        <TillSheet
+          sheet={sheet}
+          till={till}
+          lookUp={scanning.lookUp}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {serialProduct && (
+        <SerialSheet
+          product={serialProduct}
+          till={till}
+          onPick={serial => scanning.add({ product: serialProduct, serial })}
+          onScan={takeText}
+          onClose={() => scanning.askSerial(null)}
+        />
+      )}
+    </PageFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  notice: { borderRadius: 0, paddingHorizontal: SPACE.lg },
+});

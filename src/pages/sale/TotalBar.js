@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CURRENCIES } from '../../../domain/money.js';
+import { SPACE } from '../../globalStyles/metrics.js';
+import { currencySet } from '../../reducers/cart.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
+import { CartTotal } from './CartTotal.js';
+import { useCartActions } from './useCartActions.js';
+
+/** The foot of the till, under the thumb: currency, total, the camera and the way to payment. */
+export const TotalBar = ({ till, camera, onPay }) => {
+  const { t } = useTranslation('sale');
+  const { edit } = useCartActions();
+  const { cart, review } = till;
+  const currencies = CURRENCIES.map(value => ({
+    value,
+    label: value,
+    disabled: value === 'USD' && cart.payType === 'installment',
+  }));
+
+  return (
+    <>
+      <CartTotal till={till}>
+        <SegmentedToggle
+          label={t('currency.title')}
+          options={currencies}
+          value={review.currency}
+          onChange={currency => edit(currencySet(currency))}
+          style={styles.toggle}
+        />
+      </CartTotal>
+      <View style={styles.buttons}>
+        {camera.canScan && !camera.isOpen && (
+          <ActionButton
+            variant="outlined"
+            icon="barcode-scan"
+            label={t('camera.open')}
+            onPress={camera.open}
+            style={styles.button}
+          />
+        )}
+        <ActionButton
+          label={t('pay.open')}
+          disabled={cart.lines.length === 0}
+          onPress={onPay}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  toggle: { minWidth: 100 },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { readScan } from '../../domain/codes.js';
+import { listPrice } from '../../domain/pricing.js';
+import { saleCurrency } from './cartPricing.js';
+
+const MOST_PRODUCTS = 20;
+const MOST_SERIALS = 5;
+
+const priceFor = (product, cart) => {
+  const field = cart.payType === 'installment' ? 'installmentPrice' : 'salePrice';
+  const currency = cart.rate ? saleCurrency(cart) : product.priceCurrency;
+  try {
+    return { price: listPrice(product, field, currency, cart.rate), currency };
+  } catch {
+    // Past the amount limit once converted; adding it says so.
+    return { price: product[field], currency: product.priceCurrency };
+  }
+};
+
+const stockElsewhere = (shop, productId, warehouseId) =>
+  shop
+    .all('warehouse')
+    .filter(({ id }) => id !== warehouseId)
+    .map(({ id, name }) => ({ name, qty: shop.stock(productId, id) }))
+    .filter(({ qty }) => qty > 0);
+
+const toOffer = (shop, cart, { product, serial }) => {
+  const stock = shop.stock(product.id, cart.warehouseId);
+  return {
+    id: serial?.id ?? product.id,
+    product,
+    serial,
+    stock,
+    elsewhere: stock > 0 ? [] : stockElsewhere(shop, product.id, cart.warehouseId),
+    ...priceFor(product, cart),
+  };
+};
+
+const toOffers = (shop, cart, candidates) => {
+  const onSale = candidates.filter(found => found?.product && !found.product.deleted);
+  const distinct = new Map(onSale.map(found => [found.serial?.id ?? found.product.id, found]));
+  return [...distinct.values()].map(found => toOffer(shop, cart, found));
+};
+
+/** What a query may mean, best first, each with its price in this cart and its stock. */
+export const searchOffers = (shop, cart, query) =>
+  toOffers(shop, cart, [
+    shop.findCode(readScan(query)),
+    ...shop
+      .searchSerials(query, MOST_SERIALS)
+      .map(serial => ({ serial, product: shop.get('product', serial.productId) })),
+    ...shop.searchProducts(query, MOST_PRODUCTS).map(product => ({ product })),
+  ]);
+
+/** What to offer with nothing typed: the best sellers, filled up with other goods in a new shop. */
+export const idleOffers = (shop, cart, bestSellerIds) => {
+  const products = bestSellerIds.map(id => shop.get('product', id));
+  const others = products.length < MOST_PRODUCTS ? shop.all('product').slice(0, MOST_PRODUCTS) : [];
+  const candidates = [...products, ...others].map(product => ({ product }));
+  return toOffers(shop, cart, candidates).slice(0, MOST_PRODUCTS);
+};
