@@ -1,7 +1,7 @@
 import { RuleError } from '../../domain/errors.js';
+import { referenceOf } from '../../domain/saleReference.js';
 import { saleConverts } from '../../domain/saleRules.js';
 import { settleSale } from '../../domain/settlement.js';
-import { referenceOf } from './cart.js';
 
 const asTender = ({ account, amount }) => ({ accountId: account.id, amount });
 
