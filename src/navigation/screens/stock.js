@@ -1,2 +1,39 @@
+import { GoodsReceiptPage } from '../../pages/goodsReceipt/GoodsReceiptPage.js';
+import { MovementsPage } from '../../pages/movements/MovementsPage.js';
+import { ProductFormPage } from '../../pages/stock/ProductFormPage.js';
+import { ProductPage } from '../../pages/stock/ProductPage.js';
+import { StockListPage } from '../../pages/stock/StockListPage.js';
+import { SupplierPage } from '../../pages/suppliers/SupplierPage.js';
+import { SuppliersPage } from '../../pages/suppliers/SuppliersPage.js';
+import { NewTransferPage } from '../../pages/transfers/NewTransferPage.js';
+import { TransferPage } from '../../pages/transfers/TransferPage.js';
+import { TransfersPage } from '../../pages/transfers/TransfersPage.js';
+
 /** The screens of the warehouse. */
-export const STOCK_SCREENS = [];
+export const STOCK_SCREENS = [
+  { name: 'Stock', component: StockListPage, sections: ['stock'] },
+  { name: 'Product', component: ProductPage, sections: ['stock'], title: 'stock:product' },
+  {
+    name: 'ProductForm',
+    component: ProductFormPage,
+    sections: ['stock'],
+    title: 'stock:newProduct',
+  },
+  { name: 'GoodsReceipt', component: GoodsReceiptPage, sections: ['goodsReceipt'] },
+  { name: 'Transfers', component: TransfersPage, sections: ['transfers'] },
+  {
+    name: 'NewTransfer',
+    component: NewTransferPage,
+    sections: ['transfers'],
+    title: 'stock:transfers.new',
+  },
+  {
+    name: 'Transfer',
+    component: TransferPage,
+    sections: ['transfers'],
+    title: 'stock:transfers.title',
+  },
+  { name: 'Movements', component: MovementsPage, sections: ['movements'] },
+  { name: 'Suppliers', component: SuppliersPage, sections: ['suppliers'] },
+  { name: 'Supplier', component: SupplierPage, sections: ['suppliers'], title: 'stock:supplier' },
+];

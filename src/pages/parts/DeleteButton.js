@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { useToast } from '../../widgets/overlay/useToast.js';
+import { useErrorText } from './useErrorText.js';
+import { useWrite } from './useWrite.js';
+
+/**
+ * Deletes the record at `path` after asking; the server archives one that has history.
+ * `inUseText` says why this kind of record may be refused.
+ */
+export const DeleteButton = ({ path, name, inUseText, onDeleted, style }) => {
+  const { t } = useTranslation('stock');
+  const confirm = useConfirm();
+  const toast = useToast();
+  const write = useWrite();
+  const errorText = useErrorText();
+
+  const remove = async () => {
+    const question = {
+      title: t('removal.question', { name }),
+      text: t('removal.consequence'),
+      confirmLabel: t('common:delete'),
+    };
+    if (!(await confirm(question))) return;
+    try {
+      const { removed } = await write('DELETE', path);
+      toast(removed ? t('removal.deleted', { name }) : t('removal.archived', { name }));
+      onDeleted();
+    } catch (error) {
+      toast((error.code === 'in_use' && inUseText) || errorText(error), { tone: 'bad' });
+    }
+  };
+
+  return (
+    <ActionButton variant="danger" label={t('common:delete')} onPress={remove} style={style} />
+  );
+};

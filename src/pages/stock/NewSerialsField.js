@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { readScan } from '../../../domain/codes.js';
+import { haptics } from '../../device/haptics.js';
+import { PALETTE } from '../../globalStyles/palette.js';
+import { useShop } from '../../hooks/useShop.js';
+import { AppText } from '../../widgets/AppText.js';
+import { SwitchField } from '../../widgets/fields/SwitchField.js';
+import { GlyphButton } from '../../widgets/GlyphButton.js';
+import { newCodeProblem, unitScans, withNewCode } from './newSerials.js';
+import { ScannableField } from './ScannableField.js';
+
+/** Codes of new units, scanned or typed. Its value is a list of units, each a list of its codes. */
+export const NewSerialsField = ({ value: units, onChange, error, hint, ...fieldProps }) => {
+  const { t } = useTranslation('stock');
+  const findCode = useShop(shop => scan => shop.findCode(scan), []);
+  const [text, setText] = useState('');
+  const [inPairs, setInPairs] = useState(units.some(codes => codes.length > 1));
+  const [refusal, setRefusal] = useState(null);
+
+  /** Adds what it can of `scans`, and says whether it added any. */
+  const take = (scans, silentProblems = []) => {
+    let taken = units;
+    for (const scan of scans) {
+      const problem = newCodeProblem(scan, taken, findCode(scan));
+      if (!problem) taken = withNewCode(taken, scan.serial, inPairs);
+      if (silentProblems.includes(problem)) continue;
+      setRefusal(problem && t(`serials.${problem}`, { code: scan.serial }));
+    }
+    if (taken !== units) onChange(taken);
+    return taken !== units;
+  };
+
+  const takeTyped = () => {
+    const scan = readScan(text);
+    if (scan.serial) take([scan]);
+    // The refusal names the code, and a keyboard scanner's next code must start on an empty line.
+    setText('');
+  };
+
+  const takeFrame = codes => {
+    if (take(unitScans(codes, inPairs), ['repeated', 'isBarcode'])) haptics.hit();
+  };
+
+  const remove = unit => {
+    setRefusal(null);
+    onChange(units.filter(other => other !== unit));
+  };
+
+  const awaitsSecond = inPairs && units.at(-1)?.length === 1;
+
+  return (
+    <View>
+      <ScannableField
+        {...fieldProps}
+        value={text}
+        placeholder={awaitsSecond ? t('serials.secondImei') : t('serials.code')}
+        hint={hint}
+        error={refusal ?? error}
+        blurOnSubmit={false}
+        onChange={setText}
+        onSubmit={takeTyped}
+        onCodes={takeFrame}
+        extra={
+          text ? <GlyphButton icon="plus" label={t('serials.add')} onPress={takeTyped} /> : null
+        }
+      />
+      <SwitchField label={t('serials.inPairs')} value={inPairs} onChange={setInPairs} />
+      {[...units].reverse().map(unit => (
+        <View key={unit[0]} style={styles.unit}>
+          <AppText tone="heading" style={styles.codes}>
+            {unit.join('\n')}
+          </AppText>
+          <GlyphButton
+            icon="close"
+            label={t('remove', { name: unit[0] })}
+            onPress={() => remove(unit)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  unit: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: PALETTE.hairline,
+  },
+  codes: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShop } from '../../hooks/useShop.js';
+import { RecordList } from '../../widgets/list/RecordList.js';
+import { useFormat } from '../parts/useFormat.js';
+import { useProductSearch } from './useProductSearch.js';
+
+/** The products that match `query`, with their balance in a warehouse if one is given. */
+export const ProductList = ({ query, warehouseId, onPressItem }) => {
+  const { t } = useTranslation('stock');
+  const format = useFormat();
+  const products = useProductSearch(query);
+  // Balances are read for the rows in view only.
+  const qtyOf = useShop(shop => product => shop.stock(product.id, warehouseId), [warehouseId]);
+
+  const columns = useMemo(() => {
+    const name = {
+      key: 'name',
+      title: t('product'),
+      text: product => product.name,
+      subtext: product => format.money(product.salePrice, product.priceCurrency),
+    };
+    const balance = {
+      key: 'qty',
+      title: t('inStock'),
+      align: 'right',
+      text: product => format.qty(qtyOf(product), product.unit),
+      tone: product => (qtyOf(product) > 0 ? 'heading' : 'secondary'),
+    };
+    return warehouseId ? [name, balance] : [name];
+  }, [t, format, qtyOf, warehouseId]);
+
+  const empty = query.trim()
+    ? { icon: 'magnify', hint: t('searchHint') }
+    : { icon: 'package-variant', text: t('noProducts') };
+
+  return <RecordList items={products} columns={columns} onPressItem={onPressItem} empty={empty} />;
+};

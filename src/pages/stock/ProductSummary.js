@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShop } from '../../hooks/useShop.js';
+import { AppText } from '../../widgets/AppText.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { StatusTag } from '../../widgets/StatusTag.js';
+import { useActiveRecords } from '../parts/useActiveRecords.js';
+import { useFormat } from '../parts/useFormat.js';
+import { PRICE_FIELDS } from './productFields.js';
+
+/** A product's name, barcode, balance in each warehouse and three prices. */
+export const ProductSummary = ({ product }) => {
+  const { t } = useTranslation('stock');
+  const format = useFormat();
+  const warehouses = useActiveRecords('warehouse');
+  const qtyIn = useShop(shop => warehouseId => shop.stock(product.id, warehouseId), [product.id]);
+
+  return (
+    <>
+      <DetailSection>
+        <AppText role="heading" size="heading" tone="heading" bold>
+          {product.name}
+        </AppText>
+        {product.deleted && <StatusTag label={t('archived')} icon="archive-outline" />}
+        {product.barcode ? <DetailLine label={t('barcode')} value={product.barcode} /> : null}
+      </DetailSection>
+      <DetailSection title={t('inStock')}>
+        {warehouses.map(({ id, name }) => (
+          <DetailLine key={id} label={name} value={format.qty(qtyIn(id), product.unit)} />
+        ))}
+        {warehouses.length === 0 && <AppText tone="secondary">{t('common:noWarehouses')}</AppText>}
+      </DetailSection>
+      <DetailSection title={t('pricesTitle')}>
+        {PRICE_FIELDS.map(field => (
+          <DetailLine
+            key={field}
+            label={t(`prices.${field}`)}
+            value={format.money(product[field], product.priceCurrency)}
+          />
+        ))}
+      </DetailSection>
+    </>
+  );
+};

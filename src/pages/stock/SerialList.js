@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { serialStatusAt } from '../../../domain/serialRules.js';
+import { useShop } from '../../hooks/useShop.js';
+import { RecordList } from '../../widgets/list/RecordList.js';
+
+// In the order of the list: what is on the shelf comes first.
+const STATUS_TONES = { in_stock: 'good', reserved: 'accent', in_transit: 'accent', sold: 'plain' };
+const STATUSES = Object.keys(STATUS_TONES);
+const GONE = ['in_transit', 'sold'];
+
+const serialRows = (shop, productId) =>
+  shop
+    .serialsOf(productId)
+    .map(serial => ({
+      ...serial,
+      status: serialStatusAt(serial, Date.now()),
+      warehouseName: shop.get('warehouse', serial.warehouseId)?.name,
+    }))
+    .sort(
+      (one, other) =>
+        STATUSES.indexOf(one.status) - STATUSES.indexOf(other.status) ||
+        (one.code < other.code ? -1 : 1)
+    );
+
+/** Every unit of a product with its status and place, under a `header` that scrolls with them. */
+export const SerialList = ({ productId, header }) => {
+  const { t } = useTranslation('stock');
+  const serials = useShop(shop => serialRows(shop, productId), [productId]);
+
+  const columns = useMemo(
+    () => [
+      {
+        key: 'code',
+        title: t('serials.title'),
+        flex: 3,
+        text: serial => serial.code,
+        subtext: serial => serial.codes.slice(1).join('\n'),
+      },
+      {
+        key: 'status',
+        align: 'right',
+        flex: 2,
+        subtext: serial => (GONE.includes(serial.status) ? null : serial.warehouseName),
+        tag: ({ status }) => ({ label: t(`serialStatus.${status}`), tone: STATUS_TONES[status] }),
+      },
+    ],
+    [t]
+  );
+
+  return (
+    <RecordList
+      header={header}
+      items={serials}
+      columns={columns}
+      empty={{ icon: 'barcode', text: t('serials.none') }}
+    />
+  );
+};

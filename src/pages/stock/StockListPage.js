@@ -1,0 +1,43 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
+import { SearchField } from '../../widgets/SearchField.js';
+import { WarehousePicker } from '../parts/WarehousePicker.js';
+import { ProductList } from './ProductList.js';
+import { useWorkplace } from './useWorkplace.js';
+
+/** Every product with its balance in one warehouse, from the phone's own copy. */
+export const StockListPage = ({ navigation }) => {
+  const { t } = useTranslation('stock');
+  const workplace = useWorkplace();
+  const [chosenId, setChosenId] = useState(null);
+  const [query, setQuery] = useState('');
+  const warehouseId = chosenId ?? workplace.warehouseId;
+
+  const openProduct = useCallback(
+    product => navigation.navigate('Product', { productId: product.id, warehouseId }),
+    [navigation, warehouseId]
+  );
+
+  return (
+    <PageFrame
+      header={
+        <>
+          <WarehousePicker value={warehouseId} onChange={setChosenId} />
+          <SearchField label={t('findProduct')} value={query} onChange={setQuery} />
+        </>
+      }
+      footer={
+        <ActionButton
+          icon="plus"
+          label={t('newProduct')}
+          onPress={() => navigation.navigate('ProductForm')}
+        />
+      }
+    >
+      <ProductList query={query} warehouseId={warehouseId} onPressItem={openProduct} />
+    </PageFrame>
+  );
+};

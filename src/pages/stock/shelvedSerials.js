@@ -1,0 +1,10 @@
+import { serialStatusAt } from '../../../domain/serialRules.js';
+
+/** The units of a product that are in a warehouse and in nobody's cart. */
+export const shelvedSerials = (shop, productId, warehouseId) =>
+  shop
+    .serialsOf(productId)
+    .filter(
+      serial =>
+        serial.warehouseId === warehouseId && serialStatusAt(serial, Date.now()) === 'in_stock'
+    );

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShop } from '../../hooks/useShop.js';
+import { useErrorText } from '../parts/useErrorText.js';
+
+/** Like `useErrorText`, with the warehouse's own causes, and the product's name for a line's refusal. */
+export const useRefusalText = () => {
+  const { t } = useTranslation('stock');
+  const errorText = useErrorText();
+  const nameOf = useShop(shop => productId => shop.get('product', productId)?.name, []);
+
+  const causeOf = error => {
+    const { reason, code, name } = error.details ?? {};
+    if (error.code === 'duplicate' && code) return t('serials.known', { code });
+    if (error.code === 'duplicate' && name) return t('barcodeTaken', { name });
+    return reason ? t(`refusals.${reason}`, { defaultValue: errorText(error) }) : errorText(error);
+  };
+
+  return error => {
+    const { line, productId } = error.details ?? {};
+    const name = line !== undefined && productId && nameOf(productId);
+    return name ? `${name}: ${causeOf(error)}` : causeOf(error);
+  };
+};

@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { QueryList } from '../parts/QueryList.js';
+import { useFormat } from '../parts/useFormat.js';
+import { BatchSheet } from './BatchSheet.js';
+
+/** What a supplier delivered, newest first. A row opens its lines. */
+export const SupplierReceipts = ({ supplierId, header }) => {
+  const { t } = useTranslation('stock');
+  const format = useFormat();
+  const query = usePagedQuery('/batches', { supplierId });
+  const [opened, setOpened] = useState(null);
+
+  const columns = useMemo(
+    () => [
+      {
+        key: 'at',
+        text: batch => format.dateTime(batch.at),
+        subtext: batch => batch.warehouseName,
+      },
+      {
+        key: 'total',
+        align: 'right',
+        text: batch => format.money(batch.totalUzs),
+        subtext: batch => batch.currency === 'USD' && format.money(batch.total, 'USD'),
+      },
+    ],
+    [format]
+  );
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        columns={columns}
+        header={header}
+        onPressItem={setOpened}
+        empty={{ icon: 'package-variant', text: t('suppliers.noReceipts') }}
+      />
+      {opened && <BatchSheet batch={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+};

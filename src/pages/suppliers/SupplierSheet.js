@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { supplierSchema } from '../../../domain/schemas/setup.js';
+import { FullSheet } from '../../widgets/FullSheet.js';
+import { ShopForm } from '../parts/ShopForm.js';
+import { useFormat } from '../parts/useFormat.js';
+import { useWrite } from '../parts/useWrite.js';
+import { useRefusalText } from '../stock/useRefusalText.js';
+
+/** Adds a supplier, or edits `supplier`. `below` stands under the fields. */
+export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {
+  const { t } = useTranslation('stock');
+  const format = useFormat();
+  const write = useWrite();
+  const refusalText = useRefusalText();
+
+  const save = async body => {
+    const saved = await (supplier
+      ? write('PATCH', `/suppliers/${supplier.id}`, body)
+      : write('POST', '/suppliers', body));
+    onSaved?.(saved);
+    onClose();
+  };
+
+  return (
+    <FullSheet title={supplier ? t('suppliers.edit') : t('suppliers.new')} onClose={onClose}>
+      <ShopForm
+        fields={[
+          { name: 'name', label: t('common:name'), required: true },
+          { name: 'phone', label: t('common:phone'), type: 'phone' },
+        ]}
+        initialValues={{ name: supplier?.name, phone: format.phone(supplier?.phone) }}
+        schema={supplierSchema}
+        onSubmit={save}
+        describeError={refusalText}
+        below={below}
+      />
+    </FullSheet>
+  );
+};

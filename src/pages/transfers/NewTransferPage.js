@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { transferSchema } from '../../../domain/schemas/stock.js';
+import { useScreens } from '../../hooks/useScreens.js';
+import { useToast } from '../../widgets/overlay/useToast.js';
+import { ShopForm } from '../parts/ShopForm.js';
+import { useWrite } from '../parts/useWrite.js';
+import { WarehousePicker } from '../parts/WarehousePicker.js';
+import { useRefusalText } from '../stock/useRefusalText.js';
+import { useWorkplace } from '../stock/useWorkplace.js';
+import { TransferLinesField } from './TransferLinesField.js';
+
+const toBody = ({ lines, ...values }) => ({
+  ...values,
+  lines: lines.map(({ product, ...line }) => ({ productId: product.id, ...line })),
+});
+
+/** Sends goods from one warehouse to another. */
+export const NewTransferPage = ({ route }) => {
+  const { t } = useTranslation('stock');
+  const toast = useToast();
+  const write = useWrite();
+  const refusalText = useRefusalText();
+  const { isBound } = useWorkplace();
+  const { openScreen } = useScreens();
+
+  const fields = ({ fromWh, lines }) => [
+    {
+      name: 'fromWh',
+      label: t('transfers.from'),
+      component: WarehousePicker,
+      required: true,
+      // The lines were taken from this warehouse's shelves.
+      disabled: isBound || lines.length > 0,
+    },
+    {
+      name: 'toWh',
+      label: t('transfers.to'),
+      component: WarehousePicker,
+      required: true,
+      filter: warehouse => warehouse.id !== fromWh,
+      empty: { icon: 'warehouse', text: t('transfers.noOtherWarehouse') },
+    },
+    {
+      name: 'lines',
+      component: TransferLinesField,
+      warehouseId: fromWh,
+      validate: () => lines.length === 0 && t('noLines'),
+    },
+    { name: 'note', label: t('common:note') },
+  ];
+
+  const send = async body => {
+    await write('POST', '/transfers', body);
+    toast(t('transfers.sent'));
+    openScreen('Transfers', { direction: 'outgoing', warehouseId: body.fromWh });
+  };
+
+  return (
+    <ShopForm
+      fields={fields}
+      initialValues={{ fromWh: route.params.fromWh, lines: [] }}
+      derive={({ fromWh, toWh }) => fromWh === toWh && { toWh: null }}
+      schema={transferSchema}
+      toBody={toBody}
+      submitLabel={t('transfers.send')}
+      onSubmit={send}
+      describeError={refusalText}
+    />
+  );
+};

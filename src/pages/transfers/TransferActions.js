@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { ButtonRow } from '../../widgets/ButtonRow.js';
+import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { useToast } from '../../widgets/overlay/useToast.js';
+import { useWrite } from '../parts/useWrite.js';
+import { useRefusalText } from '../stock/useRefusalText.js';
+import { ShortageSheet } from './ShortageSheet.js';
+
+/** The three ways in which a transfer on its way can end. */
+export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) => {
+  const { t } = useTranslation('stock');
+  const confirm = useConfirm();
+  const toast = useToast();
+  const write = useWrite();
+  const refusalText = useRefusalText();
+  const [isCounting, setIsCounting] = useState(false);
+
+  const settle = async (action, body) => {
+    await write('POST', `/transfers/${transfer.id}/${action}`, body);
+    await onSettled();
+  };
+
+  const settleIfConfirmed = async (action, question) => {
+    if (!(await confirm(question))) return;
+    await settle(action).catch(error => toast(refusalText(error), { tone: 'bad' }));
+  };
+
+  const acceptAll = () =>
+    settleIfConfirmed('accept', {
+      title: t('transfers.acceptQuestion', { name: transfer.toName }),
+      confirmLabel: t('transfers.accept'),
+    });
+
+  const cancel = () =>
+    settleIfConfirmed('cancel', {
+      title: t('transfers.cancelQuestion'),
+      text: t('transfers.goesBack', { name: transfer.fromName }),
+      confirmLabel: t('transfers.cancel'),
+      cancelLabel: t('common:back'),
+    });
+
+  return (
+    <>
+      <ButtonRow>
+        {mayCancel && (
+          <ActionButton variant="danger" label={t('transfers.cancel')} onPress={cancel} />
+        )}
+        {mayAccept && (
+          <ActionButton
+            variant="outlined"
+            label={t('transfers.shortage')}
+            onPress={() => setIsCounting(true)}
+          />
+        )}
+      </ButtonRow>
+      {mayAccept && <ActionButton label={t('transfers.acceptAll')} onPress={acceptAll} />}
+      {isCounting && (
+        <ShortageSheet
+          transfer={transfer}
+          onAccept={body => settle('accept', body)}
+          onClose={() => setIsCounting(false)}
+        />
+      )}
+    </>
+  );
+};
