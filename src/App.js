@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { startApp, stopApp } from './actions/session.js';
@@ -29,7 +28,7 @@ export const App = ({ adapters = deviceAdapters }) => {
   }, [store]);
 
   return (
-    <GestureHandlerRootView>
+    <>
       <StatusBar barStyle="dark-content" />
       <Provider store={store}>
         <I18nextProvider i18n={translator}>
@@ -40,6 +39,6 @@ export const App = ({ adapters = deviceAdapters }) => {
           </OverlayProvider>
         </I18nextProvider>
       </Provider>
-    </GestureHandlerRootView>
+    </>
   );
 };

@@ -1,11 +1,11 @@
-import { createContext, useContext, useEffect, useId } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmBar } from './ConfirmBar.js';
 import { OverlayActionsContext, OverlayStateContext } from './OverlayProvider.js';
 
-export const LayerIdContext = createContext(null);
+export const LayerContext = createContext({ depth: 0 });
 
 /**
  * One window: the app itself or a sheet. A phone cannot show a modal beside another, so the topmost
@@ -13,15 +13,16 @@ export const LayerIdContext = createContext(null);
  * needed; the safe area is measured inside that, so the home bar's inset goes when the keyboard comes.
  */
 export const OverlayLayer = ({ children }) => {
-  const id = useId();
+  const parent = useContext(LayerContext);
+  const layer = useMemo(() => ({ depth: parent.depth + 1 }), [parent]);
   const { addLayer } = useContext(OverlayActionsContext);
-  const { question, topLayerId } = useContext(OverlayStateContext);
-  const isAsking = question !== null && topLayerId === id;
+  const { question, topLayer } = useContext(OverlayStateContext);
+  const isAsking = question !== null && topLayer === layer;
 
-  useEffect(() => addLayer(id), [addLayer, id]);
+  useEffect(() => addLayer(layer), [addLayer, layer]);
 
   return (
-    <LayerIdContext value={id}>
+    <LayerContext value={layer}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaProvider>
           <View aria-hidden={isAsking} collapsable={false} style={styles.fill}>
@@ -30,7 +31,7 @@ export const OverlayLayer = ({ children }) => {
           {isAsking && <ConfirmBar {...question} />}
         </SafeAreaProvider>
       </KeyboardAvoidingView>
-    </LayerIdContext>
+    </LayerContext>
   );
 };
 

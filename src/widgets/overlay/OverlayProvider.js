@@ -7,14 +7,14 @@ const TOAST_WITH_ACTION_MS = 6000;
 /** The stable functions that raise overlays; using them never re-renders a page. */
 export const OverlayActionsContext = createContext(null);
 
-/** The open question, the toast, and the id of the topmost layer, which draws them. */
+/** The open question, the toast, and the topmost layer, which draws them. */
 export const OverlayStateContext = createContext(null);
 
 /** Holds the app's one question and one toast. */
 export const OverlayProvider = ({ children }) => {
   const [question, setQuestion] = useState(null);
   const [toast, setToast] = useState(null);
-  const [layerIds, setLayerIds] = useState([]);
+  const [layers, setLayers] = useState([]);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -38,16 +38,16 @@ export const OverlayProvider = ({ children }) => {
         }),
       showToast: (text, options) => setToast({ text, ...options }),
       hideToast: () => setToast(null),
-      addLayer: id => {
-        setLayerIds(ids => [...ids, id]);
-        return () => setLayerIds(ids => ids.filter(other => other !== id));
+      addLayer: layer => {
+        setLayers(open => [...open, layer].sort((one, other) => one.depth - other.depth));
+        return () => setLayers(open => open.filter(other => other !== layer));
       },
     };
   }, []);
 
   const state = useMemo(
-    () => ({ question, toast, topLayerId: layerIds.at(-1) }),
-    [question, toast, layerIds]
+    () => ({ question, toast, topLayer: layers.at(-1) }),
+    [question, toast, layers]
   );
 
   return (

@@ -7,16 +7,16 @@ import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../AppText.js';
 import { Glyph } from '../Glyph.js';
 import { Tappable } from '../Tappable.js';
-import { LayerIdContext } from './OverlayLayer.js';
+import { LayerContext } from './OverlayLayer.js';
 import { OverlayActionsContext, OverlayStateContext } from './OverlayProvider.js';
 
 /** Draws the toast if its page is the one in view. Only the toast's action takes taps. */
 export const ToastOutlet = () => {
-  const { toast, topLayerId } = useContext(OverlayStateContext);
+  const { toast, topLayer } = useContext(OverlayStateContext);
   const { hideToast } = useContext(OverlayActionsContext);
-  const layerId = useContext(LayerIdContext);
+  const layer = useContext(LayerContext);
   const isFocused = useIsFocused();
-  if (!toast || !isFocused || layerId !== topLayerId) return null;
+  if (!toast || !isFocused || layer !== topLayer) return null;
 
   const { text, tone, action } = toast;
   const act = () => {
