@@ -1,18 +1,18 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { businessDay } from '../../../domain/businessDay.js';
 import { contractRemaining, daysOverdue } from '../../../domain/contracts.js';
 import { useFormat } from './useFormat.js';
+import { useToday } from './useToday.js';
 
 /** `standingOf(shop, customer)`: what they owe on credit and contracts, and how late, in words. */
 export const useCustomerStanding = () => {
   const { t } = useTranslation('sale');
   const format = useFormat();
+  const today = useToday();
 
   return useCallback(
     (shop, customer) => {
-      const today = businessDay(Date.now());
       const contracts = shop.contractsOf(customer.id);
       const owed = contracts.reduce(
         (sum, each) => sum + contractRemaining(each),
@@ -24,6 +24,6 @@ export const useCustomerStanding = () => {
         overdueText: lateDays > 0 ? t('customer.overdue', { count: lateDays }) : null,
       };
     },
-    [t, format]
+    [t, format, today]
   );
 };

@@ -1,8 +1,8 @@
-import throttle from 'lodash.throttle';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
+import { useThrottled } from '../../hooks/useThrottled.js';
 import { idleOffers, searchOffers } from '../../till/offers.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { useFormat } from '../parts/useFormat.js';
@@ -10,19 +10,11 @@ import { useFormat } from '../parts/useFormat.js';
 // Quicker than a thumb, so only a scanner's burst of keys is thinned out.
 const SEARCH_INTERVAL_MS = 40;
 
-const useThrottled = text => {
-  const [settled, setSettled] = useState(text);
-  const settle = useMemo(() => throttle(setSettled, SEARCH_INTERVAL_MS), []);
-  useEffect(() => void settle(text), [settle, text]);
-  useEffect(() => settle.cancel, [settle]);
-  return settled;
-};
-
 /** Goods that match `query`, or the best sellers when it is empty. */
 export const OfferList = ({ query: typed, cart, bestSellers, onPick }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
-  const query = useThrottled(typed.trim());
+  const query = useThrottled(typed.trim(), SEARCH_INTERVAL_MS);
   const { warehouseId, currency, payType, rate } = cart;
 
   const offers = useShop(

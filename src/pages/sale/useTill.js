@@ -16,7 +16,7 @@ export const useTill = () => {
   return useShop(
     shop => {
       if (!storedCart || !employee) return null;
-      const context = tillContext(store.getState(), shop, Date.now());
+      const context = tillContext(store.getState(), shop, store.services.clock.now());
       return { ...viewCart(storedCart, context), context };
     },
     [store, storedCart, employee, chosenWarehouseId]

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../globalStyles/metrics.js';
+import { useShop } from '../../hooks/useShop.js';
+import { ChoiceChip } from '../../widgets/ChoiceChips.js';
+import { DateField } from '../../widgets/fields/DateField.js';
+import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
+import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
+import { CustomerSheet } from '../parts/CustomerSheet.js';
+import { PERIODS } from './salesFilter.js';
+
+/** Narrows the history by dates, seller and customer. Dates are put away during a search. */
+export const HistoryFilters = ({ filter, isSearching, onChange }) => {
+  const { t } = useTranslation('history');
+  const [sheet, setSheet] = useState(null);
+  const { period, from, to, sellerId, customerId } = filter;
+  const employees = useShop(shop => shop.all('employee'), []);
+  const customer = useShop(shop => shop.get('customer', customerId), [customerId]);
+  const seller = employees.find(employee => employee.id === sellerId);
+  const sellers = employees.filter(({ role }) => role === 'owner' || role === 'cashier');
+
+  const change = fields => {
+    setSheet(null);
+    onChange({ ...filter, ...fields });
+  };
+
+  return (
+    <View style={styles.filters}>
+      {!isSearching && (
+        <SegmentedToggle
+          label={t('period.title')}
+          options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))}
+          value={period}
+          onChange={value => change({ period: value })}
+        />
+      )}
+      {!isSearching && period === 'range' && (
+        <View style={styles.row}>
+          <DateField
+            label={t('from')}
+            value={from}
+            onChange={day => change({ from: day, to: day > to ? day : to })}
+            style={styles.date}
+          />
+          <DateField
+            label={t('to')}
+            value={to}
+            onChange={day => change({ to: day, from: day < from ? day : from })}
+            style={styles.date}
+          />
+        </View>
+      )}
+      <View style={styles.row}>
+        <ChoiceChip
+          icon="account-tie-outline"
+          label={seller?.name ?? t('sale:receipt.seller')}
+          chosen={Boolean(seller)}
+          onPress={() => setSheet('seller')}
+        />
+        <ChoiceChip
+          icon="account-outline"
+          label={customer?.name ?? t('common:customer')}
+          chosen={Boolean(customer)}
+          onPress={() => setSheet('customer')}
+        />
+      </View>
+      {sheet === 'seller' && (
+        <PickerSheet
+          title={t('sale:receipt.seller')}
+          options={[
+            { value: null, label: t('allSellers') },
+            ...sellers.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={sellerId}
+          onPick={({ value }) => change({ sellerId: value })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'customer' && (
+        <CustomerSheet
+          clearLabel={customerId && t('allCustomers')}
+          onPick={picked => change({ customerId: picked?.id ?? null })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  date: { flexGrow: 1 },
+});

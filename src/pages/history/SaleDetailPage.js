@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { businessDay } from '../../../domain/businessDay.js';
+import { usePendingCommands } from '../../hooks/usePendingCommands.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { selectEmployee } from '../../selectors/session.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { ButtonRow } from '../../widgets/ButtonRow.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
+import { QueryView } from '../parts/QueryView.js';
+import { useFormat } from '../parts/useFormat.js';
+import { useReceipt } from '../parts/useReceipt.js';
+import { useToday } from '../parts/useToday.js';
+import { SaleSections } from './SaleSections.js';
+import { VoidSheet } from './VoidSheet.js';
+
+const SaleDetail = ({ sale, isPending }) => {
+  const { t } = useTranslation('history');
+  const format = useFormat();
+  const receipt = useReceipt(sale);
+  const today = useToday();
+  const isOwner = useSelector(selectEmployee)?.role === 'owner';
+  const [isVoiding, setIsVoiding] = useState(false);
+  const canVoid = isOwner && !isPending && sale.status === 'done' && businessDay(sale.at) === today;
+
+  const footer = (
+    <ButtonRow>
+      {canVoid && (
+        <ActionButton variant="danger" label={t('void.open')} onPress={() => setIsVoiding(true)} />
+      )}
+      <ActionButton
+        icon="share-variant-outline"
+        label={t('sale:receipt.share')}
+        onPress={receipt.share}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <PageFrame scroll footer={footer}>
+      {isPending && (
+        <NoticeBanner tone="accent" icon="clock-outline" text={t('sale:receipt.pending')} />
+      )}
+      {sale.void ? (
+        <NoticeBanner
+          tone="bad"
+          icon="cancel"
+          text={t('void.by', { ...sale.void, time: format.dateTime(sale.void.at) })}
+        />
+      ) : null}
+      {sale.flags.length > 0 && (
+        <NoticeBanner tone="accent" icon="flag-outline" text={t('waitsForOwner')} />
+      )}
+      <SaleSections sale={sale} />
+      {isVoiding && <VoidSheet saleId={sale.id} onClose={() => setIsVoiding(false)} />}
+    </PageFrame>
+  );
+};
+
+/** One sale. A list passes the `sale` that it has, so the page opens at once and offline. */
+export const SaleDetailPage = ({ navigation, route }) => {
+  const { t } = useTranslation('sale');
+  const { saleId, sale: listed } = route.params;
+  const waiting = usePendingCommands('sale').find(command => command.body.id === saleId)?.preview;
+  const query = useQuery(waiting ? null : `/sales/${saleId}`);
+  const sale = waiting ?? query.data ?? listed;
+  const number = sale?.number;
+
+  useEffect(() => {
+    if (number) navigation.setOptions({ title: t('receipt.number', { number }) });
+  }, [navigation, t, number]);
+
+  return (
+    <QueryView query={{ ...query, data: sale }}>
+      {shown => <SaleDetail sale={shown} isPending={Boolean(waiting)} />}
+    </QueryView>
+  );
+};

@@ -1,0 +1,57 @@
+import { businessDay, shiftDay } from '../../../domain/businessDay.js';
+
+const PERIOD_DATES = {
+  today: (_, today) => ({ from: today, to: today }),
+  yesterday: (_, today) => ({ from: shiftDay(today, -1), to: shiftDay(today, -1) }),
+  range: ({ from, to }) => ({ from, to }),
+  all: () => ({}),
+};
+
+export const PERIODS = Object.keys(PERIOD_DATES);
+
+/** The query for `GET /sales`. A search looks through every day, as a buyer seldom knows the date. */
+export const salesQuery = (filter, text, today) => ({
+  ...(text ? { q: text } : PERIOD_DATES[filter.period](filter, today)),
+  sellerId: filter.sellerId ?? undefined,
+  customerId: filter.customerId ?? undefined,
+});
+
+const mentions = (sale, text) => {
+  const wanted = text.replace(/[\s()+-]/g, '').toUpperCase();
+  const codes = [sale.reference, sale.customerPhone, ...sale.lines.map(line => line.serialCode)];
+  return codes.some(code => code?.replace(/[\s-]/g, '').toUpperCase().endsWith(wanted));
+};
+
+/** Whether a sale that waits on this phone belongs under a `salesQuery`. */
+export const matchesQuery = (sale, { from, to, sellerId, customerId, q }) => {
+  const day = businessDay(sale.at);
+  return (
+    (!from || (from <= day && day <= to)) &&
+    (!sellerId || sale.sellerId === sellerId) &&
+    (!customerId || sale.customerId === customerId) &&
+    (!q || mentions(sale, q))
+  );
+};
+
+const NO_TOTALS = { count: 0, sold: 0, credit: 0, financed: 0, accounts: [] };
+
+/** The server's totals with the waiting sales added, since their money is in the drawer already. */
+export const totalsWith = (serverTotals, waitingSales) => {
+  const totals = { ...(serverTotals ?? NO_TOTALS) };
+  const accounts = new Map(totals.accounts.map(account => [account.accountId, account]));
+  const add = (tender, amount) =>
+    accounts.set(tender.accountId, {
+      ...tender,
+      amount: (accounts.get(tender.accountId)?.amount ?? 0) + amount,
+    });
+
+  for (const { totalUzs, credit, contract, tenders, change } of waitingSales) {
+    totals.count += 1;
+    totals.sold += totalUzs;
+    totals.credit += credit;
+    if (contract) totals.financed += contract.total - contract.downPayment;
+    for (const tender of tenders) add(tender, tender.amount);
+    if (change) add(change, -change.amount);
+  }
+  return { ...totals, accounts: [...accounts.values()] };
+};
