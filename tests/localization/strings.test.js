@@ -99,5 +99,5 @@ test('a language that the app lacks gets English', () => {
 
 test("a user's text stays text in a translated sentence", () => {
   const name = '<b>$t(save)</b> {{name}} & Oʻgʻil';
-  expect(createTranslator('en').t('setup:deleteQuestion', { name })).toBe(`Delete ${name}?`);
+  expect(createTranslator('en').t('sync:sendFor', { name })).toBe(`Send this for ${name}?`);
 });

@@ -17,16 +17,18 @@ const FIGURES = {
 // These cover many causes, which the server's own (English) message tells apart.
 const BROAD_CODES = ['invalid', 'duplicate', 'in_use', 'already_done', 'forbidden'];
 
-const describe = ({ code, message, details }, { t, format, language }) => {
+const describe = ({ code, message, details }, { t, format, i18n }) => {
   const known = details ?? {};
   const fallback = { defaultValue: message || t('unexpected') };
   if (code === 'serial_unavailable' && known.status) {
     const context = known.warehouseName ? 'named' : undefined;
     return t(`serial.${known.status}`, { ...known, context, ...fallback });
   }
+  if (known.reason && i18n.exists(`errors:reasons.${known.reason}`))
+    return t(`reasons.${known.reason}`);
   const figures = FIGURES[code]?.(known, format);
   if (figures) return t(`withFigures.${code}`, figures);
-  if (language === 'en' && message && BROAD_CODES.includes(code)) return message;
+  if (i18n.language === 'en' && message && BROAD_CODES.includes(code)) return message;
   return t(`codes.${code}`, fallback);
 };
 
@@ -34,6 +36,5 @@ const describe = ({ code, message, details }, { t, format, language }) => {
 export const useErrorText = () => {
   const { t, i18n } = useTranslation('errors');
   const format = useFormat();
-  const { language } = i18n;
-  return useCallback(error => describe(error, { t, format, language }), [t, format, language]);
+  return useCallback(error => describe(error, { t, format, i18n }), [t, format, i18n]);
 };

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices.js';
-import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { ShopForm } from '../parts/ShopForm.js';
-import { useErrorText } from '../parts/useErrorText.js';
+import { useOverdraftQuestion } from '../parts/useOverdraftQuestion.js';
 
 const MONEY_KINDS = ['payment', 'cashOp'];
 const ERROR_FIELDS = { overpayment: 'amount', insufficient_balance: 'amount' };
@@ -19,8 +18,7 @@ const clearAmountOnNewCurrency = currencyOf => (values, changed, before) =>
 export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
   const { t } = useTranslation('reviews');
   const { shop } = useServices();
-  const confirm = useConfirm();
-  const errorText = useErrorText();
+  const mayOverdraw = useOverdraftQuestion();
   const { amount, accountId, toAccountId } = review.body;
   const isMoney = MONEY_KINDS.includes(review.kind);
   const currencyOf = id => shop.get('account', id)?.currency;
@@ -47,10 +45,8 @@ export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
     try {
       return await onResolve({ action: 'confirm', correction });
     } catch (error) {
-      if (error.code !== 'insufficient_balance') throw error;
-      const question = { title: t('overdraftQuestion'), text: errorText(error) };
-      if (!(await confirm({ ...question, confirmLabel: t('allow') }))) throw error;
-      return onResolve({ action: 'confirm', correction: { ...correction, allowOverdraft: true } });
+      const allowed = { action: 'confirm', correction: { ...correction, allowOverdraft: true } };
+      return (await mayOverdraw(error)) && onResolve(allowed);
     }
   };
 

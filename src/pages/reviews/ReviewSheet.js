@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { sendWrite } from '../../actions/commands.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { useCommandWords } from '../parts/useCommandWords.js';
+import { useWrite } from '../parts/useWrite.js';
 import { ConfirmSaleForm } from './ConfirmSaleForm.js';
 import { PostHeldForm } from './PostHeldForm.js';
 import { RejectionSheet } from './RejectionSheet.js';
@@ -15,14 +14,14 @@ import { ReviewSummary } from './ReviewSummary.js';
 /** One review: confirm or reject a flagged sale, or post or dismiss what was held. */
 export const ReviewSheet = ({ review, onClose }) => {
   const { t } = useTranslation('reviews');
-  const dispatch = useDispatch();
+  const write = useWrite();
   const toast = useToast();
   const { title } = useCommandWords()(review);
   const [isRejecting, setIsRejecting] = useState(false);
   const AcceptanceForm = review.state === 'flagged' ? ConfirmSaleForm : PostHeldForm;
 
   const resolve = async resolution => {
-    await dispatch(sendWrite('POST', `/reviews/${review.id}/resolve`, resolution));
+    await write('POST', `/reviews/${review.id}/resolve`, resolution);
     onClose();
     toast(t(`done.${review.state}.${resolution.action}`));
   };

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { isRateJump } from '../../../domain/money.js';
 import { rateSchema } from '../../../domain/schemas/setup.js';
-import { sendWrite } from '../../actions/commands.js';
 import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -15,10 +13,11 @@ import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useFormat } from '../parts/useFormat.js';
+import { useWrite } from '../parts/useWrite.js';
 
 const RateSheet = ({ lastRate, onClose }) => {
   const { t } = useTranslation('setup');
-  const dispatch = useDispatch();
+  const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
   const format = useFormat();
@@ -32,7 +31,7 @@ const RateSheet = ({ lastRate, onClose }) => {
 
   const save = async ({ usdRate }) => {
     if (lastRate && isRateJump(lastRate, usdRate) && !(await mayJumpTo(usdRate))) return false;
-    await dispatch(sendWrite('PUT', '/company/rate', { usdRate }));
+    await write('PUT', '/company/rate', { usdRate });
     onClose();
     toast(t('common:saved'));
     return true;
