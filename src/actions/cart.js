@@ -13,30 +13,22 @@ import {
 import { cartParked, cartReplaced, cartResumed } from '../reducers/carts.js';
 import {
   selectCart,
-  selectChosenWarehouseId,
   selectIsCompleting,
-  selectLastAccountIds,
+  selectSeller,
   selectParkedCarts,
 } from '../selectors/carts.js';
-import { selectEmployee } from '../selectors/session.js';
 import { emptyCart, lineFor } from '../till/cart.js';
 import { priceCart } from '../till/cartPricing.js';
 import { serialProblem } from '../till/cartReview.js';
 import { placeCart, viewCart, viewPayment } from '../till/tillView.js';
 
 /** What the till's rules read besides the cart. */
-export const tillContext = (state, shop, now) => ({
-  shop,
-  now,
-  employee: selectEmployee(state),
-  chosenWarehouseId: selectChosenWarehouseId(state),
-  lastAccountIds: selectLastAccountIds(state),
-});
+export const tillContext = (seller, { shop, clock }) => ({ ...seller, shop, now: clock.now() });
 
 // What is being sent must stay as it is: an edit made now would vanish with the finished cart.
-const openCart = (state, { shop, clock }) => {
+const openCart = (state, services) => {
   if (selectIsCompleting(state)) throw new RuleError('completing', 'The sale is being saved');
-  const context = tillContext(state, shop, clock.now());
+  const context = tillContext(selectSeller(state), services);
   return { context, cart: placeCart(selectCart(state), context) };
 };
 

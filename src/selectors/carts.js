@@ -1,11 +1,17 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectEmployee } from './session.js';
+
 /** The cart in hand; null until the stored carts have been read. */
 export const selectCart = state => state.carts.current;
 
 export const selectParkedCarts = state => state.carts.parked;
 
-export const selectLastAccountIds = state => state.carts.lastAccountIds;
-
-export const selectChosenWarehouseId = state => state.carts.warehouseId;
+/** Who is selling, and the warehouse and accounts that they chose last. */
+export const selectSeller = createSelector(
+  [selectEmployee, state => state.carts.warehouseId, state => state.carts.lastAccountIds],
+  (employee, chosenWarehouseId, lastAccountIds) => ({ employee, chosenWarehouseId, lastAccountIds })
+);
 
 export const selectIsCompleting = state => state.carts.isCompleting;
 

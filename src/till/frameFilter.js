@@ -41,9 +41,9 @@ export const createFrameFilter = findCode => {
 
     return reads.filter(read => {
       const sighting = see(targetOf(read), now);
-      if (!read.found && now - knownSeenAt <= HOLD_MS) sighting.isReported = true;
-      if (sighting.isReported || (!read.found && now - sighting.since < UNKNOWN_WAIT_MS))
-        return false;
+      const mayBeOfAKnownBox =
+        now - knownSeenAt <= HOLD_MS || now - sighting.since < UNKNOWN_WAIT_MS;
+      if (sighting.isReported || (!read.found && mayBeOfAKnownBox)) return false;
       sighting.isReported = true;
       return true;
     });

@@ -1,24 +1,20 @@
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { tillContext } from '../../actions/cart.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useShop } from '../../hooks/useShop.js';
-import { selectCart, selectChosenWarehouseId } from '../../selectors/carts.js';
-import { selectEmployee } from '../../selectors/session.js';
+import { selectCart, selectSeller } from '../../selectors/carts.js';
 import { viewCart } from '../../till/tillView.js';
 
 /** The cart in hand as `{ cart, review, context }`, or null until it is loaded. */
 export const useTill = () => {
-  const store = useStore();
+  const services = useServices();
   const storedCart = useSelector(selectCart);
-  const employee = useSelector(selectEmployee);
-  const chosenWarehouseId = useSelector(selectChosenWarehouseId);
+  const seller = useSelector(selectSeller);
 
-  return useShop(
-    shop => {
-      if (!storedCart || !employee) return null;
-      const context = tillContext(store.getState(), shop, store.services.clock.now());
-      return { ...viewCart(storedCart, context), context };
-    },
-    [store, storedCart, employee, chosenWarehouseId]
-  );
+  return useShop(() => {
+    if (!storedCart || !seller.employee) return null;
+    const context = tillContext(seller, services);
+    return { ...viewCart(storedCart, context), context };
+  }, [services, storedCart, seller]);
 };
