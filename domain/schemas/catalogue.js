@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import {
+  MAX_CODE_LENGTH,
+  amount,
+  countedQty,
+  currency,
+  listOf,
+  name,
+  optionalText,
+  phone,
+  requiredText,
+  uuid,
+} from './fields.js';
+
+export const MAX_IMPORTED_AT_ONCE = 500;
+
+const changesTo = schema => schema.partial().extend({ deleted: z.boolean().optional() });
+
+/** A new product is counted in `pcs` and priced in UZS; a missing price is the sale price. */
+export const productSchema = z.object({
+  name,
+  barcode: optionalText(MAX_CODE_LENGTH),
+  unit: requiredText(20).optional(),
+  serialTracked: z.boolean().optional(),
+  salePrice: amount,
+  minPrice: amount.optional(),
+  installmentPrice: amount.optional(),
+  priceCurrency: currency.optional(),
+});
+export const productChangesSchema = changesTo(productSchema);
+
+export const productImportSchema = z.object({
+  warehouseId: uuid.nullish(),
+  products: listOf(productSchema.extend({ qty: countedQty.nullish() }), 1, MAX_IMPORTED_AT_ONCE),
+});
+
+export const customerSchema = z.object({
+  name,
+  phone,
+  address: optionalText(500),
+  passport: optionalText(50),
+});
+export const customerChangesSchema = changesTo(customerSchema);

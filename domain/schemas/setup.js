@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { ROLES } from '../roles.js';
+import { login, password } from './access.js';
+import { currency, name, phone, rate, uuid } from './fields.js';
+
+const changesTo = schema => schema.partial().extend({ active: z.boolean().optional() });
+
+export const rateSchema = z.object({ usdRate: rate });
+
+export const warehouseSchema = z.object({ name });
+export const warehouseChangesSchema = changesTo(warehouseSchema);
+
+export const accountSchema = z.object({ name, currency });
+export const accountChangesSchema = changesTo(accountSchema);
+
+export const supplierSchema = z.object({ name, phone });
+export const supplierChangesSchema = changesTo(supplierSchema);
+
+export const employeeSchema = z.object({
+  name,
+  phone,
+  role: z.enum(ROLES),
+  warehouseId: uuid.nullish(),
+  login,
+  password,
+});
+export const employeeChangesSchema = changesTo(employeeSchema).extend({
+  biometricEnabled: z.boolean().optional(),
+});
+
+/** What any employee may change about themselves. */
+export const ownSettingsSchema = z.object({ biometricEnabled: z.boolean() });

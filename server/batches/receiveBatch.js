@@ -1,0 +1,78 @@
+import { convert, lineTotal, sumAmounts } from '../../domain/money.js';
+import { suggestedPrice } from '../../domain/pricing.js';
+import { priceProblem } from '../../domain/saleRules.js';
+import { businessDay } from '../../domain/businessDay.js';
+import { requireWarehouse } from '../access/permissions.js';
+import { checkRate } from '../companies/rates.js';
+import { forEachLine, useLineProducts } from '../products/productLines.js';
+import { addToBalance } from '../records/balances.js';
+import { claimId } from '../records/findRecord.js';
+import { useRecord } from '../records/useRecord.js';
+import { addSerials, checkSerialCount } from '../serials/serials.js';
+import { moveStock } from '../stock/stockLedger.js';
+import { toInstant } from '../storage/columns.js';
+
+const isPricedByMarkup = line => (line.salePrice ?? null) === null;
+
+const setSalePrice = async (context, product, line, { currency, rate }) => {
+  const { priceCurrency } = product;
+  const salePrice =
+    line.salePrice ?? suggestedPrice({ ...line, costCurrency: currency, priceCurrency, rate });
+  const problem = priceProblem(product, salePrice, { currency: priceCurrency });
+  if (problem) throw problem;
+  await context.store.update('products', { id: product.id }, { salePrice });
+  context.touch('product', product.id);
+  return salePrice;
+};
+
+const receiveLine = async (context, product, line, batch) => {
+  const { productId, qty, cost, markupPct } = line;
+  const { id: batchId, warehouseId } = batch;
+  const serials = line.serials ?? [];
+  checkSerialCount(product, qty, serials, 'serials');
+  const salePrice = await setSalePrice(context, product, line, batch);
+  const serialIds = await addSerials(context, { productId, warehouseId, batchId }, serials);
+  const movement = { productId, warehouseId, type: 'receipt', qtyDelta: qty, refId: batchId };
+  await moveStock(context, movement);
+  const { name: productName, unit, priceCurrency } = product;
+  const prices = { cost, markupPct, salePrice, priceCurrency, total: lineTotal(qty, cost) };
+  return { productId, productName, unit, qty, ...prices, serials, serialIds };
+};
+
+/** Receives goods: adds their stock and serials, sets their sale price, and owes the supplier. */
+export const receiveBatch = async (context, body) => {
+  const { store, actor, seq, at } = context;
+  const { supplierId, warehouseId, currency } = body;
+  const warehouse = await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  requireWarehouse(actor, warehouseId);
+  const supplier = await useRecord(context, 'supplier', supplierId, { field: 'supplierId' });
+  const products = await useLineProducts(context, body.lines);
+  const converts =
+    currency !== 'UZS' ||
+    body.lines.some((line, n) => isPricedByMarkup(line) && products[n].priceCurrency !== currency);
+  if (converts) await checkRate(context, body.rate);
+
+  const id = await claimId(store, 'batch', body.id);
+  const head = { id, supplierId, warehouseId, currency, rate: converts ? body.rate : null };
+  const lines = await forEachLine(body.lines, (line, index) =>
+    receiveLine(context, products[index], line, head)
+  );
+  const total = sumAmounts(lines.map(line => line.total));
+  const totalUzs = convert(total, currency, 'UZS', head.rate);
+  await addToBalance(context, 'supplier', supplierId, totalUzs);
+
+  const batch = {
+    ...head,
+    supplierName: supplier.name,
+    warehouseName: warehouse.name,
+    date: businessDay(at),
+    at: toInstant(at),
+    lines,
+    total,
+    totalUzs,
+    createdBy: actor.id,
+    byName: actor.name,
+  };
+  await store.insert('batches', { id, seq, supplierId, totalUzs, record: JSON.stringify(batch) });
+  return batch;
+};

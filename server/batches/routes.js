@@ -1,0 +1,41 @@
+import { pageSchema, uuid } from '../../domain/schemas/fields.js';
+import { batchSchema } from '../../domain/schemas/stock.js';
+import { STOCK_KEEPERS } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { findRow } from '../records/findRecord.js';
+import { storedRecord } from '../storage/columns.js';
+import { readPage } from '../storage/paging.js';
+import { whereGiven } from '../storage/store.js';
+import { receiveBatch } from './receiveBatch.js';
+
+const listBatches = ({ store }, { supplierId, ...page }) =>
+  readPage(
+    store.from('batches').select(['seq', 'record']).$call(whereGiven({ supplierId })),
+    page,
+    {
+      order: ['seq'],
+      direction: 'desc',
+      toRecord: storedRecord,
+    }
+  );
+
+export const BATCH_ROUTES = [
+  command('POST /batches', {
+    summary: 'Receive goods from a supplier',
+    roles: STOCK_KEEPERS,
+    schema: batchSchema,
+    creates: true,
+    run: receiveBatch,
+  }),
+  lookup('GET /batches', {
+    summary: 'List goods receipts, newest first',
+    roles: STOCK_KEEPERS,
+    schema: pageSchema.extend({ supplierId: uuid.optional() }),
+    run: listBatches,
+  }),
+  lookup('GET /batches/:id', {
+    summary: 'Read one goods receipt',
+    roles: STOCK_KEEPERS,
+    run: async ({ store, id }) => storedRecord(await findRow(store, 'batch', id)),
+  }),
+];

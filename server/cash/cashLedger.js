@@ -1,0 +1,34 @@
+import { overdraftProblem } from '../../domain/payments.js';
+import { addToBalance } from '../records/balances.js';
+import { toRateColumn } from '../storage/columns.js';
+import { orderedUuid } from '../storage/orderedUuid.js';
+
+/** The only way that an account changes: by a signed `delta`, with its CashOp. Gives that row. */
+export const moveCash = async (context, operation) => {
+  const { accountId, delta } = operation;
+  const row = {
+    ...context.nextLedgerRow(),
+    id: operation.id ?? orderedUuid(),
+    accountId,
+    delta,
+    type: operation.type ?? (delta > 0 ? 'income' : 'expense'),
+    category: operation.category,
+    note: operation.note ?? null,
+    refId: operation.refId ?? null,
+    clientId: operation.clientId ?? null,
+    fromAccountId: operation.fromAccountId ?? null,
+    toAccountId: operation.toAccountId ?? null,
+    overdraftBy: operation.overdraftBy ?? null,
+    rate: toRateColumn(operation.rate),
+  };
+  await addToBalance(context, 'account', accountId, delta);
+  await context.store.insert('cashOps', row);
+  return row;
+};
+
+/** Refuses to take more than an account holds, or gives the id of the owner who allowed it. */
+export const checkFunds = (context, account, amount, allowOverdraft) => {
+  const problem = overdraftProblem(account, amount);
+  if (problem && !allowOverdraft) throw problem;
+  return problem ? context.sender.id : null;
+};

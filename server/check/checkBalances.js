@@ -1,0 +1,42 @@
+import {
+  checkAccounts,
+  checkContracts,
+  checkCustomers,
+  checkNumbering,
+  checkStock,
+  checkSuppliers,
+} from './recompute.js';
+import { recountSales } from './recountSales.js';
+
+const compareFigures = async store => {
+  const { figures, credited } = await recountSales(store);
+  return [
+    ...(await checkStock(store)),
+    ...(await checkAccounts(store)),
+    ...(await checkSuppliers(store)),
+    ...(await checkCustomers(store, credited)),
+    ...(await checkContracts(store)),
+    ...(await checkNumbering(store, 'sales')),
+    ...(await checkNumbering(store, 'contracts')),
+    ...figures,
+  ];
+};
+
+/**
+ * Recomputes every balance from the ledgers, each company in one snapshot. Gives a
+ * `{ company, kind, name, kept, recomputed }` for each that differs.
+ */
+export const checkBalances = async database => {
+  const companies = await database.committed.db
+    .selectFrom('companies')
+    .select(['tenant', 'name'])
+    .orderBy('tenant')
+    .execute();
+  const mismatches = [];
+  for (const { tenant, name: company } of companies) {
+    for (const figure of await database.read(tenant, compareFigures)) {
+      if (figure.kept !== figure.recomputed) mismatches.push({ company, ...figure });
+    }
+  }
+  return mismatches;
+};

@@ -1,0 +1,96 @@
+import { fromThousandths } from '../../domain/quantity.js';
+import { standingOf, termsOf } from '../contracts/contracts.js';
+
+// Each check gives `{ kind, name, kept, recomputed }` for every figure that it compares.
+
+const sumsBy = async (rows, keys, column) => {
+  const sums = await rows
+    .select(keys)
+    .select(({ fn }) => (column ? fn.sum(column) : fn.countAll()).as('sum'))
+    .groupBy(keys)
+    .execute();
+  return new Map(sums.map(row => [keys.map(key => row[key]).join(':'), row.sum]));
+};
+
+const namesIn = async (store, table) => {
+  const rows = await store.from(table).select(['id', 'name']).execute();
+  return new Map(rows.map(({ id, name }) => [id, name]));
+};
+
+const paidBy = (store, kind) =>
+  sumsBy(
+    store.from('payments').where(eb => eb.and({ kind, voided: 0 })),
+    ['refId'],
+    'amountUzs'
+  );
+
+const compareBalances = async (store, kind, added, subtracted = []) => {
+  const rows = await store.from(`${kind}s`).select(['id', 'name', 'balance']).execute();
+  return rows.map(({ id, name, balance }) => ({
+    kind,
+    name,
+    kept: balance,
+    recomputed: subtracted.reduce((left, sums) => left - (sums.get(id) ?? 0), added.get(id) ?? 0),
+  }));
+};
+
+/** Stock against its movements, and against the serials that are on the shelf. */
+export const checkStock = async store => {
+  const place = ['productId', 'warehouseId'];
+  const kept = await sumsBy(store.from('stock'), place, 'qty');
+  const moved = await sumsBy(store.from('movements'), place, 'qtyDelta');
+  const onShelf = store.from('serials').where('status', 'in', ['in_stock', 'reserved']);
+  const units = await sumsBy(onShelf.where('removed', '=', 0), place);
+  const tracked = await sumsBy(store.from('products').where('serialTracked', '=', 1), ['id']);
+  const products = await namesIn(store, 'products');
+  const warehouses = await namesIn(store, 'warehouses');
+
+  return [...new Set([...kept.keys(), ...moved.keys(), ...units.keys()])].flatMap(key => {
+    const [productId, warehouseId] = key.split(':');
+    const name = `${products.get(productId)} in ${warehouses.get(warehouseId)}`;
+    const figure = { name, kept: fromThousandths(kept.get(key) ?? 0) };
+    const byMovements = {
+      ...figure,
+      kind: 'stock',
+      recomputed: fromThousandths(moved.get(key) ?? 0),
+    };
+    const bySerials = { ...figure, kind: 'serials', recomputed: units.get(key) ?? 0 };
+    return tracked.has(productId) ? [byMovements, bySerials] : [byMovements];
+  });
+};
+
+export const checkAccounts = async store =>
+  compareBalances(store, 'account', await sumsBy(store.from('cashOps'), ['accountId'], 'delta'));
+
+export const checkSuppliers = async store => {
+  const received = await sumsBy(store.from('batches'), ['supplierId'], 'totalUzs');
+  return compareBalances(store, 'supplier', received, [await paidBy(store, 'supplier')]);
+};
+
+/** `credited` has what each customer's sales put on credit, less what their voids took off. */
+export const checkCustomers = async (store, credited) =>
+  compareBalances(store, 'customer', credited, [await paidBy(store, 'debt')]);
+
+export const checkContracts = async store => {
+  const paid = await paidBy(store, 'contract');
+  return (await store.from('contracts').selectAll().execute()).flatMap(row =>
+    Object.entries(standingOf({ ...termsOf(row), paid: paid.get(row.id) ?? 0 })).map(
+      ([column, recomputed]) => ({
+        kind: 'contract',
+        name: `No. ${row.number} ${column}`,
+        kept: row[column],
+        recomputed,
+      })
+    )
+  );
+};
+
+/** Sales and contracts are numbered from 1 with no gaps, so the last number is their count. */
+export const checkNumbering = async (store, table) => {
+  const { count } = await store
+    .from(table)
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirst();
+  const last = (await store.nextNumber(table)) - 1;
+  return [{ kind: 'numbering', name: table, kept: last, recomputed: count }];
+};

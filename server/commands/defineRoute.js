@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { instant, uuid } from '../../domain/schemas/fields.js';
+
+const QUEUE_FIELDS = {
+  queued: z.boolean().optional(),
+  at: instant.optional(),
+  madeBy: uuid.nullish(),
+};
+
+const addressOf = name => {
+  const [method, path] = name.split(' ');
+  return { name, method, path };
+};
+
+/**
+ * A write, such as `command('POST /sales', {...})`.
+ * - `roles` may call it, with a body that fits `schema` and has a clientId.
+ * - `run(context, body)` holds its business logic, and gives the answer.
+ * - `creates`: it makes a record, which may bring its own `id`.
+ * - `queuedAs`: a phone may replay it from its queue, and this is its kind in a review.
+ * - `postsFlagged`: when queued, it posts in spite of the problems that it `tolerate`s.
+ * - `prepare(services, body)` does slow work before the company's lock is taken.
+ */
+export const command = (name, { schema = z.object({}), ...definition }) => ({
+  ...addressOf(name),
+  ...definition,
+  isCommand: true,
+  status: definition.creates ? 201 : 200,
+  input: schema.safeExtend({
+    clientId: uuid,
+    ...(definition.creates && { id: uuid.nullish() }),
+    ...(definition.queuedAs && QUEUE_FIELDS),
+  }),
+});
+
+/** A read. `run(context, query)` sees one snapshot of the company. */
+export const lookup = (name, { schema = z.object({}), ...definition }) => ({
+  ...addressOf(name),
+  ...definition,
+  isCommand: false,
+  status: 200,
+  input: schema,
+});

@@ -1,0 +1,19 @@
+import { businessDay } from '../../domain/businessDay.js';
+import { requireRole } from '../access/permissions.js';
+import { parseInput, parsePathId } from './parseInput.js';
+import { runCommand } from './runCommand.js';
+
+const runLookup = async ({ database, clock }, route, actor, request) => {
+  requireRole(actor, route.roles);
+  const id = parsePathId(route, request.id);
+  const query = parseInput(route.input, request.input);
+  const now = clock.now();
+  const answer = await database.read(actor.tenant, store =>
+    route.run({ store, actor, id, now, today: businessDay(now) }, query)
+  );
+  return { status: route.status, json: JSON.stringify(answer) };
+};
+
+/** Runs a route as an employee, with `{ id, input }`, and gives `{ status, json }`. */
+export const runRoute = (services, route, actor, request) =>
+  (route.isCommand ? runCommand : runLookup)(services, route, actor, request);

@@ -1,0 +1,19 @@
+import { rateSchema } from '../../domain/schemas/setup.js';
+import { EVERYONE, OWNER } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { readCompany } from './companies.js';
+import { setRate } from './rates.js';
+
+export const COMPANY_ROUTES = [
+  lookup('GET /company', {
+    summary: 'Read the company and its USD rate',
+    roles: EVERYONE,
+    run: ({ store }) => readCompany(store),
+  }),
+  command('PUT /company/rate', {
+    summary: "Set the USD rate, in so'm a dollar",
+    roles: OWNER,
+    schema: rateSchema,
+    run: setRate,
+  }),
+];

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { amountDue, contractRemaining, daysOverdue, scheduleOn } from '../../domain/contracts.js';
+import { pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
+import { MONEY_TAKERS } from '../access/permissions.js';
+import { lookup } from '../commands/defineRoute.js';
+import { customersMatching } from '../customers/customerWords.js';
+import { paymentsOf } from '../payments/paymentRecords.js';
+import { findRow, notFound } from '../records/findRecord.js';
+import { numberIn } from '../records/numberIn.js';
+import { storedRecord } from '../storage/columns.js';
+import { readPage } from '../storage/paging.js';
+import { whereGiven } from '../storage/store.js';
+import { contractRows, toContract } from './contracts.js';
+
+const NEWEST_FIRST = { order: ['number'], direction: 'desc' };
+const LONGEST_OVERDUE_FIRST = { order: ['nextDueDate', 'number'] };
+
+const NARROW_BY_STATUS = {
+  active: (rows, today) => rows.where('state', '=', 'open').where('nextDueDate', '>=', today),
+  overdue: (rows, today) => rows.where('nextDueDate', '<', today),
+  closed: rows => rows.where('state', '=', 'closed'),
+  cancelled: rows => rows.where('state', '=', 'cancelled'),
+};
+
+const toListedContract = (row, today) => {
+  const contract = toContract(row, today);
+  return {
+    ...contract,
+    remaining: contractRemaining(contract),
+    amountDue: amountDue(contract, today),
+    daysOverdue: daysOverdue(contract, today),
+  };
+};
+
+const numbersMatching = (store, text) => {
+  const numbered = store.from('contracts').select('number');
+  const number = numberIn(text);
+  return numbered
+    .where('customerId', 'in', customersMatching(store, text))
+    .$if(number !== null, found => found.unionAll(numbered.where('number', '=', number)));
+};
+
+const listContracts = ({ store, today }, { status, q, customerId, ...page }) =>
+  readPage(
+    contractRows(store)
+      .$call(whereGiven({ customerId }))
+      .$if(Boolean(status), rows => NARROW_BY_STATUS[status](rows, today))
+      .$if(Boolean(q), rows => rows.where('number', 'in', numbersMatching(store, q))),
+    page,
+    {
+      ...(status === 'overdue' ? LONGEST_OVERDUE_FIRST : NEWEST_FIRST),
+      toRecord: row => toListedContract(row, today),
+    }
+  );
+
+const readContract = async ({ store, id, today }) => {
+  const row = await contractRows(store).where('contracts.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('contract');
+  const contract = toListedContract(row, today);
+  return {
+    ...contract,
+    schedule: scheduleOn(contract, today),
+    payments: await paymentsOf(store, 'contract', id),
+    lines: storedRecord(await findRow(store, 'sale', row.saleId)).lines,
+  };
+};
+
+export const CONTRACT_ROUTES = [
+  lookup('GET /contracts', {
+    summary: "List contracts; q is a number, or the customer's name or phone",
+    roles: MONEY_TAKERS,
+    schema: pageSchema.extend({
+      status: z.enum(Object.keys(NARROW_BY_STATUS)).optional(),
+      customerId: uuid.optional(),
+      q: searchText,
+    }),
+    run: listContracts,
+  }),
+  lookup('GET /contracts/:id', {
+    summary: 'Read one contract, with its schedule, payments and goods',
+    roles: MONEY_TAKERS,
+    run: readContract,
+  }),
+];

@@ -1,0 +1,19 @@
+import { customerChangesSchema, customerSchema } from '../../domain/schemas/catalogue.js';
+import { queryFlag, searchText } from '../../domain/schemas/fields.js';
+import { SELLERS } from '../access/permissions.js';
+import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
+import { CUSTOMER } from './customerKind.js';
+import { customersMatching } from './customerWords.js';
+
+export const CUSTOMER_ROUTES = namedRecordRoutes(CUSTOMER, {
+  readers: SELLERS,
+  editors: SELLERS,
+  schema: customerSchema,
+  changesSchema: customerChangesSchema,
+  queuedAs: 'customer',
+  filters: { q: searchText, archived: queryFlag.optional() },
+  narrow: (rows, { q, archived }, store) =>
+    rows
+      .$if(!archived, each => each.where('archived', '=', 0))
+      .$if(Boolean(q), each => each.where('id', 'in', customersMatching(store, q))),
+});

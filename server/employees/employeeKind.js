@@ -1,0 +1,51 @@
+import { endSessionsOf } from '../access/sessions.js';
+import { duplicate, inUse } from '../records/findRecord.js';
+import { toFlag } from '../records/namedRecords.js';
+import { useRecord } from '../records/useRecord.js';
+import { findByLogin, loginKeyOf, toEmployee } from './employees.js';
+
+/** The key of a login that no other employee on this server has. */
+export const claimLogin = async (store, login, employee) => {
+  const holder = await findByLogin(store, login);
+  if (holder && !(holder.tenant === employee?.tenant && holder.id === employee.id)) {
+    throw duplicate('login', `The login ${login} is taken`);
+  }
+  return loginKeyOf(login);
+};
+
+const isActiveOwner = ({ role, archived }) => role === 'owner' && !archived;
+
+const checkAnOwnerStays = async (store, before, { role = before.role, archived }) => {
+  if (!isActiveOwner(before) || isActiveOwner({ role, archived })) return;
+  const other = await store
+    .from('employees')
+    .select('id')
+    .where(eb => eb.and({ role: 'owner', archived: 0 }))
+    .where('id', '!=', before.id)
+    .executeTakeFirst();
+  if (!other) throw inUse('A company keeps one active owner', { reason: 'lastOwner' });
+};
+
+const toColumns = async (context, body, before) => {
+  const { store, actor } = context;
+  const { phone, role, warehouseId, login, passwordHash } = body;
+  if (before) await checkAnOwnerStays(store, before, body);
+  if (warehouseId && warehouseId !== before?.warehouseId) {
+    await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  }
+  const loginKey = body.removed ? null : login && (await claimLogin(store, login, before));
+  const biometricEnabled = toFlag(body.biometricEnabled);
+  const { companyId } = actor;
+  return { companyId, phone, role, warehouseId, login, loginKey, passwordHash, biometricEnabled };
+};
+
+export const EMPLOYEE = {
+  type: 'employee',
+  defaults: { phone: null, warehouseId: null, biometricEnabled: 0 },
+  toRecord: toEmployee,
+  toColumns,
+  afterSave: ({ store }, row, before) =>
+    before && (row.archived || row.passwordHash !== before.passwordHash)
+      ? endSessionsOf(store, row.id)
+      : null,
+};

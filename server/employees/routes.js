@@ -1,0 +1,37 @@
+import {
+  employeeChangesSchema,
+  employeeSchema,
+  ownSettingsSchema,
+} from '../../domain/schemas/setup.js';
+import { hashPassword } from '../access/passwords.js';
+import { EVERYONE, OWNER } from '../access/permissions.js';
+import { command } from '../commands/defineRoute.js';
+import { findRow } from '../records/findRecord.js';
+import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
+import { changeNamed } from '../records/namedRecords.js';
+import { EMPLOYEE } from './employeeKind.js';
+
+// Salted with the clientId, a repeat hashes the same, and the log never holds a quick hash of it.
+const replacePassword = async ({ passwordCost }, { password, ...body }) =>
+  password
+    ? { ...body, passwordHash: await hashPassword(password, passwordCost, body.clientId) }
+    : body;
+
+export const EMPLOYEE_ROUTES = [
+  ...namedRecordRoutes(EMPLOYEE, {
+    readers: OWNER,
+    editors: OWNER,
+    schema: employeeSchema,
+    changesSchema: employeeChangesSchema,
+    prepare: replacePassword,
+  }),
+  command('PATCH /employees/me', {
+    summary: 'Turn your own biometric unlock on or off',
+    roles: EVERYONE,
+    schema: ownSettingsSchema,
+    run: async (context, body) => {
+      const before = await findRow(context.store, 'employee', context.actor.id);
+      return changeNamed(context, EMPLOYEE, before, body, { archived: before.archived });
+    },
+  }),
+];

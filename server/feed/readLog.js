@@ -1,0 +1,69 @@
+import { touchedBy } from '../commands/commandLog.js';
+import { precompiled } from '../storage/store.js';
+import { keyOf } from './sources.js';
+
+const ROWS_AT_ONCE = 100;
+
+const selectLogRows = precompiled((db, $) =>
+  db
+    .selectFrom('commands')
+    .select(['seq', 'clientId', 'touched'])
+    .where('tenant', '=', $.tenant)
+    .where('seq', '>', $.seq)
+    .orderBy('seq')
+    .limit(ROWS_AT_ONCE)
+);
+
+/** The item which says that the server has a command, posted or held. */
+export const commandItem = clientId => ({ type: 'command', id: clientId, record: null, clientId });
+
+const entriesOf = (row, types) => [
+  ...touchedBy(row)
+    .filter(({ type }) => types.has(type))
+    .map(entry => ({ ...entry, record: null, clientId: row.clientId })),
+  commandItem(row.clientId),
+];
+
+/** Up to `limit` distinct entries after `seq`, less the first `skip` of the row after it. */
+const collectEntries = async (store, types, start, limit) => {
+  const entries = new Map();
+  let { seq, skip } = start;
+  for (;;) {
+    const rows = await store.run(selectLogRows, { seq });
+    for (const row of rows) {
+      for (const entry of entriesOf(row, types).slice(skip)) {
+        if (entries.size === limit) return { entries: [...entries.values()], seq, skip };
+        // A record that changed again moves down, next to the latest command that changed it.
+        entries.delete(`${entry.type} ${entry.id}`);
+        entries.set(`${entry.type} ${entry.id}`, entry);
+        skip += 1;
+      }
+      [seq, skip] = [row.seq, 0];
+    }
+    if (rows.length < ROWS_AT_ONCE) return { entries: [...entries.values()], seq, skip };
+  }
+};
+
+const fillRecords = async (context, source, entries) => {
+  if (entries.length === 0) return;
+  const firstKeys = [...new Set(entries.map(({ id }) => id.split(':')[0]))];
+  const rows = await source.rows(context.store).where(source.key[0], 'in', firstKeys).execute();
+  const rowsById = new Map(rows.map(row => [keyOf(source, row).join(':'), row]));
+  for (const entry of entries) {
+    if (rowsById.has(entry.id)) entry.record = source.toRecord(rowsById.get(entry.id), context);
+  }
+};
+
+/** The records that changed past `{ seq, skip }`, as they are now, and the place after them. */
+export const readLog = async (context, sources, start, limit) => {
+  const types = new Set(sources.map(source => source.type));
+  const { entries, seq, skip } = await collectEntries(context.store, types, start, limit);
+  for (const source of sources) {
+    await fillRecords(
+      context,
+      source,
+      entries.filter(({ type }) => type === source.type)
+    );
+  }
+  return { items: entries, seq, skip };
+};

@@ -1,0 +1,99 @@
+import { shiftDay } from '../../domain/businessDay.js';
+import { fromThousandths } from '../../domain/quantity.js';
+import {
+  EVERYONE,
+  GOODS_HANDLERS,
+  MONEY_TAKERS,
+  OWNER,
+  SELLERS,
+  STOCK_KEEPERS,
+} from '../access/permissions.js';
+import { ACCOUNT } from '../cash/accountKind.js';
+import { toCompany } from '../companies/companies.js';
+import { contractRows, toContract } from '../contracts/contracts.js';
+import { CUSTOMER } from '../customers/customerKind.js';
+import { EMPLOYEE } from '../employees/employeeKind.js';
+import { PRODUCT } from '../products/productKind.js';
+import { tableOf } from '../records/findRecord.js';
+import { openReviewRows, toReview } from '../reviews/reviews.js';
+import { ALL_TIME } from '../sales/saleTotals.js';
+import { toSerial } from '../serials/serials.js';
+import { fieldOf } from '../storage/paging.js';
+import { SUPPLIER } from '../suppliers/supplierKind.js';
+import { WAREHOUSE } from '../warehouses/warehouseKind.js';
+
+const unremoved = table => store => store.from(table).selectAll().where('removed', '=', 0);
+
+const namedSource = (kind, roles) => ({
+  type: kind.type,
+  roles,
+  key: ['id'],
+  rows: unremoved(tableOf(kind.type)),
+  toRecord: (row, { actor }) => kind.toRecord(row, actor),
+});
+
+/**
+ * What a phone keeps a copy of, in the order of a first load. `rows(store)` is a query for those
+ * that exist, `key` the columns of their ids, and `atFirstLoad` narrows them for a new phone.
+ */
+const SOURCES = [
+  {
+    type: 'company',
+    roles: EVERYONE,
+    key: ['id'],
+    rows: store => store.from('companies').selectAll(),
+    toRecord: toCompany,
+  },
+  namedSource(EMPLOYEE, EVERYONE),
+  namedSource(WAREHOUSE, EVERYONE),
+  namedSource(ACCOUNT, MONEY_TAKERS),
+  {
+    type: 'day',
+    roles: EVERYONE,
+    key: ['period'],
+    rows: store =>
+      store
+        .from('saleTotals')
+        .select(({ fn }) => ['period', fn.sum('sold').as('total'), fn.sum('count').as('count')])
+        .where('period', '<', ALL_TIME)
+        .groupBy('period'),
+    atFirstLoad: (rows, { today }) => rows.where('period', '>=', shiftDay(today, -1)),
+    toRecord: ({ period, total, count }) => ({ id: period, total, count }),
+  },
+  namedSource(PRODUCT, GOODS_HANDLERS),
+  {
+    type: 'stock',
+    roles: GOODS_HANDLERS,
+    key: ['productId', 'warehouseId'],
+    rows: store => store.from('stock').select(['productId', 'warehouseId', 'qty']),
+    atFirstLoad: rows => rows.where('qty', '>', 0),
+    toRecord: row => ({ ...row, qty: fromThousandths(row.qty) }),
+  },
+  {
+    type: 'serial',
+    roles: GOODS_HANDLERS,
+    key: ['id'],
+    rows: unremoved('serials'),
+    toRecord: (row, { now }) => toSerial(row, now),
+  },
+  namedSource(CUSTOMER, SELLERS),
+  {
+    type: 'contract',
+    roles: EVERYONE,
+    key: ['contracts.id'],
+    rows: contractRows,
+    atFirstLoad: rows => rows.where('nextDueDate', 'is not', null),
+    // A storekeeper gets just enough to count the overdue ones.
+    toRecord: (row, { actor, today }) =>
+      MONEY_TAKERS.includes(actor.role)
+        ? toContract(row, today)
+        : { id: row.id, nextDueDate: row.nextDueDate },
+  },
+  namedSource(SUPPLIER, STOCK_KEEPERS),
+  { type: 'review', roles: OWNER, key: ['reviews.id'], rows: openReviewRows, toRecord: toReview },
+];
+
+export const sourcesFor = role => SOURCES.filter(source => source.roles.includes(role));
+
+/** The values of a row's key. Joined by colons, they are its id in the feed. */
+export const keyOf = (source, row) => source.key.map(column => row[fieldOf(column)]);

@@ -1,0 +1,99 @@
+import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
+import { createAttemptLimiter } from '../access/attemptLimiter.js';
+import { EVERYONE } from '../access/permissions.js';
+import { authenticate, signIn, signOut } from '../access/sessions.js';
+import { parseInput } from '../commands/parseInput.js';
+import { runRoute } from '../commands/runRoute.js';
+import { hasCompany } from '../companies/companies.js';
+import { createFirstCompany } from '../companies/firstUse.js';
+import { loginKeyOf } from '../employees/employees.js';
+import { ROUTES } from '../routes.js';
+import { logFailure } from './errors.js';
+import { describeRoute, takesQuery } from './openApi.js';
+
+const BEARER = /^Bearer +(\S+)$/i;
+
+/** The routes that stand outside the command runner, as they come before or end a session. */
+const entryRoutes = (app, services) => {
+  const limited = createAttemptLimiter(services.clock);
+  return [
+    {
+      method: 'GET',
+      path: '/health',
+      summary: 'Say that the server and its database answer',
+      status: 200,
+      answer: async () => ({
+        service: 'store-warehouse',
+        status: 'ok',
+        needsCompany: !(await hasCompany(services.database.committed)),
+      }),
+    },
+    {
+      method: 'GET',
+      path: '/openapi.json',
+      summary: 'Read this document',
+      status: 200,
+      answer: () => app.swagger(),
+    },
+    {
+      method: 'POST',
+      path: '/companies',
+      summary: "Create the server's first company with its one-time code, and sign in",
+      input: newCompanySchema,
+      status: 201,
+      answer: ({ ip }, body) => limited(ip, '', () => createFirstCompany(services, body)),
+    },
+    {
+      method: 'POST',
+      path: '/sessions',
+      summary: 'Sign in',
+      input: signInSchema,
+      status: 201,
+      answer: ({ ip }, body) => limited(ip, loginKeyOf(body.login), () => signIn(services, body)),
+    },
+    {
+      method: 'DELETE',
+      path: '/sessions/current',
+      summary: 'Sign out',
+      roles: EVERYONE,
+      status: 200,
+      answer: ({ actor }) => signOut(services, actor).then(() => ({ signedOut: true })),
+    },
+  ];
+};
+
+/** The Fastify plugin with every route of the API. */
+export const apiRoutes = async (app, { services }) => {
+  // Before the body is read, so that a stranger cannot make the server parse anything.
+  const identify = async request => {
+    const token = BEARER.exec(request.headers.authorization)?.[1] ?? '';
+    request.actor = await authenticate(services, token, error => logFailure(request, error));
+  };
+
+  const addRoute = (route, handler) =>
+    app.route({
+      method: route.method,
+      url: route.path,
+      exposeHeadRoute: !route.roles && route.method === 'GET',
+      schema: describeRoute(route),
+      onRequest: route.roles ? [identify] : [],
+      handler,
+    });
+
+  app.decorateRequest('actor', null);
+
+  for (const route of entryRoutes(app, services)) {
+    addRoute(route, async (request, reply) => {
+      const body = route.input && parseInput(route.input, request.body);
+      return reply.code(route.status).send(await route.answer(request, body));
+    });
+  }
+
+  for (const route of ROUTES) {
+    addRoute(route, async ({ actor, params, query, body }, reply) => {
+      const input = takesQuery(route.method) ? query : body;
+      const { status, json } = await runRoute(services, route, actor, { id: params.id, input });
+      return reply.code(status).type('application/json; charset=utf-8').send(json);
+    });
+  }
+};

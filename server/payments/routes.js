@@ -1,0 +1,40 @@
+import { pageSchema, uuid } from '../../domain/schemas/fields.js';
+import { paymentKind, paymentSchema } from '../../domain/schemas/money.js';
+import {
+  EVERYONE,
+  MONEY_TAKERS,
+  SELLERS,
+  STOCK_KEEPERS,
+  requireRole,
+} from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { readPage } from '../storage/paging.js';
+import { whereGiven } from '../storage/store.js';
+import { paymentRows, toPayment } from './paymentRecords.js';
+import { postPayment } from './postPayment.js';
+
+const READERS = { contract: MONEY_TAKERS, debt: SELLERS, supplier: STOCK_KEEPERS };
+
+const listPayments = ({ store, actor }, { kind, refId, ...page }) => {
+  if (kind) requireRole(actor, READERS[kind]);
+  const kinds = kind ? [kind] : Object.keys(READERS).filter(k => READERS[k].includes(actor.role));
+  const rows = paymentRows(store).where('kind', 'in', kinds).$call(whereGiven({ refId }));
+  return readPage(rows, page, { order: ['seq'], direction: 'desc', toRecord: toPayment });
+};
+
+export const PAYMENT_ROUTES = [
+  command('POST /payments', {
+    summary: 'Take a payment on a contract or a debt, or pay a supplier',
+    roles: MONEY_TAKERS,
+    schema: paymentSchema,
+    creates: true,
+    queuedAs: 'payment',
+    run: postPayment,
+  }),
+  lookup('GET /payments', {
+    summary: 'List the payments that your role may see, newest first',
+    roles: EVERYONE,
+    schema: pageSchema.extend({ kind: paymentKind.optional(), refId: uuid.optional() }),
+    run: listPayments,
+  }),
+];

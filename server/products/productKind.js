@@ -1,0 +1,80 @@
+import { barcodeKey } from '../../domain/codes.js';
+import { checkPriceOrder } from '../../domain/pricing.js';
+import { isMeasured, standardUnit } from '../../domain/quantity.js';
+import { forbidden } from '../access/permissions.js';
+import { duplicate, inUse } from '../records/findRecord.js';
+import { toFlag } from '../records/namedRecords.js';
+
+const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice', 'priceCurrency'];
+
+const toProduct = row => ({
+  id: row.id,
+  name: row.name,
+  barcode: row.barcode,
+  unit: row.unit,
+  serialTracked: Boolean(row.serialTracked),
+  salePrice: row.salePrice,
+  minPrice: row.minPrice,
+  installmentPrice: row.installmentPrice,
+  priceCurrency: row.priceCurrency,
+  deleted: Boolean(row.archived),
+});
+
+const priceColumns = ({ actor }, body, before) => {
+  const { salePrice } = body;
+  const was = before ?? { minPrice: salePrice, installmentPrice: salePrice, priceCurrency: 'UZS' };
+  const prices = Object.fromEntries(PRICE_FIELDS.map(field => [field, body[field] ?? was[field]]));
+  if (before && actor.role !== 'owner' && PRICE_FIELDS.some(each => prices[each] !== was[each])) {
+    throw forbidden('Only the owner edits prices');
+  }
+  checkPriceOrder(prices);
+  return prices;
+};
+
+// Only an active product holds a key, so an archived one's barcode is free for another.
+const barcodeColumns = async ({ store }, body, before) => {
+  const { barcode = before?.barcode ?? null, archived } = body;
+  const key = (barcode && !archived && barcodeKey(barcode)) || null;
+  if (key && key !== before?.barcodeKey) {
+    const holder = await store.find('products', { barcodeKey: key });
+    if (holder) {
+      const details = { productId: holder.id, name: holder.name };
+      throw duplicate('barcode', `The barcode ${barcode} belongs to ${holder.name}`, details);
+    }
+  }
+  return { barcode, barcodeKey: key };
+};
+
+const holdsAFraction = async (store, productId) => {
+  const rows = await store.from('stock').select('qty').where('productId', '=', productId).execute();
+  return rows.some(({ qty }) => qty % 1000 !== 0);
+};
+
+const countingColumns = async ({ store }, body, before) => {
+  const unit = body.unit && standardUnit(body.unit);
+  const serialTracked = toFlag(body.serialTracked);
+  if (before?.used && (serialTracked ?? before.serialTracked) !== before.serialTracked) {
+    throw inUse(`${before.name} has history, so serial tracking cannot change`, {
+      field: 'serialTracked',
+      reason: 'hasHistory',
+    });
+  }
+  if (before && unit && !isMeasured(unit) && (await holdsAFraction(store, before.id))) {
+    throw inUse(`The stock of ${before.name} is not a whole number`, {
+      field: 'unit',
+      reason: 'holdsAFraction',
+    });
+  }
+  return { unit, serialTracked };
+};
+
+export const PRODUCT = {
+  type: 'product',
+  defaults: { unit: 'pcs', serialTracked: 0 },
+  toRecord: toProduct,
+  toColumns: async (context, body, before) => ({
+    ...priceColumns(context, body, before),
+    ...(await barcodeColumns(context, body, before)),
+    ...(await countingColumns(context, body, before)),
+  }),
+};

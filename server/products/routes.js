@@ -1,0 +1,38 @@
+import { barcodeKey } from '../../domain/codes.js';
+import {
+  productChangesSchema,
+  productImportSchema,
+  productSchema,
+} from '../../domain/schemas/catalogue.js';
+import { code, name, queryFlag } from '../../domain/schemas/fields.js';
+import { searchKey } from '../../domain/searchKey.js';
+import { GOODS_HANDLERS, OWNER, STOCK_KEEPERS } from '../access/permissions.js';
+import { command } from '../commands/defineRoute.js';
+import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
+import { whereGiven } from '../storage/store.js';
+import { importProducts } from './importProducts.js';
+import { PRODUCT } from './productKind.js';
+
+export const PRODUCT_ROUTES = [
+  ...namedRecordRoutes(PRODUCT, {
+    readers: GOODS_HANDLERS,
+    editors: STOCK_KEEPERS,
+    schema: productSchema,
+    changesSchema: productChangesSchema,
+    filters: { barcode: code.optional(), name: name.optional(), archived: queryFlag.optional() },
+    narrow: (rows, query) =>
+      rows.$call(
+        whereGiven({
+          barcodeKey: query.barcode && barcodeKey(query.barcode),
+          nameKey: query.name && searchKey(query.name),
+          archived: query.archived ? undefined : 0,
+        })
+      ),
+  }),
+  command('POST /product-imports', {
+    summary: 'Add many products, with their opening stock',
+    roles: OWNER,
+    schema: productImportSchema,
+    run: importProducts,
+  }),
+];

@@ -1,0 +1,29 @@
+import { RuleError } from '../../domain/errors.js';
+import { orderedUuid } from '../storage/orderedUuid.js';
+
+/** The table of a type of record: `products` for `product`. */
+export const tableOf = type => (type === 'batch' ? 'batches' : `${type}s`);
+
+export const notFound = (type, details) => new RuleError('not_found', `No such ${type}`, details);
+
+/** A value that must be unique and is taken. */
+export const duplicate = (field, message, details) =>
+  new RuleError('duplicate', message, { field, ...details });
+
+export const inUse = (message, details) => new RuleError('in_use', message, details);
+
+/** The company's row with this id. Throws `not_found` when there is none, or only a tombstone. */
+export const findRow = async (store, type, id, details) => {
+  const row = await store.find(tableOf(type), { id });
+  if (!row || row.removed) throw notFound(type, details);
+  return row;
+};
+
+/** The id for a new record: the one that the request brought, if it is free, or else a new one. */
+export const claimId = async (store, type, id, field = 'id') => {
+  if (!id) return orderedUuid();
+  if (await store.find(tableOf(type), { id })) {
+    throw duplicate(field, `There is already a ${type} with this id`);
+  }
+  return id;
+};

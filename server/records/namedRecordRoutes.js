@@ -1,0 +1,63 @@
+import { pageSchema } from '../../domain/schemas/fields.js';
+import { OWNER, requireRole } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { readPage } from '../storage/paging.js';
+import { findRow, tableOf } from './findRecord.js';
+import { changeNamed, createNamed, deleteNamed, toFlag } from './namedRecords.js';
+
+const archivedBy = ({ active, deleted }) => toFlag(active === undefined ? deleted : !active);
+
+/**
+ * The five routes of a kind of named record. `readers` and `editors` are roles; only the owner
+ * deletes. `narrow(rows, query, store)` applies the list's `filters`.
+ */
+export const namedRecordRoutes = (kind, options) => {
+  const { readers, editors, schema, changesSchema, filters = {}, narrow, prepare } = options;
+  const { type, toRecord } = kind;
+  const table = tableOf(type);
+  return [
+    lookup(`GET /${table}`, {
+      summary: `List ${table} by name`,
+      roles: readers,
+      schema: pageSchema.extend(filters),
+      run: ({ store, actor }, query) => {
+        const rows = store.from(table).selectAll().where('removed', '=', 0);
+        return readPage(narrow ? narrow(rows, query, store) : rows, query, {
+          order: ['nameKey', 'id'],
+          toRecord: row => toRecord(row, actor),
+        });
+      },
+    }),
+    lookup(`GET /${table}/:id`, {
+      summary: `Read one ${type}`,
+      roles: readers,
+      run: async ({ store, actor, id }) => toRecord(await findRow(store, type, id), actor),
+    }),
+    command(`POST /${table}`, {
+      summary: `Add one ${type}`,
+      roles: editors,
+      schema,
+      creates: true,
+      queuedAs: options.queuedAs,
+      prepare,
+      run: (context, body) => createNamed(context, kind, body),
+    }),
+    command(`PATCH /${table}/:id`, {
+      summary: `Edit, archive or restore one ${type}`,
+      roles: editors,
+      schema: changesSchema,
+      prepare,
+      run: async (context, body) => {
+        const before = await findRow(context.store, type, context.id);
+        const archived = archivedBy(body) ?? before.archived;
+        if (archived !== before.archived) requireRole(context.actor, OWNER);
+        return changeNamed(context, kind, before, body, { archived });
+      },
+    }),
+    command(`DELETE /${table}/:id`, {
+      summary: `Remove one ${type}, or archive it if it has history`,
+      roles: OWNER,
+      run: context => deleteNamed(context, kind),
+    }),
+  ];
+};

@@ -1,0 +1,60 @@
+import { searchKey } from '../../domain/searchKey.js';
+import { claimId, findRow, tableOf } from './findRecord.js';
+
+// A named record is one that people create, edit and delete. Its `kind` has:
+// - `type`, and `toRecord(row, actor)`
+// - `defaults`, the columns of a new row that the request need not give
+// - `toColumns(context, body, before)`, which checks a request and gives the columns it sets
+// - `checkArchivable(context, row)` and `afterSave(context, row, before)`, where needed
+
+const withoutUndefined = fields =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+/** A flag as it is stored. Undefined stays so, for a field that was left out. */
+export const toFlag = value => (value === undefined ? undefined : Number(value));
+
+const nameColumns = name => (name === undefined ? {} : { name, nameKey: searchKey(name) });
+
+/** A new row of a kind, from its id, name and other columns. */
+export const newNamedRow = (kind, id, name, columns) => ({
+  id,
+  ...nameColumns(name),
+  archived: 0,
+  removed: 0,
+  used: 0,
+  ...kind.defaults,
+  ...withoutUndefined(columns),
+});
+
+const announce = async (context, kind, row, before) => {
+  await kind.afterSave?.(context, row, before);
+  context.touch(kind.type, row.id);
+  return kind.toRecord(row, context.actor);
+};
+
+export const createNamed = async (context, kind, body) => {
+  const id = await claimId(context.store, kind.type, body.id);
+  const row = newNamedRow(kind, id, body.name, (await kind.toColumns?.(context, body)) ?? {});
+  await context.store.insert(tableOf(kind.type), row);
+  return announce(context, kind, row);
+};
+
+/** Applies a request to a record. `columns` are further ones to set, such as `archived`. */
+export const changeNamed = async (context, kind, before, body, columns) => {
+  if (columns.archived && !before.archived) await kind.checkArchivable?.(context, before);
+  const request = { ...body, ...columns };
+  const changes = withoutUndefined({
+    ...nameColumns(body.name ?? before.name),
+    ...columns,
+    ...(await kind.toColumns?.(context, request, before)),
+  });
+  await context.store.update(tableOf(kind.type), { id: before.id }, changes);
+  return announce(context, kind, { ...before, ...changes }, before);
+};
+
+/** Archives a record that has history, and leaves only a tombstone of one that has none. */
+export const deleteNamed = async (context, kind) => {
+  const before = await findRow(context.store, kind.type, context.id);
+  const columns = { archived: 1, removed: toFlag(!before.used) };
+  return { ...(await changeNamed(context, kind, before, {}, columns)), removed: !before.used };
+};

@@ -1,0 +1,53 @@
+import { invalidField } from '../../domain/errors.js';
+import { forEachLine } from '../products/productLines.js';
+import { findRow } from '../records/findRecord.js';
+import { findNamedUnit } from '../sales/saleGoods.js';
+import { indexSale } from '../sales/saleKeys.js';
+import { overrideOf } from '../sales/salePrices.js';
+import { reverseSale } from '../sales/voidSale.js';
+import { obstacleFor, obstacleProblem, setSerial } from '../serials/serials.js';
+import { moveStock } from '../stock/stockLedger.js';
+import { storedRecord } from '../storage/columns.js';
+
+const sellRealSerial = async (context, { id, warehouseId }, line, given) => {
+  const { productId } = line;
+  if (!given) {
+    throw invalidField('correction.serials', `give the real serial of ${line.name}`, {
+      productId,
+      reason: 'serialNeeded',
+    });
+  }
+  const named = { serialId: given.serialId, serialCode: given.code };
+  const serial = await findNamedUnit(context, productId, named);
+  const obstacle = obstacleFor(context, serial, warehouseId);
+  if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
+  await setSerial(context, serial.id, { status: 'sold' });
+  await moveStock(context, { productId, warehouseId, type: 'sale', qtyDelta: -1, refId: id });
+  return { ...line, serialId: serial.id, serialCode: serial.code, serialMissing: undefined };
+};
+
+/** Accepts a flagged sale. Each line whose serial was gone gets its real one. */
+export const confirmFlaggedSale = async (context, review, { correction }) => {
+  const sale = storedRecord(await findRow(context.store, 'sale', review.refId));
+  const lines = await forEachLine(sale.lines, (line, index) => {
+    const given = correction?.serials?.find(serial => serial.line === index);
+    return line.serialMissing ? sellRealSerial(context, sale, line, given) : line;
+  });
+  const allowed = review.details
+    .filter(({ code }) => code === 'below_min_price')
+    .map(({ details }) =>
+      overrideOf(context, lines[details.line], details.minPrice, details.currency)
+    );
+  const confirmed = { ...sale, lines, overrides: [...sale.overrides, ...allowed], flags: [] };
+  const record = JSON.stringify(confirmed);
+  await context.store.update('sales', { number: sale.number }, { record });
+  await indexSale(context.store, confirmed);
+  return confirmed;
+};
+
+/** Voids a flagged sale, on any day. */
+export const rejectFlaggedSale = async (context, review, { note, correction }) =>
+  reverseSale(context, await findRow(context.store, 'sale', review.refId), {
+    reason: note ?? 'Rejected in review',
+    accountId: correction?.accountId,
+  });

@@ -1,0 +1,40 @@
+import { RuleError } from '../../domain/errors.js';
+import { pageSchema } from '../../domain/schemas/fields.js';
+import { resolutionSchema } from '../../domain/schemas/reviews.js';
+import { OWNER } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { findRow } from '../records/findRecord.js';
+import { readPage } from '../storage/paging.js';
+import { confirmFlaggedSale, rejectFlaggedSale } from './flaggedSales.js';
+import { postHeldCommand } from './heldCommands.js';
+import { closeReview, openReviewRows, toReview } from './reviews.js';
+
+const ACTIONS = {
+  flagged: { confirm: confirmFlaggedSale, reject: rejectFlaggedSale },
+  held: { confirm: postHeldCommand, reject: () => null },
+};
+
+const resolveReview = async (context, body) => {
+  const row = await findRow(context.store, 'review', context.id);
+  if (row.resolution) throw new RuleError('already_done', 'This review is already resolved');
+  const review = toReview(row);
+  const resolution = await closeReview(context, row.id, body.action, body.note ?? null);
+  const record = await ACTIONS[review.state][body.action](context, review, body);
+  return { ...review, resolution, record };
+};
+
+export const REVIEW_ROUTES = [
+  lookup('GET /reviews', {
+    summary: 'List the flagged sales and held commands that wait, oldest first',
+    roles: OWNER,
+    schema: pageSchema,
+    run: ({ store }, page) =>
+      readPage(openReviewRows(store), page, { order: ['seq'], toRecord: toReview }),
+  }),
+  command('POST /reviews/:id/resolve', {
+    summary: 'Confirm or reject what waits',
+    roles: OWNER,
+    schema: resolutionSchema,
+    run: resolveReview,
+  }),
+];

@@ -1,0 +1,36 @@
+import { BATCH_ROUTES } from './batches/routes.js';
+import { CASH_ROUTES } from './cash/routes.js';
+import { COMPANY_ROUTES } from './companies/routes.js';
+import { CONTRACT_ROUTES } from './contracts/routes.js';
+import { CUSTOMER_ROUTES } from './customers/routes.js';
+import { EMPLOYEE_ROUTES } from './employees/routes.js';
+import { FEED_ROUTES } from './feed/routes.js';
+import { PAYMENT_ROUTES } from './payments/routes.js';
+import { PRODUCT_ROUTES } from './products/routes.js';
+import { REVIEW_ROUTES } from './reviews/routes.js';
+import { SALE_ROUTES } from './sales/routes.js';
+import { SERIAL_ROUTES } from './serials/routes.js';
+import { STOCK_ROUTES } from './stock/routes.js';
+import { SUPPLIER_ROUTES } from './suppliers/routes.js';
+import { TRANSFER_ROUTES } from './transfers/routes.js';
+import { WAREHOUSE_ROUTES } from './warehouses/routes.js';
+
+/** Every route that needs a session. */
+export const ROUTES = [
+  ...BATCH_ROUTES,
+  ...CASH_ROUTES,
+  ...COMPANY_ROUTES,
+  ...CONTRACT_ROUTES,
+  ...CUSTOMER_ROUTES,
+  ...EMPLOYEE_ROUTES,
+  ...FEED_ROUTES,
+  ...PAYMENT_ROUTES,
+  ...PRODUCT_ROUTES,
+  ...REVIEW_ROUTES,
+  ...SALE_ROUTES,
+  ...SERIAL_ROUTES,
+  ...STOCK_ROUTES,
+  ...SUPPLIER_ROUTES,
+  ...TRANSFER_ROUTES,
+  ...WAREHOUSE_ROUTES,
+];

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { calendarDate, pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
+import { payType, saleSchema, voidSchema } from '../../domain/schemas/sales.js';
+import { OWNER, SELLERS } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { findRow } from '../records/findRecord.js';
+import { storedRecord } from '../storage/columns.js';
+import { postSale } from './postSale.js';
+import { listSales, totalSales } from './saleHistory.js';
+import { previewVoid, voidSale } from './voidSale.js';
+
+const FILTERS = {
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+  sellerId: uuid.optional(),
+  customerId: uuid.optional(),
+  payType: payType.optional(),
+  q: searchText,
+};
+
+export const SALE_ROUTES = [
+  command('POST /sales', {
+    summary: 'Make a sale: for cash, on credit, or with an installment contract',
+    roles: SELLERS,
+    schema: saleSchema,
+    creates: true,
+    queuedAs: 'sale',
+    postsFlagged: true,
+    run: postSale,
+  }),
+  lookup('GET /sales', {
+    summary: 'List sales, newest first; q is a number, reference, serial or phone',
+    roles: SELLERS,
+    schema: pageSchema.extend(FILTERS),
+    run: listSales,
+  }),
+  lookup('GET /sales/totals', {
+    summary: 'Total the unvoided sales that the same filters keep',
+    roles: SELLERS,
+    schema: z.object(FILTERS),
+    run: totalSales,
+  }),
+  lookup('GET /sales/:id', {
+    summary: 'Read one sale',
+    roles: SELLERS,
+    run: async ({ store, id }) => storedRecord(await findRow(store, 'sale', id)),
+  }),
+  lookup('GET /sales/:id/void-preview', {
+    summary: 'See what voiding a sale would hand back, and from where',
+    roles: OWNER,
+    run: previewVoid,
+  }),
+  command('POST /sales/:id/void', {
+    summary: "Void one of today's sales, reversing all that it did",
+    roles: OWNER,
+    schema: voidSchema,
+    run: voidSale,
+  }),
+];

@@ -1,0 +1,27 @@
+import { serialKey } from '../../domain/codes.js';
+import { findSerialId, toSerial } from '../serials/serials.js';
+import { precompiled } from '../storage/store.js';
+
+const addKey = precompiled((db, $) =>
+  db
+    .insertInto('saleKeys')
+    .values({ tenant: $.tenant, key: $.key, number: $.number })
+    .onConflict(conflict => conflict.doNothing())
+);
+
+const referenceKey = text => text.replace(/[\s#-]/g, '').toUpperCase();
+
+/** Makes a sale findable by its reference, and by each of its serials. */
+export const indexSale = async (store, { number, reference, lines }) => {
+  const codes = lines.map(line => line.serialCode).filter(Boolean);
+  for (const key of [referenceKey(reference), ...codes.map(serialKey)]) {
+    await store.run(addKey, { key, number });
+  }
+};
+
+/** The keys under which `text` may have been indexed. Any of a unit's codes finds its sales. */
+export const saleKeysFor = async ({ store, now }, text) => {
+  const id = await findSerialId(store, text);
+  const code = id ? toSerial(await store.find('serials', { id }), now).code : text;
+  return [referenceKey(text), serialKey(code)];
+};

@@ -1,0 +1,103 @@
+import { businessDay } from '../../domain/businessDay.js';
+import { RuleError, invalidField } from '../../domain/errors.js';
+import { convert } from '../../domain/money.js';
+import { moveCash } from '../cash/cashLedger.js';
+import { rateInForce } from '../companies/rates.js';
+import { cancelContract } from '../contracts/contracts.js';
+import { paymentsOf } from '../payments/paymentRecords.js';
+import { addToBalance } from '../records/balances.js';
+import { findRow } from '../records/findRecord.js';
+import { useRecord } from '../records/useRecord.js';
+import { closeReviewOfSale } from '../reviews/reviews.js';
+import { setSerial } from '../serials/serials.js';
+import { moveStock } from '../stock/stockLedger.js';
+import { storedRecord, toInstant } from '../storage/columns.js';
+import { stockedLines } from './saleGoods.js';
+import { entriesOfSale } from './saleMoney.js';
+import { countSale } from './saleTotals.js';
+
+const netByAccount = entries => {
+  const nets = new Map();
+  for (const { accountId, accountName, currency, amount } of entries) {
+    const earlier = nets.get(accountId)?.amount ?? 0;
+    nets.set(accountId, { accountId, accountName, currency, amount: earlier + amount });
+  }
+  return [...nets.values()].filter(({ amount }) => amount !== 0);
+};
+
+const planCreditReversal = async (store, { credit, customerId }) => {
+  if (credit === 0) return { debtReduction: 0, refund: 0, refundAccountId: null };
+  const debtReduction = Math.min(credit, (await findRow(store, 'customer', customerId)).balance);
+  const refund = credit - debtReduction;
+  const repayments = refund > 0 ? await paymentsOf(store, 'debt', customerId) : [];
+  return { debtReduction, refund, refundAccountId: repayments[0]?.accountId ?? null };
+};
+
+/**
+ * What voiding a sale does with money. `handBack` leaves the accounts that took it; a negative
+ * amount is change that returns. `refund` is the so'm of its credit that were repaid already.
+ */
+const planVoid = async (store, sale) => {
+  if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
+  const payments = sale.contractId ? await paymentsOf(store, 'contract', sale.contractId) : [];
+  const handBack = netByAccount([...entriesOfSale(sale), ...payments]);
+  return { handBack, ...(await planCreditReversal(store, sale)) };
+};
+
+const returnGoods = async (context, sale, covers) => {
+  const place = { warehouseId: sale.warehouseId, refId: sale.id };
+  for (const { productId, serialId, qty } of stockedLines(sale.lines)) {
+    await moveStock(context, { ...place, productId, type: 'void', qtyDelta: qty });
+    if (serialId) await setSerial(context, serialId, { status: 'in_stock' });
+  }
+  for (const { productId, qty } of covers) {
+    const note = 'Takes back the cover of a voided sale';
+    await moveStock(context, { ...place, productId, type: 'adjust', qtyDelta: -qty, note });
+  }
+};
+
+const refundEntries = async (context, sale, { refund, refundAccountId }, pickedId) => {
+  if (refund === 0) return [];
+  const accountId = pickedId ?? refundAccountId;
+  if (!accountId) throw invalidField('accountId', 'choose the account that hands the money back');
+  const { name, currency } = await useRecord(context, 'account', accountId, { field: 'accountId' });
+  const amount = convert(refund, 'UZS', currency, sale.rate ?? (await rateInForce(context)));
+  return amount > 0 ? [{ accountId, accountName: name, currency, amount }] : [];
+};
+
+/** Reverses all that the sale in `row` did, and gives its record. */
+export const reverseSale = async (context, row, { reason, accountId: pickedId }) => {
+  const sale = storedRecord(row);
+  const plan = await planVoid(context.store, sale);
+  const { debtReduction } = plan;
+  const handedBack = [...plan.handBack, ...(await refundEntries(context, sale, plan, pickedId))];
+
+  await returnGoods(context, sale, JSON.parse(row.covers));
+  for (const { accountId, amount } of handedBack) {
+    const operation = { accountId, delta: -amount, category: 'void', refId: sale.id };
+    await moveCash(context, { ...operation, note: reason });
+  }
+  if (debtReduction > 0) await addToBalance(context, 'customer', sale.customerId, -debtReduction);
+  if (sale.contractId) await cancelContract(context, sale.contractId);
+  await countSale(context, sale, -1);
+
+  const { id: by, name: byName } = context.actor;
+  const voiding = { reason, at: toInstant(context.at), by, byName, handedBack };
+  const voided = { ...sale, status: 'voided', void: voiding, flags: [] };
+  const changes = { debtReduction, record: JSON.stringify(voided) };
+  await context.store.update('sales', { number: sale.number }, changes);
+  return voided;
+};
+
+export const previewVoid = async ({ store, id }) =>
+  planVoid(store, storedRecord(await findRow(store, 'sale', id)));
+
+export const voidSale = async (context, body) => {
+  const row = await findRow(context.store, 'sale', context.id);
+  if (storedRecord(row).status === 'done' && businessDay(row.at) !== context.today) {
+    throw new RuleError('void_too_late', 'A sale can be voided only on the day it was made');
+  }
+  const voided = await reverseSale(context, row, body);
+  await closeReviewOfSale(context, row.id, body.reason);
+  return voided;
+};

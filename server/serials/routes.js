@@ -1,0 +1,54 @@
+import { code, pageSchema, uuid } from '../../domain/schemas/fields.js';
+import { reservationSchema } from '../../domain/schemas/stock.js';
+import { GOODS_HANDLERS, SELLERS } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { readPage } from '../storage/paging.js';
+import { joinById, whereGiven } from '../storage/store.js';
+import { releaseSerial, reserveSerial } from './reservations.js';
+import { findSerialId, toSerial } from './serials.js';
+
+const listSerials = async ({ store, now }, query) => {
+  const id = query.code && (await findSerialId(store, query.code));
+  if (id === null) return { items: [], next: null };
+  const { productId, warehouseId } = query;
+  const rows = store
+    .from('serials')
+    .$call(joinById('products', 'serials.productId'))
+    .$call(joinById('warehouses', 'serials.warehouseId'))
+    .selectAll('serials')
+    .select(['products.name as productName', 'warehouses.name as warehouseName'])
+    .$call(whereGiven({ 'serials.id': id, 'serials.removed': 0, productId, warehouseId }));
+  return readPage(rows, query, {
+    order: ['serials.id'],
+    toRecord: ({ productName, warehouseName, ...row }) => ({
+      ...toSerial(row, now),
+      productName,
+      warehouseName,
+    }),
+  });
+};
+
+export const SERIAL_ROUTES = [
+  lookup('GET /serials', {
+    summary: 'List serials, or find one by any of its codes',
+    roles: GOODS_HANDLERS,
+    schema: pageSchema.extend({
+      code: code.optional(),
+      productId: uuid.optional(),
+      warehouseId: uuid.optional(),
+    }),
+    run: listSerials,
+  }),
+  command('POST /serials/:id/reservation', {
+    summary: 'Hold a serial for your cart for 30 minutes, or renew the hold',
+    roles: SELLERS,
+    schema: reservationSchema,
+    run: reserveSerial,
+  }),
+  command('DELETE /serials/:id/reservation', {
+    summary: 'End your hold on a serial',
+    roles: SELLERS,
+    schema: reservationSchema,
+    run: releaseSerial,
+  }),
+];

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { pageSchema, uuid } from '../../domain/schemas/fields.js';
+import { adjustmentSchema } from '../../domain/schemas/stock.js';
+import { GOODS_HANDLERS, OWNER, SELLERS, STOCK_KEEPERS } from '../access/permissions.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { adjustStock } from './adjustStock.js';
+import { listBestSellers, listMovements, listStock } from './stockLists.js';
+
+const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
+
+const stockQuery = pageSchema.extend({ productId: uuid.optional(), warehouseId: uuid.optional() });
+
+export const STOCK_ROUTES = [
+  lookup('GET /stock', {
+    summary: 'List stock by product name',
+    roles: GOODS_HANDLERS,
+    schema: stockQuery,
+    run: listStock,
+  }),
+  command('POST /stock-adjustments', {
+    summary: 'Set a stock to what was counted',
+    roles: OWNER,
+    schema: adjustmentSchema,
+    run: adjustStock,
+  }),
+  lookup('GET /movements', {
+    summary: 'List stock movements, newest first',
+    roles: STOCK_KEEPERS,
+    schema: stockQuery.extend({ type: z.enum(MOVEMENT_TYPES).optional() }),
+    run: listMovements,
+  }),
+  lookup('GET /best-sellers', {
+    summary: 'List the products that sold most lately',
+    roles: SELLERS,
+    schema: z.object({ warehouseId: uuid.optional() }),
+    run: listBestSellers,
+  }),
+];

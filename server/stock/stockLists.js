@@ -1,0 +1,102 @@
+import { sql } from 'kysely';
+
+import { fromThousandths } from '../../domain/quantity.js';
+import { toInstant } from '../storage/columns.js';
+import { readPage } from '../storage/paging.js';
+import { joinById, whereGiven } from '../storage/store.js';
+
+const RECENT_MOVEMENTS = 1000;
+const BEST_SELLER_COUNT = 20;
+
+const toStockRow = row => ({
+  productId: row.productId,
+  productName: row.productName,
+  unit: row.unit,
+  warehouseId: row.warehouseId,
+  warehouseName: row.warehouseName,
+  qty: fromThousandths(row.qty ?? 0),
+});
+
+// An archived record is listed only when it is asked for by id.
+const namedOrActive = (table, id) =>
+  whereGiven(id ? { [`${table}.id`]: id, [`${table}.removed`]: 0 } : { [`${table}.archived`]: 0 });
+
+/** Every product in every warehouse, by name, with 0 where there has never been any. */
+export const listStock = ({ store }, query) =>
+  readPage(
+    store
+      .from('products')
+      .crossJoin('warehouses')
+      .leftJoin('stock', join =>
+        join
+          .onRef('stock.tenant', '=', 'products.tenant')
+          .onRef('stock.productId', '=', 'products.id')
+          .onRef('stock.warehouseId', '=', 'warehouses.id')
+      )
+      .select(['products.id as productId', 'products.name as productName', 'products.nameKey'])
+      .select(['warehouses.id as warehouseId', 'warehouses.name as warehouseName', 'unit', 'qty'])
+      .where('warehouses.tenant', '=', store.tenant)
+      .$call(namedOrActive('products', query.productId))
+      .$call(namedOrActive('warehouses', query.warehouseId)),
+    query,
+    {
+      order: ['products.nameKey', 'products.id', 'warehouses.id'],
+      positionOf: row => [row.nameKey, row.productId, row.warehouseId],
+      toRecord: toStockRow,
+    }
+  );
+
+const toMovement = row => ({
+  id: row.id,
+  productId: row.productId,
+  productName: row.productName,
+  unit: row.unit,
+  warehouseId: row.warehouseId,
+  warehouseName: row.warehouseName,
+  type: row.type,
+  qtyDelta: fromThousandths(row.qtyDelta),
+  refId: row.refId,
+  note: row.note,
+  at: toInstant(row.at),
+  by: row.by,
+  byName: row.byName,
+});
+
+export const listMovements = ({ store }, { productId, warehouseId, type, ...page }) =>
+  readPage(
+    store
+      .from('movements')
+      .$call(joinById('products', 'movements.productId'))
+      .$call(joinById('warehouses', 'movements.warehouseId'))
+      .$call(joinById('employees', 'movements.by'))
+      .selectAll('movements')
+      .select(['products.name as productName', 'unit', 'warehouses.name as warehouseName'])
+      .select('employees.name as byName')
+      .$call(whereGiven({ productId, 'movements.warehouseId': warehouseId, type }))
+      // The index on type leaves sales out, and serves only a query that says so too.
+      .$if(Boolean(type) && type !== 'sale', rows => rows.where('type', '<>', sql.lit('sale'))),
+    page,
+    { order: ['seq', 'n'], direction: 'desc', toRecord: toMovement }
+  );
+
+/** The products on most sale lines among the latest movements. */
+export const listBestSellers = async ({ store }, { warehouseId }) => {
+  const recent = store
+    .from('movements')
+    .select(['productId', 'type', 'seq'])
+    .$call(whereGiven({ warehouseId }))
+    .orderBy('seq', 'desc')
+    .orderBy('n', 'desc')
+    .limit(RECENT_MOVEMENTS);
+  const linesKept = sql`sum(case type when 'sale' then 1 when 'void' then -1 else 0 end)`;
+  const items = await store.db
+    .selectFrom(recent.as('recent'))
+    .select('productId')
+    .groupBy('productId')
+    .having(linesKept, '>', 0)
+    .orderBy(linesKept, 'desc')
+    .orderBy(sql`max(seq)`, 'desc')
+    .limit(BEST_SELLER_COUNT)
+    .execute();
+  return { items, next: null };
+};

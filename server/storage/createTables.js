@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+
+const LARGE_TABLE_ROWS = 1_000_000;
+
+/** About how many different values a column has in a large shop. Any other is nearly unique. */
+const DISTINCT_VALUES = {
+  tenant: 1,
+  state: 3,
+  status: 4,
+  kind: 3,
+  type: 6,
+  payType: 3,
+  warehouseId: 3,
+  fromWh: 5,
+  toWh: 5,
+  accountId: 5,
+  sellerId: 10,
+  supplierId: 100,
+  period: 1000,
+  productId: 50_000,
+  customerId: 50_000,
+};
+
+// Byte order on both databases, so that lists and prefix searches agree.
+const TEXT_TYPES = { sqlite: 'text', postgres: 'text collate "C"' };
+
+const columnList = names => sql.join(names.map(name => sql.id(name)));
+
+const columnDefinitions = ({ text = [], integer = [] }, dialect) =>
+  [
+    ...text.map(column => [column, TEXT_TYPES[dialect]]),
+    ...integer.map(column => [column, 'bigint']),
+  ].map(([column, type]) => {
+    const nullable = column.endsWith('?');
+    return sql`${sql.id(column.replace('?', ''))} ${sql.raw(nullable ? type : `${type} not null`)}`;
+  });
+
+const createIndex = (db, table, name, { on, unique, where }) =>
+  sql`create ${sql.raw(unique ? 'unique index' : 'index')} ${sql.id(name)}
+    on ${sql.id(table)} (${columnList(on)}) ${sql.raw(where ? `where ${where}` : '')}`.execute(db);
+
+// SQLite would otherwise take `tenant = ?` for a narrow filter and walk a whole company's rows.
+// Fixed statistics also give a new shop the very plans that a large one has.
+const describeToPlanner = (db, table, index, columns) => {
+  let rows = LARGE_TABLE_ROWS;
+  const rowsPerPrefix = columns.map(column => {
+    rows = Math.ceil(rows / (DISTINCT_VALUES[column] ?? LARGE_TABLE_ROWS));
+    return rows;
+  });
+  const stat = [LARGE_TABLE_ROWS, ...rowsPerPrefix].join(' ');
+  return sql`insert into sqlite_stat1 values (${table}, ${index}, ${stat})`.execute(db);
+};
+
+const createTable = async (db, dialect, table, definition) => {
+  const { key, indexes = [], check, wide } = definition;
+  const isSqlite = dialect === 'sqlite';
+  const parts = [...columnDefinitions(definition, dialect), sql`primary key (${columnList(key)})`];
+  if (check) parts.push(sql.raw(`check (${check})`));
+  const layout = sql.raw(isSqlite && !wide ? 'without rowid' : '');
+  await sql`create table ${sql.id(table)} (${sql.join(parts)}) ${layout}`.execute(db);
+  if (isSqlite)
+    await describeToPlanner(db, table, wide ? `sqlite_autoindex_${table}_1` : table, key);
+  for (const index of indexes) {
+    const name = [table, ...index.on].join('_');
+    await createIndex(db, table, name, index);
+    if (isSqlite) await describeToPlanner(db, table, name, index.on);
+  }
+};
+
+/**
+ * Creates tables from `{ text, integer, key, indexes, check, wide }`. A `?` after a column lets it
+ * be null. `wide` marks rows too long to be stored inside their key's own tree.
+ */
+export const createTables = async (db, dialect, tables) => {
+  // Makes the statistics table the first time, and loads it the second.
+  const loadStatistics = () => dialect === 'sqlite' && sql`analyze sqlite_schema`.execute(db);
+  await loadStatistics();
+  for (const [table, definition] of Object.entries(tables)) {
+    await createTable(db, dialect, table, definition);
+  }
+  await loadStatistics();
+};

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+
+import { createFirstTables } from './migrations/1-firstTables.js';
+
+// Append only: a database's version is the number of these that it has run. Kysely's own migrator
+// runs outside a transaction on SQLite, where a crash would leave half a schema.
+const MIGRATIONS = [createFirstTables];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+const FIND_VERSION_TABLE = {
+  sqlite: sql`select 1 from sqlite_schema where name = 'schemaVersion'`,
+  postgres: sql`select 1 from pg_tables
+    where tablename = 'schemaVersion' and schemaname = current_schema()`,
+};
+
+const readVersion = async (db, dialect) => {
+  const { rows } = await FIND_VERSION_TABLE[dialect].execute(db);
+  if (rows.length === 0) return 0;
+  const { version } = await db.selectFrom('schemaVersion').select('version').executeTakeFirst();
+  if (version > SCHEMA_VERSION) {
+    const message =
+      `This database is from a newer version of the program (schema ${version}; ` +
+      `this one knows ${SCHEMA_VERSION}). It was left untouched: update the program.`;
+    throw Object.assign(new Error(message), { code: 'database_too_new' });
+  }
+  return version;
+};
+
+/** Runs the missing migrations in one transaction. A newer database is refused before any write. */
+export const bringUpToDate = async ({ db, dialect, configure, lock }, beforeMigrate) => {
+  const from = await readVersion(db, dialect);
+  configure();
+  if (from === SCHEMA_VERSION) return;
+  if (from > 0) await beforeMigrate?.({ from, to: SCHEMA_VERSION });
+  await db.transaction().execute(async transaction => {
+    await lock(transaction, null);
+    // Read again, as another process may have migrated while this one waited for the lock.
+    for (const migration of MIGRATIONS.slice(await readVersion(transaction, dialect))) {
+      await migration(transaction, dialect);
+    }
+    await transaction.deleteFrom('schemaVersion').execute();
+    await transaction.insertInto('schemaVersion').values({ version: SCHEMA_VERSION }).execute();
+  });
+};

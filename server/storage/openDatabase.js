@@ -1,0 +1,60 @@
+import { join } from 'node:path';
+
+import { bringUpToDate } from './migrate.js';
+import { connectPostgres } from './postgres.js';
+import { connectSqliteFile, connectSqliteMemory } from './sqlite.js';
+import { TenantStore } from './store.js';
+import { createWriteQueue } from './writeQueue.js';
+
+/** The embedded database's file, in the data folder. */
+export const DATABASE_FILE = 'shop.sqlite';
+
+const connect = ({ dataDir, databaseUrl, memory }) => {
+  if (memory) return connectSqliteMemory(memory === true ? undefined : memory);
+  if (databaseUrl) return connectPostgres(databaseUrl);
+  return connectSqliteFile(join(dataDir, DATABASE_FILE));
+};
+
+/**
+ * Opens and migrates the database in `dataDir`, at `databaseUrl`, or in `memory` (true, or the
+ * Buffer of a `serialize()`). A `tenant` is a company's internal number, or null for the server.
+ */
+export const openDatabase = async ({ beforeMigrate, ...place }) => {
+  const connection = connect(place);
+  const { db, dialect, sqlite, lock } = connection;
+  try {
+    await bringUpToDate(connection, beforeMigrate);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+
+  const queue = createWriteQueue((tenant, work) =>
+    db.transaction().execute(async transaction => {
+      await lock(transaction, tenant);
+      return work(new TenantStore(transaction, dialect, tenant));
+    })
+  );
+
+  return {
+    dialect,
+    sqlite,
+    /** For a single statement, which needs no transaction and sees only committed rows. */
+    committed: new TenantStore(db, dialect, null),
+    /** Runs `work(store)` on one snapshot of committed rows. */
+    read: (tenant, work) =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(transaction => work(new TenantStore(transaction, dialect, tenant))),
+    /** Runs `work(store)` under the company's lock, and settles once that is durable. */
+    write: queue.write,
+    /** A copy of an in-memory database, taken between transactions. */
+    serialize: () => db.connection().execute(async () => sqlite.serialize()),
+    close: async () => {
+      await queue.idle();
+      await db.destroy();
+    },
+  };
+};

@@ -1,0 +1,63 @@
+import { invalidField } from '../../domain/errors.js';
+import { isStorable } from '../../domain/schemas/fields.js';
+
+const INTEGER_FIELDS = new Set(['seq', 'n', 'at', 'number']);
+
+/** The name under which a row holds a column such as `sales.at`. */
+export const fieldOf = column => column.split('.').pop();
+
+/** Packs a value into a cursor's text. */
+export const encodeCursor = value => Buffer.from(JSON.stringify(value)).toString('base64url');
+
+/** The value in a cursor's text, or undefined when it is not one of ours. */
+export const decodeCursor = cursor => {
+  try {
+    return JSON.parse(Buffer.from(cursor, 'base64url').toString());
+  } catch {
+    return undefined;
+  }
+};
+
+const fits = (column, value) =>
+  INTEGER_FIELDS.has(fieldOf(column))
+    ? Number.isSafeInteger(value)
+    : typeof value === 'string' && isStorable(value);
+
+/** Whether a cursor's content is one value of the right type for each of `columns`. */
+export const isPosition = (position, columns) =>
+  Array.isArray(position) &&
+  position.length === columns.length &&
+  columns.every((column, index) => fits(column, position[index]));
+
+const readPosition = (cursor, columns) => {
+  const position = decodeCursor(cursor);
+  if (!isPosition(position, columns)) throw invalidField('cursor', 'is not a cursor of this list');
+  return position;
+};
+
+/** Orders a query by `columns` and starts it past `position`, if there is one. */
+export const orderedFrom = (query, columns, position, direction = 'asc') => {
+  const ordered = columns.reduce((each, column) => each.orderBy(column, direction), query);
+  if (!position) return ordered;
+  const beyond = direction === 'asc' ? '>' : '<';
+  // The first condition adds nothing, but lets an index seek when the columns span tables.
+  return ordered
+    .where(columns[0], `${beyond}=`, position[0])
+    .where(eb => eb(eb.refTuple(...columns), beyond, eb.tuple(...position)));
+};
+
+/**
+ * One page of a query as `{ items, next }`. The `order` columns are unique together;
+ * `positionOf(row)` gives their values where a row holds them under other names.
+ */
+export const readPage = async (query, { limit, cursor }, { order, direction, ...read }) => {
+  const { toRecord, positionOf = row => order.map(column => row[fieldOf(column)]) } = read;
+  const position = cursor ? readPosition(cursor, order) : null;
+  const rows = await orderedFrom(query, order, position, direction)
+    .limit(limit + 1)
+    .execute();
+  return {
+    items: rows.slice(0, limit).map(row => toRecord(row)),
+    next: rows.length > limit ? encodeCursor(positionOf(rows[limit - 1])) : null,
+  };
+};

@@ -1,0 +1,127 @@
+import { CompiledQuery, sql } from 'kysely';
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+
+/**
+ * A query that is compiled once for each dialect. `build(db, $)` writes `$.name` where a value
+ * goes, and `store.run(query, { name })` supplies it. `$.tenant` is always supplied.
+ */
+export const precompiled = build => ({ build, compiled: {} });
+
+const rowQueries = new Map();
+
+const rowQuery = (signature, build) => {
+  if (!rowQueries.has(signature)) rowQueries.set(signature, precompiled(build));
+  return rowQueries.get(signature);
+};
+
+const slotsFor = (row, $) => Object.fromEntries(Object.keys(row).map(name => [name, $[name]]));
+
+const matching = (key, $) => eb => eb.and({ tenant: $.tenant, ...slotsFor(key, $) });
+
+const SAVEPOINT = CompiledQuery.raw('savepoint attempt');
+const ROLL_BACK = CompiledQuery.raw('rollback to savepoint attempt');
+const RELEASE = CompiledQuery.raw('release savepoint attempt');
+
+/** One company's rows, inside one transaction. No method here reaches another company's. */
+export class TenantStore {
+  constructor(db, dialect, tenant) {
+    this.db = db;
+    this.dialect = dialect;
+    this.tenant = tenant;
+  }
+
+  /** The same transaction, for another company. */
+  of(tenant) {
+    return new TenantStore(this.db, this.dialect, tenant);
+  }
+
+  /** The rows of a `precompiled` query. */
+  async run({ build, compiled }, values = {}) {
+    const query = (compiled[this.dialect] ??= build(this.db, SLOTS).compile());
+    const parameters = query.parameters.map(slot => {
+      if (!(slot instanceof Slot)) return slot;
+      return slot.name === 'tenant' ? this.tenant : (values[slot.name] ?? null);
+    });
+    return (await this.db.executeQuery({ ...query, parameters })).rows;
+  }
+
+  /** A query builder over this company's rows of a table. */
+  from(table) {
+    return this.db.selectFrom(table).where(`${table}.tenant`, '=', this.tenant);
+  }
+
+  async find(table, key) {
+    const query = rowQuery(`find ${table} ${Object.keys(key)}`, (db, $) =>
+      db.selectFrom(table).selectAll().where(matching(key, $)).limit(sql.lit(1))
+    );
+    return (await this.run(query, key))[0];
+  }
+
+  /** The next of a table's gapless numbers. The company's lock makes it safe. */
+  async nextNumber(table) {
+    const query = rowQuery(`last ${table}`, (db, $) =>
+      db.selectFrom(table).select(db.fn.max('number').as('last')).where(matching({}, $))
+    );
+    return ((await this.run(query))[0].last ?? 0) + 1;
+  }
+
+  insert(table, row) {
+    const query = rowQuery(`insert ${table} ${Object.keys(row)}`, (db, $) =>
+      db.insertInto(table).values({ ...slotsFor(row, $), tenant: $.tenant })
+    );
+    return this.run(query, row);
+  }
+
+  /** Sets `changes`, which name none of the columns in `key`. */
+  update(table, key, changes) {
+    const query = rowQuery(`update ${table} ${Object.keys(key)} ${Object.keys(changes)}`, (db, $) =>
+      db.updateTable(table).set(slotsFor(changes, $)).where(matching(key, $))
+    );
+    return this.run(query, { ...changes, ...key });
+  }
+
+  remove(table, key) {
+    const query = rowQuery(`remove ${table} ${Object.keys(key)}`, (db, $) =>
+      db.deleteFrom(table).where(matching(key, $))
+    );
+    return this.run(query, key);
+  }
+
+  /**
+   * Runs `work`, and gives `{ value }`, or `{ error }` with its writes undone. It rejects only when
+   * the whole transaction is lost, as after a full disk.
+   */
+  async attempt(work) {
+    await this.db.executeQuery(SAVEPOINT);
+    let outcome;
+    try {
+      outcome = { value: await work() };
+    } catch (error) {
+      outcome = { error };
+      await this.db.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
+    }
+    await this.db.executeQuery(RELEASE);
+    return outcome;
+  }
+}
+
+/** Joins the same company's row of `table` whose id is in `column`, for `query.$call`. */
+export const joinById = (table, column) => query =>
+  query.leftJoin(table, join =>
+    join
+      .onRef(`${table}.tenant`, '=', `${column.split('.')[0]}.tenant`)
+      .onRef(`${table}.id`, '=', column)
+  );
+
+/** Keeps the rows that equal each value that is given, for `query.$call`. */
+export const whereGiven = values => query =>
+  Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .reduce((narrowed, [column, value]) => narrowed.where(column, '=', value), query);

@@ -1,0 +1,11 @@
+import { supplierChangesSchema, supplierSchema } from '../../domain/schemas/setup.js';
+import { STOCK_KEEPERS } from '../access/permissions.js';
+import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
+import { SUPPLIER } from './supplierKind.js';
+
+export const SUPPLIER_ROUTES = namedRecordRoutes(SUPPLIER, {
+  readers: STOCK_KEEPERS,
+  editors: STOCK_KEEPERS,
+  schema: supplierSchema,
+  changesSchema: supplierChangesSchema,
+});

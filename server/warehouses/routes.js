@@ -1,0 +1,11 @@
+import { warehouseChangesSchema, warehouseSchema } from '../../domain/schemas/setup.js';
+import { EVERYONE, OWNER } from '../access/permissions.js';
+import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
+import { WAREHOUSE } from './warehouseKind.js';
+
+export const WAREHOUSE_ROUTES = namedRecordRoutes(WAREHOUSE, {
+  readers: EVERYONE,
+  editors: OWNER,
+  schema: warehouseSchema,
+  changesSchema: warehouseChangesSchema,
+});

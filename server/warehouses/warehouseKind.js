@@ -1,0 +1,19 @@
+import { inUse } from '../records/findRecord.js';
+
+const checkArchivable = async ({ store }, { id, name }) => {
+  const stocked = store.from('stock').select('qty').where('warehouseId', '=', id);
+  if (await stocked.where('qty', '>', 0).limit(1).executeTakeFirst()) {
+    throw inUse(`${name} still holds stock`, { reason: 'holdsStock' });
+  }
+  for (const side of ['fromWh', 'toWh']) {
+    if (await store.find('transfers', { status: 'sent', [side]: id })) {
+      throw inUse(`${name} has a transfer on its way`, { reason: 'transferOnItsWay' });
+    }
+  }
+};
+
+export const WAREHOUSE = {
+  type: 'warehouse',
+  toRecord: ({ id, name, archived }) => ({ id, name, active: !archived }),
+  checkArchivable,
+};
