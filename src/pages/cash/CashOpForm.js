@@ -35,7 +35,7 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
       label: t('cash.to'),
       required: true,
       filter: account => account.id !== values.accountId,
-      validate: () => converts(values) && !rate && t('noRate'),
+      validate: () => converts(values) && !rate && t('errors:reasons.noRate'),
     },
     {
       name: 'amount',

@@ -14,13 +14,14 @@ const matcher = (shop, { text, status, today }) => {
 };
 
 /**
- * The contracts with a `status` and a number or customer that `text` names, newest first: those that
- * the server has `listed` with this phone's unsent work counted, or else those of the phone's copy.
+ * The contracts with a `status` and a number or customer that `text` names: those that the server
+ * has `listed`, under those that this phone's unsent work changed, or else those of the phone's copy.
  */
 export const findContracts = (shop, filter, listed) => {
-  const own = shop.all('contract').filter(contract => !listed || contract.pending);
-  const untouched = (listed ?? []).filter(({ id }) => !shop.get('contract', id)?.pending);
-  return [...own.filter(matcher(shop, filter)), ...untouched].sort(
-    (one, other) => placeOf(other) - placeOf(one)
-  );
+  const own = shop
+    .all('contract')
+    .filter(contract => !listed || contract.pending)
+    .filter(matcher(shop, filter))
+    .sort((one, other) => placeOf(other) - placeOf(one));
+  return listed ? [...own, ...listed.filter(({ id }) => !shop.get('contract', id)?.pending)] : own;
 };

@@ -2,17 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useThrottled } from '../../hooks/useThrottled.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 import { useToday } from '../parts/useToday.js';
 import { findContracts } from './findContracts.js';
+
+const SEARCH_INTERVAL_MS = 300;
 
 /**
  * A `RecordList`'s props for the contracts that match. The phone's copy, which holds the open ones,
  * answers at once and offline; the server's list, which has the finished ones too, takes over.
  */
-export const useContractList = (text, status) => {
+export const useContractList = (typed, status) => {
   const { t } = useTranslation('money');
   const today = useToday();
+  const text = useThrottled(typed, SEARCH_INTERVAL_MS);
   const query = usePagedQuery('/contracts', { q: text || undefined, status: status ?? undefined });
   const { errorText } = useQueryWords(query);
   const isOffline = Boolean(query.cachedAt) || query.error?.code === 'offline';

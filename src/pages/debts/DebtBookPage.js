@@ -18,7 +18,7 @@ const largestDebtsFirst = customers =>
     .filter(customer => customer.creditBalance > 0)
     .sort((one, other) => other.creditBalance - one.creditBalance);
 
-/** The customers who owe, from the phone's copy. Search reaches every customer. */
+/** The customers who owe, even archived ones, from the phone's copy. Search reaches the rest. */
 export const DebtBookPage = ({ navigation }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
@@ -38,6 +38,7 @@ export const DebtBookPage = ({ navigation }) => {
         title: t('common:customer'),
         text: customer => customer.name,
         subtext: customer => format.phone(customer.phone),
+        tag: customer => (customer.deleted ? { label: t('debts.archived') } : undefined),
       },
       {
         key: 'debt',

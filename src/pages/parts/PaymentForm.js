@@ -56,7 +56,7 @@ export const PaymentForm = ({ kind, refId, onDone, below }) => {
       name: 'accountId',
       component: AccountPicker,
       required: true,
-      validate: () => currency === 'USD' && !rate && t('noRate'),
+      validate: () => currency === 'USD' && !rate && t('errors:reasons.noRate'),
     },
     {
       name: 'amount',

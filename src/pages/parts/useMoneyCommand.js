@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { overdraftProblem } from '../../../domain/payments.js';
 import { submitCommand } from '../../actions/commands.js';
 import { useClientId } from '../../hooks/useClientId.js';
-import { selectEmployee } from '../../selectors/session.js';
-import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { useErrorText } from './useErrorText.js';
+import { useOverdraftQuestion } from './useOverdraftQuestion.js';
 
 /**
  * `save(fields, payingAccount?)` sends a form's one `payment` or `cashOp`, or queues it, and says
@@ -16,11 +14,9 @@ import { useErrorText } from './useErrorText.js';
 export const useMoneyCommand = kind => {
   const { t } = useTranslation('money');
   const dispatch = useDispatch();
-  const employee = useSelector(selectEmployee);
   const [clientId] = useClientId();
-  const confirm = useConfirm();
   const toast = useToast();
-  const errorText = useErrorText();
+  const mayOverdraw = useOverdraftQuestion();
 
   const send = async fields => {
     const body = { ...fields, clientId, id: clientId };
@@ -36,13 +32,7 @@ export const useMoneyCommand = kind => {
       return await send(fields);
     } catch (error) {
       // The shortfall may be found here or, when this phone's balance is behind, by the server.
-      if (error.code !== 'insufficient_balance' || employee.role !== 'owner') throw error;
-      const isAllowed = await confirm({
-        title: t('overdraft.question'),
-        text: errorText(error),
-        confirmLabel: t('overdraft.allow'),
-      });
-      return isAllowed && send({ ...fields, allowOverdraft: true });
+      return (await mayOverdraw(error)) && send({ ...fields, allowOverdraft: true });
     }
   };
 };
