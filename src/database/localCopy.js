@@ -21,7 +21,7 @@ import { changesByTable } from './tableKinds.js';
  */
 export const openCopy = async (sharedStorage, scope) => {
   const stored = await readCopy(sharedStorage, scope);
-  const storage = leaseStorage(sharedStorage, { isForeign: !stored });
+  const storage = await leaseStorage(sharedStorage, { isForeign: !stored });
   const reads = createReadCache(storage);
   const listeners = createListeners();
   let head = stored?.head ?? emptyHead(scope);
