@@ -24,7 +24,7 @@ export const ReceiptForm = ({ onSaved }) => {
   const rate = useShop(shop => shop.company()?.usdRate ?? null, []);
 
   const currencyHint = ({ currency, lines }) => {
-    if (!rate) return t('receipt.noDollars');
+    if (!rate) return t('errors:reasons.noRate');
     if (currency === 'USD') return format.rate(rate);
     return lines.length > 0 ? t('receipt.currencyFixed') : undefined;
   };

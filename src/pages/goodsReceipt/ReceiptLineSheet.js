@@ -24,7 +24,7 @@ export const ReceiptLineSheet = ({ product, line, currency, rate, onDone, onClos
     if (suggestion !== null) {
       return t('receipt.suggested', { price: format.money(suggestion, priceCurrency) });
     }
-    if (!rate && currency !== priceCurrency) return t('refusals.noRate');
+    if (!rate && currency !== priceCurrency) return t('errors:reasons.noRate');
     return t('receipt.priceNow', { price: format.money(product.salePrice, priceCurrency) });
   };
 

@@ -6,11 +6,8 @@ import { useToast } from '../../widgets/overlay/useToast.js';
 import { useErrorText } from './useErrorText.js';
 import { useWrite } from './useWrite.js';
 
-/**
- * Deletes the record at `path` after asking; the server archives one that has history.
- * `inUseText` says why this kind of record may be refused.
- */
-export const DeleteButton = ({ path, name, inUseText, onDeleted, style }) => {
+/** Deletes the record at `path` after asking. The server archives one that has history. */
+export const DeleteButton = ({ path, name, onDeleted, style }) => {
   const { t } = useTranslation('stock');
   const confirm = useConfirm();
   const toast = useToast();
@@ -29,7 +26,7 @@ export const DeleteButton = ({ path, name, inUseText, onDeleted, style }) => {
       toast(removed ? t('removal.deleted', { name }) : t('removal.archived', { name }));
       onDeleted();
     } catch (error) {
-      toast((error.code === 'in_use' && inUseText) || errorText(error), { tone: 'bad' });
+      toast(errorText(error), { tone: 'bad' });
     }
   };
 

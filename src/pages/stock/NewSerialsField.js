@@ -13,7 +13,7 @@ import { newCodeProblem, unitScans, withNewCode } from './newSerials.js';
 import { ScannableField } from './ScannableField.js';
 
 /** Codes of new units, scanned or typed. Its value is a list of units, each a list of its codes. */
-export const NewSerialsField = ({ value: units, onChange, error, hint, ...fieldProps }) => {
+export const NewSerialsField = ({ value: units, onChange, error, ...fieldProps }) => {
   const { t } = useTranslation('stock');
   const findCode = useShop(shop => scan => shop.findCode(scan), []);
   const [text, setText] = useState('');
@@ -57,8 +57,7 @@ export const NewSerialsField = ({ value: units, onChange, error, hint, ...fieldP
         {...fieldProps}
         value={text}
         placeholder={awaitsSecond ? t('serials.secondImei') : t('serials.code')}
-        hint={hint}
-        error={refusal ?? error}
+        error={[refusal, error].filter(Boolean).join('\n')}
         blurOnSubmit={false}
         onChange={setText}
         onSubmit={takeTyped}

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useShop } from '../../hooks/useShop.js';
 import { useErrorText } from '../parts/useErrorText.js';
 
-/** Like `useErrorText`, with the warehouse's own causes, and the product's name for a line's refusal. */
+/** Like `useErrorText`, but it names the code that is taken, and the product of a refused line. */
 export const useRefusalText = () => {
   const { t } = useTranslation('stock');
   const errorText = useErrorText();
   const nameOf = useShop(shop => productId => shop.get('product', productId)?.name, []);
 
   const causeOf = error => {
-    const { reason, code, name } = error.details ?? {};
+    const { code, name } = error.details ?? {};
     if (error.code === 'duplicate' && code) return t('serials.known', { code });
     if (error.code === 'duplicate' && name) return t('barcodeTaken', { name });
-    return reason ? t(`refusals.${reason}`, { defaultValue: errorText(error) }) : errorText(error);
+    return errorText(error);
   };
 
   return error => {

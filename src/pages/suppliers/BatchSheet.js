@@ -34,7 +34,7 @@ export const BatchSheet = ({ batch, onClose }) => {
         {batch.lines.map((line, index) => (
           <DetailLine
             key={index}
-            label={line.name}
+            label={line.productName}
             value={money(line.total)}
             note={explain(line)}
           />

@@ -71,7 +71,6 @@ export const SupplierPage = ({ navigation, route }) => {
     <DeleteButton
       path={`/suppliers/${supplierId}`}
       name={supplier.name}
-      inUseText={t('suppliers.stillOwed')}
       onDeleted={navigation.goBack}
     />
   );

@@ -5,14 +5,12 @@ import { FullSheet } from '../../widgets/FullSheet.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useWrite } from '../parts/useWrite.js';
-import { useRefusalText } from '../stock/useRefusalText.js';
 
 /** Adds a supplier, or edits `supplier`. `below` stands under the fields. */
 export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const write = useWrite();
-  const refusalText = useRefusalText();
 
   const save = async body => {
     const saved = await (supplier
@@ -32,7 +30,6 @@ export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {
         initialValues={{ name: supplier?.name, phone: format.phone(supplier?.phone) }}
         schema={supplierSchema}
         onSubmit={save}
-        describeError={refusalText}
         below={below}
       />
     </FullSheet>

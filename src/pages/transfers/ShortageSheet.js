@@ -35,7 +35,7 @@ export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
   const { lines } = transfer;
 
   const lineField = (line, index) => {
-    const field = { name: fieldName(index), label: line.name, required: true };
+    const field = { name: fieldName(index), label: line.productName, required: true };
     if (isTracked(line)) {
       const serials = line.serialIds.map(serialOf).filter(Boolean);
       return { ...field, component: SerialChoiceField, serials };

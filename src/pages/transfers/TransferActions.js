@@ -5,8 +5,8 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
+import { useErrorText } from '../parts/useErrorText.js';
 import { useWrite } from '../parts/useWrite.js';
-import { useRefusalText } from '../stock/useRefusalText.js';
 import { ShortageSheet } from './ShortageSheet.js';
 
 /** The three ways in which a transfer on its way can end. */
@@ -15,7 +15,7 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
   const confirm = useConfirm();
   const toast = useToast();
   const write = useWrite();
-  const refusalText = useRefusalText();
+  const errorText = useErrorText();
   const [isCounting, setIsCounting] = useState(false);
 
   const settle = async (action, body) => {
@@ -25,7 +25,7 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
 
   const settleIfConfirmed = async (action, question) => {
     if (!(await confirm(question))) return;
-    await settle(action).catch(error => toast(refusalText(error), { tone: 'bad' }));
+    await settle(action).catch(error => toast(errorText(error), { tone: 'bad' }));
   };
 
   const acceptAll = () =>

@@ -53,7 +53,7 @@ export const TransferDetails = ({ transfer }) => {
       </DetailSection>
       <DetailSection title={t('goods')}>
         {transfer.lines.map((line, index) => (
-          <DetailLine key={index} label={line.name} {...describe(line)} />
+          <DetailLine key={index} label={line.productName} {...describe(line)} />
         ))}
       </DetailSection>
     </>

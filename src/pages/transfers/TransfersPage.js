@@ -14,7 +14,7 @@ import { transferTag } from './transferTag.js';
 const DIRECTIONS = ['incoming', 'outgoing'];
 
 const goodsInBrief = ([first, ...others]) =>
-  others.length > 0 ? `${first.name} +${others.length}` : first.name;
+  others.length > 0 ? `${first.productName} +${others.length}` : first.productName;
 
 /** A warehouse's incoming or outgoing transfers. Its params hold both choices. */
 export const TransfersPage = ({ navigation, route }) => {
