@@ -10,9 +10,11 @@ export const ConfirmSaleForm = ({ review, onResolve, ...formProps }) => {
   const { t } = useTranslation('reviews');
   const { shop } = useServices();
   const { lines, warehouseId } = review.body;
-  const gaps = review.details.filter(({ code }) => code === 'serial_unavailable');
+  const gaps = review.details
+    .filter(({ code }) => code === 'serial_unavailable')
+    .map(({ details }) => details.line);
 
-  const fields = gaps.map(({ line }) => {
+  const fields = gaps.map(line => {
     const { productId } = lines[line];
     return {
       name: fieldNameOf(line),
@@ -28,7 +30,7 @@ export const ConfirmSaleForm = ({ review, onResolve, ...formProps }) => {
   });
 
   const confirm = values => {
-    const serials = gaps.map(({ line }) => ({ line, serialId: values[fieldNameOf(line)] }));
+    const serials = gaps.map(line => ({ line, serialId: values[fieldNameOf(line)] }));
     return onResolve({ action: 'confirm', correction: { serials } });
   };
 

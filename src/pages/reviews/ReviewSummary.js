@@ -26,10 +26,8 @@ export const ReviewSummary = ({ review }) => {
   const { body } = review;
   const productName = productId => shop.get('product', productId)?.name;
 
-  const reasonText = ({ code, message, ...details }) =>
-    [productName(details.productId), errorText({ code, message, details })]
-      .filter(Boolean)
-      .join(' — ');
+  const reasonText = refusal =>
+    [productName(refusal.details.productId), errorText(refusal)].filter(Boolean).join(' — ');
 
   const facts = [
     [t('madeBy'), review.byName],
