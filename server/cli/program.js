@@ -1,0 +1,93 @@
+import { Command, Option } from 'commander';
+import { addCompany, replacePassword } from './commands/access.js';
+import { backUp, restore } from './commands/backups.js';
+import { check } from './commands/check.js';
+import { demo } from './commands/demo.js';
+import { importProducts } from './commands/importProducts.js';
+import { serve } from './commands/serve.js';
+import {
+  backupOptions,
+  knownEncoding,
+  listenOptions,
+  storageOf,
+  storageOptions,
+} from './options.js';
+
+const required = (flags, description) => new Option(flags, description).makeOptionMandatory();
+
+const subcommands = webRoot => [
+  {
+    usage: 'serve',
+    summary: 'serve the API and the browser build of the app',
+    options: [...listenOptions(webRoot), ...backupOptions()],
+    run: serve,
+  },
+  {
+    usage: 'demo',
+    summary: 'serve a separate sample shop, and print a login for each role',
+    options: [...listenOptions(webRoot), new Option('--fresh', 'make the sample shop anew')],
+    run: demo,
+  },
+  {
+    usage: 'create-company',
+    summary: 'add a company and its owner; the password is asked for, or read from standard input',
+    options: [
+      required('--name <name>', "the company's name"),
+      required('--login <login>', "the owner's login"),
+      new Option('--owner-name <name>', "the owner's name, as receipts show it"),
+    ],
+    run: addCompany,
+  },
+  {
+    usage: 'reset-password',
+    summary: "set an employee's password; it is asked for, or read from standard input",
+    options: [required('--login <login>', "the employee's login")],
+    run: replacePassword,
+  },
+  {
+    usage: 'import-products <file>',
+    summary: 'add the products in a CSV or XLSX file, all or none',
+    options: [
+      required('--login <login>', "an owner's login"),
+      new Option('--warehouse <name>', 'where the opening stock is'),
+      new Option('--dry-run', 'show how each row is read, and change nothing'),
+      new Option('--encoding <name>', 'of a CSV file').argParser(knownEncoding).default('utf-8'),
+      new Option('--sheet <name>', 'of a workbook that has several catalogues'),
+      new Option('--decimal-mark <mark>', 'settles numbers such as 1,250').choices([',', '.']),
+    ],
+    run: importProducts,
+  },
+  {
+    usage: 'backup <file>',
+    summary: 'copy the embedded database to a file, even while it is served',
+    options: [new Option('--force', 'replace the file if it exists')],
+    run: backUp,
+  },
+  {
+    usage: 'restore <file>',
+    summary: 'go back to a backup; stop the server first',
+    options: [new Option('--force', 'replace the present data without asking')],
+    run: restore,
+  },
+  {
+    usage: 'check',
+    summary: 'recompute every balance from the ledgers, and name each mismatch',
+    options: [],
+    run: check,
+  },
+];
+
+/** The `store-warehouse` command line. Each `run` gets its options, `file` and `storage`. */
+export const buildProgram = ({ version, webRoot }) => {
+  const program = new Command('store-warehouse')
+    .description('The server of Store Warehouse Management')
+    .version(version);
+  for (const { usage, summary, options, run } of subcommands(webRoot)) {
+    const command = program.command(usage).description(summary);
+    [...options, ...storageOptions()].forEach(option => command.addOption(option));
+    command.action(() =>
+      run({ ...command.opts(), file: command.args[0], storage: storageOf(command) })
+    );
+  }
+  return program;
+};
