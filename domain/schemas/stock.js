@@ -14,6 +14,8 @@ import {
   uuid,
 } from './fields.js';
 
+export const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
+
 export const MAX_STOCK_LINES = 500;
 export const MAX_SERIALS_IN_LINE = 2000;
 export const MAX_CODES_OF_SERIAL = 4;

@@ -4,10 +4,10 @@ import { priceProblem } from '../../domain/saleRules.js';
 import { businessDay } from '../../domain/businessDay.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { checkRate } from '../companies/rates.js';
-import { forEachLine, useLineProducts } from '../products/productLines.js';
+import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 import { addSerials, checkSerialCount } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
@@ -43,10 +43,10 @@ const receiveLine = async (context, product, line, batch) => {
 export const receiveBatch = async (context, body) => {
   const { store, actor, seq, at } = context;
   const { supplierId, warehouseId, currency } = body;
-  const warehouse = await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  const warehouse = await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   requireWarehouse(actor, warehouseId);
-  const supplier = await useRecord(context, 'supplier', supplierId, { field: 'supplierId' });
-  const products = await useLineProducts(context, body.lines);
+  const supplier = await referTo(context, 'supplier', supplierId, { field: 'supplierId' });
+  const products = await referToProducts(context, body.lines);
   const converts =
     currency !== 'UZS' ||
     body.lines.some((line, n) => isPricedByMarkup(line) && products[n].priceCurrency !== currency);

@@ -2,7 +2,7 @@ import { invalidField } from '../../domain/errors.js';
 import { convert } from '../../domain/money.js';
 import { checkRate } from '../companies/rates.js';
 import { duplicate } from '../records/findRecord.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
 import { readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/store.js';
@@ -38,7 +38,7 @@ const checkIdIsFree = async (store, id) => {
 
 /** What a transfer adds to the other account, and the fields that both of its rows share. */
 const planTransfer = async (context, from, { toAccountId, amount, rate }) => {
-  const to = await useRecord(context, 'account', toAccountId, { field: 'toAccountId' });
+  const to = await referTo(context, 'account', toAccountId, { field: 'toAccountId' });
   const converts = to.currency !== from.currency;
   if (converts) await checkRate(context, rate);
   const received = convert(amount, from.currency, to.currency, rate);
@@ -51,7 +51,7 @@ const planTransfer = async (context, from, { toAccountId, amount, rate }) => {
 export const postCashOp = async (context, body) => {
   const { id, type, accountId, amount, note } = body;
   if (id) await checkIdIsFree(context.store, id);
-  const account = await useRecord(context, 'account', accountId, { field: 'accountId' });
+  const account = await referTo(context, 'account', accountId, { field: 'accountId' });
   const transfer = type === 'transfer' ? await planTransfer(context, account, body) : null;
   const isIncome = type === 'income';
   const overdraftBy = isIncome ? null : checkFunds(context, account, amount, body.allowOverdraft);

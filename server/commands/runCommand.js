@@ -1,6 +1,6 @@
 import { RuleError } from '../../domain/errors.js';
 import { requireOverridesAllowed, requireRole } from '../access/permissions.js';
-import { markUsed } from '../records/useRecord.js';
+import { markUsed } from '../records/referTo.js';
 import { CommandContext } from './CommandContext.js';
 import { appendToLog, fingerprintOf, readLogHead } from './commandLog.js';
 import { parseInput, parsePathId } from './parseInput.js';

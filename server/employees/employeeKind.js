@@ -1,7 +1,7 @@
 import { endSessionsOf } from '../access/sessions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 import { findByLogin, loginKeyOf, toEmployee } from './employees.js';
 
 /** The key of a login that no other employee on this server has. */
@@ -31,7 +31,7 @@ const toColumns = async (context, body, before) => {
   const { phone, role, warehouseId, login, passwordHash } = body;
   if (before) await checkAnOwnerStays(store, before, body);
   if (warehouseId && warehouseId !== before?.warehouseId) {
-    await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+    await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   }
   const loginKey = body.removed ? null : login && (await claimLogin(store, login, before));
   const biometricEnabled = toFlag(body.biometricEnabled);

@@ -1,6 +1,6 @@
 import { invalidField } from '../../domain/errors.js';
 import { createNamed } from '../records/namedRecords.js';
-import { markUsed, useRecord } from '../records/useRecord.js';
+import { markUsed, referTo } from '../records/referTo.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { PRODUCT } from './productKind.js';
 import { checkQuantity, forEachLine } from './productLines.js';
@@ -22,7 +22,7 @@ const openStock = async (context, product, qty, warehouseId) => {
 
 /** Adds many products at once. An opening quantity is an adjustment, and no supplier is owed. */
 export const importProducts = async (context, { warehouseId, products }) => {
-  if (warehouseId) await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  if (warehouseId) await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   await forEachLine(products, async ({ qty, ...fields }) => {
     const product = await createNamed(context, PRODUCT, fields);
     if (qty) await openStock(context, product, qty, warehouseId);

@@ -1,6 +1,6 @@
 import { RuleError } from '../../domain/errors.js';
 import { quantityProblem } from '../../domain/saleRules.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 
 /** A refusal, if there is one, now naming the line that it is about. */
 export const onLine = (problem, line) => {
@@ -28,12 +28,12 @@ export const checkQuantity = (product, qty) => {
 };
 
 /** The product row of each `{ productId, qty }` line, in order. */
-export const useLineProducts = (context, lines) => {
+export const referToProducts = (context, lines) => {
   const seen = new Map();
   return forEachLine(lines, async ({ productId, qty }, line) => {
     if (!seen.has(productId)) {
       const details = { field: 'productId', line, productId };
-      seen.set(productId, await useRecord(context, 'product', productId, details));
+      seen.set(productId, await referTo(context, 'product', productId, details));
     }
     checkQuantity(seen.get(productId), qty);
     return seen.get(productId);

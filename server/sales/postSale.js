@@ -3,10 +3,10 @@ import { referenceOf } from '../../domain/saleReference.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { moveCash } from '../cash/cashLedger.js';
 import { openContract } from '../contracts/contracts.js';
-import { useLineProducts } from '../products/productLines.js';
+import { referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 import { openReview } from '../reviews/reviews.js';
 import { toInstant } from '../storage/columns.js';
 import { takeGoods } from './saleGoods.js';
@@ -23,9 +23,9 @@ const timeProblem = ({ at, now }) =>
     ? new RuleError('implausible_time', "The phone's clock looks wrong", { at: toInstant(at) })
     : null;
 
-const useCustomer = async (context, { customerId, payType }) => {
+const referToCustomer = async (context, { customerId, payType }) => {
   if (!customerId) return null;
-  const customer = await useRecord(context, 'customer', customerId, { field: 'customerId' });
+  const customer = await referTo(context, 'customer', customerId, { field: 'customerId' });
   if (payType === 'installment' && !context.queued && !(customer.phone && customer.address)) {
     throw invalidField('customerId', "an installment needs the customer's phone and address", {
       reason: 'customerIncomplete',
@@ -81,11 +81,11 @@ const saveSale = async (context, sale, covers) => {
 export const postSale = async (context, body) => {
   const { store, actor } = context;
   const { warehouseId, currency } = body;
-  await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   requireWarehouse(actor, warehouseId);
   context.tolerate(timeProblem(context));
-  const customer = await useCustomer(context, body);
-  const products = await useLineProducts(context, body.lines);
+  const customer = await referToCustomer(context, body);
+  const products = await referToProducts(context, body.lines);
   const money = await settleMoney(context, body, products);
   const overrides = checkPrices(context, body, products, money.rate);
 

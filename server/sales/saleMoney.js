@@ -1,14 +1,14 @@
 import { saleConverts } from '../../domain/saleRules.js';
 import { settleSale } from '../../domain/settlement.js';
 import { checkRate, rateChanged, rateInForce } from '../companies/rates.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 
-const useAccounts = async (context, { accountId, tenders, change }) => {
+const referToAccounts = async (context, { accountId, tenders, change }) => {
   const accounts = new Map();
   for (const entry of [{ accountId }, ...(tenders ?? []), change]) {
     const id = entry?.accountId;
     if (id && !accounts.has(id)) {
-      accounts.set(id, await useRecord(context, 'account', id, { field: 'accountId' }));
+      accounts.set(id, await referTo(context, 'account', id, { field: 'accountId' }));
     }
   }
   return accounts;
@@ -19,7 +19,7 @@ const useAccounts = async (context, { accountId, tenders, change }) => {
  * the rate in force; a live one that does not takes the company's, whatever it sent.
  */
 export const settleMoney = async (context, body, products) => {
-  const accounts = await useAccounts(context, body);
+  const accounts = await referToAccounts(context, body);
   const settleAt = rate => ({
     ...settleSale({ ...body, rate }, id => accounts.get(id).currency),
     rate,

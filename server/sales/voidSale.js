@@ -7,7 +7,7 @@ import { cancelContract } from '../contracts/contracts.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 import { closeReviewOfSale } from '../reviews/reviews.js';
 import { setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
@@ -60,7 +60,7 @@ const refundEntries = async (context, sale, { refund, refundAccountId }, pickedI
   if (refund === 0) return [];
   const accountId = pickedId ?? refundAccountId;
   if (!accountId) throw invalidField('accountId', 'choose the account that hands the money back');
-  const { name, currency } = await useRecord(context, 'account', accountId, { field: 'accountId' });
+  const { name, currency } = await referTo(context, 'account', accountId, { field: 'accountId' });
   const amount = convert(refund, 'UZS', currency, sale.rate ?? (await rateInForce(context)));
   return amount > 0 ? [{ accountId, accountName: name, currency, amount }] : [];
 };

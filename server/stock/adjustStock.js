@@ -2,7 +2,7 @@ import { invalidField } from '../../domain/errors.js';
 import { addQty } from '../../domain/quantity.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
-import { markUsed, useRecord } from '../records/useRecord.js';
+import { markUsed, referTo } from '../records/referTo.js';
 import { addSerials, checkSerialCount, takeSerials, writeOffSerial } from '../serials/serials.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 import { moveStock, stockOf } from './stockLedger.js';
@@ -27,7 +27,7 @@ const adjustSerials = async (context, product, qtyDelta, body) => {
 export const adjustStock = async (context, body) => {
   const { productId, warehouseId, qty, reason } = body;
   const product = await findRow(context.store, 'product', productId, { field: 'productId' });
-  await useRecord(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   checkQuantity(product, qty);
   await markUsed(context, 'product', product);
 

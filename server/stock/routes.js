@@ -1,13 +1,11 @@
 import { z } from 'zod';
 
 import { pageSchema, uuid } from '../../domain/schemas/fields.js';
-import { adjustmentSchema } from '../../domain/schemas/stock.js';
+import { MOVEMENT_TYPES, adjustmentSchema } from '../../domain/schemas/stock.js';
 import { GOODS_HANDLERS, OWNER, SELLERS, STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { adjustStock } from './adjustStock.js';
 import { listBestSellers, listMovements, listStock } from './stockLists.js';
-
-const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
 
 const stockQuery = pageSchema.extend({ productId: uuid.optional(), warehouseId: uuid.optional() });
 

@@ -1,7 +1,7 @@
 import { requireWarehouse } from '../access/permissions.js';
-import { onLine, useLineProducts } from '../products/productLines.js';
+import { onLine, referToProducts } from '../products/productLines.js';
 import { claimId } from '../records/findRecord.js';
-import { useRecord } from '../records/useRecord.js';
+import { referTo } from '../records/referTo.js';
 import { checkSerialCount, setSerial, takeSerials } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
@@ -29,10 +29,10 @@ const sendLine = async (context, product, { productId, qty, serialIds }, { id, f
 export const sendTransfer = async (context, body) => {
   const { store, actor, seq, at } = context;
   const { fromWh, toWh } = body;
-  const from = await useRecord(context, 'warehouse', fromWh, { field: 'fromWh' });
-  const to = await useRecord(context, 'warehouse', toWh, { field: 'toWh' });
+  const from = await referTo(context, 'warehouse', fromWh, { field: 'fromWh' });
+  const to = await referTo(context, 'warehouse', toWh, { field: 'toWh' });
   requireWarehouse(actor, fromWh);
-  const products = await useLineProducts(context, body.lines);
+  const products = await referToProducts(context, body.lines);
   const head = { id: await claimId(store, 'transfer', body.id), fromWh, toWh, status: 'sent' };
 
   const lines = [];

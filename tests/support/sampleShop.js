@@ -1,5 +1,5 @@
 import { createCompany } from '../../server/companies/createCompany.js';
-import { PASSWORD } from './testServer.js';
+import { PASSWORD } from './apiClient.js';
 
 const STAFF = { cashier: 'Dilnoza', storekeeper: 'Sardor', collector: 'Bekzod' };
 

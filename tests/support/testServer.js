@@ -4,8 +4,9 @@ import pg from 'pg';
 
 import { buildServer } from '../../server/http/buildServer.js';
 import { openDatabase } from '../../server/storage/openDatabase.js';
+import { PASSWORD, signInClient } from './apiClient.js';
 
-export const PASSWORD = 'correct horse battery';
+export { PASSWORD };
 
 /** Ten in the morning in Tashkent. */
 export const START_TIME = '2027-03-10T05:00:00.000Z';
@@ -41,30 +42,6 @@ export const scratchPlace = async () => {
   return { place: { databaseUrl: url.href }, drop: () => administer(`drop database ${name}`) };
 };
 
-const unwrap = ({ status, body }, call) => {
-  if (status < 300) return body;
-  throw new Error(`${call} answered ${status}: ${JSON.stringify(body)}`);
-};
-
-/** `client.post(...)` gives the answer's body or throws; `client.try.post(...)` gives the answer. */
-const createClient = (request, { token, employee }) => {
-  const withClientId = input => ({ clientId: randomUUID(), ...input });
-  const write = method => (path, body) =>
-    request(method, path, { token, body: withClientId(body) });
-  const attempts = {
-    get: (path, query) => request('GET', path, { token, query }),
-    post: write('POST'),
-    put: write('PUT'),
-    patch: write('PATCH'),
-    delete: (path, query) => request('DELETE', path, { token, query: withClientId(query) }),
-  };
-  const calls = Object.entries(attempts).map(([method, attempt]) => [
-    method,
-    async (path, input) => unwrap(await attempt(path, input), `${method} ${path}`),
-  ]);
-  return { token, employee, try: attempts, ...Object.fromEntries(calls) };
-};
-
 /** The real server with a test clock, on a scratch database unless it is given a `place`. */
 export const startTestServer = async ({ now = START_TIME, place, ...options } = {}) => {
   const scratch = place ? null : await scratchPlace();
@@ -85,10 +62,7 @@ export const startTestServer = async ({ now = START_TIME, place, ...options } = 
     services,
     app,
     request,
-    signIn: async (login, password = PASSWORD) => {
-      const answer = await request('POST', '/sessions', { body: { login, password } });
-      return createClient(request, unwrap(answer, `sign-in of ${login}`));
-    },
+    signIn: (login, password) => signInClient(request, login, password),
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     close: async () => {
       await app.close();

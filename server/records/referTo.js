@@ -10,7 +10,7 @@ export const markUsed = async (context, type, row) => {
 };
 
 /** The row of a record that a command is about to write history for. It must not be archived. */
-export const useRecord = async (context, type, id, details) => {
+export const referTo = async (context, type, id, details) => {
   const row = await context.store.find(tableOf(type), { id });
   if (!row || (row.removed && !context.lenient)) throw notFound(type, details);
   if (row.archived) {
