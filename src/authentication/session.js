@@ -4,6 +4,8 @@ import { scopeOf } from '../sync/engine.js';
 import { createTurns } from '../utilities/turns.js';
 import { checkCredentials, explained } from './credentials.js';
 
+const entryStage = ({ needsCompany }) => (needsCompany ? 'needsCompany' : 'signedOut');
+
 /** Who is signed in, and every way in and out. Its steps run one at a time. */
 export const createSession = ({ state, keeper, client, engine, outbox, device }) => {
   const inTurn = createTurns();
@@ -23,15 +25,13 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
     engine.leave();
   };
 
-  const hasNoCompany = () =>
-    findServer(client, state.get().serverUrl).then(
-      ({ needsCompany }) => needsCompany,
-      () => false
-    );
+  const askEntryStage = () =>
+    findServer(client, state.get().serverUrl).then(entryStage, () => null);
 
-  // A server that was emptied has nobody to sign in as.
-  const watchForEmptyServer = async () => {
-    if ((await hasNoCompany()) && isAt('signedOut')) state.show({ stage: 'needsCompany' });
+  // The server may have been emptied since, or have made a company whose answer was lost.
+  const recheckEntry = async () => {
+    const stage = await askEntryStage();
+    if (stage && isAt('signedOut', 'needsCompany')) state.show({ stage });
   };
 
   const resume = async () => {
@@ -42,8 +42,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
     state.show({ serverUrl, isEnrolled, startError: null });
 
     if (!serverUrl) return state.show({ stage: 'needsServer' });
-    if (!employee)
-      return state.show({ stage: (await hasNoCompany()) ? 'needsCompany' : 'signedOut' });
+    if (!employee) return state.show({ stage: (await askEntryStage()) ?? 'signedOut' });
     if (isSignedIn && usesBiometrics(employee)) {
       await keeper.forgetPlain();
       return state.show({ stage: isEnrolled ? 'locked' : 'signedOut' });
@@ -52,7 +51,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
     const kept = isSignedIn && (await keeper.plain(employee).catch(() => null));
     if (kept) return enter(employee, kept);
     state.show({ stage: 'signedOut' });
-    watchForEmptyServer();
+    recheckEntry();
   };
 
   const orStartError = step =>
@@ -84,7 +83,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
     leave({ stage: 'signedOut', isExpired: true });
     // The employee may have been deactivated, so the password stops working offline too.
     await inTurn(() => forgetTokens(keeper.forgetLocked()));
-    await watchForEmptyServer();
+    await recheckEntry();
   };
 
   const adoptOwnRecord = async record => {
@@ -106,11 +105,11 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
     stop: () => leave({ stage: 'starting' }),
 
     chooseServer: async text => {
-      const { serverUrl, needsCompany } = await findServer(client, text);
+      const { serverUrl, ...health } = await findServer(client, text);
       // No token may reach a server other than the one that gave it.
       const isOther = serverUrl !== state.get().serverUrl;
       await state.save({ serverUrl, isSignedIn: false, ...(isOther && { employee: null }) });
-      state.show({ stage: needsCompany ? 'needsCompany' : 'signedOut', isExpired: false });
+      state.show({ stage: entryStage(health), isExpired: false });
     },
     changeServer: () => !isAt('signedIn') && state.show({ stage: 'needsServer' }),
 
@@ -118,12 +117,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
       const answer = await client
         .requestAt(state.get().serverUrl, 'POST', '/companies', { body })
         .catch(error => {
-          // The company may exist by now, its answer lost on the way.
-          findServer(client, state.get().serverUrl).then(
-            found =>
-              !found.needsCompany && isAt('needsCompany') && state.show({ stage: 'signedOut' }),
-            () => {}
-          );
+          recheckEntry();
           throw explained(error);
         });
       state.show({ stage: 'signedOut' });

@@ -132,5 +132,13 @@ export const createShop = ({ clock, countedCommands }) => {
     reset();
   };
 
-  return { shop, showCopy, recount: changed };
+  // Today's total and what is overdue change at midnight, with no change to any record.
+  let shownDay = today();
+  const noticeDay = () => {
+    if (shownDay === today()) return;
+    shownDay = today();
+    changed();
+  };
+
+  return { shop, showCopy, recount: changed, noticeDay };
 };

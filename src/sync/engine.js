@@ -33,7 +33,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     outbox
       .openOf(active?.employee.companyId)
       .filter(({ clientId, answer }) => !answer?.held && !isIncluded(clientId));
-  const { shop, showCopy, recount } = createShop({ clock, countedCommands });
+  const { shop, showCopy, recount, noticeDay } = createShop({ clock, countedCommands });
 
   const pending = () =>
     active
@@ -74,6 +74,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     hasBacklog: () => Boolean(active) && sender.hasBacklog(active.employee),
     round: async () => {
       const actor = active;
+      noticeDay();
       try {
         // The steady pull is not worth a spinner.
         if (!status.get().isLoaded || status.get().pendingCount > 0) status.set({ isBusy: true });

@@ -81,9 +81,10 @@ export const createCashier = (world, name) => {
     if (faults.strikes('wrongClock', name)) phone.setClockError(random.between(-400, 400) * DAY_MS);
     if (!getReady()) return;
 
-    if (random.chance(0.05)) handOver();
-    else if (random.chance(0.1)) controls.setForeground(random.chance(0.6));
-    else if (random.chance(0.05)) phone.store().dispatch(syncNow());
+    const roll = random.between(1, 20);
+    if (roll === 1) handOver();
+    else if (roll <= 3) controls.setForeground(random.chance(0.6));
+    else if (roll === 4) phone.store().dispatch(syncNow());
     else submit();
   };
 

@@ -3,7 +3,10 @@ import { answerOf, loginPage } from '../support/answers.js';
 const NEVER = new Promise(() => {});
 
 /** A `fetch` for one phone, over a network that loses, repeats, delays and answers for the server. */
-export const createFaultyFetch = ({ timeline, faults, random, server, pageSize, note }, phone) => {
+export const createFaultyFetch = (
+  { timeline, faults, random, server, pageSize, note, model },
+  phone
+) => {
   const wait = delay => new Promise(resolve => timeline.after(delay, resolve));
   const latency = what =>
     faults.strikes('delay', what) ? random.between(2000, 25_000) : random.between(20, 300);
@@ -20,6 +23,7 @@ export const createFaultyFetch = ({ timeline, faults, random, server, pageSize, 
       isTogether && server.handle(request),
     ]);
     note(`${what} -> ${answer.status}`);
+    if (answer.status >= 500) model.fail(`${what} answered ${answer.status}`);
     // A refusal is final only for its moment, so nothing can make a late copy of it harmless.
     if (isRepeated && !isTogether && answer.status < 300) {
       timeline.after(random.between(100, 30_000), () => server.handle(request));

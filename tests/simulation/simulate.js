@@ -93,6 +93,7 @@ export const openSimulation = async () => {
     const check = () => {
       for (const { phone } of cashiers.filter(each => each.phone.phase() === 'ready')) {
         const { shop } = phone.store().services;
+        assert.notEqual(selectSyncProblem(phone.store().getState()), 'internal');
         model.checkShownStock(
           phone.name,
           shop.stock(fixture.bulk[phone.name], fixture.warehouseId)

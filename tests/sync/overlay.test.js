@@ -39,6 +39,18 @@ const figuresOn = ({ shop }) =>
     )
     .sort();
 
+it("tells the screens when a new day empties today's total", async () => {
+  const phone = await floor.openPhone('ali');
+  phone.disconnect();
+  await phone.submit(floor.make.sale());
+  await phone.sync();
+  const shown = [phone.shop.todayTotal()];
+  phone.shop.subscribe(() => shown.push(phone.shop.todayTotal()));
+  floor.time = Date.parse('2027-03-09T19:01:00Z');
+  await phone.sync();
+  expect(shown).toEqual([100_000, 0]);
+});
+
 describe('pending commands', () => {
   it('show the very figures that the server then gives', async () => {
     const phone = await floor.openPhone('owner');
