@@ -30,6 +30,10 @@ const deviceTwins = {
   },
 };
 
+// Libraries' `use client` lines, and the stack navigator's probe for an export that is gone.
+const isHarmless = ({ code, message }) =>
+  code === 'MODULE_LEVEL_DIRECTIVE' || message.includes('`InteractionManager`');
+
 export default defineConfig(({ mode }) => ({
   root: fromRoot('web'),
   plugins: [jsxInJs, deviceTwins, serviceWorkerPlugin],
@@ -45,7 +49,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
     rolldownOptions: {
-      onwarn: (warning, warn) => warning.code === 'MODULE_LEVEL_DIRECTIVE' || warn(warning),
+      onwarn: (warning, warn) => isHarmless(warning) || warn(warning),
     },
   },
 }));

@@ -17,11 +17,7 @@ const FAILED_REQUEST = /^Failed to load resource/;
 
 const cameraFlags = (access, file) => {
   if (access === 'absent') return ['--use-fake-device-for-media-stream=device-count=0'];
-  const device = [
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-video-capture=${file}`,
-  ];
-  return access === 'unasked' ? [...device, '--use-fake-ui-for-media-stream'] : device;
+  return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`];
 };
 
 const failOnProblems = (context, url) => {
@@ -44,7 +40,7 @@ const failOnProblems = (context, url) => {
 
 /**
  * Opens the app in a Chromium of its own, as on a new phone.
- * `camera` is 'granted', 'unasked' (granted once asked for), 'denied' or 'absent'.
+ * `camera` is 'granted', 'denied' or 'absent'.
  */
 export const openBrowser = async (
   url,
@@ -57,13 +53,11 @@ export const openBrowser = async (
   const context = await browser.newContext({ viewport: size, locale: language });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Granting some permissions denies all the others.
-  if (camera !== 'unasked') {
-    await context.grantPermissions([
-      'clipboard-read',
-      'clipboard-write',
-      ...(camera === 'granted' ? ['camera'] : []),
-    ]);
-  }
+  await context.grantPermissions([
+    'clipboard-read',
+    'clipboard-write',
+    ...(camera === 'granted' ? ['camera'] : []),
+  ]);
   failOnProblems(context, url);
   const page = await context.newPage();
   await page.goto(url);
