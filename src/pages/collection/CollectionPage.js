@@ -36,7 +36,7 @@ export const CollectionPage = ({ navigation }) => {
           const count = daysOverdue(contract, today);
           if (count === 0) return { label: t('collection.upToDate'), tone: 'good' };
           const amount = format.money(amountDue(contract, today));
-          return { label: t('collection.overdue', { count, amount }), tone: 'bad' };
+          return { label: `${amount} · ${t('collection.daysOverdue', { count })}`, tone: 'bad' };
         },
       },
     ],
