@@ -68,7 +68,11 @@ export const ReceiptForm = ({ onSaved }) => {
   return (
     <ShopForm
       fields={fields}
-      initialValues={{ warehouseId: workplace.warehouseId, currency: 'UZS', lines: [] }}
+      initialValues={{
+        warehouseId: workplace.isGuess ? null : workplace.warehouseId,
+        currency: 'UZS',
+        lines: [],
+      }}
       schema={batchSchema}
       toBody={values => receiptBody(values, rate)}
       below={renderTotal}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { priceProblem } from '../../../domain/saleRules.js';
 import { batchLineSchema, MAX_MARKUP_PCT } from '../../../domain/schemas/stock.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
@@ -80,6 +81,17 @@ export const ReceiptLineSheet = ({ product, line, currency, rate, onDone, onClos
     serialTracked && serialsField(values),
   ];
 
+  // A receipt sets only the sale price, so installments could go on selling below the new cost.
+  const warnOfInstallmentPrice = ({ salePrice }) =>
+    salePrice > product.installmentPrice && (
+      <NoticeBanner
+        tone="accent"
+        text={t('receipt.installmentLower', {
+          price: format.money(product.installmentPrice, priceCurrency),
+        })}
+      />
+    );
+
   const followCost = (values, changedName) =>
     ['cost', 'markupPct'].includes(changedName) && { salePrice: suggest(values) };
 
@@ -90,6 +102,7 @@ export const ReceiptLineSheet = ({ product, line, currency, rate, onDone, onClos
         initialValues={line ?? { ...BLANK_LINE, product }}
         derive={followCost}
         schema={batchLineSchema}
+        below={warnOfInstallmentPrice}
         submitLabel={t('done')}
         onSubmit={onDone}
       />

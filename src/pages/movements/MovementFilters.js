@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MOVEMENT_TYPES } from '../../../domain/schemas/stock.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
@@ -9,8 +10,6 @@ import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
 import { useActiveRecords } from '../parts/useActiveRecords.js';
 import { ProductChoiceSheet } from '../stock/ProductChoiceSheet.js';
-
-const TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
 
 /** Three chips that narrow the log to a product, a warehouse and a type. */
 export const MovementFilters = ({ filters, onChange }) => {
@@ -31,7 +30,7 @@ export const MovementFilters = ({ filters, onChange }) => {
     },
     type: {
       title: t('movements.type'),
-      options: TYPES.map(value => ({ value, label: t(`movements.types.${value}`) })),
+      options: MOVEMENT_TYPES.map(value => ({ value, label: t(`movements.types.${value}`) })),
     },
   };
 

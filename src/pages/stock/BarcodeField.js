@@ -1,9 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
 import { readScan } from '../../../domain/codes.js';
 import { isGtin } from '../../../domain/gtin.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ScannableField } from './ScannableField.js';
 
 /** A product's barcode, typed or read by the camera. */
 export const BarcodeField = ({ onChange, ...fieldProps }) => {
+  const { t } = useTranslation('stock');
+
   const takeFrame = (codes, closeCamera) => {
     const scans = codes
       .map(({ value, format }) => readScan(value, format))
@@ -15,5 +20,9 @@ export const BarcodeField = ({ onChange, ...fieldProps }) => {
     closeCamera();
   };
 
-  return <ScannableField {...fieldProps} onChange={onChange} onCodes={takeFrame} />;
+  return (
+    <ScannableField {...fieldProps} onChange={onChange} onCodes={takeFrame}>
+      <NoticeBanner text={t('aimAtCode')} />
+    </ScannableField>
+  );
 };

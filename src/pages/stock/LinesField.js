@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderBottomWidth: 1,
     borderColor: PALETTE.hairline,
   },

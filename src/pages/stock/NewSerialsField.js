@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { readScan } from '../../../domain/codes.js';
 import { haptics } from '../../device/haptics.js';
-import { PALETTE } from '../../globalStyles/palette.js';
 import { useShop } from '../../hooks/useShop.js';
-import { AppText } from '../../widgets/AppText.js';
 import { SwitchField } from '../../widgets/fields/SwitchField.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { newCodeProblem, unitScans, withNewCode } from './newSerials.js';
+import { NewUnitRows } from './NewUnitRows.js';
 import { ScannableField } from './ScannableField.js';
 
 /** Codes of new units, scanned or typed. Its value is a list of units, each a list of its codes. */
@@ -51,6 +51,13 @@ export const NewSerialsField = ({ value: units, onChange, error, ...fieldProps }
 
   const awaitsSecond = inPairs && units.at(-1)?.length === 1;
 
+  const entered = (
+    <View>
+      <SwitchField label={t('serials.inPairs')} value={inPairs} onChange={setInPairs} />
+      <NewUnitRows units={units} onRemove={remove} />
+    </View>
+  );
+
   return (
     <View>
       <ScannableField
@@ -65,30 +72,14 @@ export const NewSerialsField = ({ value: units, onChange, error, ...fieldProps }
         extra={
           text ? <GlyphButton icon="plus" label={t('serials.add')} onPress={takeTyped} /> : null
         }
-      />
-      <SwitchField label={t('serials.inPairs')} value={inPairs} onChange={setInPairs} />
-      {[...units].reverse().map(unit => (
-        <View key={unit[0]} style={styles.unit}>
-          <AppText tone="heading" style={styles.codes}>
-            {unit.join('\n')}
-          </AppText>
-          <GlyphButton
-            icon="close"
-            label={t('remove', { name: unit[0] })}
-            onPress={() => remove(unit)}
-          />
-        </View>
-      ))}
+      >
+        <NoticeBanner
+          tone={refusal ? 'bad' : 'plain'}
+          text={refusal ?? fieldProps.hint ?? t('aimAtCode')}
+        />
+        {entered}
+      </ScannableField>
+      {entered}
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  unit: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: 1,
-    borderColor: PALETTE.hairline,
-  },
-  codes: { flex: 1 },
-});

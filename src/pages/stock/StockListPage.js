@@ -14,7 +14,7 @@ export const StockListPage = ({ navigation }) => {
   const workplace = useWorkplace();
   const [chosenId, setChosenId] = useState(null);
   const [query, setQuery] = useState('');
-  const warehouseId = chosenId ?? workplace.warehouseId;
+  const warehouseId = (workplace.hasChoice && chosenId) || workplace.warehouseId;
 
   const openProduct = useCallback(
     product => navigation.navigate('Product', { productId: product.id, warehouseId }),
@@ -25,7 +25,7 @@ export const StockListPage = ({ navigation }) => {
     <PageFrame
       header={
         <>
-          <WarehousePicker value={warehouseId} onChange={setChosenId} />
+          {workplace.hasChoice && <WarehousePicker value={warehouseId} onChange={setChosenId} />}
           <SearchField label={t('findProduct')} value={query} onChange={setQuery} />
         </>
       }

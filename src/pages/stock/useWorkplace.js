@@ -13,7 +13,10 @@ export const useWorkplace = () => {
   return {
     isOwner: employee?.role === 'owner',
     isBound: Boolean(boundId),
+    hasChoice: warehouses.length > 1,
     warehouseId: employee?.warehouseId ?? warehouses[0]?.id ?? null,
+    /** Whether `warehouseId` is merely the first of several. */
+    isGuess: !employee?.warehouseId && warehouses.length > 1,
     worksIn: warehouseId => !boundId || boundId === warehouseId,
   };
 };

@@ -39,7 +39,6 @@ export const NewTransferPage = ({ route }) => {
       component: WarehousePicker,
       required: true,
       filter: warehouse => warehouse.id !== fromWh,
-      empty: { icon: 'warehouse', text: t('transfers.noOtherWarehouse') },
     },
     {
       name: 'lines',

@@ -51,7 +51,7 @@ export const TransfersPage = ({ navigation, route }) => {
 
   const header = (
     <>
-      {!workplace.isBound && (
+      {workplace.hasChoice && !workplace.isBound && (
         <WarehousePicker
           value={warehouseId}
           onChange={chosen => navigation.setParams({ warehouseId: chosen })}
@@ -66,18 +66,25 @@ export const TransfersPage = ({ navigation, route }) => {
     </>
   );
 
+  const emptyText = workplace.hasChoice
+    ? t(`transfers.none.${direction}`)
+    : t('transfers.noOtherWarehouse');
   const start = () => navigation.navigate('NewTransfer', { fromWh: warehouseId });
 
   return (
     <PageFrame
       header={header}
-      footer={<ActionButton icon="plus" label={t('transfers.new')} onPress={start} />}
+      footer={
+        workplace.hasChoice && (
+          <ActionButton icon="plus" label={t('transfers.new')} onPress={start} />
+        )
+      }
     >
       <QueryList
         query={query}
         columns={columns}
         onPressItem={open}
-        empty={{ icon: 'swap-horizontal', text: t(`transfers.none.${direction}`) }}
+        empty={{ icon: 'swap-horizontal', text: emptyText }}
       />
     </PageFrame>
   );
