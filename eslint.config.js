@@ -115,6 +115,7 @@ export default [
       'src/device/*.web.js',
       'src/device/browserCamera/**',
       'web/**',
+      'bench/browser/**',
       'tests/browser/**',
       'tests/support/browser/**',
     ],

@@ -75,6 +75,20 @@ test('in a large window the app is centred at the width of a phone', async () =>
   });
 });
 
+test('the date dialog gives the day that was typed, and takes no half-typed year', async () => {
+  const { server } = await startShop();
+  const { page, button, radio, tab } = await openApp(server, { login: 'cashier' });
+  await tab('Sales history').click();
+  await radio('Dates').click();
+  await button(/^From/).click();
+
+  await page.locator('input[type=date]').fill('0020-02-29');
+  expect(await button('Choose').isDisabled()).toBe(true);
+  await page.locator('input[type=date]').fill('2024-02-29');
+  await button('Choose').click();
+  await button('From: 29.02.2024').waitFor();
+});
+
 describe('the harness', () => {
   test('finds each kind of layout fault, and none in what is hidden or sound', async () => {
     const { page } = await openApp(await startServer());

@@ -15,7 +15,7 @@ const CameraProbe = () => {
   const [active, setActive] = useState(false);
   useEffect(() => {
     Object.assign(device, { status, request, setActive });
-  });
+  }, [status, request]);
   return createElement(CodeCamera, { active, onCodes, onError, style: { height: 300 } });
 };
 

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import i18next from 'i18next';
 
-import { PASSWORD } from '../testServer.js';
+import { PASSWORD } from '../apiClient.js';
 import { openBrowser } from './openBrowser.js';
 
 const STRINGS_FOLDER = 'src/localization';

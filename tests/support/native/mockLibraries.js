@@ -1,6 +1,6 @@
 // Only the native libraries are replaced, so src/device/ runs as it does on a phone.
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
-import { AppState, Linking, Share } from 'react-native';
+import ReactNative, { AppState, Linking, Share } from 'react-native';
 
 import { phone as mockPhone, resetPhone } from './phone.js';
 
@@ -40,6 +40,9 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => networkListeners.delete(listener);
   },
 }));
+
+// The stack navigator probes for this deprecated module, which warns in every test file.
+Object.defineProperty(ReactNative, 'InteractionManager', { value: undefined });
 
 AppState.currentState = 'active';
 AppState.addEventListener = (event, listener) => {
