@@ -1,0 +1,83 @@
+// storedPhone.json is what the first release leaves on a phone. Never regenerate it to pass a test: an
+// update must keep reading that queue. Add a second file for a new format.
+import { readScan } from '../../domain/codes.js';
+import { signOut } from '../../src/actions/session.js';
+import { chunkOf } from '../../src/database/chunkFormat.js';
+import { withShopFloor } from './shopFloor.js';
+import STORED from './storedPhone.json';
+
+const floor = withShopFloor();
+const STORAGES = ['session', 'outbox', 'copy'];
+
+const startOnStored = async (change = () => {}) => {
+  const phone = await floor.openPhone();
+  await phone.stop();
+  for (const [name, entries] of Object.entries(STORED)) {
+    const values = name === 'vault' ? phone.controls.secrets : phone.controls.stored(name);
+    for (const [key, value] of Object.entries(entries)) values.set(key, value);
+  }
+  change(phone.controls);
+  phone.disconnect();
+  await phone.restart();
+  return phone;
+};
+
+const withFormat = (text, format) => JSON.stringify({ ...JSON.parse(text), format });
+const outline = entries =>
+  entries
+    .map(([key, text]) => {
+      const value = JSON.parse(text);
+      const fields = Array.isArray(value) ? [] : Object.keys(value);
+      return [key.replace(/[\da-f-]{36}/g, 'id'), value.format, ...fields].join(' ');
+    })
+    .sort();
+
+describe('what is stored on a phone', () => {
+  it('is read after an update: the session, the copy and the queue', async () => {
+    const phone = await startOnStored();
+    const { product } = phone.shop.findCode(readScan('4780000123454'));
+    const main = phone.shop.all('warehouse').find(({ name }) => name === 'Main');
+    expect([phone.phase(), phone.pendingCount()]).toEqual(['ready', 2]);
+    expect([phone.shop.stock(product.id, main.id), phone.shop.todayTotal()]).toEqual([2, 300_000]);
+    expect(phone.shop.all('customer')).toMatchObject([{ creditBalance: 200_000 }]);
+    expect(phone.shop.searchProducts('kettle', 1)).toEqual([product]);
+
+    await phone.dispatch(signOut());
+    await phone.signIn('ali', 'correct horse battery');
+    expect(phone.phase()).toBe('ready');
+  });
+
+  it('is still written in that form', async () => {
+    const phone = await floor.openPhone('ali');
+    await phone.submit(floor.make.sale());
+    await phone.sync();
+    phone.disconnect();
+    for (const command of [floor.make.customer(), floor.make.sale()]) await phone.submit(command);
+    for (const name of STORAGES) {
+      expect(outline([...phone.controls.stored(name)])).toEqual(
+        outline(Object.entries(STORED[name]))
+      );
+    }
+  });
+
+  it('keeps each id in its chunk', () => {
+    const ids = ['04780000123454', 'S1', '01a2e9b4-849e-7000-b5ee-2798dbda221d'];
+    expect(ids.map(id => chunkOf(id, 1024))).toEqual([630, 747, 545]);
+  });
+
+  it('loses no command when the copy is of another format', async () => {
+    const phone = await startOnStored(({ stored }) =>
+      stored('copy').set('head', withFormat(STORED.copy.head, '0'))
+    );
+    expect([phone.phase(), phone.pendingCount()]).toEqual(['loading', 2]);
+  });
+
+  it("leaves a newer app's command untouched", async () => {
+    const [key, text] = Object.entries(STORED.outbox).at(-1);
+    const phone = await startOnStored(({ stored }) =>
+      stored('outbox').set(key, withFormat(text, 2))
+    );
+    expect(phone.pendingCount()).toBe(1);
+    expect(phone.controls.stored('outbox').get(key)).toBe(withFormat(text, 2));
+  });
+});
