@@ -19,9 +19,9 @@ export const quickAmounts = (due, currency) => {
     .slice(0, QUICK_AMOUNT_COUNT);
 };
 
-/** The accounts that a sale can pay into. With no rate, dollars are out. */
+/** Those of the accounts that a sale can pay into. With no rate, dollars are out. */
 export const usableAccounts = (accounts, rate) =>
-  accounts.filter(account => account.active && (rate || account.currency === 'UZS'));
+  accounts.filter(account => rate || account.currency === 'UZS');
 
 const accountFinder =
   (accounts, lastAccountIds) =>

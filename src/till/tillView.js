@@ -3,12 +3,17 @@ import { boundWarehouseId } from '../../domain/roles.js';
 import { reviewCart } from './cartReview.js';
 import { planPayment, usableAccounts } from './paymentPlan.js';
 
+// The server's ids rise with time, so the shop's first drawer and warehouse come first.
+const activeOldestFirst = (shop, type) =>
+  shop
+    .all(type)
+    .filter(record => record.active)
+    .sort((one, other) => (one.id < other.id ? -1 : 1));
+
 /** The warehouses that an employee may sell from. */
 export const sellingWarehouses = ({ shop, employee }) => {
   const boundId = boundWarehouseId(employee);
-  return shop
-    .all('warehouse')
-    .filter(warehouse => warehouse.active && (!boundId || warehouse.id === boundId));
+  return activeOldestFirst(shop, 'warehouse').filter(({ id }) => !boundId || id === boundId);
 };
 
 /**
@@ -35,7 +40,7 @@ export const viewCart = (storedCart, context) => {
 
 /** The `accounts` that a viewed cart can be paid into, and its payment `plan`. */
 export const viewPayment = ({ cart, review }, { shop, lastAccountIds, now }) => {
-  const accounts = usableAccounts(shop.all('account'), cart.rate);
+  const accounts = usableAccounts(activeOldestFirst(shop, 'account'), cart.rate);
   const plan = planPayment(cart, review, { accounts, lastAccountIds, today: businessDay(now) });
   return { accounts, plan };
 };

@@ -11,6 +11,7 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { CustomerForm } from '../parts/CustomerForm.js';
+import { useCustomerStanding } from '../parts/useCustomerStanding.js';
 import { CartCustomerSheet } from '../sale/CartCustomerSheet.js';
 import { CartTotal } from '../sale/CartTotal.js';
 import { ChangeNotices } from '../sale/ChangeNotices.js';
@@ -32,13 +33,15 @@ export const Checkout = ({ till, onComplete }) => {
   const navigation = useNavigation();
   const errorText = useTillErrorText();
   const { edit } = useCartActions();
+  const standingOf = useCustomerStanding();
   const [sheet, setSheet] = useState(null);
   const [failure, setFailure] = useState(null);
   // An amount that cannot be read is stored as blank, which must not pass for "the exact total".
   const [unreadable, setUnreadable] = useState({});
   const { cart, review, context } = till;
   const { accounts, plan } = viewPayment(till, context);
-  const customer = context.shop.get('customer', cart.customerId);
+  const chosen = context.shop.get('customer', cart.customerId);
+  const customer = chosen && { ...chosen, ...standingOf(context.shop, chosen) };
   const isCash = cart.payType === 'cash';
 
   const change = (action, typing) => {
@@ -103,7 +106,6 @@ export const Checkout = ({ till, onComplete }) => {
 
   const customerField = (
     <CustomerField
-      shop={context.shop}
       customer={customer}
       required={!isCash || plan.credit > 0}
       onPress={() => setSheet('customer')}

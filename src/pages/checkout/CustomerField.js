@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { OpenerField } from '../../widgets/fields/OpenerField.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useCustomerStanding } from '../parts/useCustomerStanding.js';
 import { useFormat } from '../parts/useFormat.js';
 
-/** The sale's customer, with what they already owe. */
-export const CustomerField = ({ shop, customer, required, onPress }) => {
+/** The sale's customer, with their standing: what they already owe. */
+export const CustomerField = ({ customer, required, onPress }) => {
   const { t } = useTranslation('common');
   const format = useFormat();
-  const standingOf = useCustomerStanding();
-  const { owesText, overdueText } = customer ? standingOf(shop, customer) : {};
+  const { owesText, overdueText } = customer ?? {};
 
   return (
     <>

@@ -28,7 +28,7 @@ export const PaymentOutcome = ({ plan: { terms, change, credit }, total, custome
   }
   if (!credit) return null;
   const debtAfter =
-    customer && t('pay.debtAfter', { amount: format.money(customer.creditBalance + credit) });
+    customer && t('pay.debtAfter', { amount: format.money(customer.owed + credit) });
   return (
     <DetailLine
       label={t('pay.onCredit')}

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,9 @@ import { useFormat } from '../parts/useFormat.js';
 import { useReceipt } from '../parts/useReceipt.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 
+// The second half of a double tap on Complete lands here, and must not dismiss the change.
+const DOUBLE_TAP_MS = 400;
+
 /** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */
 export const SaleReceiptPage = ({ route }) => {
   const { t } = useTranslation('sale');
@@ -25,17 +29,24 @@ export const SaleReceiptPage = ({ route }) => {
   const receipt = useReceipt(sale);
   const isPending = usePendingCommands('sale').some(command => command.clientId === sale.clientId);
   const { change } = sale;
+  const [takesTaps, setTakesTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const footer = (
-    <ButtonRow>
-      <ActionButton
-        variant="outlined"
-        icon="share-variant-outline"
-        label={t('receipt.share')}
-        onPress={receipt.share}
-      />
-      <ActionButton label={t('receipt.newSale')} onPress={() => openScreen('Sale')} />
-    </ButtonRow>
+    <View style={!takesTaps && styles.untouchable}>
+      <ButtonRow>
+        <ActionButton
+          variant="outlined"
+          icon="share-variant-outline"
+          label={t('receipt.share')}
+          onPress={receipt.share}
+        />
+        <ActionButton label={t('receipt.newSale')} onPress={() => openScreen('Sale')} />
+      </ButtonRow>
+    </View>
   );
 
   return (
@@ -64,4 +75,5 @@ export const SaleReceiptPage = ({ route }) => {
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: SPACE.xs },
+  untouchable: { pointerEvents: 'none' },
 });

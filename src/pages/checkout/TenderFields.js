@@ -23,6 +23,15 @@ const Tender = ({ tender, title, accounts, isCash, onChange, onRemove }) => {
   const setAccount = next =>
     onChange({ accountId: next.id, amount: next.currency === currency ? typed : null });
 
+  const accountChips = (
+    <AccountChips
+      label={t('common:account')}
+      accounts={accounts}
+      account={account}
+      onChange={setAccount}
+    />
+  );
+
   return (
     <DetailSection
       title={title}
@@ -37,12 +46,7 @@ const Tender = ({ tender, title, accounts, isCash, onChange, onRemove }) => {
         )
       }
     >
-      <AccountChips
-        label={t('common:account')}
-        accounts={accounts}
-        account={account}
-        onChange={setAccount}
-      />
+      {isCash && accountChips}
       <AmountField
         label={isCash ? t('pay.handedOver') : t('pay.paidNow')}
         currency={currency}
@@ -50,6 +54,7 @@ const Tender = ({ tender, title, accounts, isCash, onChange, onRemove }) => {
         placeholder={formatAmount(amount, currency)}
         onChange={setAmount}
       />
+      {!isCash && accountChips}
       {isCash && (
         <View style={styles.quickAmounts}>
           {quickAmounts(due, currency).map(quick => (
@@ -76,6 +81,9 @@ export const TenderFields = ({ plan: { tenders, change }, accounts, isCash, onEd
   const unused = accounts.filter(({ id }) => !drafts.some(draft => draft.accountId === id));
   const next = unused.find(account => account.currency === 'UZS') ?? unused[0];
 
+  const isChangeObvious =
+    !isSplit && change?.account.id === drafts[0]?.accountId && change?.account.currency === 'UZS';
+
   const replace = (index, draft, problem) =>
     onEdit(
       { tenders: drafts.map((other, at) => (at === index ? draft : other)) },
@@ -96,7 +104,7 @@ export const TenderFields = ({ plan: { tenders, change }, accounts, isCash, onEd
           onRemove={isSplit && (() => onEdit({ tenders: drafts.filter((_, at) => at !== index) }))}
         />
       ))}
-      {change && accounts.length > 1 && (
+      {change && !isChangeObvious && (
         <DetailSection title={t('pay.changeFrom')}>
           <AccountChips
             label={t('pay.changeFrom')}

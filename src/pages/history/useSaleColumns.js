@@ -17,7 +17,8 @@ export const useSaleColumns = () => {
     return [
       {
         key: 'sale',
-        text: sale => sale.lines.map(line => line.name).join(', '),
+        text: ({ lines: [first, ...more] }) =>
+          more.length > 0 ? `${first.name} +${more.length}` : first.name,
         subtext: ({ number, reference, at, customerName }) =>
           [number ? `№\u00a0${number}` : reference, format.time(at), customerName]
             .filter(Boolean)

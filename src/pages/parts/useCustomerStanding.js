@@ -20,6 +20,7 @@ export const useCustomerStanding = () => {
       );
       const lateDays = Math.max(0, ...contracts.map(contract => daysOverdue(contract, today)));
       return {
+        owed,
         owesText: owed > 0 ? t('customer.owes', { amount: format.money(owed) }) : null,
         overdueText: lateDays > 0 ? t('customer.overdue', { count: lateDays }) : null,
       };

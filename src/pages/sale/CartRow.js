@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAmount } from '../../../domain/format.js';
+import { standardUnit } from '../../../domain/quantity.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -84,7 +85,9 @@ const CartLine = ({
             </AppText>
           ) : (
             <AppText size="tab" tone="secondary">
-              {t('cart.perUnit', { unit: format.unit(line.unit) })}
+              {standardUnit(line.unit) === 'pcs'
+                ? t('cart.each')
+                : t('cart.perUnit', { unit: format.unit(line.unit) })}
             </AppText>
           )}
         </Tappable>

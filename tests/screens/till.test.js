@@ -1,0 +1,106 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { phone, setAppState, showFrame } from '../support/native/phone.js';
+import {
+  launchApp,
+  openSection,
+  press,
+  renderApp,
+  startSampleShop,
+  type,
+} from '../support/renderApp.js';
+
+const KETTLE = { value: '4780000123454', format: 'ean-13' };
+const PHONE = { value: '4780000999998', format: 'ean-13' };
+const SEARCH = 'Name, barcode or IMEI';
+
+let shop;
+
+const openTill = async () => {
+  shop = await startSampleShop();
+  await renderApp(shop.standIn, 'cashier', 'Sale');
+  await screen.findByLabelText(SEARCH);
+};
+
+const submit = async (label, text) => {
+  await type(label, text);
+  await act(async () =>
+    fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } })
+  );
+};
+
+const quantityOf = name => screen.getByLabelText(`Quantity of ${name}`).props.value;
+
+test('the camera adds a held code once, asks for a serial, and tells the hand of hits and misses', async () => {
+  await openTill();
+  await press('Scan');
+  for (let frame = 0; frame < 5; frame += 1) await showFrame(KETTLE);
+  expect(quantityOf('Kettle')).toBe('1');
+
+  await showFrame(PHONE);
+  expect(screen.getByText('Now scan the serial of Phone')).toBeTruthy();
+  await showFrame({ value: 'S1', format: 'code-128' });
+  expect(screen.getByRole('button', { name: 'Remove Phone S1' })).toBeTruthy();
+  await submit(SEARCH, 's1');
+  expect(screen.getByText('S1 is already in this cart')).toBeTruthy();
+  expect(phone.haptics).toEqual(['impactMedium', 'impactMedium', 'notificationError']);
+});
+
+test('the camera has a torch, and stops in the background and off the page', async () => {
+  await openTill();
+  await press('Scan');
+  await press('Turn the torch on');
+  expect(phone.camera.live).toMatchObject({ isActive: true, torchMode: 'on' });
+  await setAppState('background');
+  expect(phone.camera.live.isActive).toBe(false);
+  await setAppState('active');
+  expect(phone.camera.live.isActive).toBe(true);
+  await openSection('SalesHistory');
+  expect(phone.camera.live.isActive).toBe(false);
+});
+
+test.each([{ permission: 'denied' }, { present: false }])(
+  'with a camera %j, only search is offered',
+  async camera => {
+    Object.assign(phone.camera, camera);
+    await openTill();
+    expect(screen.queryByRole('button', { name: 'Scan' })).toBeNull();
+    await type(SEARCH, 'кеттл');
+    await press(/^Kettle/);
+    expect(quantityOf('Kettle')).toBe('1');
+  }
+);
+
+test('a keyboard scanner adds goods from search and from a quantity, never as a quantity', async () => {
+  await openTill();
+  await submit(SEARCH, KETTLE.value);
+  expect(screen.getByLabelText(SEARCH).props.value).toBe('');
+  await submit('Quantity of Kettle', `1${KETTLE.value}`);
+  expect(quantityOf('Kettle')).toBe('2');
+  await submit('Quantity of Kettle', '96385074');
+  expect(screen.getByText('No product has the code 96385074')).toBeTruthy();
+  await submit('Quantity of Kettle', '0.5');
+  expect(quantityOf('Kettle')).toBe('2');
+});
+
+test('a cart survives a killed app, two taps on Complete sell it once, and the receipt is shared', async () => {
+  await openTill();
+  await submit(SEARCH, KETTLE.value);
+  await launchApp(shop.standIn);
+  await openSection('Sale');
+  await press('Pay');
+  shop.standIn.set({ delay: 200 });
+  const complete = await screen.findByRole('button', { name: 'Complete' });
+  await act(async () => {
+    fireEvent.press(complete);
+    fireEvent.press(complete);
+  });
+
+  await waitFor(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+    expect(phone.shareSheet.messages).toHaveLength(1);
+  });
+  expect(phone.shareSheet.messages[0]).toMatch(/^Baraka\nSale № 1\n[^]*Seller: Dilnoza/);
+  expect((await shop.owner.get('/sales')).items).toHaveLength(1);
+  expect((await shop.owner.get('/cash-ops')).items).toHaveLength(1);
+});
