@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+
+import { checkBalances } from '../../server/check/checkBalances.js';
+import { addBusiness } from './routeTable.js';
+import { startShop } from './shopFixture.js';
+
+test.each([
+  [`update stock set qty = 9000 where qty = 10000`, 'stock', 'Cable in Main', 9, 10],
+  [`update serials set status = 'sold' where codes = '["S1"]'`, 'serials', 'Phone in Main', 3, 2],
+  [`update accounts set balance = 7 where name = 'Cash-UZS'`, 'account', 'Cash-UZS', 7, 99_000],
+  [`update suppliers set balance = 7 where name = 'Artel'`, 'supplier', 'Artel', 7, 6_423_000],
+  [`update customers set balance = 7 where name = 'Zuhra'`, 'customer', 'Zuhra', 7, 0],
+  [`update contracts set paid = 7`, 'contract', 'No. 1 paid', 7, 0],
+  [`update contracts set number = 2`, 'numbering', 'contracts', 2, 1],
+  [
+    `update "saleTotals" set sold = 7 where period = 'all'`,
+    'sales total',
+    expect.any(String),
+    7,
+    120_000,
+  ],
+])('after `%s`, check names the %s', async (damage, kind, name, kept, recomputed) => {
+  const { server } = await addBusiness(await startShop());
+  await sql.raw(damage).execute(server.database.committed.db);
+  expect(await checkBalances(server.database)).toEqual([
+    { company: 'Baraka', kind, name, kept, recomputed },
+  ]);
+  await server.close();
+});

@@ -1,0 +1,122 @@
+import { ROUTE_TABLE, addBusiness, callRoute } from './routeTable.js';
+import { line, startShop } from './shopFixture.js';
+
+// The planner's statistics are fixed, so a small shop's plans are a large one's.
+
+/** Tables that hold a handful of rows in any shop. */
+const SMALL_TABLES = /^\w+ (companies|warehouses|accounts|employees|sessions|recent)\b/;
+
+let shop;
+let statements;
+
+beforeEach(async () => {
+  shop = await addBusiness(await startShop({ place: { memory: true } }));
+  const { sqlite } = shop.server.database;
+  const prototype = Object.getPrototypeOf(sqlite.prepare('select 1'));
+  statements = [];
+  for (const method of ['all', 'run']) {
+    const original = prototype[method];
+    jest.spyOn(prototype, method).mockImplementation(function record(parameters) {
+      statements.push({ text: this.source, parameters });
+      return original.call(this, parameters);
+    });
+  }
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  return shop.server.close();
+});
+
+const plansOf = async work => {
+  statements.length = 0;
+  await work();
+  const { sqlite } = shop.server.database;
+  return statements
+    .filter(({ text }) => /^(select|update|delete)/.test(text))
+    .map(({ text, parameters }) => ({
+      text,
+      steps: [...sqlite.prepare(`explain query plan ${text}`).iterate(parameters)].map(
+        ({ detail }) => detail
+      ),
+    }));
+};
+
+/** A step that reads a whole table, or all of one company's rows with nothing to stop it early. */
+const isScan = (step, { text, steps }) => {
+  if (SMALL_TABLES.test(step)) return false;
+  const sorts = steps.includes('USE TEMP B-TREE FOR ORDER BY') && !text.includes('"recent"');
+  const stopsEarly = /limit|max\(/.test(text) && !sorts;
+  return step.startsWith('SCAN') || (step.endsWith('(tenant=?)') && !stopsEarly);
+};
+
+const scansIn = plans => plans.filter(plan => plan.steps.some(step => isScan(step, plan)));
+
+// A first load counts what it has to send, so it is the one call that reads whole tables.
+test.each(ROUTE_TABLE.filter(({ name }) => name !== 'GET /changes'))(
+  '$name scans no table',
+  async ({ name, callIn }) => {
+    const plans = await plansOf(() => callRoute(shop.owner, name, callIn(shop)));
+    expect(plans.length).toBeGreaterThan(0);
+    expect(scansIn(plans)).toEqual([]);
+  }
+);
+
+test('each filter and search seeks its own index, on the first page and the next', async () => {
+  await shop.cashier.post('/sales', shop.sale({ customerId: shop.customer.id }));
+  const [productId, warehouseId] = [shop.kettle.id, shop.warehouse.id];
+  const [sellerId, customerId] = [shop.cashier.employee.id, shop.customer.id];
+  const from = '2027-03-01';
+  const expected = [
+    ['/sales', {}, /sales_tenant_at/],
+    ['/sales', { from, to: '2027-03-31' }, /at>\? AND/],
+    ['/sales', { from, sellerId }, /sellerId=\? AND at>/],
+    ['/sales', { sellerId, customerId }, /customerId=\?/],
+    ['/sales', { payType: 'installment' }, /payType=\?/],
+    ['/sales', { q: '901234567' }, /^SEARCH sales .*number=\?\)/],
+    ['/sales', { q: 'K7M2QXA', from }, /^SEARCH sales .*number=\?\)/],
+    ['/sales/totals', { from, sellerId }, /period>/],
+    ['/sales/totals', {}, /period=/],
+    ['/movements', { type: 'receipt' }, /type=\?/],
+    ['/movements', { warehouseId }, /warehouseId=\?/],
+    ['/movements', { warehouseId, type: 'receipt' }, /type=\?/],
+    ['/movements', { productId, warehouseId, type: 'receipt' }, /productId=\?/],
+    ['/stock', {}, /products_tenant_nameKey/],
+    ['/stock', { warehouseId }, /products_tenant_nameKey/],
+    ['/products', { barcode: shop.kettle.barcode }, /barcodeKey=\?/],
+    ['/customers', { q: 'anvar kar' }, /^SEARCH customers .*id=\?\)/],
+    ['/serials', { code: 'S1' }, /^SEARCH serials .* id=\?\)/],
+    ['/serials', { productId: shop.phone.id, warehouseId }, /productId=\?/],
+    ['/contracts', { status: 'overdue' }, /nextDueDate</],
+    ['/contracts', { status: 'active' }, /state=\?/],
+    ['/contracts', { status: 'overdue', q: 'anvar' }, /^SEARCH contracts .*number=\?\)/],
+    ['/transfers', { status: 'sent' }, /status=\?/],
+    ['/transfers', { direction: 'incoming', warehouseId }, /toWh=\?/],
+    ['/payments', {}, /^SEARCH payments/],
+    ['/payments', { kind: 'supplier' }, /kind=\?/],
+    ['/cash-ops', { accountId: shop.cashUzs.id }, /accountId=\?/],
+  ];
+  for (const [path, query, seek] of expected) {
+    const plans = await plansOf(async () => {
+      const { next } = await shop.owner.get(path, { ...query, limit: 1 });
+      if (next) await shop.owner.get(path, { ...query, cursor: next });
+    });
+    const steps = plans.flatMap(plan => plan.steps);
+    expect({ path, query, steps, scans: scansIn(plans) }).toMatchObject({
+      steps: expect.arrayContaining([expect.stringMatching(seek)]),
+      scans: [],
+    });
+  }
+});
+
+test('a pull reads only what changed, and with nothing new only the head of the log', async () => {
+  const { cursor } = await shop.owner.get('/changes');
+  const pull = () => plansOf(() => shop.owner.get('/changes', { cursor }));
+  expect((await pull()).map(({ text }) => /from "(\w+)"/.exec(text)[1])).toEqual([
+    'sessions',
+    'commands',
+  ]);
+  const lines = [line(shop.kettle, 9, 120_000), shop.phoneLine('S1')];
+  await shop.owner.post('/sales', shop.queued({ ...shop.installmentSale(shop.customer), lines }));
+  expect(scansIn(await pull())).toEqual([]);
+});

@@ -1,0 +1,121 @@
+import { freshShop, invalid, refusal } from './shopFixture.js';
+
+const shop = freshShop();
+const receive = (lines, fields) => shop.storekeeper.try.post('/batches', shop.batch(lines, fields));
+const priceOf = async ({ id }) => (await shop.owner.get(`/products/${id}`)).salePrice;
+const owedToSupplier = async () => (await shop.owner.get(`/suppliers/${shop.supplier.id}`)).balance;
+const costed = ({ id }, cost, markupPct, fields) => ({
+  productId: id,
+  qty: 1,
+  cost,
+  markupPct,
+  ...fields,
+});
+const adjust = (product, qty, fields) =>
+  shop.owner.try.post('/stock-adjustments', {
+    productId: product.id,
+    warehouseId: shop.warehouse.id,
+    qty,
+    reason: 'Stocktake',
+    ...fields,
+  });
+
+describe('a goods receipt', () => {
+  test.each([
+    [100_000, 10, 110_000],
+    [100_001, 10, 111_000],
+    [80_000, 12.51, 91_000],
+  ])('at cost %d with %d%% sets the price %d', async (cost, markupPct, price) => {
+    await receive([costed(shop.kettle, cost, markupPct)]);
+    expect(await priceOf(shop.kettle)).toBe(price);
+  });
+
+  test("in USD prices in the product's currency, and owes so'm at its own rate", async () => {
+    const fields = { name: 'Watch', priceCurrency: 'USD', salePrice: 100 };
+    const watch = await shop.storekeeper.post('/products', fields);
+    const lines = [costed(watch, 10_000, 10), costed(shop.kettle, 700, 10)];
+    expect(await receive(lines, { currency: 'USD' })).toMatchObject(invalid('rate'));
+    expect((await receive(lines, { currency: 'USD', rate: 12_400 })).body.error.code).toBe(
+      'rate_changed'
+    );
+
+    const { body } = await receive(lines, { currency: 'USD', rate: 12_500 });
+    expect(body).toMatchObject({ total: 10_700, totalUzs: 1_337_500, rate: 12_500 });
+    expect([await priceOf(watch), await priceOf(shop.kettle)]).toEqual([11_000, 97_000]);
+    expect(await owedToSupplier()).toBe(6_424_000 + 1_337_500);
+  });
+
+  test('takes a price in place of the suggested one, but none under the minimum', async () => {
+    const answer = await receive([costed(shop.cable, 2400, 25), costed(shop.kettle, 80_000, 10)]);
+    expect(answer).toMatchObject(refusal(409, 'below_min_price', { line: 1, minPrice: 90_000 }));
+    expect(answer.body.error.message).toMatch(/90\s000/);
+    expect(await shop.stockOf(shop.cable)).toBe(10);
+    await receive([costed(shop.kettle, 80_000, 10, { salePrice: 95_500 })]);
+    expect(await priceOf(shop.kettle)).toBe(95_500);
+  });
+
+  test("is made only in the storekeeper's own warehouse", async () => {
+    const warehouseId = shop.branch.id;
+    await shop.owner.patch(`/employees/${shop.storekeeper.employee.id}`, { warehouseId });
+    const lines = [costed(shop.kettle, 80_000, 25)];
+    expect((await receive(lines)).status).toBe(403);
+    expect((await receive(lines, { warehouseId })).status).toBe(201);
+    expect(await shop.list('/batches', { supplierId: shop.supplier.id })).toMatchObject([
+      { warehouseName: 'Branch', date: '2027-03-10', createdBy: shop.storekeeper.employee.id },
+      { warehouseName: 'Main' },
+    ]);
+  });
+});
+
+describe('an adjustment', () => {
+  test('sets stock to what was counted, with a movement that has the reason', async () => {
+    expect(await adjust(shop.kettle, 3, { reason: '' })).toMatchObject(invalid('reason'));
+    expect(await adjust(shop.kettle, 2.5)).toMatchObject(invalid('qty'));
+    await adjust(shop.cable, 9.7);
+    await adjust(shop.cable, 9.7);
+    expect(await shop.list('/movements', { type: 'adjust' })).toMatchObject([
+      { productName: 'Cable', qtyDelta: -0.3, note: 'Stocktake', byName: 'Aziz' },
+    ]);
+  });
+
+  test('of tracked goods names the units, and a lost one can be found again', async () => {
+    expect(await adjust(shop.phone, 2)).toMatchObject(invalid('serialIds'));
+    await adjust(shop.phone, 2, { serialIds: [shop.serials.S2.id] });
+    expect(await shop.serial('S2')).toBeUndefined();
+    await adjust(shop.phone, 3, { serials: ['s2'] });
+    expect((await shop.serial('S2')).status).toBe('in_stock');
+  });
+});
+
+test('the stock list has every product in every warehouse, page by page', async () => {
+  const rows = await shop.list('/stock', { limit: 1 });
+  expect(rows.map(row => `${row.productName} ${row.warehouseName} ${row.qty}`)).toEqual([
+    'Cable Main 10',
+    'Cable Branch 0',
+    'Kettle Main 5',
+    'Kettle Branch 0',
+    'Phone Main 3',
+    'Phone Branch 0',
+  ]);
+});
+
+test('movements are filtered by product, warehouse and type, newest first', async () => {
+  await shop.cashier.post('/sales', shop.sale());
+  const types = async query => (await shop.list('/movements', query)).map(({ type }) => type);
+  expect(await types({ productId: shop.kettle.id, limit: 1 })).toEqual(['sale', 'receipt']);
+  expect(await types({ warehouseId: shop.warehouse.id, type: 'sale' })).toEqual(['sale']);
+  expect(await types({ warehouseId: shop.branch.id })).toEqual([]);
+});
+
+test('an import adds products with opening stock and no debt, or nothing at all', async () => {
+  const send = products =>
+    shop.owner.try.post('/product-imports', { warehouseId: shop.warehouse.id, products });
+  const rice = { name: 'Rice', unit: 'кг', salePrice: 18_000, qty: 12.5 };
+  const clash = { name: 'Tea', salePrice: 1, barcode: shop.kettle.barcode };
+  expect(await send([rice, clash])).toMatchObject(refusal(409, 'duplicate', { line: 1 }));
+  await send([rice]);
+  const added = await shop.list('/products', { name: 'RICE' });
+  expect(added).toMatchObject([{ unit: 'kg', minPrice: 18_000, installmentPrice: 18_000 }]);
+  expect(await shop.stockOf(added[0])).toBe(12.5);
+  expect(await owedToSupplier()).toBe(6_424_000);
+});
