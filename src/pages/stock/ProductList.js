@@ -10,7 +10,7 @@ import { useProductSearch } from './useProductSearch.js';
 export const ProductList = ({ query, warehouseId, onPressItem }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
-  const products = useProductSearch(query);
+  const { products, loadMore } = useProductSearch(query);
   // Balances are read for the rows in view only.
   const qtyOf = useShop(shop => product => shop.stock(product.id, warehouseId), [warehouseId]);
 
@@ -35,5 +35,15 @@ export const ProductList = ({ query, warehouseId, onPressItem }) => {
     ? { icon: 'magnify', hint: t('searchHint') }
     : { icon: 'package-variant', text: t('noProducts') };
 
-  return <RecordList items={products} columns={columns} onPressItem={onPressItem} empty={empty} />;
+  // The key starts a search at the top, however far the catalogue was scrolled.
+  return (
+    <RecordList
+      key={query.trim() ? 'found' : 'all'}
+      onEndReached={loadMore}
+      items={products}
+      columns={columns}
+      onPressItem={onPressItem}
+      empty={empty}
+    />
+  );
 };
