@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { contractRemaining, scheduleOn } from '../../../domain/contracts.js';
+import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
@@ -27,6 +28,9 @@ export const ContractDetailPage = ({ navigation, route }) => {
   const copied = useShop(shop => shop.get('contract', contractId), [contractId]);
   const isUnsent = copied?.number === null;
   const query = useQuery(isUnsent ? null : `/contracts/${contractId}`);
+  const hasUnsentWork = usePendingCommands().some(
+    ({ body }) => (body.refId ?? body.contract?.id) === contractId
+  );
   const [isPaying, setIsPaying] = useState(false);
   const contract = copied ?? query.data;
   const title = contract && words.title(contract);
@@ -45,7 +49,7 @@ export const ContractDetailPage = ({ navigation, route }) => {
   return (
     <>
       <PageFrame scroll footer={footer}>
-        {contract.pending && (
+        {hasUnsentWork && (
           <NoticeBanner tone="accent" icon="clock-outline" text={t('contract.pending')} />
         )}
         <ContractSummary contract={contract} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { contractStatus } from '../../../domain/contracts.js';
 import { useToday } from '../parts/useToday.js';
 
-const STATUS_TONES = { active: 'accent', overdue: 'bad', closed: 'good', cancelled: 'plain' };
+const STATUS_TONES = { active: 'good', overdue: 'bad', closed: 'plain', cancelled: 'plain' };
 
 /** A contract's name and its status today, as the screens show them. */
 export const useContractWords = () => {

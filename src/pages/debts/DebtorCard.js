@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { selectEmployee } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
@@ -12,10 +14,11 @@ import { CustomerForm } from '../parts/CustomerForm.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
 import { useFormat } from '../parts/useFormat.js';
 
-/** A customer and their debt, with editing and deleting. One with history is archived instead. */
+/** A customer and their debt, with editing and, for the owner, deleting or archiving. */
 export const DebtorCard = ({ customer, onDeleted }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
+  const isOwner = useSelector(selectEmployee)?.role === 'owner';
   const [isEditing, setIsEditing] = useState(false);
   const stopEditing = () => setIsEditing(false);
   const { id, name } = customer;
@@ -38,7 +41,7 @@ export const DebtorCard = ({ customer, onDeleted }) => {
             label={t('debts.edit')}
             onPress={() => setIsEditing(true)}
           />
-          <DeleteButton path={`/customers/${id}`} name={name} onDeleted={onDeleted} />
+          {isOwner && <DeleteButton path={`/customers/${id}`} name={name} onDeleted={onDeleted} />}
         </ButtonRow>
       )}
       {isEditing && (

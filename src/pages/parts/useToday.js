@@ -1,10 +1,9 @@
-import { useSelector } from 'react-redux';
-
 import { businessDay } from '../../../domain/businessDay.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useShop } from '../../hooks/useShop.js';
 
-/** The shop's date. Every sync attempt stirs the store, so a page left open overnight moves on. */
+/** The shop's date. The copy announces a new day, so a page left open overnight moves on. */
 export const useToday = () => {
   const { clock } = useServices();
-  return useSelector(() => businessDay(clock.now()));
+  return useShop(() => businessDay(clock.now()), [clock]);
 };

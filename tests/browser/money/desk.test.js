@@ -41,6 +41,7 @@ test('acceptance 10: a repayment over the debt is rejected, and the exact one cl
   await app.openSection('DebtBook');
   await app.row(`${KARIM.name}.*300.000`).click();
   await app.row('.*Fridge, 300.000').waitFor();
+  expect(await app.button('Delete').count()).toBe(0);
   await app.press('Accept repayment');
   await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('400,000');
@@ -170,11 +171,11 @@ test("a cashier's desk day: contracts, debts and cash, partly offline", async ()
   await shop.server.check();
 });
 
-test('a customer is edited, deleted with no history, and archived with one', async () => {
+test('the owner edits a customer, deletes one with no history and archives one with it', async () => {
   const shop = await startShop();
   const { customerId } = await (await stockFridges(shop)).onCredit(KARIM);
   await shop.owner.post('/customers', NODIRA);
-  const app = await openDesk(shop, 'cashier');
+  const app = await openDesk(shop, 'owner');
   const search = app.page.getByRole('searchbox', { name: app.t('money:debts.search') });
   const remove = async () => {
     await app.press('Delete');
