@@ -1,0 +1,42 @@
+import { cpSync, readFileSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { runBin, scratchFolder } from './runBin.js';
+import { createCompany } from './shopClient.js';
+
+const CHECKOUT = resolve(__dirname, '../..');
+
+/** The `command` of a copy of this program that has one more migration. */
+const nextVersion = () => {
+  const copy = scratchFolder();
+  for (const part of ['server', 'domain', 'package.json']) {
+    cpSync(join(CHECKOUT, part), join(copy, part), { recursive: true });
+  }
+  symlinkSync(join(CHECKOUT, 'node_modules'), join(copy, 'node_modules'));
+  const file = join(copy, 'server/storage/migrate.js');
+  const added = 'MIGRATIONS.push(db => sql`create table extra (id text)`.execute(db));\n';
+  writeFileSync(
+    file,
+    readFileSync(file, 'utf8').replace(/^(?=export const SCHEMA_VERSION)/m, added)
+  );
+  return [process.execPath, join(copy, 'server/cli/main.js')];
+};
+
+test('an update keeps a backup that the old version can go back to', async () => {
+  const dataDir = scratchFolder();
+  const data = ['--data', dataDir];
+  await createCompany(data);
+  const updated = await runBin(['check', ...data], { command: nextVersion() });
+  const [name] = readdirSync(join(dataDir, 'backups'));
+  expect(updated).toMatchObject({ code: 0, stderr: expect.stringContaining(name) });
+
+  const before = readFileSync(join(dataDir, 'shop.sqlite'));
+  const refused = await runBin(['serve', '--port', '0', ...data]);
+  expect(refused).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^error: .*newer.*\n$/m),
+  });
+  expect(readFileSync(join(dataDir, 'shop.sqlite')).equals(before)).toBe(true);
+
+  await runBin(['restore', join(dataDir, 'backups', name), '--force', ...data]);
+  expect(await runBin(['check', ...data])).toMatchObject({ code: 0 });
+});
