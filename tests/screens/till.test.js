@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { phone, setAppState, showFrame } from '../support/native/phone.js';
 import {
@@ -103,4 +104,14 @@ test('a cart survives a killed app, two taps on Complete sell it once, and the r
   expect(phone.shareSheet.messages[0]).toMatch(/^Baraka\nSale № 1\n[^]*Seller: Dilnoza/);
   expect((await shop.owner.get('/sales')).items).toHaveLength(1);
   expect((await shop.owner.get('/cash-ops')).items).toHaveLength(1);
+});
+
+test('the total bar gives way to a keyboard, but not to the empty one of a scanner', async () => {
+  await openTill();
+  const showKeyboard = height =>
+    act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height } }));
+  await showKeyboard(0);
+  expect(screen.getByRole('button', { name: 'Pay' })).toBeTruthy();
+  await showKeyboard(300);
+  expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
 });

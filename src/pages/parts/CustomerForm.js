@@ -34,7 +34,7 @@ export const CustomerForm = ({ customer, initialValues, needsContacts, onDone })
   const [id] = useClientId();
 
   const fields = [
-    { name: 'name', label: t('common:name'), required: true, autoCapitalize: 'words' },
+    { name: 'name', label: t('customer.name'), required: true, autoCapitalize: 'words' },
     { name: 'phone', label: t('common:phone'), type: 'phone', required: needsContacts },
     { name: 'address', label: t('customer.address'), required: needsContacts },
     { name: 'passport', label: t('customer.passport'), type: 'code', autoCapitalize: 'characters' },

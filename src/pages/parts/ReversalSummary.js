@@ -5,7 +5,7 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { useFormat } from './useFormat.js';
 
 /** What reversing a sale hands back, and from where, from its void `preview`. */
-export const ReversalSummary = ({ preview: { handBack, refund, debtReduction } }) => {
+export const ReversalSummary = ({ preview: { handBack, refund, debtReduction }, contract }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
 
@@ -29,6 +29,7 @@ export const ReversalSummary = ({ preview: { handBack, refund, debtReduction } }
       {debtReduction > 0 && (
         <DetailLine label={t('reversal.debt')} value={format.money(debtReduction)} />
       )}
+      {contract ? <DetailLine label={t('reversal.contract', contract)} /> : null}
       <DetailLine label={t('reversal.goods')} />
     </DetailSection>
   );

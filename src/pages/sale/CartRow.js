@@ -48,7 +48,7 @@ const CartLine = ({
       style={[styles.row, isStriped && styles.striped, problemText && styles.refused]}
     >
       <View style={styles.heading}>
-        <AppText tone="heading" numberOfLines={2} style={styles.grow}>
+        <AppText tone="heading" style={styles.grow}>
           {line.name}
         </AppText>
         <AppText tone="heading" bold>
@@ -57,7 +57,7 @@ const CartLine = ({
       </View>
       <View style={styles.controls}>
         {line.serialId ? (
-          <AppText size="small" tone="secondary" numberOfLines={2} style={styles.serial}>
+          <AppText size="small" tone="secondary" style={styles.serial}>
             {line.serialCode}
           </AppText>
         ) : (

@@ -90,8 +90,9 @@ export const CartTools = memo(ToolRow);
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    borderTopWidth: 1,
-    borderColor: PALETTE.hairline,
+    // Runs to the edges of the page's footer.
+    marginHorizontal: -SPACE.lg,
+    marginTop: -SPACE.sm,
     backgroundColor: PALETTE.ground,
   },
   tool: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles/metrics.js';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { payTypeSet } from '../../reducers/cart.js';
 import { sellingWarehouses } from '../../till/tillView.js';
@@ -39,6 +40,7 @@ export const Till = ({ till, request }) => {
   const { shop } = context;
   const cartList = useRef(null);
   const camera = useCameraSwitch();
+  const isKeyboardShown = useKeyboardShown();
   const [sheet, setSheet] = useState(null);
   const scanning = useScanning(
     shop,
@@ -89,12 +91,27 @@ export const Till = ({ till, request }) => {
     </View>
   );
 
+  // With the keyboard up, the lines need all the room that is left.
+  const footer = !search.isOpen && !isKeyboardShown && (
+    <>
+      {!camera.isOpen && (
+        <CartTools
+          hasLines={hasLines}
+          canDiscount={!isInstallment}
+          discountPct={cart.discountPct}
+          customerName={shop.get('customer', cart.customerId)?.name}
+          warehouseName={
+            warehouses.length > 1 ? shop.get('warehouse', cart.warehouseId).name : null
+          }
+          onOpen={openSheet}
+        />
+      )}
+      <TotalBar till={till} camera={camera} onPay={pay} />
+    </>
+  );
+
   return (
-    <PageFrame
-      white
-      header={header}
-      footer={!search.isOpen && <TotalBar till={till} camera={camera} onPay={pay} />}
-    >
+    <PageFrame white header={header} footer={footer}>
       {!isCovered && <KeyboardScanner onScan={takeText} />}
       {camera.isOpen && !search.isOpen && (
         <CameraPanel paused={isCovered} onCodes={scanning.takeFrame} onClose={camera.close} />
@@ -123,18 +140,6 @@ export const Till = ({ till, request }) => {
           review={review}
           onEditPrice={editPrice}
           onTyped={scanning.takeFromNumberField}
-        />
-      )}
-      {!search.isOpen && !camera.isOpen && (
-        <CartTools
-          hasLines={hasLines}
-          canDiscount={!isInstallment}
-          discountPct={cart.discountPct}
-          customerName={shop.get('customer', cart.customerId)?.name}
-          warehouseName={
-            warehouses.length > 1 ? shop.get('warehouse', cart.warehouseId).name : null
-          }
-          onOpen={openSheet}
         />
       )}
       {sheet && (

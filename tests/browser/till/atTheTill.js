@@ -48,7 +48,7 @@ export const openTill = async (shop, login, options) => {
     createCustomer: async ({ name, phone, address = '' }) => {
       await row(`${t('common:customer')}: ${t('common:choose')}`).click();
       await button(t('sale:customer.new')).click();
-      await field(t('common:name')).fill(name);
+      await field(t('sale:customer.name')).fill(name);
       await field(t('common:phone')).fill(phone);
       await field(t('sale:customer.address')).fill(address);
       await button(t('common:save')).click();

@@ -5,6 +5,8 @@ import { KETTLE, openTill, PHONE } from './atTheTill.js';
 const LONG_NAME = 'Холодильник Samsung RB37A5200SA двухкамерный серебристый';
 const BUYER = 'Abdurahmonova Gulchehra Shermuhammadovna';
 
+const KEYBOARD_HEIGHT = 300;
+
 const cases = ['en', 'uz', 'ru'].flatMap(language =>
   [SMALL_PHONE, LARGE_PHONE].map(size => [language, size.width, size])
 );
@@ -16,6 +18,7 @@ const walkTheCart = async (till, look) => {
   await look('nothing-found');
   await till.searchbox().fill('холод');
   await look('search');
+  await expectAboveKeyboard(till, till.row(LONG_NAME));
   await button(t('common:cancel')).click();
   await till.scan(PHONE);
   await look('serials');
@@ -41,17 +44,32 @@ const walkTheCart = async (till, look) => {
   await button(t('common:close')).click();
 };
 
+// A browser shows no keyboard, so the window shrinks by a keyboard's height instead.
+const expectAboveKeyboard = async ({ page }, ...controls) => {
+  const size = page.viewportSize();
+  const height = size.height - KEYBOARD_HEIGHT;
+  await page.setViewportSize({ ...size, height });
+  for (const control of controls) {
+    await control.click({ trial: true });
+    const box = await control.boundingBox();
+    expect(box.y + box.height).toBeLessThanOrEqual(height);
+  }
+  await page.setViewportSize(size);
+};
+
 const walkThePayment = async (till, look) => {
   const { t, button, field } = till;
   await till.pay();
   await field(t('sale:pay.handedOver')).fill('2000000000');
   await look('change');
+  await expectAboveKeyboard(till, field(t('sale:pay.handedOver')), button(t('sale:pay.complete')));
   await till.radio(t('sale:payType.credit')).click();
   await button(t('sale:pay.complete')).click();
   await look('no-customers');
   await button(t('sale:customer.new')).click();
   await button(t('common:save')).click();
   await look('new-customer');
+  await expectAboveKeyboard(till, field(t('sale:customer.passport')), button(t('common:save')));
   await button(t('common:close')).click();
   await button(t('common:close')).click();
   await till.createCustomer({
@@ -98,7 +116,7 @@ test.each(cases)(
     const problems = [];
     let step = 10;
     const look = async name => {
-      const found = await till.audit({ mayShorten: /Холодильник/ });
+      const found = await till.audit();
       problems.push(...found.map(problem => `${name}: ${problem}`));
       await till.screenshot(`till-${language}-${width}-${(step += 1)}-${name}`);
     };
