@@ -106,6 +106,8 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     client.setSession({ serverUrl, token });
     active = { serverUrl, employee, copy, request: client.pinned() };
     showCopy(copy);
+    // The till opens as soon as the records are in, even if the tidying after them fails.
+    copy.subscribe(() => showCopyStatus(copy));
     showCopyStatus(copy);
     scheduler.start();
   };

@@ -128,6 +128,21 @@ describe('the local copy', () => {
     expect([phone.select(selectSyncProblem), floor.kettlesOn(phone)]).toEqual([null, 4]);
   });
 
+  it('opens the till after a reload even if the queue cannot be tidied', async () => {
+    const phone = await floor.openPhone('ali');
+    phone.disconnect();
+    await phone.submit(floor.make.sale());
+    floor.standIn.set({ offline: ({ path }) => path === '/changes' });
+    await phone.reconnect();
+    await phone.stop();
+    phone.controls.stored('copy').clear();
+    phone.controls.failing.add('outbox');
+    floor.standIn.set({ offline: false });
+    await phone.restart();
+    await phone.sync();
+    expect([phone.phase(), floor.kettlesOn(phone)]).toEqual(['ready', 4]);
+  });
+
   it('loads anew if a chunk is missing', async () => {
     const phone = await floor.openPhone('ali');
     await phone.stop();
