@@ -1,6 +1,6 @@
 import { hash, randomInt } from 'node:crypto';
 
-import { precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/store.js';
 
 const MARK_RANGE = 2 ** 47;
 
@@ -10,7 +10,7 @@ const selectHead = precompiled((db, $) =>
     .select(['seq', 'mark'])
     .where('tenant', '=', $.tenant)
     .orderBy('seq', 'desc')
-    .limit(1)
+    .$call(atMost(1))
 );
 
 const canonical = value => {

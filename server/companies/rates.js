@@ -1,7 +1,7 @@
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { formatDecimal } from '../../domain/format.js';
 import { fromRateColumn, toRateColumn } from '../storage/columns.js';
-import { precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/store.js';
 import { readCompany } from './companies.js';
 
 const ratesInOrder = (db, $, direction) =>
@@ -11,7 +11,7 @@ const ratesInOrder = (db, $, direction) =>
     .where('tenant', '=', $.tenant)
     .orderBy('at', direction)
     .orderBy('seq', direction)
-    .limit(1);
+    .$call(atMost(1));
 
 const selectFirstRate = precompiled((db, $) => ratesInOrder(db, $, 'asc'));
 const selectRateBy = precompiled((db, $) => ratesInOrder(db, $, 'desc').where('at', '<=', $.at));

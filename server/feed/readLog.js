@@ -1,5 +1,5 @@
 import { touchedBy } from '../commands/commandLog.js';
-import { precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/store.js';
 import { keyOf } from './sources.js';
 
 const ROWS_AT_ONCE = 100;
@@ -11,7 +11,7 @@ const selectLogRows = precompiled((db, $) =>
     .where('tenant', '=', $.tenant)
     .where('seq', '>', $.seq)
     .orderBy('seq')
-    .limit(ROWS_AT_ONCE)
+    .$call(atMost(ROWS_AT_ONCE))
 );
 
 /** The item which says that the server has a command, posted or held. */

@@ -6,7 +6,7 @@ import { withDefaults } from '../services.js';
 import { apiRoutes } from './apiRoutes.js';
 import { sendError } from './errors.js';
 import { addOpenApi } from './openApi.js';
-import { OWN_ANSWER_HEADER, addSecurityHeaders } from './securityHeaders.js';
+import { securityHeaders } from './securityHeaders.js';
 import { serveWebApp } from './webApp.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -24,6 +24,7 @@ const allowEmptyJson = app => {
 
 /** The API, and the browser build if there is a `webRoot`, as a Fastify instance yet to listen. */
 export const buildServer = async ({ webRoot, https, trustProxy, logger = false, ...given }) => {
+  const setHeaders = securityHeaders({ hasTls: Boolean(https) });
   const app = Fastify({
     https,
     trustProxy,
@@ -33,12 +34,12 @@ export const buildServer = async ({ webRoot, https, trustProxy, logger = false, 
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: (error, request, reply) =>
-      sendError(error, request, reply.header(OWN_ANSWER_HEADER, '1')),
+      setHeaders(request, reply, () => sendError(error, request, reply)),
   });
   allowEmptyJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('route'), request, reply));
-  addSecurityHeaders(app, { hasTls: Boolean(https) });
+  app.addHook('onRequest', setHeaders);
   addOpenApi(app);
   app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,

@@ -17,7 +17,10 @@ const RULE_STATUS = 409;
 
 // SQLite's disk and lock errors; PostgreSQL's classes for connections, resources, shutdown and I/O.
 const STORAGE_FAILURE =
-  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)|(08|53|57|58)\w{3}$|ECONN(REFUSED|RESET))/;
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)|(08|53|57|58)\w{3}$|E(CONN|PIPE|TIMEDOUT))/;
+
+// The pg driver gives a lost connection no code.
+const LOST_CONNECTION = /^Connection terminated|connection error|when trying to connect/;
 
 // Two companies can take one login at the same moment, each under its own lock.
 const LOGIN_INDEX = 'employees_loginKey';
@@ -35,7 +38,7 @@ const toRuleError = error => {
   if (constraint === LOGIN_INDEX) {
     return new RuleError('duplicate', 'This login is taken', { field: 'login' });
   }
-  return STORAGE_FAILURE.test(code)
+  return STORAGE_FAILURE.test(code) || LOST_CONNECTION.test(error.message)
     ? new RuleError('storage_failed', 'The server cannot use its storage now. Try again')
     : new RuleError('internal', 'The server failed. Try again');
 };

@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
@@ -17,18 +17,19 @@ const PAGE_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-/** Tells a phone that an answer is ours, and not a Wi-Fi login page's. */
-export const OWN_ANSWER_HEADER = 'x-store-warehouse';
-
-/** Sets the headers that every answer carries. Behind a proxy, HSTS is the proxy's to set. */
-export const addSecurityHeaders = (app, { hasTls }) => {
-  app.register(helmet, {
+/**
+ * Middleware for the headers that every answer carries. It is built once, where Fastify's own
+ * plugin would parse the policy for each request. Behind a proxy, HSTS is the proxy's to set.
+ */
+export const securityHeaders = ({ hasTls }) => {
+  const setHelmetHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
     strictTransportSecurity: hasTls && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header(OWN_ANSWER_HEADER, '1').header('cache-control', 'no-store');
-    done();
-  });
+  return (request, reply, done) => {
+    // Tells a phone that the answer is ours, and not a Wi-Fi login page's.
+    reply.header('x-store-warehouse', '1').header('cache-control', 'no-store');
+    setHelmetHeaders(request.raw, reply.raw, done);
+  };
 };

@@ -1,5 +1,6 @@
 import { invalidField } from '../../domain/errors.js';
 import { isStorable } from '../../domain/schemas/fields.js';
+import { atMost } from './store.js';
 
 const INTEGER_FIELDS = new Set(['seq', 'n', 'at', 'number']);
 
@@ -54,7 +55,7 @@ export const readPage = async (query, { limit, cursor }, { order, direction, ...
   const { toRecord, positionOf = row => order.map(column => row[fieldOf(column)]) } = read;
   const position = cursor ? readPosition(cursor, order) : null;
   const rows = await orderedFrom(query, order, position, direction)
-    .limit(limit + 1)
+    .$call(atMost(limit + 1))
     .execute();
   return {
     items: rows.slice(0, limit).map(row => toRecord(row)),

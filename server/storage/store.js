@@ -14,6 +14,9 @@ const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
  */
 export const precompiled = build => ({ build, compiled: {} });
 
+/** A `limit` for `query.$call`, written into the SQL: SQLite plans again whenever one is bound. */
+export const atMost = count => query => query.limit(sql.lit(count));
+
 const rowQueries = new Map();
 
 const rowQuery = (signature, build) => {
@@ -59,7 +62,7 @@ export class TenantStore {
 
   async find(table, key) {
     const query = rowQuery(`find ${table} ${Object.keys(key)}`, (db, $) =>
-      db.selectFrom(table).selectAll().where(matching(key, $)).limit(sql.lit(1))
+      db.selectFrom(table).selectAll().where(matching(key, $)).$call(atMost(1))
     );
     return (await this.run(query, key))[0];
   }
