@@ -12,7 +12,7 @@ import { useFormat } from '../parts/useFormat.js';
 import { useContractList } from './useContractList.js';
 import { useContractWords } from './useContractWords.js';
 
-const STATUSES = ['active', 'overdue', 'closed', 'cancelled'];
+const STATUS_CHOICES = ['active', 'overdue', 'closed', 'cancelled'];
 
 /** The installment contracts, newest first, by search and status. */
 export const ContractsPage = ({ navigation }) => {
@@ -48,7 +48,7 @@ export const ContractsPage = ({ navigation }) => {
     [navigation]
   );
 
-  const statuses = STATUSES.map(value => ({ value, label: t(`status.${value}`) }));
+  const statuses = STATUS_CHOICES.map(value => ({ value, label: t(`status.${value}`) }));
   const header = (
     <>
       <SearchField label={t('contract.search')} value={typed} onChange={setTyped} />
