@@ -7,7 +7,7 @@ import { RecordList } from '../../widgets/list/RecordList.js';
 
 // In the order of the list: what is on the shelf comes first.
 const STATUS_TONES = { in_stock: 'good', reserved: 'accent', in_transit: 'accent', sold: 'plain' };
-const STATUSES = Object.keys(STATUS_TONES);
+const LISTING_ORDER = Object.keys(STATUS_TONES);
 const GONE = ['in_transit', 'sold'];
 
 const serialRows = (shop, productId) =>
@@ -20,7 +20,7 @@ const serialRows = (shop, productId) =>
     }))
     .sort(
       (one, other) =>
-        STATUSES.indexOf(one.status) - STATUSES.indexOf(other.status) ||
+        LISTING_ORDER.indexOf(one.status) - LISTING_ORDER.indexOf(other.status) ||
         (one.code < other.code ? -1 : 1)
     );
 

@@ -10,16 +10,16 @@ import { SerialChoiceField } from '../stock/SerialChoiceField.js';
 import { useRefusalText } from '../stock/useRefusalText.js';
 
 const isTracked = line => line.serialIds.length > 0;
-const fieldName = index => `line${index}`;
+const nameOfLine = index => `line${index}`;
 
 const allArrived = lines =>
   Object.fromEntries(
-    lines.map((line, index) => [fieldName(index), isTracked(line) ? line.serialIds : line.qty])
+    lines.map((line, index) => [nameOfLine(index), isTracked(line) ? line.serialIds : line.qty])
   );
 
 const arrivals = (lines, values) =>
   lines.map((line, index) => {
-    const arrived = values[fieldName(index)];
+    const arrived = values[nameOfLine(index)];
     const counted = isTracked(line)
       ? { qty: arrived.length, serialIds: arrived }
       : { qty: arrived };
@@ -35,7 +35,7 @@ export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
   const { lines } = transfer;
 
   const lineField = (line, index) => {
-    const field = { name: fieldName(index), label: line.productName, required: true };
+    const field = { name: nameOfLine(index), label: line.productName, required: true };
     if (isTracked(line)) {
       const serials = line.serialIds.map(serialOf).filter(Boolean);
       return { ...field, component: SerialChoiceField, serials };
