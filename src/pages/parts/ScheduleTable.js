@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { DetailLine } from '../../widgets/DetailLine.js';
+import { SPACE } from '../../globalStyles/metrics.js';
+import { AppText } from '../../widgets/AppText.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
 import { useFormat } from './useFormat.js';
 
@@ -12,13 +14,24 @@ export const ScheduleTable = ({ schedule }) => {
   const format = useFormat();
 
   return schedule.map(({ n, dueDate, amount, paid, status }) => (
-    <DetailLine
-      key={n}
-      label={`${n}. ${format.day(dueDate)}`}
-      value={format.money(amount)}
-      note={paid > 0 && paid < amount ? t('schedule.partPaid', { paid: format.money(paid) }) : null}
-    >
-      {status && <StatusTag label={t(`schedule.status.${status}`)} tone={STATUS_TONES[status]} />}
-    </DetailLine>
+    <View key={n}>
+      <View style={styles.item}>
+        <AppText>{`${n}. ${format.day(dueDate)}`}</AppText>
+        {status && <StatusTag label={t(`schedule.status.${status}`)} tone={STATUS_TONES[status]} />}
+        <AppText tone="heading" align="right" style={styles.amount}>
+          {format.money(amount)}
+        </AppText>
+      </View>
+      {paid > 0 && paid < amount && (
+        <AppText size="small" tone="secondary" align="right">
+          {t('schedule.partPaid', { paid: format.money(paid) })}
+        </AppText>
+      )}
+    </View>
   ));
 };
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  amount: { flexGrow: 1 },
+});
