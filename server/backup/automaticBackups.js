@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { businessDay } from '../../domain/businessDay.js';
+import { hasCompany } from '../companies/companies.js';
 import { DATABASE_FILE } from '../storage/openDatabase.js';
 import { copyDatabase } from './copyDatabase.js';
 
@@ -27,7 +28,7 @@ export const backUpBeforeMigration = (place, { from }) =>
   backUpAs(place, `before-update-v${from}-${fileStamp(Date.now())}.sqlite`);
 
 /** Takes the business day's backup unless it exists, and only then drops those beyond `keep`. */
-export const takeDailyBackup = async (place, keep, now) => {
+const takeDailyBackup = async (place, keep, now) => {
   const folder = backupFolder(place);
   const today = `daily-${businessDay(now)}.sqlite`;
   if (existsSync(join(folder, today))) return;
@@ -41,10 +42,14 @@ export const takeDailyBackup = async (place, keep, now) => {
 };
 
 /** Backs up now and on each new day; a failure is tried again. Returns the function that stops. */
-export const keepDailyBackups = (place, keep, onFailure) => {
+export const keepDailyBackups = (database, { place, keep, onFailure }) => {
+  // Copies of an empty server, started after the data was lost, would push out the real ones.
+  const backUpIfUsed = async () => {
+    if (await hasCompany(database.committed)) await takeDailyBackup(place, keep, Date.now());
+  };
   let inHand = Promise.resolve();
   const look = () => {
-    inHand = inHand.then(() => takeDailyBackup(place, keep, Date.now())).catch(onFailure);
+    inHand = inHand.then(backUpIfUsed).catch(onFailure);
   };
   const timer = setInterval(look, LOOK_EVERY_MS);
   look();

@@ -5,12 +5,14 @@ import { RuleError } from '../../domain/errors.js';
 
 const askAtTerminal = async (questions, { hidden = false } = {}) => {
   const output = hidden ? new Writable({ write: (_chunk, _type, done) => done() }) : process.stderr;
-  const terminal = createInterface({ input: process.stdin, output, terminal: true, prompt: '' });
+  const terminal = createInterface({ input: process.stdin, output, terminal: true });
   const lines = terminal[Symbol.asyncIterator]();
   const answers = [];
   try {
     for (const question of questions) {
-      process.stderr.write(question);
+      terminal.setPrompt(question);
+      terminal.prompt();
+      if (hidden) process.stderr.write(question);
       const { value, done } = await lines.next();
       if (hidden || done) process.stderr.write('\n');
       if (done) throw new RuleError('invalid', 'Cancelled. Nothing was changed.');

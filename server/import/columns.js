@@ -64,5 +64,5 @@ const readTitle = (cell, index) => {
 export const readTitles = cells => cells.map(readTitle).filter(column => column.title !== '');
 
 /** Whether these titles name the two columns that every catalogue needs. */
-export const isHeader = columns =>
+export const hasNeededTitles = columns =>
   ['name', 'salePrice'].every(field => columns.some(column => column.field === field));

@@ -1,7 +1,7 @@
 import { barcodeKey } from '../../domain/codes.js';
 import { RuleError } from '../../domain/errors.js';
 import { isGtin } from '../../domain/gtin.js';
-import { isHeader, readTitles, vocabulary } from './columns.js';
+import { hasNeededTitles, readTitles, vocabulary } from './columns.js';
 import { isBlank, textOf } from './readCells.js';
 import { readProduct } from './readProduct.js';
 import { readTables } from './readTables.js';
@@ -20,7 +20,7 @@ export const identityOf = product =>
   product.barcode ? `barcode ${barcodeKey(product.barcode)}` : nameIdentity(product);
 
 const findHeaderRow = table =>
-  table.rows(HEADER_WITHIN_ROWS).find(row => isHeader(readTitles(row.cells)));
+  table.rows(HEADER_WITHIN_ROWS).find(row => hasNeededTitles(readTitles(row.cells)));
 
 const chooseTable = (tables, sheet) => {
   const named = tables.filter(

@@ -124,10 +124,19 @@ test("the server takes the day's backup by default, and drops only its own oldes
   expect(await salesIn(elsewhere)).toEqual([]);
 });
 
+test('an empty server does not push out the backups of a lost shop', async () => {
+  const folder = scratchFolder();
+  writeFileSync(join(folder, 'daily-2020-01-10.sqlite'), '');
+  await (await startBin(['serve', '--backup-dir', folder, '--keep-backups', '1'])).stop();
+  expect(readdirSync(folder)).toEqual(['daily-2020-01-10.sqlite']);
+});
+
 test('a daily backup that fails is reported, and the shop keeps selling', async () => {
   const notAFolder = join(scratchFolder(), 'file');
   writeFileSync(notAFolder, '');
-  const server = await startBin(['serve', '--backup-dir', notAFolder]);
+  const data = ['--data', scratchFolder()];
+  await createCompany(data);
+  const server = await startBin(['serve', ...data, '--backup-dir', notAFolder]);
   expect((await fetch(`${server.url}/api/v1/health`)).status).toBe(200);
   expect((await server.stop()).stderr).toContain('The daily backup failed');
 });

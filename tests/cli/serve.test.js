@@ -67,6 +67,21 @@ test('it serves HTTPS with a certificate and its key', async () => {
   expect(JSON.parse(await text(response))).toMatchObject({ status: 'ok' });
 });
 
+test.each([
+  [['--trust-proxy', '127.0.0.1'], 401],
+  [[], 429],
+])("with %j, a phone's wrong password after another's five is a %d", async (flags, status) => {
+  const { url } = await startBin(['serve', ...flags]);
+  const signInFrom = phone =>
+    fetch(`${url}/api/v1/sessions`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-forwarded-for': phone },
+      body: JSON.stringify(OWNER),
+    });
+  await Promise.all(Array(5).fill('192.0.2.1').map(signInFrom));
+  expect((await signInFrom('192.0.2.2')).status).toBe(status);
+});
+
 describe('a server that cannot start says why in one line', () => {
   const refusal = async (...args) => {
     const { code, stderr } = await runBin(['serve', '--port', '0', ...webBuild(), ...args]);

@@ -26,7 +26,11 @@ export const serve = ({ storage, backupDir, keepBackups, ...options }) => {
     let stopBackups;
     await listenUntilStopped(database, settings, async () => {
       if (place.dataDir && keepBackups) {
-        stopBackups = keepDailyBackups(place, keepBackups, reportFailedBackup);
+        stopBackups = keepDailyBackups(database, {
+          place,
+          keep: keepBackups,
+          onFailure: reportFailedBackup,
+        });
       }
       return [storageLine(place, keepBackups), ...firstUseLines(await issueFirstUseCode(database))];
     }).finally(() => stopBackups?.());
