@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS, SPACE } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { ActionButton } from '../widgets/ActionButton.js';
 import { AppText } from '../widgets/AppText.js';
 import { ButtonRow } from '../widgets/ButtonRow.js';
+import { TopWindow } from '../widgets/overlay/TopWindow.js';
 
 /** The frame for a calendar on the platforms whose own has no dialog: iOS and the browser. */
 export const DateDialog = ({ label, canConfirm = true, onConfirm, onDismiss, children }) => {
   const { t } = useTranslation('common');
   return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+    <TopWindow label={label} onRequestClose={onDismiss}>
       <View style={styles.scrim}>
         <View style={styles.card}>
           <AppText size="heading" tone="heading" bold role="heading">
@@ -24,7 +25,7 @@ export const DateDialog = ({ label, canConfirm = true, onConfirm, onDismiss, chi
           </ButtonRow>
         </View>
       </View>
-    </Modal>
+    </TopWindow>
   );
 };
 

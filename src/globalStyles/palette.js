@@ -3,6 +3,7 @@ export const PALETTE = {
   accent: '#e95c30',
   accentStrong: '#bf4018',
   accentWash: '#fdf1ec',
+  selection: 'rgba(233, 92, 48, 0.45)',
   heading: '#333333',
   text: '#4a4a4a',
   secondary: '#6b6d6f',

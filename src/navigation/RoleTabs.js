@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_BAR_HEIGHT } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
+import { useKeyboardShown } from '../hooks/useKeyboardShown.js';
 import { SECTIONS } from '../pages/parts/sections.js';
 import { AppText } from '../widgets/AppText.js';
 import { Glyph } from '../widgets/Glyph.js';
@@ -34,16 +35,18 @@ const tabOptions = ({ name, title, mainOf }, t) => ({
 export const RoleTabs = ({ tabs }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
+  const isKeyboardShown = useKeyboardShown();
 
   return (
     <Tab.Navigator
       screenOptions={{
         header: props => <AppHeader {...props} />,
-        tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: PALETTE.accent,
         tabBarInactiveTintColor: PALETTE.secondary,
-        tabBarStyle: { height: HEADER_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: isKeyboardShown
+          ? styles.hidden
+          : { height: HEADER_BAR_HEIGHT + insets.bottom },
       }}
     >
       {tabs.map(screen => (
@@ -59,6 +62,7 @@ export const RoleTabs = ({ tabs }) => {
 };
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   // Lets a long label use the item's padding rather than wrap.
   label: { marginHorizontal: -5 },
 });

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useCallback, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { HEADER_BAR_HEIGHT, SHEET_MAX_WIDTH, SPACE } from '../globalStyles/metrics.js';
@@ -10,6 +10,7 @@ import { AppText } from './AppText.js';
 import { GlyphButton } from './GlyphButton.js';
 import { OverlayLayer } from './overlay/OverlayLayer.js';
 import { OverlayStateContext } from './overlay/OverlayProvider.js';
+import { TopWindow } from './overlay/TopWindow.js';
 import { SheetGuardContext } from './overlay/useLeaveGuard.js';
 import { InsideFrameContext, PageFrame } from './PageFrame.js';
 
@@ -36,14 +37,7 @@ export const FullSheet = ({ title, onClose, dark, children, ...frameProps }) => 
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <TopWindow slides label={title} onRequestClose={close}>
       <StatusBar barStyle="light-content" />
       <OverlayLayer>
         <SafeAreaView edges={dark ? ['top', 'bottom'] : ['top']} style={styles.sheet}>
@@ -68,7 +62,7 @@ export const FullSheet = ({ title, onClose, dark, children, ...frameProps }) => 
           </SheetGuardContext>
         </SafeAreaView>
       </OverlayLayer>
-    </Modal>
+    </TopWindow>
   );
 };
 

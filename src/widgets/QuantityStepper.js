@@ -108,7 +108,8 @@ export const QuantityStepper = ({
         inputMode="decimal"
         enterKeyHint="done"
         selectTextOnFocus
-        selectionColor={PALETTE.accent}
+        selectionColor={PALETTE.selection}
+        cursorColor={PALETTE.accent}
         value={text}
         onChangeText={type}
         onBlur={commit}

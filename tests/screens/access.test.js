@@ -13,7 +13,7 @@ import {
   type,
   waitForHome,
 } from '../support/renderApp.js';
-import { PASSWORD } from '../support/testServer.js';
+import { PASSWORD } from '../support/apiClient.js';
 
 const HOME = "Today's sales";
 

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import { z } from 'zod';
 
 import { RuleError } from '../../domain/errors.js';
@@ -14,7 +13,7 @@ const FIELDS = [
 ];
 const SCHEMA = z.object({ name: z.string().max(10) });
 
-const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = name => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 const renderForm = (onSubmit = jest.fn()) => {
@@ -67,14 +66,11 @@ test('an optional amount that cannot be read is never saved as empty', async () 
 });
 
 test.each([
-  [
-    new RuleError('overpayment', '', { owed: 300_000 }),
-    "More than is owed: 300 000 so'm left to pay",
-  ],
-  [new RuleError('offline', ''), 'No connection to the server. Try again when it is back'],
-  [new RuleError('a_newer_rule', 'Not on Sundays'), 'Not on Sundays'],
-])('the refusal %s is put into words, and what was typed stays', async (refusal, words) => {
-  renderForm(() => Promise.reject(refusal));
+  ['overpayment', { owed: 300_000 }, "More than is owed: 300 000 so'm left to pay"],
+  ['offline', {}, 'No connection to the server. Try again when it is back'],
+  ['a_newer_rule', {}, 'Not on Sundays'],
+])('the refusal %s is put into words, and what was typed stays', async (code, details, words) => {
+  renderForm(() => Promise.reject(new RuleError(code, 'Not on Sundays', details)));
   type('Name', 'Aziz');
   await press('Save');
 
@@ -90,12 +86,12 @@ test('an untouched form closes at once', async () => {
 
 test("closing over typed text asks inside the sheet's own window", async () => {
   const { onClose } = renderForm();
-  const sheet = screen.UNSAFE_getByType(Modal);
+  const sheet = screen.getByLabelText('Form');
   type('Name', 'Aziz');
 
   await press('Close');
   expect(within(sheet).getByText('Leave without saving?')).toBeOnTheScreen();
-  await act(async () => sheet.props.onRequestClose());
+  await act(async () => fireEvent(sheet, 'accessibilityEscape'));
   expect(screen.queryByText('Leave without saving?')).toBeNull();
   expect(onClose).not.toHaveBeenCalled();
 

@@ -2,9 +2,9 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 
 import { App } from '../../src/App.js';
 import { adapters } from '../../src/device/adapters.js';
+import { PASSWORD, signInClient } from './apiClient.js';
 import { openSampleShop } from './sampleShop.js';
 import { createStandIn } from './standIn.js';
-import { createClient, PASSWORD } from './testServer.js';
 
 const QUICK_PASSWORD_COST = 1;
 
@@ -12,6 +12,14 @@ const QUICK_PASSWORD_COST = 1;
 configure({ asyncUtilTimeout: 15_000 });
 
 const standIns = [];
+const printError = console.error;
+
+// Sync and navigation run on real timers, so the app changes between a test's steps by design.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+    if (!String(message).includes('was not wrapped in act')) printError(message, ...rest);
+  });
+});
 
 afterEach(async () => {
   await Promise.all(standIns.splice(0).map(standIn => standIn.close()));
@@ -39,17 +47,15 @@ export const startSampleShop = async () => {
     });
     return { status: answer.status, body: await answer.json() };
   };
-  const signIn = async login => {
-    const session = await request('POST', '/sessions', { body: { login, password: PASSWORD } });
-    return createClient(request, session.body);
-  };
+  const signIn = login => signInClient(request, login);
   return { standIn, ...(await openSampleShop({ services: standIn.services(), signIn })) };
 };
 
-/** Waits until a control is there and not busy, then taps it. */
+/** Waits until a control is there and not busy, then taps it. Of several, the last is on top. */
 export const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name, busy: false });
-  await act(async () => fireEvent.press(control));
+  const controls = await screen.findAllByRole(role, { name, busy: false });
+  // The handler's promise is not awaited: it may be waiting on a question.
+  await act(async () => void fireEvent.press(controls.at(-1)));
 };
 
 /** Replaces the text of the input with this label. */
@@ -65,7 +71,11 @@ export const openSection = async route => {
 
 export const waitForHome = () => screen.findByTestId('tab-Home', { includeHiddenElements: true });
 
-export const waitUntilGone = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+// A failing `expect` would print the element's whole fiber at every try, which takes seconds.
+export const waitUntilGone = text =>
+  waitFor(() => {
+    if (screen.queryByText(text)) throw new Error(`Still on the screen: ${text}`);
+  });
 
 /** Fills in and sends the sign-in form. */
 export const signIn = async (login, password = PASSWORD) => {

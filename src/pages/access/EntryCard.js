@@ -48,7 +48,7 @@ export const EntryCard = ({ title, text, below, children }) => {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: PALETTE.ground },
   middle: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xs },
-  card: { gap: SPACE.lg, padding: 20 },
-  masthead: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  card: { gap: SPACE.md, padding: 20 },
+  masthead: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginBottom: SPACE.xs },
   titles: { flex: 1 },
 });

@@ -1,14 +1,17 @@
 import { useLayoutEffect } from 'react';
 
+import { useScreens } from '../../hooks/useScreens.js';
 import { useShop } from '../../hooks/useShop.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { EmployeeSection } from './EmployeeSection.js';
+import { HeldNotices } from './HeldNotices.js';
 import { HomeNotices } from './HomeNotices.js';
 import { SectionTiles } from './SectionTiles.js';
 import { TodayPanel } from './TodayPanel.js';
 
 /** What needs attention, today's figures, the role's sections, and the employee's own settings. */
 export const HomePage = ({ navigation }) => {
+  const { canOpen } = useScreens();
   const companyName = useShop(shop => shop.company()?.name, []);
   const overdueCount = useShop(shop => shop.overdueContracts().length, []);
   const reviewCount = useShop(shop => shop.all('review').length, []);
@@ -19,6 +22,7 @@ export const HomePage = ({ navigation }) => {
 
   return (
     <PageFrame scroll>
+      {!canOpen('Reviews') && <HeldNotices />}
       <HomeNotices reviewCount={reviewCount} />
       <TodayPanel overdueCount={overdueCount} />
       <SectionTiles counts={{ collection: overdueCount, reviews: reviewCount }} />

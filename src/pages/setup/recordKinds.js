@@ -1,4 +1,5 @@
 import { CURRENCIES } from '../../../domain/money.js';
+import { formatPhone } from '../../../domain/phone.js';
 import { ROLES } from '../../../domain/roles.js';
 import { MIN_PASSWORD_LENGTH } from '../../../domain/schemas/access.js';
 import {
@@ -77,7 +78,7 @@ const employee = {
   ],
   initialValues: record => ({
     name: record?.name,
-    phone: record?.phone,
+    phone: record?.phone && formatPhone(record.phone),
     role: record?.role ?? 'cashier',
     warehouseId: record?.warehouseId,
     login: record?.login,

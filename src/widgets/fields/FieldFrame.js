@@ -5,7 +5,7 @@ import { AppText } from '../AppText.js';
 
 /** What every field shares: the label above, an asterisk if required, the error or hint below. */
 export const FieldFrame = ({ label, required, error, hint, style, children }) => (
-  <View style={style}>
+  <View style={[styles.frame, style]}>
     {label ? (
       <AppText size="small" tone="secondary">
         {label}
@@ -32,5 +32,6 @@ export const FieldFrame = ({ label, required, error, hint, style, children }) =>
 );
 
 const styles = StyleSheet.create({
+  frame: { marginBottom: SPACE.xs },
   note: { marginTop: SPACE.xs },
 });

@@ -31,7 +31,8 @@ export const TextField = ({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={PALETTE.secondary}
-          selectionColor={PALETTE.accent}
+          selectionColor={PALETTE.selection}
+          cursorColor={PALETTE.accent}
           readOnly={disabled}
           {...inputProps}
           value={value ?? ''}

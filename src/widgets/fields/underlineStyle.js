@@ -15,6 +15,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
+    // The target is taller than its text, which would otherwise float away from the label.
+    marginTop: -SPACE.xs,
     paddingBottom: 1,
     borderBottomWidth: 1,
     borderColor: PALETTE.underline,

@@ -27,7 +27,7 @@ const FIELD_TYPES = {
     isTyped: true,
     clean: text => (trimmed(text) ? toE164(text) : ''),
     problemKey: text => trimmed(text) && !toE164(text) && 'problem.phone',
-    props: { inputMode: 'tel', placeholder: '90 123 45 67' },
+    props: { inputMode: 'tel', placeholder: '+998 …' },
   },
   password: { Field: PasswordField, isTyped: true, clean: text => text ?? '' },
   amount: { Field: AmountField, isTyped: true },

@@ -19,12 +19,12 @@ const readCell = (column, item) => ({
 const CellWords = ({ text, subtext, tag, tone, align }) => (
   <>
     {text ? (
-      <AppText tone={tone} align={align} numberOfLines={2} style={styles.words}>
+      <AppText tone={tone} align={align} style={styles.words}>
         {text}
       </AppText>
     ) : null}
     {subtext ? (
-      <AppText size="small" tone="secondary" align={align} numberOfLines={3} style={styles.words}>
+      <AppText size="small" tone="secondary" align={align} style={styles.words}>
         {subtext}
       </AppText>
     ) : null}
@@ -71,7 +71,12 @@ const RowOfCells = ({ item, columns, isStriped, onPress, renderAction }) => {
 export const RecordRow = memo(RowOfCells);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', backgroundColor: PALETTE.white },
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: PALETTE.panel,
+    backgroundColor: PALETTE.white,
+  },
   striped: { backgroundColor: PALETTE.ground },
   cells: {
     flex: 1,

@@ -8,8 +8,8 @@ import { OverlayActionsContext, OverlayStateContext } from './OverlayProvider.js
 export const LayerContext = createContext({ depth: 0 });
 
 /**
- * One window: the app itself or a sheet. A phone cannot show a modal beside another, so the topmost
- * layer draws the confirm bar. The keyboard is avoided here, at the window's edge, where no offset is
+ * One window: the app itself or a sheet. The topmost layer draws the confirm bar, so nothing
+ * covers it. The keyboard is avoided here, at the window's edge, where no offset is
  * needed; the safe area is measured inside that, so the home bar's inset goes when the keyboard comes.
  */
 export const OverlayLayer = ({ children }) => {
