@@ -7,7 +7,6 @@ import { orderedUuid } from '../storage/orderedUuid.js';
 export const moveCash = async (context, operation) => {
   const { accountId, delta } = operation;
   const row = {
-    ...context.nextLedgerRow(),
     id: operation.id ?? orderedUuid(),
     accountId,
     delta,
@@ -20,6 +19,7 @@ export const moveCash = async (context, operation) => {
     toAccountId: operation.toAccountId ?? null,
     overdraftBy: operation.overdraftBy ?? null,
     rate: toRateColumn(operation.rate),
+    ...context.nextLedgerRow(),
   };
   await addToBalance(context, 'account', accountId, delta);
   await context.store.insert('cashOps', row);

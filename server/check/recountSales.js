@@ -32,7 +32,7 @@ export const recountSales = async store => {
     addTo(credited, sale.customerId, sale.credit - row.debtReduction);
     if (sale.status === 'voided') continue;
     for (const period of periodsOf(sale)) {
-      for (const figures of figuresOf(sale)) addFigures(recomputed, { ...figures, period });
+      for (const figures of figuresOf(sale)) addFigures(recomputed, { period, ...figures });
     }
   }
 

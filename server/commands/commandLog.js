@@ -13,18 +13,20 @@ const selectHead = precompiled((db, $) =>
     .$call(atMost(1))
 );
 
+const DELIVERY_FIELDS = new Set(['queued', 'at', 'madeBy']);
+
 const canonical = value => {
   if (Array.isArray(value)) return value.map(canonical);
   if (value === null || typeof value !== 'object') return value;
-  const names = Object.keys(value).filter(name => value[name] !== undefined);
+  const names = Object.keys(value).filter(
+    name => value[name] !== undefined && !DELIVERY_FIELDS.has(name)
+  );
   return { fields: names.sort().map(name => [name, canonical(value[name])]) };
 };
 
 /** What a repeat must match: the route and the content, however and by whom it is delivered. */
-export const fingerprintOf = (route, id, body) => {
-  const content = { ...body, queued: undefined, at: undefined, madeBy: undefined };
-  return hash('sha256', JSON.stringify([route.name, id, canonical(content)]), 'base64url');
-};
+export const fingerprintOf = (route, id, body) =>
+  hash('sha256', JSON.stringify([route.name, id, canonical(body)]), 'base64url');
 
 /** The company's latest log row, as `{ seq, mark }`. Creating a company writes its first. */
 export const readLogHead = async store => (await store.run(selectHead))[0];
@@ -35,9 +37,9 @@ export const readLogHead = async store => (await store.run(selectHead))[0];
  */
 export const appendToLog = (store, { touched, ...entry }) =>
   store.insert('commands', {
-    ...entry,
     mark: randomInt(MARK_RANGE),
     touched: JSON.stringify([...touched]),
+    ...entry,
   });
 
 /** How the log names a record that a command changed. */

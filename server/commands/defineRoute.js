@@ -20,7 +20,7 @@ const addressOf = name => {
  * - `creates`: it makes a record, which may bring its own `id`.
  * - `queuedAs`: a phone may replay it from its queue, and this is its kind in a review.
  * - `postsFlagged`: when queued, it posts in spite of the problems that it `tolerate`s.
- * - `prepare(services, body)` does slow work before the company's lock is taken.
+ * - `prepare(services, body, sender)` gives the body to run and log, before the lock is taken.
  */
 export const command = (name, { schema = z.object({}), ...definition }) => ({
   ...addressOf(name),

@@ -33,7 +33,7 @@ const runOnce = async (store, { route, sender, id, body, fingerprint, now }) => 
   const answer = JSON.stringify(record);
   const { touched } = context;
   const entry = { seq, clientId, fingerprint, by: sender.id, loggedAt: now, status, answer };
-  await appendToLog(store, { ...entry, touched });
+  await appendToLog(store, { touched, ...entry });
   return { status, json: answer };
 };
 
@@ -49,7 +49,7 @@ export const runCommand = async (services, route, sender, request) => {
   const parsed = parseInput(route.input, request.input);
   if (!isQueued) requireOverridesAllowed(sender, parsed);
 
-  const body = route.prepare ? await route.prepare(services, parsed) : parsed;
+  const body = route.prepare ? await route.prepare(services, parsed, sender) : parsed;
   const fingerprint = fingerprintOf(route, id, body);
   const now = services.clock.now();
   return services.database.write(sender.tenant, store =>

@@ -30,9 +30,9 @@ export const contractRows = store =>
 
 export const toContract = (row, today) => {
   const { number, customerId, saleId, name, phone, address } = row;
-  const contract = { ...termsOf(row), nextDueDate: row.nextDueDate };
+  const contract = { nextDueDate: row.nextDueDate, ...termsOf(row) };
   const status = contractStatus(contract, today);
-  return { ...contract, number, customerId, customer: { name, phone, address }, saleId, status };
+  return { number, customerId, customer: { name, phone, address }, saleId, status, ...contract };
 };
 
 /** Opens the contract of an installment sale, and gives the terms that the sale's record keeps. */

@@ -2,6 +2,7 @@ import { toE164 } from '../../domain/phone.js';
 import { searchKey } from '../../domain/searchKey.js';
 
 const MAX_QUERY_WORDS = 5;
+const MAX_WORD_LENGTH = 40;
 const MIN_PHONE_DIGITS = 4;
 const PHONE_QUERY = /^[\d\s()+-]+$/;
 const AFTER_ANY_LETTER = '\uffff';
@@ -9,7 +10,11 @@ const AFTER_ANY_LETTER = '\uffff';
 // Marked, so that a short number, such as a contract's, never matches a phone by accident.
 const phoneWord = digits => `+${digits}`;
 
-const nameWords = text => searchKey(text).split(' ').filter(Boolean);
+const nameWords = text =>
+  searchKey(text)
+    .split(' ')
+    .filter(Boolean)
+    .map(word => word.slice(0, MAX_WORD_LENGTH));
 
 /** A phone is found by its start, with or without the country and operator, or by its last four. */
 const phoneWords = phone =>

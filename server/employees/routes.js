@@ -29,8 +29,10 @@ export const EMPLOYEE_ROUTES = [
     summary: 'Turn your own biometric unlock on or off',
     roles: EVERYONE,
     schema: ownSettingsSchema,
+    // Part of the content, or another's repeat of this clientId would be given this one's record.
+    prepare: (services, body, sender) => ({ ...body, employeeId: sender.id }),
     run: async (context, body) => {
-      const before = await findRow(context.store, 'employee', context.actor.id);
+      const before = await findRow(context.store, 'employee', body.employeeId);
       return changeNamed(context, EMPLOYEE, before, body, { archived: before.archived });
     },
   }),

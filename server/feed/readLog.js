@@ -20,7 +20,7 @@ export const commandItem = clientId => ({ type: 'command', id: clientId, record:
 const entriesOf = (row, types) => [
   ...touchedBy(row)
     .filter(({ type }) => types.has(type))
-    .map(entry => ({ ...entry, record: null, clientId: row.clientId })),
+    .map(({ type, id }) => ({ type, id, record: null, clientId: row.clientId })),
   commandItem(row.clientId),
 ];
 

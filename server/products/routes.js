@@ -5,10 +5,10 @@ import {
   productSchema,
 } from '../../domain/schemas/catalogue.js';
 import { code, name, queryFlag } from '../../domain/schemas/fields.js';
-import { searchKey } from '../../domain/searchKey.js';
 import { GOODS_HANDLERS, OWNER, STOCK_KEEPERS } from '../access/permissions.js';
 import { command } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
+import { nameKeyOf } from '../records/namedRecords.js';
 import { whereGiven } from '../storage/store.js';
 import { importProducts } from './importProducts.js';
 import { PRODUCT } from './productKind.js';
@@ -24,7 +24,7 @@ export const PRODUCT_ROUTES = [
       rows.$call(
         whereGiven({
           barcodeKey: query.barcode && barcodeKey(query.barcode),
-          nameKey: query.name && searchKey(query.name),
+          nameKey: query.name && nameKeyOf(query.name),
           archived: query.archived ? undefined : 0,
         })
       ),

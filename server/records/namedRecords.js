@@ -1,4 +1,3 @@
-import { searchKey } from '../../domain/searchKey.js';
 import { claimId, findRow, tableOf } from './findRecord.js';
 
 // A named record is one that people create, edit and delete. Its `kind` has:
@@ -13,7 +12,10 @@ const withoutUndefined = fields =>
 /** A flag as it is stored. Undefined stays so, for a field that was left out. */
 export const toFlag = value => (value === undefined ? undefined : Number(value));
 
-const nameColumns = name => (name === undefined ? {} : { name, nameKey: searchKey(name) });
+/** The form in which names are sorted and compared. */
+export const nameKeyOf = name => name.toLowerCase();
+
+const nameColumns = name => ({ name, nameKey: nameKeyOf(name) });
 
 /** A new row of a kind, from its id, name and other columns. */
 export const newNamedRow = (kind, id, name, columns) => ({

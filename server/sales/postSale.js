@@ -96,13 +96,15 @@ export const postSale = async (context, body) => {
   const contract = body.contract ? await openContract(context, head, money, body.contract) : null;
 
   const sale = {
-    ...head,
+    id,
     clientId: context.clientId,
     number: await store.nextNumber('sales'),
     reference: body.reference ?? referenceOf(id),
     at: toInstant(context.at),
     sellerId: actor.id,
     sellerName: actor.name,
+    warehouseId,
+    customerId: head.customerId,
     customerName: customer?.name ?? null,
     customerPhone: customer?.phone ?? null,
     currency,

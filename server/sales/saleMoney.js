@@ -21,9 +21,9 @@ const referToAccounts = async (context, { accountId, tenders, change }) => {
 export const settleMoney = async (context, body, products) => {
   const accounts = await referToAccounts(context, body);
   const settleAt = rate => ({
-    ...settleSale({ ...body, rate }, id => accounts.get(id).currency),
     rate,
     accounts,
+    ...settleSale({ ...body, rate }, id => accounts.get(id).currency),
   });
 
   const inForce = await rateInForce(context);

@@ -50,7 +50,7 @@ export const countSale = async (context, sale, sign) => {
   const periods = periodsOf(sale);
   for (const figures of figuresOf(sale)) {
     for (const name of TOTAL_FIGURES) figures[name] *= sign;
-    for (const period of periods) await context.store.run(addFigures, { ...figures, period });
+    for (const period of periods) await context.store.run(addFigures, { period, ...figures });
   }
   context.touch('day', periods[0]);
 };

@@ -43,7 +43,6 @@ export const moveStock = async (context, movement) => {
     throw insufficientStock(productId, await stockOf(store, productId, warehouseId));
   }
   await store.insert('movements', {
-    ...context.nextLedgerRow(),
     id: orderedUuid(),
     productId,
     warehouseId,
@@ -51,6 +50,7 @@ export const moveStock = async (context, movement) => {
     qtyDelta: delta,
     refId,
     note,
+    ...context.nextLedgerRow(),
   });
   context.touch('stock', `${productId}:${warehouseId}`);
 };

@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 
 import { bringUpToDate } from './migrate.js';
-import { connectPostgres } from './postgres.js';
 import { connectSqliteFile, connectSqliteMemory } from './sqlite.js';
 import { TenantStore } from './store.js';
 import { createWriteQueue } from './writeQueue.js';
@@ -9,9 +8,10 @@ import { createWriteQueue } from './writeQueue.js';
 /** The embedded database's file, in the data folder. */
 export const DATABASE_FILE = 'shop.sqlite';
 
-const connect = ({ dataDir, databaseUrl, memory }) => {
+const connect = async ({ dataDir, databaseUrl, memory }) => {
   if (memory) return connectSqliteMemory(memory === true ? undefined : memory);
-  if (databaseUrl) return connectPostgres(databaseUrl);
+  // Loaded only when it is used, as most shops would hold the driver in memory for nothing.
+  if (databaseUrl) return (await import('./postgres.js')).connectPostgres(databaseUrl);
   return connectSqliteFile(join(dataDir, DATABASE_FILE));
 };
 
@@ -20,7 +20,7 @@ const connect = ({ dataDir, databaseUrl, memory }) => {
  * Buffer of a `serialize()`). A `tenant` is a company's internal number, or null for the server.
  */
 export const openDatabase = async ({ beforeMigrate, ...place }) => {
-  const connection = connect(place);
+  const connection = await connect(place);
   const { db, dialect, sqlite, lock } = connection;
   try {
     await bringUpToDate(connection, beforeMigrate);

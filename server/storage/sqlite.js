@@ -5,6 +5,8 @@ import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 
 const WAIT_FOR_OTHER_PROCESS_MS = 30_000;
+const PAGE_BYTES = 2048;
+const CHECKPOINT_BYTES = 8 * 1024 * 1024;
 const MAX_CACHED_STATEMENTS = 500;
 const MAX_CACHED_SQL_LENGTH = 2000;
 
@@ -46,6 +48,9 @@ const connect = sqlite => {
     sqlite,
     db: new Kysely({ dialect }),
     configure: () => {
+      // A sale changes a little of some thirty pages, and each goes to the WAL whole.
+      sqlite.pragma(`page_size = ${PAGE_BYTES}`);
+      sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / PAGE_BYTES}`);
       sqlite.pragma('journal_mode = WAL');
       sqlite.pragma('synchronous = FULL');
       sqlite.pragma('temp_store = MEMORY');

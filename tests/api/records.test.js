@@ -64,6 +64,12 @@ test('what still holds stock or money is in use, however it is archived', async 
   }
 });
 
+test('lists are in the order of their names, whatever the case', async () => {
+  for (const name of ['fanta', 'Juice', 'Water']) await addProduct({ name });
+  const names = (await shop.list('/products', { limit: 2 })).map(({ name }) => name);
+  expect(names).toEqual(['Cable', 'fanta', 'Juice', 'Kettle', 'Phone', 'Water']);
+});
+
 describe('a product', () => {
   test('has a minimum no higher than its other prices', async () => {
     expect(await addProduct({ minPrice: 5001 })).toMatchObject(invalid('minPrice'));

@@ -101,3 +101,11 @@ test("a new employee's password counts as content", async () => {
     await shop.owner.try.post('/employees', { ...hire, password: 'another one' })
   ).toMatchObject(refusal(409, 'client_id_reused'));
 });
+
+test("a clientId seen in the feed does not fetch another employee's record", async () => {
+  const setting = once({ biometricEnabled: true });
+  await shop.owner.patch('/employees/me', setting);
+  expect(await shop.cashier.try.patch('/employees/me', setting)).toMatchObject(
+    refusal(409, 'client_id_reused')
+  );
+});
