@@ -21,7 +21,7 @@ export const TABLE_KINDS = {
   customer: byId(256),
   serial: byId(256),
   contract: byId(128),
-  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 256 },
+  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 128 },
   barcode: byId(2048),
   serialCode: byId(2048),
 };
