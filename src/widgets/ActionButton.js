@@ -26,7 +26,6 @@ export const ActionButton = ({
   disabled,
   spokenLabel = label,
   style,
-  testID,
 }) => {
   const [press, isRunning] = useSingleFlight(onPress);
   const isBusy = Boolean(busy) || isRunning;
@@ -40,7 +39,6 @@ export const ActionButton = ({
       disabled={disabled}
       onPress={busy ? undefined : press}
       style={[styles.button, styles[variant], style]}
-      testID={testID}
     >
       {isBusy && <BusyIndicator color={color} />}
       {!isBusy && icon && <Glyph name={icon} size={20} color={color} />}

@@ -59,7 +59,6 @@ export const QuantityStepper = ({
   onChange,
   onTyped,
   unit = 'pcs',
-  allowZero = false,
   max = MAX_QTY,
 }) => {
   const { t } = useTranslation('common');
@@ -68,7 +67,7 @@ export const QuantityStepper = ({
   // Submitting also blurs, and both may arrive before the next render.
   const isUncommitted = useRef(false);
   const text = draft ?? formatDecimal(value);
-  const read = typed => readQuantity(typed, unit, { allowZero });
+  const read = typed => readQuantity(typed, unit);
   const current = draft === null ? value : (read(draft).value ?? value);
   const [less, more] = [addQty(current, -1), addQty(current, 1)];
 
@@ -100,7 +99,7 @@ export const QuantityStepper = ({
       <StepButton
         icon="minus"
         label={t('decrease', { label })}
-        disabled={allowZero ? less < 0 : less <= 0}
+        disabled={less <= 0}
         onStep={() => change(less)}
       />
       <TextInput

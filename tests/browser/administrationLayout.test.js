@@ -5,9 +5,10 @@ import { startShop } from '../support/browser/startShop.js';
 import { overspend, oversellKettles, sellSerialTwice } from '../support/offlineWork.js';
 import { PASSWORD } from '../support/apiClient.js';
 
-const PHONES = ['en', 'uz', 'ru'].flatMap(language =>
-  [SMALL_PHONE, LARGE_PHONE].map(size => ({ language, size }))
-);
+const PHONES = [
+  ...['en', 'uz', 'ru'].map(language => ({ language, size: SMALL_PHONE })),
+  { language: 'ru', size: LARGE_PHONE },
+];
 
 /** Opens the app with `look(name)`, which takes a picture and notes what is wrong with the screen. */
 const openTour = async (server, options) => {

@@ -31,6 +31,9 @@ const renderForm = (onSubmit = jest.fn()) => {
   return { onSubmit, onClose };
 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('faults are shown at their fields, clear as they are mended, and stop the save', async () => {
   const { onSubmit } = renderForm();
   type('Phone', '12');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAX_AMOUNT } from '../../domain/limits.js';
 import { overspend, oversellKettles, sellSerialTwice } from '../support/offlineWork.js';
 import { press, renderApp, startSampleShop, type } from '../support/renderApp.js';
 
@@ -48,6 +49,14 @@ test('a rejected sale says what is handed back, and is voided with the reason', 
     void: { reason: 'Typed 7 for 1' },
   });
   expect(await owner.get(`/accounts/${cashUzs.id}`)).toMatchObject({ balance: 0 });
+});
+
+test('a held sale whose total is past the limit can still be opened and dismissed', async () => {
+  await openReview(shop => oversellKettles(shop, { qty: 5, price: MAX_AMOUNT }), /Held/);
+  await press('Dismiss');
+  await type('Reason', 'A slip');
+  await press('Dismiss');
+  expect(await untilResolved()).toBeOnTheScreen();
 });
 
 describe('a held expense of 60,000 from 50,000', () => {

@@ -13,13 +13,9 @@ const cashSale = ({ warehouse, cashUzs }, line) => ({
   lines: [line],
 });
 
-/** In the sample shop: 7 Kettles sold offline when there were 5. */
-export const oversellKettles = shop =>
-  replay(
-    shop.cashier,
-    '/sales',
-    cashSale(shop, { productId: shop.kettle.id, qty: 7, price: 100_000 })
-  );
+/** In the sample shop: Kettles sold offline when there were 5. */
+export const oversellKettles = (shop, { qty = 7, price = 100_000 } = {}) =>
+  replay(shop.cashier, '/sales', cashSale(shop, { productId: shop.kettle.id, qty, price }));
 
 /** In the sample shop: S1 is sold, and then sold again by a till that was offline. */
 export const sellSerialTwice = async shop => {

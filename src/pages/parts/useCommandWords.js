@@ -12,6 +12,15 @@ const titleOf = ({ kind, body }, t) => {
   return t('command.customer', { name: body.name });
 };
 
+// A sale may be held for the very reason that its total is past the limit.
+const saleAmount = ({ lines, currency }, format) => {
+  try {
+    return format.money(linesTotal(lines), currency);
+  } catch {
+    return undefined;
+  }
+};
+
 /** Names a queued or reviewed `{ kind, body }` command: `{ title, amount }`, both in words. */
 export const useCommandWords = () => {
   const { t } = useTranslation('sync');
@@ -23,9 +32,7 @@ export const useCommandWords = () => {
       const { kind, body } = command;
       const title = titleOf(command, t);
       if (kind === 'customer') return { title };
-      if (kind === 'sale') {
-        return { title, amount: format.money(linesTotal(body.lines), body.currency) };
-      }
+      if (kind === 'sale') return { title, amount: saleAmount(body, format) };
       const account = accounts.find(({ id }) => id === body.accountId);
       return { title, amount: format.money(body.amount, account?.currency) };
     },

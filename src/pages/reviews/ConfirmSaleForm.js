@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { serialObstacle } from '../../../domain/serialRules.js';
 import { useServices } from '../../hooks/useServices.js';
+import { selectEmployee } from '../../selectors/session.js';
 import { ShopForm } from '../parts/ShopForm.js';
 
 const fieldNameOf = line => `serial${line}`;
@@ -8,7 +11,8 @@ const fieldNameOf = line => `serial${line}`;
 /** Confirms a flagged sale. A line whose serial was gone needs the unit that really left. */
 export const ConfirmSaleForm = ({ review, onResolve, ...formProps }) => {
   const { t } = useTranslation('reviews');
-  const { shop } = useServices();
+  const { shop, clock } = useServices();
+  const { id: employeeId } = useSelector(selectEmployee);
   const { lines, warehouseId } = review.body;
   const gaps = review.details
     .filter(({ code }) => code === 'serial_unavailable')
@@ -23,7 +27,7 @@ export const ConfirmSaleForm = ({ review, onResolve, ...formProps }) => {
       required: true,
       options: shop
         .serialsOf(productId)
-        .filter(serial => serial.status === 'in_stock' && serial.warehouseId === warehouseId)
+        .filter(serial => !serialObstacle(serial, { warehouseId, employeeId, now: clock.now() }))
         .map(serial => ({ value: serial.id, label: serial.code })),
       empty: { text: t('noSerials') },
     };

@@ -41,7 +41,10 @@ export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
     },
   ];
 
-  const post = async correction => {
+  const post = async values => {
+    // A corrected account may need a rate that the entry never had.
+    const rate = review.body.rate ?? shop.company().usdRate ?? undefined;
+    const correction = isMoney ? { ...values, rate } : {};
     try {
       return await onResolve({ action: 'confirm', correction });
     } catch (error) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { lineTotal } from '../../../domain/money.js';
 import { useServices } from '../../hooks/useServices.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
@@ -51,8 +50,8 @@ export const ReviewSummary = ({ review }) => {
           <DetailLine
             key={index}
             label={productName(productId) ?? t('deletedProduct')}
-            value={format.money(lineTotal(qty, price), body.currency)}
-            note={serialCode ?? `${format.qty(qty)} × ${format.money(price, body.currency)}`}
+            value={`${format.qty(qty)} × ${format.money(price, body.currency)}`}
+            note={serialCode}
           />
         ))}
         {amount && <DetailLine strong label={t('common:total')} value={amount} />}

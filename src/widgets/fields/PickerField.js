@@ -4,20 +4,8 @@ import { Keyboard } from 'react-native';
 import { OpenerField } from './OpenerField.js';
 import { PickerSheet } from './PickerSheet.js';
 
-/**
- * One choice from a sheet of options. With `search` in place of `options`, `text` names the chosen one.
- * `action` is a button under the list, such as "New supplier".
- */
-export const PickerField = ({
-  options,
-  search,
-  value,
-  text,
-  onChange,
-  empty,
-  action,
-  ...fieldProps
-}) => {
+/** One choice from a sheet of options. `action` is a button under the list, such as "New supplier". */
+export const PickerField = ({ options, value, onChange, empty, action, ...fieldProps }) => {
   const [isOpen, setIsOpen] = useState(false);
 
   const open = () => {
@@ -39,14 +27,13 @@ export const PickerField = ({
     <>
       <OpenerField
         {...fieldProps}
-        text={text ?? options?.find(option => option.value === value)?.label}
+        text={options.find(option => option.value === value)?.label}
         onPress={open}
       />
       {isOpen && (
         <PickerSheet
           title={fieldProps.label}
           options={options}
-          search={search}
           value={value}
           empty={empty}
           action={action && { ...action, onPress: act }}

@@ -20,19 +20,13 @@ const filterOptions = (options, query) => {
   });
 };
 
-/**
- * A sheet of `{ value, label, note?, aside? }` options. It filters `options` itself, or asks
- * `search(query)` for them where there are too many to list. `onPick` gets the option.
- */
-export const PickerSheet = ({ title, options, search, value, onPick, onClose, empty, action }) => {
+/** A sheet of `{ value, label, note?, aside? }` options, searchable if long. `onPick` gets the option. */
+export const PickerSheet = ({ title, options, value, onPick, onClose, empty, action }) => {
   const { t } = useTranslation('common');
   const [query, setQuery] = useState('');
-  const isSearchable = Boolean(search) || options.length > MOST_WITHOUT_SEARCH;
+  const isSearchable = options.length > MOST_WITHOUT_SEARCH;
 
-  const shown = useMemo(
-    () => (search ? search(query) : filterOptions(options, query)),
-    [search, options, query]
-  );
+  const shown = useMemo(() => filterOptions(options, query), [options, query]);
 
   const columns = useMemo(
     () => [

@@ -44,7 +44,8 @@ const describeIssue = ({ code, origin, minimum, maximum, inclusive, params }, t)
 
 /** What a request's zod schema finds wrong in the form's own fields, by name. */
 export const findSchemaProblems = ({ fields, schema, body, t }) => {
-  const issues = schema.safeParse(body).error?.issues ?? [];
+  // Compiling a schema to check one form would cost a phone more than it saves.
+  const issues = schema.safeParse(body, { jitless: true }).error?.issues ?? [];
   return Object.fromEntries(
     issues
       .filter(({ path }) => fields.some(field => field.name === path[0]))

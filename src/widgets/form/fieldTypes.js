@@ -1,6 +1,5 @@
 import { toE164 } from '../../../domain/phone.js';
 import { AmountField } from '../fields/AmountField.js';
-import { DateField } from '../fields/DateField.js';
 import { PercentField, QuantityField, RateField } from '../fields/DecimalFields.js';
 import { PasswordField } from '../fields/PasswordField.js';
 import { PickerField } from '../fields/PickerField.js';
@@ -34,7 +33,6 @@ const FIELD_TYPES = {
   quantity: { Field: QuantityField, isTyped: true },
   percent: { Field: PercentField, isTyped: true },
   rate: { Field: RateField, isTyped: true },
-  date: { Field: DateField },
   picker: { Field: PickerField },
   toggle: { Field: ToggleField },
   switch: { Field: SwitchField, clean: Boolean },
