@@ -4,8 +4,8 @@ import { CURRENCIES } from '../money.js';
 import { MAX_AMOUNT, MAX_QTY, MAX_RATE } from '../limits.js';
 import { toE164 } from '../phone.js';
 
-export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NAME_LENGTH = 200;
+const MAX_NOTE_LENGTH = 1000;
 export const MAX_CODE_LENGTH = 200;
 export const MAX_PAGE_SIZE = 500;
 const DEFAULT_PAGE_SIZE = 50;

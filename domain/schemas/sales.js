@@ -26,7 +26,7 @@ const saleLine = z.object({
   price: amount,
 });
 
-export const contractTermsSchema = z.object({
+const contractTermsSchema = z.object({
   id: uuid.nullish(),
   downPayment: amount,
   months: z.int().min(1).max(MAX_MONTHS),

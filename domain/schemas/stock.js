@@ -16,9 +16,9 @@ import {
 
 export const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
 
-export const MAX_STOCK_LINES = 500;
-export const MAX_SERIALS_IN_LINE = 2000;
-export const MAX_CODES_OF_SERIAL = 4;
+const MAX_STOCK_LINES = 500;
+const MAX_SERIALS_IN_LINE = 2000;
+const MAX_CODES_OF_SERIAL = 4;
 export const MAX_MARKUP_PCT = 100_000;
 
 /** New units: each is its code, or its several codes (two IMEIs). */

@@ -14,7 +14,7 @@ const derive = (password, salt, cost) =>
   });
 
 /** A slow hash that names its own cost and salt. */
-export const hashPassword = async (password, cost, salt = randomBytes(16).toString('hex')) => {
+export const toSlowHash = async (password, cost, salt = randomBytes(16).toString('hex')) => {
   const key = await derive(password, salt, cost);
   return ['scrypt', cost, salt, key.toString('base64')].join('$');
 };

@@ -4,7 +4,7 @@ import { RuleError } from '../../domain/errors.js';
 import { readCompany } from '../companies/companies.js';
 import { findByLogin, toEmployee } from '../employees/employees.js';
 import { precompiled } from '../storage/store.js';
-import { hashPassword, isRightPassword } from './passwords.js';
+import { toSlowHash, isRightPassword } from './passwords.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 const IDLE_LIMIT_MS = 30 * 24 * HOUR_MS;
@@ -35,7 +35,7 @@ const deleteIdleSessions = precompiled((db, $) =>
 export const signIn = async ({ database, clock, passwordCost }, { login, password }) => {
   const found = await findByLogin(database.committed, login);
   // An unknown login takes as long as a wrong password.
-  if (!found) await hashPassword(password, passwordCost);
+  if (!found) await toSlowHash(password, passwordCost);
   if (!found || !(await isRightPassword(password, found.passwordHash))) throw wrongPassword();
 
   const token = randomBytes(32).toString('base64url');
@@ -51,7 +51,7 @@ export const signIn = async ({ database, clock, passwordCost }, { login, passwor
 };
 
 /** The employee behind a token, as they are now. `onRenewalFailure` hears of a failed write. */
-export const authenticate = async ({ database, clock }, token, onRenewalFailure) => {
+export const employeeOfToken = async ({ database, clock }, token, onRenewalFailure) => {
   const tokenHash = hashToken(token);
   const [actor] = await database.committed.run(selectSession, { tokenHash });
   const now = clock.now();

@@ -9,7 +9,7 @@ const toAccount = ({ id, name, currency, balance, archived }, viewer) => ({
   active: !archived,
 });
 
-export const ACCOUNT = {
+export const ACCOUNT_KIND = {
   type: 'account',
   defaults: { balance: 0 },
   toRecord: toAccount,

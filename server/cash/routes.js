@@ -4,11 +4,11 @@ import { accountChangesSchema, accountSchema } from '../../domain/schemas/setup.
 import { MONEY_TAKERS, OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
-import { ACCOUNT } from './accountKind.js';
+import { ACCOUNT_KIND } from './accountKind.js';
 import { listCashOps, postCashOp } from './cashOps.js';
 
 export const CASH_ROUTES = [
-  ...namedRecordRoutes(ACCOUNT, {
+  ...namedRecordRoutes(ACCOUNT_KIND, {
     readers: MONEY_TAKERS,
     editors: OWNER,
     schema: accountSchema,

@@ -1,8 +1,8 @@
 import { companySchema } from '../../domain/schemas/access.js';
-import { hashPassword } from '../access/passwords.js';
+import { toSlowHash } from '../access/passwords.js';
 import { appendToLog } from '../commands/commandLog.js';
 import { parseInput } from '../commands/parseInput.js';
-import { EMPLOYEE, claimLogin } from '../employees/employeeKind.js';
+import { EMPLOYEE_KIND, claimLogin } from '../employees/employeeKind.js';
 import { toEmployee } from '../employees/employees.js';
 import { newNamedRow } from '../records/namedRecords.js';
 import { withDefaults } from '../services.js';
@@ -31,13 +31,13 @@ const startLog = (store, ownerId, loggedAt) =>
 export const createCompany = async (given, fields, checkAllowed) => {
   const { database, clock, passwordCost } = withDefaults(given);
   const { name, ownerName, login, password } = parseInput(companySchema, fields);
-  const passwordHash = await hashPassword(password, passwordCost);
+  const passwordHash = await toSlowHash(password, passwordCost);
 
   return database.write(null, async serverStore => {
     await checkAllowed?.(serverStore);
     const store = serverStore.of(await nextTenant(serverStore));
     const companyId = orderedUuid();
-    const owner = newNamedRow(EMPLOYEE, orderedUuid(), ownerName ?? login, {
+    const owner = newNamedRow(EMPLOYEE_KIND, orderedUuid(), ownerName ?? login, {
       companyId,
       role: 'owner',
       login,

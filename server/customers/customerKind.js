@@ -10,7 +10,7 @@ const touchOpenContracts = async (context, customerId) => {
   for (const { id } of contracts) context.touch('contract', id);
 };
 
-export const CUSTOMER = {
+export const CUSTOMER_KIND = {
   type: 'customer',
   defaults: { phone: null, address: null, passport: null, balance: 0 },
   toRecord: ({ id, name, phone, address, passport, balance, archived }) => ({

@@ -2,10 +2,10 @@ import { customerChangesSchema, customerSchema } from '../../domain/schemas/cata
 import { queryFlag, searchText } from '../../domain/schemas/fields.js';
 import { SELLERS } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
-import { CUSTOMER } from './customerKind.js';
+import { CUSTOMER_KIND } from './customerKind.js';
 import { customersMatching } from './customerWords.js';
 
-export const CUSTOMER_ROUTES = namedRecordRoutes(CUSTOMER, {
+export const CUSTOMER_ROUTES = namedRecordRoutes(CUSTOMER_KIND, {
   readers: SELLERS,
   editors: SELLERS,
   schema: customerSchema,

@@ -39,7 +39,7 @@ const toColumns = async (context, body, before) => {
   return { companyId, phone, role, warehouseId, login, loginKey, passwordHash, biometricEnabled };
 };
 
-export const EMPLOYEE = {
+export const EMPLOYEE_KIND = {
   type: 'employee',
   defaults: { phone: null, warehouseId: null, biometricEnabled: 0 },
   toRecord: toEmployee,

@@ -1,6 +1,6 @@
 import { RuleError } from '../../domain/errors.js';
 import { passwordResetSchema } from '../../domain/schemas/access.js';
-import { hashPassword } from '../access/passwords.js';
+import { toSlowHash } from '../access/passwords.js';
 import { endSessionsOf } from '../access/sessions.js';
 import { parseInput } from '../commands/parseInput.js';
 import { withDefaults } from '../services.js';
@@ -12,7 +12,7 @@ export const resetPassword = async (given, fields) => {
   const { login, password } = parseInput(passwordResetSchema, fields);
   const employee = await findByLogin(database.committed, login);
   if (!employee) throw new RuleError('not_found', `No employee has the login ${login}`);
-  const passwordHash = await hashPassword(password, passwordCost);
+  const passwordHash = await toSlowHash(password, passwordCost);
   await database.write(employee.tenant, async store => {
     await store.update('employees', { id: employee.id }, { passwordHash });
     await endSessionsOf(store, employee.id);

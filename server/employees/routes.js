@@ -3,22 +3,22 @@ import {
   employeeSchema,
   ownSettingsSchema,
 } from '../../domain/schemas/setup.js';
-import { hashPassword } from '../access/passwords.js';
+import { toSlowHash } from '../access/passwords.js';
 import { EVERYONE, OWNER } from '../access/permissions.js';
 import { command } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { changeNamed } from '../records/namedRecords.js';
-import { EMPLOYEE } from './employeeKind.js';
+import { EMPLOYEE_KIND } from './employeeKind.js';
 
 // Salted with the clientId, a repeat hashes the same, and the log never holds a quick hash of it.
 const replacePassword = async ({ passwordCost }, { password, ...body }) =>
   password
-    ? { ...body, passwordHash: await hashPassword(password, passwordCost, body.clientId) }
+    ? { ...body, passwordHash: await toSlowHash(password, passwordCost, body.clientId) }
     : body;
 
 export const EMPLOYEE_ROUTES = [
-  ...namedRecordRoutes(EMPLOYEE, {
+  ...namedRecordRoutes(EMPLOYEE_KIND, {
     readers: OWNER,
     editors: OWNER,
     schema: employeeSchema,
@@ -33,7 +33,7 @@ export const EMPLOYEE_ROUTES = [
     prepare: (services, body, sender) => ({ ...body, employeeId: sender.id }),
     run: async (context, body) => {
       const before = await findRow(context.store, 'employee', body.employeeId);
-      return changeNamed(context, EMPLOYEE, before, body, { archived: before.archived });
+      return changeNamed(context, EMPLOYEE_KIND, before, body, { archived: before.archived });
     },
   }),
 ];

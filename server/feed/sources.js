@@ -8,19 +8,19 @@ import {
   SELLERS,
   STOCK_KEEPERS,
 } from '../access/permissions.js';
-import { ACCOUNT } from '../cash/accountKind.js';
+import { ACCOUNT_KIND } from '../cash/accountKind.js';
 import { toCompany } from '../companies/companies.js';
 import { contractRows, toContract } from '../contracts/contracts.js';
-import { CUSTOMER } from '../customers/customerKind.js';
-import { EMPLOYEE } from '../employees/employeeKind.js';
-import { PRODUCT } from '../products/productKind.js';
+import { CUSTOMER_KIND } from '../customers/customerKind.js';
+import { EMPLOYEE_KIND } from '../employees/employeeKind.js';
+import { PRODUCT_KIND } from '../products/productKind.js';
 import { tableOf } from '../records/findRecord.js';
 import { openReviewRows, toReview } from '../reviews/reviews.js';
 import { ALL_TIME } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
-import { SUPPLIER } from '../suppliers/supplierKind.js';
-import { WAREHOUSE } from '../warehouses/warehouseKind.js';
+import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
+import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
 const unremoved = table => store => store.from(table).selectAll().where('removed', '=', 0);
 
@@ -44,9 +44,9 @@ const SOURCES = [
     rows: store => store.from('companies').selectAll(),
     toRecord: toCompany,
   },
-  namedSource(EMPLOYEE, EVERYONE),
-  namedSource(WAREHOUSE, EVERYONE),
-  namedSource(ACCOUNT, MONEY_TAKERS),
+  namedSource(EMPLOYEE_KIND, EVERYONE),
+  namedSource(WAREHOUSE_KIND, EVERYONE),
+  namedSource(ACCOUNT_KIND, MONEY_TAKERS),
   {
     type: 'day',
     roles: EVERYONE,
@@ -60,7 +60,7 @@ const SOURCES = [
     atFirstLoad: (rows, { today }) => rows.where('period', '>=', shiftDay(today, -1)),
     toRecord: ({ period, total, count }) => ({ id: period, total, count }),
   },
-  namedSource(PRODUCT, GOODS_HANDLERS),
+  namedSource(PRODUCT_KIND, GOODS_HANDLERS),
   {
     type: 'stock',
     roles: GOODS_HANDLERS,
@@ -76,7 +76,7 @@ const SOURCES = [
     rows: unremoved('serials'),
     toRecord: (row, { now }) => toSerial(row, now),
   },
-  namedSource(CUSTOMER, SELLERS),
+  namedSource(CUSTOMER_KIND, SELLERS),
   {
     type: 'contract',
     roles: EVERYONE,
@@ -89,7 +89,7 @@ const SOURCES = [
         ? toContract(row, today)
         : { id: row.id, nextDueDate: row.nextDueDate },
   },
-  namedSource(SUPPLIER, STOCK_KEEPERS),
+  namedSource(SUPPLIER_KIND, STOCK_KEEPERS),
   { type: 'review', roles: OWNER, key: ['reviews.id'], rows: openReviewRows, toRecord: toReview },
 ];
 

@@ -1,7 +1,7 @@
 import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
 import { createAttemptLimiter } from '../access/attemptLimiter.js';
 import { EVERYONE } from '../access/permissions.js';
-import { authenticate, signIn, signOut } from '../access/sessions.js';
+import { employeeOfToken, signIn, signOut } from '../access/sessions.js';
 import { parseInput } from '../commands/parseInput.js';
 import { runRoute } from '../commands/runRoute.js';
 import { hasCompany } from '../companies/companies.js';
@@ -67,7 +67,7 @@ export const apiRoutes = async (app, { services }) => {
   // Before the body is read, so that a stranger cannot make the server parse anything.
   const identify = async request => {
     const token = BEARER.exec(request.headers.authorization)?.[1] ?? '';
-    request.actor = await authenticate(services, token, error => logFailure(request, error));
+    request.actor = await employeeOfToken(services, token, error => logFailure(request, error));
   };
 
   const addRoute = (route, handler) =>

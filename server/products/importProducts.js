@@ -2,7 +2,7 @@ import { invalidField } from '../../domain/errors.js';
 import { createNamed } from '../records/namedRecords.js';
 import { markUsed, referTo } from '../records/referTo.js';
 import { moveStock } from '../stock/stockLedger.js';
-import { PRODUCT } from './productKind.js';
+import { PRODUCT_KIND } from './productKind.js';
 import { checkQuantity, forEachLine } from './productLines.js';
 
 const openStock = async (context, product, qty, warehouseId) => {
@@ -24,7 +24,7 @@ const openStock = async (context, product, qty, warehouseId) => {
 export const importProducts = async (context, { warehouseId, products }) => {
   if (warehouseId) await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   await forEachLine(products, async ({ qty, ...fields }) => {
-    const product = await createNamed(context, PRODUCT, fields);
+    const product = await createNamed(context, PRODUCT_KIND, fields);
     if (qty) await openStock(context, product, qty, warehouseId);
   });
   return { count: products.length };

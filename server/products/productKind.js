@@ -68,7 +68,7 @@ const countingColumns = async ({ store }, body, before) => {
   return { unit, serialTracked };
 };
 
-export const PRODUCT = {
+export const PRODUCT_KIND = {
   type: 'product',
   defaults: { unit: 'pcs', serialTracked: 0 },
   toRecord: toProduct,

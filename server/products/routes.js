@@ -11,10 +11,10 @@ import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { nameKeyOf } from '../records/namedRecords.js';
 import { whereGiven } from '../storage/store.js';
 import { importProducts } from './importProducts.js';
-import { PRODUCT } from './productKind.js';
+import { PRODUCT_KIND } from './productKind.js';
 
 export const PRODUCT_ROUTES = [
-  ...namedRecordRoutes(PRODUCT, {
+  ...namedRecordRoutes(PRODUCT_KIND, {
     readers: GOODS_HANDLERS,
     editors: STOCK_KEEPERS,
     schema: productSchema,

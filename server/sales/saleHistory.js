@@ -7,7 +7,7 @@ import { numberIn } from '../records/numberIn.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { saleKeysFor } from './saleKeys.js';
-import { ALL_TIME, TOTAL_FIGURES, figuresOf } from './saleTotals.js';
+import { ALL_TIME, TOTAL_FIGURES, allTimeOf, figuresOf } from './saleTotals.js';
 
 const numbersMatching = async (context, text) => {
   const { store } = context;
@@ -46,19 +46,23 @@ export const listSales = async (context, query) =>
     toRecord: storedRecord,
   });
 
-const keptFigures = ({ store }, { from, to, sellerId, payType }) =>
+const keptFigures = ({ store }, { from, to, sellerId, customerId, payType }) =>
   store
     .from('saleTotals')
     .select('accountId')
     .select(eb => TOTAL_FIGURES.map(name => eb.fn.sum(name).as(name)))
     .$call(whereGiven({ sellerId, payType }))
     .where(eb =>
-      from || to ? eb.between('period', from ?? '0', to ?? '9') : eb('period', '=', ALL_TIME)
+      from || to
+        ? eb.between('period', from ?? '0', to ?? '9')
+        : eb('period', '=', customerId ? allTimeOf(customerId) : ALL_TIME)
     )
     .groupBy('accountId')
     .execute();
 
-// No sums are kept for one customer or one search, whose sales are few.
+// No sums are kept for a search, or for one customer's days.
+const hasKeptSums = ({ q, customerId, from, to }) => !q && !(customerId && (from || to));
+
 const summedFigures = async (context, query) =>
   (await (await matchingSales(context, query)).execute())
     .map(storedRecord)
@@ -69,7 +73,7 @@ const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 
 /** The totals of the unvoided sales that a filter keeps: sold, and collected by account. */
 export const totalSales = async (context, query) => {
-  const rows = await (query.customerId || query.q ? summedFigures : keptFigures)(context, query);
+  const rows = await (hasKeptSums(query) ? keptFigures : summedFigures)(context, query);
   const accounts = await context.store
     .from('accounts')
     .select(['id as accountId', 'name as accountName', 'currency'])

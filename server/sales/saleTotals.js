@@ -2,10 +2,13 @@ import { businessDay } from '../../domain/businessDay.js';
 import { precompiled } from '../storage/store.js';
 import { entriesOfSale } from './saleMoney.js';
 
-// Sums are kept for each business day, and for all time, so that no total reads the sales.
+// Sums are kept for each business day and for all time, so that a total need not read the sales.
 
 /** The `period` of the sums over every day. It sorts after any date. */
 export const ALL_TIME = 'all';
+
+/** The `period` of one customer's sums over every day. */
+export const allTimeOf = customerId => `${ALL_TIME}:${customerId}`;
 
 export const TOTAL_KEYS = ['period', 'sellerId', 'payType', 'accountId'];
 export const TOTAL_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected'];
@@ -43,7 +46,11 @@ export const figuresOf = sale => {
 };
 
 /** The periods whose sums count a sale. */
-export const periodsOf = sale => [businessDay(sale.at), ALL_TIME];
+export const periodsOf = ({ at, customerId }) => [
+  businessDay(at),
+  ALL_TIME,
+  ...(customerId ? [allTimeOf(customerId)] : []),
+];
 
 /** Adds a sale to the sums, or with a `sign` of -1 takes it out. */
 export const countSale = async (context, sale, sign) => {

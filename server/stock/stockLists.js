@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { fromThousandths } from '../../domain/quantity.js';
 import { toInstant } from '../storage/columns.js';
 import { readPage } from '../storage/paging.js';
-import { joinById, whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/store.js';
 
 const RECENT_MOVEMENTS = 1000;
 const BEST_SELLER_COUNT = 20;
@@ -62,19 +62,35 @@ const toMovement = row => ({
   byName: row.byName,
 });
 
+// Not a join: with one, SQLite reads all of a product's movements before it takes a page of them.
+const lookUp = (store, table, column, idColumn) =>
+  store.from(table).select(column).whereRef(`${table}.id`, '=', `movements.${idColumn}`);
+
+/** Conditions that keep the same movements, but let an index find them. */
+const indexHints =
+  (store, { productId, warehouseId, type }) =>
+  rows => {
+    // The indexes on type leave sales out, and serve only a query that says so too.
+    if (type && type !== 'sale') return rows.where('type', '<>', sql.lit('sale'));
+    // A product's index has a run for each warehouse. Once they are named, only their ends are read.
+    return productId && !warehouseId
+      ? rows.where('warehouseId', 'in', store.from('warehouses').select('id'))
+      : rows;
+  };
+
 export const listMovements = ({ store }, { productId, warehouseId, type, ...page }) =>
   readPage(
     store
       .from('movements')
-      .$call(joinById('products', 'movements.productId'))
-      .$call(joinById('warehouses', 'movements.warehouseId'))
-      .$call(joinById('employees', 'movements.by'))
-      .selectAll('movements')
-      .select(['products.name as productName', 'unit', 'warehouses.name as warehouseName'])
-      .select('employees.name as byName')
-      .$call(whereGiven({ productId, 'movements.warehouseId': warehouseId, type }))
-      // The index on type leaves sales out, and serves only a query that says so too.
-      .$if(Boolean(type) && type !== 'sale', rows => rows.where('type', '<>', sql.lit('sale'))),
+      .selectAll()
+      .select([
+        lookUp(store, 'products', 'name', 'productId').as('productName'),
+        lookUp(store, 'products', 'unit', 'productId').as('unit'),
+        lookUp(store, 'warehouses', 'name', 'warehouseId').as('warehouseName'),
+        lookUp(store, 'employees', 'name', 'by').as('byName'),
+      ])
+      .$call(whereGiven({ productId, warehouseId, type }))
+      .$call(indexHints(store, { productId, warehouseId, type })),
     page,
     { order: ['seq', 'n'], direction: 'desc', toRecord: toMovement }
   );

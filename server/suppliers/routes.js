@@ -1,9 +1,9 @@
 import { supplierChangesSchema, supplierSchema } from '../../domain/schemas/setup.js';
 import { STOCK_KEEPERS } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
-import { SUPPLIER } from './supplierKind.js';
+import { SUPPLIER_KIND } from './supplierKind.js';
 
-export const SUPPLIER_ROUTES = namedRecordRoutes(SUPPLIER, {
+export const SUPPLIER_ROUTES = namedRecordRoutes(SUPPLIER_KIND, {
   readers: STOCK_KEEPERS,
   editors: STOCK_KEEPERS,
   schema: supplierSchema,

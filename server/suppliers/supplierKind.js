@@ -1,6 +1,6 @@
 import { inUse } from '../records/findRecord.js';
 
-export const SUPPLIER = {
+export const SUPPLIER_KIND = {
   type: 'supplier',
   defaults: { phone: null, balance: 0 },
   toRecord: ({ id, name, phone, balance, archived }) => ({

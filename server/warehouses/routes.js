@@ -1,9 +1,9 @@
 import { warehouseChangesSchema, warehouseSchema } from '../../domain/schemas/setup.js';
 import { EVERYONE, OWNER } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
-import { WAREHOUSE } from './warehouseKind.js';
+import { WAREHOUSE_KIND } from './warehouseKind.js';
 
-export const WAREHOUSE_ROUTES = namedRecordRoutes(WAREHOUSE, {
+export const WAREHOUSE_ROUTES = namedRecordRoutes(WAREHOUSE_KIND, {
   readers: EVERYONE,
   editors: OWNER,
   schema: warehouseSchema,

@@ -1,6 +1,7 @@
 import { inUse } from '../records/findRecord.js';
 
-const checkArchivable = async ({ store }, { id, name }) => {
+const checkArchivable = async ({ store }, { id, name, used }) => {
+  if (!used) return;
   const stocked = store.from('stock').select('qty').where('warehouseId', '=', id);
   if (await stocked.where('qty', '>', 0).limit(1).executeTakeFirst()) {
     throw inUse(`${name} still holds stock`, { reason: 'holdsStock' });
@@ -12,7 +13,7 @@ const checkArchivable = async ({ store }, { id, name }) => {
   }
 };
 
-export const WAREHOUSE = {
+export const WAREHOUSE_KIND = {
   type: 'warehouse',
   toRecord: ({ id, name, archived }) => ({ id, name, active: !archived }),
   checkArchivable,

@@ -77,9 +77,12 @@ test('each filter and search seeks its own index, on the first page and the next
     ['/sales', { q: 'K7M2QXA', from }, /^SEARCH sales .*number=\?\)/],
     ['/sales/totals', { from, sellerId }, /period>/],
     ['/sales/totals', {}, /period=/],
+    ['/sales/totals', { customerId }, /period=/],
     ['/movements', { type: 'receipt' }, /type=\?/],
     ['/movements', { warehouseId }, /warehouseId=\?/],
-    ['/movements', { warehouseId, type: 'receipt' }, /type=\?/],
+    ['/movements', { warehouseId, type: 'receipt' }, /warehouseId=\? AND type=\?/],
+    ['/movements', { productId }, /productId=\? AND warehouseId=\?/],
+    ['/movements', { productId, type: 'void' }, /productId=\? AND type=\?/],
     ['/movements', { productId, warehouseId, type: 'receipt' }, /productId=\?/],
     ['/stock', {}, /products_tenant_nameKey/],
     ['/stock', { warehouseId }, /products_tenant_nameKey/],
@@ -119,4 +122,9 @@ test('a pull reads only what changed, and with nothing new only the head of the 
   const lines = [line(shop.kettle, 9, 120_000), shop.phoneLine('S1')];
   await shop.owner.post('/sales', shop.queued({ ...shop.installmentSale(shop.customer), lines }));
   expect(scansIn(await pull())).toEqual([]);
+});
+
+test('a list that has lost its index is seen as a scan', async () => {
+  shop.server.database.sqlite.exec('drop index "products_tenant_nameKey_id"');
+  expect(scansIn(await plansOf(() => shop.owner.get('/products')))).toHaveLength(1);
 });

@@ -67,6 +67,8 @@ test('totals keep sold apart from collected, and leave the voided sale out', asy
   expect(amountsOf(today)).toEqual({ 'Cash-UZS': 20_000 });
 
   expect(await totals({ customerId: customer.id })).toEqual(today);
+  expect(await totals({ customerId: customer.id, from: '2027-03-10' })).toEqual(today);
+  expect((await totals({ customerId: customer.id, to: '2027-03-09' })).count).toBe(0);
   expect(await totals({ to: '2027-03-09' })).toMatchObject({ count: 1, sold: 100_000 });
   expect(await totals({ q: '5' })).toMatchObject({ count: 0, sold: 0, accounts: [] });
 });

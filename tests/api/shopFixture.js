@@ -23,7 +23,7 @@ export const refusal = (status, code, details = {}) => ({
 export const invalid = field => refusal(400, 'invalid', { field });
 
 /** Every item of a list, through its pages. */
-export const everyItem = async (client, path, query = {}) => {
+const everyItem = async (client, path, query = {}) => {
   const items = [];
   let page = { next: '' };
   while (page.next !== null) {

@@ -105,6 +105,13 @@ test('movements are filtered by product, warehouse and type, newest first', asyn
   expect(await types({ productId: shop.kettle.id, limit: 1 })).toEqual(['sale', 'receipt']);
   expect(await types({ warehouseId: shop.warehouse.id, type: 'sale' })).toEqual(['sale']);
   expect(await types({ warehouseId: shop.branch.id })).toEqual([]);
+
+  const productId = shop.kettle.id;
+  const { id } = await shop.owner.post('/transfers', shop.transfer([{ productId, qty: 1 }]));
+  await shop.owner.post(`/transfers/${id}/accept`);
+  await adjust(shop.kettle, 9);
+  const inOrder = ['adjust', 'transfer_in', 'transfer_out', 'sale', 'receipt'];
+  expect(await types({ productId, limit: 2 })).toEqual(inOrder);
 });
 
 test('an import adds products with opening stock and no debt, or nothing at all', async () => {

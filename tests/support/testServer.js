@@ -9,12 +9,12 @@ import { PASSWORD, signInClient } from './apiClient.js';
 export { PASSWORD };
 
 /** Ten in the morning in Tashkent. */
-export const START_TIME = '2027-03-10T05:00:00.000Z';
+const START_TIME = '2027-03-10T05:00:00.000Z';
 
 const QUICK_PASSWORD_COST = 4;
 
 /** A clock that moves only when it is told to. */
-export const createTestClock = start => {
+const createTestClock = start => {
   let now = new Date(start).getTime();
   return {
     now: () => now,
@@ -34,7 +34,7 @@ const administer = async statement => {
 };
 
 /** An empty place for `openDatabase`: in memory, or on PostgreSQL if TEST_DATABASE_URL is set. */
-export const scratchPlace = async () => {
+const scratchPlace = async () => {
   if (!process.env.TEST_DATABASE_URL) return { place: { memory: true }, drop: async () => {} };
   const name = `scratch_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);

@@ -71,9 +71,11 @@ const STOCK = {
     integer: ['seq', 'n', 'qtyDelta', 'at'],
     key: ['seq', 'n'],
     indexes: [
-      index('productId', 'seq', 'n'),
+      index('productId', 'warehouseId', 'seq', 'n'),
       index('warehouseId', 'seq', 'n'),
       { ...index('type', 'seq', 'n'), where: `type <> 'sale'` },
+      { ...index('productId', 'type', 'seq', 'n'), where: `type <> 'sale'` },
+      { ...index('warehouseId', 'type', 'seq', 'n'), where: `type <> 'sale'` },
     ],
   }),
   serials: companyTable({
