@@ -5,8 +5,8 @@ import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { RuleError } from '../../domain/errors.js';
 import { buildServer } from '../http/buildServer.js';
+import { whenToldToStop } from './whenToldToStop.js';
 
-const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
 const SLOW_CLIENT_MS = 20_000;
 
 const readCertificate = ({ tlsCert, tlsKey }) => {
@@ -59,17 +59,13 @@ const addressLines = ({ address, port }, https) => {
   ];
 };
 
-// The handlers stay, because npm and a terminal both pass one Ctrl+C on.
-const stopSignal = () =>
-  new Promise(stop => STOP_SIGNALS.forEach(signal => process.on(signal, stop)));
-
 /**
  * Serves until SIGTERM or SIGINT, then answers the requests in hand. Once the port is held,
  * `onListening` runs, and the lines that it resolves with are printed under the address.
  */
 export const listenUntilStopped = async (database, { host, port, server }, onListening) => {
   const app = await buildServer({ database, ...server });
-  const stopped = stopSignal();
+  const stopped = whenToldToStop();
   try {
     await app.listen({ host, port });
     const lines = await onListening();

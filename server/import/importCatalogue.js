@@ -1,13 +1,13 @@
 import { RuleError } from '../../domain/errors.js';
+import { MAX_IMPORTED_AT_ONCE } from '../../domain/schemas/catalogue.js';
+import { MAX_PAGE_SIZE } from '../../domain/schemas/fields.js';
 import { identityOf, nameIdentity, refusalOfRows } from './readCatalogue.js';
-
-const BATCH_SIZE = 500;
 
 const listAll = async (call, route) => {
   const items = [];
   let cursor;
   do {
-    const page = await call(route, { limit: BATCH_SIZE, cursor });
+    const page = await call(route, { limit: MAX_PAGE_SIZE, cursor });
     items.push(...page.items);
     cursor = page.next;
   } while (cursor);
@@ -52,8 +52,8 @@ const addNewEntries = async (call, entries, { warehouseName, onProgress }) => {
   const added = rows.filter(row => !row.existing);
   const needsWarehouse = warehouseName || added.some(row => row.qty > 0);
   const warehouse = needsWarehouse ? await findWarehouse(call, warehouseName) : null;
-  for (let done = 0; done < added.length; done += BATCH_SIZE) {
-    const batch = added.slice(done, done + BATCH_SIZE);
+  for (let done = 0; done < added.length; done += MAX_IMPORTED_AT_ONCE) {
+    const batch = added.slice(done, done + MAX_IMPORTED_AT_ONCE);
     await addBatch(call, batch, warehouse);
     onProgress(done + batch.length, added.length);
   }

@@ -27,6 +27,7 @@ const cleanEnvironment = () => ({
     Object.entries(process.env).filter(([name]) => !name.startsWith('STORE_WAREHOUSE_'))
   ),
   HOME: scratchFolder(),
+  npm_config_update_notifier: 'false',
 });
 
 const launch = (args, { input = '', env, cwd, command = [process.execPath, BIN] } = {}) => {

@@ -56,6 +56,12 @@ test('settings come from the environment, and a flag wins over it', async () => 
   expect(flagged.stdout).toContain(`Data: ${fromFlag}`);
 });
 
+test('stopping `npm start` stops the server under it', async () => {
+  const server = await startBin(['--data', scratchFolder()], { command: ['npm', 'start', '--'] });
+  await server.stop();
+  await expect(fetch(`${server.url}/api/v1/health`)).rejects.toThrow('fetch failed');
+});
+
 test('it serves HTTPS with a certificate and its key', async () => {
   const { cert, key, pem } = await certificate();
   const tls = ['--tls-cert', cert, '--tls-key', key];
