@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { Provider } from 'react-redux';
@@ -10,6 +11,7 @@ import { deviceLanguage } from './device/locale.js';
 import { keepLanguage } from './localization/keepLanguage.js';
 import { createTranslator } from './localization/translator.js';
 import { AppNavigation } from './navigation/AppNavigation.js';
+import { CrashPage } from './pages/CrashPage.js';
 import { OverlayLayer } from './widgets/overlay/OverlayLayer.js';
 import { OverlayProvider } from './widgets/overlay/OverlayProvider.js';
 
@@ -34,7 +36,9 @@ export const App = ({ adapters = deviceAdapters }) => {
         <I18nextProvider i18n={translator}>
           <OverlayProvider>
             <OverlayLayer>
-              <AppNavigation />
+              <ErrorBoundary FallbackComponent={CrashPage}>
+                <AppNavigation />
+              </ErrorBoundary>
             </OverlayLayer>
           </OverlayProvider>
         </I18nextProvider>

@@ -41,7 +41,8 @@ export const editCart = action => (dispatch, getState, services) => {
   }
   // These throw on an amount past the limit, or on dollars with no rate.
   convert(0, edited.currency, 'UZS', edited.rate);
-  viewPayment({ cart: edited, review: priceCart(edited) }, context);
+  priceCart({ ...edited, discountPct: 0 });
+  viewPayment(viewCart(edited, context), context);
   if (selectCart(getState()).rate !== cart.rate) dispatch(rateApplied(cart.rate));
   dispatch(action);
 };

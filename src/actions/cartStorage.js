@@ -3,11 +3,13 @@ import { selectSessionKey } from '../selectors/session.js';
 import { emptyCart } from '../till/cart.js';
 
 const CARTS_FORMAT = 1;
-const STORED_FIELDS = ['current', 'parked', 'lastAccountIds', 'warehouseId'];
+const STORED_FIELDS = ['tillId', 'current', 'parked', 'lastAccountIds', 'warehouseId'];
+
+const freshCarts = newId => ({ tillId: newId(), current: emptyCart(newId) });
 
 const readCarts = async (storage, key, { outbox, newId }) => {
   const text = await storage.getItem(key);
-  if (!text) return { current: emptyCart(newId) };
+  if (!text) return freshCarts(newId);
   const { format, current, parked, ...choices } = JSON.parse(text);
   if (format !== CARTS_FORMAT) throw new Error(`Carts are stored in format ${format}`);
   // Storing the sale's command is the one write that finishes a cart.
@@ -39,7 +41,7 @@ export const keepCarts = (store, services) => {
       loading.isWritable = true;
     } catch {
       // The till keeps selling, and what could not be read is not written over.
-      carts = { current: emptyCart(services.newId), isUnsaved: true };
+      carts = { ...freshCarts(services.newId), isUnsaved: true };
     }
     if (session === loading) store.dispatch(cartsLoaded(carts));
   };

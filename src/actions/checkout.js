@@ -14,6 +14,12 @@ const refusalOf = ({ code, message, details }, cart) => ({
   lineId: cart.lines[details?.line]?.id ?? null,
 });
 
+// By the account's own currency, or one dollar note would send the next so'm sale to the dollars.
+const accountsToRemember = ({ tenders: [tender], change }) => ({
+  ...(tender && { [tender.currency]: tender.accountId }),
+  ...(change?.currency === 'UZS' && { change: change.accountId }),
+});
+
 /**
  * Completes the cart in hand and resolves with its sale, whose `number` is null while it waits in the
  * queue; with null on a second tap. A refusal rejects and leaves the cart as it was.
@@ -29,8 +35,7 @@ export const completeSale = () => async (dispatch, getState, services) => {
   dispatch(completionStarted());
   try {
     const { record } = await dispatch(submitCommand(command));
-    const [tender] = command.preview.tenders;
-    const lastAccountIds = tender ? { [review.currency]: tender.accountId } : {};
+    const lastAccountIds = accountsToRemember(command.preview);
     dispatch(completionFinished({ clientId, next: emptyCart(services.newId), lastAccountIds }));
     return record ?? command.preview;
   } catch (error) {

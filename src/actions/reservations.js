@@ -18,6 +18,9 @@ export const keepReservations = (store, { client, clock, outbox, newId }) => {
   // One at a time, so that the release of a removed line cannot overtake its undo.
   let requests = Promise.resolve();
 
+  // All of a phone's carts hold as one, so a release that was lost never blocks its own next cart.
+  const holder = () => ({ clientId: newId(), cartId: lastCarts.tillId });
+
   const retryLater = (hold, step, delay) => {
     if (holds.get(hold.serialId) === hold)
       hold.timer = clock.setTimeout(() => enqueue(step, hold), delay);
@@ -28,8 +31,8 @@ export const keepReservations = (store, { client, clock, outbox, newId }) => {
   };
 
   const reserve = async hold => {
-    const { serialId, cartId } = hold;
-    const body = { clientId: newId(), cartId };
+    const { serialId } = hold;
+    const body = holder();
     const error = await client.request('POST', `/serials/${serialId}/reservation`, { body }).then(
       () => null,
       failure => failure
@@ -42,7 +45,7 @@ export const keepReservations = (store, { client, clock, outbox, newId }) => {
   };
 
   const release = async hold => {
-    const query = { clientId: newId(), cartId: hold.releasedFrom };
+    const query = holder();
     try {
       await client.request('DELETE', `/serials/${hold.serialId}/reservation`, { query });
     } catch (error) {
@@ -73,7 +76,7 @@ export const keepReservations = (store, { client, clock, outbox, newId }) => {
     for (const { serialId, cartId } of [...holds.values()]) {
       if (!cartId || wanted.has(serialId)) continue;
       if (outbox.has(cartId)) forget(serialId);
-      else begin(release, { serialId, releasedFrom: cartId });
+      else begin(release, { serialId });
     }
     for (const [serialId, cartId] of wanted) {
       if (holds.get(serialId)?.cartId !== cartId) begin(reserve, { serialId, cartId });

@@ -3,6 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { cartReducer, isCartEdit } from './cart.js';
 
 const UNLOADED = {
+  tillId: null,
   current: null,
   parked: [],
   lastAccountIds: {},

@@ -19,18 +19,28 @@ const unitProblem = (line, cart, context) => {
   return serialProblem(serial, cart.warehouseId, context) ?? line.reservationRefusal;
 };
 
-// The new price needs a rate that the cart may not have; the notice then asks to apply the change.
-const canPrice = (product, currency, rate) => rate || product.priceCurrency === currency;
+const checkPrice = (product, price, terms) => {
+  try {
+    const minimum = listPrice(product, 'minPrice', terms.currency, terms.rate);
+    return { minimum, priceRefusal: priceProblem(product, price, terms) };
+  } catch (error) {
+    // The product's new price needs a rate that the cart lacks, or converts past the limit.
+    if (error instanceof RuleError) return { minimum: null, priceRefusal: error };
+    throw error;
+  }
+};
 
 const reviewRow = (row, cart, currency, context) => {
   const { line, price } = row;
   const product = context.shop.get('product', line.productId);
   if (!product || product.deleted) {
-    return { ...row, problem: new RuleError('product_gone', 'The product is no longer sold') };
+    return {
+      ...row,
+      minimum: null,
+      problem: new RuleError('product_gone', 'The product is no longer sold'),
+    };
   }
-  const priceRefusal = canPrice(product, currency, cart.rate)
-    ? priceProblem(product, price, { ...cart, currency })
-    : new RuleError('price_changed', 'The price has changed');
+  const { minimum, priceRefusal } = checkPrice(product, price, { ...cart, currency });
   const isOverride =
     priceRefusal?.code === 'below_min_price' &&
     context.employee.role === 'owner' &&
@@ -39,6 +49,7 @@ const reviewRow = (row, cart, currency, context) => {
   return {
     ...row,
     product,
+    minimum,
     isOverride,
     newPrices: hasNewPrices ? pricesOf(product) : null,
     listedPrice: listPrice(line.prices, 'salePrice', currency, cart.rate),

@@ -6,6 +6,9 @@ const HOLD_MS = 1200;
 /** A box's other labels often come into focus first, so an unknown code waits for a known one. */
 const UNKNOWN_WAIT_MS = 400;
 
+/** Only time that the camera watched counts: a pause or a stall says nothing of what is in view. */
+const LONGEST_FRAME_MS = 300;
+
 const targetOf = ({ scan, found }) => {
   if (!found) return `unknown:${scan.text}`;
   return found.serial ? `serial:${found.serial.id}` : `product:${found.product.id}`;
@@ -19,15 +22,19 @@ const targetOf = ({ scan, found }) => {
 export const createFrameFilter = findCode => {
   const inView = new Map();
   let knownSeenAt = -Infinity;
+  let lastFrameAt = -Infinity;
+  let now = 0;
 
-  const see = (target, now) => {
+  const see = target => {
     const sighting = inView.get(target) ?? { since: now, isReported: false };
     sighting.lastAt = now;
     inView.set(target, sighting);
     return sighting;
   };
 
-  return (codes, now) => {
+  return (codes, at) => {
+    now += Math.min(Math.abs(at - lastFrameAt), LONGEST_FRAME_MS);
+    lastFrameAt = at;
     for (const [target, { lastAt }] of inView) if (now - lastAt > HOLD_MS) inView.delete(target);
     const reads = codes
       .map(({ value, format }) => readScan(value, format))
@@ -36,11 +43,11 @@ export const createFrameFilter = findCode => {
 
     for (const { found } of reads) {
       if (found) knownSeenAt = now;
-      if (found?.serial) see(`product:${found.product.id}`, now).isReported = true;
+      if (found?.serial) see(`product:${found.product.id}`).isReported = true;
     }
 
     return reads.filter(read => {
-      const sighting = see(targetOf(read), now);
+      const sighting = see(targetOf(read));
       const mayBeOfAKnownBox =
         now - knownSeenAt <= HOLD_MS || now - sighting.since < UNKNOWN_WAIT_MS;
       if (sighting.isReported || (!read.found && mayBeOfAKnownBox)) return false;

@@ -23,21 +23,17 @@ export const quickAmounts = (due, currency) => {
 export const usableAccounts = (accounts, rate) =>
   accounts.filter(account => rate || account.currency === 'UZS');
 
-const accountFinder =
-  (accounts, lastAccountIds) =>
-  (currency, ...preferredIds) =>
-    [...preferredIds, lastAccountIds[currency]]
-      .map(id => accounts.find(account => account.id === id))
-      .find(Boolean) ??
-    accounts.find(account => account.currency === currency) ??
-    accounts[0];
+const findAccount = (accounts, currency, preferredIds) =>
+  preferredIds.map(id => accounts.find(account => account.id === id)).find(Boolean) ??
+  accounts.find(account => account.currency === currency) ??
+  accounts[0];
 
 const asEntry = ({ account, amount }) => ({ currency: account.currency, amount: amount ?? 0 });
 
 // In a cash sale, the last tender that is left blank takes whatever the others leave unpaid.
-const planTenders = (cart, owed, findAccount) => {
+const planTenders = (cart, owed, accountFor) => {
   const drafts = (cart.payment.tenders ?? [{}]).map(({ accountId, amount }) => {
-    const account = findAccount(owed.currency, accountId);
+    const account = accountFor(owed.currency, accountId);
     // An amount typed for an account that has since gone may be in another currency.
     return { account, amount: account.id === accountId ? amount : null };
   });
@@ -55,11 +51,15 @@ const planTenders = (cart, owed, findAccount) => {
   });
 };
 
-const planChange = (cart, overUzs, tenders, accounts, findAccount) => {
-  const somAccountIds = [...tenders.map(tender => tender.account), findAccount('UZS'), ...accounts]
-    .filter(account => account.currency === 'UZS')
-    .map(account => account.id);
-  const account = findAccount('UZS', cart.payment.changeAccountId, ...somAccountIds);
+// Change for dollars or a split comes from the drawer: the last account used may be a card's.
+const planChange = (cart, overUzs, tenders, { accounts, lastAccountIds }) => {
+  const givenInto =
+    tenders.length === 1 && tenders[0].account.currency === 'UZS' && tenders[0].account.id;
+  const account = findAccount(accounts, 'UZS', [
+    cart.payment.changeAccountId,
+    givenInto,
+    lastAccountIds.change,
+  ]);
   return { account, amount: convert(overUzs, 'UZS', account.currency, cart.rate) };
 };
 
@@ -68,20 +68,21 @@ const planChange = (cart, overUzs, tenders, accounts, findAccount) => {
  * `account` of an installment, or else the `tenders`, the `change` and the so'm left on `credit`.
  */
 export const planPayment = (cart, priced, { accounts, lastAccountIds, today }) => {
-  const findAccount = accountFinder(accounts, lastAccountIds);
+  const accountFor = (currency, id) =>
+    findAccount(accounts, currency, [id, lastAccountIds[currency]]);
   if (cart.payType === 'installment') {
-    const { downPayment, months = DEFAULT_MONTHS, startDate = today, accountId } = cart.payment;
+    const { downPayment, months, startDate = today, accountId } = cart.payment;
     return {
-      terms: { downPayment: downPayment ?? 0, months, startDate },
-      account: findAccount('UZS', accountId),
+      terms: { downPayment: downPayment ?? 0, months: months ?? DEFAULT_MONTHS, startDate },
+      account: accountFor('UZS', accountId),
     };
   }
   const owed = { total: priced.total, currency: priced.currency, rate: cart.rate };
-  const tenders = accounts.length > 0 ? planTenders(cart, owed, findAccount) : [];
+  const tenders = accounts.length > 0 ? planTenders(cart, owed, accountFor) : [];
   const unpaid = unpaidUzs(owed, tenders.filter(tender => tender.amount > 0).map(asEntry));
   return {
     tenders,
-    change: unpaid < 0 ? planChange(cart, -unpaid, tenders, accounts, findAccount) : null,
+    change: unpaid < 0 ? planChange(cart, -unpaid, tenders, { accounts, lastAccountIds }) : null,
     credit: Math.max(0, unpaid),
   };
 };

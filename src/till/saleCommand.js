@@ -2,6 +2,7 @@ import { RuleError } from '../../domain/errors.js';
 import { referenceOf } from '../../domain/saleReference.js';
 import { saleConverts } from '../../domain/saleRules.js';
 import { settleSale } from '../../domain/settlement.js';
+import { isScannedAmount } from './scannedAmount.js';
 
 const asTender = ({ account, amount }) => ({ accountId: account.id, amount });
 
@@ -89,6 +90,13 @@ export const saleCommand = (cart, review, plan, context) => {
   if (review.rows.length === 0) throw new RuleError('cart_empty', 'The cart is empty');
   if (review.blockedRow) throw review.blockedRow.problem;
   checkCustomer(shop.get('customer', cart.customerId), cart, plan);
+  if (
+    plan.tenders?.some(
+      ({ typed, account }) => typed && isScannedAmount(shop, typed, account.currency)
+    )
+  ) {
+    throw new RuleError('scanned_amount', 'That is a barcode, not an amount');
+  }
   const body = requestBody(cart, review, plan);
   const settlement = settleSale(body, accountId => shop.get('account', accountId).currency);
   const products = review.rows.map(row => row.product);

@@ -10,6 +10,7 @@ import {
   startSampleShop,
   type,
 } from '../support/renderApp.js';
+import { createGate } from '../sync/shopFloor.js';
 
 const KETTLE = { value: '4780000123454', format: 'ean-13' };
 const PHONE = { value: '4780000999998', format: 'ean-13' };
@@ -114,4 +115,44 @@ test('the total bar gives way to a keyboard, but not to the empty one of a scann
   expect(screen.getByRole('button', { name: 'Pay' })).toBeTruthy();
   await showKeyboard(300);
   expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+});
+
+test('a typed quantity counts when the keyboard goes, and a burst of keys is read whole', async () => {
+  await openTill();
+  await submit(SEARCH, KETTLE.value);
+  await type('Quantity of Kettle', '3');
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByLabelText(/^Total: 300\s000/)).toBeTruthy();
+
+  await type('Quantity of Kettle', '4780');
+  const { onChangeText, onSubmitEditing } = screen.getByLabelText('Quantity of Kettle').props;
+  await act(async () => {
+    onChangeText(KETTLE.value);
+    onSubmitEditing();
+  });
+  expect(quantityOf('Kettle')).toBe('4');
+});
+
+test('the price sheet closes when its product is archived, and the line says why', async () => {
+  await openTill();
+  await submit(SEARCH, KETTLE.value);
+  await press(/^Price of Kettle/);
+  await shop.owner.patch(`/products/${shop.kettle.id}`, { deleted: true });
+  await setAppState('background');
+  await setAppState('active');
+  expect(await screen.findByText('This product is no longer sold')).toBeTruthy();
+  expect(screen.queryByText('Minimum')).toBeNull();
+});
+
+test('the payment page stays until the server has answered', async () => {
+  await openTill();
+  await submit(SEARCH, KETTLE.value);
+  await press('Pay');
+  const gate = createGate();
+  shop.standIn.set({ delay: gate.promise });
+  await press('Complete');
+  await press('Back');
+  expect(screen.getByLabelText('Handed over')).toBeTruthy();
+  await act(async () => gate.open());
+  expect(await screen.findByText('Sale completed')).toBeTruthy();
 });

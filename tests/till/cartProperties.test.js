@@ -69,6 +69,7 @@ const tillOf = ([goods, rateHundredths, edits]) => {
     get: (type, id) => tables[type].find(record => record.id === id),
     company: () => ({ usdRate: rate }),
     stock: () => 100,
+    findCode: () => null,
   };
   const additions = products.map(product =>
     unitAdded({ line: lineFor(product), warehouseId: 'shop', rate })

@@ -31,7 +31,14 @@ const held = (from, to, ...codes) =>
 
 test('a code held in view counts once, and again after it has been away', () => {
   expect(scansOf(held(0, 10_000, KETTLE))).toEqual(['kettle']);
-  expect(scansOf([...held(0, 1000, KETTLE), [3000, KETTLE]])).toEqual(['kettle', 'kettle']);
+  expect(scansOf([...held(0, 1000, KETTLE), ...held(1000, 3000), [3000, KETTLE]])).toEqual([
+    'kettle',
+    'kettle',
+  ]);
+});
+
+test('a code that stayed in view while the camera rested does not count again', () => {
+  expect(scansOf([...held(0, 500, KETTLE), ...held(60_000, 61_000, KETTLE)])).toEqual(['kettle']);
 });
 
 test('a misread is neither a scan nor an unknown code', () => {

@@ -1,17 +1,28 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { completeSale } from '../../actions/checkout.js';
+import { selectIsCompleting } from '../../selectors/carts.js';
 import { useTill } from '../sale/useTill.js';
 import { Checkout } from './Checkout.js';
 
 /** Takes payment for the cart in hand, and leads to its receipt. */
 export const CheckoutPage = ({ navigation }) => {
   const dispatch = useDispatch();
+  const store = useStore();
   const liveTill = useTill();
   // Held still from the tap on, or the page would show the emptied cart before the receipt.
   const [sentTill, setSentTill] = useState(null);
+
+  // The answer, a receipt or a refusal, must have this page to come back to.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (selectIsCompleting(store.getState())) event.preventDefault();
+      }),
+    [navigation, store]
+  );
 
   const complete = async () => {
     Keyboard.dismiss();

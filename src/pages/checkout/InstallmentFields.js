@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { plannedSchedule } from '../../../domain/contracts.js';
 import { MAX_MONTHS } from '../../../domain/limits.js';
 import { convert } from '../../../domain/money.js';
-import { AppText } from '../../widgets/AppText.js';
+import { readQuantity } from '../../../domain/typedNumbers.js';
+import { ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { AmountField } from '../../widgets/fields/AmountField.js';
 import { DateField } from '../../widgets/fields/DateField.js';
-import { QuantityStepper } from '../../widgets/QuantityStepper.js';
+import { NumberField } from '../../widgets/fields/NumberField.js';
 import { ScheduleTable } from '../parts/ScheduleTable.js';
 import { useFormat } from '../parts/useFormat.js';
 import { AccountChips } from './AccountChips.js';
+
+const USUAL_TERMS = [3, 6, 9, 12].map(value => ({ value, label: String(value) }));
+
+const readMonths = text => {
+  const read = readQuantity(text, 'pcs');
+  return read.value > MAX_MONTHS ? { reason: 'tooLarge' } : read;
+};
 
 /** A contract's terms, with its goods at their installment prices and the schedule as it changes. */
 export const InstallmentFields = ({
@@ -24,6 +31,7 @@ export const InstallmentFields = ({
   const { t } = useTranslation('sale');
   const format = useFormat();
   const { downPayment } = terms;
+  const setMonths = (months, problem) => onEdit({ months }, { field: 'months', problem });
   const isFinanced = downPayment < review.total;
 
   return (
@@ -53,15 +61,21 @@ export const InstallmentFields = ({
             strong
           />
         )}
-        <View style={styles.months}>
-          <AppText>{t('installment.months')}</AppText>
-          <QuantityStepper
-            label={t('installment.months')}
-            value={terms.months}
-            max={MAX_MONTHS}
-            onChange={months => onEdit({ months })}
-          />
-        </View>
+        <NumberField
+          label={t('installment.months')}
+          read={readMonths}
+          show={String}
+          value={cart.payment.months}
+          placeholder={String(terms.months)}
+          hint={t('installment.monthsRange', { most: MAX_MONTHS })}
+          onChange={setMonths}
+        />
+        <ChoiceChips
+          label={t('installment.usualTerms')}
+          options={USUAL_TERMS}
+          value={terms.months}
+          onChange={months => setMonths(months)}
+        />
         <DateField
           label={t('installment.startDate')}
           value={terms.startDate}
@@ -91,12 +105,3 @@ export const InstallmentFields = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  months: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

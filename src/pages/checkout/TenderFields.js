@@ -48,6 +48,8 @@ const Tender = ({ tender, title, accounts, isCash, onChange, onRemove }) => {
     >
       {isCash && accountChips}
       <AmountField
+        // Choosing an account lifts the block on unreadable text, so the text goes with it.
+        key={account.id}
         label={isCash ? t('pay.handedOver') : t('pay.paidNow')}
         currency={currency}
         value={typed}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { isTextFocused } from '../../device/textFocus.js';
@@ -12,6 +12,8 @@ const REFOCUS_MS = 250;
  */
 export const KeyboardScanner = ({ onScan }) => {
   const input = useRef(null);
+  // Controlled, as a phone ignores `clear()` when the last key and Enter arrive together.
+  const [typed, setTyped] = useState('');
   const isPageInView = useIsFocused();
 
   useEffect(() => {
@@ -28,7 +30,7 @@ export const KeyboardScanner = ({ onScan }) => {
   }, [isPageInView]);
 
   const submit = ({ nativeEvent }) => {
-    input.current.clear();
+    setTyped('');
     onScan(nativeEvent.text);
   };
 
@@ -44,6 +46,8 @@ export const KeyboardScanner = ({ onScan }) => {
       autoCorrect={false}
       blurOnSubmit={false}
       caretHidden
+      value={typed}
+      onChangeText={setTyped}
       onSubmitEditing={submit}
       style={styles.unseen}
     />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { listPrice } from '../../../domain/pricing.js';
 import { editCart, setLinePrice } from '../../actions/cart.js';
 import { priceTyped } from '../../reducers/cart.js';
+import { isScannedAmount } from '../../till/scannedAmount.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DeclaredForm } from '../../widgets/form/DeclaredForm.js';
@@ -12,17 +12,16 @@ import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
-/** Edits one line's price, with the minimum in view. `isCode(text)` tells a scanner's typing. */
-export const PriceSheet = ({ row, till: { cart, context }, isCode, onClose }) => {
+/** Edits one line's price, with the minimum in view. */
+export const PriceSheet = ({ row, till: { cart, context }, onClose }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const format = useFormat();
   const errorText = useTillErrorText();
-  const { line, product } = row;
-  const { currency, rate } = cart;
+  const { line, minimum } = row;
+  const { currency } = cart;
   const money = amount => format.money(amount, currency);
-  const minimum = listPrice(rate ? product : line.prices, 'minPrice', currency, rate);
 
   const confirmOverride = price =>
     confirm({
@@ -53,7 +52,7 @@ export const PriceSheet = ({ row, till: { cart, context }, isCode, onClose }) =>
     required: true,
     autoFocus: true,
     validate: price =>
-      isCode(String(currency === 'USD' ? price / 100 : price)) && t('price.isCode'),
+      isScannedAmount(context.shop, price, currency) && t('refusal.scanned_amount'),
   };
 
   return (

@@ -60,18 +60,24 @@ export const Till = ({ till, request }) => {
 
   const hasLines = cart.lines.length > 0;
   const isInstallment = cart.payType === 'installment';
+  const editedRow = review.rows.find(row => row.line.id === sheet?.lineId);
+  // The line may go, or its product be archived, while its price is being edited.
+  const isSheetStale = sheet?.name === 'price' && (editedRow?.minimum ?? null) === null;
+  if (isSheetStale) setSheet(null);
   const isCovered = Boolean(sheet || serialProduct);
   const warehouses = sellingWarehouses(context);
   const openSheet = useCallback(name => setSheet({ name }), []);
 
   const editPrice = useCallback(
-    ({ id, productId }) => {
-      if (isInstallment) toast(t('installment.fixedPrice'));
-      else if (shop.get('product', productId)?.deleted === false)
-        setSheet({ name: 'price', lineId: id });
-    },
-    [isInstallment, shop, toast, t]
+    ({ id }) =>
+      isInstallment ? toast(t('installment.fixedPrice')) : setSheet({ name: 'price', lineId: id }),
+    [isInstallment, toast, t]
   );
+
+  const openCamera = () => {
+    scanning.forgetFrames();
+    return camera.open();
+  };
 
   const pay = () => {
     Keyboard.dismiss();
@@ -106,7 +112,7 @@ export const Till = ({ till, request }) => {
           onOpen={openSheet}
         />
       )}
-      <TotalBar till={till} camera={camera} onPay={pay} />
+      <TotalBar till={till} onScan={camera.canScan && !camera.isOpen && openCamera} onPay={pay} />
     </>
   );
 
@@ -142,13 +148,8 @@ export const Till = ({ till, request }) => {
           onTyped={scanning.takeFromNumberField}
         />
       )}
-      {sheet && (
-        <TillSheet
-          sheet={sheet}
-          till={till}
-          lookUp={scanning.lookUp}
-          onClose={() => setSheet(null)}
-        />
+      {sheet && !isSheetStale && (
+        <TillSheet name={sheet.name} row={editedRow} till={till} onClose={() => setSheet(null)} />
       )}
       {serialProduct && (
         <SerialSheet

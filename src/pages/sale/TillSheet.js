@@ -9,22 +9,16 @@ import { DiscountSheet } from './DiscountSheet.js';
 import { ParkedSheet } from './ParkedSheet.js';
 import { PriceSheet } from './PriceSheet.js';
 
-const LONGEST_PLAIN_PRICE = 7;
-
-/** The sheet that is open over the till: `{ name }`, with `lineId` for a price. */
-export const TillSheet = ({ sheet: { name, lineId }, till, lookUp, onClose }) => {
+/** The sheet of this `name` over the till. The price sheet edits `row`. */
+export const TillSheet = ({ name, row, till, onClose }) => {
   const { t } = useTranslation('common');
   const dispatch = useDispatch();
-  const { cart, review, context } = till;
+  const { cart, context } = till;
 
   if (name === 'customer') return <CartCustomerSheet cart={cart} onClose={onClose} />;
   if (name === 'discount') return <DiscountSheet cart={cart} onClose={onClose} />;
   if (name === 'parked') return <ParkedSheet shop={context.shop} onClose={onClose} />;
-  if (name === 'price') {
-    const row = review.rows.find(each => each.line.id === lineId);
-    const isCode = text => text.length > LONGEST_PLAIN_PRICE && Boolean(lookUp(text).found);
-    return <PriceSheet row={row} till={till} isCode={isCode} onClose={onClose} />;
-  }
+  if (name === 'price') return <PriceSheet row={row} till={till} onClose={onClose} />;
 
   return (
     <PickerSheet

@@ -10,7 +10,7 @@ import { CartTotal } from './CartTotal.js';
 import { useCartActions } from './useCartActions.js';
 
 /** The foot of the till, under the thumb: currency, total, the camera and the way to payment. */
-export const TotalBar = ({ till, camera, onPay }) => {
+export const TotalBar = ({ till, onScan, onPay }) => {
   const { t } = useTranslation('sale');
   const { edit } = useCartActions();
   const { cart, review } = till;
@@ -32,12 +32,12 @@ export const TotalBar = ({ till, camera, onPay }) => {
         />
       </CartTotal>
       <View style={styles.buttons}>
-        {camera.canScan && !camera.isOpen && (
+        {onScan && (
           <ActionButton
             variant="outlined"
             icon="barcode-scan"
             label={t('camera.open')}
-            onPress={camera.open}
+            onPress={onScan}
             style={styles.button}
           />
         )}

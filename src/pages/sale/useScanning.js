@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { readScan } from '../../../domain/codes.js';
@@ -6,9 +6,7 @@ import { RuleError } from '../../../domain/errors.js';
 import { addToCart } from '../../actions/cart.js';
 import { haptics } from '../../device/haptics.js';
 import { createFrameFilter } from '../../till/frameFilter.js';
-
-/** The shortest code that a scanner is taken to have typed into a number field. */
-const SHORTEST_CODE = 8;
+import { SHORTEST_CODE } from '../../till/scannedAmount.js';
 
 /**
  * Every way that goods enter the cart. `miss` is the RuleError of the last try, if it added nothing;
@@ -18,7 +16,7 @@ export const useScanning = (shop, onAdded) => {
   const dispatch = useDispatch();
   const [miss, setMiss] = useState(null);
   const [serialProduct, setSerialProduct] = useState(null);
-  const filterFrame = useMemo(() => createFrameFilter(scan => shop.findCode(scan)), [shop]);
+  const filterFrame = useRef(null);
 
   const actions = useMemo(() => {
     const add = ({ product, serial }, { isFromCamera = false } = {}) => {
@@ -75,12 +73,17 @@ export const useScanning = (shop, onAdded) => {
       takeFromNumberField,
       takeText: text => text.trim() && take(lookUp(text)),
       takeFrame: codes => {
-        for (const read of filterFrame(codes, Date.now())) take(read, { isFromCamera: true });
+        for (const read of filterFrame.current(codes, Date.now()))
+          take(read, { isFromCamera: true });
+      },
+      /** Called as the camera opens, so that what it saw last time counts again. */
+      forgetFrames: () => {
+        filterFrame.current = createFrameFilter(scan => shop.findCode(scan));
       },
       askSerial: setSerialProduct,
       dismissMiss: () => setMiss(null),
     };
-  }, [dispatch, shop, filterFrame, onAdded]);
+  }, [dispatch, shop, onAdded]);
 
   return { ...actions, miss, serialProduct };
 };

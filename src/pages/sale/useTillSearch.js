@@ -1,5 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
+
+import { backButton } from '../../device/backButton.js';
 
 // One word with a digit in it, and longer than a model's name or an IMEI's last digits.
 const LOOKS_SCANNED = /^(?=.*\d)\S{8,}$/;
@@ -14,6 +17,8 @@ export const useTillSearch = (shop, { add, lookUp, takeText, dismissMiss }) => {
     setIsOpen(false);
     Keyboard.dismiss();
   }, []);
+
+  useFocusEffect(useCallback(() => (isOpen ? backButton.take(close) : undefined), [isOpen, close]));
 
   const pick = useCallback(
     offer => {

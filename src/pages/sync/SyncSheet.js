@@ -42,7 +42,7 @@ export const SyncSheet = ({ onClose }) => {
 
   return (
     <FullSheet dark title={t('title')} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <View style={styles.state}>
           <Glyph name={icon} size={72} color={PALETTE.accentOnCharcoal} />
           <AppText size="title" tone="white" bold align="center">

@@ -62,8 +62,10 @@ test('acceptance 6: 1,200,000 with 200,000 down over 3 months is 333,000, 333,00
   await till.pay('installment');
   await till.createCustomer({ name: 'Olim', phone: '90 123 45 67', address: 'Chilonzor 9' });
   await till.field('Down payment').fill('200 000');
+  await till.field('Months').fill('37');
+  await till.button('Complete').click();
+  await till.text('This number is too large').waitFor();
   await till.field('Months').fill('3');
-  await till.field('Months').press('Enter');
   await till.text("334 000 so'm").waitFor();
   expect(await till.complete()).toMatch(
     /1\. .* 333 000 so'm\n2\. .* 333 000 so'm\n3\. .* 334 000 so'm/
@@ -95,6 +97,8 @@ test('an amount that cannot be read is never taken for the exact total', async (
   await till.button('Complete').click();
   await till.text('Whole numbers only').waitFor();
   expect(await figures.sales()).toEqual([]);
+  await till.radio('Card-UZS').click();
+  expect(await till.field('Handed over').inputValue()).toBe('');
   await till.field('Handed over').fill('150.000');
   expect(await till.complete()).toContain("Change: 50 000 so'm");
 });

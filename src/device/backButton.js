@@ -1,0 +1,12 @@
+import { BackHandler } from 'react-native';
+
+export const backButton = {
+  /** Gives Android's Back to `onPress` in place of navigation. Returns an unsubscribe. */
+  take: onPress => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};
