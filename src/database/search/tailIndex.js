@@ -2,8 +2,11 @@ import { createBacklog } from './backlog.js';
 
 const TAIL = 4;
 
-/** Finds records by a whole code, or by its last four or more characters, without case. */
-export const createTailIndex = ({ onReady } = {}) => {
+/**
+ * Finds records by a whole code, or by its last four or more characters, without case. `codesOf`
+ * turns what is put into its codes, as part of the sliced work.
+ */
+export const createTailIndex = ({ onReady, codesOf = codes => codes } = {}) => {
   const codesById = new Map();
   const idsByTail = new Map();
 
@@ -18,9 +21,9 @@ export const createTailIndex = ({ onReady } = {}) => {
     codesById.delete(id);
   };
 
-  const list = (id, givenCodes) => {
+  const list = (id, entry) => {
     unlist(id);
-    const codes = givenCodes.map(code => code.toUpperCase());
+    const codes = codesOf(entry).map(code => code.toUpperCase());
     codesById.set(id, codes);
     for (const code of codes) {
       const tail = code.slice(-TAIL);
