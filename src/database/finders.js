@@ -10,7 +10,10 @@ const SLICE_MS = 10;
 
 const INDEXED = {
   product: { create: createWordIndex, entryOf: product => [product.searchKey] },
-  serial: { create: createTailIndex, entryOf: serial => [serial.codes.map(serialKey)] },
+  serial: {
+    create: options => createTailIndex({ ...options, codesOf: codes => codes.map(serialKey) }),
+    entryOf: serial => [serial.codes],
+  },
   customer: { create: createCustomerIndex, entryOf: each => [each.searchKey, each.phone] },
 };
 
