@@ -28,13 +28,27 @@ const findWarehouse = async (call, name) => {
   throw new RuleError('invalid', `${cause}. Give --warehouse one of: ${names}.`);
 };
 
-const knownProducts = async call =>
-  new Map(
-    (await listAll(call, 'GET /products')).flatMap(product => [
+/** Gives each entry the `existing` product that it is, if the shop has one. */
+const matchEntries = (entries, products) => {
+  const known = new Map(
+    products.flatMap(product => [
       [identityOf(product), product],
       [nameIdentity(product), product],
     ])
   );
+  // A file comes back with its barcodes filled in: those rows are the products that had none.
+  const uncoded = new Map(
+    products.filter(product => !product.barcode).map(product => [nameIdentity(product), product])
+  );
+  for (const { identity } of entries) uncoded.delete(identity);
+  return entries.map(entry => {
+    if (known.has(entry.identity)) return { ...entry, existing: known.get(entry.identity) };
+    const name = nameIdentity(entry.product);
+    const existing = uncoded.get(name);
+    uncoded.delete(name);
+    return { ...entry, existing, gainsBarcode: Boolean(existing) };
+  });
+};
 
 const addBatch = async (call, batch, warehouse) => {
   const products = batch.map(({ product, qty }) => ({ ...product, ...(qty > 0 && { qty }) }));
@@ -47,8 +61,10 @@ const addBatch = async (call, batch, warehouse) => {
 };
 
 const addNewEntries = async (call, entries, { warehouseName, onProgress }) => {
-  const known = await knownProducts(call);
-  const rows = entries.map(entry => ({ ...entry, existing: known.get(entry.identity) }));
+  const rows = matchEntries(entries, await listAll(call, 'GET /products'));
+  for (const { product, existing } of rows.filter(row => row.gainsBarcode)) {
+    await call('PATCH /products/:id', { barcode: product.barcode }, existing.id);
+  }
   const added = rows.filter(row => !row.existing);
   const needsWarehouse = warehouseName || added.some(row => row.qty > 0);
   const warehouse = needsWarehouse ? await findWarehouse(call, warehouseName) : null;
@@ -62,7 +78,8 @@ const addNewEntries = async (call, entries, { warehouseName, onProgress }) => {
 
 /**
  * Adds the entries that the shop lacks, with their opening stock, in one transaction. Resolves with
- * `{ rows, warehouse }`; a row's `existing` is the product that it matched and left as it was.
+ * `{ rows, warehouse }`; a row's `existing` is the product that it matched, whose prices and
+ * stock stay as they were.
  */
 export const importCatalogue = async (owner, entries, { dryRun, ...options }) => {
   if (owner.employee.role !== 'owner') {

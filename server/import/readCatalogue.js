@@ -9,6 +9,7 @@ import { readTables } from './readTables.js';
 const HEADER_WITHIN_ROWS = 50;
 const MAX_ROWS = 200_000;
 const FAULTS_SHOWN = 100;
+const LOWEST_USUAL_PRICE_UZS = 1000;
 
 const isTotalWord = vocabulary({ total: ['total', 'grand total', 'итого', 'всего', 'jami'] });
 
@@ -66,6 +67,18 @@ const skipReason = ({ cells }, header) => {
 
 const mayHaveLostZero = ({ barcode }) => barcode?.length === 11 && isGtin(`0${barcode}`);
 
+// A workbook shows 200 as $200.00 by its cell's format, which is not part of the value.
+const dollarNotes = entries => {
+  const cheap = entries.filter(
+    ({ product }) => product.priceCurrency === 'UZS' && product.salePrice < LOWEST_USUAL_PRICE_UZS
+  );
+  if (cheap.length === 0) return [];
+  return [
+    `Prices under ${LOWEST_USUAL_PRICE_UZS} so'm: ${cheap.length}, the first on line ${cheap[0].line}. ` +
+      "A cell's $ format is not read, so prices in dollars need a Currency column.",
+  ];
+};
+
 /** The refusal of a whole import for its `{ line, message }` faults. */
 export const refusalOfRows = faults => {
   const shown = faults
@@ -119,6 +132,7 @@ export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMa
     throw new RuleError('invalid', `The file has over ${MAX_ROWS} rows. Split it in parts.`);
   }
   const { entries, notes } = readEntries(rows, header, decimalMark);
+  if (table.sheet) notes.push(...dollarNotes(entries));
   if (header.ignored.length > 0) {
     notes.push(`These columns were not read: ${header.ignored.map(textOf).join(', ')}.`);
   }

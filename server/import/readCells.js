@@ -2,6 +2,7 @@ import { RuleError } from '../../domain/errors.js';
 import { readAmount, readQuantity } from '../../domain/typedNumbers.js';
 import { vocabulary } from './columns.js';
 import { splitCurrency } from './currencyMarks.js';
+import { splitUnit } from './unitMarks.js';
 
 const NUMBER_FAULTS = {
   empty: 'is missing',
@@ -64,7 +65,7 @@ export const readPriceCell = (cell, currency, decimalMark) =>
 export const readQuantityCell = (cell, unit, decimalMark) =>
   readNumber(
     cell,
-    numberText(cell.value),
+    splitUnit(numberText(cell.value)).rest,
     text => readQuantity(text, unit, { allowZero: true, fromFile: true }),
     { decimalMark, wholeOnly: `has decimals, but ${unit} are counted whole` }
   );

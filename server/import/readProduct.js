@@ -13,6 +13,7 @@ import {
   readQuantityCell,
   textOf,
 } from './readCells.js';
+import { splitUnit } from './unitMarks.js';
 
 const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
 
@@ -28,12 +29,12 @@ const checkShape = ({ cells, hasBadQuote }, header) => {
   }
 };
 
-/** The row's filled cells by field, each as `{ title, currency, value }`. */
+/** The row's filled cells by field, each as `{ title, currency, unit, value }`. */
 const filledCells = ({ cells }, header) => {
   const filled = {};
-  for (const { field, index, title, currency } of header.columns) {
+  for (const { field, index, title, currency, unit } of header.columns) {
     const value = cells[index] ?? '';
-    if (!isBlank(value)) filled[field] = { title, currency, value };
+    if (!isBlank(value)) filled[field] = { title, currency, unit, value };
     else if (field === 'name' || field === 'salePrice') {
       throw cellFault({ title, value }, 'is missing');
     }
@@ -52,6 +53,14 @@ const currencyOf = filled => {
   );
   if (named.size > 1) throw new RuleError('invalid', 'its prices are marked both UZS and USD');
   return named.has('USD') ? 'USD' : 'UZS';
+};
+
+// The Unit column decides, then the unit written after the quantity, then that in its title.
+const unitOf = ({ unit, qty }) => {
+  const written = qty && splitUnit(textOf(qty.value)).unit;
+  const named = unit ? standardUnit(textOf(unit.value)) : (written ?? qty?.unit ?? 'pcs');
+  if (written && written !== named) throw cellFault(qty, `is not in ${named}, the row's unit`);
+  return named;
 };
 
 const checkProduct = (product, filled) => {
@@ -79,11 +88,13 @@ export const readProduct = (row, header, decimalMark) => {
   const product = {
     name: textOf(filled.name.value),
     barcode: filled.barcode ? readBarcodeCell(filled.barcode) : null,
-    unit: filled.unit ? standardUnit(textOf(filled.unit.value)) : 'pcs',
+    unit: unitOf(filled),
     serialTracked: filled.serialTracked ? readFlagCell(filled.serialTracked) : false,
     priceCurrency,
     ...Object.fromEntries(PRICE_FIELDS.map(field => [field, price(field)])),
   };
+  // Stock programs write 0 for a price that was never set, and a contract would give those away.
+  product.installmentPrice ||= product.salePrice;
   checkProduct(product, filled);
   const qty = filled.qty ? readQuantityCell(filled.qty, product.unit, decimalMark) : 0;
   if (qty > 0 && product.serialTracked) {

@@ -53,6 +53,19 @@ test('a dry run shows each row, the real one adds them, and a second adds nothin
   expect(await owner.all('/suppliers')).toEqual([]);
 });
 
+test('a file that comes back with its barcodes filled in doubles nothing', async () => {
+  const { owner, importText } = await newShop();
+  await importText('Name;Price;Qty\nTea;5000;10\nSoap;3000;4', '--warehouse', 'A');
+  const filledIn =
+    'Name;Price;Qty;Barcode\nTea;5000;10;111\nTea;9000;2;222\nSoap;3000;1;333\nSoap;3000;4;';
+  expect((await importText(filledIn)).stdout).toMatch(/line 2: .* gets this barcode\n/);
+  expect((await importText(filledIn)).stdout).toContain('Added: 0.');
+
+  const barcodes = new Map((await owner.all('/products')).map(each => [each.id, each.barcode]));
+  const stock = (await owner.all('/stock')).map(row => `${barcodes.get(row.productId)} ${row.qty}`);
+  expect(stock.sort()).toEqual(['111 10', '222 2', '333 1', 'null 4']);
+});
+
 test('bad rows, an unclear warehouse or a login that is no owner import nothing', async () => {
   const { owner, importText } = await newShop();
   const refusal = async (...args) => {

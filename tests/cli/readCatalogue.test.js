@@ -100,6 +100,12 @@ test("a workbook's number is never ambiguous, and one too long for it is refused
   );
 });
 
+test("a workbook's price that is in dollars by its format alone is pointed out", async () => {
+  const phone = ['Phone', { value: 200, format: '"$"#,##0.00' }];
+  const { notes } = await readXlsx([['Name', 'Price'], ['Tea', 5000], phone]);
+  expect(notes).toEqual([expect.stringMatching(/: 1, the first on line 3.*Currency column/)]);
+});
+
 test('of two sheets with products, the owner picks one', async () => {
   const sheets = ['Old', 'New'].map(sheet => ({
     sheet,
@@ -124,6 +130,25 @@ test.each([
 ])('with --decimal-mark %s, 1,250 kg is %d', async (decimalMark, qty) => {
   const read = await readCsv('name;price;unit;qty\nMix;9000;kg;1,250', { decimalMark });
   expect(flat(read)).toMatchObject([{ qty }]);
+});
+
+test.each([
+  ['Товар;Цена розничная;Кол-во, шт.\nA;100;5', 'pcs', 5],
+  ['Nomi;Sotuv narx;Soni (kg)\nA;100;2,5', 'kg', 2.5],
+  ['Номи;Нархи;Қолдиғи\nA;100;5 дона', 'pcs', 5],
+  ['Item;Unit price;Qty on hand\nA;100;12.5m', 'm', 12.5],
+  ['Name;Price;Unit;Qty (pcs)\nA;100;kg;2,5', 'kg', 2.5],
+])('the stock in %j is read with its unit', async (content, unit, qty) => {
+  expect(flat(await readCsv(content))).toMatchObject([{ salePrice: 100, unit, qty }]);
+});
+
+test("a quantity in another unit than its row's is refused", async () => {
+  await expect(readCsv('Name;Price;Unit;Qty\nA;100;box;5 pcs')).rejects.toThrow('is not in box');
+});
+
+test('an installment price of 0 is one that was not set', async () => {
+  const read = await readCsv('Name;Price;Min;Installment\nA;100;0;0\nB;100;;0');
+  expect(flat(read).map(each => each.installmentPrice)).toEqual([100, 100]);
 });
 
 test('what was not read is said', async () => {

@@ -11,10 +11,14 @@ const describePrices = ({ salePrice, minPrice, installmentPrice, priceCurrency }
   return `price ${money(salePrice)} | min ${money(minPrice)} | installment ${money(installmentPrice)}`;
 };
 
-const describeOutcome = ({ product, existing }) => {
+const describeOutcome = ({ product, existing, gainsBarcode }) => {
   if (!existing) return 'new';
   const isRepriced = describePrices(existing) !== describePrices(product);
-  return isRepriced ? 'already there, and keeps its other prices' : 'already there';
+  return [
+    'already there',
+    ...(gainsBarcode ? ['gets this barcode'] : []),
+    ...(isRepriced ? ['keeps its other prices'] : []),
+  ].join(', and ');
 };
 
 const describeRow = row =>
