@@ -37,7 +37,8 @@ const settleInstallment = (sale, total, currencyOf) => {
   return { payType: 'installment', tenders, change: null, credit: 0 };
 };
 
-const entriesOf = ({ tenders, change }) =>
+/** What a sale put into each account, with the change as a negative amount. */
+export const accountEntries = ({ tenders, change }) =>
   change ? [...tenders, { ...change, amount: -change.amount }] : tenders;
 
 const settleTenders = (sale, total, currencyOf) => {
@@ -48,7 +49,7 @@ const settleTenders = (sale, total, currencyOf) => {
   });
   const tenders = (sale.tenders ?? []).filter(({ amount }) => amount > 0).map(withCurrency);
   const change = sale.change?.amount ? withCurrency(sale.change) : null;
-  const credit = unpaidUzs({ ...sale, total }, entriesOf({ tenders, change }));
+  const credit = unpaidUzs({ ...sale, total }, accountEntries({ tenders, change }));
   if (credit < 0) {
     throw new RuleError(
       'overpayment',
@@ -83,7 +84,7 @@ export const settleSale = (sale, currencyOf) => {
   if (settled.payType !== 'cash' && !sale.customerId) {
     throw invalidField('customerId', 'a sale that is not paid in full needs a customer');
   }
-  const entries = entriesOf(settled);
+  const entries = accountEntries(settled);
   const converts =
     entries.some(entry => entry.currency !== sale.currency) ||
     (settled.credit > 0 && sale.currency !== 'UZS');

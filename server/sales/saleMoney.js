@@ -46,7 +46,3 @@ export const toSaleEntry = ({ accountId, currency, amount }, accounts) => ({
   currency,
   amount,
 });
-
-/** What a sale put into each account, with the change as a negative amount. */
-export const entriesOfSale = ({ tenders, change }) =>
-  change ? [...tenders, { ...change, amount: -change.amount }] : tenders;

@@ -1,6 +1,6 @@
 import { businessDay } from '../../domain/businessDay.js';
+import { accountEntries } from '../../domain/settlement.js';
 import { precompiled } from '../storage/store.js';
-import { entriesOfSale } from './saleMoney.js';
 
 // Sums are kept for each business day and for all time, so that a total need not read the sales.
 
@@ -29,7 +29,7 @@ const addFigures = precompiled((db, $) =>
 /** What a sale adds, one row for each account. Its own figures ride on the first row. */
 export const figuresOf = sale => {
   const { sellerId, payType, contract } = sale;
-  const entries = entriesOfSale(sale);
+  const entries = accountEntries(sale);
   const own = {
     count: 1,
     sold: sale.totalUzs,

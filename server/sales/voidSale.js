@@ -1,6 +1,7 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { convert } from '../../domain/money.js';
+import { accountEntries } from '../../domain/settlement.js';
 import { moveCash } from '../cash/cashLedger.js';
 import { rateInForce } from '../companies/rates.js';
 import { cancelContract } from '../contracts/contracts.js';
@@ -12,8 +13,8 @@ import { closeReviewOfSale } from '../reviews/reviews.js';
 import { setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { storedRecord, toInstant } from '../storage/columns.js';
+import { reopenHolders } from './reopenHolders.js';
 import { stockedLines } from './saleGoods.js';
-import { entriesOfSale } from './saleMoney.js';
 import { countSale } from './saleTotals.js';
 
 const netByAccount = entries => {
@@ -40,7 +41,7 @@ const planCreditReversal = async (store, { credit, customerId }) => {
 const planVoid = async (store, sale) => {
   if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
   const payments = sale.contractId ? await paymentsOf(store, 'contract', sale.contractId) : [];
-  const handBack = netByAccount([...entriesOfSale(sale), ...payments]);
+  const handBack = netByAccount([...accountEntries(sale), ...payments]);
   return { handBack, ...(await planCreditReversal(store, sale)) };
 };
 
@@ -80,6 +81,7 @@ export const reverseSale = async (context, row, { reason, accountId: pickedId })
   if (debtReduction > 0) await addToBalance(context, 'customer', sale.customerId, -debtReduction);
   if (sale.contractId) await cancelContract(context, sale.contractId);
   await countSale(context, sale, -1);
+  await reopenHolders(context, { entries: handedBack, warehouseId: sale.warehouseId });
 
   const { id: by, name: byName } = context.actor;
   const voiding = { reason, at: toInstant(context.at), by, byName, handedBack };

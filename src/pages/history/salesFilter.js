@@ -1,4 +1,5 @@
 import { businessDay, shiftDay } from '../../../domain/businessDay.js';
+import { accountEntries } from '../../../domain/settlement.js';
 
 const PERIOD_DATES = {
   today: (_, today) => ({ from: today, to: today }),
@@ -39,19 +40,17 @@ const NO_TOTALS = { count: 0, sold: 0, credit: 0, financed: 0, accounts: [] };
 export const totalsWith = (serverTotals, waitingSales) => {
   const totals = { ...(serverTotals ?? NO_TOTALS) };
   const accounts = new Map(totals.accounts.map(account => [account.accountId, account]));
-  const add = (tender, amount) =>
-    accounts.set(tender.accountId, {
-      ...tender,
-      amount: (accounts.get(tender.accountId)?.amount ?? 0) + amount,
-    });
 
-  for (const { totalUzs, credit, contract, tenders, change } of waitingSales) {
+  for (const sale of waitingSales) {
+    const { totalUzs, credit, contract } = sale;
     totals.count += 1;
     totals.sold += totalUzs;
     totals.credit += credit;
     if (contract) totals.financed += contract.total - contract.downPayment;
-    for (const tender of tenders) add(tender, tender.amount);
-    if (change) add(change, -change.amount);
+    for (const entry of accountEntries(sale)) {
+      const earlier = accounts.get(entry.accountId)?.amount ?? 0;
+      accounts.set(entry.accountId, { ...entry, amount: earlier + entry.amount });
+    }
   }
   return { ...totals, accounts: [...accounts.values()] };
 };
