@@ -48,7 +48,7 @@ export const FullSheet = ({ title, onClose, dark, children, ...frameProps }) => 
             <GlyphButton icon="close" label={t('close')} color={PALETTE.white} onPress={close} />
           </View>
           <SheetGuardContext value={setGuard}>
-            <InsideFrameContext value={false}>
+            <InsideFrameContext value={null}>
               <BottomTabBarHeightContext value={undefined}>
                 {dark ? (
                   children

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,21 +7,27 @@ import { SPACE } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { ToastOutlet } from './overlay/ToastOutlet.js';
 
-/** True below a frame, so that a frame inside it adds no second inset or toast. */
-export const InsideFrameContext = createContext(false);
+/** Below a frame: how an inner frame says that it is there. It draws the toast, and adds no inset. */
+export const InsideFrameContext = createContext(null);
 
 /**
  * The body of a page or sheet: a fixed `header`, content that may `scroll`, and a fixed `footer`
  * that stays above the keyboard and the home bar. Toasts appear just above the footer.
  */
 export const PageFrame = ({ header, footer, scroll, white, children }) => {
-  const isNested = useContext(InsideFrameContext);
+  const tellOuterFrame = useContext(InsideFrameContext);
+  const [hasInnerFrame, setHasInnerFrame] = useState(false);
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
-  const bottomInset = isNested || isAboveTabs ? 0 : insets.bottom;
+  const bottomInset = tellOuterFrame || isAboveTabs ? 0 : insets.bottom;
+
+  useLayoutEffect(() => {
+    tellOuterFrame?.(true);
+    return () => tellOuterFrame?.(false);
+  }, [tellOuterFrame]);
 
   return (
-    <InsideFrameContext value>
+    <InsideFrameContext value={setHasInnerFrame}>
       <View style={[styles.frame, white && styles.white]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         <View style={styles.body}>
@@ -32,7 +38,7 @@ export const PageFrame = ({ header, footer, scroll, white, children }) => {
           ) : (
             children
           )}
-          {!isNested && <ToastOutlet />}
+          {!hasInnerFrame && <ToastOutlet />}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
         <View style={[{ height: bottomInset }, footer ? styles.white : null]} />
