@@ -1,8 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 
 import { PALETTE } from '../globalStyles/palette.js';
 import { AppHeader } from './AppHeader.js';
+import { BrowserBack } from './BrowserBack.js';
 
 export const Stack = createStackNavigator();
 
@@ -28,12 +34,18 @@ const SCREEN_OPTIONS = {
 const KEEP_DOCUMENT_TITLE = { enabled: false };
 
 /** A stack of `Stack.Screen`s with a navigation state of its own, in the app's look. */
-export const PageStack = ({ initialState, children }) => (
-  <NavigationContainer
-    theme={THEME}
-    initialState={initialState}
-    documentTitle={KEEP_DOCUMENT_TITLE}
-  >
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{children}</Stack.Navigator>
-  </NavigationContainer>
-);
+export const PageStack = ({ initialState, children }) => {
+  const navigation = useNavigationContainerRef();
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={KEEP_DOCUMENT_TITLE}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{children}</Stack.Navigator>
+      {Platform.OS === 'web' && <BrowserBack navigation={navigation} />}
+    </NavigationContainer>
+  );
+};
