@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { businessDay, shiftDay } from '../../domain/businessDay.js';
+import { answerOf } from '../support/answers.js';
 import { setConnected } from '../support/native/phone.js';
 import { overspend } from '../support/offlineWork.js';
 import {
+  launchApp,
   openSection,
   press,
   renderApp,
@@ -12,6 +14,7 @@ import {
   type,
   waitForHome,
 } from '../support/renderApp.js';
+import { KARIM, lateBy, stockFridges } from '../support/sampleDebts.js';
 
 const routesOf = kind =>
   screen.getAllByTestId(new RegExp(`^${kind}-`)).map(({ props }) => props.testID.split('-')[1]);
@@ -120,18 +123,56 @@ test("a dismissed cashier's work stays on the phone until the owner sends it for
   expect((await owner.get('/reviews')).items).toMatchObject([{ reasons: ['sent_by_owner'] }]);
 });
 
-test('a cashier is told when the server holds what they entered offline', async () => {
+test('a refused entry is set aside, and is sent when it is tried again', async () => {
   const { standIn, owner, cashUzs } = await startSampleShop();
-  const operation = { accountId: cashUzs.id, amount: 70_000, category: 'Float' };
-  await owner.post('/cash-ops', { ...operation, type: 'income' });
-  await renderApp(standIn, 'cashier');
-  await recordOffline(standIn, 'Expense');
-  await owner.post('/cash-ops', { ...operation, type: 'expense' });
+  let isRefusing = true;
+  const fetch = async (url, init) =>
+    isRefusing && init.body?.includes('"queued":true')
+      ? answerOf(413, 'too_large')
+      : standIn.fetch(url, init);
+  await renderApp({ ...standIn, fetch }, 'cashier');
+  await recordOffline(standIn, 'Income');
   standIn.set({ offline: false });
   await setConnected(true);
 
-  const notice = "Expense, 70 000 so'm: not posted. It waits for the owner's review";
+  await press('sync problem, 1 pending');
+  expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
+  await press('Try again');
+  await screen.findByRole('alert', { name: 'Too much to send at once' });
+
+  isRefusing = false;
+  await press('Try again');
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  expect(await owner.get(`/accounts/${cashUzs.id}`)).toMatchObject({ balance: 70_000 });
+});
+
+test('a collector is told of a held payment, across restarts, until they close the notice', async () => {
+  const shop = await startSampleShop();
+  const { standIn, owner, cashUzs } = shop;
+  const { contractId } = await (
+    await stockFridges(shop)
+  ).inInstallments(KARIM, lateBy(1).startDate);
+  await renderApp(standIn, 'collector', 'Collection');
+  standIn.set({ offline: true });
+  await setConnected(false);
+  await press(/^Karim Aliyev/);
+  await press('Account: Choose');
+  await press(/^Cash-UZS/);
+  await press('Save payment');
+  await screen.findByText(/^Saved on this phone/);
+  const inFull = { kind: 'contract', refId: contractId, accountId: cashUzs.id, amount: 1_000_000 };
+  await owner.post('/payments', inFull);
+
+  const notice = /^Contract payment, Karim Aliyev, 333.000.so'm: not posted/;
+  await launchApp(standIn);
+  standIn.set({ offline: false });
+  await setConnected(true);
+  await screen.findByText(notice);
+  await launchApp(standIn);
   expect(await screen.findByText(notice)).toBeOnTheScreen();
+
   await press('Close');
+  await launchApp(standIn);
+  await waitForHome();
   expect(screen.queryByText(notice)).toBeNull();
 });

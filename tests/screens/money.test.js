@@ -129,7 +129,7 @@ test('contracts are searched and filtered offline, from the copy', async () => {
   await press('All', 'radio');
   await type('Name, phone or number', '2');
   await waitUntilGone(KARIM.name);
-  await press(/^Nodira Yusupova, Contract №2/);
+  await press(/^Nodira Yusupova, Contract № 2/);
   expect(await screen.findByText("334 000 so'm")).toBeOnTheScreen();
   expect(await screen.findByText(/^Earlier payments will show/)).toBeOnTheScreen();
 });
@@ -162,6 +162,18 @@ describe('cash', () => {
     const refusal = "Insufficient balance: 50 000 so'm in the account";
     expect(await screen.findByText(refusal)).toBeOnTheScreen();
     expect(sent(shop, '/cash-ops').map(({ body }) => body.type)).toEqual(['income']);
+  });
+
+  test('a transfer that is worth less than a cent is refused, offline too', async () => {
+    const shop = await startSampleShop();
+    await renderApp(shop.standIn, 'cashier', 'Cash');
+    await setOffline(shop, true);
+    await press('Transfer');
+    await pick('From account', 'Cash-UZS');
+    await pick('To account', 'Cash-USD');
+    await type('Amount', '62');
+    await press('Save');
+    expect(await screen.findByText('This is worth less than a cent')).toBeOnTheScreen();
   });
 
   test("so'm that were typed do not become cents when the account changes", async () => {

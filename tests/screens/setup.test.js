@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, startSampleShop, type, waitUntilGone } from '../support/renderApp.js';
+import {
+  press,
+  renderApp,
+  startSampleShop,
+  startStandIn,
+  type,
+  waitUntilGone,
+} from '../support/renderApp.js';
 import { PASSWORD } from '../support/apiClient.js';
 
 const openSetup = async prepare => {
@@ -52,7 +59,7 @@ test('an account with history is archived, and can be restored', async () => {
   });
   await remove(/^Cash-UZS/);
   await press('Cash-UZS, Archived');
-  await press('Restore');
+  await press('Restore from the archive');
 
   expect(await screen.findByRole('button', { name: "Cash-UZS, 0 so'm" })).toBeOnTheScreen();
   expect(await owner.get(`/accounts/${cashUzs.id}`)).toMatchObject({ active: true });
@@ -65,7 +72,7 @@ test('a login that is taken is refused, and the form keeps the rest', async () =
   await type('Login', 'CASHIER');
   await type('Password', PASSWORD);
   await press('Save');
-  expect(await screen.findByRole('alert', { name: /login/i })).toBeOnTheScreen();
+  expect(await screen.findByText('This login is taken. Choose another')).toBeOnTheScreen();
 
   await type('Login', 'nodira');
   await press('Save');
@@ -118,4 +125,17 @@ test('a rate 5% from the last is saved at once, and one further off only when co
   await press('Set rate');
   await screen.findByText("$1 = 1 312 so'm");
   expect(await rate()).toBe(1312);
+});
+
+test('a shop that is set up is led on to its first goods', async () => {
+  const standIn = await startStandIn({ password: PASSWORD });
+  await standIn.call('POST', '/warehouses', { name: 'Main' });
+  await renderApp(standIn, 'owner', 'Setup');
+  expect(screen.queryByText('Next, receive your first goods')).toBeNull();
+
+  await press('Add account');
+  await type('Name', 'Drawer');
+  await press('Save');
+  await press('Next, receive your first goods');
+  expect(await screen.findByText('Save receipt')).toBeOnTheScreen();
 });

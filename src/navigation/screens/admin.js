@@ -1,5 +1,6 @@
 import { HomePage } from '../../pages/home/HomePage.js';
 import { ReviewsPage } from '../../pages/reviews/ReviewsPage.js';
+import { ArchivePage } from '../../pages/setup/ArchivePage.js';
 import { SetupPage } from '../../pages/setup/SetupPage.js';
 import { PendingPage } from '../../pages/sync/PendingPage.js';
 
@@ -8,5 +9,6 @@ export const ADMIN_SCREENS = [
   { name: 'Home', component: HomePage, sections: ['home'] },
   { name: 'Pending', component: PendingPage, sections: ['home'], title: 'sync:pendingTitle' },
   { name: 'Setup', component: SetupPage, sections: ['setup'] },
+  { name: 'Archive', component: ArchivePage, sections: ['setup'], title: 'setup:archive.title' },
   { name: 'Reviews', component: ReviewsPage, sections: ['reviews'] },
 ];

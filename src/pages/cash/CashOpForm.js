@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { invalidField } from '../../../domain/errors.js';
 import { convert } from '../../../domain/money.js';
 import { cashOpSchema } from '../../../domain/schemas/money.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
@@ -71,8 +72,10 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
   };
 
   const submit = async (body, values) => {
-    // Throws when the amount would arrive above the limit.
-    convert(body.amount, values.currency, targetCurrency(values), rate);
+    // `convert` throws when the amount would arrive above the limit.
+    if (convert(body.amount, values.currency, targetCurrency(values), rate) === 0) {
+      throw invalidField('amount', 'is less than a cent', { reason: 'zero' });
+    }
     const isSaved = await save(body, type !== 'income' && accountOf(body.accountId));
     if (isSaved) onDone();
     return isSaved;

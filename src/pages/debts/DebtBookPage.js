@@ -38,7 +38,7 @@ export const DebtBookPage = ({ navigation }) => {
         title: t('common:customer'),
         text: customer => customer.name,
         subtext: customer => format.phone(customer.phone),
-        tag: customer => (customer.deleted ? { label: t('debts.archived') } : undefined),
+        tag: customer => (customer.deleted ? { label: t('common:archived') } : undefined),
       },
       {
         key: 'debt',

@@ -12,9 +12,10 @@ import { StatusTag } from '../../widgets/StatusTag.js';
 import { CustomerContacts } from '../parts/CustomerContacts.js';
 import { CustomerForm } from '../parts/CustomerForm.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
+import { RestoreButton } from '../parts/RestoreButton.js';
 import { useFormat } from '../parts/useFormat.js';
 
-/** A customer and their debt, with editing and, for the owner, deleting or archiving. */
+/** A customer and their debt, with editing and, for the owner, deleting or restoring. */
 export const DebtorCard = ({ customer, onDeleted }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
@@ -22,7 +23,11 @@ export const DebtorCard = ({ customer, onDeleted }) => {
   const [isEditing, setIsEditing] = useState(false);
   const stopEditing = () => setIsEditing(false);
   const { id, name } = customer;
+  const path = `/customers/${id}`;
 
+  const debtWarning =
+    customer.creditBalance > 0 &&
+    t('debts.stillOwes', { debt: format.money(customer.creditBalance) });
   const pendingTag = <StatusTag label={t('common:pending')} tone="accent" icon="clock-outline" />;
 
   return (
@@ -33,7 +38,10 @@ export const DebtorCard = ({ customer, onDeleted }) => {
       ) : null}
       <DetailLine label={t('debts.debt')} value={format.money(customer.creditBalance)} strong />
       {customer.deleted ? (
-        <StatusTag label={t('debts.archived')} />
+        <>
+          <StatusTag label={t('common:archived')} icon="archive-outline" />
+          {isOwner && <RestoreButton path={path} record={customer} />}
+        </>
       ) : (
         <ButtonRow>
           <ActionButton
@@ -41,7 +49,9 @@ export const DebtorCard = ({ customer, onDeleted }) => {
             label={t('debts.edit')}
             onPress={() => setIsEditing(true)}
           />
-          {isOwner && <DeleteButton path={`/customers/${id}`} name={name} onDeleted={onDeleted} />}
+          {isOwner && (
+            <DeleteButton path={path} name={name} warning={debtWarning} onDeleted={onDeleted} />
+          )}
         </ButtonRow>
       )}
       {isEditing && (

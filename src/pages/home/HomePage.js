@@ -1,6 +1,5 @@
 import { useLayoutEffect } from 'react';
 
-import { useScreens } from '../../hooks/useScreens.js';
 import { useShop } from '../../hooks/useShop.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { EmployeeSection } from './EmployeeSection.js';
@@ -11,7 +10,6 @@ import { TodayPanel } from './TodayPanel.js';
 
 /** What needs attention, today's figures, the role's sections, and the employee's own settings. */
 export const HomePage = ({ navigation }) => {
-  const { canOpen } = useScreens();
   const companyName = useShop(shop => shop.company()?.name, []);
   const overdueCount = useShop(shop => shop.overdueContracts().length, []);
   const reviewCount = useShop(shop => shop.all('review').length, []);
@@ -22,7 +20,7 @@ export const HomePage = ({ navigation }) => {
 
   return (
     <PageFrame scroll>
-      {!canOpen('Reviews') && <HeldNotices />}
+      <HeldNotices />
       <HomeNotices reviewCount={reviewCount} />
       <TodayPanel overdueCount={overdueCount} />
       <SectionTiles counts={{ collection: overdueCount, reviews: reviewCount }} />

@@ -7,7 +7,7 @@ import { useErrorText } from './useErrorText.js';
 import { useWrite } from './useWrite.js';
 
 /** Deletes the record at `path` after asking. The server archives one that has history. */
-export const DeleteButton = ({ path, name, onDeleted, style }) => {
+export const DeleteButton = ({ path, name, warning, onDeleted, style }) => {
   const { t } = useTranslation('stock');
   const confirm = useConfirm();
   const toast = useToast();
@@ -17,7 +17,7 @@ export const DeleteButton = ({ path, name, onDeleted, style }) => {
   const remove = async () => {
     const question = {
       title: t('removal.question', { name }),
-      text: t('removal.consequence'),
+      text: [warning, t('removal.consequence')].filter(Boolean).join('\n'),
       confirmLabel: t('common:delete'),
     };
     if (!(await confirm(question))) return;

@@ -16,7 +16,10 @@ export const ScheduleTable = ({ schedule }) => {
   return schedule.map(({ n, dueDate, amount, paid, status }) => (
     <View key={n}>
       <View style={styles.item}>
-        <AppText>{`${n}. ${format.day(dueDate)}`}</AppText>
+        <AppText size="small" tone="secondary" style={styles.number}>
+          {n}
+        </AppText>
+        <AppText>{format.day(dueDate)}</AppText>
         {status && <StatusTag label={t(`schedule.status.${status}`)} tone={STATUS_TONES[status]} />}
         <AppText tone="heading" align="right" style={styles.amount}>
           {format.money(amount)}
@@ -32,6 +35,7 @@ export const ScheduleTable = ({ schedule }) => {
 };
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  number: { minWidth: 20 },
   amount: { flexGrow: 1 },
 });

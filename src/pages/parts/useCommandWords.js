@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { linesTotal } from '../../../domain/money.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useShop } from '../../hooks/useShop.js';
 import { useFormat } from './useFormat.js';
 
@@ -10,6 +11,12 @@ const titleOf = ({ kind, body }, t) => {
   if (kind === 'payment') return t(`command.payment.${body.kind}`);
   if (kind === 'cashOp') return t(`command.cashOp.${body.type}`);
   return t('command.customer', { name: body.name });
+};
+
+const partyOf = ({ kind, refId, customerId }, shop) => {
+  if (kind === 'contract') return shop.get('contract', refId)?.customer?.name;
+  if (kind === 'supplier') return shop.get('supplier', refId)?.name;
+  return shop.get('customer', customerId ?? refId)?.name;
 };
 
 // A sale may be held for the very reason that its total is past the limit.
@@ -21,21 +28,23 @@ const saleAmount = ({ lines, currency }, format) => {
   }
 };
 
-/** Names a queued or reviewed `{ kind, body }` command: `{ title, amount }`, both in words. */
+/** Names a queued or reviewed `{ kind, body }` command: `{ title, party, amount }`, in words. */
 export const useCommandWords = () => {
   const { t } = useTranslation('sync');
   const format = useFormat();
-  const accounts = useShop(shop => shop.all('account'), []);
+  const { shop } = useServices();
+  const accounts = useShop(copy => copy.all('account'), []);
 
   return useCallback(
     command => {
       const { kind, body } = command;
       const title = titleOf(command, t);
       if (kind === 'customer') return { title };
-      if (kind === 'sale') return { title, amount: saleAmount(body, format) };
+      const party = partyOf(body, shop);
+      if (kind === 'sale') return { title, party, amount: saleAmount(body, format) };
       const account = accounts.find(({ id }) => id === body.accountId);
-      return { title, amount: format.money(body.amount, account?.currency) };
+      return { title, party, amount: format.money(body.amount, account?.currency) };
     },
-    [t, format, accounts]
+    [t, format, shop, accounts]
   );
 };

@@ -26,6 +26,8 @@ const describe = ({ code, message, details }, { t, format, i18n }) => {
   }
   if (known.reason && i18n.exists(`errors:reasons.${known.reason}`))
     return t(`reasons.${known.reason}`);
+  if (code === 'duplicate' && known.field === 'login') return t('loginTaken');
+  if (code === 'duplicate' && known.name) return t('stock:barcodeTaken', known);
   const figures = FIGURES[code]?.(known, format);
   if (figures) return t(`withFigures.${code}`, figures);
   if (i18n.language === 'en' && message && BROAD_CODES.includes(code)) return message;

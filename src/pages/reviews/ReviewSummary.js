@@ -9,19 +9,13 @@ import { useCommandWords } from '../parts/useCommandWords.js';
 import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
 
-const payerOf = ({ kind, refId, customerId }, shop) => {
-  if (kind === 'contract') return shop.get('contract', refId)?.customer.name;
-  if (kind === 'supplier') return shop.get('supplier', refId)?.name;
-  return shop.get('customer', customerId ?? refId)?.name;
-};
-
 /** Why a command waits, and what it was. */
 export const ReviewSummary = ({ review }) => {
   const { t } = useTranslation('reviews');
   const { shop } = useServices();
   const format = useFormat();
   const errorText = useErrorText();
-  const { amount } = useCommandWords()(review);
+  const { party, amount } = useCommandWords()(review);
   const { body } = review;
   const productName = productId => shop.get('product', productId)?.name;
 
@@ -31,7 +25,7 @@ export const ReviewSummary = ({ review }) => {
   const facts = [
     [t('madeBy'), review.byName],
     [t('madeAt'), format.dateTime(review.at)],
-    [t('party'), payerOf(body, shop)],
+    [t('party'), party],
     [t('category'), body.category],
     [t('common:note'), body.note],
   ];

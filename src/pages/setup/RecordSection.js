@@ -29,7 +29,7 @@ export const RecordSection = ({ type }) => {
             key={record.id}
             label={record.name}
             {...RECORD_KINDS[type].summary(record, { t, format })}
-            {...(!record.active && { value: t('inArchive'), tone: 'secondary' })}
+            {...(!record.active && { value: t('common:archived'), tone: 'secondary' })}
             onPress={() => setEditing({ record })}
           />
         ))}

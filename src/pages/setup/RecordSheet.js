@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sendWrite } from '../../actions/commands.js';
 import { SPACE } from '../../globalStyles/metrics.js';
-import { ActionButton } from '../../widgets/ActionButton.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
+import { RestoreButton } from '../parts/RestoreButton.js';
 import { ShopForm } from '../parts/ShopForm.js';
-import { useAttempt } from '../parts/useAttempt.js';
 import { useWrite } from '../parts/useWrite.js';
 import { RECORD_KINDS } from './recordKinds.js';
 
@@ -16,36 +14,22 @@ import { RECORD_KINDS } from './recordKinds.js';
 export const RecordSheet = ({ type, record, onClose }) => {
   const { t } = useTranslation('setup');
   const write = useWrite();
-  const attempt = useAttempt();
   const toast = useToast();
   const kind = RECORD_KINDS[type];
   const isNew = !record;
   const path = isNew ? kind.path : `${kind.path}/${record.id}`;
 
-  const finish = words => {
-    onClose();
-    toast(words);
-  };
-
   const save = async body => {
     await write(isNew ? 'POST' : 'PATCH', path, body);
-    finish(t('common:saved'));
-  };
-
-  const restore = async () => {
-    if (await attempt(sendWrite('PATCH', path, { active: true }))) finish(t('restored'));
+    onClose();
+    toast(t('common:saved'));
   };
 
   const renderRemoval = () =>
     record.active ? (
       <DeleteButton path={path} name={record.name} onDeleted={onClose} style={styles.button} />
     ) : (
-      <ActionButton
-        variant="outlined"
-        label={t('restore')}
-        onPress={restore}
-        style={styles.button}
-      />
+      <RestoreButton path={path} record={record} onRestored={onClose} style={styles.button} />
     );
 
   return (

@@ -1,24 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '../../widgets/ActionButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { useNeedsSetup } from '../parts/useNeedsSetup.js';
+import { FirstGoodsNotice } from './FirstGoodsNotice.js';
 import { RateSection } from './RateSection.js';
 import { RecordSection } from './RecordSection.js';
 
-/** The owner's warehouses, accounts, employees and rate. */
-export const SetupPage = () => {
+/** The owner's warehouses, accounts, employees and rate, and the way to the archive. */
+export const SetupPage = ({ navigation }) => {
   const { t } = useTranslation('setup');
   const needsSetup = useNeedsSetup();
 
   // The rate changes daily, so it leads once the shop can sell.
   return (
     <PageFrame scroll>
+      {!needsSetup && <FirstGoodsNotice />}
       {needsSetup ? <NoticeBanner text={t('firstSteps')} /> : <RateSection />}
       <RecordSection type="warehouse" />
       <RecordSection type="account" />
       {needsSetup && <RateSection />}
       <RecordSection type="employee" />
+      <ActionButton
+        variant="text"
+        icon="archive-outline"
+        label={t('archive.title')}
+        onPress={() => navigation.navigate('Archive')}
+      />
     </PageFrame>
   );
 };

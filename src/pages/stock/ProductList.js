@@ -6,11 +6,14 @@ import { RecordList } from '../../widgets/list/RecordList.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useProductSearch } from './useProductSearch.js';
 
-/** The products that match `query`, with their balance in a warehouse if one is given. */
-export const ProductList = ({ query, warehouseId, onPressItem }) => {
+/**
+ * The products that match `query`, with their balance in a warehouse if one is given.
+ * `withLeftovers` adds archived products that still have stock there.
+ */
+export const ProductList = ({ query, warehouseId, withLeftovers, onPressItem }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
-  const { products, loadMore } = useProductSearch(query);
+  const { products, loadMore } = useProductSearch(query, withLeftovers && warehouseId);
   // Balances are read for the rows in view only.
   const qtyOf = useShop(shop => product => shop.stock(product.id, warehouseId), [warehouseId]);
 
@@ -20,6 +23,7 @@ export const ProductList = ({ query, warehouseId, onPressItem }) => {
       title: t('product'),
       text: product => product.name,
       subtext: product => format.money(product.salePrice, product.priceCurrency),
+      tag: product => (product.deleted ? { label: t('common:archived') } : undefined),
     };
     const balance = {
       key: 'qty',

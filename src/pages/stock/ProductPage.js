@@ -1,26 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sendWrite } from '../../actions/commands.js';
+import { addQty } from '../../../domain/quantity.js';
 import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
-import { useAttempt } from '../parts/useAttempt.js';
+import { RestoreButton } from '../parts/RestoreButton.js';
+import { useFormat } from '../parts/useFormat.js';
 import { AdjustmentSheet } from './AdjustmentSheet.js';
 import { MissingRecord } from './MissingRecord.js';
 import { ProductSummary } from './ProductSummary.js';
 import { SerialList } from './SerialList.js';
 import { useWorkplace } from './useWorkplace.js';
 
+const stockEverywhere = (shop, productId) =>
+  shop.all('warehouse').reduce((sum, { id }) => addQty(sum, shop.stock(productId, id)), 0);
+
 /** One product: its balances, prices and serials, and the ways to change it. */
 export const ProductPage = ({ navigation, route }) => {
   const { t } = useTranslation('stock');
   const { productId, warehouseId } = route.params;
-  const attempt = useAttempt();
+  const format = useFormat();
   const { isOwner } = useWorkplace();
   const product = useShop(shop => shop.get('product', productId), [productId]);
+  const stock = useShop(shop => stockEverywhere(shop, productId), [productId]);
   const [isAdjusting, setIsAdjusting] = useState(false);
 
   if (!product) return <MissingRecord />;
@@ -39,17 +44,15 @@ export const ProductPage = ({ navigation, route }) => {
     </>
   );
 
-  const restore = () => attempt(sendWrite('PATCH', `/products/${productId}`, { deleted: false }));
-
+  const path = `/products/${productId}`;
   const actions = product.deleted ? (
-    isOwner && (
-      <ActionButton variant="outlined" icon="restore" label={t('restore')} onPress={restore} />
-    )
+    isOwner && <RestoreButton path={path} record={product} />
   ) : (
     <ButtonRow>
       {isOwner && (
         <DeleteButton
-          path={`/products/${productId}`}
+          path={path}
+          warning={stock > 0 && t('removal.stockLeft', { qty: format.qty(stock, product.unit) })}
           name={product.name}
           onDeleted={navigation.goBack}
         />

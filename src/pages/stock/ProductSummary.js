@@ -22,7 +22,7 @@ export const ProductSummary = ({ product }) => {
         <AppText role="heading" size="heading" tone="heading" bold>
           {product.name}
         </AppText>
-        {product.deleted && <StatusTag label={t('archived')} icon="archive-outline" />}
+        {product.deleted && <StatusTag label={t('common:archived')} icon="archive-outline" />}
         {product.barcode ? <DetailLine label={t('barcode')} value={product.barcode} /> : null}
       </DetailSection>
       <DetailSection title={t('inStock')}>

@@ -37,7 +37,12 @@ export const StockListPage = ({ navigation }) => {
         />
       }
     >
-      <ProductList query={query} warehouseId={warehouseId} onPressItem={openProduct} />
+      <ProductList
+        withLeftovers
+        query={query}
+        warehouseId={warehouseId}
+        onPressItem={openProduct}
+      />
     </PageFrame>
   );
 };

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { readScan } from '../../../domain/codes.js';
 import { useShop } from '../../hooks/useShop.js';
+import { archivedAmong, namedLike } from '../parts/archivedRecords.js';
 
 const PAGE_SIZE = 100;
 const NEVER_IN_A_NAME = '\0';
@@ -13,26 +14,37 @@ const alphabeticalPlaces = lruMemoize(joinedNames => {
   return keys.map((_, place) => place).sort((a, b) => (keys[a] < keys[b] ? -1 : 1));
 });
 
-const activeByName = lruMemoize(products => {
-  const active = products.filter(product => !product.deleted);
-  const names = active.map(({ name }) => name).join(NEVER_IN_A_NAME);
-  return alphabeticalPlaces(names).map(place => active[place]);
+const listedByName = lruMemoize((products, joinedLeftoverIds) => {
+  const leftoverIds = new Set(joinedLeftoverIds.split(' '));
+  const listed = products.filter(({ id, deleted }) => !deleted || leftoverIds.has(id));
+  const names = listed.map(({ name }) => name).join(NEVER_IN_A_NAME);
+  return alphabeticalPlaces(names).map(place => listed[place]);
 });
 
-const findProducts = (shop, query, limit) => {
-  if (!query.trim()) return activeByName(shop.all('product'));
+const archivedWithStock = (shop, warehouseId) =>
+  archivedAmong(shop.all('product')).filter(({ id }) => shop.stock(id, warehouseId) > 0);
+
+const findProducts = (shop, query, limit, leftoversIn) => {
+  const leftovers = leftoversIn ? archivedWithStock(shop, leftoversIn) : [];
+  if (!query.trim())
+    return listedByName(shop.all('product'), leftovers.map(({ id }) => id).join(' '));
   const coded = shop.findCode(readScan(query))?.product;
-  return coded && !coded.deleted ? [coded] : shop.searchProducts(query, limit);
+  if (coded && !coded.deleted) return [coded];
+  return [...shop.searchProducts(query, limit), ...namedLike(leftovers, query)];
 };
 
 /**
  * The products that match a name, barcode or serial; with nothing typed, all of them by name.
+ * With `leftoversIn`, archived ones that still have stock in that warehouse are among them.
  * They come a page at a time, because a list lays out every row that it is given.
  */
-export const useProductSearch = query => {
+export const useProductSearch = (query, leftoversIn) => {
   const [reach, setReach] = useState({ query, limit: PAGE_SIZE });
   const limit = reach.query === query ? reach.limit : PAGE_SIZE;
-  const found = useShop(shop => findProducts(shop, query, limit), [query, limit]);
+  const found = useShop(
+    shop => findProducts(shop, query, limit, leftoversIn),
+    [query, limit, leftoversIn]
+  );
   const products = useMemo(() => found.slice(0, limit), [found, limit]);
 
   const loadMore = () => {

@@ -10,9 +10,8 @@ export const useRefusalText = () => {
   const nameOf = useShop(shop => productId => shop.get('product', productId)?.name, []);
 
   const causeOf = error => {
-    const { code, name } = error.details ?? {};
+    const { code } = error.details ?? {};
     if (error.code === 'duplicate' && code) return t('serials.known', { code });
-    if (error.code === 'duplicate' && name) return t('barcodeTaken', { name });
     return errorText(error);
   };
 

@@ -19,7 +19,11 @@ export const BatchSheet = ({ batch, onClose }) => {
     ].join('\n');
 
   return (
-    <FullSheet scroll title={format.dateTime(batch.at)} onClose={onClose}>
+    <FullSheet
+      scroll
+      title={`${t('common:sections.goodsReceipt')} · ${format.dateTime(batch.at)}`}
+      onClose={onClose}
+    >
       <DetailSection>
         <DetailLine label={t('common:warehouse')} value={batch.warehouseName} />
         <DetailLine label={t('receipt.receivedBy')} value={batch.byName} />

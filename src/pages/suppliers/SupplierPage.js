@@ -10,8 +10,10 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
+import { StatusTag } from '../../widgets/StatusTag.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
 import { PaymentForm } from '../parts/PaymentForm.js';
+import { RestoreButton } from '../parts/RestoreButton.js';
 import { useFormat } from '../parts/useFormat.js';
 import { MissingRecord } from '../stock/MissingRecord.js';
 import { useWorkplace } from '../stock/useWorkplace.js';
@@ -31,9 +33,14 @@ export const SupplierPage = ({ navigation, route }) => {
   const [history, setHistory] = useState('receipts');
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
+  const showPayment = () => {
+    close();
+    setHistory('payments');
+  };
 
   if (!supplier) return <MissingRecord />;
   const History = HISTORIES[history];
+  const path = `/suppliers/${supplierId}`;
 
   const summary = (
     <>
@@ -41,6 +48,7 @@ export const SupplierPage = ({ navigation, route }) => {
         <AppText role="heading" size="heading" tone="heading" bold>
           {supplier.name}
         </AppText>
+        {!supplier.active && <StatusTag label={t('common:archived')} icon="archive-outline" />}
         {supplier.phone ? (
           <DetailLine label={t('common:phone')} value={format.phone(supplier.phone)} />
         ) : null}
@@ -68,22 +76,20 @@ export const SupplierPage = ({ navigation, route }) => {
   );
 
   const deleteButton = isOwner && (
-    <DeleteButton
-      path={`/suppliers/${supplierId}`}
-      name={supplier.name}
-      onDeleted={navigation.goBack}
-    />
+    <DeleteButton path={path} name={supplier.name} onDeleted={navigation.goBack} />
   );
 
+  const restoreButton = isOwner && <RestoreButton path={path} record={supplier} />;
+
   return (
-    <PageFrame footer={actions}>
+    <PageFrame footer={supplier.active ? actions : restoreButton}>
       <History supplierId={supplierId} header={summary} />
       {sheet === 'edit' && (
         <SupplierSheet supplier={supplier} below={deleteButton} onClose={close} />
       )}
       {sheet === 'pay' && (
         <FullSheet title={t('suppliers.pay')} onClose={close}>
-          <PaymentForm kind="supplier" refId={supplierId} onDone={close} />
+          <PaymentForm kind="supplier" refId={supplierId} onDone={showPayment} />
         </FullSheet>
       )}
     </PageFrame>

@@ -36,8 +36,12 @@ const useColumns = () => {
       {
         key: 'what',
         text: command => wordsOf(command).title,
-        subtext: ({ at, makerName, problem }) =>
-          [`${format.dateTime(at)} · ${makerName}`, problem && errorText(problem)]
+        subtext: command =>
+          [
+            wordsOf(command).party,
+            `${format.dateTime(command.at)} · ${command.makerName}`,
+            command.problem && errorText(command.problem),
+          ]
             .filter(Boolean)
             .join('\n'),
         tag: ({ state }) => ({ label: t(`commandState.${state}`), ...STATE_TAGS[state] }),

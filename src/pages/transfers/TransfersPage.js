@@ -13,8 +13,10 @@ import { transferTag } from './transferTag.js';
 
 const DIRECTIONS = ['incoming', 'outgoing'];
 
-const goodsInBrief = ([first, ...others]) =>
-  others.length > 0 ? `${first.productName} +${others.length}` : first.productName;
+const goodsInBrief = ([first, ...others], t) =>
+  others.length > 0
+    ? t('common:andMore', { first: first.productName, more: others.length })
+    : first.productName;
 
 /** A warehouse's incoming or outgoing transfers. Its params hold both choices. */
 export const TransfersPage = ({ navigation, route }) => {
@@ -32,7 +34,7 @@ export const TransfersPage = ({ navigation, route }) => {
           direction === 'incoming'
             ? t('transfers.fromNamed', { name: fromName })
             : t('transfers.toNamed', { name: toName }),
-        subtext: transfer => goodsInBrief(transfer.lines),
+        subtext: transfer => goodsInBrief(transfer.lines, t),
       },
       {
         key: 'status',

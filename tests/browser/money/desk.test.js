@@ -98,7 +98,7 @@ test("a cashier's desk day: contracts, debts and cash, partly offline", async ()
 
   await app.openSection('Contracts');
   await app.radio('Overdue').click();
-  await app.row(`${KARIM.name}, Contract №1, 1.000.000`).click();
+  await app.row(`${KARIM.name}, Contract № 1, 1.000.000`).click();
   await app.press('Accept payment');
   await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('1000000');

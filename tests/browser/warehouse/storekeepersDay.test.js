@@ -141,7 +141,6 @@ test("a storekeeper's day, and the owner's settling of it, leave the books clean
   await owner.fill({ Amount: '736 500' });
   await owner.tap('Save payment');
   await owner.see("9 000 000 so'm");
-  await owner.choose('Payments');
   await owner.see("736 500 so'm");
 
   await owner.goTo('Stock');
