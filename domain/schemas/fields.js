@@ -7,7 +7,7 @@ import { toE164 } from '../phone.js';
 const MAX_NAME_LENGTH = 200;
 const MAX_NOTE_LENGTH = 1000;
 export const MAX_CODE_LENGTH = 200;
-export const MAX_PAGE_SIZE = 500;
+export const MAX_PAGE_SIZE = 1000;
 const DEFAULT_PAGE_SIZE = 50;
 
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;

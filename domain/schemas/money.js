@@ -12,7 +12,7 @@ export const paymentSchema = z.object({
   rate: rate.nullish(),
   note,
   location: optionalText(200),
-  allowOverdraft: z.boolean().optional(),
+  allowOverdraft: z.boolean().nullish(),
 });
 
 export const cashOpSchema = z
@@ -24,7 +24,7 @@ export const cashOpSchema = z
     rate: rate.nullish(),
     category: optionalText(100),
     note,
-    allowOverdraft: z.boolean().optional(),
+    allowOverdraft: z.boolean().nullish(),
   })
   .refine(({ type, category }) => type === 'transfer' || category, {
     path: ['category'],

@@ -19,12 +19,12 @@ const correction = z.object({
   toAccountId: uuid.optional(),
   warehouseId: uuid.optional(),
   customerId: uuid.optional(),
-  allowOverdraft: z.boolean().optional(),
+  allowOverdraft: z.boolean().nullish(),
 });
 
 export const resolutionSchema = z.object({
   action: z.enum(['confirm', 'reject']),
   note,
   correction: correction.nullish(),
-  allowOverdraft: z.boolean().optional(),
+  allowOverdraft: z.boolean().nullish(),
 });

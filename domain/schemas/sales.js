@@ -45,7 +45,7 @@ export const saleSchema = z.object({
   customerId: uuid.nullish(),
   lines: listOf(saleLine, 1, MAX_SALE_LINES),
   contract: contractTermsSchema.nullish(),
-  allowBelowMin: z.boolean().optional(),
+  allowBelowMin: z.boolean().nullish(),
 });
 
 /** `accountId` hands back what the customer had already repaid of a credit. */

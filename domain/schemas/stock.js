@@ -42,7 +42,7 @@ export const batchLineSchema = z.object({
 export const batchSchema = z.object({
   supplierId: uuid,
   warehouseId: uuid,
-  currency: currency.default('UZS'),
+  currency: currency.nullish().transform(value => value ?? 'UZS'),
   rate: rate.nullish(),
   lines: listOf(batchLineSchema, 1, MAX_STOCK_LINES),
 });

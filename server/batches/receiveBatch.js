@@ -3,7 +3,7 @@ import { suggestedPrice } from '../../domain/pricing.js';
 import { priceProblem } from '../../domain/saleRules.js';
 import { businessDay } from '../../domain/businessDay.js';
 import { requireWarehouse } from '../access/permissions.js';
-import { checkRate } from '../companies/rates.js';
+import { checkRate, rateInForce } from '../companies/rates.js';
 import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
@@ -13,6 +13,18 @@ import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
 
 const isPricedByMarkup = line => (line.salePrice ?? null) === null;
+
+/** The rate that a receipt converts at, or null. Only a cost in dollars has to bring its own. */
+const rateOfBatch = async (context, { currency, rate: sent, lines }, products) => {
+  const convertsCost = currency !== 'UZS';
+  const convertsPrice = lines.some(
+    (line, n) => isPricedByMarkup(line) && products[n].priceCurrency !== currency
+  );
+  if (!convertsCost && !convertsPrice) return null;
+  const rate = convertsCost ? sent : (sent ?? (await rateInForce(context)));
+  await checkRate(context, rate);
+  return rate;
+};
 
 const setSalePrice = async (context, product, line, { currency, rate }) => {
   const { priceCurrency } = product;
@@ -47,13 +59,10 @@ export const receiveBatch = async (context, body) => {
   requireWarehouse(actor, warehouseId);
   const supplier = await referTo(context, 'supplier', supplierId, { field: 'supplierId' });
   const products = await referToProducts(context, body.lines);
-  const converts =
-    currency !== 'UZS' ||
-    body.lines.some((line, n) => isPricedByMarkup(line) && products[n].priceCurrency !== currency);
-  if (converts) await checkRate(context, body.rate);
+  const rate = await rateOfBatch(context, body, products);
 
   const id = await claimId(store, 'batch', body.id);
-  const head = { id, supplierId, warehouseId, currency, rate: converts ? body.rate : null };
+  const head = { id, supplierId, warehouseId, currency, rate };
   const lines = await forEachLine(body.lines, (line, index) =>
     receiveLine(context, products[index], line, head)
   );

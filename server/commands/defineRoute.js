@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { instant, uuid } from '../../domain/schemas/fields.js';
 
 const QUEUE_FIELDS = {
-  queued: z.boolean().optional(),
-  at: instant.optional(),
+  queued: z.boolean().nullish(),
+  at: instant.nullish(),
   madeBy: uuid.nullish(),
 };
 

@@ -14,7 +14,8 @@ const repeatOf = (logged, fingerprint) => {
 };
 
 const runOnce = async (store, { route, sender, id, body, fingerprint, now }) => {
-  const { clientId, queued = false } = body;
+  const { clientId } = body;
+  const queued = Boolean(body.queued);
   const logged = await store.find('commands', { clientId });
   if (logged) return repeatOf(logged, fingerprint);
 

@@ -47,7 +47,8 @@ export const rateChanged = inForce =>
 
 /** Checks the rate of a command that converts: it was sent, and it was the one in force. */
 export const checkRate = async (context, rate) => {
-  if (rate && context.reviewed) return;
+  // Confirming a held command accepts its rate. A held sale shows none, so it is flagged instead.
+  if (rate && context.reviewed && !context.lenient) return;
   const inForce = await rateInForce(context);
   if (!rate && inForce) throw invalidField('rate', 'is required to convert', { reason: 'noRate' });
   if (!rate) throw rateChanged(null);

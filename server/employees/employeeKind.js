@@ -33,7 +33,9 @@ const toColumns = async (context, body, before) => {
   if (warehouseId && warehouseId !== before?.warehouseId) {
     await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   }
-  const loginKey = body.removed ? null : login && (await claimLogin(store, login, before));
+  // A deleted employee gave up their login, and needs it again if they are ever restored.
+  const wanted = login ?? (body.archived || before.loginKey ? undefined : before.login);
+  const loginKey = body.removed ? null : wanted && (await claimLogin(store, wanted, before));
   const biometricEnabled = toFlag(body.biometricEnabled);
   const { companyId } = actor;
   return { companyId, phone, role, warehouseId, login, loginKey, passwordHash, biometricEnabled };

@@ -1,6 +1,8 @@
-import { invalidField } from '../../domain/errors.js';
+import { RuleError, invalidField } from '../../domain/errors.js';
+import { accountEntries } from '../../domain/settlement.js';
 import { forEachLine } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
+import { reopenHolders } from '../sales/reopenHolders.js';
 import { findNamedUnit } from '../sales/saleGoods.js';
 import { indexSale } from '../sales/saleKeys.js';
 import { overrideOf } from '../sales/salePrices.js';
@@ -9,18 +11,28 @@ import { obstacleFor, obstacleProblem, setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { storedRecord } from '../storage/columns.js';
 
-const sellRealSerial = async (context, { id, warehouseId }, line, given) => {
-  const { productId } = line;
-  if (!given) {
-    throw invalidField('correction.serials', `give the real serial of ${line.name}`, {
+const findFreeUnit = async (context, warehouseId, productId, { serialId, code }) => {
+  const serial = await findNamedUnit(context, productId, { serialId, serialCode: code });
+  const obstacle = obstacleFor(context, serial, warehouseId);
+  if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
+  return serial;
+};
+
+// A line's own unit may be back by now: its first sale was voided, or its transfer has ended.
+const findOwnUnit = (context, warehouseId, { productId, name, serialCode }) =>
+  findFreeUnit(context, warehouseId, productId, { code: serialCode }).catch(error => {
+    if (!(error instanceof RuleError)) throw error;
+    throw invalidField('correction.serials', `give the real serial of ${name}`, {
       productId,
       reason: 'serialNeeded',
     });
-  }
-  const named = { serialId: given.serialId, serialCode: given.code };
-  const serial = await findNamedUnit(context, productId, named);
-  const obstacle = obstacleFor(context, serial, warehouseId);
-  if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
+  });
+
+const sellRealSerial = async (context, { id, warehouseId }, line, given) => {
+  const { productId } = line;
+  const serial = given
+    ? await findFreeUnit(context, warehouseId, productId, given)
+    : await findOwnUnit(context, warehouseId, line);
   await setSerial(context, serial.id, { status: 'sold' });
   await moveStock(context, { productId, warehouseId, type: 'sale', qtyDelta: -1, refId: id });
   return { ...line, serialId: serial.id, serialCode: serial.code, serialMissing: undefined };
@@ -42,6 +54,7 @@ export const confirmFlaggedSale = async (context, review, { correction }) => {
   const record = JSON.stringify(confirmed);
   await context.store.update('sales', { number: sale.number }, { record });
   await indexSale(context.store, confirmed);
+  await reopenHolders(context, { entries: accountEntries(sale), warehouseId: sale.warehouseId });
   return confirmed;
 };
 

@@ -29,6 +29,12 @@ const takeStock = precompiled((db, $) =>
 export const stockOf = async (store, productId, warehouseId) =>
   fromThousandths((await store.find('stock', { productId, warehouseId }))?.qty ?? 0);
 
+/** Whether a warehouse has any goods in it. */
+export const holdsStock = async (store, warehouseId) => {
+  const rows = store.from('stock').select('qty').where('warehouseId', '=', warehouseId);
+  return Boolean(await rows.where('qty', '>', 0).limit(1).executeTakeFirst());
+};
+
 /** The only way that stock changes: by a signed `qtyDelta`, with its Movement, and never below 0. */
 export const moveStock = async (context, movement) => {
   const { store } = context;

@@ -1,9 +1,9 @@
 import { inUse } from '../records/findRecord.js';
+import { holdsStock } from '../stock/stockLedger.js';
 
 const checkArchivable = async ({ store }, { id, name, used }) => {
   if (!used) return;
-  const stocked = store.from('stock').select('qty').where('warehouseId', '=', id);
-  if (await stocked.where('qty', '>', 0).limit(1).executeTakeFirst()) {
+  if (await holdsStock(store, id)) {
     throw inUse(`${name} still holds stock`, { reason: 'holdsStock' });
   }
   for (const side of ['fromWh', 'toWh']) {

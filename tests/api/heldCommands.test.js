@@ -127,3 +127,11 @@ test("a payment that the owner sends for a former employee waits for the owner's
   expect(answer).toMatchObject(held('sent_by_owner'));
   expect((await resolve(answer, 'confirm')).body.record).toMatchObject({ amount: 900, by: madeBy });
 });
+
+test('a sale held for another reason is still flagged for its rate once it posts', async () => {
+  await changeCashier({ role: 'collector' });
+  const atAnyRate = { currency: 'USD', rate: 100_000, lines: [line(shop.kettle, 1, 100)] };
+  const answer = await replay('/sales', shop.sale({ ...atAnyRate, accountId: shop.cashUsd.id }));
+  expect(answer).toMatchObject(held('forbidden'));
+  expect((await resolve(answer, 'confirm')).body.record.flags).toEqual(['rate_changed']);
+});

@@ -72,6 +72,16 @@ test('a queued sale brings deleted records back as archived ones', async () => {
   expect(await shop.balanceOf(shop.cashUzs)).toBe(50_000);
 });
 
+test.each([
+  ['confirm', { active: true, balance: 100_000 }],
+  ['reject', { active: false, balance: 0 }],
+])('a sale into an archived account, on %s, leaves it %j', async (action, account) => {
+  await shop.owner.delete(`/accounts/${shop.cashUzs.id}`);
+  await replay();
+  await resolve(action);
+  expect(await shop.owner.get(`/accounts/${shop.cashUzs.id}`)).toMatchObject(account);
+});
+
 describe('a sale of 7 Kettles when there are 5', () => {
   let sale;
   beforeEach(async () => {
@@ -125,6 +135,12 @@ describe('when two offline tills sell S1', () => {
     expect(await shop.balanceOf(shop.cashUzs)).toBe(2_500_000);
   });
 
+  test('once the first is voided, confirming the second takes S1 itself', async () => {
+    await shop.owner.post(`/sales/${first.id}/void`, { reason: 'Rung up by mistake' });
+    expect((await resolve('confirm')).body.record.lines[1].serialId).toBe(shop.serials.S1.id);
+    expect([await shop.stockOf(shop.phone), (await shop.serial('S1')).status]).toEqual([2, 'sold']);
+  });
+
   test('confirming the second takes its real serial out of stock', async () => {
     const giving = code => ({ correction: { serials: [{ line: 1, code }] } });
     expect(await resolve('confirm')).toMatchObject(invalid('correction.serials'));
@@ -157,4 +173,18 @@ test("the owner sends another's sale only once they cannot sign in, and it is fl
     flags: ['sent_by_owner'],
   });
   expect((await shop.owner.get(`/employees/${madeBy}`)).active).toBe(false);
+});
+
+test('an employee who was deleted before their sale arrived can be restored and sign in', async () => {
+  const access = { login: 'jasur', password: 'a long password' };
+  const { id } = await shop.owner.post('/employees', { name: 'Jasur', role: 'cashier', ...access });
+  await shop.owner.delete(`/employees/${id}`);
+  await shop.owner.post('/sales', shop.queued(shop.sale({ madeBy: id })));
+  await shop.owner.patch(`/employees/${id}`, { active: true });
+  expect((await shop.owner.post('/sessions', access)).employee.id).toBe(id);
+});
+
+test('null delivery fields and overrides are as good as none', async () => {
+  const nulls = { queued: null, at: null, allowBelowMin: null };
+  expect((await shop.cashier.post('/sales', shop.sale(nulls))).flags).toEqual([]);
 });

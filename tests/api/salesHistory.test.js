@@ -54,7 +54,7 @@ test('pages neither skip nor repeat, and a queued sale stands at its own time', 
   expect(await shop.owner.try.get('/sales', { cursor: 'nonsense' })).toMatchObject(
     invalid('cursor')
   );
-  expect(await shop.owner.try.get('/sales', { limit: 501 })).toMatchObject(invalid('limit'));
+  expect(await shop.owner.try.get('/sales', { limit: 1001 })).toMatchObject(invalid('limit'));
 });
 
 test('totals keep sold apart from collected, and leave the voided sale out', async () => {

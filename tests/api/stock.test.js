@@ -45,6 +45,14 @@ describe('a goods receipt', () => {
     expect(await owedToSupplier()).toBe(6_424_000 + 1_337_500);
   });
 
+  test("in so'm prices a USD product at the company's rate, unless it sent an old one", async () => {
+    const lines = [costed(shop.phone, 2_000_000, 30, { serials: ['S4'] })];
+    expect(await receive(lines, { rate: 12_400 })).toMatchObject(refusal(409, 'rate_changed'));
+    const { body } = await receive(lines, { currency: null, rate: null });
+    expect(body).toMatchObject({ currency: 'UZS', totalUzs: 2_000_000, rate: 12_500 });
+    expect(await priceOf(shop.phone)).toBe(20_800);
+  });
+
   test('takes a price in place of the suggested one, but none under the minimum', async () => {
     const answer = await receive([costed(shop.cable, 2400, 25), costed(shop.kettle, 80_000, 10)]);
     expect(answer).toMatchObject(refusal(409, 'below_min_price', { line: 1, minPrice: 90_000 }));

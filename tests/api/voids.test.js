@@ -168,3 +168,19 @@ test('any sale, then its void at another rate, leaves every balance as it was', 
     { seed: 2027, numRuns: 80 }
   );
 });
+
+test('a void brings back the archived account and warehouse that it leaves something in', async () => {
+  const { owner, branch, cashUzs } = shop;
+  const lines = [{ productId: shop.kettle.id, qty: 1, cost: 80_000, markupPct: 25 }];
+  await owner.post('/batches', shop.batch(lines, { warehouseId: branch.id }));
+  const sale = await owner.post('/sales', shop.sale({ warehouseId: branch.id }));
+  await owner.post('/cash-ops', shop.cashOp('expense', 100_000));
+  await owner.delete(`/accounts/${cashUzs.id}`);
+  await owner.delete(`/warehouses/${branch.id}`);
+  await voidSale(sale);
+  expect(await owner.get(`/accounts/${cashUzs.id}`)).toMatchObject({
+    active: true,
+    balance: -100_000,
+  });
+  expect((await owner.get(`/warehouses/${branch.id}`)).active).toBe(true);
+});

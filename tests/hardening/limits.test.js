@@ -62,7 +62,7 @@ test.each([
 });
 
 test.each([
-  ['/sales', { limit: 501 }, 'limit'],
+  ['/sales', { limit: 1001 }, 'limit'],
   ['/changes', { limit: 2001 }, 'limit'],
   ['/sales', { q: 'a '.repeat(5000) }, 'q'],
 ])('case %#: GET %s names the parameter that is past its limit', async (path, query, field) => {
