@@ -32,11 +32,11 @@ const priceColumns = ({ actor }, body, before) => {
 };
 
 // Only an active product holds a key, so an archived one's barcode is free for another.
-const barcodeColumns = async ({ store }, body, before) => {
+const barcodeColumns = async (findHolder, { store }, body, before) => {
   const { barcode = before?.barcode ?? null, archived } = body;
   const key = (barcode && !archived && barcodeKey(barcode)) || null;
   if (key && key !== before?.barcodeKey) {
-    const holder = await store.find('products', { barcodeKey: key });
+    const holder = await findHolder(key, store);
     if (holder) {
       const details = { productId: holder.id, name: holder.name };
       throw duplicate('barcode', `The barcode ${barcode} belongs to ${holder.name}`, details);
@@ -68,13 +68,18 @@ const countingColumns = async ({ store }, body, before) => {
   return { unit, serialTracked };
 };
 
-export const PRODUCT_KIND = {
+/** The kind for products, where `findHolder(key, store)` gives the row that has a barcode's key. */
+export const productKindWith = findHolder => ({
   type: 'product',
   defaults: { unit: 'pcs', serialTracked: 0 },
   toRecord: toProduct,
   toColumns: async (context, body, before) => ({
     ...priceColumns(context, body, before),
-    ...(await barcodeColumns(context, body, before)),
+    ...(await barcodeColumns(findHolder, context, body, before)),
     ...(await countingColumns(context, body, before)),
   }),
-};
+});
+
+export const PRODUCT_KIND = productKindWith((key, store) =>
+  store.find('products', { barcodeKey: key })
+);

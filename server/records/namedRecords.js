@@ -34,12 +34,22 @@ const announce = async (context, kind, row, before) => {
   return kind.toRecord(row, context.actor);
 };
 
-export const createNamed = async (context, kind, body) => {
+/** Checks a request for a new record, and gives the row for `saveDrafts`. */
+export const draftNamed = async (context, kind, body) => {
   const id = await claimId(context.store, kind.type, body.id);
-  const row = newNamedRow(kind, id, body.name, (await kind.toColumns?.(context, body)) ?? {});
-  await context.store.insert(tableOf(kind.type), row);
-  return announce(context, kind, row);
+  return newNamedRow(kind, id, body.name, (await kind.toColumns?.(context, body)) ?? {});
 };
+
+/** Stores new rows of a kind, and gives their records. */
+export const saveDrafts = async (context, kind, rows) => {
+  await context.store.insertAll(tableOf(kind.type), rows);
+  const records = [];
+  for (const row of rows) records.push(await announce(context, kind, row));
+  return records;
+};
+
+export const createNamed = async (context, kind, body) =>
+  (await saveDrafts(context, kind, [await draftNamed(context, kind, body)]))[0];
 
 /** Applies a request to a record. `columns` are further ones to set, such as `archived`. */
 export const changeNamed = async (context, kind, before, body, columns) => {

@@ -5,24 +5,23 @@ import { precompiled } from '../storage/store.js';
 
 const keyOf = $ => ({ tenant: $.tenant, productId: $.productId, warehouseId: $.warehouseId });
 
-const addStock = precompiled((db, $) =>
+const addStock = precompiled((db, ...rows) =>
   db
     .insertInto('stock')
-    .values({ ...keyOf($), qty: $.delta })
+    .values(rows.map($ => ({ ...keyOf($), qty: $.qtyDelta })))
     .onConflict(conflict =>
       conflict
         .columns(['tenant', 'productId', 'warehouseId'])
-        .doUpdateSet(eb => ({ qty: eb('stock.qty', '+', $.delta) }))
+        .doUpdateSet(eb => ({ qty: eb('stock.qty', '+', eb.ref('excluded.qty')) }))
     )
-    .returning('qty')
 );
 
 const takeStock = precompiled((db, $) =>
   db
     .updateTable('stock')
-    .set(eb => ({ qty: eb('qty', '+', $.delta) }))
+    .set(eb => ({ qty: eb('qty', '+', $.qtyDelta) }))
     .where(eb => eb.and(keyOf($)))
-    .where(eb => eb(eb('qty', '+', $.delta), '>=', 0))
+    .where(eb => eb(eb('qty', '+', $.qtyDelta), '>=', 0))
     .returning('qty')
 );
 
@@ -35,28 +34,33 @@ export const holdsStock = async (store, warehouseId) => {
   return Boolean(await rows.where('qty', '>', 0).limit(1).executeTakeFirst());
 };
 
-/** The only way that stock changes: by a signed `qtyDelta`, with its Movement, and never below 0. */
-export const moveStock = async (context, movement) => {
+const take = async (store, row) => {
+  if ((await store.run(takeStock, row)).length > 0) return;
+  throw insufficientStock(row.productId, await stockOf(store, row.productId, row.warehouseId));
+};
+
+/**
+ * The only way that stock changes: by a signed `qtyDelta`, with its Movement, and never below 0.
+ * Movements that are given together must each be of a different product or warehouse.
+ */
+export const moveStock = async (context, ...movements) => {
   const { store } = context;
-  const { productId, warehouseId, type, refId, note } = movement;
-  const delta = toThousandths(movement.qtyDelta);
-  const changed = await store.run(delta < 0 ? takeStock : addStock, {
-    productId,
-    warehouseId,
-    delta,
-  });
-  if (changed.length === 0) {
-    throw insufficientStock(productId, await stockOf(store, productId, warehouseId));
-  }
-  await store.insert('movements', {
+  const rows = movements.map(({ productId, warehouseId, type, qtyDelta, refId, note }) => ({
     id: orderedUuid(),
     productId,
     warehouseId,
     type,
-    qtyDelta: delta,
+    qtyDelta: toThousandths(qtyDelta),
     refId,
     note,
     ...context.nextLedgerRow(),
-  });
-  context.touch('stock', `${productId}:${warehouseId}`);
+  }));
+  const additions = [];
+  for (const row of rows) {
+    if (row.qtyDelta < 0) await take(store, row);
+    else additions.push(row);
+  }
+  await store.runForRows(addStock, additions);
+  await store.insertAll('movements', rows);
+  for (const row of rows) context.touch('stock', `${row.productId}:${row.warehouseId}`);
 };

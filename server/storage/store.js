@@ -1,16 +1,20 @@
 import { CompiledQuery, sql } from 'kysely';
 
 class Slot {
-  constructor(name) {
+  constructor(name, row) {
     this.name = name;
+    this.row = row;
   }
 }
 
-const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+const slotsOfRow = row => new Proxy({}, { get: (_, name) => sql.val(new Slot(name, row)) });
+
+const MOST_ROWS_A_STATEMENT = 64;
 
 /**
  * A query that is compiled once for each dialect. `build(db, $)` writes `$.name` where a value
  * goes, and `store.run(query, { name })` supplies it. `$.tenant` is always supplied.
+ * For `store.runForRows`, `build(db, ...rows)` gets a `$` for each row of the statement.
  */
 export const precompiled = build => ({ build, compiled: {} });
 
@@ -27,6 +31,11 @@ const rowQuery = (signature, build) => {
 const slotsFor = (row, $) => Object.fromEntries(Object.keys(row).map(name => [name, $[name]]));
 
 const matching = (key, $) => eb => eb.and({ tenant: $.tenant, ...slotsFor(key, $) });
+
+const insertQuery = (table, row) =>
+  rowQuery(`insert ${table} ${Object.keys(row)}`, (db, ...rows) =>
+    db.insertInto(table).values(rows.map($ => ({ ...slotsFor(row, $), tenant: $.tenant })))
+  );
 
 const SAVEPOINT = CompiledQuery.raw('savepoint attempt');
 const ROLL_BACK = CompiledQuery.raw('rollback to savepoint attempt');
@@ -46,11 +55,28 @@ export class TenantStore {
   }
 
   /** The rows of a `precompiled` query. */
-  async run({ build, compiled }, values = {}) {
-    const query = (compiled[this.dialect] ??= build(this.db, SLOTS).compile());
+  run(query, values = {}) {
+    return this.#execute(query, [values]);
+  }
+
+  /** Runs a `precompiled` query over any number of rows, many to a statement. */
+  async runForRows(query, rows) {
+    // Sizes are powers of two, so that a query has few forms to compile and keep.
+    let done = 0;
+    for (let size = MOST_ROWS_A_STATEMENT; done < rows.length; size /= 2) {
+      for (; done + size <= rows.length; done += size) {
+        await this.#execute(query, rows.slice(done, done + size));
+      }
+    }
+  }
+
+  async #execute({ build, compiled }, rows) {
+    const bySize = (compiled[this.dialect] ??= {});
+    bySize[rows.length] ??= build(this.db, ...rows.map((_, row) => slotsOfRow(row))).compile();
+    const query = bySize[rows.length];
     const parameters = query.parameters.map(slot => {
       if (!(slot instanceof Slot)) return slot;
-      return slot.name === 'tenant' ? this.tenant : (values[slot.name] ?? null);
+      return slot.name === 'tenant' ? this.tenant : (rows[slot.row][slot.name] ?? null);
     });
     return (await this.db.executeQuery({ ...query, parameters })).rows;
   }
@@ -76,10 +102,12 @@ export class TenantStore {
   }
 
   insert(table, row) {
-    const query = rowQuery(`insert ${table} ${Object.keys(row)}`, (db, $) =>
-      db.insertInto(table).values({ ...slotsFor(row, $), tenant: $.tenant })
-    );
-    return this.run(query, row);
+    return this.run(insertQuery(table, row), row);
+  }
+
+  /** Inserts rows that all have the same columns. */
+  async insertAll(table, rows) {
+    if (rows.length > 0) await this.runForRows(insertQuery(table, rows[0]), rows);
   }
 
   /** Sets `changes`, which name none of the columns in `key`. */
