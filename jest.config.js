@@ -1,5 +1,5 @@
 // Jest loads everything as CommonJS, so packages that ship only ES modules are compiled too.
-const ES_MODULE_PACKAGES = ['@noble', 'content-disposition', 'cookie', 'yaml/browser'];
+const ES_MODULE_PACKAGES = ['@noble', 'hucre', 'yaml/browser'];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -18,7 +18,7 @@ export const nodeProject = {
   testEnvironment: 'node',
   roots: ['<rootDir>/tests'],
   transform: {
-    '\\.js$': [
+    '\\.m?js$': [
       'babel-jest',
       { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
     ],

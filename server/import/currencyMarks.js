@@ -1,4 +1,4 @@
-const USD = String.raw`\$|usd|dollars?|долл(?:ар)?\.?|у\.?е\.?`;
+const USD = String.raw`(?:us ?)?\$|usd|dollars?|долл(?:ар)?\.?|у\.?е\.?`;
 const UZS = String.raw`uzs|s[ou]['’‘ʻʼ\x60]?m|с[уў]м\.?`;
 const MARK = new RegExp(String.raw`(?<!\p{L})(?:(${USD})|${UZS})(?!\p{L})|(\$)`, 'iu');
 

@@ -3,11 +3,11 @@ import { MAX_IMPORTED_AT_ONCE } from '../../domain/schemas/catalogue.js';
 import { MAX_PAGE_SIZE } from '../../domain/schemas/fields.js';
 import { identityOf, nameIdentity, refusalOfRows } from './readCatalogue.js';
 
-const listAll = async (call, route) => {
+const listAll = async (call, route, filters) => {
   const items = [];
   let cursor;
   do {
-    const page = await call(route, { limit: MAX_PAGE_SIZE, cursor });
+    const page = await call(route, { ...filters, limit: MAX_PAGE_SIZE, cursor });
     items.push(...page.items);
     cursor = page.next;
   } while (cursor);
@@ -29,7 +29,13 @@ const findWarehouse = async (call, name) => {
 };
 
 /** Gives each entry the `existing` product that it is, if the shop has one. */
-const matchEntries = (entries, products) => {
+const matchEntries = (entries, everyProduct) => {
+  const products = everyProduct.filter(product => !product.deleted);
+  // An archived product's barcode is free for other goods, so its name must match too.
+  const wholeIdentity = product => `${identityOf(product)} ${nameIdentity(product)}`;
+  const archived = new Map(
+    everyProduct.filter(product => product.deleted).map(each => [wholeIdentity(each), each])
+  );
   const known = new Map(
     products.flatMap(product => [
       [identityOf(product), product],
@@ -46,7 +52,8 @@ const matchEntries = (entries, products) => {
     const name = nameIdentity(entry.product);
     const existing = uncoded.get(name);
     uncoded.delete(name);
-    return { ...entry, existing, gainsBarcode: Boolean(existing) };
+    if (existing) return { ...entry, existing, gainsBarcode: true };
+    return { ...entry, existing: archived.get(wholeIdentity(entry.product)) };
   });
 };
 
@@ -61,7 +68,7 @@ const addBatch = async (call, batch, warehouse) => {
 };
 
 const addNewEntries = async (call, entries, { warehouseName, onProgress }) => {
-  const rows = matchEntries(entries, await listAll(call, 'GET /products'));
+  const rows = matchEntries(entries, await listAll(call, 'GET /products', { archived: 'true' }));
   for (const { product, existing } of rows.filter(row => row.gainsBarcode)) {
     await call('PATCH /products/:id', { barcode: product.barcode }, existing.id);
   }

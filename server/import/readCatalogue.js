@@ -1,17 +1,15 @@
 import { barcodeKey } from '../../domain/codes.js';
 import { RuleError } from '../../domain/errors.js';
 import { isGtin } from '../../domain/gtin.js';
-import { hasNeededTitles, readTitles, vocabulary } from './columns.js';
+import { hasNeededTitles, readTitles } from './columns.js';
 import { isBlank, textOf } from './readCells.js';
+import { readHeader, skipReason } from './readHeader.js';
 import { readProduct } from './readProduct.js';
 import { readTables } from './readTables.js';
 
 const HEADER_WITHIN_ROWS = 50;
 const MAX_ROWS = 200_000;
 const FAULTS_SHOWN = 100;
-const LOWEST_USUAL_PRICE_UZS = 1000;
-
-const isTotalWord = vocabulary({ total: ['total', 'grand total', 'итого', 'всего', 'jami'] });
 
 /** What a product with no barcode is known by. */
 export const nameIdentity = ({ name }) => `name ${textOf(name).toLowerCase()}`;
@@ -43,41 +41,7 @@ const chooseTable = (tables, sheet) => {
   return found[0];
 };
 
-const readHeader = ({ line, cells }) => {
-  const titles = readTitles(cells);
-  const columns = titles.filter(column => column.field);
-  for (const column of columns) {
-    const first = columns.find(other => other.field === column.field);
-    if (first === column) continue;
-    throw new RuleError(
-      'invalid',
-      `line ${line}: the columns "${first.title}" and "${column.title}" mean the same. Rename one.`
-    );
-  }
-  const ignored = titles.filter(column => !column.field).map(column => column.title);
-  return { line, width: cells.length, columns, ignored };
-};
-
-const skipReason = ({ cells }, header) => {
-  const first = textOf(cells.find(cell => !isBlank(cell)));
-  if (first.length < 12 && isTotalWord(first)) return 'a total';
-  const repeatsTitles = header.columns.every(({ index, title }) => cells[index] === title);
-  return repeatsTitles ? 'the column titles again' : null;
-};
-
 const mayHaveLostZero = ({ barcode }) => barcode?.length === 11 && isGtin(`0${barcode}`);
-
-// A workbook shows 200 as $200.00 by its cell's format, which is not part of the value.
-const dollarNotes = entries => {
-  const cheap = entries.filter(
-    ({ product }) => product.priceCurrency === 'UZS' && product.salePrice < LOWEST_USUAL_PRICE_UZS
-  );
-  if (cheap.length === 0) return [];
-  return [
-    `Prices under ${LOWEST_USUAL_PRICE_UZS} so'm: ${cheap.length}, the first on line ${cheap[0].line}. ` +
-      "A cell's $ format is not read, so prices in dollars need a Currency column.",
-  ];
-};
 
 /** The refusal of a whole import for its `{ line, message }` faults. */
 export const refusalOfRows = faults => {
@@ -125,14 +89,14 @@ const readEntries = (rows, header, decimalMark) => {
  */
 export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMark } = {}) => {
   const table = chooseTable(await readTables(file, encoding), sheet);
-  const header = readHeader(findHeaderRow(table));
-  const rows = table.rows().filter(row => row.line > header.line && !row.cells.every(isBlank));
+  const titleRow = findHeaderRow(table);
+  const rows = table.rows().filter(row => row.line > titleRow.line && !row.cells.every(isBlank));
   if (rows.length === 0) throw new RuleError('invalid', 'There are no rows under the titles.');
   if (rows.length > MAX_ROWS) {
     throw new RuleError('invalid', `The file has over ${MAX_ROWS} rows. Split it in parts.`);
   }
+  const header = readHeader(titleRow, rows);
   const { entries, notes } = readEntries(rows, header, decimalMark);
-  if (table.sheet) notes.push(...dollarNotes(entries));
   if (header.ignored.length > 0) {
     notes.push(`These columns were not read: ${header.ignored.map(textOf).join(', ')}.`);
   }

@@ -2,17 +2,17 @@ import { RuleError } from '../../domain/errors.js';
 import { checkPriceOrder } from '../../domain/pricing.js';
 import { standardUnit } from '../../domain/quantity.js';
 import { productSchema } from '../../domain/schemas/catalogue.js';
-import { splitCurrency } from './currencyMarks.js';
 import {
+  bareText,
   cellFault,
+  checkCell,
   isBlank,
   readBarcodeCell,
   readCurrencyCell,
   readFlagCell,
-  readPriceCell,
-  readQuantityCell,
   textOf,
 } from './readCells.js';
+import { currencyShownBy, readPriceCell, readQuantityCell } from './readNumberCells.js';
 import { splitUnit } from './unitMarks.js';
 
 const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
@@ -21,20 +21,22 @@ const checkShape = ({ cells, hasBadQuote }, header) => {
   if (hasBadQuote) {
     throw new RuleError('invalid', 'a cell opens with a quotation mark but does not end with one');
   }
-  if (!cells.slice(header.width).every(isBlank)) {
+  const width = header.cells.length;
+  if (!cells.slice(width).every(isBlank)) {
     throw new RuleError(
       'invalid',
-      `it has ${cells.length} cells under ${header.width} column titles. Put quotation marks around a cell that holds the separator`
+      `it has ${cells.length} cells under ${width} column titles. Put quotation marks around a cell that holds the separator`
     );
   }
 };
 
-/** The row's filled cells by field, each as `{ title, currency, unit, value }`. */
+/** The row's filled cells by field, each as `{ title, currency, unit, marks, value }`. */
 const filledCells = ({ cells }, header) => {
   const filled = {};
-  for (const { field, index, title, currency, unit } of header.columns) {
+  for (const { field, index, title, currency, unit, marks } of header.columns) {
     const value = cells[index] ?? '';
-    if (!isBlank(value)) filled[field] = { title, currency, unit, value };
+    checkCell({ title, value });
+    if (!isBlank(value)) filled[field] = { title, currency, unit, marks, value };
     else if (field === 'name' || field === 'salePrice') {
       throw cellFault({ title, value }, 'is missing');
     }
@@ -48,7 +50,7 @@ const currencyOf = filled => {
   const named = new Set(
     [
       filled.priceCurrency && readCurrencyCell(filled.priceCurrency),
-      ...prices.flatMap(cell => [cell.currency, splitCurrency(textOf(cell.value)).currency]),
+      ...prices.flatMap(cell => [cell.currency, currencyShownBy(cell)]),
     ].filter(Boolean)
   );
   if (named.size > 1) throw new RuleError('invalid', 'its prices are marked both UZS and USD');
@@ -57,7 +59,7 @@ const currencyOf = filled => {
 
 // The Unit column decides, then the unit written after the quantity, then that in its title.
 const unitOf = ({ unit, qty }) => {
-  const written = qty && splitUnit(textOf(qty.value)).unit;
+  const written = qty && splitUnit(bareText(qty.value)).unit;
   const named = unit ? standardUnit(textOf(unit.value)) : (written ?? qty?.unit ?? 'pcs');
   if (written && written !== named) throw cellFault(qty, `is not in ${named}, the row's unit`);
   return named;

@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/node';
 import { RuleError } from '../../domain/errors.js';
+import { readWorkbook } from './readWorkbook.js';
 
 const MAX_FILE_MEGABYTES = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -44,21 +44,11 @@ const csvTables = (bytes, encoding) => {
   return DELIMITERS.map(delimiter => ({ rows: limit => splitRows(text, delimiter, limit) }));
 };
 
-const workbookTables = async bytes => {
-  const sheets = await readWorkbook(bytes).catch(error => {
-    throw new RuleError(
-      'invalid',
-      `The file is not a readable XLSX workbook (${error.message}). Save it again as XLSX or CSV.`
-    );
-  });
-  return sheets.map(({ sheet, data }) => ({
+const workbookTables = async bytes =>
+  (await readWorkbook(bytes)).map(({ sheet, rows }) => ({
     sheet,
-    rows: limit =>
-      data
-        .slice(0, limit)
-        .map((cells, index) => ({ line: index + 1, cells: cells.map(cell => cell ?? '') })),
+    rows: limit => rows.slice(0, limit).map((cells, index) => ({ line: index + 1, cells })),
   }));
-};
 
 /**
  * Each way to read a file as a table: a workbook's sheets, or a text split at each delimiter.

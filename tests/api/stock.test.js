@@ -128,9 +128,29 @@ test('an import adds products with opening stock and no debt, or nothing at all'
   const rice = { name: 'Rice', unit: 'кг', salePrice: 18_000, qty: 12.5 };
   const clash = { name: 'Tea', salePrice: 1, barcode: shop.kettle.barcode };
   expect(await send([rice, clash])).toMatchObject(refusal(409, 'duplicate', { line: 1 }));
+  const twins = ['036000291452', '0036000291452'].map(barcode => ({ ...rice, barcode }));
+  expect(await send(twins)).toMatchObject(refusal(409, 'duplicate', { line: 1, name: 'Rice' }));
   await send([rice]);
   const added = await shop.list('/products', { name: 'RICE' });
   expect(added).toMatchObject([{ unit: 'kg', minPrice: 18_000, installmentPrice: 18_000 }]);
   expect(await shop.stockOf(added[0])).toBe(12.5);
   expect(await owedToSupplier()).toBe(6_424_000);
+});
+
+test('every row of a long import has its own stock, and only stock gives it history', async () => {
+  const products = Array.from({ length: 203 }, (_, n) => ({
+    name: `Bulb ${String(n).padStart(3, '0')}`,
+    salePrice: 1000 + n,
+    qty: n,
+  }));
+  await shop.owner.post('/product-imports', { warehouseId: shop.warehouse.id, products });
+  const all = await shop.list('/products', { limit: 500 });
+  const bulbs = all.filter(product => product.name.startsWith('Bulb'));
+  const stored = [];
+  for (const bulb of bulbs) {
+    stored.push({ name: bulb.name, salePrice: bulb.salePrice, qty: await shop.stockOf(bulb) });
+  }
+  expect(stored).toEqual(products);
+  expect(await shop.owner.delete(`/products/${bulbs[0].id}`)).toMatchObject({ removed: true });
+  expect(await shop.owner.delete(`/products/${bulbs[1].id}`)).toMatchObject({ removed: false });
 });

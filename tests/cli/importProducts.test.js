@@ -66,6 +66,16 @@ test('a file that comes back with its barcodes filled in doubles nothing', async
   expect(stock.sort()).toEqual(['111 10', '222 2', '333 1', 'null 4']);
 });
 
+test('an archived product does not come back, but its barcode may go to other goods', async () => {
+  const { owner, importText } = await newShop();
+  const file = 'Name;Price;Qty;Barcode\nTea;5000;10;111';
+  await importText(file, '--warehouse', 'A');
+  const [tea] = await owner.all('/products');
+  await owner.send('PATCH', `/products/${tea.id}`, { deleted: true });
+  expect((await importText(file)).stdout).toMatch(/in the archive\nAdded: 0/);
+  expect((await importText(file.replace('Tea', 'Soap'))).stdout).toContain('Added: 1.');
+});
+
 test('bad rows, an unclear warehouse or a login that is no owner import nothing', async () => {
   const { owner, importText } = await newShop();
   const refusal = async (...args) => {

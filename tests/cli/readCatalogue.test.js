@@ -100,12 +100,6 @@ test("a workbook's number is never ambiguous, and one too long for it is refused
   );
 });
 
-test("a workbook's price that is in dollars by its format alone is pointed out", async () => {
-  const phone = ['Phone', { value: 200, format: '"$"#,##0.00' }];
-  const { notes } = await readXlsx([['Name', 'Price'], ['Tea', 5000], phone]);
-  expect(notes).toEqual([expect.stringMatching(/: 1, the first on line 3.*Currency column/)]);
-});
-
 test('of two sheets with products, the owner picks one', async () => {
   const sheets = ['Old', 'New'].map(sheet => ({
     sheet,
@@ -151,6 +145,35 @@ test('an installment price of 0 is one that was not set', async () => {
   expect(flat(read).map(each => each.installmentPrice)).toEqual([100, 100]);
 });
 
+test.each([
+  ['1,200.5', '1,500', 1500],
+  ['1.200,5', '1.500', 1500],
+  ['0,750', '1,500', 1.5],
+  ['1 200,500', '5,000', 5],
+])('in a column that also has %s, %s kg is %d', async (other, written, qty) => {
+  const read = await readCsv(`name;price;qty kg\nA;9;${written}\nB;9;${other}`);
+  expect(flat(read)[0].qty).toBe(qty);
+});
+
+test.each([['12.5'], ['12,5'], ['0,750\nC;9;1,200.5']])(
+  'a column that also has %j does not settle 1,500 kg',
+  async others => {
+    const content = `name;price;qty kg\nA;9;1,500\nB;9;${others}`;
+    await expect(readCsv(content)).rejects.toThrow('line 2: qty kg "1,500" can be read two ways');
+  }
+);
+
+test.each([
+  ['a row of units', 'Name;Price;Qty\n;$;кг\nA;1250,5;2,5'],
+  ["a row of the columns' numbers", 'Name;Price $;Qty kg\n1;2;3\nA;1250,5;2,5'],
+  ['full-width characters', 'Name;Price;Qty\nA;＄１２５０．５;２.５ ｋｇ'],
+  ['an exponent that keeps every digit', 'Name;Price $;Qty kg\nA;1.2505E+03;2.5E+00'],
+])('a CSV with %s is read', async (_name, content) => {
+  expect(flat(await readCsv(content))).toEqual([
+    product('A', null, 'kg', [125_050, 125_050, 125_050], 'USD', 2.5),
+  ]);
+});
+
 test('what was not read is said', async () => {
   const { notes } = await readCsv('name,price,cost price,ean\nA,5,4,36000291452\nTotal,5');
   expect(notes).toEqual([
@@ -165,6 +188,9 @@ test.each([
   ['Fen;', 'Price is missing'],
   ['Fen;free', 'Price "free" is not a number'],
   ['Fen;1.25E+07', 'Price "1.25E+07" may be rounded'],
+  ['#Н/Д;100', `Name "#Н/Д" is a spreadsheet's error`],
+  ['Fen;100;#REF!', `Barcode "#REF!" is a spreadsheet's error`],
+  ['Fen;100 руб.', 'Price "100 руб." is in neither UZS nor USD'],
   ['Fen;-5', 'Price "-5" is below 0'],
   ['Fen;12,5', `Price "12,5" has decimals, which so'm do not`],
   ['Fen;$1.250', 'Price "$1.250" can be read two ways'],

@@ -15,7 +15,7 @@ const describeOutcome = ({ product, existing, gainsBarcode }) => {
   if (!existing) return 'new';
   const isRepriced = describePrices(existing) !== describePrices(product);
   return [
-    'already there',
+    existing.deleted ? 'in the archive' : 'already there',
     ...(gainsBarcode ? ['gets this barcode'] : []),
     ...(isRepriced ? ['keeps its other prices'] : []),
   ].join(', and ');
