@@ -63,7 +63,7 @@ export const Checkout = ({ till, onComplete }) => {
     setFailure(problem && { text: problem });
     if (problem) return;
     try {
-      await onComplete();
+      await onComplete(till);
     } catch (error) {
       const line = cart.lines[error.details?.line] ?? review.blockedRow?.line;
       if (SHEET_FOR_REFUSAL[error.code]) setSheet(SHEET_FOR_REFUSAL[error.code]);

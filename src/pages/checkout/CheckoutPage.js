@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 
@@ -6,6 +6,8 @@ import { completeSale } from '../../actions/checkout.js';
 import { selectIsCompleting } from '../../selectors/carts.js';
 import { useTill } from '../sale/useTill.js';
 import { Checkout } from './Checkout.js';
+
+const SteadyCheckout = memo(Checkout);
 
 /** Takes payment for the cart in hand, and leads to its receipt. */
 export const CheckoutPage = ({ navigation }) => {
@@ -24,20 +26,23 @@ export const CheckoutPage = ({ navigation }) => {
     [navigation, store]
   );
 
-  const complete = async () => {
-    Keyboard.dismiss();
-    setSentTill(liveTill);
-    try {
-      const sale = await dispatch(completeSale());
-      if (!sale) return;
-      if (navigation.isFocused()) navigation.replace('SaleReceipt', { sale });
-      else navigation.navigate('SaleReceipt', { sale });
-    } catch (error) {
-      setSentTill(null);
-      throw error;
-    }
-  };
+  const complete = useCallback(
+    async shownTill => {
+      Keyboard.dismiss();
+      setSentTill(shownTill);
+      try {
+        const sale = await dispatch(completeSale());
+        if (!sale) return;
+        if (navigation.isFocused()) navigation.replace('SaleReceipt', { sale });
+        else navigation.navigate('SaleReceipt', { sale });
+      } catch (error) {
+        setSentTill(null);
+        throw error;
+      }
+    },
+    [dispatch, navigation]
+  );
 
   const till = sentTill ?? liveTill;
-  return till && <Checkout till={till} onComplete={complete} />;
+  return till && <SteadyCheckout till={till} onComplete={complete} />;
 };
