@@ -16,7 +16,8 @@ export const checkDownPayment = (total, downPayment) => {
 };
 
 // Counted from the start each time, so that a short February does not pull later dates back.
-const dueDateOf = (startDate, n) => moment.utc(startDate).add(n, 'months').format('YYYY-MM-DD');
+const dueDateOf = (startDate, n) =>
+  moment.utc(Date.parse(startDate)).add(n, 'months').toISOString().slice(0, 10);
 
 const monthlyAmount = ({ total, downPayment, months }) =>
   scaleAmount(total - downPayment, 1n, BigInt(months * MONTHLY_STEP), 'down') * MONTHLY_STEP;
