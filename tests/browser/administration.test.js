@@ -147,3 +147,20 @@ test('the owner confirms a real serial, rejects an oversale and posts a correcte
   expect(await owner.get(`/accounts/${cardUzs.id}`)).toMatchObject({ balance: 5000 });
   await server.check();
 });
+
+test('a toast never covers the button of a form in a sheet', async () => {
+  const { server } = await startShop();
+  const { page, button, field } = await openApp(server, { login: 'owner' });
+  await page.getByTestId('tile-Setup').click();
+  await button('Add warehouse').click();
+  await field('Name').fill('Depot');
+  await button('Save').click();
+  await button('Depot').click();
+
+  // Both are measured in one frame, as the sheet may still be sliding.
+  const gap = await page.locator('[aria-modal]').evaluate(sheet => {
+    const boxOf = selector => sheet.querySelector(selector).getBoundingClientRect();
+    return boxOf('[aria-label=Save]').top - boxOf('[role=alert]').bottom;
+  });
+  expect(gap).toBeGreaterThan(0);
+});
