@@ -10,3 +10,6 @@ export const backButton = {
     return () => subscription.remove();
   },
 };
+
+/** On a phone, the navigators and sheets hear Back by themselves. */
+export const BackButtonBridge = () => null;

@@ -4,11 +4,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform } from 'react-native';
 
+import { BackButtonBridge } from '../device/backButton.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { AppHeader } from './AppHeader.js';
-import { BrowserBack } from './BrowserBack.js';
 
 export const Stack = createStackNavigator();
 
@@ -45,7 +44,7 @@ export const PageStack = ({ initialState, children }) => {
       documentTitle={KEEP_DOCUMENT_TITLE}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{children}</Stack.Navigator>
-      {Platform.OS === 'web' && <BrowserBack navigation={navigation} />}
+      <BackButtonBridge navigation={navigation} />
     </NavigationContainer>
   );
 };

@@ -12,7 +12,7 @@ const pressBack = async ({ page }) => {
   );
 };
 
-test("the browser's back button closes a question, a sheet and a page, and then leaves", async () => {
+test("the browser's back button closes a question, a sheet, a page and a search, and then leaves", async () => {
   const { server } = await startShop();
   const app = await openApp(server, { login: 'owner' });
   const { page, button, field, text } = app;
@@ -31,6 +31,13 @@ test("the browser's back button closes a question, a sheet and a page, and then 
   await field('Name').fill('');
   await pressBack(app);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await pressBack(app);
+  await text("Today's sales").waitFor();
+
+  await app.tab('Sale').click();
+  await page.getByRole('searchbox').fill('kettle');
+  await pressBack(app);
+  await button('Pay').waitFor();
   await pressBack(app);
   await text("Today's sales").waitFor();
 

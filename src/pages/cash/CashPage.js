@@ -42,7 +42,7 @@ export const CashPage = ({ navigation }) => {
     [navigation]
   );
 
-  const toSetup = { label: t('cash.openSetup'), onPress: () => openScreen('Setup') };
+  const toSetup = { label: t('common:openSetup'), onPress: () => openScreen('Setup') };
 
   return (
     <PageFrame footer={accounts.length > 0 && <CashOpButtons />}>

@@ -18,7 +18,9 @@ export const useSaleColumns = () => {
       {
         key: 'sale',
         text: ({ lines: [first, ...more] }) =>
-          more.length > 0 ? `${first.name} +${more.length}` : first.name,
+          more.length > 0
+            ? t('common:andMore', { first: first.name, more: more.length })
+            : first.name,
         subtext: ({ number, reference, at, customerName }) =>
           [number ? `№\u00a0${number}` : reference, format.time(at), customerName]
             .filter(Boolean)
