@@ -2,15 +2,10 @@ import { RuleError } from './errors.js';
 import { formatMoney } from './format.js';
 import { convert, isWithinACent } from './money.js';
 
-/** The so'm that a payment in an account's currency is worth against `owed`, which may be less. */
-export const paymentWorth = ({ amount, currency, rate }, owed) => {
+/** The so'm that a payment in an account's currency takes off `owed`. Throws `overpayment` past it. */
+export const appliedPayment = ({ amount, currency, rate }, owed) => {
   const worth = convert(amount, currency, 'UZS', rate);
-  return currency === 'USD' && owed > 0 && isWithinACent(worth - owed, rate) ? owed : worth;
-};
-
-/** The so'm that a payment takes off `owed`. Throws `overpayment` past it. */
-export const appliedPayment = (payment, owed) => {
-  const worth = paymentWorth(payment, owed);
+  if (currency === 'USD' && owed > 0 && isWithinACent(worth - owed, rate)) return owed;
   if (worth > owed) {
     throw new RuleError('overpayment', `Overpayment: only ${formatMoney(owed, 'UZS')} is owed`, {
       owed,

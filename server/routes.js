@@ -16,7 +16,7 @@ import { TRANSFER_ROUTES } from './transfers/routes.js';
 import { WAREHOUSE_ROUTES } from './warehouses/routes.js';
 
 /** Every route that needs a session. */
-export const ROUTES = [
+export const SHOP_ROUTES = [
   ...BATCH_ROUTES,
   ...CASH_ROUTES,
   ...COMPANY_ROUTES,

@@ -1,11 +1,11 @@
 import { RuleError } from '../../domain/errors.js';
 import { findByLogin, toEmployee } from '../employees/employees.js';
-import { ROUTES } from '../routes.js';
+import { SHOP_ROUTES } from '../routes.js';
 import { withDefaults } from '../services.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 import { runRoute } from './runRoute.js';
 
-const ROUTES_BY_NAME = new Map(ROUTES.map(route => [route.name, route]));
+const ROUTES_BY_NAME = new Map(SHOP_ROUTES.map(route => [route.name, route]));
 
 const callerFor = (services, actor) => async (name, input, id) => {
   const route = ROUTES_BY_NAME.get(name);

@@ -7,7 +7,7 @@ import { runRoute } from '../commands/runRoute.js';
 import { hasCompany } from '../companies/companies.js';
 import { createFirstCompany } from '../companies/firstUse.js';
 import { loginKeyOf } from '../employees/employees.js';
-import { ROUTES } from '../routes.js';
+import { SHOP_ROUTES } from '../routes.js';
 import { logFailure } from './errors.js';
 import { describeRoute, takesQuery } from './openApi.js';
 
@@ -89,7 +89,7 @@ export const apiRoutes = async (app, { services }) => {
     });
   }
 
-  for (const route of ROUTES) {
+  for (const route of SHOP_ROUTES) {
     addRoute(route, async ({ actor, params, query, body }, reply) => {
       const input = takesQuery(route.method) ? query : body;
       const { status, json } = await runRoute(services, route, actor, { id: params.id, input });

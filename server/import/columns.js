@@ -46,7 +46,7 @@ const TITLES = {
 };
 
 /** A word or title without its case, script, spaces and punctuation. */
-export const wordKey = text => searchKey(text).replaceAll(' ', '');
+const wordKey = text => searchKey(text).replaceAll(' ', '');
 
 /** Turns `{ meaning: [spellings] }` into a function from any spelling to its meaning. */
 export const vocabulary = spellings => {

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { DatePicker } from '../../src/device/DatePicker.js';
+import { CalendarPicker } from '../../src/device/CalendarPicker.js';
 
 jest.mock('react-i18next', () => ({
   useTranslation: () => ({ t: key => key, i18n: { language: 'en' } }),
@@ -11,7 +11,7 @@ jest.mock('react-i18next', () => ({
 // In any zone but UTC, one of these two falls on another day in UTC.
 const EDGES_OF_THE_DAY = [new Date(2028, 1, 29, 0, 5), new Date(2028, 1, 29, 23, 55)];
 
-const picker = props => <DatePicker label="Start date" value="2027-12-31" {...props} />;
+const picker = props => <CalendarPicker label="Start date" value="2027-12-31" {...props} />;
 
 afterEach(() => jest.restoreAllMocks());
 

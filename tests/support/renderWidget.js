@@ -8,7 +8,7 @@ import { OverlayProvider } from '../../src/widgets/overlay/OverlayProvider.js';
 import { PageFrame } from '../../src/widgets/PageFrame.js';
 
 /** What a widget needs around it (strings, overlays and a page), with no shop. */
-export const widgetWrapper = (language = 'en') => {
+const widgetWrapper = (language = 'en') => {
   const translator = createTranslator(language);
   const Wrapper = ({ children }) => (
     <I18nextProvider i18n={translator}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useShop } from '../../hooks/useShop.js';
-import { useThrottled } from '../../hooks/useThrottled.js';
+import { usePacedValue } from '../../hooks/usePacedValue.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 import { useToday } from '../parts/useToday.js';
 import { findContracts } from './findContracts.js';
@@ -16,7 +16,7 @@ const SEARCH_INTERVAL_MS = 300;
 export const useContractList = (typed, status) => {
   const { t } = useTranslation('money');
   const today = useToday();
-  const text = useThrottled(typed, SEARCH_INTERVAL_MS);
+  const text = usePacedValue(typed, SEARCH_INTERVAL_MS);
   const query = usePagedQuery('/contracts', { q: text || undefined, status: status ?? undefined });
   const { errorText } = useQueryWords(query);
   const isOffline = Boolean(query.cachedAt) || query.error?.code === 'offline';

@@ -5,7 +5,7 @@ import { businessDay, shiftDay } from '../../../domain/businessDay.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { useThrottled } from '../../hooks/useThrottled.js';
+import { usePacedValue } from '../../hooks/usePacedValue.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { QueryList } from '../parts/QueryList.js';
@@ -33,7 +33,7 @@ export const SalesHistoryPage = ({ navigation }) => {
     sellerId: null,
     customerId: null,
   });
-  const searched = useThrottled(text.trim(), SEARCH_INTERVAL_MS);
+  const searched = usePacedValue(text.trim(), SEARCH_INTERVAL_MS);
   const params = useMemo(() => salesQuery(filter, searched, today), [filter, searched, today]);
   const sales = usePagedQuery('/sales', params);
   const serverTotals = useQuery('/sales/totals', params).data;

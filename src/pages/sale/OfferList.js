@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
-import { useThrottled } from '../../hooks/useThrottled.js';
+import { usePacedValue } from '../../hooks/usePacedValue.js';
 import { idleOffers, searchOffers } from '../../till/offers.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { useFormat } from '../parts/useFormat.js';
@@ -14,7 +14,7 @@ const SEARCH_INTERVAL_MS = 40;
 export const OfferList = ({ query: typed, cart, bestSellers, onPick }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
-  const query = useThrottled(typed.trim(), SEARCH_INTERVAL_MS);
+  const query = usePacedValue(typed.trim(), SEARCH_INTERVAL_MS);
   const { warehouseId, currency, payType, rate } = cart;
 
   const offers = useShop(

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { formatDay } from '../../../domain/format.js';
-import { DatePicker } from '../../device/DatePicker.js';
+import { CalendarPicker } from '../../device/CalendarPicker.js';
 import { OpenerField } from './OpenerField.js';
 
 /** A calendar date, `YYYY-MM-DD`, chosen in the platform's own picker. It always has a value. */
@@ -18,7 +18,7 @@ export const DateField = ({ value, onChange, style, ...fieldProps }) => {
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && (
-        <DatePicker
+        <CalendarPicker
           value={value}
           label={fieldProps.label}
           onChange={date => {

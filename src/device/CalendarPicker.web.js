@@ -10,7 +10,7 @@ const EARLIEST = '2000-01-01';
 const LATEST = '2099-12-31';
 
 /** The browser's date field, open while mounted. Ends in `onChange('YYYY-MM-DD')` or `onDismiss()`. */
-export const DatePicker = ({ value, label, onChange, onDismiss }) => {
+export const CalendarPicker = ({ value, label, onChange, onDismiss }) => {
   const [draft, setDraft] = useState(value);
   return (
     <DateDialog

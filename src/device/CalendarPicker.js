@@ -49,5 +49,5 @@ const IosDatePicker = ({ value, label, onChange, onDismiss }) => {
 };
 
 /** The system's calendar, open while mounted. Ends in `onChange('YYYY-MM-DD')` or `onDismiss()`. */
-export const DatePicker = props =>
+export const CalendarPicker = props =>
   Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
