@@ -9,7 +9,8 @@ class Slot {
 
 const slotsOfRow = row => new Proxy({}, { get: (_, name) => sql.val(new Slot(name, row)) });
 
-const MOST_ROWS_A_STATEMENT = 64;
+// Short enough for the SQLite connection to keep the statement prepared.
+const MOST_ROWS_A_STATEMENT = 32;
 
 /**
  * A query that is compiled once for each dialect. `build(db, $)` writes `$.name` where a value
