@@ -30,7 +30,7 @@ const toOffer = (shop, cart, { product, serial }) => {
     product,
     serial,
     stock,
-    elsewhere: stock > 0 ? [] : stockElsewhere(shop, product.id, cart.warehouseId),
+    elsewhere: stock > 0 ? null : stockElsewhere(shop, product.id, cart.warehouseId),
     ...priceFor(product, cart),
   };
 };

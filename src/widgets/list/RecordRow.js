@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
@@ -67,8 +68,12 @@ const RowOfCells = ({ item, columns, isStriped, onPress, renderAction }) => {
   );
 };
 
+// A search or a sync hands over new objects for rows that have not changed.
+const isSameRow = ({ item, ...props }, { item: nextItem, ...nextProps }) =>
+  shallowEqual(item, nextItem) && shallowEqual(props, nextProps);
+
 /** One row of a `RecordList`. It renders again only when its item or the columns change. */
-export const RecordRow = memo(RowOfCells);
+export const RecordRow = memo(RowOfCells, isSameRow);
 
 const styles = StyleSheet.create({
   row: {
