@@ -32,6 +32,15 @@ export const createChunkedTable = ({ idOf, perChunk }, stored = { size: 0, texts
     return list;
   };
 
+  /** Any `count` records, from as few chunks as hold them. */
+  const some = count => {
+    const found = [];
+    for (let index = 0; index < chunks.length && found.length < count; index += 1) {
+      found.push(...parsed(index));
+    }
+    return found.slice(0, count);
+  };
+
   const spread = (changes, count) => {
     const touched = new Map();
     const put = (id, record) => {
@@ -80,5 +89,5 @@ export const createChunkedTable = ({ idOf, perChunk }, stored = { size: 0, texts
     return true;
   };
 
-  return { get, all, plan, parseNext };
+  return { get, all, some, plan, parseNext };
 };

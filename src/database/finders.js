@@ -5,7 +5,7 @@ import { createTailIndex } from './search/tailIndex.js';
 import { createWordIndex } from './search/wordIndex.js';
 
 // The first screen draws, and the first scan is taken, before any of this work begins.
-const WARM_UP_AFTER_MS = 500;
+const WARM_UP_AFTER_MS = 1500;
 const SLICE_MS = 10;
 
 const INDEXED = {

@@ -107,6 +107,12 @@ export const createShop = ({ clock, countedCommands }) => {
   const shop = {
     get,
     all,
+    /** Any `count` records of a type, without reading the rest. */
+    some: (type, count) =>
+      copy
+        .table(type)
+        .some(count)
+        .map(({ id }) => get(type, id)),
     company: () => all('company')[0] ?? null,
     stock: (productId, warehouseId) => get('stock', stockId(productId, warehouseId))?.qty ?? 0,
     serialsOf: productId => groupedBy(all('serial'), 'productId').get(productId) ?? NONE,

@@ -54,7 +54,7 @@ export const searchOffers = (shop, cart, query) =>
 /** What to offer with nothing typed: the best sellers, filled up with other goods in a new shop. */
 export const idleOffers = (shop, cart, bestSellerIds) => {
   const products = bestSellerIds.map(id => shop.get('product', id));
-  const others = products.length < MOST_PRODUCTS ? shop.all('product').slice(0, MOST_PRODUCTS) : [];
+  const others = products.length < MOST_PRODUCTS ? shop.some('product', MOST_PRODUCTS) : [];
   const candidates = [...products, ...others].map(product => ({ product }));
   return toOffers(shop, cart, candidates).slice(0, MOST_PRODUCTS);
 };

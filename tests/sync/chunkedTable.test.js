@@ -50,6 +50,19 @@ describe('a chunked table', () => {
     expect(createChunkedTable(KIND, { size: 30, texts }).get('kettle')).toEqual({ id: 'kettle' });
   });
 
+  it('gives a few records from the first chunks alone', () => {
+    const texts = [
+      packRecords([{ id: 'a' }]),
+      '[]',
+      packRecords([{ id: 'b' }, { id: 'c' }]),
+      'not JSON',
+    ];
+    expect(createChunkedTable(KIND, { size: 9, texts }).some(2)).toEqual([
+      { id: 'a' },
+      { id: 'b' },
+    ]);
+  });
+
   it('keeps records of different shapes apart', () => {
     const records = [{ id: 'a', name: null }, { id: 'b' }, { id: 'c', codes: ['"x"'] }];
     expect(unpackRecords(packRecords(records))).toStrictEqual(records);

@@ -8,7 +8,7 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 export const FirstGoodsNotice = () => {
   const { t } = useTranslation('setup');
   const { openScreen } = useScreens();
-  const hasProducts = useShop(shop => shop.all('product').length > 0, []);
+  const hasProducts = useShop(shop => shop.some('product', 1).length > 0, []);
   if (hasProducts) return null;
 
   return (

@@ -3,22 +3,15 @@ import { useMemo, useState } from 'react';
 
 import { readScan } from '../../../domain/codes.js';
 import { useShop } from '../../hooks/useShop.js';
+import { firstInOrder } from '../../utilities/firstInOrder.js';
 import { archivedAmong, namedLike } from '../parts/archivedRecords.js';
 
 const PAGE_SIZE = 100;
-const NEVER_IN_A_NAME = '\0';
 
-// The order depends on the names alone, so a new price does not sort 50,000 products again.
-const alphabeticalPlaces = lruMemoize(joinedNames => {
-  const keys = joinedNames ? joinedNames.toLowerCase().split(NEVER_IN_A_NAME) : [];
-  return keys.map((_, place) => place).sort((a, b) => (keys[a] < keys[b] ? -1 : 1));
-});
-
-const listedByName = lruMemoize((products, joinedLeftoverIds) => {
+const listedByName = lruMemoize((products, limit, joinedLeftoverIds) => {
   const leftoverIds = new Set(joinedLeftoverIds.split(' '));
   const listed = products.filter(({ id, deleted }) => !deleted || leftoverIds.has(id));
-  const names = listed.map(({ name }) => name).join(NEVER_IN_A_NAME);
-  return alphabeticalPlaces(names).map(place => listed[place]);
+  return firstInOrder(listed, limit, ({ name }) => name.toLowerCase());
 });
 
 const archivedWithStock = (shop, warehouseId) =>
@@ -27,7 +20,7 @@ const archivedWithStock = (shop, warehouseId) =>
 const findProducts = (shop, query, limit, leftoversIn) => {
   const leftovers = leftoversIn ? archivedWithStock(shop, leftoversIn) : [];
   if (!query.trim())
-    return listedByName(shop.all('product'), leftovers.map(({ id }) => id).join(' '));
+    return listedByName(shop.all('product'), limit, leftovers.map(({ id }) => id).join(' '));
   const coded = shop.findCode(readScan(query))?.product;
   if (coded && !coded.deleted) return [coded];
   return [...shop.searchProducts(query, limit), ...namedLike(leftovers, query)];
