@@ -1,7 +1,8 @@
 import { readGs1 } from './gs1.js';
 import { expandUpcE, isGtin, toGtin14 } from './gtin.js';
 
-const CHECKED_FORMATS = new Set(['ean-13', 'ean-8', 'upc-a', 'upc-e']);
+/** The camera's names for the symbologies of retail barcodes, which end in a check digit. */
+export const RETAIL_FORMATS = new Set(['ean-13', 'ean-8', 'upc-a', 'upc-e']);
 // Scanners may put the symbology's identifier (`]d2`, `]C1`, `]E0`) before the content.
 const SYMBOLOGY = /^\][A-Za-z]\d/;
 const CONTROL = /[^ -~\u00a0-\uffff]/g;
@@ -50,7 +51,7 @@ export const readScan = (raw, format) => {
   }
 
   const gtins = gtinReadings(text);
-  const misread = CHECKED_FORMATS.has(format) && gtins.length === 0;
+  const misread = RETAIL_FORMATS.has(format) && gtins.length === 0;
   const plain = misread ? [] : distinct([text.toUpperCase()]);
   return {
     text,

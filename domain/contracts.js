@@ -6,6 +6,12 @@ import { scaleAmount, sumAmounts } from './money.js';
 
 const MONTHLY_STEP = 1000;
 
+/** The so'm that a contract spreads over its months. */
+export const financedAmount = ({ total, downPayment }) => total - downPayment;
+
+/** Whether a customer can be reached, as an installment requires. */
+export const hasContacts = ({ phone, address }) => Boolean(phone && address);
+
 /** Throws unless the down payment leaves something to finance. */
 export const checkDownPayment = (total, downPayment) => {
   if (downPayment >= total) {
@@ -19,23 +25,24 @@ export const checkDownPayment = (total, downPayment) => {
 const dueDateOf = (startDate, n) =>
   moment.utc(Date.parse(startDate)).add(n, 'months').toISOString().slice(0, 10);
 
-const monthlyAmount = ({ total, downPayment, months }) =>
-  scaleAmount(total - downPayment, 1n, BigInt(months * MONTHLY_STEP), 'down') * MONTHLY_STEP;
+const monthlyAmount = terms =>
+  scaleAmount(financedAmount(terms), 1n, BigInt(terms.months * MONTHLY_STEP), 'down') *
+  MONTHLY_STEP;
 
 /** The `{ n, dueDate, amount }` items of a contract's terms. The last absorbs the remainder. */
 export const plannedSchedule = terms => {
-  const { total, downPayment, months, startDate } = terms;
+  const { months, startDate } = terms;
   const monthly = monthlyAmount(terms);
   return Array.from({ length: months }, (_, index) => ({
     n: index + 1,
     dueDate: dueDateOf(startDate, index + 1),
-    amount: index < months - 1 ? monthly : total - downPayment - monthly * (months - 1),
+    amount: index < months - 1 ? monthly : financedAmount(terms) - monthly * (months - 1),
   }));
 };
 
 /** The so'm still owed. `paid` counts payments after the down payment. */
-export const contractRemaining = ({ total, downPayment, paid, cancelled }) =>
-  cancelled ? 0 : total - downPayment - paid;
+export const contractRemaining = contract =>
+  contract.cancelled ? 0 : financedAmount(contract) - contract.paid;
 
 /** The due date of the oldest item that is not paid in full, or null when nothing is owed. */
 export const nextDueDate = contract => {

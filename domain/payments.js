@@ -1,4 +1,4 @@
-import { RuleError } from './errors.js';
+import { invalidField, RuleError } from './errors.js';
 import { formatMoney } from './format.js';
 import { convert, isWithinACent } from './money.js';
 
@@ -23,3 +23,10 @@ export const overdraftProblem = ({ id, balance, currency }, amount) =>
         { accountId: id, balance, currency }
       )
     : null;
+
+/** What a transfer adds to an account in the currency `to`. Throws if that comes to nothing. */
+export const transferredAmount = (amount, from, to, rate) => {
+  const received = convert(amount, from, to, rate);
+  if (received === 0) throw invalidField('amount', 'is less than a cent', { reason: 'zero' });
+  return received;
+};

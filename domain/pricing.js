@@ -8,6 +8,12 @@ import {
   toHundredths,
 } from './money.js';
 
+/** A product's three prices. */
+export const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
+
+/** The prices, with the currency that they are in. */
+export const PRICING_FIELDS = [...PRICE_FIELDS, 'priceCurrency'];
+
 const WHOLE_PERCENT = 10_000n;
 
 /** A suggested price is rounded up to 1,000 so'm or one cent. */

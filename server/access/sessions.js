@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import { RuleError } from '../../domain/errors.js';
+import { wrongPassword } from '../../domain/logins.js';
 import { readCompany } from '../companies/companies.js';
 import { findByLogin, toEmployee } from '../employees/employees.js';
 import { precompiled } from '../storage/store.js';
@@ -10,8 +11,6 @@ const HOUR_MS = 60 * 60 * 1000;
 const IDLE_LIMIT_MS = 30 * 24 * HOUR_MS;
 
 const hashToken = token => hash('sha256', token, 'base64url');
-
-const wrongPassword = () => new RuleError('wrong_password', 'Wrong login or password');
 
 const selectSession = precompiled((db, $) =>
   db

@@ -1,5 +1,4 @@
-import { invalidField } from '../../domain/errors.js';
-import { convert } from '../../domain/money.js';
+import { transferredAmount } from '../../domain/payments.js';
 import { checkRate } from '../companies/rates.js';
 import { duplicate } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
@@ -41,8 +40,7 @@ const planTransfer = async (context, from, { toAccountId, amount, rate }) => {
   const to = await referTo(context, 'account', toAccountId, { field: 'toAccountId' });
   const converts = to.currency !== from.currency;
   if (converts) await checkRate(context, rate);
-  const received = convert(amount, from.currency, to.currency, rate);
-  if (received === 0) throw invalidField('amount', 'is less than a cent', { reason: 'zero' });
+  const received = transferredAmount(amount, from.currency, to.currency, rate);
   const shared = { fromAccountId: from.id, toAccountId, rate: converts ? rate : null };
   return { received, shared };
 };

@@ -1,8 +1,9 @@
+import { loginKeyOf } from '../../domain/logins.js';
 import { endSessionsOf } from '../access/sessions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
 import { referTo } from '../records/referTo.js';
-import { findByLogin, loginKeyOf, toEmployee } from './employees.js';
+import { findByLogin, toEmployee } from './employees.js';
 
 /** The key of a login that no other employee on this server has. */
 export const claimLogin = async (store, login, employee) => {

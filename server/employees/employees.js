@@ -1,11 +1,9 @@
+import { loginKeyOf } from '../../domain/logins.js';
 import { precompiled } from '../storage/store.js';
 
 const selectByLogin = precompiled((db, $) =>
   db.selectFrom('employees').selectAll().where('loginKey', '=', $.loginKey)
 );
-
-/** The form in which logins are compared. */
-export const loginKeyOf = login => login.trim().normalize('NFKC').toLowerCase();
 
 /** The row of the employee with this login, in whichever company. */
 export const findByLogin = async (store, login) =>

@@ -1,3 +1,4 @@
+import { loginKeyOf } from '../../domain/logins.js';
 import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
 import { createAttemptLimiter } from '../access/attemptLimiter.js';
 import { EVERYONE } from '../access/permissions.js';
@@ -6,7 +7,6 @@ import { parseInput } from '../commands/parseInput.js';
 import { runRoute } from '../commands/runRoute.js';
 import { hasCompany } from '../companies/companies.js';
 import { createFirstCompany } from '../companies/firstUse.js';
-import { loginKeyOf } from '../employees/employees.js';
 import { SHOP_ROUTES } from '../routes.js';
 import { logFailure } from './errors.js';
 import { describeRoute, takesQuery } from './openApi.js';

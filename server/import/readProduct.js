@@ -1,5 +1,5 @@
 import { RuleError } from '../../domain/errors.js';
-import { checkPriceOrder } from '../../domain/pricing.js';
+import { checkPriceOrder, PRICE_FIELDS } from '../../domain/pricing.js';
 import { standardUnit } from '../../domain/quantity.js';
 import { productSchema } from '../../domain/schemas/catalogue.js';
 import {
@@ -14,8 +14,6 @@ import {
 } from './readCells.js';
 import { currencyShownBy, readPriceCell, readQuantityCell } from './readNumberCells.js';
 import { splitUnit } from './unitMarks.js';
-
-const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
 
 const checkShape = ({ cells, hasBadQuote }, header) => {
   if (hasBadQuote) {

@@ -1,11 +1,9 @@
 import { barcodeKey } from '../../domain/codes.js';
-import { checkPriceOrder } from '../../domain/pricing.js';
+import { checkPriceOrder, PRICING_FIELDS } from '../../domain/pricing.js';
 import { isMeasured, standardUnit } from '../../domain/quantity.js';
 import { forbidden } from '../access/permissions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
-
-const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice', 'priceCurrency'];
 
 const toProduct = row => ({
   id: row.id,
@@ -23,8 +21,10 @@ const toProduct = row => ({
 const priceColumns = ({ actor }, body, before) => {
   const { salePrice } = body;
   const was = before ?? { minPrice: salePrice, installmentPrice: salePrice, priceCurrency: 'UZS' };
-  const prices = Object.fromEntries(PRICE_FIELDS.map(field => [field, body[field] ?? was[field]]));
-  if (before && actor.role !== 'owner' && PRICE_FIELDS.some(each => prices[each] !== was[each])) {
+  const prices = Object.fromEntries(
+    PRICING_FIELDS.map(field => [field, body[field] ?? was[field]])
+  );
+  if (before && actor.role !== 'owner' && PRICING_FIELDS.some(each => prices[each] !== was[each])) {
     throw forbidden('Only the owner edits prices');
   }
   checkPriceOrder(prices);

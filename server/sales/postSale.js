@@ -1,3 +1,4 @@
+import { hasContacts } from '../../domain/contracts.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { referenceOf } from '../../domain/saleReference.js';
 import { requireWarehouse } from '../access/permissions.js';
@@ -26,7 +27,7 @@ const timeProblem = ({ at, now }) =>
 const referToCustomer = async (context, { customerId, payType }) => {
   if (!customerId) return null;
   const customer = await referTo(context, 'customer', customerId, { field: 'customerId' });
-  if (payType === 'installment' && !context.queued && !(customer.phone && customer.address)) {
+  if (payType === 'installment' && !context.queued && !hasContacts(customer)) {
     throw invalidField('customerId', "an installment needs the customer's phone and address", {
       reason: 'customerIncomplete',
     });

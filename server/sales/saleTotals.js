@@ -1,4 +1,5 @@
 import { businessDay } from '../../domain/businessDay.js';
+import { financedAmount } from '../../domain/contracts.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { precompiled } from '../storage/store.js';
 
@@ -34,7 +35,7 @@ export const figuresOf = sale => {
     count: 1,
     sold: sale.totalUzs,
     credit: sale.credit,
-    financed: contract ? contract.total - contract.downPayment : 0,
+    financed: contract ? financedAmount(contract) : 0,
   };
   return (entries.length > 0 ? entries : [{ accountId: '', amount: 0 }]).map((entry, index) => ({
     sellerId,

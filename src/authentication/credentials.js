@@ -1,7 +1,7 @@
 import { RuleError } from '../../domain/errors.js';
-import { wrongPassword } from './tokenKeeper.js';
+import { loginKeyOf, wrongPassword } from '../../domain/logins.js';
 
-const isSameLogin = (one, other) => one.trim().toLowerCase() === other.trim().toLowerCase();
+const isSameLogin = (one, other) => loginKeyOf(one) === loginKeyOf(other);
 
 /** The server's own words where it gave any, as for too many attempts. */
 export const explained = error => {

@@ -1,4 +1,4 @@
-import { RuleError } from '../../domain/errors.js';
+import { wrongPassword } from '../../domain/logins.js';
 import { orStorageFailure } from '../utilities/storageAccess.js';
 import { lockWithPassword, openWithPassword } from './passwordLock.js';
 
@@ -12,9 +12,6 @@ const tokenIn = (text, employee) => {
   const [id, token] = text?.split(' ') ?? [];
   return id === employee.id ? token : null;
 };
-
-/** The refusal for a login and password that do not match. */
-export const wrongPassword = () => new RuleError('wrong_password', 'Wrong login or password');
 
 /**
  * The session token in the keychain: encrypted under the password, for signing in with no server,

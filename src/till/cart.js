@@ -1,5 +1,4 @@
-/** The fields of a product that price a line. */
-export const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice', 'priceCurrency'];
+import { PRICING_FIELDS } from '../../domain/pricing.js';
 
 /**
  * An empty cart. Its ids are made now, before any tap on Complete, so that every try at completing
@@ -22,7 +21,7 @@ export const emptyCart = newId => ({
 
 /** The prices of a product that a line keeps, so that a later change is shown and not applied. */
 export const pricesOf = product =>
-  Object.fromEntries(PRICE_FIELDS.map(field => [field, product[field]]));
+  Object.fromEntries(PRICING_FIELDS.map(field => [field, product[field]]));
 
 /** A line of one unit. A cart has one line for each product, or for each serial. */
 export const lineFor = (product, serial) => ({

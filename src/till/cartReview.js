@@ -1,8 +1,8 @@
 import { RuleError } from '../../domain/errors.js';
-import { listPrice } from '../../domain/pricing.js';
+import { listPrice, PRICING_FIELDS } from '../../domain/pricing.js';
 import { priceProblem, quantityProblem, stockProblems } from '../../domain/saleRules.js';
 import { serialObstacle, serialUnavailable } from '../../domain/serialRules.js';
-import { PRICE_FIELDS, pricesOf } from './cart.js';
+import { pricesOf } from './cart.js';
 import { priceCart } from './cartPricing.js';
 
 /** The refusal for selling a serial from `warehouseId`, as far as this phone knows, or null. */
@@ -45,7 +45,7 @@ const reviewRow = (row, cart, currency, context) => {
     priceRefusal?.code === 'below_min_price' &&
     context.employee.role === 'owner' &&
     Boolean(line.typedPrice?.belowMinConfirmed);
-  const hasNewPrices = PRICE_FIELDS.some(field => product[field] !== line.prices[field]);
+  const hasNewPrices = PRICING_FIELDS.some(field => product[field] !== line.prices[field]);
   return {
     ...row,
     product,

@@ -1,3 +1,4 @@
+import { hasContacts } from '../../domain/contracts.js';
 import { RuleError } from '../../domain/errors.js';
 import { referenceOf } from '../../domain/saleReference.js';
 import { saleConverts } from '../../domain/saleRules.js';
@@ -79,7 +80,7 @@ const checkCustomer = (customer, cart, plan) => {
   if ((isOnTrust || cart.customerId) && (!customer || customer.deleted)) {
     throw new RuleError('customer_needed', 'Choose the customer');
   }
-  if (plan.terms && !(customer.phone && customer.address)) {
+  if (plan.terms && !hasContacts(customer)) {
     throw new RuleError('contacts_needed', 'An installment needs a phone and an address');
   }
 };

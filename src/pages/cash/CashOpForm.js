@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { invalidField } from '../../../domain/errors.js';
-import { convert } from '../../../domain/money.js';
+import { transferredAmount } from '../../../domain/payments.js';
 import { cashOpSchema } from '../../../domain/schemas/money.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { ShopForm } from '../parts/ShopForm.js';
@@ -72,10 +71,8 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
   };
 
   const submit = async (body, values) => {
-    // `convert` throws when the amount would arrive above the limit.
-    if (convert(body.amount, values.currency, targetCurrency(values), rate) === 0) {
-      throw invalidField('amount', 'is less than a cent', { reason: 'zero' });
-    }
+    // Throws when the amount would arrive as nothing, or above the limit.
+    transferredAmount(body.amount, values.currency, targetCurrency(values), rate);
     const isSaved = await save(body, type !== 'income' && accountOf(body.accountId));
     if (isSaved) onDone();
     return isSaved;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { financedAmount } from '../../../domain/contracts.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
@@ -56,7 +57,7 @@ export const SaleSections = ({ sale }) => {
                 ? t('receipt.contractNumbered', { number: contract.number })
                 : t('receipt.contract')
             }
-            value={format.money(contract.total - contract.downPayment)}
+            value={format.money(financedAmount(contract))}
             tone="accent"
             onPress={() => openScreen('ContractDetail', { contractId: contract.id })}
           />

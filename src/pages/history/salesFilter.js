@@ -1,4 +1,5 @@
 import { businessDay, shiftDay } from '../../../domain/businessDay.js';
+import { financedAmount } from '../../../domain/contracts.js';
 import { accountEntries } from '../../../domain/settlement.js';
 
 const PERIOD_DATES = {
@@ -46,7 +47,7 @@ export const totalsWith = (serverTotals, waitingSales) => {
     totals.count += 1;
     totals.sold += totalUzs;
     totals.credit += credit;
-    if (contract) totals.financed += contract.total - contract.downPayment;
+    if (contract) totals.financed += financedAmount(contract);
     for (const entry of accountEntries(sale)) {
       const earlier = accounts.get(entry.accountId)?.amount ?? 0;
       accounts.set(entry.accountId, { ...entry, amount: earlier + entry.amount });

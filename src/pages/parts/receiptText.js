@@ -1,4 +1,4 @@
-import { plannedSchedule } from '../../../domain/contracts.js';
+import { financedAmount, plannedSchedule } from '../../../domain/contracts.js';
 
 const describeLine = (line, currency, { t, format }) => [
   line.name,
@@ -11,7 +11,7 @@ const describeContract = (contract, { t, format }) => [
     ? t('receipt.contractNumbered', { number: contract.number })
     : t('receipt.contract'),
   `${t('installment.downPayment')}: ${format.money(contract.downPayment)}`,
-  `${t('installment.financed')}: ${format.money(contract.total - contract.downPayment)}`,
+  `${t('installment.financed')}: ${format.money(financedAmount(contract))}`,
   ...plannedSchedule(contract).map(
     ({ n, dueDate, amount }) => `${n}. ${format.day(dueDate)} — ${format.money(amount)}`
   ),

@@ -1,8 +1,7 @@
-import { readScan, serialKey } from '../../../domain/codes.js';
+import { readScan, RETAIL_FORMATS, serialKey } from '../../../domain/codes.js';
 import { MAX_CODE_LENGTH } from '../../../domain/schemas/fields.js';
 
 const IMEI = /^\d{15}$/;
-const GOODS_FORMATS = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
 
 /**
  * Why a scan cannot be the code of a new unit, as a key of the `serials` strings, or null.
@@ -29,6 +28,6 @@ export const withNewCode = (units, code, inPairs) => {
 /** The labels in a camera frame that may name a unit: never the goods' own barcode. */
 export const unitScans = (codes, inPairs) =>
   codes
-    .filter(({ format }) => !GOODS_FORMATS.includes(format))
+    .filter(({ format }) => !RETAIL_FORMATS.has(format))
     .map(({ value, format }) => readScan(value, format))
     .filter(({ serial }) => (inPairs ? IMEI.test(serial) : serial));

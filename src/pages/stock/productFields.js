@@ -1,8 +1,7 @@
 import { CURRENCIES } from '../../../domain/money.js';
+import { PRICE_FIELDS } from '../../../domain/pricing.js';
 import { UNITS } from '../../../domain/quantity.js';
 import { BarcodeField } from './BarcodeField.js';
-
-export const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
 
 const pricesOf = source =>
   Object.fromEntries(PRICE_FIELDS.map(name => [name, source?.[name] ?? null]));
