@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 
 import { BackButtonBridge } from '../device/backButton.js';
 import { PALETTE } from '../globalStyles/palette.js';
@@ -30,6 +31,9 @@ const SCREEN_OPTIONS = {
   cardStyle: { flex: 1 },
 };
 
+// In a browser a detached page has no layout, so its list takes rows for 0 high and renders them all.
+const DETACH_COVERED = Platform.OS !== 'web';
+
 const KEEP_DOCUMENT_TITLE = { enabled: false };
 
 /** A stack of `Stack.Screen`s with a navigation state of its own, in the app's look. */
@@ -43,7 +47,9 @@ export const PageStack = ({ initialState, children }) => {
       initialState={initialState}
       documentTitle={KEEP_DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{children}</Stack.Navigator>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} detachInactiveScreens={DETACH_COVERED}>
+        {children}
+      </Stack.Navigator>
       <BackButtonBridge navigation={navigation} />
     </NavigationContainer>
   );
