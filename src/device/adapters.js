@@ -1,6 +1,5 @@
 import { appState } from './appState.js';
 import { biometrics } from './biometrics.js';
-import { haptics } from './haptics.js';
 import { network } from './network.js';
 import { randomBytes } from './random.js';
 import { defaultServerUrl } from './serverAddress.js';
@@ -12,7 +11,6 @@ export const adapters = {
   appState,
   biometrics,
   defaultServerUrl,
-  haptics,
   network,
   openStorage,
   randomBytes,

@@ -6,5 +6,5 @@ import { useServerPages } from './useServerPages.js';
 export const usePagedQuery = (path, params) => {
   const { pages, ...rest } = useServerPages(path, params);
   const items = useMemo(() => pages.flatMap(page => page.items), [pages]);
-  return { ...rest, items, hasMore: Boolean(pages.at(-1)?.next) };
+  return { ...rest, items };
 };

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../globalStyles/metrics.js';
 
 /** Lays its children side by side in equal widths. */
-export const ButtonRow = ({ children, style }) => (
-  <View style={[styles.row, style]}>
+export const ButtonRow = ({ children }) => (
+  <View style={styles.row}>
     {Children.toArray(children).map(child => (
       <View key={child.key} style={styles.cell}>
         {child}

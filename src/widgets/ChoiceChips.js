@@ -25,16 +25,15 @@ export const ChoiceChip = ({ label, icon, chosen, role, ...rest }) => (
 );
 
 /** Chips that wrap, or `scroll` sideways in one line. Options are `{ value, label, icon? }`. */
-export const ChoiceChips = ({ label, options, value, onChange, scroll, style }) => {
+export const ChoiceChips = ({ label, options, value, onChange, scroll }) => {
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, !scroll && styles.wrap, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.row, !scroll && styles.wrap]}>
       {options.map(option => (
         <ChoiceChip
           key={String(option.value)}
           role="radio"
           label={option.label}
           icon={option.icon}
-          disabled={option.disabled}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -3,6 +3,6 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { PALETTE } from '../globalStyles/palette.js';
 
 /** A Material Design icon. It is decoration: the control around it carries the label. */
-export const Glyph = ({ name, size = 24, color = PALETTE.accent, style }) => (
-  <MaterialDesignIcons name={name} size={size} color={color} style={style} aria-hidden />
+export const Glyph = ({ name, size = 24, color = PALETTE.accent }) => (
+  <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
 );

@@ -2,10 +2,11 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { adapters } from '../../src/device/adapters.js';
 import { callNumber } from '../../src/device/dialer.js';
+import { haptics } from '../../src/device/haptics.js';
 import { shareText } from '../../src/device/share.js';
 import { phone, setAppState, setConnected } from '../support/native/phone.js';
 
-const { appState, haptics, network, openStorage, randomBytes } = adapters;
+const { appState, network, openStorage, randomBytes } = adapters;
 
 test('a call opens the dialer on the number', async () => {
   expect(await callNumber('+998901234567')).toBe('dialed');

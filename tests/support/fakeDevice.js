@@ -63,7 +63,6 @@ export const createFakeDevice = (overrides = {}) => {
     defaultServerUrl: null,
     passwordCost: 1,
     randomBytes: length => Uint8Array.from(randomBytes(length)),
-    haptics: { hit: () => {}, miss: () => {} },
     biometrics: { isEnrolled: async () => controls.biometrics.isEnrolled },
     appState: { watch: appState.subscribe },
     network: {

@@ -16,5 +16,5 @@ export const CallButton = ({ name, phone }) => {
     if (outcome === 'copied') toast(t('numberCopied', { phone: format.phone(phone) }));
   };
 
-  return <GlyphButton icon="phone" variant="outlined" label={t('call', { name })} onPress={call} />;
+  return <GlyphButton icon="phone" outlined label={t('call', { name })} onPress={call} />;
 };

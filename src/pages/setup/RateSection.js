@@ -30,7 +30,7 @@ const RateSheet = ({ lastRate, onClose }) => {
     });
 
   const save = async ({ usdRate }) => {
-    if (lastRate && isRateJump(lastRate, usdRate) && !(await mayJumpTo(usdRate))) return false;
+    if (isRateJump(lastRate, usdRate) && !(await mayJumpTo(usdRate))) return false;
     await write('PUT', '/company/rate', { usdRate });
     onClose();
     toast(t('common:saved'));

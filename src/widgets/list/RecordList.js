@@ -22,7 +22,7 @@ const FOLLOW_THE_TOP = { disabled: true };
 
 /**
  * A virtualised table of two-line rows. A column is `{ key, title?, text, subtext?, tag?, tone?,
- * sortBy?, align?, flex?, width? }`, where all from `text` to `sortBy` are functions of the item.
+ * sortBy?, align?, flex? }`, where all from `text` to `sortBy` are functions of the item.
  */
 export const RecordList = ({
   items,

@@ -1,10 +1,9 @@
 /**
  * A column's box, shared by the header and the rows. The first column takes the space that is left;
- * the others fit their content unless they declare `flex` or `width`.
+ * the others fit their content unless they declare `flex`.
  */
-export const columnStyle = ({ flex, width, align }, index) => {
+export const columnStyle = ({ flex, align }, index) => {
   const alignItems = align === 'right' ? 'flex-end' : 'flex-start';
-  if (width) return { width, alignItems };
   if (flex || index === 0) return { flex: flex ?? 1, alignItems };
   return { maxWidth: '58%', alignItems };
 };
