@@ -8,6 +8,8 @@ export const selectSessionPhase = ({ session, sync }) => {
 export const selectEmployee = ({ session }) =>
   session.stage === 'signedIn' ? session.employee : null;
 
+export const selectIsOwner = state => selectEmployee(state)?.role === 'owner';
+
 /** Names the signed-in employee for what is stored for them. It outlives a change of address. */
 export const selectSessionKey = state => {
   const employee = selectEmployee(state);

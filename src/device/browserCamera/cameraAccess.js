@@ -1,15 +1,17 @@
+import { createListeners } from '../../utilities/listeners.js';
+
 const BACK_CAMERA = {
   video: { facingMode: 'environment', width: { ideal: 1280 }, height: { ideal: 720 } },
 };
 const STATUS_BY_PERMISSION = { granted: 'ready', prompt: 'unasked', denied: 'denied' };
 const STATUS_BY_FAILURE = { NotAllowedError: 'denied', NotFoundError: 'absent' };
 
-const listeners = new Set();
+const listeners = createListeners();
 let access = { status: 'absent', hasTorch: false };
 
 const update = change => {
   access = { ...access, ...change };
-  listeners.forEach(listener => listener());
+  listeners.notify();
 };
 
 const findCamera = async () => {
@@ -29,10 +31,7 @@ if (navigator.mediaDevices) findCamera();
 /** What is known of the browser's camera, in the shape that `useSyncExternalStore` takes. */
 export const cameraAccess = {
   read: () => access,
-  subscribe: listener => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: listeners.subscribe,
 };
 
 /** Starts the back camera, asking for it if need be, and resolves with its video track. */

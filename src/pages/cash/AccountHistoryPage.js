@@ -6,7 +6,7 @@ import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useShop } from '../../hooks/useShop.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { StateMessage } from '../../widgets/StateMessage.js';
+import { MissingRecord } from '../parts/MissingRecord.js';
 import { QueryList } from '../parts/QueryList.js';
 import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
@@ -68,7 +68,7 @@ export const AccountHistoryPage = ({ navigation, route }) => {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
 
-  if (!account) return <StateMessage text={t('errors:codes.not_found')} />;
+  if (!account) return <MissingRecord />;
 
   const balance = (
     <DetailLine

@@ -5,6 +5,7 @@ import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { PendingTag } from '../../widgets/PendingTag.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
 import { usePaymentColumns } from '../parts/usePaymentColumns.js';
 import { usePayments } from '../parts/usePayments.js';
@@ -17,12 +18,11 @@ export const ContractPayments = ({ contractId, query }) => {
   const [when, amount] = usePaymentColumns();
   const { errorText, staleText } = useQueryWords(query);
   const isLoading = query.loading && !query.data;
-  const pendingTag = { label: t('common:pending'), tone: 'accent', icon: 'clock-outline' };
 
   return (
     <DetailSection title={t('contract.payments')}>
       {payments.map(payment => {
-        const tag = payment.pending ? pendingTag : amount.tag(payment);
+        const tag = amount.tag(payment);
         return (
           <DetailLine
             key={payment.id}
@@ -30,7 +30,7 @@ export const ContractPayments = ({ contractId, query }) => {
             value={amount.text(payment)}
             note={[amount.subtext(payment), when.subtext(payment)].filter(Boolean).join(' · ')}
           >
-            {tag && <StatusTag {...tag} />}
+            {payment.pending ? <PendingTag /> : tag && <StatusTag {...tag} />}
           </DetailLine>
         );
       })}

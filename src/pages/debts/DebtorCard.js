@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectEmployee } from '../../selectors/session.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
+import { PendingTag } from '../../widgets/PendingTag.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
 import { CustomerContacts } from '../parts/CustomerContacts.js';
 import { CustomerForm } from '../parts/CustomerForm.js';
@@ -19,7 +20,7 @@ import { useFormat } from '../parts/useFormat.js';
 export const DebtorCard = ({ customer, onDeleted }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
-  const isOwner = useSelector(selectEmployee)?.role === 'owner';
+  const isOwner = useSelector(selectIsOwner);
   const [isEditing, setIsEditing] = useState(false);
   const stopEditing = () => setIsEditing(false);
   const { id, name } = customer;
@@ -28,10 +29,9 @@ export const DebtorCard = ({ customer, onDeleted }) => {
   const debtWarning =
     customer.creditBalance > 0 &&
     t('debts.stillOwes', { debt: format.money(customer.creditBalance) });
-  const pendingTag = <StatusTag label={t('common:pending')} tone="accent" icon="clock-outline" />;
 
   return (
-    <DetailSection title={name} aside={customer.pending && pendingTag}>
+    <DetailSection title={name} aside={customer.pending && <PendingTag />}>
       <CustomerContacts customer={customer} />
       {customer.passport ? (
         <DetailLine label={t('debts.passport')} value={customer.passport} />

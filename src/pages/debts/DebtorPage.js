@@ -6,7 +6,7 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { StateMessage } from '../../widgets/StateMessage.js';
+import { MissingRecord } from '../parts/MissingRecord.js';
 import { PaymentForm } from '../parts/PaymentForm.js';
 import { QueryList } from '../parts/QueryList.js';
 import { DebtorCard } from './DebtorCard.js';
@@ -21,7 +21,7 @@ export const DebtorPage = ({ navigation, route }) => {
   const [shown, setShown] = useState('sales');
   const [isPaying, setIsPaying] = useState(false);
 
-  if (!customer) return <StateMessage text={t('errors:codes.not_found')} />;
+  if (!customer) return <MissingRecord />;
 
   const showRepayment = () => {
     setIsPaying(false);

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { businessDay } from '../../../domain/businessDay.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { selectEmployee } from '../../selectors/session.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
@@ -22,7 +22,7 @@ const SaleDetail = ({ sale, isPending }) => {
   const format = useFormat();
   const receipt = useReceipt(sale);
   const today = useToday();
-  const isOwner = useSelector(selectEmployee)?.role === 'owner';
+  const isOwner = useSelector(selectIsOwner);
   const [isVoiding, setIsVoiding] = useState(false);
   const canVoid = isOwner && !isPending && sale.status === 'done' && businessDay(sale.at) === today;
 

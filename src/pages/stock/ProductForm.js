@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { productChangesSchema } from '../../../domain/schemas/catalogue.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useWrite } from '../parts/useWrite.js';
@@ -12,7 +14,6 @@ import {
   productValues,
 } from './productFields.js';
 import { useRefusalText } from './useRefusalText.js';
-import { useWorkplace } from './useWorkplace.js';
 
 /** Adds a product, or edits `product`. Only the owner changes the prices of a stored one. */
 export const ProductForm = ({ product, barcode, onSaved }) => {
@@ -20,7 +21,7 @@ export const ProductForm = ({ product, barcode, onSaved }) => {
   const format = useFormat();
   const write = useWrite();
   const refusalText = useRefusalText();
-  const { isOwner } = useWorkplace();
+  const isOwner = useSelector(selectIsOwner);
   const initialValues = productValues(product ?? { barcode });
   const withPrices = isOwner || !product;
 

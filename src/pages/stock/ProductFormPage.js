@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { MissingRecord } from './MissingRecord.js';
+import { MissingRecord } from '../parts/MissingRecord.js';
 import { ProductForm } from './ProductForm.js';
 
 /** Edits the product `productId`, or adds one, which may start from a scanned `barcode`. */

@@ -1,19 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { addQty } from '../../../domain/quantity.js';
 import { useShop } from '../../hooks/useShop.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
+import { MissingRecord } from '../parts/MissingRecord.js';
 import { RestoreButton } from '../parts/RestoreButton.js';
 import { useFormat } from '../parts/useFormat.js';
 import { AdjustmentSheet } from './AdjustmentSheet.js';
-import { MissingRecord } from './MissingRecord.js';
 import { ProductSummary } from './ProductSummary.js';
 import { SerialList } from './SerialList.js';
-import { useWorkplace } from './useWorkplace.js';
 
 const stockEverywhere = (shop, productId) =>
   shop.all('warehouse').reduce((sum, { id }) => addQty(sum, shop.stock(productId, id)), 0);
@@ -23,7 +24,7 @@ export const ProductPage = ({ navigation, route }) => {
   const { t } = useTranslation('stock');
   const { productId, warehouseId } = route.params;
   const format = useFormat();
-  const { isOwner } = useWorkplace();
+  const isOwner = useSelector(selectIsOwner);
   const product = useShop(shop => shop.get('product', productId), [productId]);
   const stock = useShop(shop => stockEverywhere(shop, productId), [productId]);
   const [isAdjusting, setIsAdjusting] = useState(false);

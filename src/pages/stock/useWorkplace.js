@@ -11,7 +11,6 @@ export const useWorkplace = () => {
   const boundId = employee && boundWarehouseId(employee);
 
   return {
-    isOwner: employee?.role === 'owner',
     isBound: Boolean(boundId),
     hasChoice: warehouses.length > 1,
     warehouseId: employee?.warehouseId ?? warehouses[0]?.id ?? null,

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useShop } from '../../hooks/useShop.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -12,11 +14,10 @@ import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
+import { MissingRecord } from '../parts/MissingRecord.js';
 import { PaymentForm } from '../parts/PaymentForm.js';
 import { RestoreButton } from '../parts/RestoreButton.js';
 import { useFormat } from '../parts/useFormat.js';
-import { MissingRecord } from '../stock/MissingRecord.js';
-import { useWorkplace } from '../stock/useWorkplace.js';
 import { SupplierPayments } from './SupplierPayments.js';
 import { SupplierReceipts } from './SupplierReceipts.js';
 import { SupplierSheet } from './SupplierSheet.js';
@@ -28,7 +29,7 @@ export const SupplierPage = ({ navigation, route }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const { supplierId } = route.params;
-  const { isOwner } = useWorkplace();
+  const isOwner = useSelector(selectIsOwner);
   const supplier = useShop(shop => shop.get('supplier', supplierId), [supplierId]);
   const [history, setHistory] = useState('receipts');
   const [sheet, setSheet] = useState(null);

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { retryCommand, sendForMaker } from '../../actions/commands.js';
 import { syncNow } from '../../actions/sync.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
-import { selectEmployee } from '../../selectors/session.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
@@ -60,7 +60,7 @@ export const PendingPage = () => {
   const confirm = useConfirm();
   const commands = usePendingCommands();
   const columns = useColumns();
-  const isOwner = useSelector(selectEmployee)?.role === 'owner';
+  const isOwner = useSelector(selectIsOwner);
   const sync = () => dispatch(syncNow());
 
   const sendAsOwner = async ({ clientId, makerName: name }) => {

@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../AppText.js';
+import { PendingTag } from '../PendingTag.js';
 import { StatusTag } from '../StatusTag.js';
 import { Tappable } from '../Tappable.js';
 import { columnStyle } from './columnStyle.js';
@@ -43,9 +44,7 @@ const RowOfCells = ({ item, columns, isStriped, onPress, renderAction }) => {
   const content = columns.map((column, index) => (
     <View key={column.key} style={columnStyle(column, index)}>
       <CellWords {...cells[index]} align={column.align} />
-      {index === 0 && pendingLabel && (
-        <StatusTag label={pendingLabel} tone="accent" icon="clock-outline" style={styles.tag} />
-      )}
+      {index === 0 && item.pending && <PendingTag style={styles.tag} />}
     </View>
   ));
 
