@@ -4,11 +4,11 @@ import { CUSTOMER_ROUTES } from '../customers/routes.js';
 import { PAYMENT_ROUTES } from '../payments/routes.js';
 import { SALE_ROUTES } from '../sales/routes.js';
 
-const SHOP_ROUTES = [...SALE_ROUTES, ...PAYMENT_ROUTES, ...CASH_ROUTES, ...CUSTOMER_ROUTES];
+const QUEUEABLE_ROUTES = [...SALE_ROUTES, ...PAYMENT_ROUTES, ...CASH_ROUTES, ...CUSTOMER_ROUTES];
 
 /** Posts a held command, as corrected: in its maker's name and time, on the owner's authority. */
 export const postHeldCommand = async (context, review, { correction, allowOverdraft }) => {
-  const route = SHOP_ROUTES.find(({ queuedAs }) => queuedAs === review.kind);
+  const route = QUEUEABLE_ROUTES.find(({ queuedAs }) => queuedAs === review.kind);
   const maker = await context.store.find('employees', { id: review.by });
   const body = parseInput(route.input, {
     ...review.body,

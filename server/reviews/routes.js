@@ -9,7 +9,7 @@ import { confirmFlaggedSale, rejectFlaggedSale } from './flaggedSales.js';
 import { postHeldCommand } from './heldCommands.js';
 import { closeReview, openReviewRows, toReview } from './reviews.js';
 
-const ACTIONS = {
+const RESOLVERS_BY_STATE = {
   flagged: { confirm: confirmFlaggedSale, reject: rejectFlaggedSale },
   held: { confirm: postHeldCommand, reject: () => null },
 };
@@ -19,7 +19,7 @@ const resolveReview = async (context, body) => {
   if (row.resolution) throw new RuleError('already_done', 'This review is already resolved');
   const review = toReview(row);
   const resolution = await closeReview(context, row.id, body.action, body.note ?? null);
-  const record = await ACTIONS[review.state][body.action](context, review, body);
+  const record = await RESOLVERS_BY_STATE[review.state][body.action](context, review, body);
   return { ...review, resolution, record };
 };
 

@@ -4,13 +4,13 @@ import {
   chunkKey,
   createTables,
   emptyHead,
-  leaseStorage,
   packParts,
   partKey,
   readCopy,
   readParts,
   removeLeftovers,
 } from './copyStorage.js';
+import { leaseStorage } from './leaseStorage.js';
 import { createReadCache } from './readCache.js';
 import { changesByTable } from './tableKinds.js';
 

@@ -10,7 +10,7 @@ import { RecordList } from '../../widgets/list/RecordList.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
 
-const COLUMNS = [
+const UNIT_CODE_COLUMNS = [
   {
     key: 'code',
     text: serial => serial.code,
@@ -57,7 +57,7 @@ export const SerialSheet = ({ product, till: { cart, context }, onPick, onScan, 
       <KeyboardScanner onScan={onScan} />
       <RecordList
         items={shown}
-        columns={COLUMNS}
+        columns={UNIT_CODE_COLUMNS}
         onPressItem={onPick}
         empty={query ? { icon: 'magnify' } : { icon: 'barcode-off', text: t('serial.none') }}
       />
