@@ -91,8 +91,10 @@ export const reverseSale = async (context, row, { reason, accountId: pickedId })
   return voided;
 };
 
-export const previewVoid = async ({ store, id }) =>
-  planVoid(store, storedRecord(await findRow(store, 'sale', id)));
+export const previewVoid = async ({ store, id }) => {
+  const sale = storedRecord(await findRow(store, 'sale', id));
+  return { ...(await planVoid(store, sale)), contract: sale.contract };
+};
 
 export const voidSale = async (context, body) => {
   const row = await findRow(context.store, 'sale', context.id);

@@ -38,6 +38,7 @@ describe('a credit of 300,000 with 100,000 repaid', () => {
 
   test('hands 100,000 back from the account that took it', async () => {
     expect(await shop.owner.get(`/sales/${sale.id}/void-preview`)).toEqual({
+      contract: null,
       handBack: [],
       debtReduction: 200_000,
       refund: 100_000,
@@ -68,7 +69,9 @@ test('a voided installment cancels its contract, with the down payment and payme
   const inDollars = { accountId: shop.cashUsd.id, rate: 12_500 };
   const payment = shop.payment('contract', sale.contractId, 1000, inDollars);
   await shop.collector.post('/payments', payment);
-  expect((await shop.owner.get(`/sales/${sale.id}/void-preview`)).handBack).toMatchObject([
+  const preview = await shop.owner.get(`/sales/${sale.id}/void-preview`);
+  expect(preview.contract).toMatchObject({ id: sale.contractId, number: 1 });
+  expect(preview.handBack).toMatchObject([
     { accountName: 'Cash-UZS', amount: 100_000 },
     { accountName: 'Cash-USD', amount: 1000 },
   ]);

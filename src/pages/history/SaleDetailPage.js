@@ -55,7 +55,7 @@ const SaleDetail = ({ sale, isPending }) => {
         <NoticeBanner tone="accent" icon="flag-outline" text={t('waitsForOwner')} />
       )}
       <SaleSections sale={sale} />
-      {isVoiding && <VoidSheet sale={sale} onClose={() => setIsVoiding(false)} />}
+      {isVoiding && <VoidSheet saleId={sale.id} onClose={() => setIsVoiding(false)} />}
     </PageFrame>
   );
 };

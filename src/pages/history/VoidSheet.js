@@ -13,7 +13,7 @@ import { ReversalSummary } from '../parts/ReversalSummary.js';
 import { ShopForm } from '../parts/ShopForm.js';
 
 /** Voids a sale, after saying what is handed back and from where. */
-export const VoidSheet = ({ sale: { id: saleId, contract }, onClose }) => {
+export const VoidSheet = ({ saleId, onClose }) => {
   const { t } = useTranslation('history');
   const dispatch = useDispatch();
   const toast = useToast();
@@ -31,7 +31,7 @@ export const VoidSheet = ({ sale: { id: saleId, contract }, onClose }) => {
       <QueryView query={previewQuery}>
         {preview => (
           <ShopForm
-            above={<ReversalSummary preview={preview} contract={contract} />}
+            above={<ReversalSummary preview={preview} />}
             fields={[
               preview.refund > 0 && {
                 name: 'accountId',

@@ -5,7 +5,7 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { useFormat } from './useFormat.js';
 
 /** What reversing a sale hands back, and from where, from its void `preview`. */
-export const ReversalSummary = ({ preview: { handBack, refund, debtReduction }, contract }) => {
+export const ReversalSummary = ({ preview: { handBack, refund, debtReduction, contract } }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
 
