@@ -29,7 +29,9 @@ test('offline: credit to a new customer, a reload and another sale all arrive on
 
   await till.open('SalesHistory');
   await till.text("200 000 so'm").waitFor();
-  expect(await till.page.getByRole('button', { name: /^Kettle.*Pending$/ }).count()).toBe(2);
+  const waitingSales = till.page.getByRole('button', { name: /^Kettle.*Pending$/ });
+  await waitingSales.nth(1).waitFor();
+  expect(await waitingSales.count()).toBe(2);
   await till.page.getByTestId('tab-Home').click();
   await till.text('offline, 3 pending').waitFor();
   expect(await figures.sales()).toEqual([]);

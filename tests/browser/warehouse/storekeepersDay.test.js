@@ -197,6 +197,7 @@ test('the owner edits prices, deletes a product with no history and archives one
   await user.tap('Delete');
   await user.confirm('Delete');
   await user.see('Kettle was archived');
+  await user.row('Kettle').waitFor({ state: 'detached' });
   expect(await user.row('Kettle').count()).toBe(0);
 
   await user.goTo('Movements');
