@@ -4,6 +4,7 @@ import { createShop } from '../database/shop.js';
 import { createListeners } from '../utilities/listeners.js';
 import { oneAtATime } from '../utilities/turns.js';
 import { pullChanges } from './pull.js';
+import { createReadMarks } from './readMarks.js';
 import { createScheduler } from './scheduler.js';
 import { createSender } from './sender.js';
 import { createServerReads } from './serverReads.js';
@@ -28,6 +29,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
   const isOnline = () => status.get().isOnline;
   const isIncluded = clientId => Boolean(active?.copy.includes(clientId));
   const sender = createSender({ outbox, clock, isOnline, isIncluded });
+  const marks = createReadMarks({ outbox, isIncluded });
 
   const countedCommands = () =>
     outbox
@@ -125,7 +127,9 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     enter,
     leave,
     pending,
-    read: createServerReads({ clock, isOnline, current }),
+    read: createServerReads({ clock, marks, pull, isOnline, current }),
+    takeMark: () => marks.take(active?.employee.companyId),
+    commandsAfter: mark => marks.commandsAfter(active?.employee.companyId, mark),
     submit: draft => thenSync(actor => sender.submit(actor, draft)),
     retry: clientId => thenSync(actor => sender.retry(actor, clientId)),
     sendForMaker: clientId => thenSync(actor => sender.sendForMaker(actor, clientId)),
@@ -133,6 +137,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
       const record = await current().request(method, path, content);
       // The write stands even if the copy can only show it later.
       await pull().catch(() => {});
+      await outbox.revise(record).catch(() => {});
       return record;
     },
     syncNow: () => {

@@ -10,7 +10,7 @@ import {
   settledKey,
 } from './outboxStorage.js';
 
-const COMMANDS_PER_WRITE = 100;
+const COMMANDS_PER_CALL = 100;
 
 const entriesOf = (commands, keyOf) =>
   Object.fromEntries(commands.map(command => [keyOf(command), JSON.stringify(command)]));
@@ -72,9 +72,11 @@ export const createOutbox = ({ storage, clock }) => {
   const settle = async commands => {
     const now = clock.now();
     const keyOf = command => settled.get(command.clientId)?.key ?? settledKey(command, now);
-    for (const batch of inBatches(commands, COMMANDS_PER_WRITE)) {
+    for (const batch of inBatches(commands, COMMANDS_PER_CALL)) {
       await storage.write(entriesOf(batch, keyOf));
-      for (const command of batch) settled.set(command.clientId, parseSettledKey(keyOf(command)));
+      for (const command of batch) {
+        settled.set(command.clientId, { ...command, ...parseSettledKey(keyOf(command)) });
+      }
       await storage.remove(batch.map(ownOpenKey));
       for (const { clientId } of batch) open.delete(clientId);
     }
@@ -84,6 +86,22 @@ export const createOutbox = ({ storage, clock }) => {
   const find = async clientId => {
     if (open.has(clientId)) return open.get(clientId);
     return settled.has(clientId) ? storage.readJson(settled.get(clientId).key) : null;
+  };
+
+  const revise = async record => {
+    const entry = settled.get(record?.clientId);
+    if (!entry || open.has(entry.clientId)) return;
+    const command = { ...(await storage.readJson(entry.key)), answer: record };
+    Object.assign(entry, command);
+    await storage.write({ [entry.key]: JSON.stringify(command) });
+  };
+
+  const recall = async entries => {
+    const unread = entries.filter(({ kind }) => !kind);
+    for (const batch of inBatches(unread, COMMANDS_PER_CALL)) {
+      const texts = await storage.read(batch.map(({ key }) => key));
+      for (const entry of batch) Object.assign(entry, JSON.parse(texts[entry.key]));
+    }
   };
 
   // All in one write, so that the sender never meets a sale before the customer made for it.
@@ -102,17 +120,25 @@ export const createOutbox = ({ storage, clock }) => {
   const ofCompany = (entries, companyId) =>
     [...entries.values()].filter(entry => entry.companyId === companyId);
 
+  const keptOf = companyId =>
+    ofCompany(settled, companyId)
+      .filter(({ clientId }) => !open.has(clientId))
+      .concat(ofCompany(open, companyId))
+      .sort(byOrder);
+
   return {
     load,
     /** Whether a command was stored here and not refused. */
     has: clientId => open.has(clientId) || settled.has(clientId),
     isOpen: clientId => open.has(clientId),
+    isLive: clientId => live.has(clientId),
     find,
     /** A company's open commands, oldest first, less one whose maker still waits for its answer. */
     openOf: companyId => ofCompany(open, companyId).filter(({ clientId }) => !live.has(clientId)),
-    /** The clientIds of all that is kept for a company. */
-    idsOf: companyId =>
-      [...ofCompany(open, companyId), ...ofCompany(settled, companyId)].map(each => each.clientId),
+    /** All that is kept for a company, oldest first. One settled before this start is only its key. */
+    keptOf,
+    /** Makes whole those entries of `keptOf` that are only keys. */
+    recall,
     /** Stores a command. A live one is not pending until `release`, as it may yet be refused. */
     add,
     release: clientId => {
@@ -124,6 +150,8 @@ export const createOutbox = ({ storage, clock }) => {
     setAside: (clientId, { code, message, details }) =>
       update(clientId, { problem: { code, message, details } }),
     settle,
+    /** If `record` is a settled command's, as a sale that was just voided, it becomes its answer. */
+    revise,
     /** Returns answered commands to the queue, in their first order and at the server's time. */
     reopen,
     subscribe: listeners.subscribe,

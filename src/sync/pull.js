@@ -20,9 +20,9 @@ export const pullChanges = async ({ copy, outbox, clock, request, employee, onPa
 
   const unaccountedFor = page => {
     const ids = copy.isFresh(page)
-      ? outbox.idsOf(companyId)
+      ? outbox.keptOf(companyId).map(({ clientId }) => clientId)
       : [...answeredBefore].filter(id => !copy.includes(id));
-    return [...new Set(ids)].filter(id => !onServer.has(id));
+    return ids.filter(id => !onServer.has(id));
   };
 
   const readPage = async ask => {

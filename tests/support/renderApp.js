@@ -74,7 +74,7 @@ export const waitForHome = () => screen.findByTestId('tab-Home', { includeHidden
 // A failing `expect` would print the element's whole fiber at every try, which takes seconds.
 export const waitUntilGone = text =>
   waitFor(() => {
-    if (screen.queryByText(text)) throw new Error(`Still on the screen: ${text}`);
+    if (screen.queryAllByText(text).length > 0) throw new Error(`Still on the screen: ${text}`);
   });
 
 /** Fills in and sends the sign-in form. */

@@ -2,15 +2,15 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { MissingRecord } from '../parts/MissingRecord.js';
 import { QueryList } from '../parts/QueryList.js';
 import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
-import { pendingCashOps } from './pendingCashOps.js';
+import { ownCashOps } from './ownCashOps.js';
 
 const useHistoryColumns = currency => {
   const { t } = useTranslation('money');
@@ -52,15 +52,15 @@ export const AccountHistoryPage = ({ navigation, route }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const account = useShop(shop => shop.get('account', accountId), [accountId]);
-  const query = usePagedQuery('/cash-ops', { accountId });
-  const commands = usePendingCommands();
+  const query = usePagedQuery('/cash-ops', { accountId }, { adds: 'rows' });
+  const commands = useUnlistedCommands(query);
   const columns = useHistoryColumns(account?.currency);
   const dayOf = useCallback(row => format.date(row.at), [format]);
   const posted = query.items;
   const title = account?.name;
 
   const rows = useShop(
-    shop => [...pendingCashOps(shop, commands, accountId, posted), ...posted],
+    shop => [...ownCashOps(shop, commands, accountId, posted), ...posted],
     [commands, accountId, posted]
   );
 

@@ -17,6 +17,7 @@ import { useToday } from '../parts/useToday.js';
 import { ContractGoods } from './ContractGoods.js';
 import { ContractPayments } from './ContractPayments.js';
 import { ContractSummary } from './ContractSummary.js';
+import { contractIdOf } from './findContracts.js';
 import { useContractWords } from './useContractWords.js';
 
 /** One contract with its schedule and payments. An open one is read from the phone's copy. */
@@ -27,10 +28,8 @@ export const ContractDetailPage = ({ navigation, route }) => {
   const today = useToday();
   const copied = useShop(shop => shop.get('contract', contractId), [contractId]);
   const isUnsent = copied?.number === null;
-  const query = useQuery(isUnsent ? null : `/contracts/${contractId}`);
-  const hasUnsentWork = usePendingCommands().some(
-    ({ body }) => (body.refId ?? body.contract?.id) === contractId
-  );
+  const query = useQuery(isUnsent ? null : `/contracts/${contractId}`, {}, { adds: 'rows' });
+  const hasUnsentWork = usePendingCommands().some(command => contractIdOf(command) === contractId);
   const [isPaying, setIsPaying] = useState(false);
   const contract = copied ?? query.data;
   const title = contract && words.title(contract);

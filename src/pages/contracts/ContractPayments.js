@@ -11,10 +11,10 @@ import { usePaymentColumns } from '../parts/usePaymentColumns.js';
 import { usePayments } from '../parts/usePayments.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 
-/** A contract's payments: those of the server's `query`, and those that wait on this phone. */
+/** A contract's payments: those of the server's `query`, and this phone's that it lacks. */
 export const ContractPayments = ({ contractId, query }) => {
   const { t } = useTranslation('money');
-  const payments = usePayments('contract', contractId, query.data?.payments);
+  const payments = usePayments('contract', contractId, query, query.data?.payments);
   const [when, amount] = usePaymentColumns();
   const { errorText, staleText } = useQueryWords(query);
   const isLoading = query.loading && !query.data;

@@ -13,15 +13,20 @@ const matcher = (shop, { text, status, today }) => {
     (!status || contractStatus(contract, today) === status);
 };
 
+/** The contract that a command opens or pays, if it is about one. */
+export const contractIdOf = ({ body }) => body.refId ?? body.contract?.id;
+
 /**
  * The contracts with a `status` and a number or customer that `text` names: those that the server
- * has `listed`, under those that this phone's unsent work changed, or else those of the phone's copy.
+ * has `listed`, under those that `unlisted` commands changed, or else those of the phone's copy.
  */
-export const findContracts = (shop, filter, listed) => {
+export const findContracts = (shop, filter, listed, unlisted) => {
+  const changedIds = new Set(unlisted.map(contractIdOf));
+  const isChanged = ({ id }) => changedIds.has(id) && Boolean(shop.get('contract', id));
   const own = shop
     .all('contract')
-    .filter(contract => !listed || contract.pending)
+    .filter(contract => !listed || isChanged(contract))
     .filter(matcher(shop, filter))
     .sort((one, other) => placeOf(other) - placeOf(one));
-  return listed ? [...own, ...listed.filter(({ id }) => !shop.get('contract', id)?.pending)] : own;
+  return listed ? [...own, ...listed.filter(contract => !isChanged(contract))] : own;
 };

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useShop } from '../../hooks/useShop.js';
 import { usePacedValue } from '../../hooks/usePacedValue.js';
+import { useShopWhileFocused } from '../../hooks/useShopWhileFocused.js';
+import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 import { useToday } from '../parts/useToday.js';
 import { findContracts } from './findContracts.js';
@@ -17,14 +18,16 @@ export const useContractList = (typed, status) => {
   const { t } = useTranslation('money');
   const today = useToday();
   const text = usePacedValue(typed, SEARCH_INTERVAL_MS);
-  const query = usePagedQuery('/contracts', { q: text || undefined, status: status ?? undefined });
+  const params = { q: text || undefined, status: status ?? undefined };
+  const query = usePagedQuery('/contracts', params, { adds: 'rows' });
+  const commands = useUnlistedCommands(query);
   const { errorText } = useQueryWords(query);
   const isOffline = Boolean(query.cachedAt) || query.error?.code === 'offline';
   const listed = isOffline || query.items.length === 0 ? null : query.items;
 
-  const items = useShop(
-    shop => findContracts(shop, { text, status, today }, listed),
-    [listed, text, status, today]
+  const items = useShopWhileFocused(
+    shop => findContracts(shop, { text, status, today }, listed, commands),
+    [listed, commands, text, status, today]
   );
 
   return {

@@ -3,25 +3,23 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { usePendingCommands } from '../../hooks/usePendingCommands.js';
+import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
+import { ownSales } from '../parts/ownSales.js';
 import { useFormat } from '../parts/useFormat.js';
 import { usePaymentColumns } from '../parts/usePaymentColumns.js';
 import { usePayments } from '../parts/usePayments.js';
 
-/** A `QueryList`'s props for a customer's credit sales, with those that wait on this phone. */
+/** A `QueryList`'s props for a customer's credit sales, this phone's own included. */
 export const useCreditSales = customerId => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const navigation = useNavigation();
-  const query = usePagedQuery('/sales', { customerId, payType: 'credit' });
-  const commands = usePendingCommands('sale');
+  const query = usePagedQuery('/sales', { customerId, payType: 'credit' }, { adds: 'rows' });
+  const commands = useUnlistedCommands(query, 'sale');
 
   const items = useMemo(() => {
-    const known = new Set(query.items.map(sale => sale.id));
-    const waiting = commands
-      .map(({ preview }) => ({ ...preview, pending: true }))
-      .filter(sale => sale.customerId === customerId && sale.credit > 0 && !known.has(sale.id));
-    return [...waiting.reverse(), ...query.items];
+    const isOwed = sale => sale.customerId === customerId && sale.credit > 0;
+    return [...ownSales(commands, query.items).filter(isOwed), ...query.items];
   }, [commands, query.items, customerId]);
 
   const columns = useMemo(
@@ -42,7 +40,7 @@ export const useCreditSales = customerId => {
   );
 
   const onPressItem = useCallback(
-    sale => navigation.navigate('SaleDetail', { saleId: sale.id }),
+    sale => navigation.navigate('SaleDetail', { saleId: sale.id, sale }),
     [navigation]
   );
 
@@ -52,8 +50,8 @@ export const useCreditSales = customerId => {
 /** A `QueryList`'s props for a customer's repayments. */
 export const useRepayments = customerId => {
   const { t } = useTranslation('money');
-  const query = usePagedQuery('/payments', { kind: 'debt', refId: customerId });
-  const items = usePayments('debt', customerId, query.items);
+  const query = usePagedQuery('/payments', { kind: 'debt', refId: customerId }, { adds: 'rows' });
+  const items = usePayments('debt', customerId, query, query.items);
   const columns = usePaymentColumns();
   return { query, items, columns, empty: { text: t('payment.none') } };
 };

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { businessDay, shiftDay } from '../../../domain/businessDay.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { usePacedValue } from '../../hooks/usePacedValue.js';
+import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
+import { ownSales } from '../parts/ownSales.js';
 import { QueryList } from '../parts/QueryList.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useToday } from '../parts/useToday.js';
@@ -18,6 +19,15 @@ import { useSaleColumns } from './useSaleColumns.js';
 
 const SEARCH_INTERVAL_MS = 300;
 const FIRST_RANGE_DAYS = 6;
+
+const useOwnSales = (query, params) => {
+  const commands = useUnlistedCommands(query, 'sale');
+  const listed = query.items;
+  return useMemo(
+    () => ownSales(commands, listed).filter(sale => matchesQuery(sale, params)),
+    [commands, listed, params]
+  );
+};
 
 /** Sales by day, newest first, under the totals of what is shown. */
 export const SalesHistoryPage = ({ navigation }) => {
@@ -35,23 +45,17 @@ export const SalesHistoryPage = ({ navigation }) => {
   });
   const searched = usePacedValue(text.trim(), SEARCH_INTERVAL_MS);
   const params = useMemo(() => salesQuery(filter, searched, today), [filter, searched, today]);
-  const sales = usePagedQuery('/sales', params);
-  const serverTotals = useQuery('/sales/totals', params).data;
-  const commands = usePendingCommands('sale');
+  const sales = usePagedQuery('/sales', params, { adds: 'rows' });
+  const sums = useQuery('/sales/totals', params, { adds: 'sums' });
+  // The list and its totals are read at different moments, so each may lack other sales.
+  const unlisted = useOwnSales(sales, params);
+  const uncounted = useOwnSales(sums, params);
 
-  const waiting = useMemo(() => {
-    // The server may have a sale whose answer was lost.
-    const listed = new Set(sales.items.map(sale => sale.id));
-    return commands
-      .map(command => ({ ...command.preview, pending: true }))
-      .filter(sale => !listed.has(sale.id) && matchesQuery(sale, params))
-      .reverse();
-  }, [commands, sales.items, params]);
-  const items = useMemo(() => [...waiting, ...sales.items], [waiting, sales.items]);
-  const totals = totalsWith(serverTotals, waiting);
-  const waitingNote = serverTotals
-    ? t('totals.withPending', { sales: waiting.length })
-    : t('totals.onlyPending');
+  const items = useMemo(() => [...unlisted, ...sales.items], [unlisted, sales.items]);
+  const totals = totalsWith(sums.data, uncounted);
+  const pendingCount = uncounted.filter(sale => sale.pending).length;
+  const pendingNote = pendingCount > 0 ? t('totals.withPending', { sales: pendingCount }) : null;
+  const note = sums.data ? pendingNote : t('totals.onlyOwn');
 
   const dayOf = useCallback(
     ({ at }) => (businessDay(at) === today ? t('period.today') : format.date(at)),
@@ -73,9 +77,7 @@ export const SalesHistoryPage = ({ navigation }) => {
         header={
           <>
             <HistoryFilters filter={filter} isSearching={Boolean(searched)} onChange={setFilter} />
-            {totals.count > 0 && (
-              <HistoryTotals totals={totals} note={waiting.length > 0 ? waitingNote : null} />
-            )}
+            {totals.count > 0 && <HistoryTotals totals={totals} note={note} />}
           </>
         }
         empty={

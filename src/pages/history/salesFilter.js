@@ -21,10 +21,11 @@ export const salesQuery = (filter, text, today) => ({
 const mentions = (sale, text) => {
   const wanted = text.replace(/[\s()+-]/g, '').toUpperCase();
   const codes = [sale.reference, sale.customerPhone, ...sale.lines.map(line => line.serialCode)];
+  if (sale.number && sale.number === Number(wanted.replace(/^[#№]/, ''))) return true;
   return codes.some(code => code?.replace(/[\s-]/g, '').toUpperCase().endsWith(wanted));
 };
 
-/** Whether a sale that waits on this phone belongs under a `salesQuery`. */
+/** Whether a sale made on this phone belongs under a `salesQuery`. */
 export const matchesQuery = (sale, { from, to, sellerId, customerId, q }) => {
   const day = businessDay(sale.at);
   return (
@@ -37,12 +38,12 @@ export const matchesQuery = (sale, { from, to, sellerId, customerId, q }) => {
 
 const NO_TOTALS = { count: 0, sold: 0, credit: 0, financed: 0, accounts: [] };
 
-/** The server's totals with the waiting sales added, since their money is in the drawer already. */
-export const totalsWith = (serverTotals, waitingSales) => {
+/** The server's totals with the sales that they lack, whose money is in the drawer already. */
+export const totalsWith = (serverTotals, uncounted) => {
   const totals = { ...(serverTotals ?? NO_TOTALS) };
   const accounts = new Map(totals.accounts.map(account => [account.accountId, account]));
 
-  for (const sale of waitingSales) {
+  for (const sale of uncounted.filter(({ status }) => status !== 'voided')) {
     const { totalUzs, credit, contract } = sale;
     totals.count += 1;
     totals.sold += totalUzs;

@@ -1,21 +1,22 @@
 import { useMemo } from 'react';
 
-import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 
-const asPayment = ({ body, at, makerName }, account) => ({
+const asPayment = ({ body, at, makerName, answer, isPending }, account) => ({
   ...body,
   at,
   byName: makerName,
   accountName: account?.name,
   currency: account?.currency,
-  pending: true,
+  ...answer,
+  pending: isPending,
 });
 
-/** The `posted` payments on a record, under those that still wait on this phone. */
-export const usePayments = (kind, refId, posted) => {
-  const commands = usePendingCommands('payment');
-  const waiting = useShop(
+/** The `posted` payments that a `query` has for a record, under this phone's that it lacks. */
+export const usePayments = (kind, refId, query, posted) => {
+  const commands = useUnlistedCommands(query, 'payment');
+  const own = useShop(
     shop =>
       commands
         .filter(({ body }) => body.kind === kind && body.refId === refId)
@@ -26,8 +27,7 @@ export const usePayments = (kind, refId, posted) => {
 
   return useMemo(() => {
     const rows = posted ?? [];
-    // The server may have a payment whose answer was lost.
     const known = new Set(rows.map(payment => payment.clientId));
-    return [...waiting.filter(payment => !known.has(payment.clientId)), ...rows];
-  }, [waiting, posted]);
+    return [...own.filter(payment => !known.has(payment.clientId)), ...rows];
+  }, [own, posted]);
 };

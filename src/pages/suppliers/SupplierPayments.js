@@ -8,8 +8,12 @@ import { usePayments } from '../parts/usePayments.js';
 /** What was paid to a supplier, newest first. */
 export const SupplierPayments = ({ supplierId, header }) => {
   const { t } = useTranslation('stock');
-  const query = usePagedQuery('/payments', { kind: 'supplier', refId: supplierId });
-  const payments = usePayments('supplier', supplierId, query.items);
+  const query = usePagedQuery(
+    '/payments',
+    { kind: 'supplier', refId: supplierId },
+    { adds: 'rows' }
+  );
+  const payments = usePayments('supplier', supplierId, query, query.items);
   const columns = usePaymentColumns();
 
   return (

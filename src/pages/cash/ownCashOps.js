@@ -1,4 +1,5 @@
 import { convert } from '../../../domain/money.js';
+import { accountEntries } from '../../../domain/settlement.js';
 
 const transferLegs = ({ accountId, toAccountId, amount, rate, note }, shop) => {
   const [from, to] = [accountId, toAccountId].map(id => shop.get('account', id));
@@ -22,15 +23,16 @@ const CASH_OPS_OF = {
     { category: kind, refId, accountId, note, delta: kind === 'supplier' ? -amount : amount },
   ],
 
-  sale: ({ preview: { id: refId, tenders, change } }) => [
-    ...(change ? [{ ...change, category: 'change', refId, delta: -change.amount }] : []),
-    ...tenders.map(tender => ({ ...tender, category: 'sale', refId, delta: tender.amount })),
-  ],
+  sale: ({ answer, preview, body }) =>
+    accountEntries(answer ?? preview)
+      .map(({ accountId, amount: delta }) => {
+        return { category: delta > 0 ? 'sale' : 'change', refId: body.id, accountId, delta };
+      })
+      .reverse(),
 };
 
-/** The rows, newest first, that waiting commands will add to an account's `posted` history. */
-export const pendingCashOps = (shop, commands, accountId, posted) => {
-  // The server may have a command whose answer was lost.
+/** The rows, newest first, that this phone's commands add to an account's `posted` history. */
+export const ownCashOps = (shop, commands, accountId, posted) => {
   const known = new Set(posted.flatMap(({ clientId, refId }) => [clientId, refId]));
   return commands
     .filter(
@@ -43,9 +45,10 @@ export const pendingCashOps = (shop, commands, accountId, posted) => {
         .map((row, index) => ({
           ...row,
           id: `${command.clientId} ${index}`,
-          at: command.at,
+          at: command.answer?.at ?? command.at,
           byName: command.makerName,
-          pending: true,
+          overdraftBy: row.delta < 0 && command.answer?.overdraftBy,
+          pending: command.isPending,
         }))
     );
 };
