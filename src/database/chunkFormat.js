@@ -26,12 +26,27 @@ export const packRecords = records => {
   return JSON.stringify(groups);
 };
 
-/** The records that `packRecords` was given. */
-export const unpackRecords = text =>
-  JSON.parse(text).flatMap(([fields, ...rows]) =>
+const recordsOf = groups =>
+  groups.flatMap(([fields, ...rows]) =>
     rows.map(row => {
       const record = {};
       for (let index = 0; index < fields.length; index += 1) record[fields[index]] = row[index];
       return record;
     })
   );
+
+/** The records that `packRecords` was given. */
+export const unpackRecords = text => recordsOf(JSON.parse(text));
+
+/** A map of id to record, where null deletes, as `[deleted ids, packed records]`. */
+export const packPatch = patch => {
+  const deleted = [...patch.keys()].filter(id => !patch.get(id));
+  return `[${JSON.stringify(deleted)},${packRecords([...patch.values()].filter(Boolean))}]`;
+};
+
+/** The map that `packPatch` was given. */
+export const unpackPatch = (text, idOf) => {
+  const [deleted, groups] = JSON.parse(text);
+  const records = recordsOf(groups).map(record => [idOf(record), record]);
+  return new Map([...deleted.map(id => [id, null]), ...records]);
+};

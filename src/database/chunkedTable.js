@@ -1,22 +1,42 @@
-import { chunkOf, packRecords, unpackRecords } from './chunkFormat.js';
+import { inSlices } from '../utilities/inSlices.js';
+import { chunkOf, packPatch, packRecords, unpackPatch, unpackRecords } from './chunkFormat.js';
+
+const NO_PATCH = new Map();
 
 const chunksFor = (size, perChunk) => 2 ** Math.max(0, Math.ceil(Math.log2(size / perChunk)));
 
+// A change writes its chunk's whole patch, or else the chunk. On average this limit writes least.
+const isWorthFolding = (patchSize, chunkSize) => patchSize ** 2 > 2 * chunkSize;
+
 /**
  * Records spread over chunks by the hash of their id. A chunk stays text until one of its ids is
- * asked for, and a change rewrites only its own chunk, so neither cost grows with the table.
+ * asked for. A change joins its chunk's patch, and a patch that has grown is folded into its chunk,
+ * so neither cost grows with the table. `stored.chunks` are `{ text, patchText }`.
  */
-export const createChunkedTable = ({ idOf, perChunk }, stored = { size: 0, texts: ['[]'] }) => {
+export const createChunkedTable = (
+  { idOf, perChunk },
+  stored = { size: 0, chunks: [{ text: '[]' }] }
+) => {
   const records = new Map();
   let { size } = stored;
-  let chunks = [...stored.texts];
+  let chunks = [...stored.chunks];
   let unparsedCount = chunks.length;
   let list = null;
 
+  const patched = (members, patch) => {
+    const byId = new Map();
+    for (const record of members) byId.set(idOf(record), record);
+    patch.forEach((record, id) => (record ? byId.set(id, record) : byId.delete(id)));
+    return Array.from(byId.values());
+  };
+
   const parsed = index => {
-    if (typeof chunks[index] === 'string') {
-      chunks[index] = unpackRecords(chunks[index]);
-      for (const record of chunks[index]) records.set(idOf(record), record);
+    const { text, patchText } = chunks[index];
+    if (text) {
+      const patch = patchText ? unpackPatch(patchText, idOf) : NO_PATCH;
+      const members = patchText ? patched(unpackRecords(text), patch) : unpackRecords(text);
+      for (const record of members) records.set(idOf(record), record);
+      chunks[index] = { members, patch };
       unparsedCount -= 1;
     }
     return chunks[index];
@@ -28,7 +48,7 @@ export const createChunkedTable = ({ idOf, perChunk }, stored = { size: 0, texts
   };
 
   const all = () => {
-    list ??= chunks.flatMap((_, index) => parsed(index));
+    list ??= chunks.flatMap((_, index) => parsed(index).members);
     return list;
   };
 
@@ -36,46 +56,76 @@ export const createChunkedTable = ({ idOf, perChunk }, stored = { size: 0, texts
   const some = count => {
     const found = [];
     for (let index = 0; index < chunks.length && found.length < count; index += 1) {
-      found.push(...parsed(index));
+      found.push(...parsed(index).members);
     }
     return found.slice(0, count);
   };
 
-  const spread = (changes, count) => {
-    const touched = new Map();
-    const put = (id, record) => {
-      const index = chunkOf(id, count);
-      if (!touched.has(index)) touched.set(index, new Map(parsed(index).map(withId)));
-      if (record) touched.get(index).set(id, record);
-      else touched.get(index).delete(id);
+  /** What is stored for a chunk after some changes, and what is then kept in memory. */
+  const rewrite = (chunk, changes) => {
+    const members = patched(chunk.members, changes);
+    const patch = chunk.members.length > 0 && new Map([...chunk.patch, ...changes]);
+    return !patch || isWorthFolding(patch.size, chunk.members.length)
+      ? { texts: { text: packRecords(members), patchText: '' }, members, patch: NO_PATCH }
+      : { texts: { patchText: packPatch(patch) }, members, patch };
+  };
+
+  const planInPlace = async changes => {
+    const byChunk = new Map();
+    changes.forEach((record, id) => {
+      const index = chunkOf(id, chunks.length);
+      byChunk.set(index, (byChunk.get(index) ?? new Map()).set(id, record));
+    });
+    const rewritten = [];
+    const rewriteAt = index => rewritten.push([index, rewrite(parsed(index), byChunk.get(index))]);
+    await inSlices([...byChunk.keys()], rewriteAt, perChunk);
+    return {
+      texts: rewritten.map(([index, { texts }]) => [index, texts]),
+      show: () => {
+        for (const [index, { members, patch }] of rewritten) chunks[index] = { members, patch };
+        changes.forEach((record, id) => (record ? records.set(id, record) : records.delete(id)));
+      },
     };
-    const withId = record => [idOf(record), record];
-    if (count > chunks.length) {
-      for (let index = 0; index < count; index += 1) touched.set(index, new Map());
-      for (const record of all()) put(idOf(record), record);
-    }
-    changes.forEach((record, id) => put(id, record));
-    return [...touched].map(([index, members]) => [index, [...members.values()]]);
+  };
+
+  // The new chunks are kept as text, as after a start, so that showing them takes no time.
+  const planGrowth = async (changes, count) => {
+    const groups = Array.from({ length: count }, () => []);
+    const place = (id, record) => record && groups[chunkOf(id, count)].push(record);
+    const keep = record => changes.has(idOf(record)) || place(idOf(record), record);
+    await inSlices([...chunks.keys()], index => parsed(index).members.forEach(keep), perChunk);
+    await inSlices(Array.from(changes.keys()), id => place(id, changes.get(id)));
+    const grown = [];
+    const pack = members => grown.push({ text: packRecords(members), patchText: '' });
+    await inSlices(groups, pack, perChunk);
+    return {
+      texts: [...grown.entries()],
+      show: () => {
+        records.clear();
+        chunks = grown;
+        unparsedCount = count;
+      },
+    };
   };
 
   /**
    * What a map of id to record (null deletes) would make of the table: its `shape`, the `texts` to
    * store by chunk, and `apply`, which makes it so once they are stored.
    */
-  const plan = changes => {
+  const plan = async changes => {
     let nextSize = size;
-    changes.forEach((record, id) => {
-      nextSize += Number(Boolean(record)) - Number(Boolean(get(id)));
+    await inSlices(Array.from(changes.keys()), id => {
+      nextSize += Number(Boolean(changes.get(id))) - Number(size > 0 && Boolean(get(id)));
     });
     const count = Math.max(chunks.length, chunksFor(nextSize, perChunk));
-    const touched = spread(changes, count);
+    const { texts, show } = await (count > chunks.length
+      ? planGrowth(changes, count)
+      : planInPlace(changes));
     return {
       shape: { size: nextSize, chunks: count },
-      texts: touched.map(([index, members]) => [index, packRecords(members)]),
+      texts,
       apply: () => {
-        if (count > chunks.length) chunks = new Array(count);
-        for (const [index, members] of touched) chunks[index] = members;
-        changes.forEach((record, id) => (record ? records.set(id, record) : records.delete(id)));
+        show();
         size = nextSize;
         list = null;
       },
@@ -85,7 +135,7 @@ export const createChunkedTable = ({ idOf, perChunk }, stored = { size: 0, texts
   /** Parses one more chunk ahead of need. False when none was left. */
   const parseNext = () => {
     if (unparsedCount === 0) return false;
-    parsed(chunks.findIndex(chunk => typeof chunk === 'string'));
+    parsed(chunks.findIndex(chunk => chunk.text));
     return true;
   };
 

@@ -1,9 +1,10 @@
 import { createListeners } from '../utilities/listeners.js';
 import {
+  COPY_FORMAT,
   HEAD_KEY,
-  chunkKey,
   createTables,
   emptyHead,
+  entriesOf,
   packParts,
   partKey,
   readCopy,
@@ -29,7 +30,7 @@ export const openCopy = async (sharedStorage, scope) => {
   let applied = new Set(head.applied);
 
   const writeHead = async (changes, entries) => {
-    const next = { ...head, ...changes };
+    const next = { ...head, ...changes, format: COPY_FORMAT };
     await storage.write({ ...entries, [HEAD_KEY]: JSON.stringify(next) });
     return next;
   };
@@ -58,15 +59,15 @@ export const openCopy = async (sharedStorage, scope) => {
     if (isFresh) await reads.clear();
 
     const target = isFresh ? createTables() : tables;
-    const changes = changesByTable(items, target);
+    const changes = await changesByTable(items, target);
     const shapes = isFresh ? {} : { ...head.shapes };
-    const entries = {};
-    const plans = [...changes].map(([name, records]) => {
-      const plan = target[name].plan(records);
+    const plans = [];
+    for (const [name, records] of changes) {
+      const plan = await target[name].plan(records);
       if (plan.texts.length > 0) shapes[name] = plan.shape;
-      for (const [index, text] of plan.texts) entries[chunkKey(name, index)] = text;
-      return plan;
-    });
+      plans.push({ name, ...plan });
+    }
+    const entries = await entriesOf(storage, plans, { isFresh });
     const commandIds = items.filter(({ type }) => type === 'command').map(({ id }) => id);
     const included = [...new Set(isFresh ? commandIds : head.applied.concat(commandIds))];
     const next = await writeHead(

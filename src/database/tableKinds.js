@@ -1,4 +1,5 @@
 import { barcodeKey, serialKey } from '../../domain/codes.js';
+import { inSlices } from '../utilities/inSlices.js';
 
 /** The id of a product's balance in a warehouse. */
 export const stockId = (productId, warehouseId) => `${productId}:${warehouseId}`;
@@ -36,31 +37,36 @@ const CODE_TABLES = [
   { name: 'serialCode', type: 'serial', keysOf: ({ codes }) => codes.map(serialKey) },
 ];
 
-const codeChanges = ({ name, type, keysOf }, changes, tables) => {
-  const owners = new Map();
-  changes.forEach((_, id) => {
+const codeChanges = async ({ name, type, keysOf }, changes, tables) => {
+  const ids = Array.from(changes.keys());
+  const ownerOf = key => tables[name].get(key)?.owner;
+  const moved = new Map();
+  const release = id => {
     const before = tables[type].get(id);
-    for (const key of before ? keysOf(before) : []) {
-      if (tables[name].get(key)?.owner === id) owners.set(key, null);
+    for (const key of before ? keysOf(before) : []) if (ownerOf(key) === id) moved.set(key, null);
+  };
+  const claim = owner => {
+    const record = changes.get(owner);
+    for (const key of record ? keysOf(record) : []) {
+      if (ownerOf(key) === owner) moved.delete(key);
+      else moved.set(key, { id: key, owner });
     }
-  });
-  changes.forEach((record, id) => {
-    for (const key of record ? keysOf(record) : []) owners.set(key, id);
-  });
-  const moved = [...owners].filter(([key, owner]) => tables[name].get(key)?.owner !== owner);
-  return new Map(moved.map(([key, owner]) => [key, owner && { id: key, owner }]));
+  };
+  await inSlices(ids, release);
+  await inSlices(ids, claim);
+  return moved;
 };
 
 /** Feed items as a map of table name to its changes, the code tables' included. */
-export const changesByTable = (items, tables) => {
+export const changesByTable = async (items, tables) => {
   const changes = new Map();
-  for (const { type, id, record } of items) {
-    if (!TABLE_KINDS[type]) continue;
+  await inSlices(items, ({ type, id, record }) => {
+    if (!TABLE_KINDS[type]) return;
     if (!changes.has(type)) changes.set(type, new Map());
     changes.get(type).set(id, record);
-  }
+  });
   for (const codeTable of CODE_TABLES.filter(({ type }) => changes.has(type))) {
-    changes.set(codeTable.name, codeChanges(codeTable, changes.get(codeTable.type), tables));
+    changes.set(codeTable.name, await codeChanges(codeTable, changes.get(codeTable.type), tables));
   }
   return changes;
 };

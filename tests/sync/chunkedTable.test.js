@@ -12,42 +12,85 @@ const change = fc.tuple(
 );
 const step = fc.record({ changes: fc.array(change, { maxLength: 30 }), restarts: fc.boolean() });
 
-describe('a chunked table', () => {
-  it('holds what a Map would, through growth and restarts', () => {
-    const property = fc.property(fc.array(step), steps => {
-      const expected = new Map();
-      const stored = { size: 0, texts: ['[]'] };
-      let table = createChunkedTable(KIND);
-      for (const { changes, restarts } of steps) {
-        const records = new Map(
-          changes.map(([id, name]) => [id, name === null ? null : { id, name }])
-        );
-        const plan = table.plan(records);
-        for (const [index, text] of plan.texts) stored.texts[index] = text;
-        stored.size = plan.shape.size;
-        plan.apply();
-        records.forEach((record, id) => (record ? expected.set(id, record) : expected.delete(id)));
-        if (restarts) table = createChunkedTable(KIND, stored);
+const asStored = texts => texts.map(text => ({ text }));
 
-        expect(plan.shape).toEqual({ size: expected.size, chunks: stored.texts.length });
-        for (const id of records.keys()) expect(table.get(id)).toEqual(expected.get(id));
+/** Plans and applies changes as the copy does. Resolves with how much it wrote to `stored`. */
+const commit = async (table, stored, changes) => {
+  const plan = await table.plan(changes);
+  for (const [index, texts] of plan.texts) {
+    stored.chunks[index] = { ...stored.chunks[index], ...texts };
+  }
+  stored.size = plan.shape.size;
+  plan.apply();
+  expect(plan.shape.chunks).toBe(stored.chunks.length);
+  return plan.texts.flatMap(([, texts]) => Object.values(texts)).join('').length;
+};
+
+describe('a chunked table', () => {
+  it.each([4, 32])(
+    'holds what a Map would, through patches, growth and restarts (%i)',
+    perChunk => {
+      const kind = { ...KIND, perChunk };
+      const property = fc.asyncProperty(fc.array(step, { size: 'medium' }), async steps => {
+        const expected = new Map();
+        const stored = { size: 0, chunks: asStored(['[]']) };
+        let table = createChunkedTable(kind);
+        for (const { changes, restarts } of steps) {
+          const records = new Map(
+            changes.map(([id, name]) => [id, name === null ? null : { id, name }])
+          );
+          await commit(table, stored, records);
+          records.forEach((record, id) =>
+            record ? expected.set(id, record) : expected.delete(id)
+          );
+          if (restarts) table = createChunkedTable(kind, stored);
+
+          expect(stored.size).toBe(expected.size);
+          for (const id of records.keys()) expect(table.get(id)).toEqual(expected.get(id));
+        }
+        expect(byId(table.all())).toEqual(Object.fromEntries(expected));
+      });
+      return fc.assert(property, { seed: 4, numRuns: 50 });
+    }
+  );
+
+  it('writes about as little for a change among 4,096 records as among 256, folds included', async () => {
+    const recordsWritten = async size => {
+      const recordOf = (nth, qty) => [`${10_000 + nth}`, { id: `${10_000 + nth}`, qty }];
+      const stored = { size: 0, chunks: [] };
+      const table = createChunkedTable({ ...KIND, perChunk: 128 });
+      const loaded = Array.from({ length: size }, (_, nth) => recordOf(nth, 9));
+      const recordLength = (await commit(table, stored, new Map(loaded))) / size;
+      let written = 0;
+      for (let nth = 0; nth < 4096; nth += 1) {
+        written += await commit(table, stored, new Map([recordOf(nth % size, 8)]));
       }
-      expect(byId(table.all())).toEqual(Object.fromEntries(expected));
-    });
-    fc.assert(property, { seed: 4 });
+      return written / recordLength / 4096;
+    };
+    for (const size of [256, 4096]) expect(await recordsWritten(size)).toBeLessThan(18);
   });
 
-  it('shows nothing of a plan until it is applied', () => {
+  it('shows nothing of a plan until it is applied', async () => {
     const table = createChunkedTable(KIND);
-    table.plan(new Map([...'abcdefghij'].map(id => [id, { id }])));
+    await table.plan(new Map([...'abcdefghij'].map(id => [id, { id }])));
     expect(table.all()).toEqual([]);
     expect(table.get('a')).toBeUndefined();
+  });
+
+  it('lets other work run while it plans a large load', async () => {
+    const table = createChunkedTable({ ...KIND, perChunk: 128 });
+    const ids = Array.from({ length: 10_000 }, (_, nth) => String(nth));
+    const otherWork = jest.fn();
+    setTimeout(otherWork, 0);
+    await table.plan(new Map(ids.map(id => [id, { id }])));
+    expect(otherWork).toHaveBeenCalled();
   });
 
   it('parses only the chunk that holds the id asked for', () => {
     const texts = Array(8).fill('not JSON');
     texts[chunkOf('kettle', 8)] = packRecords([{ id: 'kettle' }]);
-    expect(createChunkedTable(KIND, { size: 30, texts }).get('kettle')).toEqual({ id: 'kettle' });
+    const table = createChunkedTable(KIND, { size: 30, chunks: asStored(texts) });
+    expect(table.get('kettle')).toEqual({ id: 'kettle' });
   });
 
   it('gives a few records from the first chunks alone', () => {
@@ -57,7 +100,7 @@ describe('a chunked table', () => {
       packRecords([{ id: 'b' }, { id: 'c' }]),
       'not JSON',
     ];
-    expect(createChunkedTable(KIND, { size: 9, texts }).some(2)).toEqual([
+    expect(createChunkedTable(KIND, { size: 9, chunks: asStored(texts) }).some(2)).toEqual([
       { id: 'a' },
       { id: 'b' },
     ]);

@@ -83,7 +83,23 @@ describe('the local copy', () => {
     await addProducts(0, 500);
     const small = await writtenBySale();
     await addProducts(500, 8000);
-    expect(await writtenBySale()).toBeLessThan(small * 1.5);
+    expect(await writtenBySale()).toBeLessThan(small * 1.1);
+  });
+
+  it('keeps no patch of the copy that a reload replaced', async () => {
+    const phone = await floor.openPhone('ali');
+    await phone.submit(floor.make.sale());
+    await phone.sync();
+    await phone.stop();
+    await floor.standIn.call('POST', '/sales', floor.make.sale().body);
+    const copy = phone.controls.stored('copy');
+    expect(copy.get('table/stock/0/patch')).toContain(floor.kettle.id);
+    copy.set('head', JSON.stringify({ ...JSON.parse(copy.get('head')), cursor: 'e30' }));
+    await phone.restart();
+    await phone.sync();
+    phone.disconnect();
+    await phone.restart();
+    expect(floor.kettlesOn(phone)).toBe(3);
   });
 
   it('follows a barcode to another product, and drops an archived one', async () => {

@@ -4,10 +4,10 @@ import { readScan } from '../../domain/codes.js';
 import { signOut } from '../../src/actions/session.js';
 import { chunkOf } from '../../src/database/chunkFormat.js';
 import { withShopFloor } from './shopFloor.js';
+import PATCHED from './storedPatches.json';
 import STORED from './storedPhone.json';
 
 const floor = withShopFloor();
-const STORAGES = ['session', 'outbox', 'copy'];
 
 const startOnStored = async (change = () => {}) => {
   const phone = await floor.openPhone();
@@ -47,17 +47,49 @@ describe('what is stored on a phone', () => {
     expect(phone.phase()).toBe('ready');
   });
 
-  it('is still written in that form', async () => {
+  it('is still written in that form, but for the copy', async () => {
     const phone = await floor.openPhone('ali');
     await phone.submit(floor.make.sale());
     await phone.sync();
     phone.disconnect();
     for (const command of [floor.make.customer(), floor.make.sale()]) await phone.submit(command);
-    for (const name of STORAGES) {
+    for (const name of ['session', 'outbox']) {
       expect(outline([...phone.controls.stored(name)])).toEqual(
         outline(Object.entries(STORED[name]))
       );
     }
+  });
+
+  it("takes the next pull on top of the first release's copy, with no reload", async () => {
+    const phone = await floor.openPhone('ali');
+    await phone.stop();
+    const copy = phone.controls.stored('copy');
+    copy.set('head', withFormat(copy.get('head'), JSON.parse(STORED.copy.head).format));
+    await phone.restart();
+    await phone.submit(floor.make.sale());
+    await phone.sync();
+    phone.disconnect();
+    await phone.restart();
+
+    const pulls = floor.standIn.requests.filter(({ path }) => path === '/changes');
+    expect(pulls.filter(({ url }) => !url.includes('cursor='))).toHaveLength(1);
+    expect(floor.kettlesOn(phone)).toBe(4);
+    // The first release would take the chunks without their patches for the whole copy.
+    expect(JSON.parse(copy.get('head')).format).toBe(PATCHED.format);
+    expect(outline([...copy].filter(([key]) => key === 'head'))).toEqual(
+      outline([['head', withFormat(STORED.copy.head, PATCHED.format)]])
+    );
+  });
+
+  it('is read with the patches of format 2', async () => {
+    const phone = await startOnStored(({ stored }) => {
+      stored('outbox').clear();
+      stored('copy').set('head', withFormat(STORED.copy.head, PATCHED.format));
+      for (const [key, text] of Object.entries(PATCHED.copy)) stored('copy').set(key, text);
+    });
+    expect(phone.shop.all('stock').map(({ qty }) => qty)).toEqual([1, 3, 10]);
+    expect(phone.shop.all('warehouse').map(({ name }) => name)).toEqual(['Main']);
+    expect(phone.shop.all('account')).toHaveLength(3);
   });
 
   it('keeps each id in its chunk', () => {
