@@ -12,7 +12,12 @@ export const createReadCache = storage => {
   const storedNames = async () => (await storage.readJson(INDEX_KEY)) ?? [];
 
   const keep = async (name, text) => {
-    const names = [name, ...(await storedNames()).filter(other => other !== name)];
+    const stored = await storedNames();
+    // A name that is far from being dropped keeps its place, which saves writing the whole index.
+    if (stored.slice(0, MAX_ENTRIES / 2).includes(name)) {
+      return storage.write({ [entryKey(name)]: text });
+    }
+    const names = [name, ...stored.filter(other => other !== name)];
     await storage.remove(names.slice(MAX_ENTRIES).map(entryKey));
     await storage.write({
       [entryKey(name)]: text,

@@ -114,11 +114,11 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     scheduler.start();
   };
 
-  const thenSync = async work => {
+  const thenSync = async (work, wake = scheduler.wake) => {
     try {
       return await work(current());
     } finally {
-      scheduler.wake();
+      wake();
     }
   };
 
@@ -130,7 +130,12 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     read: createServerReads({ clock, marks, pull, isOnline, current }),
     takeMark: () => marks.take(active?.employee.companyId),
     commandsAfter: mark => marks.commandsAfter(active?.employee.companyId, mark),
-    submit: draft => thenSync(actor => sender.submit(actor, draft)),
+    // A round would compete with the drawing of a sale's receipt.
+    submit: draft =>
+      thenSync(
+        actor => sender.submit(actor, draft),
+        draft.kind === 'sale' ? scheduler.wakeSoon : scheduler.wake
+      ),
     retry: clientId => thenSync(actor => sender.retry(actor, clientId)),
     sendForMaker: clientId => thenSync(actor => sender.sendForMaker(actor, clientId)),
     write: async (method, path, content) => {

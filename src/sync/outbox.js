@@ -42,9 +42,10 @@ export const createOutbox = ({ storage, clock }) => {
     lastOrder += 1;
     const command = { format: COMMAND_FORMAT, order: lastOrder, ...fields };
     await write([command]);
-    if (isLive) live.add(command.clientId);
     open.set(command.clientId, command);
-    listeners.notify();
+    // Nothing counts a live command, so nobody needs to hear of it yet.
+    if (isLive) live.add(command.clientId);
+    else listeners.notify();
     return command;
   };
 
@@ -61,7 +62,6 @@ export const createOutbox = ({ storage, clock }) => {
     await storage.remove([openKey(clientId)]);
     open.delete(clientId);
     live.delete(clientId);
-    listeners.notify();
   };
 
   const forget = async entries => {
@@ -110,6 +110,7 @@ export const createOutbox = ({ storage, clock }) => {
     const commands = found.map(({ answer, ...command }) => ({
       ...command,
       at: answer?.at ?? command.at,
+      preview: command.preview ?? { ...answer, number: null },
     }));
     await write(commands);
     const all = [...open.values(), ...commands].sort(byOrder);
@@ -145,8 +146,11 @@ export const createOutbox = ({ storage, clock }) => {
       live.delete(clientId);
       listeners.notify();
     },
+    /** Erases a live command. */
     discard,
-    answer: (clientId, answer) => update(clientId, { answer, problem: null }),
+    /** Notes the server's answer. Its record takes the place of the preview. */
+    answer: (clientId, answer) =>
+      update(clientId, { answer, problem: null, ...(!answer.held && { preview: null }) }),
     setAside: (clientId, { code, message, details }) =>
       update(clientId, { problem: { code, message, details } }),
     settle,

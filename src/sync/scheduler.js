@@ -1,6 +1,7 @@
 import { oneAtATime } from '../utilities/turns.js';
 
 const PULL_EVERY_MS = 10_000;
+const SOON_MS = 500;
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 30_000;
 
@@ -13,6 +14,7 @@ export const createScheduler = ({ round, hasBacklog, clock }) => {
   let isForeground = true;
   let retryDelay = FIRST_RETRY_MS;
   let timer = null;
+  let soonTimer = null;
 
   const runRounds = async () => {
     try {
@@ -26,14 +28,23 @@ export const createScheduler = ({ round, hasBacklog, clock }) => {
     }
   };
 
+  const clearTimers = () => {
+    [timer, soonTimer].forEach(each => clock.clearTimeout(each));
+    soonTimer = null;
+  };
+
   const wake = oneAtATime(async () => {
-    clock.clearTimeout(timer);
+    clearTimers();
     const delay = await runRounds();
     if (isRunning && (isForeground || hasBacklog())) timer = clock.setTimeout(wake, delay);
   });
 
   return {
     wake,
+    /** Wakes once the screen has had time to draw. */
+    wakeSoon: () => {
+      if (isRunning) soonTimer ??= clock.setTimeout(wake, SOON_MS);
+    },
     start: () => {
       isRunning = true;
       retryDelay = FIRST_RETRY_MS;
@@ -41,7 +52,7 @@ export const createScheduler = ({ round, hasBacklog, clock }) => {
     },
     stop: () => {
       isRunning = false;
-      clock.clearTimeout(timer);
+      clearTimers();
     },
     setForeground: value => {
       isForeground = value;

@@ -33,9 +33,20 @@ describe('the scheduler', () => {
     expect(seconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
   });
 
+  it('wakes soon once, however often it is asked', async () => {
+    const { scheduler, seconds } = startScheduler({});
+    for (let asks = 0; asks < 3; asks += 1) {
+      await jest.advanceTimersByTimeAsync(200);
+      scheduler.wakeSoon();
+    }
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(seconds).toEqual([0, 0.7]);
+  });
+
   it('leaves no timer when stopped', async () => {
     const { scheduler } = startScheduler({});
     await jest.advanceTimersByTimeAsync(0);
+    scheduler.wakeSoon();
     scheduler.stop();
     expect(jest.getTimerCount()).toBe(0);
   });
