@@ -1,29 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '../../widgets/ActionButton.js';
-import { FullSheet } from '../../widgets/FullSheet.js';
 import { useFormat } from '../parts/useFormat.js';
-import { LinesField, withLine } from '../stock/LinesField.js';
-import { ProductChoiceSheet } from '../stock/ProductChoiceSheet.js';
-import { ProductForm } from '../stock/ProductForm.js';
+import { LinesField } from '../stock/LinesField.js';
 import { costOfLines } from './receiptLines.js';
 import { ReceiptLineSheet } from './ReceiptLineSheet.js';
 
 /** A receipt's lines. A product is picked, or added on the spot, and then costed in a sheet. */
-export const ReceiptLinesField = ({
-  value: lines,
-  onChange,
-  error,
-  warehouseId,
-  currency,
-  rate,
-}) => {
+export const ReceiptLinesField = ({ currency, rate, ...field }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
-  const [step, setStep] = useState(null);
-  const close = () => setStep(null);
-  const cost = product => setStep({ name: 'cost', product });
 
   const describe = line => ({
     value: format.money(costOfLines([line]), currency),
@@ -33,51 +18,12 @@ export const ReceiptLinesField = ({
     ].join('\n'),
   });
 
-  const keep = line => {
-    onChange(withLine(lines, line));
-    close();
-  };
-
   return (
-    <>
-      <LinesField
-        value={lines}
-        error={error}
-        describe={describe}
-        onChange={onChange}
-        onEdit={cost}
-        onAdd={() => setStep({ name: 'pick' })}
-      />
-      {step?.name === 'pick' && (
-        <ProductChoiceSheet
-          warehouseId={warehouseId}
-          onPick={cost}
-          onClose={close}
-          footer={
-            <ActionButton
-              variant="outlined"
-              icon="plus"
-              label={t('newProduct')}
-              onPress={() => setStep({ name: 'create' })}
-            />
-          }
-        />
-      )}
-      {step?.name === 'create' && (
-        <FullSheet title={t('newProduct')} onClose={close}>
-          <ProductForm onSaved={cost} />
-        </FullSheet>
-      )}
-      {step?.name === 'cost' && (
-        <ReceiptLineSheet
-          product={step.product}
-          line={lines.find(line => line.product.id === step.product.id)}
-          currency={currency}
-          rate={rate}
-          onDone={keep}
-          onClose={close}
-        />
-      )}
-    </>
+    <LinesField
+      {...field}
+      canCreate
+      describe={describe}
+      renderLineSheet={sheet => <ReceiptLineSheet {...sheet} currency={currency} rate={rate} />}
+    />
   );
 };
