@@ -1,10 +1,10 @@
 const SLICE = 500;
 
 /**
- * Holds an index's changes and applies them a slice at a time, so that a large catalogue never
+ * Holds an index's entries and has it `list` them a slice at a time, so that a large catalogue never
  * stalls a scan. Lighter entries go first. A backlog of one slice waits for the next search.
  */
-export const createBacklog = ({ apply, weigh = () => 0, onReady }) => {
+export const createBacklog = ({ list, unlist, weigh = () => 0, onReady }) => {
   const waiting = new Map();
   const idsByWeight = [];
   let isScheduled = false;
@@ -16,7 +16,9 @@ export const createBacklog = ({ apply, weigh = () => 0, onReady }) => {
       for (const id of ids.splice(-room)) {
         const entry = waiting.get(id);
         room -= 1;
-        if (waiting.delete(id)) apply(id, entry);
+        if (!waiting.delete(id)) continue;
+        unlist(id);
+        list(id, entry);
       }
     }
   };
@@ -29,7 +31,8 @@ export const createBacklog = ({ apply, weigh = () => 0, onReady }) => {
   };
 
   return {
-    add(id, entry) {
+    /** Adds or replaces a record. */
+    put(id, entry) {
       if (!waiting.has(id)) (idsByWeight[weigh(entry)] ??= []).push(id);
       waiting.set(id, entry);
       if (isScheduled || waiting.size <= SLICE) return;
@@ -37,7 +40,10 @@ export const createBacklog = ({ apply, weigh = () => 0, onReady }) => {
       setTimeout(work, 0);
     },
 
-    cancel: id => waiting.delete(id),
+    remove(id) {
+      waiting.delete(id);
+      unlist(id);
+    },
 
     /** Applies a short backlog now. A long one stays with its timer. */
     settle() {

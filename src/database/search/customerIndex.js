@@ -46,7 +46,5 @@ export const createCustomerIndex = options => {
       const byPhone = PHONE_LIKE.test(query) ? searchPhones(query, limit) : [];
       return [...new Set([...byPhone, ...names.search(query, limit)])].slice(0, limit);
     },
-
-    isReady: () => indexes.every(index => index.isReady()),
   };
 };

@@ -22,7 +22,6 @@ export const createTailIndex = ({ onReady, codesOf = codes => codes } = {}) => {
   };
 
   const list = (id, entry) => {
-    unlist(id);
     const codes = codesOf(entry).map(code => code.toUpperCase());
     codesById.set(id, codes);
     for (const code of codes) {
@@ -33,20 +32,15 @@ export const createTailIndex = ({ onReady, codesOf = codes => codes } = {}) => {
     }
   };
 
-  const backlog = createBacklog({ apply: list, onReady });
+  const { settle, put, remove } = createBacklog({ list, unlist, onReady });
 
   return {
-    /** Adds or replaces a record, given all its codes. */
-    put: backlog.add,
-
-    remove(id) {
-      backlog.cancel(id);
-      unlist(id);
-    },
+    put,
+    remove,
 
     /** The ids with such a code, whole matches first. */
     search(query, limit) {
-      backlog.settle();
+      settle();
       const text = query.trim().toUpperCase();
       const whole = [];
       const partial = [];
@@ -57,7 +51,5 @@ export const createTailIndex = ({ onReady, codesOf = codes => codes } = {}) => {
       }
       return whole.concat(partial).slice(0, limit);
     },
-
-    isReady: backlog.isShort,
   };
 };

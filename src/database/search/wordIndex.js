@@ -25,7 +25,6 @@ export const createWordIndex = ({ onReady } = {}) => {
   };
 
   const list = (id, key) => {
-    unlist(id);
     const slot = freeSlots.pop() ?? idsBySlot.length;
     const rank = rankOf(key, slot);
     ranksById.set(id, rank);
@@ -38,24 +37,25 @@ export const createWordIndex = ({ onReady } = {}) => {
   };
 
   // Taking short names first makes a full load append to every list, in rank order.
-  const backlog = createBacklog({ apply: list, weigh: weightOf, onReady });
+  const { settle, put, remove, isShort } = createBacklog({
+    list,
+    unlist,
+    weigh: weightOf,
+    onReady,
+  });
 
   return {
     /** Adds or replaces a record, given the `searchKey` of its name. */
-    put: backlog.add,
-
-    remove(id) {
-      backlog.cancel(id);
-      unlist(id);
-    },
+    put,
+    remove,
 
     /** The ids that match typed text, best first. */
     search(query, limit) {
-      backlog.settle();
+      settle();
       const terms = readTerms(query, vocabulary);
       return bestSlots(terms, wordsBySlot, limit).map(slot => idsBySlot[slot]);
     },
 
-    isReady: backlog.isShort,
+    isReady: isShort,
   };
 };
