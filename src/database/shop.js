@@ -115,6 +115,8 @@ export const createShop = ({ clock, countedCommands }) => {
         .map(({ id }) => get(type, id)),
     company: () => all('company')[0] ?? null,
     stock: (productId, warehouseId) => get('stock', stockId(productId, warehouseId))?.qty ?? 0,
+    /** The store's time, by which a reservation lapses. */
+    now: () => clock.now(),
     serialsOf: productId => groupedBy(all('serial'), 'productId').get(productId) ?? NONE,
     contractsOf: customerId => groupedBy(all('contract'), 'customerId').get(customerId) ?? NONE,
     todayTotal: () => get('day', today())?.total ?? 0,

@@ -15,7 +15,7 @@ const serialRows = (shop, productId) =>
     .serialsOf(productId)
     .map(serial => ({
       ...serial,
-      status: serialStatusAt(serial, Date.now()),
+      status: serialStatusAt(serial, shop.now()),
       warehouseName: shop.get('warehouse', serial.warehouseId)?.name,
     }))
     .sort(

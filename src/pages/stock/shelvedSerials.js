@@ -6,5 +6,5 @@ export const shelvedSerials = (shop, productId, warehouseId) =>
     .serialsOf(productId)
     .filter(
       serial =>
-        serial.warehouseId === warehouseId && serialStatusAt(serial, Date.now()) === 'in_stock'
+        serial.warehouseId === warehouseId && serialStatusAt(serial, shop.now()) === 'in_stock'
     );
