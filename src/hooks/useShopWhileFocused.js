@@ -2,14 +2,20 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useShop } from './useShop.js';
 
-const once = read => {
-  let value;
-  return shop => (value ??= read(shop));
+const untilSent = read => {
+  let rows = null;
+  return shop => {
+    if (!rows || rows.some(row => row.pending)) rows = read(shop);
+    return rows;
+  };
 };
 
-/** `useShop` for a long list. Out of view it follows `deps` alone, so that it slows no sale. */
+/**
+ * `useShop` for a long list of rows. Out of view, and once none of them is `pending`, it follows
+ * `deps` alone, so that it slows no sale.
+ */
 export const useShopWhileFocused = (read, deps) => {
   const isFocused = useIsFocused();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the caller lists what `read` uses
-  return useShop(isFocused ? read : once(read), [isFocused, ...deps]);
+  return useShop(isFocused ? read : untilSent(read), [isFocused, ...deps]);
 };

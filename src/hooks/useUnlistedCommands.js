@@ -7,7 +7,7 @@ const NONE = [];
 
 /**
  * This phone's commands that a `query` read with `adds` is not sure to show, oldest first; of one
- * `kind` if given. Each `isPending` until the server has it, and stays until a read has it too.
+ * `kind` if given. Each is `pending` until the server has it, and stays until a read has it too.
  */
 export const useUnlistedCommands = (query, kind) => {
   const { engine } = useServices();

@@ -34,6 +34,6 @@ export const createReadMarks = ({ outbox, isIncluded }) => {
     commandsAfter: (companyId, mark) =>
       keptAfter(companyId, mark)
         .filter(({ clientId, kind, answer }) => kind && !outbox.isLive(clientId) && !answer?.held)
-        .map(command => ({ ...command, isPending: !isAtServer(command) })),
+        .map(command => ({ ...command, pending: !isAtServer(command) })),
   };
 };

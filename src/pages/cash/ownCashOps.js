@@ -48,7 +48,7 @@ export const ownCashOps = (shop, commands, accountId, posted) => {
           at: command.answer?.at ?? command.at,
           byName: command.makerName,
           overdraftBy: row.delta < 0 && command.answer?.overdraftBy,
-          pending: command.isPending,
+          pending: command.pending,
         }))
     );
 };

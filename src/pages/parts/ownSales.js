@@ -2,7 +2,7 @@
 export const ownSales = (commands, listed = []) => {
   const listedIds = new Set(listed.map(sale => sale.id));
   return commands
-    .map(({ answer, preview, isPending }) => ({ ...(answer ?? preview), pending: isPending }))
+    .map(({ answer, preview, pending }) => ({ ...(answer ?? preview), pending }))
     .filter(sale => !listedIds.has(sale.id))
     .reverse();
 };

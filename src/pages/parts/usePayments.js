@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { useShop } from '../../hooks/useShop.js';
 import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 
-const asPayment = ({ body, at, makerName, answer, isPending }, account) => ({
+const asPayment = ({ body, at, makerName, answer, pending }, account) => ({
   ...body,
   at,
   byName: makerName,
   accountName: account?.name,
   currency: account?.currency,
   ...answer,
-  pending: isPending,
+  pending,
 });
 
 /** The `posted` payments that a `query` has for a record, under this phone's that it lacks. */
