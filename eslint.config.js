@@ -108,7 +108,16 @@ export default [
   {
     files: ['src/**'],
     languageOptions: { globals: globals['react-native'] },
-    rules: { 'import/no-nodejs-modules': 'error' },
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "[name='blurOnSubmit']",
+          message: 'The browser build ignores it: use submitBehavior.',
+        },
+      ],
+    },
   },
   {
     files: [

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -7,9 +8,10 @@ import { INPUT_TEXT, TEXT_SIZES } from '../globalStyles/typography.js';
 import { Glyph } from './Glyph.js';
 import { GlyphButton } from './GlyphButton.js';
 
-/** An underlined search input. Enter keeps the focus, so a keyboard scanner can go on scanning. */
-export const SearchField = ({ label, value, onChange, onSubmit, style, ...inputProps }) => {
+const UnderlinedSearch = ({ label, value, onChange, onSubmit, style, ...inputProps }) => {
   const { t } = useTranslation('common');
+  const clear = useCallback(() => onChange(''), [onChange]);
+
   return (
     <View style={[styles.field, style]}>
       <Glyph name="magnify" />
@@ -23,7 +25,7 @@ export const SearchField = ({ label, value, onChange, onSubmit, style, ...inputP
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        blurOnSubmit={!onSubmit}
+        submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={event => onSubmit?.(event?.nativeEvent?.text ?? value)}
@@ -35,12 +37,15 @@ export const SearchField = ({ label, value, onChange, onSubmit, style, ...inputP
           icon="close-circle"
           label={t('clearSearch')}
           color={PALETTE.secondary}
-          onPress={() => onChange('')}
+          onPress={clear}
         />
       )}
     </View>
   );
 };
+
+/** An underlined search input. Enter keeps the focus, so a keyboard scanner can go on scanning. */
+export const SearchField = memo(UnderlinedSearch);
 
 const styles = StyleSheet.create({
   field: {

@@ -1,16 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { isTextFocused } from '../../device/textFocus.js';
 
 const REFOCUS_MS = 250;
 
-/**
- * An unseen field that holds the focus while no other wants it, with no on-screen keyboard, so that a
- * scanner which types and presses Enter works without a tap on search.
- */
-export const KeyboardScanner = ({ onScan }) => {
+const UnseenField = ({ onScan }) => {
   const input = useRef(null);
   // Controlled, as a phone ignores `clear()` when the last key and Enter arrive together.
   const [typed, setTyped] = useState('');
@@ -44,7 +40,7 @@ export const KeyboardScanner = ({ onScan }) => {
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      blurOnSubmit={false}
+      submitBehavior="submit"
       caretHidden
       value={typed}
       onChangeText={setTyped}
@@ -53,6 +49,12 @@ export const KeyboardScanner = ({ onScan }) => {
     />
   );
 };
+
+/**
+ * An unseen field that holds the focus while no other wants it, with no on-screen keyboard, so that a
+ * scanner which types and presses Enter works without a tap on search.
+ */
+export const KeyboardScanner = memo(UnseenField);
 
 const styles = StyleSheet.create({
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },

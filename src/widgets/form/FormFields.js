@@ -12,7 +12,7 @@ export const FormFields = ({ form }) =>
       ref: input => form.register(name, input),
       enterKeyHint: next ? 'next' : 'done',
       onSubmit: () => (later.length === 0 ? form.submit() : form.focus(next?.name)),
-      blurOnSubmit: !next,
+      submitBehavior: next ? 'submit' : 'blurAndSubmit',
     };
 
     return (
