@@ -2,7 +2,7 @@ import { readScan } from '../../domain/codes.js';
 import { listPrice } from '../../domain/pricing.js';
 import { saleCurrency } from './cartPricing.js';
 
-const MOST_PRODUCTS = 20;
+const IDLE_OFFERS = 20;
 const MOST_SERIALS = 5;
 
 const priceFor = (product, cart) => {
@@ -26,7 +26,6 @@ const stockElsewhere = (shop, productId, warehouseId) =>
 const toOffer = (shop, cart, { product, serial }) => {
   const stock = shop.stock(product.id, cart.warehouseId);
   return {
-    id: serial?.id ?? product.id,
     product,
     serial,
     stock,
@@ -35,26 +34,30 @@ const toOffer = (shop, cart, { product, serial }) => {
   };
 };
 
-const toOffers = (shop, cart, candidates) => {
+const distinctOnSale = candidates => {
   const onSale = candidates.filter(found => found?.product && !found.product.deleted);
-  const distinct = new Map(onSale.map(found => [found.serial?.id ?? found.product.id, found]));
-  return [...distinct.values()].map(found => toOffer(shop, cart, found));
+  return [...new Map(onSale.map(found => [found.serial?.id ?? found.product.id, found])).values()];
 };
 
-/** What a query may mean, best first, each with its price in this cart and its stock. */
-export const searchOffers = (shop, cart, query) =>
-  toOffers(shop, cart, [
+/** The first `limit` things that a query may mean, each with its price in this cart and its stock. */
+export const searchOffers = (shop, cart, query, limit) => {
+  const matches = distinctOnSale([
     shop.findCode(readScan(query)),
     ...shop
       .searchSerials(query, MOST_SERIALS)
       .map(serial => ({ serial, product: shop.get('product', serial.productId) })),
-    ...shop.searchProducts(query, MOST_PRODUCTS).map(product => ({ product })),
+    ...shop.searchProducts(query, limit + 1).map(product => ({ product })),
   ]);
+  const offers = matches.slice(0, limit).map(found => toOffer(shop, cart, found));
+  return { offers, hasMore: matches.length > limit };
+};
 
 /** What to offer with nothing typed: the best sellers, filled up with other goods in a new shop. */
 export const idleOffers = (shop, cart, bestSellerIds) => {
   const products = bestSellerIds.map(id => shop.get('product', id));
-  const others = products.length < MOST_PRODUCTS ? shop.some('product', MOST_PRODUCTS) : [];
+  const others = products.length < IDLE_OFFERS ? shop.some('product', IDLE_OFFERS) : [];
   const candidates = [...products, ...others].map(product => ({ product }));
-  return toOffers(shop, cart, candidates).slice(0, MOST_PRODUCTS);
+  return distinctOnSale(candidates)
+    .slice(0, IDLE_OFFERS)
+    .map(found => toOffer(shop, cart, found));
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CORNER_RADIUS, SPACE } from '../globalStyles/metrics.js';
@@ -16,8 +17,7 @@ const VARIANT_TONES = {
   light: 'white',
 };
 
-/** A labelled button. While the promise that `onPress` returns is open, it spins and ignores taps. */
-export const ActionButton = ({
+const LabelledButton = ({
   label,
   onPress,
   variant = 'filled',
@@ -48,6 +48,9 @@ export const ActionButton = ({
     </Tappable>
   );
 };
+
+/** A labelled button. While the promise that `onPress` returns is open, it spins and ignores taps. */
+export const ActionButton = memo(LabelledButton);
 
 const styles = StyleSheet.create({
   button: {

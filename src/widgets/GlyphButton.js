@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CORNER_RADIUS } from '../globalStyles/metrics.js';
@@ -7,8 +8,7 @@ import { Glyph } from './Glyph.js';
 import { Tappable } from './Tappable.js';
 import { useSingleFlight } from './useSingleFlight.js';
 
-/** An icon-only button; `label` is what a screen reader says. */
-export const GlyphButton = ({ icon, onPress, outlined, color = PALETTE.accent, ...rest }) => {
+const IconOnlyButton = ({ icon, onPress, outlined, color = PALETTE.accent, ...rest }) => {
   const [press, isRunning] = useSingleFlight(onPress);
 
   return (
@@ -17,6 +17,9 @@ export const GlyphButton = ({ icon, onPress, outlined, color = PALETTE.accent, .
     </Tappable>
   );
 };
+
+/** An icon-only button; `label` is what a screen reader says. */
+export const GlyphButton = memo(IconOnlyButton);
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER_RADIUS },

@@ -12,9 +12,10 @@ export const InsideFrameContext = createContext(null);
 
 /**
  * The body of a page or sheet: a fixed `header`, content that may `scroll`, and a fixed `footer`
- * that stays above the keyboard and the home bar. Toasts appear just above the footer.
+ * that stays above the keyboard and the home bar. Toasts appear just above the footer. A footer that
+ * comes and goes is quicker hidden than left out.
  */
-export const PageFrame = ({ header, footer, scroll, white, children }) => {
+export const PageFrame = ({ header, footer, isFooterHidden, scroll, white, children }) => {
   const tellOuterFrame = useContext(InsideFrameContext);
   const [hasInnerFrame, setHasInnerFrame] = useState(false);
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -40,8 +41,8 @@ export const PageFrame = ({ header, footer, scroll, white, children }) => {
           )}
           {!hasInnerFrame && <ToastOutlet />}
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-        <View style={[{ height: bottomInset }, footer ? styles.white : null]} />
+        {footer ? <View style={isFooterHidden ? styles.gone : styles.footer}>{footer}</View> : null}
+        {bottomInset > 0 && <View style={[{ height: bottomInset }, footer && styles.white]} />}
       </View>
     </InsideFrameContext>
   );
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.white,
   },
   body: { flex: 1 },
+  gone: { display: 'none' },
   content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
   footer: {
     gap: SPACE.sm,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS, SPACE } from '../globalStyles/metrics.js';
@@ -5,8 +6,7 @@ import { PALETTE } from '../globalStyles/palette.js';
 import { AppText } from './AppText.js';
 import { Tappable } from './Tappable.js';
 
-/** A bar of two to four segments, one of them chosen. Options are `{ value, label, disabled? }`. */
-export const SegmentedToggle = ({ label, options, value, onChange, style }) => (
+const Segments = ({ label, options, value, onChange, style }) => (
   <View role="radiogroup" aria-label={label} style={[styles.bar, style]}>
     {options.map((option, index) => {
       const isChosen = option.value === value;
@@ -28,6 +28,9 @@ export const SegmentedToggle = ({ label, options, value, onChange, style }) => (
     })}
   </View>
 );
+
+/** A bar of two to four segments, one of them chosen. Options are `{ value, label, disabled? }`. */
+export const SegmentedToggle = memo(Segments);
 
 const styles = StyleSheet.create({
   bar: {

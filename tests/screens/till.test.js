@@ -156,3 +156,36 @@ test('the payment page stays until the server has answered', async () => {
   await act(async () => gate.open());
   expect(await screen.findByText('Sale completed')).toBeTruthy();
 });
+
+test('search shows its best eight, and the rest on request', async () => {
+  shop = await startSampleShop();
+  const products = Array.from({ length: 30 }, (_, n) => ({
+    name: `Bolt ${n + 10}`,
+    salePrice: 500,
+  }));
+  await shop.owner.post('/product-imports', { products });
+  await renderApp(shop.standIn, 'cashier', 'Sale');
+  const shownBolts = () => screen.getAllByRole('button', { name: /^Bolt/ }).length;
+
+  await type(SEARCH, 'bol');
+  expect(shownBolts()).toBe(8);
+  await press('More results');
+  expect(shownBolts()).toBe(28);
+  await press('More results');
+  expect(shownBolts()).toBe(30);
+  expect(screen.queryByRole('button', { name: 'More results' })).toBeNull();
+  await type(SEARCH, 'bolt');
+  await waitFor(() => expect(shownBolts()).toBe(8));
+});
+
+test('a page out of view shows a sale as soon as it is back', async () => {
+  await openTill();
+  await submit(SEARCH, KETTLE.value);
+  await press('Pay');
+  await press('Complete');
+  await screen.findByText('Sale completed');
+  await press('Back');
+  expect(screen.getByRole('button', { name: /^Kettle, 4\spcs in stock/ })).toBeTruthy();
+  await act(async () => fireEvent.press(screen.getByTestId('tab-Home')));
+  expect(screen.getByLabelText(/^Today's sales: 100\s000/)).toBeTruthy();
+});

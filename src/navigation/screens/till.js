@@ -1,5 +1,4 @@
 import { CheckoutPage } from '../../pages/checkout/CheckoutPage.js';
-import { SaleReceiptPage } from '../../pages/checkout/SaleReceiptPage.js';
 import { SalePage } from '../../pages/sale/SalePage.js';
 
 const sections = ['sale'];
@@ -8,5 +7,4 @@ const sections = ['sale'];
 export const TILL_SCREENS = [
   { name: 'Sale', component: SalePage, sections },
   { name: 'Checkout', component: CheckoutPage, sections, title: 'sale:pay.title' },
-  { name: 'SaleReceipt', component: SaleReceiptPage, sections, title: 'sale:receipt.title' },
 ];

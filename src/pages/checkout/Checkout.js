@@ -60,7 +60,7 @@ export const Checkout = ({ till, onComplete }) => {
 
   const complete = async () => {
     const problem = Object.values(unreadable).find(Boolean);
-    setFailure(problem && { text: problem });
+    setFailure(problem ? { text: problem } : null);
     if (problem) return;
     try {
       await onComplete(till);

@@ -6,11 +6,11 @@ import { completeSale } from '../../actions/checkout.js';
 import { selectIsCompleting } from '../../selectors/carts.js';
 import { useTill } from '../sale/useTill.js';
 import { Checkout } from './Checkout.js';
+import { SaleReceipt } from './SaleReceipt.js';
 
 const SteadyCheckout = memo(Checkout);
 
-/** Takes payment for the cart in hand, and leads to its receipt. */
-export const CheckoutPage = ({ navigation }) => {
+const Payment = ({ navigation, onSold }) => {
   const dispatch = useDispatch();
   const store = useStore();
   const liveTill = useTill();
@@ -32,17 +32,21 @@ export const CheckoutPage = ({ navigation }) => {
       setSentTill(shownTill);
       try {
         const sale = await dispatch(completeSale());
-        if (!sale) return;
-        if (navigation.isFocused()) navigation.replace('SaleReceipt', { sale });
-        else navigation.navigate('SaleReceipt', { sale });
+        if (sale) onSold(sale);
       } catch (error) {
         setSentTill(null);
         throw error;
       }
     },
-    [dispatch, navigation]
+    [dispatch, onSold]
   );
 
   const till = sentTill ?? liveTill;
   return till && <SteadyCheckout till={till} onComplete={complete} />;
+};
+
+/** Takes payment for the cart in hand. Its receipt follows in the same page, with no slide to wait for. */
+export const CheckoutPage = ({ navigation }) => {
+  const [sale, setSale] = useState(null);
+  return sale ? <SaleReceipt sale={sale} /> : <Payment navigation={navigation} onSold={setSale} />;
 };

@@ -1,6 +1,7 @@
-import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { createContext, memo, use, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { removeLine } from '../../actions/cart.js';
 import { PALETTE } from '../../globalStyles/palette.js';
@@ -10,22 +11,48 @@ import { CartRow } from './CartRow.js';
 import { useCartActions } from './useCartActions.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
-const keyOfRow = row => row.line.id;
+/** Gives the props of a line's row. The list holds only ids, so an edit does not render it. */
+const RowPropsContext = createContext(null);
+
+const RowOfLine = ({ lineId }) => <CartRow {...use(RowPropsContext)(lineId)} />;
+const renderRow = ({ item }) => <RowOfLine lineId={item} />;
+const itself = lineId => lineId;
 
 const scrollToLine = (list, lineId) => {
-  const index = list.props.data.findIndex(row => row.line.id === lineId);
+  const index = list.props.data.indexOf(lineId);
   if (index >= 0) list.scrollToIndex({ index, animated: false });
 };
 
-/** The cart's lines, the last one scanned first. Its `ref` has `showNewest()` and `showLine(id)`. */
-export const CartList = ({ ref, cart, review, onEditPrice, onTyped }) => {
+const LineIdList = ({ ref, label, lineIds }) => (
+  <FlatList
+    ref={ref}
+    role="list"
+    aria-label={label}
+    data={lineIds}
+    renderItem={renderRow}
+    keyExtractor={itself}
+    initialNumToRender={6}
+    windowSize={3}
+    keyboardShouldPersistTaps="handled"
+    onScrollToIndexFailed={({ index, averageItemLength }) =>
+      ref.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
+    }
+    style={styles.list}
+  />
+);
+
+const SteadyList = memo(
+  LineIdList,
+  (before, after) => before.label === after.label && shallowEqual(before.lineIds, after.lineIds)
+);
+
+const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onTyped }) => {
   const { t } = useTranslation('sale');
   const toast = useToast();
   const errorText = useTillErrorText();
   const { run, edit } = useCartActions();
   const list = useRef(null);
-  const rows = useMemo(() => [...review.rows].reverse(), [review.rows]);
-  const { refusal } = cart;
+  const lineIds = review.rows.map(row => row.line.id);
 
   useImperativeHandle(ref, () => ({
     showNewest: () => list.current.scrollToOffset({ offset: 0, animated: false }),
@@ -50,42 +77,28 @@ export const CartList = ({ ref, cart, review, onEditPrice, onTyped }) => {
     [edit, run, toast, t, onTyped, onEditPrice]
   );
 
-  const renderRow = ({ item: row, index }) => {
-    const problem = row.problem ?? (refusal?.lineId === row.line.id ? refusal : null);
-    return (
-      <CartRow
-        line={row.line}
-        price={row.price}
-        total={row.total}
-        currency={review.currency}
-        listedPrice={row.listedPrice}
-        isOverride={row.isOverride}
-        problemText={problem && errorText(problem)}
-        // Counted from the oldest line, so that a new one does not repaint the rest.
-        isStriped={(rows.length - index) % 2 === 0}
-        handlers={handlers}
-      />
-    );
+  const rowProps = lineId => {
+    const index = lineIds.indexOf(lineId);
+    const { line, price, total, listedPrice, isOverride, problem } = review.rows[index];
+    const cause = problem ?? (refusal?.lineId === lineId ? refusal : null);
+    return {
+      ...{ line, price, total, listedPrice, isOverride, handlers },
+      currency: review.currency,
+      problemText: cause && errorText(cause),
+      // Counted from the oldest line, so that a new one does not repaint the rest.
+      isStriped: index % 2 === 1,
+    };
   };
 
   return (
-    <FlatList
-      ref={list}
-      role="list"
-      aria-label={t('cart.title')}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOfRow}
-      initialNumToRender={6}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        list.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
-      }
-      style={styles.list}
-    />
+    <RowPropsContext value={rowProps}>
+      <SteadyList ref={list} label={t('cart.title')} lineIds={[...lineIds].reverse()} />
+    </RowPropsContext>
   );
 };
+
+/** The cart's lines, the last one scanned first. Its `ref` has `showNewest()` and `showLine(id)`. */
+export const CartList = memo(CartLines);
 
 const styles = StyleSheet.create({
   list: { flex: 1, backgroundColor: PALETTE.white },

@@ -1,17 +1,16 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import { formatAmount } from '../../../domain/format.js';
-import { standardUnit } from '../../../domain/quantity.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { QuantityStepper } from '../../widgets/QuantityStepper.js';
-import { Tappable } from '../../widgets/Tappable.js';
 import { useFormat } from '../parts/useFormat.js';
+import { LinePrice } from './LinePrice.js';
 
 const Remark = ({ icon, tone, color, text }) => (
   <View style={styles.remark}>
@@ -41,6 +40,8 @@ const CartLine = ({
   const { t } = useTranslation('sale');
   const format = useFormat();
   const label = line.serialCode ? `${line.name} ${line.serialCode}` : line.name;
+  const editPrice = useLatestCallback(() => handlers.editPrice(line));
+  const remove = useLatestCallback(() => handlers.remove(line));
 
   return (
     <View
@@ -69,33 +70,19 @@ const CartLine = ({
             onTyped={handlers.takeTyped}
           />
         )}
-        <Tappable
-          label={t('cart.priceOf', { name: label, price: format.money(price, currency) })}
-          onPress={() => handlers.editPrice(line)}
-          style={styles.price}
-        >
-          <View style={styles.underline}>
-            <AppText size="small" tone="heading">
-              {currency === 'USD' ? format.money(price, currency) : formatAmount(price, currency)}
-            </AppText>
-          </View>
-          {listedPrice > price ? (
-            <AppText size="tab" tone="secondary" style={styles.struck}>
-              {formatAmount(listedPrice, currency)}
-            </AppText>
-          ) : (
-            <AppText size="tab" tone="secondary">
-              {standardUnit(line.unit) === 'pcs'
-                ? t('cart.each')
-                : t('cart.perUnit', { unit: format.unit(line.unit) })}
-            </AppText>
-          )}
-        </Tappable>
+        <LinePrice
+          name={label}
+          unit={line.unit}
+          price={price}
+          listedPrice={listedPrice}
+          currency={currency}
+          onPress={editPrice}
+        />
         <GlyphButton
           icon="trash-can-outline"
           label={t('cart.remove', { name: label })}
           color={PALETTE.secondary}
-          onPress={() => handlers.remove(line)}
+          onPress={remove}
         />
       </View>
       {isOverride && (
@@ -131,14 +118,6 @@ const styles = StyleSheet.create({
   },
   grow: { flex: 1 },
   serial: { flex: 3, paddingLeft: SPACE.sm },
-  price: {
-    flexGrow: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
-  },
-  underline: { borderBottomWidth: 1, borderColor: PALETTE.accent },
-  struck: { textDecorationLine: 'line-through' },
   remark: {
     flexDirection: 'row',
     alignItems: 'center',

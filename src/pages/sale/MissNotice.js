@@ -9,7 +9,6 @@ export const MissNotice = ({ scanning: { miss, askSerial, dismissMiss }, style }
   const { t } = useTranslation('sale');
   const errorText = useTillErrorText();
   const { canOpen, openScreen } = useScreens();
-  if (!miss) return null;
 
   const step = (label, act) => ({
     label,

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { SPACE } from '../../globalStyles/metrics.js';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown.js';
-import { useQuery } from '../../hooks/useQuery.js';
 import { payTypeSet } from '../../reducers/cart.js';
 import { sellingWarehouses } from '../../till/tillView.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
@@ -20,8 +20,8 @@ import { CartTools } from './CartTools.js';
 import { ChangeNotices } from './ChangeNotices.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
 import { MissNotice } from './MissNotice.js';
-import { OfferList } from './OfferList.js';
 import { SerialSheet } from './SerialSheet.js';
+import { TillLists } from './TillLists.js';
 import { TillSheet } from './TillSheet.js';
 import { TotalBar } from './TotalBar.js';
 import { useCartActions } from './useCartActions.js';
@@ -47,7 +47,6 @@ export const Till = ({ till, request }) => {
     useCallback(() => cartList.current?.showNewest(), [])
   );
   const search = useTillSearch(shop, scanning);
-  const bestSellers = useQuery('/best-sellers', { warehouseId: cart.warehouseId }).data?.items;
   const { takeText, serialProduct } = scanning;
 
   // Other pages send a new contract here, or a code that was scanned over the last receipt.
@@ -74,19 +73,19 @@ export const Till = ({ till, request }) => {
     [isInstallment, toast, t]
   );
 
-  const openCamera = () => {
+  const openCamera = useLatestCallback(() => {
     scanning.forgetFrames();
     return camera.open();
-  };
+  });
 
-  const pay = () => {
+  const pay = useLatestCallback(() => {
     Keyboard.dismiss();
     const { blockedRow } = review;
     scanning.dismissMiss();
     if (!blockedRow) return navigation.navigate('Checkout');
     cartList.current.showLine(blockedRow.line.id);
     return toast(`${blockedRow.line.name}: ${errorText(blockedRow.problem)}`, { tone: 'bad' });
-  };
+  });
 
   const header = (
     <View style={styles.searchRow}>
@@ -98,7 +97,8 @@ export const Till = ({ till, request }) => {
   );
 
   // With the keyboard up, the lines need all the room that is left.
-  const footer = !search.isOpen && !isKeyboardShown && (
+  const isFooterHidden = search.isOpen || isKeyboardShown;
+  const footer = (
     <>
       {!camera.isOpen && (
         <CartTools
@@ -117,12 +117,13 @@ export const Till = ({ till, request }) => {
   );
 
   return (
-    <PageFrame white header={header} footer={footer}>
-      {!isCovered && <KeyboardScanner onScan={takeText} />}
+    <PageFrame white header={header} footer={footer} isFooterHidden={isFooterHidden}>
+      {/* The key has it take the focus the moment that search gives it up. */}
+      {!isCovered && <KeyboardScanner key={search.isOpen} onScan={takeText} />}
       {camera.isOpen && !search.isOpen && (
         <CameraPanel paused={isCovered} onCodes={scanning.takeFrame} onClose={camera.close} />
       )}
-      <MissNotice scanning={scanning} style={styles.notice} />
+      {scanning.miss && <MissNotice scanning={scanning} style={styles.notice} />}
       {!search.isOpen && <ChangeNotices till={till} style={styles.notice} />}
       {isInstallment && !search.isOpen && (
         <NoticeBanner
@@ -132,14 +133,7 @@ export const Till = ({ till, request }) => {
           style={styles.notice}
         />
       )}
-      {search.isOpen || !hasLines ? (
-        <OfferList
-          query={search.query}
-          cart={cart}
-          bestSellers={bestSellers}
-          onPick={search.pick}
-        />
-      ) : (
+      <TillLists cart={cart} search={search}>
         <CartList
           ref={cartList}
           cart={cart}
@@ -147,7 +141,7 @@ export const Till = ({ till, request }) => {
           onEditPrice={editPrice}
           onTyped={scanning.takeFromNumberField}
         />
-      )}
+      </TillLists>
       {sheet && !isSheetStale && (
         <TillSheet name={sheet.name} row={editedRow} till={till} onClose={() => setSheet(null)} />
       )}

@@ -1,3 +1,4 @@
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,16 +10,21 @@ import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { CartTotal } from './CartTotal.js';
 import { useCartActions } from './useCartActions.js';
 
-/** The foot of the till, under the thumb: currency, total, the camera and the way to payment. */
-export const TotalBar = ({ till, onScan, onPay }) => {
+const TillFoot = ({ till, onScan, onPay }) => {
   const { t } = useTranslation('sale');
   const { edit } = useCartActions();
   const { cart, review } = till;
-  const currencies = CURRENCIES.map(value => ({
-    value,
-    label: value,
-    disabled: value === 'USD' && cart.payType === 'installment',
-  }));
+  const isInstallment = cart.payType === 'installment';
+  const currencies = useMemo(
+    () =>
+      CURRENCIES.map(value => ({
+        value,
+        label: value,
+        disabled: value === 'USD' && isInstallment,
+      })),
+    [isInstallment]
+  );
+  const chooseCurrency = useCallback(currency => edit(currencySet(currency)), [edit]);
 
   return (
     <>
@@ -27,7 +33,7 @@ export const TotalBar = ({ till, onScan, onPay }) => {
           label={t('currency.title')}
           options={currencies}
           value={review.currency}
-          onChange={currency => edit(currencySet(currency))}
+          onChange={chooseCurrency}
           style={styles.toggle}
         />
       </CartTotal>
@@ -51,6 +57,9 @@ export const TotalBar = ({ till, onScan, onPay }) => {
     </>
   );
 };
+
+/** The foot of the till, under the thumb: currency, total, the camera and the way to payment. */
+export const TotalBar = memo(TillFoot);
 
 const styles = StyleSheet.create({
   toggle: { minWidth: 100 },

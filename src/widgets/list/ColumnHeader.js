@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +14,7 @@ const sortIcon = (sort, column) => {
   return sort.descending ? 'arrow-down' : 'arrow-up';
 };
 
-/** The white row of column titles. A column with `sortBy` sorts when it is tapped. */
-export const ColumnHeader = ({ columns, sort, onSort }) => {
+const ColumnTitles = ({ columns, sort, onSort }) => {
   const { t } = useTranslation('common');
   return (
     <View style={styles.header}>
@@ -44,6 +44,9 @@ export const ColumnHeader = ({ columns, sort, onSort }) => {
     </View>
   );
 };
+
+/** The white row of column titles. A column with `sortBy` sorts when it is tapped. */
+export const ColumnHeader = memo(ColumnTitles);
 
 const styles = StyleSheet.create({
   header: {

@@ -61,11 +61,12 @@ export const RecordList = ({
           item={item}
           columns={columns}
           isStriped={index % 2 === 1}
+          pendingLabel={t('pending')}
           onPress={onPressItem}
           renderAction={renderAction}
         />
       ),
-    [columns, onPressItem, renderAction]
+    [columns, onPressItem, renderAction, t]
   );
 
   const toggleSort = key => setSort({ key, descending: sort?.key === key && !sort.descending });

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -18,7 +17,7 @@ const readCell = (column, item) => ({
   tone: column.tone?.(item) ?? 'heading',
 });
 
-const CellWords = ({ text, subtext, tag, tone, align }) => (
+const cellWords = ({ text, subtext, tag, tone }, align) => (
   <>
     {text ? (
       <AppText tone={tone} align={align} style={styles.words}>
@@ -34,16 +33,14 @@ const CellWords = ({ text, subtext, tag, tone, align }) => (
   </>
 );
 
-const RowOfCells = ({ item, columns, isStriped, onPress, renderAction }) => {
-  const { t } = useTranslation('common');
+const RowOfCells = ({ item, columns, isStriped, pendingLabel, onPress, renderAction }) => {
   const cells = columns.map(column => readCell(column, item));
-  const pendingLabel = item.pending ? t('pending') : null;
   const spoken = cells.flatMap(({ text, subtext, tag }) => [text, subtext, tag?.label]);
   const action = renderAction?.(item);
 
   const content = columns.map((column, index) => (
     <View key={column.key} style={columnStyle(column, index)}>
-      <CellWords {...cells[index]} align={column.align} />
+      {cellWords(cells[index], column.align)}
       {index === 0 && item.pending && <PendingTag style={styles.tag} />}
     </View>
   ));
@@ -52,7 +49,7 @@ const RowOfCells = ({ item, columns, isStriped, onPress, renderAction }) => {
     <View style={[styles.row, isStriped && styles.striped]}>
       {onPress ? (
         <Tappable
-          label={[...spoken, pendingLabel].filter(Boolean).join(', ')}
+          label={[...spoken, item.pending && pendingLabel].filter(Boolean).join(', ')}
           onPress={() => onPress(item)}
           pressedStyle={styles.pressed}
           style={styles.cells}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS, SPACE, TOUCH_SIZE } from '../../globalStyles/metrics.js';
@@ -10,8 +10,7 @@ import { Tappable } from '../Tappable.js';
 import { LayerContext } from './OverlayLayer.js';
 import { OverlayActionsContext, OverlayStateContext } from './OverlayProvider.js';
 
-/** Draws the toast if its page is the one in view. Only the toast's action takes taps. */
-export const ToastOutlet = () => {
+const ToastInView = () => {
   const { toast, topLayer } = useContext(OverlayStateContext);
   const { hideToast } = useContext(OverlayActionsContext);
   const layer = useContext(LayerContext);
@@ -42,6 +41,9 @@ export const ToastOutlet = () => {
     </View>
   );
 };
+
+/** Draws the toast if its page is the one in view. Only the toast's action takes taps. */
+export const ToastOutlet = memo(ToastInView);
 
 const styles = StyleSheet.create({
   toast: {

@@ -4,10 +4,7 @@ import { figuresOf, KETTLE, openTill } from './atTheTill.js';
 const reconnect = async till => {
   await till.context.setOffline(false);
   await till.page.getByTestId('tab-Home').click();
-  await till.page
-    .getByText(/pending/i)
-    .first()
-    .waitFor({ state: 'detached' });
+  await till.page.getByRole('button', { name: 'Sync: up to date' }).waitFor();
 };
 
 test('offline: credit to a new customer, a reload and another sale all arrive once', async () => {

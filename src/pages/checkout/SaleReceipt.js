@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,11 +22,11 @@ import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 const DOUBLE_TAP_MS = 400;
 
 /** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */
-export const SaleReceiptPage = ({ route }) => {
+export const SaleReceipt = ({ sale }) => {
   const { t } = useTranslation('sale');
+  const navigation = useNavigation();
   const format = useFormat();
   const { openScreen } = useScreens();
-  const { sale } = route.params;
   const receipt = useReceipt(sale);
   const isPending = usePendingCommands('sale').some(command => command.clientId === sale.clientId);
   const { change } = sale;
@@ -34,6 +35,12 @@ export const SaleReceiptPage = ({ route }) => {
     const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  // A new title renders the whole navigator, which the change to give should not wait for.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => navigation.setOptions({ title: t('receipt.title') }));
+    return () => cancelAnimationFrame(frame);
+  }, [navigation, t]);
 
   const footer = (
     <View style={!takesTaps && styles.untouchable}>

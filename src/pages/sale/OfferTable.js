@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ColumnHeader } from '../../widgets/list/ColumnHeader.js';
+import { RecordRow } from '../../widgets/list/RecordRow.js';
+import { StateMessage } from '../../widgets/StateMessage.js';
+import { useFormat } from '../parts/useFormat.js';
+
+const offerColumns = (title, t, format) => {
+  const describeStock = ({ product, serial, stock, elsewhere }) => {
+    if (serial) return serial.codes.join(' · ');
+    if (stock > 0) return t('search.inStock', { qty: format.qty(stock, product.unit) });
+    return elsewhere.map(({ name, qty }) => `${name}: ${format.qty(qty, product.unit)}`).join(', ');
+  };
+  const stockTag = ({ serial, stock }) => {
+    if (serial) return serial.status === 'sold' && { label: t('search.sold'), tone: 'bad' };
+    return stock <= 0 && { label: t('search.noneHere'), tone: 'bad' };
+  };
+  return [
+    { key: 'name', title, text: offer => offer.product.name, subtext: describeStock },
+    {
+      key: 'price',
+      title: t('price.title'),
+      align: 'right',
+      text: offer => format.money(offer.price, offer.currency),
+      tag: stockTag,
+    },
+  ];
+};
+
+/**
+ * A short list of goods to tap, with `children` below it. Rows are keyed by their place and not
+ * virtualised, so that a keystroke only rewrites their words and measures nothing.
+ */
+export const OfferTable = ({ ref, title, offers, empty, onPick, children }) => {
+  const { t } = useTranslation('sale');
+  const format = useFormat();
+  const columns = useMemo(() => offerColumns(title, t, format), [title, t, format]);
+
+  return (
+    <>
+      {offers.length > 0 && <ColumnHeader columns={columns} />}
+      <ScrollView ref={ref} keyboardShouldPersistTaps="handled" style={styles.list}>
+        {offers.map((offer, place) => (
+          <RecordRow
+            key={place}
+            item={offer}
+            columns={columns}
+            isStriped={place % 2 === 1}
+            onPress={onPick}
+          />
+        ))}
+        {offers.length === 0 && <StateMessage {...empty} />}
+        {children}
+      </ScrollView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});
