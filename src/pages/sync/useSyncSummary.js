@@ -28,7 +28,8 @@ export const useSyncSummary = () => {
   const pendingCount = useSelector(selectPendingCount);
   const setAsideCount = useSelector(selectSetAsideCount);
   const problem = useSelector(selectSyncProblem);
-  const isTroubled = setAsideCount > 0 || problem !== null;
+  // Back online, the last round's lack of a network is no trouble any more.
+  const isTroubled = setAsideCount > 0 || (problem !== null && problem !== 'offline');
   const status = statusOf({ isOnline, isTroubled, pendingCount });
   const text = t(`status.${status}`, { pending: pendingCount });
 
