@@ -7,8 +7,8 @@ export const stockId = (productId, warehouseId) => `${productId}:${warehouseId}`
 const byId = perChunk => ({ idOf: record => record.id, perChunk });
 
 /**
- * The copy's tables. Those that a sale changes have small chunks, to write little; the others have
- * large ones, to start with few reads. A review can hold a whole sale.
+ * The copy's tables. Larger chunks start with fewer reads, and smaller ones write less for a change.
+ * A review can hold a whole sale.
  */
 export const TABLE_KINDS = {
   company: byId(256),
@@ -19,10 +19,10 @@ export const TABLE_KINDS = {
   day: byId(64),
   review: byId(4),
   product: byId(512),
-  customer: byId(256),
-  serial: byId(256),
+  customer: byId(512),
+  serial: byId(512),
   contract: byId(128),
-  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 128 },
+  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 256 },
   barcode: byId(2048),
   serialCode: byId(2048),
 };
