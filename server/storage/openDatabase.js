@@ -21,7 +21,7 @@ const connect = async ({ dataDir, databaseUrl, memory }) => {
  */
 export const openDatabase = async ({ beforeMigrate, ...place }) => {
   const connection = await connect(place);
-  const { db, dialect, sqlite, lock } = connection;
+  const { db, dialect, sqlite, lock, executorOf } = connection;
   try {
     await bringUpToDate(connection, beforeMigrate);
   } catch (error) {
@@ -29,10 +29,12 @@ export const openDatabase = async ({ beforeMigrate, ...place }) => {
     throw error;
   }
 
+  const storeOn = (on, tenant) => new TenantStore(on, dialect, tenant, executorOf(on));
+
   const queue = createWriteQueue((tenant, work) =>
     db.transaction().execute(async transaction => {
       await lock(transaction, tenant);
-      return work(new TenantStore(transaction, dialect, tenant));
+      return work(storeOn(transaction, tenant));
     })
   );
 
@@ -40,14 +42,14 @@ export const openDatabase = async ({ beforeMigrate, ...place }) => {
     dialect,
     sqlite,
     /** For a single statement, which needs no transaction and sees only committed rows. */
-    committed: new TenantStore(db, dialect, null),
+    committed: storeOn(db, null),
     /** Runs `work(store)` on one snapshot of committed rows. */
     read: (tenant, work) =>
       db
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
-        .execute(transaction => work(new TenantStore(transaction, dialect, tenant))),
+        .execute(transaction => work(storeOn(transaction, tenant))),
     /** Runs `work(store)` under the company's lock, and settles once that is durable. */
     write: queue.write,
     /** A copy of an in-memory database, taken between transactions. */

@@ -1,6 +1,8 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
+import { executorOf } from './store.js';
+
 const WAIT_FOR_CONNECTION_MS = 10_000;
 
 /** Any fixed number: the advisory lock for what belongs to no one company. */
@@ -29,6 +31,7 @@ export const connectPostgres = connectionString => {
   return {
     dialect: 'postgres',
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    executorOf,
     configure: () => {},
     lock: (transaction, tenant) =>
       (tenant === null

@@ -4,53 +4,69 @@ import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 
+import { executorOf } from './store.js';
+import { withStatementCache } from './sqliteStatements.js';
+
 const WAIT_FOR_OTHER_PROCESS_MS = 30_000;
 const PAGE_BYTES = 2048;
-const CHECKPOINT_BYTES = 8 * 1024 * 1024;
-const MAX_CACHED_STATEMENTS = 500;
-const MAX_CACHED_SQL_LENGTH = 2000;
+const CHECKPOINT_BYTES = 32 * 1024 * 1024;
+const CACHE_KIB = 4096;
 
 const BEGIN_READING = CompiledQuery.raw('begin');
 const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
 
-/** Takes the write lock at the start, as a later upgrade fails at once if another process wrote. */
-class EagerlyLockingDriver extends SqliteDriver {
+class ShopDriver extends SqliteDriver {
+  constructor(config) {
+    super(config);
+    this.database = config.database;
+  }
+
+  /** Takes the write lock at the start, as a later upgrade fails at once if another process wrote. */
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(accessMode === 'read only' ? BEGIN_READING : BEGIN_WRITING);
   }
+
+  /** SQLite may have rolled back by itself, as after a full disk. */
+  async rollbackTransaction(connection) {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
 }
 
-const withStatementCache = sqlite => {
-  const statements = new Map();
-  return {
-    close: () => sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
-    prepare: text => {
-      if (text.length > MAX_CACHED_SQL_LENGTH) return sqlite.prepare(text);
-      if (!statements.has(text)) {
-        if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-        statements.set(text, sqlite.prepare(text));
-      }
-      return statements.get(text);
-    },
+// Kysely's way to the driver costs more than a small statement does, so it is taken only to wait.
+const executorFor = database => db => {
+  const runNow = ({ sql }, parameters) => {
+    const statement = database.prepare(sql);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  };
+  if (!db.isTransaction) {
+    const runInTurn = executorOf(db);
+    return (query, parameters) => (database.inTransaction ? runInTurn : runNow)(query, parameters);
+  }
+  return (query, parameters) => {
+    // Outside its transaction, a statement would be committed alone.
+    if (!database.inTransaction) throw new Error('The transaction has ended');
+    return runNow(query, parameters);
   };
 };
 
 const connect = sqlite => {
   const config = { database: withStatementCache(sqlite) };
   const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new EagerlyLockingDriver(config),
+    createDriver: () => new ShopDriver(config),
   });
   return {
     dialect: 'sqlite',
     sqlite,
     db: new Kysely({ dialect }),
+    executorOf: executorFor(config.database),
     configure: () => {
       // A sale changes a little of some thirty pages, and each goes to the WAL whole.
       sqlite.pragma(`page_size = ${PAGE_BYTES}`);
       sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / PAGE_BYTES}`);
+      // A commit may sweep this whole cache, and the system's own is close behind it.
+      sqlite.pragma(`cache_size = -${CACHE_KIB}`);
       sqlite.pragma('journal_mode = WAL');
       sqlite.pragma('synchronous = FULL');
       sqlite.pragma('temp_store = MEMORY');

@@ -22,11 +22,17 @@ export const precompiled = build => ({ build, compiled: {} });
 /** A `limit` for `query.$call`, written into the SQL: SQLite plans again whenever one is bound. */
 export const atMost = count => query => query.limit(sql.lit(count));
 
-const rowQueries = new Map();
+const rowQueries = { next: new Map() };
 
+// A tree with a branch for each word of a signature, as joining them on every call is slow.
 const rowQuery = (signature, build) => {
-  if (!rowQueries.has(signature)) rowQueries.set(signature, precompiled(build));
-  return rowQueries.get(signature);
+  let branch = rowQueries;
+  for (const word of signature) {
+    if (!branch.next.has(word)) branch.next.set(word, { next: new Map(), query: null });
+    branch = branch.next.get(word);
+  }
+  branch.query ??= precompiled(build);
+  return branch.query;
 };
 
 const slotsFor = (row, $) => Object.fromEntries(Object.keys(row).map(name => [name, $[name]]));
@@ -34,29 +40,36 @@ const slotsFor = (row, $) => Object.fromEntries(Object.keys(row).map(name => [na
 const matching = (key, $) => eb => eb.and({ tenant: $.tenant, ...slotsFor(key, $) });
 
 const insertQuery = (table, row) =>
-  rowQuery(`insert ${table} ${Object.keys(row)}`, (db, ...rows) =>
+  rowQuery(['insert', table, ...Object.keys(row)], (db, ...rows) =>
     db.insertInto(table).values(rows.map($ => ({ ...slotsFor(row, $), tenant: $.tenant })))
   );
 
-const SAVEPOINT = CompiledQuery.raw('savepoint attempt');
-const ROLL_BACK = CompiledQuery.raw('rollback to savepoint attempt');
-const RELEASE = CompiledQuery.raw('release savepoint attempt');
+const statement = text => precompiled(() => ({ compile: () => CompiledQuery.raw(text) }));
+
+const SAVEPOINT = statement('savepoint attempt');
+const ROLL_BACK = statement('rollback to savepoint attempt');
+const RELEASE = statement('release savepoint attempt');
+
+/** The function that gives the rows of a compiled query with some parameters, through Kysely. */
+export const executorOf = db => async (query, parameters) =>
+  (await db.executeQuery({ ...query, parameters })).rows;
 
 /** One company's rows, inside one transaction. No method here reaches another company's. */
 export class TenantStore {
-  constructor(db, dialect, tenant) {
+  constructor(db, dialect, tenant, execute = executorOf(db)) {
     this.db = db;
     this.dialect = dialect;
     this.tenant = tenant;
+    this.execute = execute;
   }
 
   /** The same transaction, for another company. */
   of(tenant) {
-    return new TenantStore(this.db, this.dialect, tenant);
+    return new TenantStore(this.db, this.dialect, tenant, this.execute);
   }
 
   /** The rows of a `precompiled` query. */
-  run(query, values = {}) {
+  async run(query, values = {}) {
     return this.#execute(query, [values]);
   }
 
@@ -71,7 +84,7 @@ export class TenantStore {
     }
   }
 
-  async #execute({ build, compiled }, rows) {
+  #execute({ build, compiled }, rows) {
     const bySize = (compiled[this.dialect] ??= {});
     bySize[rows.length] ??= build(this.db, ...rows.map((_, row) => slotsOfRow(row))).compile();
     const query = bySize[rows.length];
@@ -79,7 +92,7 @@ export class TenantStore {
       if (!(slot instanceof Slot)) return slot;
       return slot.name === 'tenant' ? this.tenant : (rows[slot.row][slot.name] ?? null);
     });
-    return (await this.db.executeQuery({ ...query, parameters })).rows;
+    return this.execute(query, parameters);
   }
 
   /** A query builder over this company's rows of a table. */
@@ -88,7 +101,7 @@ export class TenantStore {
   }
 
   async find(table, key) {
-    const query = rowQuery(`find ${table} ${Object.keys(key)}`, (db, $) =>
+    const query = rowQuery(['find', table, ...Object.keys(key)], (db, $) =>
       db.selectFrom(table).selectAll().where(matching(key, $)).$call(atMost(1))
     );
     return (await this.run(query, key))[0];
@@ -96,7 +109,7 @@ export class TenantStore {
 
   /** The next of a table's gapless numbers. The company's lock makes it safe. */
   async nextNumber(table) {
-    const query = rowQuery(`last ${table}`, (db, $) =>
+    const query = rowQuery(['last', table], (db, $) =>
       db.selectFrom(table).select(db.fn.max('number').as('last')).where(matching({}, $))
     );
     return ((await this.run(query))[0].last ?? 0) + 1;
@@ -113,14 +126,15 @@ export class TenantStore {
 
   /** Sets `changes`, which name none of the columns in `key`. */
   update(table, key, changes) {
-    const query = rowQuery(`update ${table} ${Object.keys(key)} ${Object.keys(changes)}`, (db, $) =>
+    const signature = ['update', table, ...Object.keys(key), '=', ...Object.keys(changes)];
+    const query = rowQuery(signature, (db, $) =>
       db.updateTable(table).set(slotsFor(changes, $)).where(matching(key, $))
     );
     return this.run(query, { ...changes, ...key });
   }
 
   remove(table, key) {
-    const query = rowQuery(`remove ${table} ${Object.keys(key)}`, (db, $) =>
+    const query = rowQuery(['remove', table, ...Object.keys(key)], (db, $) =>
       db.deleteFrom(table).where(matching(key, $))
     );
     return this.run(query, key);
@@ -131,15 +145,15 @@ export class TenantStore {
    * the whole transaction is lost, as after a full disk.
    */
   async attempt(work) {
-    await this.db.executeQuery(SAVEPOINT);
+    await this.run(SAVEPOINT);
     let outcome;
     try {
       outcome = { value: await work() };
     } catch (error) {
       outcome = { error };
-      await this.db.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
+      await this.run(ROLL_BACK).catch(() => Promise.reject(error));
     }
-    await this.db.executeQuery(RELEASE);
+    await this.run(RELEASE);
     return outcome;
   }
 }

@@ -26,6 +26,11 @@ describe('a transaction', () => {
     expect([await reading, await shop.list('/sales')]).toEqual([5, []]);
   });
 
+  test('cannot be written to once it has ended', async () => {
+    const store = await shop.server.database.write(1, async given => given);
+    await expect(store.update('companies', {}, { name: 'Late' })).rejects.toThrow(/transaction/i);
+  });
+
   test('keeps its other commands when one of them is refused', async () => {
     const owner = await actAs(shop.server.services, 'owner');
     await owner.atomically(async call => {
@@ -66,6 +71,14 @@ describe('the embedded database', () => {
     expect(
       (await shop.server.request('POST', '/sales', { token: shop.cashier.token, body })).body
     ).toEqual(sale);
+  });
+
+  test('reads a column that a migration adds, with a statement that it has run before', async () => {
+    const { db } = shop.server.database.committed;
+    const readCompany = () => db.selectFrom('companies').selectAll().executeTakeFirst();
+    await readCompany();
+    await db.schema.alterTable('companies').addColumn('motto', 'text').execute();
+    expect(await readCompany()).toMatchObject({ name: 'Baraka', motto: null });
   });
 
   test('from a newer version is refused untouched', async () => {
