@@ -20,13 +20,16 @@ export const shareFolder = dataDir =>
   lock(
     dataDir,
     'BEGIN; SELECT count(*) FROM sqlite_master',
-    `The database in ${dataDir} is being replaced. Try again when that is done.`
+    `The database in ${dataDir} is being replaced or updated. Try again when that is done.`
   );
 
+const TAKE = 'PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE';
+
+const inUse = dataDir => `A server or another command is using ${dataDir}. Stop it first.`;
+
 /** Takes a data folder for this process alone. Returns the function that frees it. */
-export const takeFolder = dataDir =>
-  lock(
-    dataDir,
-    'PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE',
-    `A server or another command is using ${dataDir}. Stop it first.`
-  );
+export const takeFolder = dataDir => lock(dataDir, TAKE, inUse(dataDir));
+
+/** `takeFolder`, whose refusal says why a command that needs no stopped server asks for one. */
+export const takeFolderToUpdate = dataDir =>
+  lock(dataDir, TAKE, `This version must update the database. ${inUse(dataDir)}`);

@@ -4,20 +4,15 @@ import { STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
-import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
+import { readStoredPage } from '../storage/storedPage.js';
 import { receiveBatch } from './receiveBatch.js';
 
 const listBatches = ({ store }, { supplierId, ...page }) =>
-  readPage(
-    store.from('batches').select(['seq', 'record']).$call(whereGiven({ supplierId })),
-    page,
-    {
-      order: ['seq'],
-      direction: 'desc',
-      toRecord: storedRecord,
-    }
-  );
+  readStoredPage(store, store.from('batches').$call(whereGiven({ supplierId })), page, {
+    order: ['seq'],
+    direction: 'desc',
+  });
 
 export const BATCH_ROUTES = [
   command('POST /batches', {

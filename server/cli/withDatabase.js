@@ -2,7 +2,7 @@ import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { RuleError } from '../../domain/errors.js';
 import { backUpBeforeMigration } from '../backup/automaticBackups.js';
-import { shareFolder } from '../backup/folderLock.js';
+import { shareFolder, takeFolderToUpdate } from '../backup/folderLock.js';
 import { DATABASE_FILE, openDatabase } from '../storage/openDatabase.js';
 
 /** The embedded database's file. Throws if it is not there: a mistyped folder is no empty shop. */
@@ -28,15 +28,32 @@ const using = async (options, work) => {
   }
 };
 
+const usingFolder = async ({ dataDir, backupDir }, work) => {
+  let release = shareFolder(dataDir);
+  let held = shareFolder;
+  const holdFolder = hold => {
+    if (hold === held) return;
+    release();
+    release = hold(dataDir);
+    held = hold;
+  };
+  const beforeMigrate = async versions => {
+    // An older server that went on writing would leave out what the update adds.
+    holdFolder(takeFolderToUpdate);
+    const file = await backUpBeforeMigration({ dataDir, backupDir }, versions);
+    console.error(`Updating the database. Its present state is kept in ${file}`);
+  };
+  const shareAndWork = database => {
+    holdFolder(shareFolder);
+    return work(database);
+  };
+  return using({ dataDir, beforeMigrate }, shareAndWork).finally(() => release());
+};
+
 /** Runs `work` on the shop's database, which is made only with `create`, and closes it after. */
 export const withDatabase = async ({ databaseUrl, dataDir, backupDir, create }, work) => {
   if (databaseUrl) return using({ databaseUrl }, work);
   if (!create) existingDatabaseFile(dataDir);
   prepareFolder(dataDir);
-  const beforeMigrate = async versions => {
-    const file = await backUpBeforeMigration({ dataDir, backupDir }, versions);
-    console.error(`Updating the database. Its present state is kept in ${file}`);
-  };
-  const release = shareFolder(dataDir);
-  return using({ dataDir, beforeMigrate }, work).finally(release);
+  return usingFolder({ dataDir, backupDir }, work);
 };

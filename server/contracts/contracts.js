@@ -1,4 +1,5 @@
 import { contractStatus, nextDueDate } from '../../domain/contracts.js';
+import { CONTRACT_TERMS, addTerms } from '../customers/customerSearch.js';
 import { claimId } from '../records/findRecord.js';
 import { joinById } from '../storage/store.js';
 
@@ -36,14 +37,15 @@ export const toContract = (row, today) => {
 };
 
 /** Opens the contract of an installment sale, and gives the terms that the sale's record keeps. */
-export const openContract = async (context, sale, { total }, requested) => {
+export const openContract = async (context, { saleId, customer, total }, requested) => {
   const { store } = context;
   const { downPayment, months, startDate } = requested;
   const id = await claimId(store, 'contract', requested.id, 'contract.id');
   const number = await store.nextNumber('contracts');
   const terms = { id, number, total, downPayment, months, startDate };
-  const parties = { saleId: sale.id, customerId: sale.customerId };
+  const parties = { saleId, customerId: customer.id };
   await store.insert('contracts', { ...terms, ...parties, ...standingOf({ ...terms, paid: 0 }) });
+  await addTerms(store, CONTRACT_TERMS, terms, customer);
   context.touch('contract', id);
   return terms;
 };

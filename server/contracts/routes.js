@@ -4,7 +4,7 @@ import { amountDue, contractRemaining, daysOverdue, scheduleOn } from '../../dom
 import { pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
 import { MONEY_TAKERS } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
-import { customersMatching } from '../customers/customerWords.js';
+import { CONTRACT_TERMS, recordsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { findRow, notFound } from '../records/findRecord.js';
 import { numberIn } from '../records/numberIn.js';
@@ -13,8 +13,8 @@ import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { contractRows, toContract } from './contracts.js';
 
-const NEWEST_FIRST = { order: ['number'], direction: 'desc' };
-const LONGEST_OVERDUE_FIRST = { order: ['nextDueDate', 'number'] };
+const newestFirstIn = table => ({ order: [`${table}.number`], direction: 'desc' });
+const LONGEST_OVERDUE_FIRST = { order: ['nextDueDate', 'contracts.number'] };
 
 const NARROW_BY_STATUS = {
   active: (rows, today) => rows.where('state', '=', 'open').where('nextDueDate', '>=', today),
@@ -25,20 +25,18 @@ const NARROW_BY_STATUS = {
 
 const toListedContract = (row, today) => {
   const contract = toContract(row, today);
-  return {
-    ...contract,
+  return Object.assign(contract, {
     remaining: contractRemaining(contract),
     amountDue: amountDue(contract, today),
     daysOverdue: daysOverdue(contract, today),
-  };
+  });
 };
 
-const numbersMatching = (store, text) => {
-  const numbered = store.from('contracts').select('number');
+const numbersFound = (store, text) => {
   const number = numberIn(text);
-  return numbered
-    .where('customerId', 'in', customersMatching(store, text))
-    .$if(number !== null, found => found.unionAll(numbered.where('number', '=', number)));
+  return recordsFound(store, CONTRACT_TERMS, text).$if(number !== null, found =>
+    found.union(store.from('contracts').select('number').where('number', '=', number))
+  );
 };
 
 const listContracts = ({ store, today }, { status, q, customerId, ...page }) =>
@@ -46,10 +44,12 @@ const listContracts = ({ store, today }, { status, q, customerId, ...page }) =>
     contractRows(store)
       .$call(whereGiven({ customerId }))
       .$if(Boolean(status), rows => NARROW_BY_STATUS[status](rows, today))
-      .$if(Boolean(q), rows => rows.where('number', 'in', numbersMatching(store, q))),
+      .$if(Boolean(q), rows =>
+        rows.innerJoin(numbersFound(store, q).as('found'), 'found.number', 'contracts.number')
+      ),
     page,
     {
-      ...(status === 'overdue' ? LONGEST_OVERDUE_FIRST : NEWEST_FIRST),
+      ...(status === 'overdue' ? LONGEST_OVERDUE_FIRST : newestFirstIn(q ? 'found' : 'contracts')),
       toRecord: row => toListedContract(row, today),
     }
   );

@@ -1,13 +1,14 @@
-import { indexCustomer } from './customerWords.js';
+import { CUSTOMER_TERMS, addTerms, reindexCustomer } from './customerSearch.js';
 
-// A contract's record carries its customer's name, phone and address.
-const touchOpenContracts = async (context, customerId) => {
+const followChange = async (context, customer, before) => {
   const contracts = await context.store
     .from('contracts')
-    .select('id')
-    .where(eb => eb.and({ customerId, state: 'open' }))
+    .select(['id', 'number', 'state'])
+    .where('customerId', '=', customer.id)
     .execute();
-  for (const { id } of contracts) context.touch('contract', id);
+  await reindexCustomer(context.store, customer, before, contracts);
+  // A contract's record carries its customer's name, phone and address.
+  for (const { id, state } of contracts) if (state === 'open') context.touch('contract', id);
 };
 
 export const CUSTOMER_KIND = {
@@ -23,8 +24,6 @@ export const CUSTOMER_KIND = {
     deleted: Boolean(archived),
   }),
   toColumns: (context, { phone, address, passport }) => ({ phone, address, passport }),
-  afterSave: async (context, row, before) => {
-    await indexCustomer(context.store, row, before);
-    if (before) await touchOpenContracts(context, row.id);
-  },
+  afterSave: (context, row, before) =>
+    before ? followChange(context, row, before) : addTerms(context.store, CUSTOMER_TERMS, row, row),
 };

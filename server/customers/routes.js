@@ -3,7 +3,7 @@ import { queryFlag, searchText } from '../../domain/schemas/fields.js';
 import { SELLERS } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { CUSTOMER_KIND } from './customerKind.js';
-import { customersMatching } from './customerWords.js';
+import { CUSTOMER_TERMS, recordsFound } from './customerSearch.js';
 
 export const CUSTOMER_ROUTES = namedRecordRoutes(CUSTOMER_KIND, {
   readers: SELLERS,
@@ -15,5 +15,12 @@ export const CUSTOMER_ROUTES = namedRecordRoutes(CUSTOMER_KIND, {
   narrow: (rows, { q, archived }, store) =>
     rows
       .$if(!archived, each => each.where('archived', '=', 0))
-      .$if(Boolean(q), each => each.where('id', 'in', customersMatching(store, q))),
+      .$if(Boolean(q), each =>
+        each.innerJoin(
+          recordsFound(store, CUSTOMER_TERMS, q).as('found'),
+          'found.id',
+          'customers.id'
+        )
+      ),
+  sortedIn: ({ q }) => (q ? 'found' : 'customers'),
 });

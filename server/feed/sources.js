@@ -16,7 +16,7 @@ import { EMPLOYEE_KIND } from '../employees/employeeKind.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { tableOf } from '../records/findRecord.js';
 import { openReviewRows, toReview } from '../reviews/reviews.js';
-import { ALL_TIME } from '../sales/saleTotals.js';
+import { ALL_TIME } from '../sales/salePeriods.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';

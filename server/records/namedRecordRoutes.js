@@ -9,7 +9,8 @@ const archivedBy = ({ active, deleted }) => toFlag(active === undefined ? delete
 
 /**
  * The five routes of a kind of named record. `readers` and `editors` are roles; only the owner
- * deletes. `narrow(rows, query, store)` applies the list's `filters`.
+ * deletes. `narrow(rows, query, store)` applies the list's `filters`. If it joins a table that
+ * has the rows in order, `sortedIn(query)` names that one.
  */
 export const namedRecordRoutes = (kind, options) => {
   const { readers, editors, schema, changesSchema, filters = {}, narrow, prepare } = options;
@@ -21,9 +22,9 @@ export const namedRecordRoutes = (kind, options) => {
       roles: readers,
       schema: pageSchema.extend(filters),
       run: ({ store, actor }, query) => {
-        const rows = store.from(table).selectAll().where('removed', '=', 0);
+        const rows = store.from(table).selectAll(table).where('removed', '=', 0);
         return readPage(narrow ? narrow(rows, query, store) : rows, query, {
-          order: ['nameKey', 'id'],
+          order: ['nameKey', 'id'].map(column => `${options.sortedIn?.(query) ?? table}.${column}`),
           toRecord: row => toRecord(row, actor),
         });
       },

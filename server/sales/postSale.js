@@ -94,7 +94,9 @@ export const postSale = async (context, body) => {
   const head = { id, warehouseId, customerId: customer?.id ?? null };
   const { lines, covers } = await takeGoods(context, body.lines, products, head);
   await takeMoney(context, head, money);
-  const contract = body.contract ? await openContract(context, head, money, body.contract) : null;
+  const contract = body.contract
+    ? await openContract(context, { saleId: id, customer, total: money.total }, body.contract)
+    : null;
 
   const sale = {
     id,

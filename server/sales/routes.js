@@ -7,7 +7,8 @@ import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
 import { postSale } from './postSale.js';
-import { listSales, totalSales } from './saleHistory.js';
+import { listSales } from './saleHistory.js';
+import { totalSales } from './totalSales.js';
 import { previewVoid, voidSale } from './voidSale.js';
 
 const FILTERS = {

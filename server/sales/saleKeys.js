@@ -1,4 +1,5 @@
 import { serialKey } from '../../domain/codes.js';
+import { numberIn } from '../records/numberIn.js';
 import { findSerialId, toSerial } from '../serials/serials.js';
 import { precompiled } from '../storage/store.js';
 
@@ -20,8 +21,21 @@ export const indexSale = async (store, { number, reference, lines }) => {
 };
 
 /** The keys under which `text` may have been indexed. Any of a unit's codes finds its sales. */
-export const saleKeysFor = async ({ store, now }, text) => {
+const saleKeysFor = async ({ store, now }, text) => {
   const id = await findSerialId(store, text);
   const code = id ? toSerial(await store.find('serials', { id }), now).code : text;
   return [referenceKey(text), serialKey(code)];
+};
+
+/** A subquery of the numbers of the sales that `text` names by number, reference or serial. */
+export const numbersNamedBy = async (context, text) => {
+  const { store } = context;
+  const number = numberIn(text);
+  return store
+    .from('saleKeys')
+    .select('number')
+    .where('key', 'in', await saleKeysFor(context, text))
+    .$if(number !== null, found =>
+      found.unionAll(store.from('sales').select('number').where('number', '=', number))
+    );
 };

@@ -1,28 +1,27 @@
-import { businessDay } from '../../domain/businessDay.js';
 import { financedAmount } from '../../domain/contracts.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { precompiled } from '../storage/store.js';
+import { periodsOf } from './salePeriods.js';
 
-// Sums are kept for each business day and for all time, so that a total need not read the sales.
-
-/** The `period` of the sums over every day. It sorts after any date. */
-export const ALL_TIME = 'all';
-
-/** The `period` of one customer's sums over every day. */
-export const allTimeOf = customerId => `${ALL_TIME}:${customerId}`;
-
-export const TOTAL_KEYS = ['period', 'sellerId', 'payType', 'accountId'];
+const TOTAL_KEYS = ['period', 'sellerId', 'payType', 'accountId'];
 export const TOTAL_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected'];
 
-const addFigures = precompiled((db, $) =>
+const COLUMNS = ['tenant', ...TOTAL_KEYS, ...TOTAL_FIGURES];
+
+const addFigures = precompiled((db, ...rows) =>
   db
     .insertInto('saleTotals')
-    .values(Object.fromEntries(['tenant', ...TOTAL_KEYS, ...TOTAL_FIGURES].map(n => [n, $[n]])))
+    .values(rows.map($ => Object.fromEntries(COLUMNS.map(name => [name, $[name]]))))
     .onConflict(conflict =>
       conflict
         .columns(['tenant', ...TOTAL_KEYS])
         .doUpdateSet(eb =>
-          Object.fromEntries(TOTAL_FIGURES.map(n => [n, eb(`saleTotals.${n}`, '+', $[n])]))
+          Object.fromEntries(
+            TOTAL_FIGURES.map(name => [
+              name,
+              eb(`saleTotals.${name}`, '+', eb.ref(`excluded.${name}`)),
+            ])
+          )
         )
     )
 );
@@ -46,19 +45,15 @@ export const figuresOf = sale => {
   }));
 };
 
-/** The periods whose sums count a sale. */
-export const periodsOf = ({ at, customerId }) => [
-  businessDay(at),
-  ALL_TIME,
-  ...(customerId ? [allTimeOf(customerId)] : []),
-];
-
 /** Adds a sale to the sums, or with a `sign` of -1 takes it out. */
 export const countSale = async (context, sale, sign) => {
   const periods = periodsOf(sale);
   for (const figures of figuresOf(sale)) {
     for (const name of TOTAL_FIGURES) figures[name] *= sign;
-    for (const period of periods) await context.store.run(addFigures, { period, ...figures });
+    await context.store.runForRows(
+      addFigures,
+      periods.map(period => ({ period, ...figures }))
+    );
   }
   context.touch('day', periods[0]);
 };

@@ -51,6 +51,14 @@ const describeToPlanner = (db, table, index, columns) => {
   return sql`insert into sqlite_stat1 values (${table}, ${index}, ${stat})`.execute(db);
 };
 
+const addIndexes = async (db, dialect, table, indexes) => {
+  for (const index of indexes) {
+    const name = [table, ...index.on].join('_');
+    await createIndex(db, table, name, index);
+    if (dialect === 'sqlite') await describeToPlanner(db, table, name, index.on);
+  }
+};
+
 const createTable = async (db, dialect, table, definition) => {
   const { key, indexes = [], check, wide } = definition;
   const isSqlite = dialect === 'sqlite';
@@ -60,23 +68,24 @@ const createTable = async (db, dialect, table, definition) => {
   await sql`create table ${sql.id(table)} (${sql.join(parts)}) ${layout}`.execute(db);
   if (isSqlite)
     await describeToPlanner(db, table, wide ? `sqlite_autoindex_${table}_1` : table, key);
-  for (const index of indexes) {
-    const name = [table, ...index.on].join('_');
-    await createIndex(db, table, name, index);
-    if (isSqlite) await describeToPlanner(db, table, name, index.on);
+  await addIndexes(db, dialect, table, indexes);
+};
+
+const forEachTable = async (db, dialect, tables, change) => {
+  // Makes the statistics table the first time, and loads it the second.
+  const loadStatistics = () => dialect === 'sqlite' && sql`analyze sqlite_schema`.execute(db);
+  await loadStatistics();
+  for (const [table, definition] of Object.entries(tables)) {
+    await change(db, dialect, table, definition);
   }
+  await loadStatistics();
 };
 
 /**
  * Creates tables from `{ text, integer, key, indexes, check, wide }`. A `?` after a column lets it
  * be null. `wide` marks rows too long to be stored inside their key's own tree.
  */
-export const createTables = async (db, dialect, tables) => {
-  // Makes the statistics table the first time, and loads it the second.
-  const loadStatistics = () => dialect === 'sqlite' && sql`analyze sqlite_schema`.execute(db);
-  await loadStatistics();
-  for (const [table, definition] of Object.entries(tables)) {
-    await createTable(db, dialect, table, definition);
-  }
-  await loadStatistics();
-};
+export const createTables = (db, dialect, tables) => forEachTable(db, dialect, tables, createTable);
+
+/** Adds indexes to tables that exist, from a list of `{ on, unique, where }` for each. */
+export const createIndexes = (db, dialect, tables) => forEachTable(db, dialect, tables, addIndexes);

@@ -47,16 +47,19 @@ export const orderedFrom = (query, columns, position, direction = 'asc') => {
     .where(eb => eb(eb.refTuple(...columns), beyond, eb.tuple(...position)));
 };
 
+/** Narrows a query to the rows of one page, and one more that shows whether another follows. */
+export const withinPage = (query, { limit, cursor }, { order, direction }) =>
+  orderedFrom(query, order, cursor ? readPosition(cursor, order) : null, direction).$call(
+    atMost(limit + 1)
+  );
+
 /**
  * One page of a query as `{ items, next }`. The `order` columns are unique together;
  * `positionOf(row)` gives their values where a row holds them under other names.
  */
 export const readPage = async (query, { limit, cursor }, { order, direction, ...read }) => {
   const { toRecord, positionOf = row => order.map(column => row[fieldOf(column)]) } = read;
-  const position = cursor ? readPosition(cursor, order) : null;
-  const rows = await orderedFrom(query, order, position, direction)
-    .$call(atMost(limit + 1))
-    .execute();
+  const rows = await withinPage(query, { limit, cursor }, { order, direction }).execute();
   return {
     items: rows.slice(0, limit).map(row => toRecord(row)),
     next: rows.length > limit ? encodeCursor(positionOf(rows[limit - 1])) : null,

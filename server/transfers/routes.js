@@ -10,8 +10,8 @@ import { STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
-import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
+import { readStoredPage } from '../storage/storedPage.js';
 import { acceptTransfer, cancelTransfer } from './closeTransfer.js';
 import { sendTransfer } from './sendTransfer.js';
 
@@ -22,12 +22,12 @@ const listTransfers = ({ store, actor }, { direction, status, ...query }) => {
   const sides = direction ? [SIDE_BY_DIRECTION[direction]] : Object.values(SIDE_BY_DIRECTION);
   const rows = store
     .from('transfers')
-    .select(['seq', 'record'])
+
     .$call(whereGiven({ status }))
     .$if(Boolean(warehouseId), each =>
       each.where(eb => eb.or(sides.map(side => eb(side, '=', warehouseId))))
     );
-  return readPage(rows, query, { order: ['seq'], direction: 'desc', toRecord: storedRecord });
+  return readStoredPage(store, rows, query, { order: ['seq'], direction: 'desc' });
 };
 
 export const TRANSFER_ROUTES = [

@@ -3,8 +3,9 @@ import { line, startShop } from './shopFixture.js';
 
 // The planner's statistics are fixed, so a small shop's plans are a large one's.
 
-/** Tables that hold a handful of rows in any shop. */
-const SMALL_TABLES = /^\w+ (companies|warehouses|accounts|employees|sessions|recent)\b/;
+/** Tables, and subqueries, that hold a handful of rows in any shop. */
+const SMALL_TABLES =
+  /^\w+ (companies|warehouses|accounts|employees|sessions|recent|latest|buyers|CONSTANT)\b/;
 
 let shop;
 let statements;
@@ -73,11 +74,18 @@ test('each filter and search seeks its own index, on the first page and the next
     ['/sales', { from, sellerId }, /sellerId=\? AND at>/],
     ['/sales', { sellerId, customerId }, /customerId=\?/],
     ['/sales', { payType: 'installment' }, /payType=\?/],
+    ['/sales', { sellerId, payType: 'installment' }, /sellerId=\? AND payType=\?/],
+    [
+      '/sales',
+      { q: '4567', sellerId, payType: 'credit', from },
+      /COVERING .*customerId=\? AND at>/,
+    ],
     ['/sales', { q: '901234567' }, /^SEARCH sales .*number=\?\)/],
     ['/sales', { q: 'K7M2QXA', from }, /^SEARCH sales .*number=\?\)/],
     ['/sales/totals', { from, sellerId }, /period>/],
-    ['/sales/totals', {}, /period=/],
-    ['/sales/totals', { customerId }, /period=/],
+    ['/sales/totals', {}, /period>/],
+    ['/sales/totals', { customerId }, /period>/],
+    ['/sales/totals', { q: '4567', from }, /period>/],
     ['/movements', { type: 'receipt' }, /type=\?/],
     ['/movements', { warehouseId }, /warehouseId=\?/],
     ['/movements', { warehouseId, type: 'receipt' }, /warehouseId=\? AND type=\?/],
@@ -110,6 +118,17 @@ test('each filter and search seeks its own index, on the first page and the next
       scans: [],
     });
   }
+});
+
+test.each([
+  ['/customers', { q: 'a' }],
+  ['/customers', { q: 'a k' }],
+  ['/contracts', { q: 'a' }],
+  ['/contracts', { q: 'a k', status: 'active' }],
+])('%s %j reads its matches in order, so that a page ends the search', async (path, query) => {
+  const { steps } = (await plansOf(() => shop.owner.get(path, query))).at(-1);
+  expect(steps[0]).toMatch(/Terms USING PRIMARY KEY \(tenant=\? AND term=\?/);
+  expect(steps).not.toContainEqual(expect.stringContaining('TEMP B-TREE'));
 });
 
 test('a pull reads only what changed, and with nothing new only the head of the log', async () => {

@@ -1,6 +1,6 @@
 import { cpSync, readFileSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { runBin, scratchFolder } from './runBin.js';
+import { runBin, scratchFolder, startBin } from './runBin.js';
 import { createCompany } from './shopClient.js';
 
 const CHECKOUT = resolve(__dirname, '../..');
@@ -39,4 +39,20 @@ test('an update keeps a backup that the old version can go back to', async () =>
 
   await runBin(['restore', join(dataDir, 'backups', name), '--force', ...data]);
   expect(await runBin(['check', ...data])).toMatchObject({ code: 0 });
+});
+
+test('an update waits until the old server is stopped, and then shares the folder again', async () => {
+  const data = ['--data', scratchFolder()];
+  const updated = { command: nextVersion() };
+  await createCompany(data);
+  const oldServer = await startBin(['serve', ...data]);
+  expect(await runBin(['check', ...data], updated)).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/must update the database.*Stop it first/),
+  });
+  expect(await runBin(['check', ...data])).toMatchObject({ code: 0 });
+  await oldServer.stop();
+
+  await startBin(['serve', ...data], updated);
+  expect(await runBin(['check', ...data], updated)).toMatchObject({ code: 0 });
 });

@@ -34,7 +34,7 @@ const administer = async statement => {
 };
 
 /** An empty place for `openDatabase`: in memory, or on PostgreSQL if TEST_DATABASE_URL is set. */
-const scratchPlace = async () => {
+export const scratchPlace = async () => {
   if (!process.env.TEST_DATABASE_URL) return { place: { memory: true }, drop: async () => {} };
   const name = `scratch_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);

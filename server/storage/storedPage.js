@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+
+import { readPage } from './paging.js';
+
+const RECORD_BYTES = {
+  sqlite: sql`cast(record as blob)`.as('bytes'),
+  postgres: sql`convert_to(record, 'UTF8')`.as('bytes'),
+};
+
+const [OPENING, COMMA] = [Buffer.from('{"items":['), Buffer.from(',')];
+
+/**
+ * A page of rows that keep their `record` whole, as a Buffer of JSON. The records are sent as they
+ * are stored: decoding and encoding them would take longer than finding them.
+ */
+export const readStoredPage = async (store, rows, page, { order, direction }) => {
+  const { items, next } = await readPage(
+    rows.select([...order, RECORD_BYTES[store.dialect]]),
+    page,
+    {
+      order,
+      direction,
+      toRecord: row => row.bytes,
+    }
+  );
+  const listed = items.flatMap(item => [COMMA, item]).slice(1);
+  return Buffer.concat([OPENING, ...listed, Buffer.from(`],"next":${JSON.stringify(next)}}`)]);
+};
