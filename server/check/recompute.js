@@ -3,6 +3,8 @@ import { standingOf, termsOf } from '../contracts/contracts.js';
 
 // Each check gives `{ kind, name, kept, recomputed }` for every figure that it compares.
 
+const COMMANDS_AT_ONCE = 50_000;
+
 const sumsBy = async (rows, keys, column) => {
   const sums = await rows
     .select(keys)
@@ -10,6 +12,20 @@ const sumsBy = async (rows, keys, column) => {
     .groupBy(keys)
     .execute();
   return new Map(sums.map(row => [keys.map(key => row[key]).join(':'), row.sum]));
+};
+
+// In stretches of the log, as the rows lie. Product by product, each would be a separate read.
+const sumMovements = async (store, keys) => {
+  const movements = store.from('movements');
+  const { last } = await movements.select(({ fn }) => fn.max('seq').as('last')).executeTakeFirst();
+  const sums = new Map();
+  for (let first = 0; first <= last; first += COMMANDS_AT_ONCE) {
+    const stretch = movements.where('seq', '>=', first).where('seq', '<', first + COMMANDS_AT_ONCE);
+    for (const [key, sum] of await sumsBy(stretch, keys, 'qtyDelta')) {
+      sums.set(key, (sums.get(key) ?? 0) + sum);
+    }
+  }
+  return sums;
 };
 
 const namesIn = async (store, table) => {
@@ -38,7 +54,7 @@ const compareBalances = async (store, kind, added, subtracted = []) => {
 export const checkStock = async store => {
   const place = ['productId', 'warehouseId'];
   const kept = await sumsBy(store.from('stock'), place, 'qty');
-  const moved = await sumsBy(store.from('movements'), place, 'qtyDelta');
+  const moved = await sumMovements(store, place);
   const onShelf = store.from('serials').where('status', 'in', ['in_stock', 'reserved']);
   const units = await sumsBy(onShelf.where('removed', '=', 0), place);
   const tracked = await sumsBy(store.from('products').where('serialTracked', '=', 1), ['id']);

@@ -4,6 +4,13 @@ import { checkBalances } from '../../server/check/checkBalances.js';
 import { addBusiness } from './routeTable.js';
 import { startShop } from './shopFixture.js';
 
+test('check adds up movements from the whole length of the log', async () => {
+  const { server } = await addBusiness(await startShop());
+  await sql`update movements set seq = seq * 25000 + 1000000`.execute(server.database.committed.db);
+  expect(await checkBalances(server.database)).toEqual([]);
+  await server.close();
+});
+
 test.each([
   [`update stock set qty = 9000 where qty = 10000`, 'stock', 'Cable in Main', 9, 10],
   [`update serials set status = 'sold' where codes = '["S1"]'`, 'serials', 'Phone in Main', 3, 2],
