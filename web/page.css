@@ -34,6 +34,11 @@ body {
   height: 100%;
 }
 
+/* A tab out of view is otherwise laid out and painted in every frame, and the Tab key reaches it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
+
 .notice {
   margin: auto 24px;
   color: #4a4a4a;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from './useServices.js';
-import { useShopWhileFocused } from './useShopWhileFocused.js';
+import { useShop } from './useShop.js';
 
 const NONE = [];
 
@@ -15,7 +15,7 @@ export const useUnlistedCommands = (query, kind) => {
   const [mark, setMark] = useState(engine.takeMark);
   if (query.mark && query.mark !== mark) setMark(query.mark);
 
-  return useShopWhileFocused(() => {
+  return useShop(() => {
     const commands = engine.commandsAfter(mark).filter(command => !kind || command.kind === kind);
     return commands.length > 0 ? commands : NONE;
   }, [engine, mark, kind]);

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { contractRemaining } from '../../../domain/contracts.js';
+import { usePacedText } from '../../hooks/usePacedText.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ChoiceChips } from '../../widgets/ChoiceChips.js';
@@ -12,6 +13,7 @@ import { useFormat } from '../parts/useFormat.js';
 import { useContractList } from './useContractList.js';
 import { useContractWords } from './useContractWords.js';
 
+const SEARCH_INTERVAL_MS = 300;
 const STATUS_CHOICES = ['active', 'overdue', 'closed', 'cancelled'];
 
 /** The installment contracts, newest first, by search and status. */
@@ -20,9 +22,9 @@ export const ContractsPage = ({ navigation }) => {
   const format = useFormat();
   const words = useContractWords();
   const { openScreen } = useScreens();
-  const [typed, setTyped] = useState('');
+  const { text, query, type } = usePacedText(SEARCH_INTERVAL_MS);
   const [status, setStatus] = useState(null);
-  const list = useContractList(typed.trim(), status);
+  const list = useContractList(query, status);
 
   const columns = useMemo(
     () => [
@@ -51,7 +53,7 @@ export const ContractsPage = ({ navigation }) => {
   const statuses = STATUS_CHOICES.map(value => ({ value, label: t(`status.${value}`) }));
   const header = (
     <>
-      <SearchField label={t('contract.search')} value={typed} onChange={setTyped} />
+      <SearchField label={t('contract.search')} value={text} onChange={type} />
       <ChoiceChips
         scroll
         label={t('contract.status')}
@@ -80,7 +82,7 @@ export const ContractsPage = ({ navigation }) => {
         {...list}
         columns={columns}
         onPressItem={open}
-        empty={typed || status ? { icon: 'magnify' } : noneYet}
+        empty={query || status ? { icon: 'magnify' } : noneYet}
       />
     </PageFrame>
   );

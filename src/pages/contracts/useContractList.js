@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { usePacedValue } from '../../hooks/usePacedValue.js';
-import { useShopWhileFocused } from '../../hooks/useShopWhileFocused.js';
+import { useShop } from '../../hooks/useShop.js';
 import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 import { useToday } from '../parts/useToday.js';
 import { findContracts } from './findContracts.js';
 
-const SEARCH_INTERVAL_MS = 300;
-
 /**
  * A `RecordList`'s props for the contracts that match. The phone's copy, which holds the open ones,
  * answers at once and offline; the server's list, which has the finished ones too, takes over.
  */
-export const useContractList = (typed, status) => {
+export const useContractList = (text, status) => {
   const { t } = useTranslation('money');
   const today = useToday();
-  const text = usePacedValue(typed, SEARCH_INTERVAL_MS);
   const params = { q: text || undefined, status: status ?? undefined };
   const query = usePagedQuery('/contracts', params, { adds: 'rows' });
   const commands = useUnlistedCommands(query);
@@ -25,7 +21,7 @@ export const useContractList = (typed, status) => {
   const isOffline = Boolean(query.cachedAt) || query.error?.code === 'offline';
   const listed = isOffline || query.items.length === 0 ? null : query.items;
 
-  const items = useShopWhileFocused(
+  const items = useShop(
     shop => findContracts(shop, { text, status, today }, listed, commands),
     [listed, commands, text, status, today]
   );

@@ -2,9 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { businessDay, shiftDay } from '../../../domain/businessDay.js';
+import { usePacedText } from '../../hooks/usePacedText.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { usePacedValue } from '../../hooks/usePacedValue.js';
 import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
@@ -35,7 +35,7 @@ export const SalesHistoryPage = ({ navigation }) => {
   const format = useFormat();
   const columns = useSaleColumns();
   const today = useToday();
-  const [text, setText] = useState('');
+  const { text, query: searched, type } = usePacedText(SEARCH_INTERVAL_MS);
   const [filter, setFilter] = useState({
     period: 'today',
     from: shiftDay(today, -FIRST_RANGE_DAYS),
@@ -43,7 +43,6 @@ export const SalesHistoryPage = ({ navigation }) => {
     sellerId: null,
     customerId: null,
   });
-  const searched = usePacedValue(text.trim(), SEARCH_INTERVAL_MS);
   const params = useMemo(() => salesQuery(filter, searched, today), [filter, searched, today]);
   const sales = usePagedQuery('/sales', params, { adds: 'rows' });
   const sums = useQuery('/sales/totals', params, { adds: 'sums' });
@@ -67,7 +66,7 @@ export const SalesHistoryPage = ({ navigation }) => {
   );
 
   return (
-    <PageFrame header={<SearchField label={t('search')} value={text} onChange={setText} />}>
+    <PageFrame header={<SearchField label={t('search')} value={text} onChange={type} />}>
       <QueryList
         query={sales}
         items={items}
