@@ -17,6 +17,9 @@ const setOffline = async ({ standIn }, offline) => {
   await setConnected(!offline);
 };
 
+// A list recycles its rows, so their order in the tree is not their order on the screen.
+const placeInList = element => element.props.index ?? placeInList(element.parent);
+
 describe('collection', () => {
   const late = lateBy(1);
   let shop;
@@ -132,6 +135,25 @@ test('contracts are searched and filtered offline, from the copy', async () => {
   await press(/^Nodira Yusupova, Contract № 2/);
   expect(await screen.findByText("334 000 so'm")).toBeOnTheScreen();
   expect(await screen.findByText(/^Earlier payments will show/)).toBeOnTheScreen();
+});
+
+test('offline, contracts keep the server’s order and are found among any number of namesakes', async () => {
+  const shop = await startSampleShop();
+  const sell = await stockFridges(shop);
+  await sell.inInstallments(KARIM, lateBy(20).startDate);
+  await sell.inInstallments(NODIRA, lateBy(1).startDate);
+  for (let namesake = 0; namesake < 210; namesake += 1) {
+    await shop.owner.post('/customers', { name: 'Nodira', phone: `+99893${1000000 + namesake}` });
+  }
+  await renderApp(shop.standIn, 'cashier', 'Contracts');
+  await setOffline(shop, true);
+
+  await press('Overdue', 'radio');
+  expect([KARIM, NODIRA].map(({ name }) => placeInList(screen.getByText(name)))).toEqual([0, 1]);
+
+  await type('Name, phone or number', 'nodira');
+  await waitUntilGone(KARIM.name);
+  expect(screen.getByText(NODIRA.name)).toBeOnTheScreen();
 });
 
 describe('cash', () => {

@@ -16,7 +16,7 @@ import { useContractWords } from './useContractWords.js';
 const SEARCH_INTERVAL_MS = 300;
 const STATUS_CHOICES = ['active', 'overdue', 'closed', 'cancelled'];
 
-/** The installment contracts, newest first, by search and status. */
+/** The installment contracts, by search and status. */
 export const ContractsPage = ({ navigation }) => {
   const { t } = useTranslation('money');
   const format = useFormat();

@@ -1,12 +1,15 @@
 import { contractStatus } from '../../../domain/contracts.js';
 
-const MOST_CUSTOMERS = 200;
-
 // One that has no number yet is the newest of all.
 const placeOf = contract => contract.number ?? Number.MAX_SAFE_INTEGER;
 
+// As the server orders them, so that no row moves when its list takes over.
+const newestFirst = (one, other) => placeOf(other) - placeOf(one);
+const longestOverdueFirst = (one, other) =>
+  Date.parse(one.nextDueDate) - Date.parse(other.nextDueDate) || placeOf(one) - placeOf(other);
+
 const matcher = (shop, { text, status, today }) => {
-  const customers = text ? shop.searchCustomers(text, MOST_CUSTOMERS) : [];
+  const customers = text ? shop.searchCustomers(text, Infinity) : [];
   const customerIds = new Set(customers.map(customer => customer.id));
   return contract =>
     (!text || String(contract.number) === text || customerIds.has(contract.customerId)) &&
@@ -27,6 +30,6 @@ export const findContracts = (shop, filter, listed, unlisted) => {
     .all('contract')
     .filter(contract => !listed || isChanged(contract))
     .filter(matcher(shop, filter))
-    .sort((one, other) => placeOf(other) - placeOf(one));
+    .sort(filter.status === 'overdue' ? longestOverdueFirst : newestFirst);
   return listed ? [...own, ...listed.filter(contract => !isChanged(contract))] : own;
 };
