@@ -17,6 +17,8 @@ import { RecordRow } from './RecordRow.js';
 const idOf = item => item.id;
 const isSectionTitle = row => row.sectionTitle !== undefined;
 const rowType = row => (isSectionTitle(row) ? 'section' : 'record');
+// Rows are drawn this far past the screen. Every search and filter draws them all again.
+const DRAW_DISTANCE = 150;
 // New rows at the top, and new search results, must come into view.
 const FOLLOW_THE_TOP = { disabled: true };
 
@@ -95,6 +97,7 @@ export const RecordList = ({
         renderItem={renderRow}
         keyExtractor={(row, index) => (isSectionTitle(row) ? `section ${index}` : keyOf(row))}
         getItemType={rowType}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
@@ -33,15 +34,13 @@ const cellWords = ({ text, subtext, tag, tone }, align) => (
   </>
 );
 
-const RowOfCells = ({ item, columns, isStriped, pendingLabel, onPress, renderAction }) => {
-  const cells = columns.map(column => readCell(column, item));
+const RowOfCells = ({ cells, columns, isStriped, pendingLabel, onPress, action }) => {
   const spoken = cells.flatMap(({ text, subtext, tag }) => [text, subtext, tag?.label]);
-  const action = renderAction?.(item);
 
   const content = columns.map((column, index) => (
     <View key={column.key} style={columnStyle(column, index)}>
       {cellWords(cells[index], column.align)}
-      {index === 0 && item.pending && <PendingTag style={styles.tag} />}
+      {index === 0 && pendingLabel && <PendingTag style={styles.tag} />}
     </View>
   ));
 
@@ -49,8 +48,8 @@ const RowOfCells = ({ item, columns, isStriped, pendingLabel, onPress, renderAct
     <View style={[styles.row, isStriped && styles.striped]}>
       {onPress ? (
         <Tappable
-          label={[...spoken, item.pending && pendingLabel].filter(Boolean).join(', ')}
-          onPress={() => onPress(item)}
+          label={[...spoken, pendingLabel].filter(Boolean).join(', ')}
+          onPress={onPress}
           pressedStyle={styles.pressed}
           style={styles.cells}
         >
@@ -64,12 +63,28 @@ const RowOfCells = ({ item, columns, isStriped, pendingLabel, onPress, renderAct
   );
 };
 
-// A search or a sync hands over new objects for rows that have not changed.
-const isSameRow = ({ item, ...props }, { item: nextItem, ...nextProps }) =>
-  shallowEqual(item, nextItem) && shallowEqual(props, nextProps);
+// A search, a sync or a reload hands over new objects for rows that read the same.
+const readsTheSame = ({ cells, ...props }, { cells: nextCells, ...nextProps }) =>
+  shallowEqual(props, nextProps) && JSON.stringify(cells) === JSON.stringify(nextCells);
 
-/** One row of a `RecordList`. It renders again only when its item or the columns change. */
-export const RecordRow = memo(RowOfCells, isSameRow);
+const SteadyRow = memo(RowOfCells, readsTheSame);
+
+const RowOfItem = ({ item, columns, isStriped, pendingLabel, onPress, renderAction }) => {
+  const press = useLatestCallback(() => onPress(item));
+  return (
+    <SteadyRow
+      cells={columns.map(column => readCell(column, item))}
+      columns={columns}
+      isStriped={isStriped}
+      pendingLabel={item.pending ? pendingLabel : null}
+      onPress={onPress && press}
+      action={renderAction?.(item)}
+    />
+  );
+};
+
+/** One row of a table. It is drawn again only when its words change. */
+export const RecordRow = memo(RowOfItem);
 
 const styles = StyleSheet.create({
   row: {
