@@ -29,11 +29,19 @@ export const contractRows = store =>
     .selectAll('contracts')
     .select(['customers.name', 'customers.phone', 'customers.address']);
 
+// Assigned and not spread, which is several times slower, as lists make many of these.
 export const toContract = (row, today) => {
-  const { number, customerId, saleId, name, phone, address } = row;
-  const contract = { nextDueDate: row.nextDueDate, ...termsOf(row) };
-  const status = contractStatus(contract, today);
-  return { number, customerId, customer: { name, phone, address }, saleId, status, ...contract };
+  const { number, customerId, saleId, nextDueDate: due, name, phone, address } = row;
+  const customer = { name, phone, address };
+  const contract = Object.assign(termsOf(row), {
+    number,
+    customerId,
+    customer,
+    saleId,
+    nextDueDate: due,
+  });
+  contract.status = contractStatus(contract, today);
+  return contract;
 };
 
 /** Opens the contract of an installment sale, and gives the terms that the sale's record keeps. */
