@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { daysBetween } from './businessDay.js';
 import { invalidField } from './errors.js';
-import { scaleAmount, sumAmounts } from './money.js';
+import { scaleAmount } from './money.js';
 
 const MONTHLY_STEP = 1000;
 
@@ -44,13 +44,16 @@ export const plannedSchedule = terms => {
 export const contractRemaining = contract =>
   contract.cancelled ? 0 : financedAmount(contract) - contract.paid;
 
-/** The due date of the oldest item that is not paid in full, or null when nothing is owed. */
-export const nextDueDate = contract => {
-  if (contractRemaining(contract) <= 0) return null;
+/** The number of the oldest item that is not paid in full, while something is owed. */
+const nextItem = contract => {
   const monthly = monthlyAmount(contract);
   const paidItems = monthly ? scaleAmount(contract.paid, 1n, BigInt(monthly), 'down') : Infinity;
-  return dueDateOf(contract.startDate, Math.min(paidItems + 1, contract.months));
+  return Math.min(paidItems + 1, contract.months);
 };
+
+/** The due date of the oldest item that is not paid in full, or null when nothing is owed. */
+export const nextDueDate = contract =>
+  contractRemaining(contract) > 0 ? dueDateOf(contract.startDate, nextItem(contract)) : null;
 
 /** Days since a contract's `nextDueDate`; 0 until the day after it. */
 export const daysOverdue = (contract, today) =>
@@ -87,11 +90,20 @@ export const scheduleOn = (contract, today) => {
   });
 };
 
+const monthNumber = date => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+
+/** The number of the last item, had the schedule no end, whose day has passed. */
+const lastItemBefore = ({ startDate }, today) => {
+  const thisMonths = monthNumber(today) - monthNumber(startDate);
+  return dueDateOf(startDate, thisMonths) < today ? thisMonths : thisMonths - 1;
+};
+
 /** What to ask for on a day: all that is overdue, or else the rest of the next item. */
 export const amountDue = (contract, today) => {
-  if (contract.cancelled) return 0;
-  const unpaid = scheduleOn(contract, today).filter(item => item.status !== 'paid');
-  const overdue = unpaid.filter(item => item.status === 'overdue');
-  const asked = overdue.length > 0 ? overdue : unpaid.slice(0, 1);
-  return sumAmounts(asked.map(item => item.amount - item.paid));
+  if (contractRemaining(contract) <= 0) return 0;
+  // Worked out without the schedule, as a list asks this of every contract.
+  const items = Math.max(nextItem(contract), lastItemBefore(contract, today));
+  const asked =
+    items < contract.months ? monthlyAmount(contract) * items : financedAmount(contract);
+  return asked - contract.paid;
 };

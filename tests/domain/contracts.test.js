@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { businessDay } from '../../domain/businessDay.js';
+import { businessDay, shiftDay } from '../../domain/businessDay.js';
 import {
   amountDue,
   contractStatus,
@@ -38,21 +38,22 @@ test('the amount due is all that is overdue, or else the next item', () => {
   expect(amountDue(afterPaying(400_000), '2027-02-16')).toBe(266_000);
 });
 
+const anyContract = fc
+  .tuple(
+    fc.oneof(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 9e12 })),
+    fc.nat(1e9),
+    fc.integer({ min: 1, max: 36 }),
+    fc.nat(100)
+  )
+  .map(([financed, downPayment, months, paidPercent]) => ({
+    total: financed + downPayment,
+    downPayment,
+    months,
+    startDate: '2027-01-31',
+    paid: Math.floor((financed * paidPercent) / 100),
+  }));
+
 test('a schedule sums to what was financed, and payments fill it oldest first', () => {
-  const anyContract = fc
-    .tuple(
-      fc.oneof(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 9e12 })),
-      fc.nat(1e9),
-      fc.integer({ min: 1, max: 36 }),
-      fc.nat(100)
-    )
-    .map(([financed, downPayment, months, paidPercent]) => ({
-      total: financed + downPayment,
-      downPayment,
-      months,
-      startDate: '2027-01-31',
-      paid: Math.floor((financed * paidPercent) / 100),
-    }));
   fc.assert(
     fc.property(anyContract, contract => {
       const schedule = scheduleOn(contract, '2027-06-01');
@@ -64,6 +65,21 @@ test('a schedule sums to what was financed, and payments fill it oldest first', 
       expect(schedule.filter(item => item.n > firstOpen?.n && item.paid > 0)).toEqual([]);
     }),
     { seed: 2027, numRuns: 300 }
+  );
+});
+
+test('on any day, the amount due is what the schedule shows', () => {
+  const anyDay = most => fc.nat(most).map(days => shiftDay('2027-01-01', days));
+  fc.assert(
+    fc.property(anyContract, anyDay(430), anyDay(1600), (anyTerms, startDate, today) => {
+      const contract = { ...anyTerms, startDate };
+      const unpaid = scheduleOn(contract, today).filter(item => item.paid < item.amount);
+      const asked = unpaid.filter((item, place) => place === 0 || item.status === 'overdue');
+      expect(amountDue(contract, today)).toBe(
+        asked.reduce((sum, item) => sum + item.amount - item.paid, 0)
+      );
+    }),
+    { seed: 2027, numRuns: 500 }
   );
 });
 
