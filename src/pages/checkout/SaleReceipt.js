@@ -51,7 +51,7 @@ export const SaleReceipt = ({ sale }) => {
           label={t('receipt.share')}
           onPress={receipt.share}
         />
-        <ActionButton label={t('receipt.newSale')} onPress={() => openScreen('Sale')} />
+        <ActionButton label={t('receipt.newSale')} onPress={navigation.goBack} />
       </ButtonRow>
     </View>
   );
