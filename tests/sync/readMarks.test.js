@@ -1,4 +1,5 @@
 import { sendWrite } from '../../src/actions/commands.js';
+import { ownCashOps } from '../../src/pages/cash/ownCashOps.js';
 import { totalsWith } from '../../src/pages/history/salesFilter.js';
 import { ownSales } from '../../src/pages/parts/ownSales.js';
 import { createGate, until, withShopFloor } from './shopFloor.js';
@@ -99,4 +100,19 @@ describe("the server's totals with this phone's sales", () => {
     expect(await floor.list('/reviews')).toMatchObject([{ state: 'held' }]);
     expect(engineOf(phone).commandsAfter(sums.mark)).toEqual([]);
   });
+});
+
+test("an account's saved history gains no money from a sale that was voided here since", async () => {
+  const phone = await floor.openPhone('owner');
+  const { accountId } = floor.make.sale().body;
+  const readRows = () => engineOf(phone).read('/cash-ops', { accountId }, 'rows');
+  await readRows();
+  await sell(phone);
+  const id = await sell(phone, 110_000);
+  await phone.dispatch(sendWrite('POST', `/sales/${id}/void`, { reason: 'A mistake' }));
+  phone.disconnect();
+
+  const { data, mark } = await readRows();
+  const rows = ownCashOps(phone.shop, engineOf(phone).commandsAfter(mark), accountId, data.items);
+  expect(rows.map(row => row.delta)).toEqual([100_000]);
 });

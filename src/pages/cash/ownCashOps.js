@@ -23,11 +23,15 @@ const CASH_OPS_OF = {
     { category: kind, refId, accountId, note, delta: kind === 'supplier' ? -amount : amount },
   ],
 
+  // A void has handed the money back, and only the server has the rows that say so.
   sale: ({ answer, preview, body }) =>
-    accountEntries(answer ?? preview)
-      .map(({ accountId, amount: delta }) => {
-        return { category: delta > 0 ? 'sale' : 'change', refId: body.id, accountId, delta };
-      })
+    (answer?.status === 'voided' ? [] : accountEntries(answer ?? preview))
+      .map(({ accountId, amount: delta }) => ({
+        category: delta > 0 ? 'sale' : 'change',
+        refId: body.id,
+        accountId,
+        delta,
+      }))
       .reverse(),
 };
 
