@@ -20,7 +20,7 @@ export const recountSales = async store => {
   );
 
   const figures = [];
-  for (const kept of await store.from('saleTotals').selectAll().execute()) {
+  for (const kept of await store.from('saleSums').selectAll().execute()) {
     const key = keyOfSum(kept.period, kept);
     figures.push(...differences(key, kept, sums.get(key)));
     sums.delete(key);

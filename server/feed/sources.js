@@ -53,7 +53,7 @@ const SOURCES = [
     key: ['period'],
     rows: store =>
       store
-        .from('saleTotals')
+        .from('saleSums')
         .select(({ fn }) => ['period', fn.sum('sold').as('total'), fn.sum('count').as('count')])
         .where('period', '<', ALL_TIME)
         .groupBy('period'),

@@ -10,7 +10,7 @@ const COLUMNS = ['tenant', ...TOTAL_KEYS, ...TOTAL_FIGURES];
 
 const addFigures = precompiled((db, ...rows) =>
   db
-    .insertInto('saleTotals')
+    .insertInto('saleSums')
     .values(rows.map($ => Object.fromEntries(COLUMNS.map(name => [name, $[name]]))))
     .onConflict(conflict =>
       conflict
@@ -19,7 +19,7 @@ const addFigures = precompiled((db, ...rows) =>
           Object.fromEntries(
             TOTAL_FIGURES.map(name => [
               name,
-              eb(`saleTotals.${name}`, '+', eb.ref(`excluded.${name}`)),
+              eb(`saleSums.${name}`, '+', eb.ref(`excluded.${name}`)),
             ])
           )
         )

@@ -18,7 +18,7 @@ async function* salesInBatches(store) {
   }
 }
 
-/** What tells one row of `saleTotals` from the company's others. */
+/** What tells one row of `saleSums` from the company's others. */
 export const keyOfSum = (period, { sellerId, payType, accountId }) =>
   `${period} ${sellerId} ${payType} ${accountId}`;
 
@@ -35,7 +35,7 @@ const addSale = (sums, sale) => {
 };
 
 /**
- * Reads every sale once, and gives the rows of `saleTotals` that they add up to, by `keyOfSum`.
+ * Reads every sale once, and gives the rows of `saleSums` that they add up to, by `keyOfSum`.
  * `onSale(sale, row)` sees each on the way, voided or not.
  */
 export const sumSales = async (store, onSale) => {

@@ -12,7 +12,7 @@ import { TOTAL_FIGURES, figuresOf } from './saleTotals.js';
 const sumKept = async (store, query, { rows, marks, periodOf }) => {
   const { sellerId, payType } = query;
   const sums = rows
-    .where('saleTotals.tenant', '=', store.tenant)
+    .where('saleSums.tenant', '=', store.tenant)
     .$call(whereGiven({ sellerId, payType }))
     .select('accountId')
     .select(eb => TOTAL_FIGURES.map(name => eb.fn.sum(name).as(name)))
@@ -28,7 +28,7 @@ const sumKept = async (store, query, { rows, marks, periodOf }) => {
 
 const companyFigures = (store, query) =>
   sumKept(store, query, {
-    rows: store.db.selectFrom('saleTotals'),
+    rows: store.db.selectFrom('saleSums'),
     marks: COMPANY_MARKS,
     periodOf: end => end,
   });
@@ -38,7 +38,7 @@ const customerFigures = (store, customers, query) =>
   sumKept(store, query, {
     rows: store.db
       .selectFrom(customers.as('buyers'))
-      .crossJoin('saleTotals')
+      .crossJoin('saleSums')
       .$call(whereGiven({ customerId: query.customerId })),
     marks: CUSTOMER_MARKS,
     periodOf: end => sql`${CUSTOMER_PERIOD} || buyers."customerId" || ${end}`,

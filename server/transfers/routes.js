@@ -22,7 +22,6 @@ const listTransfers = ({ store, actor }, { direction, status, ...query }) => {
   const sides = direction ? [SIDE_BY_DIRECTION[direction]] : Object.values(SIDE_BY_DIRECTION);
   const rows = store
     .from('transfers')
-
     .$call(whereGiven({ status }))
     .$if(Boolean(warehouseId), each =>
       each.where(eb => eb.or(sides.map(side => eb(side, '=', warehouseId))))

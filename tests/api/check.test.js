@@ -20,7 +20,7 @@ test.each([
   [`update contracts set paid = 7`, 'contract', 'No. 1 paid', 7, 0],
   [`update contracts set number = 2`, 'numbering', 'contracts', 2, 1],
   [
-    `update "saleTotals" set sold = 7 where period = 'all'`,
+    `update "saleSums" set sold = 7 where period = 'all'`,
     'sales total',
     expect.any(String),
     7,

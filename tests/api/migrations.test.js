@@ -8,10 +8,13 @@ import { tables, answers } from './storedShop.json';
 
 // storedShop.json has the rows that the first release stored for two companies, and its answers.
 
-const storeFirstRelease = async ({ databaseUrl }) => {
+const ADDED_TABLES = ['customerTerms', 'contractTerms', 'saleSums'];
+
+const storeFirstRelease = async ({ databaseUrl, image }, prepare) => {
   const { db, dialect, sqlite } = databaseUrl
     ? connectPostgres(databaseUrl)
-    : connectSqliteMemory();
+    : connectSqliteMemory(image);
+  await prepare?.(db);
   await createFirstTables(db, dialect);
   for (const [table, rows] of Object.entries(tables)) {
     await db.insertInto(table).values(rows).execute();
@@ -70,9 +73,59 @@ test('every row that it stored is kept, apart from the old search index', async 
     expect(beforeMigrate).toHaveBeenCalledWith(expect.objectContaining({ from: 1 }));
     for (const [table, rows] of Object.entries(tables)) {
       if (['schemaVersion', 'customerWords'].includes(table)) continue;
-      expect(await rowsOf(table)).toEqual(expect.arrayContaining(rows));
+      expect(await rowsOf(table === 'saleTotals' ? 'saleSums' : table)).toEqual(
+        expect.arrayContaining(rows)
+      );
     }
   } finally {
     await database.close();
   }
 });
+
+test('a server of the first release that is still running cannot count a sale', () =>
+  withServer(async ({ database }) => {
+    const sum = { ...tables.saleTotals[0], period: '2027-03-11' };
+    const counting = database.committed.db.insertInto('saleTotals').values(sum).execute();
+    await expect(counting).rejects.toHaveProperty('message', expect.stringContaining('saleTotals'));
+  }));
+
+test('its dump, restored over the updated shop, is updated afresh', async () => {
+  let updated;
+  await withServer(async server => {
+    await (await server.signIn('owner')).post('/customers', { name: 'Botir' });
+    updated = place.databaseUrl ? place : { image: server.database.sqlite.serialize() };
+  });
+  // As `pg_restore --clean` does, which drops only what the dump has.
+  place = await storeFirstRelease(updated, async db => {
+    const present = await db.introspection.getTables();
+    for (const { name } of present.filter(table => !ADDED_TABLES.includes(table.name))) {
+      await db.schema.dropTable(name).execute();
+    }
+  });
+  await withServer(async server => {
+    const owner = await server.signIn('owner');
+    expect((await owner.get('/customers', { q: 'karimov' })).items).toHaveLength(2);
+    expect(await server.database.committed.of(1).find('customerTerms', { term: 'b' })).toBe(
+      undefined
+    );
+  });
+});
+
+// If this fails, the rules have changed: add a migration that makes these rows again.
+test('terms and periods are stored as shops that are already updated have them', () =>
+  withServer(async ({ database }) => {
+    const valuesOf = async (table, column) => {
+      const rows = database.committed.of(2).from(table).select(column).distinct().orderBy(column);
+      return (await rows.execute()).map(row => row[column]);
+    };
+    const terms = `+1234 +12345 +123456 +1234567 +4567 +9012 +90123 +901234 +9012345 +90123456
+      +901234567 +9989012 +99890123 +998901234 +9989012345 +99890123456 +998901234567
+      a an anv anva anvar k ka kar kari karim karimo karimov`.split(/\s+/);
+    expect(await valuesOf('customerTerms', 'term')).toEqual(terms);
+    expect(await valuesOf('contractTerms', 'term')).toEqual(terms);
+    const customer = `all:${tables.customers.find(({ tenant }) => tenant === 2).id}`;
+    expect(await valuesOf('saleSums', 'period')).toEqual([
+      ...['2027-01-30', 'all', 'all 2027-01'],
+      ...[customer, `${customer} 2027-01`, `${customer}:2027-01-30`],
+    ]);
+  }));

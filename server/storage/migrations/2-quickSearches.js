@@ -3,6 +3,9 @@ import { sumSales } from '../../sales/sumSales.js';
 import { createIndexes, createTables } from '../createTables.js';
 import { TenantStore } from '../store.js';
 
+// The rows come from the program's own rules, so migrations.test.js pins them: a change to those
+// rules needs a migration of its own, for the shops that have already run this one.
+
 const TABLES = {
   customerTerms: {
     text: ['term', 'nameKey', 'id'],
@@ -13,6 +16,13 @@ const TABLES = {
     text: ['term'],
     integer: ['tenant', 'number'],
     key: ['tenant', 'term', 'number'],
+  },
+  // `saleTotals` under a new name. On PostgreSQL an older server may still be running: its sales
+  // must fail, and be sent again, as they would be missing from the new periods for ever.
+  saleSums: {
+    text: ['period', 'sellerId', 'payType', 'accountId'],
+    integer: ['tenant', 'count', 'sold', 'credit', 'financed', 'collected'],
+    key: ['tenant', 'period', 'sellerId', 'payType', 'accountId'],
   },
 };
 
@@ -40,13 +50,20 @@ const fillTerms = async store => {
   }
 };
 
+const moveSums = async db => {
+  const columns = [...TABLES.saleSums.text, ...TABLES.saleSums.integer];
+  const rows = db.selectFrom('saleTotals').select(columns);
+  await db.insertInto('saleSums').columns(columns).expression(rows).execute();
+  await db.schema.dropTable('saleTotals').execute();
+};
+
 // The sums that the first release kept stay as they are.
 const fillSums = async store => {
-  const rows = await store.from('saleTotals').select('period').distinct().execute();
+  const rows = await store.from('saleSums').select('period').distinct().execute();
   const kept = new Set(rows.map(({ period }) => period));
   const sums = [...(await sumSales(store)).values()];
   await store.insertAll(
-    'saleTotals',
+    'saleSums',
     sums.filter(({ period }) => !kept.has(period))
   );
 };
@@ -55,7 +72,10 @@ const fillSums = async store => {
 export const speedUpSearches = async (db, dialect) => {
   await db.schema.dropTable('customerWords').execute();
   await db.schema.dropIndex('sales_tenant_customerId_at_number').execute();
+  // `pg_restore --clean` of an older dump leaves the tables that the dump does not know.
+  for (const table of Object.keys(TABLES)) await db.schema.dropTable(table).ifExists().execute();
   await createTables(db, dialect, TABLES);
+  await moveSums(db);
   await createIndexes(db, dialect, INDEXES);
   for (const { tenant } of await db.selectFrom('companies').select('tenant').execute()) {
     const store = new TenantStore(db, dialect, tenant);
