@@ -3,10 +3,13 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App.js';
 import { deviceLanguage } from '../src/device/locale.js';
 import { becomeOnlyTab } from './becomeOnlyTab.js';
+import { hurryIdleWork } from './hurryIdleWork.js';
 import notices from './notices.json';
 
 // Long enough for the page that a reload replaces to let go.
 const OTHER_TAB_NOTICE_MS = 700;
+
+hurryIdleWork();
 
 const root = createRoot(document.getElementById('root'));
 

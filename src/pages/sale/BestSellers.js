@@ -6,7 +6,7 @@ import { useShop } from '../../hooks/useShop.js';
 import { idleOffers } from '../../till/offers.js';
 import { OfferTable } from './OfferTable.js';
 
-const IdleOffers = ({ terms, onPick }) => {
+const IdleOffers = ({ terms, isShown, onPick }) => {
   const { t } = useTranslation('sale');
   const bestSellers = useQuery('/best-sellers', { warehouseId: terms.warehouseId }).data?.items;
   const offers = useShop(
@@ -18,6 +18,7 @@ const IdleOffers = ({ terms, onPick }) => {
     <OfferTable
       title={bestSellers?.length ? t('search.bestSellers') : t('search.goods')}
       offers={offers}
+      showing={isShown}
       empty={{ icon: 'package-variant', text: t('search.noProducts') }}
       onPick={onPick}
     />

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
@@ -13,7 +13,6 @@ const MORE_RESULTS = 20;
 
 const Matches = ({ query, terms, onPick }) => {
   const { t } = useTranslation('sale');
-  const list = useRef(null);
   const [widened, setWidened] = useState(null);
   const limit = widened?.query === query ? widened.limit : FIRST_RESULTS;
   const { offers, hasMore } = useShop(
@@ -22,11 +21,9 @@ const Matches = ({ query, terms, onPick }) => {
   );
   const showMore = useLatestCallback(() => setWidened({ query, limit: limit + MORE_RESULTS }));
 
-  useLayoutEffect(() => list.current.scrollTo({ y: 0, animated: false }), [query]);
-
   return (
     <OfferTable
-      ref={list}
+      showing={query}
       title={t('search.results')}
       offers={offers}
       empty={{ icon: 'magnify', text: t('common:nothingFound'), hint: t('search.hint') }}

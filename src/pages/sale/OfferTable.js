@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -31,17 +31,23 @@ const offerColumns = (title, t, format) => {
 
 /**
  * A short list of goods to tap, with `children` below it. Rows are keyed by their place and not
- * virtualised, so that a keystroke only rewrites their words and measures nothing.
+ * virtualised, so that a keystroke only rewrites their words and measures nothing. It returns
+ * to its top whenever it is `showing` something new.
  */
-export const OfferTable = ({ ref, title, offers, empty, onPick, children }) => {
+export const OfferTable = ({ title, offers, showing, empty, onPick, children }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const columns = useMemo(() => offerColumns(title, t, format), [title, t, format]);
+  const list = useRef(null);
+
+  useLayoutEffect(() => {
+    if (showing) list.current.scrollTo({ y: 0, animated: false });
+  }, [showing]);
 
   return (
     <>
       {offers.length > 0 && <ColumnHeader columns={columns} />}
-      <ScrollView ref={ref} keyboardShouldPersistTaps="handled" style={styles.list}>
+      <ScrollView ref={list} keyboardShouldPersistTaps="handled" style={styles.list}>
         {offers.map((offer, place) => (
           <RecordRow
             key={place}

@@ -16,15 +16,21 @@ export const TillLists = ({ cart, search: { isOpen, query, pick }, children }) =
     [warehouseId, currency, payType, rate]
   );
   const isOffering = isOpen || cart.lines.length === 0;
+  const isIdle = isOffering && !query;
 
   return (
     <View style={styles.fill}>
       {/* Covered and not hidden, as a list with no layout takes its rows for 0 high. */}
-      <View aria-hidden={isOffering} style={[styles.fill, isOffering && styles.covered]}>
+      <View
+        aria-hidden={isOffering}
+        inert={isOffering}
+        collapsable={false}
+        style={[styles.fill, isOffering && styles.covered]}
+      >
         {children}
       </View>
-      <View style={isOffering && !query ? styles.cover : styles.gone}>
-        <BestSellers terms={terms} onPick={pick} />
+      <View style={isIdle ? styles.cover : styles.gone}>
+        <BestSellers isShown={isIdle} terms={terms} onPick={pick} />
       </View>
       {query ? (
         <View style={styles.cover}>
