@@ -17,6 +17,9 @@ const INDEXED = {
   customer: { create: createCustomerIndex, entryOf: each => [each.searchKey, each.phone] },
 };
 
+// Parsed ahead in this order, or every scan and keystroke in a large shop would parse a chunk.
+const TILL_TABLES = ['product', 'barcode', 'serialCode', 'stock', 'serial', 'customer'];
+
 /** A feed item whose name is normalised, so that no later start has to do it. */
 export const withSearchKey = item =>
   item.record && ['product', 'customer'].includes(item.type)
@@ -41,18 +44,17 @@ export const createFinders = (copy, { clock, onReady }) => {
     return indexes.get(type);
   };
 
-  const warmUp = () => {
-    const type = Object.keys(INDEXED).find(each => !indexes.has(each));
-    if (!type) return;
+  const warmUp = ([type, ...later]) => {
     const deadline = clock.now() + SLICE_MS;
     let hasMore = true;
     while (hasMore && clock.now() < deadline) hasMore = copy.table(type).parseNext();
-    if (!hasMore) indexOf(type);
-    timer = clock.setTimeout(warmUp, 0);
+    if (!hasMore && INDEXED[type]) indexOf(type);
+    const left = hasMore ? [type, ...later] : later;
+    if (left.length > 0) timer = clock.setTimeout(() => warmUp(left), 0);
   };
 
   const stop = () => clock.clearTimeout(timer);
-  if (copy.isLoaded()) timer = clock.setTimeout(warmUp, WARM_UP_AFTER_MS);
+  if (copy.isLoaded()) timer = clock.setTimeout(() => warmUp(TILL_TABLES), WARM_UP_AFTER_MS);
 
   return {
     /** The ids that match typed text, best first. `unsynced` records are searched too. */
