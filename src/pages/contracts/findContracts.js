@@ -26,9 +26,9 @@ export const contractIdOf = ({ body }) => body.refId ?? body.contract?.id;
 export const findContracts = (shop, filter, listed, unlisted) => {
   const changedIds = new Set(unlisted.map(contractIdOf));
   const isChanged = ({ id }) => changedIds.has(id) && Boolean(shop.get('contract', id));
-  const own = shop
-    .all('contract')
-    .filter(contract => !listed || isChanged(contract))
+  const candidates = shop.all('contract').filter(contract => !listed || isChanged(contract));
+  if (listed && candidates.length === 0) return listed;
+  const own = candidates
     .filter(matcher(shop, filter))
     .sort(filter.status === 'overdue' ? longestOverdueFirst : newestFirst);
   return listed ? [...own, ...listed.filter(contract => !isChanged(contract))] : own;
