@@ -1,5 +1,5 @@
 import throttle from 'lodash.throttle';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 /**
  * A search field's `text`, and the trimmed `query` that follows it at most once an interval. The
@@ -11,8 +11,8 @@ export const usePacedText = intervalMs => {
   const pace = useMemo(() => throttle(setQuery, intervalMs), [intervalMs]);
   useEffect(() => pace.cancel, [pace]);
 
-  const type = useMemo(
-    () => typed => {
+  const type = useCallback(
+    typed => {
       setText(typed);
       pace(typed.trim());
       if (!typed) pace.flush();
