@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ACCOUNT_KINDS } from '../accounts.js';
 import { ROLES } from '../roles.js';
 import { login, password } from './access.js';
 import { currency, name, phone, rate, uuid } from './fields.js';
@@ -11,7 +12,13 @@ export const rateSchema = z.object({ usdRate: rate });
 export const warehouseSchema = z.object({ name });
 export const warehouseChangesSchema = changesTo(warehouseSchema);
 
-export const accountSchema = z.object({ name, currency });
+export const accountSchema = z.object({
+  name,
+  currency,
+  kind: z.enum(ACCOUNT_KINDS).optional(),
+  warehouseId: uuid.nullish(),
+  holderId: uuid.nullish(),
+});
 export const accountChangesSchema = changesTo(accountSchema);
 
 export const supplierSchema = z.object({ name, phone });

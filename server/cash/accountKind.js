@@ -1,24 +1,51 @@
+import { mayUseAccount } from '../../domain/accounts.js';
 import { invalidField } from '../../domain/errors.js';
 import { inUse } from '../records/findRecord.js';
+import { referTo } from '../records/referTo.js';
 
-const toAccount = ({ id, name, currency, balance, archived }, viewer) => ({
-  id,
-  name,
-  currency,
-  ...(viewer.role !== 'collector' && { balance }),
-  active: !archived,
+const seesBalance = (viewer, row) => viewer.role !== 'collector' && mayUseAccount(viewer, row);
+
+const toAccount = (row, viewer) => ({
+  id: row.id,
+  name: row.name,
+  currency: row.currency,
+  kind: row.kind,
+  warehouseId: row.warehouseId,
+  holderId: row.holderId,
+  sorted: Boolean(row.sorted),
+  ...(seesBalance(viewer, row) && { balance: row.balance }),
+  active: !row.archived,
 });
+
+/** Whose pocket the account is. Only a drawer can be one, so any other kind loses its holder. */
+const holderIdOf = async (context, { kind, holderId }, before) => {
+  const isDrawer = (kind ?? before?.kind ?? 'drawer') === 'drawer';
+  if (holderId && holderId !== before?.holderId) {
+    const holder = await referTo(context, 'employee', holderId, { field: 'holderId' });
+    if (!isDrawer || holder.role !== 'collector') {
+      throw invalidField('holderId', 'only a drawer has a holder, who is a collector');
+    }
+  }
+  return isDrawer ? holderId : null;
+};
+
+const toColumns = async (context, body, before) => {
+  const { currency, kind, warehouseId } = body;
+  if (before && currency && currency !== before.currency) {
+    throw invalidField('currency', "an account's currency never changes");
+  }
+  if (warehouseId && warehouseId !== before?.warehouseId) {
+    await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
+  }
+  const holderId = await holderIdOf(context, body, before);
+  return { currency, kind, warehouseId, holderId, ...(kind && { sorted: 1 }) };
+};
 
 export const ACCOUNT_KIND = {
   type: 'account',
-  defaults: { balance: 0 },
+  defaults: { balance: 0, kind: 'drawer', warehouseId: null, holderId: null, sorted: 0 },
   toRecord: toAccount,
-  toColumns: (context, { currency }, before) => {
-    if (before && currency && currency !== before.currency) {
-      throw invalidField('currency', "an account's currency never changes");
-    }
-    return { currency };
-  },
+  toColumns,
   checkArchivable: (context, { name, balance }) => {
     if (balance !== 0) throw inUse(`${name} still holds money`, { reason: 'holdsMoney' });
   },

@@ -31,6 +31,6 @@ export const toPayment = row => ({
 
 /** Every payment on one contract, debt or supplier, newest first. */
 export const paymentsOf = async (store, kind, refId) => {
-  const rows = paymentRows(store).where(eb => eb.and({ kind, refId }));
+  const rows = paymentRows(store).where(eb => eb.and({ 'payments.kind': kind, refId }));
   return (await rows.orderBy('seq', 'desc').execute()).map(toPayment);
 };

@@ -18,7 +18,7 @@ const READERS = { contract: MONEY_TAKERS, debt: SELLERS, supplier: STOCK_KEEPERS
 const listPayments = ({ store, actor }, { kind, refId, ...page }) => {
   if (kind) requireRole(actor, READERS[kind]);
   const kinds = kind ? [kind] : Object.keys(READERS).filter(k => READERS[k].includes(actor.role));
-  const rows = paymentRows(store).where('kind', 'in', kinds).$call(whereGiven({ refId }));
+  const rows = paymentRows(store).where('payments.kind', 'in', kinds).$call(whereGiven({ refId }));
   return readPage(rows, page, { order: ['seq'], direction: 'desc', toRecord: toPayment });
 };
 

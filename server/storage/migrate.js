@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 
 import { createFirstTables } from './migrations/1-firstTables.js';
 import { speedUpSearches } from './migrations/2-quickSearches.js';
+import { addAccountKinds } from './migrations/3-accountKinds.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
-const MIGRATIONS = [createFirstTables, speedUpSearches];
+const MIGRATIONS = [createFirstTables, speedUpSearches, addAccountKinds];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -74,7 +74,7 @@ test('every row that it stored is kept, apart from the old search index', async 
     for (const [table, rows] of Object.entries(tables)) {
       if (['schemaVersion', 'customerWords'].includes(table)) continue;
       expect(await rowsOf(table === 'saleTotals' ? 'saleSums' : table)).toEqual(
-        expect.arrayContaining(rows)
+        expect.arrayContaining(rows.map(row => expect.objectContaining(row)))
       );
     }
   } finally {

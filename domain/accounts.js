@@ -1,0 +1,43 @@
+import { sumAmounts } from './money.js';
+import { boundWarehouseId } from './roles.js';
+
+// An account in a phone's copy from before accounts had kinds has no `kind`, `warehouseId` or
+// `holderId`. Every rule here reads it as the server does: as a drawer of no warehouse.
+
+/** Notes at a till; a card terminal, payment app or bank; and the owner's own money. */
+export const ACCOUNT_KINDS = ['drawer', 'cashless', 'safe'];
+
+export const kindOf = account => account.kind ?? 'drawer';
+
+const servesWarehouse = (account, warehouseId) =>
+  !account.warehouseId || account.warehouseId === warehouseId;
+
+/** Whether an employee may move an account's money and read its history. Anyone may transfer into it. */
+export const mayUseAccount = (employee, account) => {
+  if (employee.role === 'owner' || account.holderId === employee.id) return true;
+  const warehouseId = boundWarehouseId(employee);
+  return kindOf(account) !== 'safe' && (!warehouseId || servesWarehouse(account, warehouseId));
+};
+
+/** Whether change can come from an account, in a sale that this employee makes. */
+export const givesChange = (employee, account) =>
+  kindOf(account) !== 'cashless' && mayUseAccount(employee, account);
+
+/** Whether money that is handed to this employee can go into an account: not another's pocket. */
+export const takesMoneyFor = (employee, account) =>
+  mayUseAccount(employee, account) && (!account.holderId || account.holderId === employee.id);
+
+/** Whether a till that sells from a warehouse offers an account to this employee. */
+export const isTillAccount = (employee, account, warehouseId) =>
+  takesMoneyFor(employee, account) && servesWarehouse(account, warehouseId);
+
+/**
+ * By how much a settled sale's change is more than its drawer holds, in the drawer's currency, or 0.
+ * The notes that this buyer hands over count, even in a drawer whose books are below 0.
+ */
+export const changeShortfall = ({ entries, change }, balanceOf) => {
+  if (!change) return 0;
+  const inDrawer = entries.filter(({ accountId }) => accountId === change.accountId);
+  const taken = sumAmounts(inDrawer.map(({ amount }) => amount));
+  return Math.max(0, -(Math.max(0, balanceOf(change.accountId) ?? 0) + taken));
+};
