@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useCallback, useContext, useRef } from 'react';
+import { createContext, useCallback, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_BAR_HEIGHT, SHEET_MAX_WIDTH, SPACE } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
@@ -14,6 +14,10 @@ import { TopWindow } from './overlay/TopWindow.js';
 import { SheetGuardContext } from './overlay/useLeaveGuard.js';
 import { InsideFrameContext, PageFrame } from './PageFrame.js';
 
+// A sheet measures its own safe area as it opens, when it is still below the screen and far from
+// the status bar. So the top inset is that of the page, handed down to sheets within sheets.
+const TopInsetContext = createContext(null);
+
 /**
  * A full-screen charcoal sheet that slides up when it is mounted. Its body is a `PageFrame` and takes
  * that frame's props; with `dark`, the children stand on the charcoal itself.
@@ -22,6 +26,8 @@ export const FullSheet = ({ title, onClose, dark, children, ...frameProps }) => 
   const { t } = useTranslation('common');
   const { question } = useContext(OverlayStateContext);
   const guard = useRef(null);
+  const insets = useSafeAreaInsets();
+  const topInset = useContext(TopInsetContext) ?? insets.top;
 
   const setGuard = useCallback(mayLeave => {
     guard.current = mayLeave;
@@ -40,26 +46,31 @@ export const FullSheet = ({ title, onClose, dark, children, ...frameProps }) => 
     <TopWindow slides label={title} onRequestClose={close}>
       <StatusBar barStyle="light-content" />
       <OverlayLayer>
-        <SafeAreaView edges={dark ? ['top', 'bottom'] : ['top']} style={styles.sheet}>
+        <SafeAreaView
+          edges={dark ? ['bottom'] : []}
+          style={[styles.sheet, { paddingTop: topInset }]}
+        >
           <View style={styles.titleBar}>
             <AppText role="heading" size="heading" tone="white" bold style={styles.title}>
               {title}
             </AppText>
             <GlyphButton icon="close" label={t('close')} color={PALETTE.white} onPress={close} />
           </View>
-          <SheetGuardContext value={setGuard}>
-            <InsideFrameContext value={null}>
-              <BottomTabBarHeightContext value={undefined}>
-                {dark ? (
-                  children
-                ) : (
-                  <View style={styles.body}>
-                    <PageFrame {...frameProps}>{children}</PageFrame>
-                  </View>
-                )}
-              </BottomTabBarHeightContext>
-            </InsideFrameContext>
-          </SheetGuardContext>
+          <TopInsetContext value={topInset}>
+            <SheetGuardContext value={setGuard}>
+              <InsideFrameContext value={null}>
+                <BottomTabBarHeightContext value={undefined}>
+                  {dark ? (
+                    children
+                  ) : (
+                    <View style={styles.body}>
+                      <PageFrame {...frameProps}>{children}</PageFrame>
+                    </View>
+                  )}
+                </BottomTabBarHeightContext>
+              </InsideFrameContext>
+            </SheetGuardContext>
+          </TopInsetContext>
         </SafeAreaView>
       </OverlayLayer>
     </TopWindow>
