@@ -1,9 +1,9 @@
 import { DECIMALS } from './money.js';
 
 // A no-break space, so that an amount never wraps.
-const SPACE = '\u00a0';
+export const SPACE = '\u00a0';
 
-const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, SPACE);
+export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, SPACE);
 
 /** An amount with no currency sign, as an amount field shows it: `1 250 000` or `12.50`. */
 export const formatAmount = (amount, currency) => {

@@ -1,5 +1,6 @@
+import { SPACE, groupDigits } from './format.js';
 import { MAX_AMOUNT, MAX_QTY, MAX_RATE } from './limits.js';
-import { DECIMALS } from './money.js';
+import { DECIMALS, convert, isWorthLess } from './money.js';
 import { isMeasured } from './quantity.js';
 
 // Every reader here answers `{ value }`, or `{ reason }` with one of:
@@ -52,6 +53,38 @@ export const readAmount = (text, currency) =>
     max: MAX_AMOUNT,
     twoWay: currency === 'UZS' ? 'group' : 'refuse',
   });
+
+/** Hardly anything costs fewer so'm, so a smaller number that moves to a dollar field meant dollars. */
+const LEAST_LIKELY_SOM = 1000;
+
+/**
+ * Reads in the currency `to` the text that was typed in `from`. If it may still mean `from`, the
+ * answer has no value: it is `{ was: { amount, currency }, choices }`, the choices being its worth at
+ * `rate` and the same number, as far as they exist.
+ */
+export const rereadAmount = (text, from, to, rate) => {
+  const reading = readAmount(text, to);
+  const { value: amount } = readAmount(text, from);
+  if (from === to || !amount || (from === 'UZS' && amount < LEAST_LIKELY_SOM)) return reading;
+  const was = { amount, currency: from };
+  const converts = rate && isWorthLess(was, { amount: MAX_AMOUNT, currency: to }, rate);
+  const choices = [converts && convert(amount, from, to, rate), reading.value].filter(Boolean);
+  return { was, choices: [...new Set(choices)] };
+};
+
+/**
+ * An amount that is being typed, with the digits that it starts with in groups of three, and where
+ * its caret then stands. Marks and spaces that the user typed stay, for `readAmount` to judge.
+ */
+export const groupTyped = (typed, caret = typed.length) => {
+  if (typed.length > MAX_TYPED_LENGTH) return { text: typed, caret };
+  const bare = text => text.split(SPACE).join('');
+  const text = bare(typed).replace(/^[1-9]\d*/, groupDigits);
+  const charactersBefore = bare(typed.slice(0, caret)).length;
+  let position = 0;
+  while (bare(text.slice(0, position)).length < charactersBefore) position += 1;
+  return { text, caret: position };
+};
 
 /**
  * A typed quantity. On a keypad `1.250` kg is a scale's reading; in a file (`fromFile`) it may as

@@ -127,11 +127,11 @@ describe('the quantity stepper', () => {
 describe('the amount field', () => {
   const input = () => screen.getByLabelText('Price');
 
-  test("leaves typing alone, then groups the digits, and follows the page's value", () => {
+  test("groups the digits as they are typed, and follows the page's value", () => {
     const held = renderControlled(AmountField, { label: 'Price', currency: 'USD' });
     fireEvent.changeText(input(), '1250,5');
     expect(held.value).toBe(125050);
-    expect(input().props.value).toBe('1250,5');
+    expect(input().props.value).toBe('1\u00a0250,5');
 
     fireEvent(input(), 'blur');
     expect(input().props.value).toBe('1\u00a0250.50');

@@ -1,0 +1,4 @@
+/** Where the caret stands after the edit that a text input's change event reports. */
+export const caretAfter = event => event.target.selectionEnd;
+
+export const moveCaret = (input, position) => input.setSelectionRange(position, position);
