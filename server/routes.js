@@ -14,6 +14,7 @@ import { STOCK_ROUTES } from './stock/routes.js';
 import { SUPPLIER_ROUTES } from './suppliers/routes.js';
 import { TRANSFER_ROUTES } from './transfers/routes.js';
 import { WAREHOUSE_ROUTES } from './warehouses/routes.js';
+import { WRITE_ROUTES } from './writes/routes.js';
 
 /** Every route that needs a session. */
 export const SHOP_ROUTES = [
@@ -33,4 +34,5 @@ export const SHOP_ROUTES = [
   ...SUPPLIER_ROUTES,
   ...TRANSFER_ROUTES,
   ...WAREHOUSE_ROUTES,
+  ...WRITE_ROUTES,
 ];

@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import access from './access.json';
 import common from './common.json';
 import errors from './errors.json';
+import forms from './forms.json';
 import history from './history.json';
 import home from './home.json';
 import money from './money.json';
@@ -14,7 +15,20 @@ import setup from './setup.json';
 import stock from './stock.json';
 import sync from './sync.json';
 
-const TOPICS = { access, common, errors, history, home, money, reviews, sale, setup, stock, sync };
+const TOPICS = {
+  access,
+  common,
+  errors,
+  forms,
+  history,
+  home,
+  money,
+  reviews,
+  sale,
+  setup,
+  stock,
+  sync,
+};
 
 /** The app's languages, each under its own name for itself. */
 export const LANGUAGE_LABELS = { uz: 'Oʻzbekcha', ru: 'Русский', en: 'English' };

@@ -96,11 +96,11 @@ test('with no server a save says so and keeps the form; a lost answer saves once
   const { standIn, owner } = await openSetup();
   await press('Add account');
   await type('Name', 'Bank');
-  standIn.set({ loseAnswers: true });
+  standIn.set({ loseAnswers: true, offline: ({ method }) => method === 'GET' });
   await press('Save');
   expect(await screen.findByText(/No connection to the server/)).toBeOnTheScreen();
 
-  standIn.set({ loseAnswers: false });
+  standIn.set({ loseAnswers: false, offline: false });
   await press('Save');
   await waitUntilGone('New account');
   expect(await namesAt(owner, '/accounts')).toEqual(['Bank', 'Card-UZS', 'Cash-USD', 'Cash-UZS']);

@@ -37,6 +37,7 @@ export const RecordSheet = ({ type, record, onClose }) => {
       <ShopForm
         fields={values => kind.fields({ t, isNew, values })}
         initialValues={kind.initialValues(record)}
+        isEdit={!isNew}
         schema={isNew ? kind.schemas.create : kind.schemas.change}
         toBody={kind.toBody}
         onSubmit={save}

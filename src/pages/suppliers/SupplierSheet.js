@@ -28,6 +28,7 @@ export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {
           { name: 'phone', label: t('common:phone'), type: 'phone' },
         ]}
         initialValues={{ name: supplier?.name, phone: format.phone(supplier?.phone) }}
+        isEdit={Boolean(supplier)}
         schema={supplierSchema}
         onSubmit={save}
         below={below}

@@ -7,11 +7,15 @@ import { INPUT_TEXT } from '../../globalStyles/typography.js';
 import { FieldFrame } from './FieldFrame.js';
 import { underlineStyle } from './underlineStyle.js';
 
-/** An underlined input, with an optional `trailing` node. Other props go to the `TextInput`. */
+/**
+ * An underlined input, with an optional `trailing` node. `onSubmit` gets the text, which on a phone
+ * can be ahead of `value`, and `onEdit` the raw event of a change. Other props go to the `TextInput`.
+ */
 export const TextField = ({
   label,
   value,
   onChange,
+  onEdit,
   onSubmit,
   onBlur,
   required,
@@ -36,8 +40,9 @@ export const TextField = ({
           readOnly={disabled}
           {...inputProps}
           value={value ?? ''}
+          onChange={onEdit}
           onChangeText={onChange}
-          onSubmitEditing={() => onSubmit?.()}
+          onSubmitEditing={event => onSubmit?.(event?.nativeEvent?.text ?? value ?? '')}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

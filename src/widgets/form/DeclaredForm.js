@@ -12,14 +12,17 @@ const resolve = (slot, form) =>
 
 /**
  * A whole form from fields declared as data, with its button fixed below. What `onSubmit` throws is
- * shown at the field that it names, or above the button, and everything typed stays.
+ * shown at the field that it names, or above the button, and everything typed stays. `notice`
+ * gives words that must be seen before saving, so they stand by the button too.
  */
-export const DeclaredForm = ({ submitLabel, otherAction, above, below, ...options }) => {
+export const DeclaredForm = ({ submitLabel, otherAction, above, below, notice, ...options }) => {
   const { t } = useTranslation('common');
   const form = useDeclaredForm(options);
+  const noticeText = form.staleText || notice?.(form.values);
 
   const footer = (
     <>
+      {noticeText ? <NoticeBanner tone="accent" text={noticeText} /> : null}
       {form.failureText ? <NoticeBanner tone="bad" text={form.failureText} /> : null}
       <ButtonRow>
         {otherAction}

@@ -2,6 +2,9 @@ import { typeOfField } from './fieldTypes.js';
 
 const isBlank = value => value === null || value === undefined || value === '';
 
+/** Whether two values of a field differ. Every kind of blank is the same. */
+export const differs = (one, other) => (one ?? '') !== (other ?? '');
+
 /** The values as they are saved: text trimmed, phones in E.164, anything never set as null. */
 export const cleanValues = (fields, values) => {
   const cleaned = fields.map(field => {
@@ -13,21 +16,22 @@ export const cleanValues = (fields, values) => {
 
 const fieldProblem = (field, entered, cleaned, t) => {
   const value = cleaned[field.name];
-  const problemKey = typeOfField(field).problemKey?.(entered[field.name]);
-  if (problemKey) return t(problemKey);
+  const problem = typeOfField(field).problem?.(entered[field.name], t);
+  if (problem) return problem;
   if (isBlank(value)) return field.required ? t('problem.required') : undefined;
   return field.validate?.(value, cleaned);
 };
 
 /** Each field's own fault, by name. `refusals` are those of number fields that hold unreadable text. */
-export const findFieldProblems = ({ fields, values, refusals, t }) => {
-  const cleaned = cleanValues(fields, values);
-  return Object.fromEntries(
+export const findFieldProblems = ({ fields, values, cleaned, refusals, t }) =>
+  Object.fromEntries(
     fields
-      .map(field => [field.name, refusals[field.name] ?? fieldProblem(field, values, cleaned, t)])
+      .map(field => {
+        const refusal = values[field.name] === null && refusals[field.name];
+        return [field.name, refusal || fieldProblem(field, values, cleaned, t)];
+      })
       .filter(([, problem]) => problem)
   );
-};
 
 const describeIssue = ({ code, origin, minimum, maximum, inclusive, params }, t) => {
   if (params?.reason === 'required' || (origin === 'string' && minimum === 1))

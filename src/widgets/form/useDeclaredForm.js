@@ -1,17 +1,28 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirm } from '../overlay/useConfirm.js';
 import { useLeaveGuard } from '../overlay/useLeaveGuard.js';
 import { useSingleFlight } from '../useSingleFlight.js';
-import { cleanValues, findFieldProblems, findSchemaProblems } from './checkForm.js';
+import { cleanValues, differs, findFieldProblems, findSchemaProblems } from './checkForm.js';
+import { useEdit } from './useEdit.js';
 
 const isEmpty = problems => Object.keys(problems).length === 0;
-const differs = (one, other) => (one ?? '') !== (other ?? '');
 
-/** The state of a `DeclaredForm`, for a page that lays the fields and the button out itself. */
+/**
+ * The state of a `DeclaredForm`, for a page that lays the fields and the button out itself.
+ * - `isEdit`: `initialValues` are a stored record's, and only what was changed is submitted.
+ *   `completeChanges(changes, body)` adds what must go with that.
+ * - `keptValues` resume an unfinished form, and `onValues` hears of every change.
+ * - A field's `question(value, values)` gives a question to confirm before saving, if it has one.
+ */
 export const useDeclaredForm = ({
   fields: declared,
   initialValues = {},
+  keptValues,
+  onValues,
+  isEdit,
+  completeChanges,
   derive,
   schema,
   toBody = values => values,
@@ -21,51 +32,70 @@ export const useDeclaredForm = ({
   guardLeaving = true,
 }) => {
   const { t } = useTranslation('common');
-  const [values, setValues] = useState(initialValues);
+  const confirm = useConfirm();
+  const [entered, setEntered] = useState({ values: keptValues ?? initialValues, refusals: {} });
+  // A phone hands over a scanner's keys and its Enter with no render between them.
+  const latest = useRef(entered);
   const [savedValues, setSavedValues] = useState(initialValues);
-  const [refusals, setRefusals] = useState({});
   const [isChecked, setIsChecked] = useState(false);
   const [failure, setFailure] = useState(null);
   const inputs = useRef(new Map());
 
-  const fields = (typeof declared === 'function' ? declared(values) : declared).filter(Boolean);
+  const read = values => {
+    const fields = (typeof declared === 'function' ? declared(values) : declared).filter(Boolean);
+    return { fields, cleaned: cleanValues(fields, values) };
+  };
+
+  const { values } = entered;
+  const shown = read(values);
+  const edit = useEdit({ stored: isEdit && initialValues, read, toBody, completeChanges });
   const isChanged = Object.keys(values).some(name => differs(values[name], savedValues[name]));
   const whileSaving = useLeaveGuard(guardLeaving && isChanged);
   const focus = name => inputs.current.get(name)?.focus();
 
+  /** Sets a value. A function in its place is called at once with the latest one. */
   const change = (name, value, refusal) => {
-    setValues(current => {
-      const next = { ...current, [name]: value };
-      return { ...next, ...derive?.(next, name, current) };
-    });
-    setRefusals(current => ({ ...current, [name]: refusal }));
+    const { values: current, refusals } = latest.current;
+    const next = { ...current, [name]: typeof value === 'function' ? value(current[name]) : value };
+    if (next[name] === current[name] && typeof value === 'function') return;
+    latest.current = {
+      values: { ...next, ...derive?.(next, name, current) },
+      refusals: { ...refusals, [name]: refusal },
+    };
+    setEntered(latest.current);
     setFailure(null);
+    onValues?.(latest.current.values);
   };
 
-  const findProblems = () => {
-    const standing = Object.entries(refusals).filter(([name]) => values[name] === null);
-    const own = findFieldProblems({ fields, values, refusals: Object.fromEntries(standing), t });
+  const findProblems = (entry, { fields, cleaned }) => {
+    const own = findFieldProblems({ fields, ...entry, cleaned, t });
     if (!schema || !isEmpty(own)) return own;
-    return findSchemaProblems({ fields, schema, body: toBody(cleanValues(fields, values)), t });
+    return findSchemaProblems({ fields, schema, body: toBody(cleaned), t });
   };
 
   const fieldOfError = error => {
     const name = errorFields[error.code] ?? error.details?.field;
-    return fields.find(field => field.name === name)?.name;
+    return shown.fields.find(field => field.name === name)?.name;
   };
 
   const [submit, isSaving] = useSingleFlight(async () => {
-    const problems = findProblems();
+    const entry = latest.current;
+    const { fields, cleaned } = read(entry.values);
+    const problems = findProblems(entry, { fields, cleaned });
     setIsChecked(!isEmpty(problems));
     setFailure(null);
     if (!isEmpty(problems)) {
       focus(fields.find(field => problems[field.name]).name);
       return;
     }
-    const cleaned = cleanValues(fields, values);
+
+    const questions = fields.map(field => field.question?.(cleaned[field.name], cleaned));
+    for (const question of [...questions, edit.questionFor(cleaned)].filter(Boolean)) {
+      if (!(await confirm(question))) return;
+    }
     try {
-      const outcome = await whileSaving(() => onSubmit(toBody(cleaned), cleaned));
-      if (outcome !== false) setSavedValues(values);
+      const outcome = await whileSaving(() => onSubmit(edit.takeBody(cleaned), cleaned));
+      if (outcome !== false) setSavedValues(entry.values);
     } catch (error) {
       setFailure(error);
       focus(fieldOfError(error));
@@ -73,12 +103,19 @@ export const useDeclaredForm = ({
   });
 
   const failedField = failure && fieldOfError(failure);
-  const errors = {
-    ...(isChecked && findProblems()),
-    ...(failedField && { [failedField]: describeError(failure) }),
+  return {
+    fields: shown.fields,
+    values,
+    errors: {
+      ...(isChecked && findProblems(entered, shown)),
+      ...(failedField && { [failedField]: describeError(failure) }),
+    },
+    failureText: failure && !failedField ? describeError(failure) : null,
+    staleText: isSaving ? null : edit.noticeFor(shown.cleaned),
+    isSaving,
+    change,
+    submit,
+    focus,
+    register: (name, input) => void inputs.current.set(name, input),
   };
-  const failureText = failure && !failedField ? describeError(failure) : null;
-  const register = (name, input) => void inputs.current.set(name, input);
-
-  return { fields, values, errors, failureText, isSaving, change, submit, focus, register };
 };

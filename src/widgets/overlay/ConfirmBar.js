@@ -10,7 +10,7 @@ import { AppText } from '../AppText.js';
 import { ButtonRow } from '../ButtonRow.js';
 
 /** The charcoal question at the bottom of the screen. Raise it with `useConfirm`. */
-export const ConfirmBar = ({ title, text, confirmLabel, cancelLabel, answer }) => {
+export const ConfirmBar = ({ title, text, confirmLabel, cancelLabel, isNews, answer }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
 
@@ -40,11 +40,13 @@ export const ConfirmBar = ({ title, text, confirmLabel, cancelLabel, answer }) =
           {text ? <AppText tone="dim">{text}</AppText> : null}
         </ScrollView>
         <ButtonRow>
-          <ActionButton
-            variant="light"
-            label={cancelLabel ?? t('cancel')}
-            onPress={() => answer(false)}
-          />
+          {!isNews && (
+            <ActionButton
+              variant="light"
+              label={cancelLabel ?? t('cancel')}
+              onPress={() => answer(false)}
+            />
+          )}
           <ActionButton label={confirmLabel ?? t('confirm')} onPress={() => answer(true)} />
         </ButtonRow>
       </View>

@@ -2,5 +2,8 @@ import { useContext } from 'react';
 
 import { OverlayActionsContext } from './OverlayProvider.js';
 
-/** `confirm({ title, text?, confirmLabel?, cancelLabel? })` resolves true or false. */
+/**
+ * `confirm({ title, text?, confirmLabel?, cancelLabel? })` resolves true or false. With `isNews` there
+ * is nothing to decide, and so one button.
+ */
 export const useConfirm = () => useContext(OverlayActionsContext).confirm;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { uuid } from '../../domain/schemas/fields.js';
+import { EVERYONE } from '../access/permissions.js';
+import { lookup } from '../commands/defineRoute.js';
+
+const findOwnWrite = async ({ store, actor }, { clientId }) => {
+  const logged = await store.find('commands', { clientId });
+  return { answer: logged?.by === actor.id ? JSON.parse(logged.answer) : null };
+};
+
+export const WRITE_ROUTES = [
+  lookup('GET /writes', {
+    summary: 'Read the answer to a write of your own, or null if it was never saved',
+    roles: EVERYONE,
+    schema: z.object({ clientId: uuid }),
+    run: findOwnWrite,
+  }),
+];

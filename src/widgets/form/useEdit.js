@@ -1,0 +1,64 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { differs } from './checkForm.js';
+import { typeOfField } from './fieldTypes.js';
+
+const describe = (field, value) => {
+  const text = value ? typeOfField(field).show?.(value, field) : null;
+  return text ? `${field.label}: ${text}` : field.label;
+};
+
+/**
+ * What a form does with a `stored` record, which others may change while it is open. With none, the
+ * whole body is sent and nothing is said. `read(values)` gives their `{ fields, cleaned }`.
+ */
+export const useEdit = ({ stored, read, toBody, completeChanges = changes => changes }) => {
+  const { t } = useTranslation('forms');
+  const [opened] = useState(stored);
+  // A save with no answer may have arrived, so a field that is then put back must be sent too.
+  const sentNames = useRef([]);
+
+  const changesIn = cleaned => {
+    const [body, before] = [toBody(cleaned), toBody(read(opened).cleaned)];
+    const changed = Object.entries(body).filter(
+      ([name, value]) => differs(value, before[name]) || sentNames.current.includes(name)
+    );
+    return completeChanges(Object.fromEntries(changed), body);
+  };
+
+  const changedElsewhere = (cleaned, isWanted = () => true) => {
+    const { fields, cleaned: now } = read(stored);
+    const before = read(opened).cleaned;
+    return fields
+      .filter(({ name }) => differs(now[name], before[name]) && differs(now[name], cleaned[name]))
+      .filter(isWanted)
+      .map(field => describe(field, now[field.name]))
+      .filter(Boolean)
+      .join('; ');
+  };
+
+  if (!stored) return { takeBody: toBody, noticeFor: () => null, questionFor: () => null };
+  return {
+    takeBody: cleaned => {
+      const changes = changesIn(cleaned);
+      sentNames.current = Object.keys(changes);
+      return changes;
+    },
+    noticeFor: cleaned => {
+      const changes = changedElsewhere(cleaned);
+      return changes && t('edit.changedElsewhere', { changes });
+    },
+    questionFor: cleaned => {
+      const own = changesIn(cleaned);
+      const changes = changedElsewhere(cleaned, ({ name }) => name in own);
+      return (
+        changes && {
+          title: t('edit.replaceQuestion'),
+          text: t('edit.changedElsewhere', { changes }),
+          confirmLabel: t('edit.replace'),
+        }
+      );
+    },
+  };
+};
