@@ -3,6 +3,7 @@ import { endSessionsOf } from '../access/sessions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
 import { referTo } from '../records/referTo.js';
+import { checkRestoredWarehouse } from '../warehouses/warehouseKind.js';
 import { findByLogin, toEmployee } from './employees.js';
 
 /** The key of a login that no other employee on this server has. */
@@ -31,6 +32,7 @@ const toColumns = async (context, body, before) => {
   const { store, actor } = context;
   const { phone, role, warehouseId, login, passwordHash } = body;
   if (before) await checkAnOwnerStays(store, before, body);
+  await checkRestoredWarehouse(store, body, before);
   if (warehouseId && warehouseId !== before?.warehouseId) {
     await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   }

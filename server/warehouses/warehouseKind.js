@@ -1,5 +1,14 @@
+import { RuleError } from '../../domain/errors.js';
 import { inUse } from '../records/findRecord.js';
 import { holdsStock } from '../stock/stockLedger.js';
+
+/** The tables whose active records are kept to a warehouse, with the reason that each gives. */
+const DEPENDENTS = { employees: 'hasEmployees', accounts: 'hasAccounts' };
+
+const activeNamesIn = async (store, table, warehouseId) => {
+  const rows = store.from(table).where(eb => eb.and({ warehouseId, archived: 0 }));
+  return (await rows.select('name').orderBy('nameKey').execute()).map(({ name }) => name);
+};
 
 const checkArchivable = async ({ store }, { id, name, used }) => {
   if (!used) return;
@@ -11,6 +20,22 @@ const checkArchivable = async ({ store }, { id, name, used }) => {
       throw inUse(`${name} has a transfer on its way`, { reason: 'transferOnItsWay' });
     }
   }
+  for (const [table, reason] of Object.entries(DEPENDENTS)) {
+    const names = await activeNamesIn(store, table, id);
+    if (names.length > 0) {
+      throw inUse(`${name} still has ${table}: ${names.join(', ')}`, { reason, names });
+    }
+  }
+};
+
+/** Throws for a record that is being restored to a warehouse that was archived meanwhile. */
+export const checkRestoredWarehouse = async (store, { archived, warehouseId }, before) => {
+  if (!before?.archived || archived || warehouseId === null) return;
+  const id = warehouseId ?? before.warehouseId;
+  const warehouse = id && (await store.find('warehouses', { id }));
+  if (!warehouse?.archived) return;
+  const details = { type: 'warehouse', id, reason: 'warehouseArchived', names: [warehouse.name] };
+  throw new RuleError('archived', `${warehouse.name} is archived`, details);
 };
 
 export const WAREHOUSE_KIND = {

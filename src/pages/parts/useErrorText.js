@@ -25,7 +25,7 @@ const describe = ({ code, message, details }, { t, format, i18n }) => {
     return t(`serial.${known.status}`, { ...known, context, ...fallback });
   }
   if (known.reason && i18n.exists(`errors:reasons.${known.reason}`))
-    return t(`reasons.${known.reason}`);
+    return t(`reasons.${known.reason}`, { names: known.names?.join(', ') });
   if (code === 'duplicate' && known.field === 'login') return t('loginTaken');
   if (code === 'duplicate' && known.name) return t('stock:barcodeTaken', known);
   const figures = FIGURES[code]?.(known, format);
