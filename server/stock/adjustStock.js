@@ -7,20 +7,28 @@ import { addSerials, checkSerialCount, takeSerials, writeOffSerial } from '../se
 import { orderedUuid } from '../storage/orderedUuid.js';
 import { moveStock, stockOf } from './stockLedger.js';
 
+/** Writes off the lost units and records the found ones. Each side is a movement of its own. */
 const adjustSerials = async (context, product, qtyDelta, body) => {
   const { warehouseId } = body;
   const [lost, found] = [body.serialIds ?? [], body.serials ?? []];
-  if (product.serialTracked && found.length - lost.length !== qtyDelta) {
+  if (found.length - lost.length !== qtyDelta) {
     const [field, what] = qtyDelta < 0 ? ['serialIds', 'missing'] : ['serials', 'found'];
     throw invalidField(field, `name the ${Math.abs(qtyDelta)} units that were ${what}`, {
       reason: 'serialCount',
     });
   }
-  if (!product.serialTracked) checkSerialCount(product, 0, [...lost, ...found], 'serials');
-  for (const serial of await takeSerials(context, product, warehouseId, lost)) {
-    await writeOffSerial(context, serial);
-  }
+  const taken = await takeSerials(context, product, warehouseId, lost);
+  for (const serial of taken) await writeOffSerial(context, serial);
   await addSerials(context, { productId: product.id, warehouseId, batchId: null }, found);
+  return [
+    { qtyDelta: -lost.length, serials: { serialsOut: taken.map(({ codes }) => codes) } },
+    { qtyDelta: found.length, serials: { serialsIn: found.map(unit => [unit].flat()) } },
+  ];
+};
+
+const adjustUntracked = (product, qtyDelta, { serialIds, serials }) => {
+  checkSerialCount(product, 0, [...(serialIds ?? []), ...(serials ?? [])], 'serials');
+  return [{ qtyDelta }];
 };
 
 /** Sets a product's stock to what the owner counted. An archived product can still be written off. */
@@ -33,10 +41,12 @@ export const adjustStock = async (context, body) => {
 
   const id = orderedUuid();
   const qtyDelta = addQty(qty, -(await stockOf(context.store, productId, warehouseId)));
-  await adjustSerials(context, product, qtyDelta, body);
-  if (qtyDelta !== 0) {
-    const movement = { productId, warehouseId, qtyDelta, refId: id, note: reason };
-    await moveStock(context, { ...movement, type: 'adjust' });
+  const changes = product.serialTracked
+    ? await adjustSerials(context, product, qtyDelta, body)
+    : adjustUntracked(product, qtyDelta, body);
+  const movement = { productId, warehouseId, type: 'adjust', refId: id, note: reason };
+  for (const change of changes) {
+    if (change.qtyDelta !== 0) await moveStock(context, { ...movement, ...change });
   }
   return { id, productId, warehouseId, qty, qtyDelta, reason };
 };

@@ -5,7 +5,8 @@ import { MOVEMENT_TYPES, adjustmentSchema } from '../../domain/schemas/stock.js'
 import { GOODS_HANDLERS, OWNER, SELLERS, STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { adjustStock } from './adjustStock.js';
-import { listBestSellers, listMovements, listStock } from './stockLists.js';
+import { listMovements } from './listMovements.js';
+import { listBestSellers, listStock } from './stockLists.js';
 
 const stockQuery = pageSchema.extend({ productId: uuid.optional(), warehouseId: uuid.optional() });
 

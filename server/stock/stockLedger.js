@@ -42,19 +42,23 @@ const take = async (store, row) => {
 /**
  * The only way that stock changes: by a signed `qtyDelta`, with its Movement, and never below 0.
  * Movements that are given together must each be of a different product or warehouse.
+ * One with no document to name its units brings `serials: { serialsIn, serialsOut }`.
  */
 export const moveStock = async (context, ...movements) => {
   const { store } = context;
-  const rows = movements.map(({ productId, warehouseId, type, qtyDelta, refId, note }) => ({
-    id: orderedUuid(),
-    productId,
-    warehouseId,
-    type,
-    qtyDelta: toThousandths(qtyDelta),
-    refId,
-    note,
-    ...context.nextLedgerRow(),
-  }));
+  const rows = movements.map(
+    ({ productId, warehouseId, type, qtyDelta, refId, note, serials }) => ({
+      id: orderedUuid(),
+      productId,
+      warehouseId,
+      type,
+      qtyDelta: toThousandths(qtyDelta),
+      refId,
+      note,
+      ...(serials && { serials: JSON.stringify(serials) }),
+      ...context.nextLedgerRow(),
+    })
+  );
   const additions = [];
   for (const row of rows) {
     if (row.qtyDelta < 0) await take(store, row);

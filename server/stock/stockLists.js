@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 
 import { fromThousandths } from '../../domain/quantity.js';
-import { toInstant } from '../storage/columns.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 
@@ -44,55 +43,6 @@ export const listStock = ({ store }, query) =>
       positionOf: row => [row.nameKey, row.productId, row.warehouseId],
       toRecord: toStockRow,
     }
-  );
-
-const toMovement = row => ({
-  id: row.id,
-  productId: row.productId,
-  productName: row.productName,
-  unit: row.unit,
-  warehouseId: row.warehouseId,
-  warehouseName: row.warehouseName,
-  type: row.type,
-  qtyDelta: fromThousandths(row.qtyDelta),
-  refId: row.refId,
-  note: row.note,
-  at: toInstant(row.at),
-  by: row.by,
-  byName: row.byName,
-});
-
-// Not a join: with one, SQLite reads all of a product's movements before it takes a page of them.
-const lookUp = (store, table, column, idColumn) =>
-  store.from(table).select(column).whereRef(`${table}.id`, '=', `movements.${idColumn}`);
-
-/** Conditions that keep the same movements, but let an index find them. */
-const indexHints =
-  (store, { productId, warehouseId, type }) =>
-  rows => {
-    // The indexes on type leave sales out, and serve only a query that says so too.
-    if (type && type !== 'sale') return rows.where('type', '<>', sql.lit('sale'));
-    // A product's index has a run for each warehouse. Once they are named, only their ends are read.
-    return productId && !warehouseId
-      ? rows.where('warehouseId', 'in', store.from('warehouses').select('id'))
-      : rows;
-  };
-
-export const listMovements = ({ store }, { productId, warehouseId, type, ...page }) =>
-  readPage(
-    store
-      .from('movements')
-      .selectAll()
-      .select([
-        lookUp(store, 'products', 'name', 'productId').as('productName'),
-        lookUp(store, 'products', 'unit', 'productId').as('unit'),
-        lookUp(store, 'warehouses', 'name', 'warehouseId').as('warehouseName'),
-        lookUp(store, 'employees', 'name', 'by').as('byName'),
-      ])
-      .$call(whereGiven({ productId, warehouseId, type }))
-      .$call(indexHints(store, { productId, warehouseId, type })),
-    page,
-    { order: ['seq', 'n'], direction: 'desc', toRecord: toMovement }
   );
 
 /** The products on most sale lines among the latest movements. */

@@ -1,0 +1,25 @@
+import { tableOf } from '../records/findRecord.js';
+import { storedRecord } from '../storage/columns.js';
+
+// Some tens of milliseconds of parsing, so that no page of movements holds up a till.
+const MOST_CHARACTERS = 2_000_000;
+
+/** Reads the receipts, sales and transfers behind one page of movements, each once. */
+export const createDocumentReader = store => {
+  const records = new Map();
+  let characters = 0;
+
+  return {
+    /** The record of a type with this id, or null. */
+    read: async (type, id) => {
+      if (!records.has(id)) {
+        const row = await store.find(tableOf(type), { id });
+        characters += row?.record.length ?? 0;
+        records.set(id, row ? storedRecord(row) : null);
+      }
+      return records.get(id);
+    },
+    /** Whether the page has read enough, and should leave this document to the next. */
+    isSpent: id => characters > MOST_CHARACTERS && !records.has(id),
+  };
+};

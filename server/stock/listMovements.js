@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+
+import { fromThousandths } from '../../domain/quantity.js';
+import { toInstant } from '../storage/columns.js';
+import { encodeCursor, readPage } from '../storage/paging.js';
+import { whereGiven } from '../storage/store.js';
+import { createDocumentReader } from './documentReader.js';
+import { explainMovement } from './explainMovement.js';
+
+const toMovement = row => ({
+  id: row.id,
+  productId: row.productId,
+  productName: row.productName,
+  unit: row.unit,
+  warehouseId: row.warehouseId,
+  warehouseName: row.warehouseName,
+  type: row.type,
+  qtyDelta: fromThousandths(row.qtyDelta),
+  refId: row.refId,
+  note: row.note,
+  at: toInstant(row.at),
+  by: row.by,
+  byName: row.byName,
+});
+
+// Not a join: with one, SQLite reads all of a product's movements before it takes a page of them.
+const lookUp = (store, table, column, idColumn) =>
+  store.from(table).select(column).whereRef(`${table}.id`, '=', `movements.${idColumn}`);
+
+/** Conditions that keep the same movements, but let an index find them. */
+const indexHints =
+  (store, { productId, warehouseId, type }) =>
+  rows => {
+    // The indexes on type leave sales out, and serve only a query that says so too.
+    if (type && type !== 'sale') return rows.where('type', '<>', sql.lit('sale'));
+    // A product's index has a run for each warehouse. Once they are named, only their ends are read.
+    return productId && !warehouseId
+      ? rows.where('warehouseId', 'in', store.from('warehouses').select('id'))
+      : rows;
+  };
+
+const readRows = (store, { productId, warehouseId, type, ...page }) =>
+  readPage(
+    store
+      .from('movements')
+      .selectAll()
+      .select([
+        lookUp(store, 'products', 'name', 'productId').as('productName'),
+        lookUp(store, 'products', 'unit', 'productId').as('unit'),
+        lookUp(store, 'products', 'serialTracked', 'productId').as('serialTracked'),
+        lookUp(store, 'warehouses', 'name', 'warehouseId').as('warehouseName'),
+        lookUp(store, 'employees', 'name', 'by').as('byName'),
+      ])
+      .$call(whereGiven({ productId, warehouseId, type }))
+      .$call(indexHints(store, { productId, warehouseId, type })),
+    page,
+    { order: ['seq', 'n'], direction: 'desc', toRecord: row => row }
+  );
+
+/** A page of movements, each with what it was. It ends early when their documents are large. */
+export const listMovements = async ({ store }, query) => {
+  const { items: rows, next } = await readRows(store, query);
+  const documents = createDocumentReader(store);
+  const items = [];
+  for (const row of rows) {
+    if (documents.isSpent(row.refId)) {
+      const { seq, n } = rows[items.length - 1];
+      return { items, next: encodeCursor([seq, n]) };
+    }
+    items.push({ ...toMovement(row), ...(await explainMovement(store, documents, row)) });
+  }
+  return { items, next };
+};
