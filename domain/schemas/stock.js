@@ -21,12 +21,10 @@ const MAX_SERIALS_IN_LINE = 2000;
 const MAX_CODES_OF_SERIAL = 4;
 export const MAX_MARKUP_PCT = 100_000;
 
+const codes = listOf(code, 1, MAX_CODES_OF_SERIAL);
+
 /** New units: each is its code, or its several codes (two IMEIs). */
-const serials = listOf(
-  z.union([code, listOf(code, 1, MAX_CODES_OF_SERIAL)]),
-  0,
-  MAX_SERIALS_IN_LINE
-).nullish();
+const serials = listOf(z.union([code, codes]), 0, MAX_SERIALS_IN_LINE).nullish();
 
 const serialIds = listOf(uuid, 0, MAX_SERIALS_IN_LINE).nullish();
 
@@ -81,5 +79,8 @@ export const adjustmentSchema = z.object({
   serialIds,
   serials,
 });
+
+/** All the codes that a unit should have. */
+export const codeCorrectionSchema = z.object({ codes, note });
 
 export const reservationSchema = z.object({ cartId: code.nullish() });

@@ -1,6 +1,7 @@
 import { serialKey } from '../../domain/codes.js';
 import { numberIn } from '../records/numberIn.js';
 import { findSerialId, toSerial } from '../serials/serials.js';
+import { storedRecord } from '../storage/columns.js';
 import { precompiled } from '../storage/store.js';
 
 const addKey = precompiled((db, $) =>
@@ -17,6 +18,16 @@ export const indexSale = async (store, { number, reference, lines }) => {
   const codes = lines.map(line => line.serialCode).filter(Boolean);
   for (const key of [referenceKey(reference), ...codes.map(serialKey)]) {
     await store.run(addKey, { key, number });
+  }
+};
+
+/** Makes a unit's sales findable by its new first code. The one on their receipts still finds them. */
+export const reindexSalesOfUnit = async (store, { id, code }, newCode) => {
+  const numbers = store.from('saleKeys').select('number').where('key', '=', serialKey(code));
+  const rows = await store.from('sales').select('record').where('number', 'in', numbers).execute();
+  for (const { number, lines } of rows.map(storedRecord)) {
+    if (!lines.some(line => line.serialId === id)) continue;
+    await store.run(addKey, { key: serialKey(newCode), number });
   }
 };
 

@@ -37,15 +37,20 @@ export const checkSerialCount = (product, qty, units, field) => {
   throw invalidField(field, message, { productId: product.id, reason: 'serialCount' });
 };
 
-const claimCodes = async (store, serialId, productId, codes) => {
+/** Makes each code find its unit. Throws, naming `field`, for one that is empty or taken. */
+export const claimCodes = async (store, { serialId, productId, codes }, field) => {
   for (const code of codes) {
     const key = serialKey(code);
-    if (!key) throw invalidField('serials', 'has a code with nothing to read');
+    if (!key) throw invalidField(field, 'has a code with nothing to read');
     if (await store.find('serialCodes', { key })) {
-      throw duplicate('serials', `Serial ${code} is already recorded`, { productId, code });
+      throw duplicate(field, `Serial ${code} is already recorded`, { productId, code });
     }
     await store.insert('serialCodes', { key, serialId });
   }
+};
+
+export const freeCodes = async (store, codes) => {
+  for (const code of codes) await store.remove('serialCodes', { key: serialKey(code) });
 };
 
 /** Records new units, each given as its code or codes, and gives their ids. */
@@ -54,7 +59,7 @@ export const addSerials = async (context, { productId, warehouseId, batchId }, u
   for (const unit of units) {
     const id = orderedUuid();
     const codes = [unit].flat();
-    await claimCodes(context.store, id, productId, codes);
+    await claimCodes(context.store, { serialId: id, productId, codes }, 'serials');
     const place = { productId, warehouseId, batchId, status: 'in_stock', removed: 0 };
     await context.store.insert('serials', { id, codes: JSON.stringify(codes), ...place });
     context.touch('serial', id);
@@ -71,7 +76,7 @@ export const setSerial = (context, id, columns) => {
 
 /** Leaves a tombstone of a unit that is lost, and frees its codes in case it turns up. */
 export const writeOffSerial = async (context, { id, codes }) => {
-  for (const code of codes) await context.store.remove('serialCodes', { key: serialKey(code) });
+  await freeCodes(context.store, codes);
   await setSerial(context, id, { removed: 1 });
 };
 

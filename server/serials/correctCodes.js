@@ -1,0 +1,24 @@
+import { findRow } from '../records/findRecord.js';
+import { reindexSalesOfUnit } from '../sales/saleKeys.js';
+import { moveStock } from '../stock/stockLedger.js';
+import { claimCodes, freeCodes, toSerial } from './serials.js';
+
+/** Replaces a unit's codes, whatever its status. A movement of 0 keeps the old ones in sight. */
+export const correctCodes = async (context, { codes, note }) => {
+  const { store, id, now } = context;
+  const before = toSerial(await findRow(store, 'serial', id), now);
+  const stored = JSON.stringify(codes);
+  if (stored === JSON.stringify(before.codes)) return before;
+
+  const { productId, warehouseId } = before;
+  await freeCodes(store, before.codes);
+  await claimCodes(store, { serialId: id, productId, codes }, 'codes');
+  await store.update('serials', { id }, { codes: stored });
+  context.touch('serial', id);
+  await reindexSalesOfUnit(store, before, codes[0]);
+
+  const serials = { serialsOut: [before.codes], serialsIn: [codes] };
+  const movement = { productId, warehouseId, refId: id, note, serials };
+  await moveStock(context, { ...movement, type: 'adjust', qtyDelta: 0 });
+  return { ...before, code: codes[0], codes };
+};
