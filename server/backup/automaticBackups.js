@@ -1,60 +1,80 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
-import { businessDay } from '../../domain/businessDay.js';
-import { hasCompany } from '../companies/companies.js';
-import { DATABASE_FILE } from '../storage/openDatabase.js';
-import { copyDatabase } from './copyDatabase.js';
+import { existsSync, rmSync, statSync } from 'node:fs';
+import { businessDay, dayStart } from '../../domain/businessDay.js';
+import { findFault } from '../check/findFault.js';
+import { sizeOf } from '../storage/diskRoom.js';
+import { databaseFileIn } from '../storage/openDatabase.js';
+import { lastChangeIn } from './backupFile.js';
+import { fileStamp, openBackupFolder } from './backupFolder.js';
+import { copySize, spareRoom } from './backupRoom.js';
+import { clearUnfinishedCopies } from './copyDatabase.js';
+import { saveBackup } from './saveBackup.js';
 
-const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.sqlite$/;
-const LOOK_EVERY_MS = 10 * 60 * 1000;
+/** The newest of `backups` that `restore` would accept now. */
+const lastGoodOf = backups => backups.find(({ file }) => !findFault(file));
 
-/** The folder that a data folder's automatic backups go to. */
-export const backupFolder = ({ dataDir, backupDir }) =>
-  resolve(backupDir ?? join(dataDir, 'backups'));
+// A backup from the future means that a clock was wrong, and it may be the newest of all.
+const backupsUpTo = (folder, now) => folder.list().filter(({ day }) => day <= businessDay(now));
 
-/** An instant as part of a file's name. */
-export const fileStamp = now => new Date(now).toISOString().replace(/[-:]/g, '');
+/**
+ * Removes the oldest backups, but never the last good one, until sales have their room and `bytes`
+ * more. For those bytes it removes nothing unless that makes them fit.
+ */
+export const makeRoom = async (dataDir, folder, now, bytes = 0) => {
+  await clearUnfinishedCopies(folder.path);
+  const spare = spareRoom(dataDir, folder.path);
+  if (spare >= bytes) return;
+  const backups = backupsUpTo(folder, now);
+  if (backups.length < 2) return;
+  const lastGood = lastGoodOf(backups) ?? backups[0];
+  const removable = backups.filter(backup => backup !== lastGood).map(({ file }) => file);
+  const most = removable.reduce((sum, file) => sum + sizeOf(file), spare);
+  // Counted, as some file systems report freed room late.
+  let missing = (most >= bytes ? bytes : 0) - spare;
+  while (missing > 0 && removable.length > 0) {
+    const oldest = removable.pop();
+    missing -= sizeOf(oldest);
+    rmSync(oldest, { force: true });
+  }
+};
 
-const backUpAs = async (place, name) => {
-  await mkdir(backupFolder(place), { recursive: true });
-  const file = join(backupFolder(place), name);
-  await copyDatabase(join(place.dataDir, DATABASE_FILE), file);
+const saveUnlessGood = async (dataDir, folder, file, now) => {
+  if (existsSync(file) && !findFault(file)) return false;
+  await makeRoom(dataDir, folder, now, copySize(dataDir));
+  await saveBackup(dataDir, file);
+  return true;
+};
+
+/** Keeps the database as it is before its tables change. Resolves with the copy's file. */
+export const backUpBeforeMigration = async (place, { from }) => {
+  const folder = openBackupFolder(place);
+  // Named for the shop's last change, so that a retry of an interrupted update finds its copy.
+  const stamp = fileStamp(lastChangeIn(databaseFileIn(place.dataDir)));
+  const file = folder.fileNamed(`before-update-v${from}-${stamp}`);
+  await saveUnlessGood(place.dataDir, folder, file, Date.now());
   return file;
 };
 
-/** Keeps the database as it is before its tables change. Such copies are never rotated away. */
-export const backUpBeforeMigration = (place, { from }) =>
-  backUpAs(place, `before-update-v${from}-${fileStamp(Date.now())}.sqlite`);
+const recordOf = ({ mountPoint }, { file, day }) => ({
+  at: Math.max(Math.round(statSync(file).mtimeMs), dayStart(day)),
+  file,
+  mountPoint,
+});
 
-/** Takes the business day's backup unless it exists, and only then drops those beyond `keep`. */
-const takeDailyBackup = async (place, keep, now) => {
-  const folder = backupFolder(place);
-  const today = `daily-${businessDay(now)}.sqlite`;
-  if (existsSync(join(folder, today))) return;
-  await backUpAs(place, today);
-  const others = (await readdir(folder)).filter(name => DAILY_NAME.test(name) && name !== today);
-  const expired = others
-    .sort()
-    .reverse()
-    .slice(keep - 1);
-  await Promise.all(expired.map(name => rm(join(folder, name))));
+/** The newest good backup that is already in a folder, as the status file records one. */
+export const findLastGood = (folder, now) => {
+  const lastGood = lastGoodOf(backupsUpTo(folder, now));
+  return lastGood && recordOf(folder, lastGood);
 };
 
-/** Backs up now and on each new day; a failure is tried again. Returns the function that stops. */
-export const keepDailyBackups = (database, { place, keep, onFailure }) => {
-  // Copies of an empty server, started after the data was lost, would push out the real ones.
-  const backUpIfUsed = async () => {
-    if (await hasCompany(database.committed)) await takeDailyBackup(place, keep, Date.now());
-  };
-  let inHand = Promise.resolve();
-  const look = () => {
-    inHand = inHand.then(backUpIfUsed).catch(onFailure);
-  };
-  const timer = setInterval(look, LOOK_EVERY_MS);
-  look();
-  return () => {
-    clearInterval(timer);
-    return inHand;
-  };
+/**
+ * Takes the business day's backup unless a good one exists, and only then drops the daily ones
+ * beyond `keep`. Resolves with its record for the status file.
+ */
+export const takeDailyBackup = async (dataDir, folder, keep, now) => {
+  const day = businessDay(now);
+  const file = folder.fileNamed(`daily-${day}`);
+  const isNew = await saveUnlessGood(dataDir, folder, file, now);
+  const others = folder.list().filter(backup => backup.isDaily && backup.file !== file);
+  for (const expired of others.slice(keep - 1)) rmSync(expired.file, { force: true });
+  return { ...recordOf(folder, { file, day }), ...(isNew && { at: now }) };
 };

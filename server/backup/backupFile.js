@@ -1,35 +1,39 @@
 import { statSync } from 'node:fs';
-import Sqlite from 'better-sqlite3';
 import { businessDay, businessTime } from '../../domain/businessDay.js';
 import { RuleError } from '../../domain/errors.js';
-import { SCHEMA_VERSION } from '../storage/migrate.js';
+import { findFault, readingFile } from '../check/findFault.js';
 
-const NOT_A_BACKUP = /^SQLITE_(CORRUPT|NOTADB|ERROR)/;
+const NOT_A_BACKUP = 'is damaged, or is not a Store Warehouse backup';
 
-/** The time of a database's last recorded change, in words. */
-export const describeLastChange = file => {
-  const database = new Sqlite(file, { readonly: true });
-  try {
-    const at = database.prepare('SELECT max("loggedAt") FROM commands').pluck().get();
-    return at ? `${businessDay(at)} ${businessTime(at)} (Tashkent time)` : 'the empty shop';
-  } finally {
-    database.close();
-  }
+const REFUSALS = {
+  blank: NOT_A_BACKUP,
+  damaged: NOT_A_BACKUP,
+  noCompany: 'is empty: it has no company',
+  newer: 'comes from a newer version: update this program',
 };
 
-/** Throws unless the file is a whole database of ours, of a version that this one can open. */
+const readValue = (file, query) =>
+  readingFile(file, database => database.prepare(query).pluck().get());
+
+/** The instant of a shop's last recorded change. */
+export const lastChangeIn = file =>
+  readValue(
+    file,
+    `SELECT max((SELECT "loggedAt" FROM commands WHERE tenant = companies.tenant
+      ORDER BY seq DESC LIMIT 1)) FROM companies`
+  );
+
+/** The time of a shop's last recorded change, in words. */
+export const describeLastChange = file => {
+  const at = lastChangeIn(file);
+  return `${businessDay(at)} ${businessTime(at)} (Tashkent time)`;
+};
+
+/** The id of a database's first company, which tells one shop's files from another's. */
+export const shopIdIn = file => readValue(file, 'SELECT id FROM companies ORDER BY tenant');
+
+/** Throws unless the file is a whole shop, of a version that this one can open. */
 export const checkBackup = file => {
-  const refusal = cause => new RuleError('invalid', `${file} ${cause}. Nothing was changed.`);
-  const damaged = refusal('is damaged, or is not a Store Warehouse backup');
-  if (!statSync(file).isFile()) throw refusal('is not a file');
-  const database = new Sqlite(file, { readonly: true });
-  try {
-    const version = database.prepare('SELECT version FROM "schemaVersion"').pluck().get();
-    if (version > SCHEMA_VERSION) throw refusal('comes from a newer version: update this program');
-    if (!version || database.pragma('integrity_check(1)', { simple: true }) !== 'ok') throw damaged;
-  } catch (error) {
-    throw NOT_A_BACKUP.test(error.code) ? damaged : error;
-  } finally {
-    database.close();
-  }
+  const cause = statSync(file).isFile() ? REFUSALS[findFault(file)] : 'is not a file';
+  if (cause) throw new RuleError('invalid', `${file} ${cause}. Nothing was changed.`);
 };

@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DATABASE_FILE } from '../storage/openDatabase.js';
-import { backupFolder, fileStamp } from './automaticBackups.js';
-import { copyDatabase } from './copyDatabase.js';
+import { statusFileOf } from '../status/statusFile.js';
+import { databaseFileIn } from '../storage/openDatabase.js';
+import { backupFolder, fileStamp } from './backupFolder.js';
+import { clearUnfinishedCopies, copyDatabase } from './copyDatabase.js';
 
 // Moved and not copied, since it may be too damaged to read. Its newest writes may be in its log.
 const setAside = async (live, dataDir) => {
@@ -20,12 +21,14 @@ const setAside = async (live, dataDir) => {
  * Resolves with where the replaced database now is, or null if there was none.
  */
 export const restoreDatabase = async (file, dataDir) => {
-  const live = join(dataDir, DATABASE_FILE);
+  const live = databaseFileIn(dataDir);
   const incoming = `${live}.incoming`;
+  await clearUnfinishedCopies(dataDir);
   await copyDatabase(file, incoming);
   const kept = existsSync(live) ? await setAside(live, dataDir) : null;
   // A log left by another database would be replayed into this one.
   await Promise.all(['-wal', '-shm'].map(suffix => rm(`${live}${suffix}`, { force: true })));
   await rename(incoming, live);
+  statusFileOf(dataDir).update({ isDamaged: false });
   return kept;
 };

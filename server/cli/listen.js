@@ -61,10 +61,16 @@ const addressLines = ({ address, port }, https) => {
 
 /**
  * Serves until SIGTERM or SIGINT, then answers the requests in hand. Once the port is held,
- * `onListening` runs, and the lines that it resolves with are printed under the address.
+ * `onListening` runs, and the lines that it resolves with are printed under the address. `onError`
+ * hears of each error that a request meets.
  */
-export const listenUntilStopped = async (database, { host, port, server }, onListening) => {
+export const listenUntilStopped = async (
+  database,
+  { host, port, server, onError },
+  onListening
+) => {
   const app = await buildServer({ database, ...server });
+  if (onError) app.addHook('onError', async (_request, _reply, error) => onError(error));
   const stopped = whenToldToStop();
   try {
     await app.listen({ host, port });

@@ -8,11 +8,13 @@ import { createWriteQueue } from './writeQueue.js';
 /** The embedded database's file, in the data folder. */
 export const DATABASE_FILE = 'shop.sqlite';
 
+export const databaseFileIn = dataDir => join(dataDir, DATABASE_FILE);
+
 const connect = async ({ dataDir, databaseUrl, memory }) => {
   if (memory) return connectSqliteMemory(memory === true ? undefined : memory);
   // Loaded only when it is used, as most shops would hold the driver in memory for nothing.
   if (databaseUrl) return (await import('./postgres.js')).connectPostgres(databaseUrl);
-  return connectSqliteFile(join(dataDir, DATABASE_FILE));
+  return connectSqliteFile(databaseFileIn(dataDir));
 };
 
 /**

@@ -1,11 +1,11 @@
 import { existsSync, realpathSync, statSync } from 'node:fs';
-import { join } from 'node:path';
 import { RuleError } from '../../../domain/errors.js';
 import { checkBackup, describeLastChange } from '../../backup/backupFile.js';
-import { copyDatabase } from '../../backup/copyDatabase.js';
 import { takeFolder } from '../../backup/folderLock.js';
 import { restoreDatabase } from '../../backup/restoreDatabase.js';
-import { DATABASE_FILE } from '../../storage/openDatabase.js';
+import { saveBackup } from '../../backup/saveBackup.js';
+import { statusFileOf } from '../../status/statusFile.js';
+import { databaseFileIn } from '../../storage/openDatabase.js';
 import { askToConfirm } from '../prompts.js';
 import { existingDatabaseFile, prepareFolder } from '../withDatabase.js';
 
@@ -27,11 +27,12 @@ const checkTarget = (file, live, force) => {
   }
 };
 
-/** `backup`: one consistent file, whether or not a server is serving. */
+/** `backup`: one verified file, whether or not a server is serving. */
 export const backUp = async ({ storage, file, force }) => {
-  const live = existingDatabaseFile(embeddedFolder(storage, 'pg_dump'));
-  checkTarget(file, live, force);
-  await copyDatabase(live, file);
+  const dataDir = embeddedFolder(storage, 'pg_dump');
+  checkTarget(file, existingDatabaseFile(dataDir), force);
+  await saveBackup(dataDir, file);
+  statusFileOf(dataDir).update({ manualAt: Date.now() });
   console.log(`Saved ${file}, which goes up to ${describeLastChange(file)}.`);
 };
 
@@ -44,7 +45,7 @@ export const restore = async ({ storage, file, force }) => {
   try {
     console.log(`This backup goes back to ${describeLastChange(file)}.`);
     const occupied = `${dataDir} already holds a shop.`;
-    const isFree = force || !existsSync(join(dataDir, DATABASE_FILE));
+    const isFree = force || !existsSync(databaseFileIn(dataDir));
     if (!isFree && !(await askToConfirm(`${occupied} Replace it?`))) {
       throw new RuleError('in_use', `${occupied} Nothing was changed. Add --force to replace it.`);
     }
