@@ -15,9 +15,10 @@ const STATUS_BY_CODE = {
 };
 const RULE_STATUS = 409;
 
-// SQLite's disk and lock errors; PostgreSQL's classes for connections, resources, shutdown and I/O.
+// SQLite's disk and lock errors; PostgreSQL's classes for connections, resources, shutdown and I/O,
+// and its two timeouts.
 const STORAGE_FAILURE =
-  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)|(08|53|57|58)\w{3}$|E(CONN|PIPE|TIMEDOUT))/;
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)|(08|53|57|58)\w{3}$|25P03|55P03|E(CONN|PIPE|TIMEDOUT))/;
 
 // The pg driver gives a lost connection no code.
 const LOST_CONNECTION = /^Connection terminated|connection error|when trying to connect/;

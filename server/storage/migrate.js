@@ -31,13 +31,12 @@ const readVersion = async (db, dialect) => {
 };
 
 /** Runs the missing migrations in one transaction. A newer database is refused before any write. */
-export const bringUpToDate = async ({ db, dialect, configure, lock }, beforeMigrate) => {
+export const bringUpToDate = async ({ db, dialect, configure, migrate }, beforeMigrate) => {
   const from = await readVersion(db, dialect);
   configure();
   if (from === SCHEMA_VERSION) return;
   if (from > 0) await beforeMigrate?.({ from, to: SCHEMA_VERSION });
-  await db.transaction().execute(async transaction => {
-    await lock(transaction, null);
+  await migrate(async transaction => {
     // Read again, as another process may have migrated while this one waited for the lock.
     for (const migration of MIGRATIONS.slice(await readVersion(transaction, dialect))) {
       await migration(transaction, dialect);

@@ -23,7 +23,7 @@ const connect = async ({ dataDir, databaseUrl, memory }) => {
  */
 export const openDatabase = async ({ beforeMigrate, ...place }) => {
   const connection = await connect(place);
-  const { db, dialect, sqlite, lock, executorOf } = connection;
+  const { db, dialect, sqlite, write, executorOf } = connection;
   try {
     await bringUpToDate(connection, beforeMigrate);
   } catch (error) {
@@ -34,10 +34,7 @@ export const openDatabase = async ({ beforeMigrate, ...place }) => {
   const storeOn = (on, tenant) => new TenantStore(on, dialect, tenant, executorOf(on));
 
   const queue = createWriteQueue((tenant, work) =>
-    db.transaction().execute(async transaction => {
-      await lock(transaction, tenant);
-      return work(storeOn(transaction, tenant));
-    })
+    write(tenant, transaction => work(storeOn(transaction, tenant)))
   );
 
   return {

@@ -1,36 +1,57 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 
 import { executorOf } from './store.js';
 import { withStatementCache } from './sqliteStatements.js';
 
 const WAIT_FOR_OTHER_PROCESS_MS = 30_000;
+const RETRY_LOCK_MS = 4;
 const PAGE_BYTES = 2048;
 const CHECKPOINT_BYTES = 32 * 1024 * 1024;
 const CACHE_KIB = 4096;
 
-const BEGIN_READING = CompiledQuery.raw('begin');
-const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
-
 class ShopDriver extends SqliteDriver {
-  constructor(config) {
+  constructor(config, sqlite) {
     super(config);
-    this.database = config.database;
+    this.sqlite = sqlite;
   }
 
-  /** Takes the write lock at the start, as a later upgrade fails at once if another process wrote. */
+  /**
+   * Takes the write lock at the start, as a later upgrade fails at once if another process wrote.
+   * It does not wait for the lock: SQLite would do that asleep, with every request of the server.
+   */
   async beginTransaction(connection, { accessMode }) {
-    await connection.executeQuery(accessMode === 'read only' ? BEGIN_READING : BEGIN_WRITING);
+    if (accessMode === 'read only') return super.beginTransaction(connection);
+    this.sqlite.exec('pragma busy_timeout = 0');
+    try {
+      return this.sqlite.exec('begin immediate');
+    } finally {
+      this.sqlite.exec(`pragma busy_timeout = ${WAIT_FOR_OTHER_PROCESS_MS}`);
+    }
   }
 
   /** SQLite may have rolled back by itself, as after a full disk. */
   async rollbackTransaction(connection) {
-    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
   }
 }
+
+/** Runs a write transaction once no other process has one. Reads go on in the meantime. */
+const writeWhenFree = async (db, work) => {
+  const deadline = performance.now() + WAIT_FOR_OTHER_PROCESS_MS;
+  for (;;) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (!/^SQLITE_BUSY/.test(error.code) || performance.now() > deadline) throw error;
+    }
+    await setTimeout(RETRY_LOCK_MS);
+  }
+};
 
 // Kysely's way to the driver costs more than a small statement does, so it is taken only to wait.
 const executorFor = database => db => {
@@ -54,12 +75,13 @@ const executorFor = database => db => {
 const connect = sqlite => {
   const config = { database: withStatementCache(sqlite) };
   const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ShopDriver(config),
+    createDriver: () => new ShopDriver(config, sqlite),
   });
+  const db = new Kysely({ dialect });
   return {
     dialect: 'sqlite',
     sqlite,
-    db: new Kysely({ dialect }),
+    db,
     executorOf: executorFor(config.database),
     configure: () => {
       // A sale changes a little of some thirty pages, and each goes to the WAL whole.
@@ -71,8 +93,9 @@ const connect = sqlite => {
       sqlite.pragma('synchronous = FULL');
       sqlite.pragma('temp_store = MEMORY');
     },
-    // A write transaction already has the whole file to itself.
-    lock: async () => {},
+    // A write transaction has the whole file to itself, so a company needs no lock of its own.
+    write: (tenant, work) => writeWhenFree(db, work),
+    migrate: work => writeWhenFree(db, work),
   };
 };
 
