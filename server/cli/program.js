@@ -46,11 +46,12 @@ const subcommands = webRoot => [
   },
   {
     usage: 'import-products <file>',
-    summary: 'add the products in a CSV or XLSX file, all or none',
+    summary: 'add the products in a CSV or XLSX file that the shop does not have yet',
     options: [
       required('--login <login>', "an owner's login"),
       new Option('--warehouse <name>', 'where the opening stock is'),
-      new Option('--dry-run', 'show how each row is read, and change nothing'),
+      new Option('--dry-run', 'show how the rows are read, and change nothing'),
+      new Option('--list-all', 'print every row and note, not only the first 50'),
       new Option('--encoding <name>', 'of a CSV file').argParser(knownEncoding).default('utf-8'),
       new Option('--sheet <name>', 'of a workbook that has several catalogues'),
       new Option('--decimal-mark <mark>', 'settles numbers such as 1,250').choices([',', '.']),

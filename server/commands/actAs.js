@@ -24,7 +24,7 @@ const insideTransaction = store => ({
 
 /**
  * Calls routes as an employee, with no HTTP: `call('POST /sales/:id/void', body, id)`. The calls
- * that `atomically(call => ...)` makes, one after another, are one transaction.
+ * that `atomically((call, store) => ...)` makes, one after another, are one transaction.
  */
 export const actAs = async (given, login) => {
   const services = withDefaults(given);
@@ -37,7 +37,7 @@ export const actAs = async (given, login) => {
     call: callerFor(services, actor),
     atomically: work =>
       services.database.write(actor.tenant, store =>
-        work(callerFor({ ...services, database: insideTransaction(store) }, actor))
+        work(callerFor({ ...services, database: insideTransaction(store) }, actor), store)
       ),
   };
 };

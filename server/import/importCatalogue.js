@@ -1,7 +1,17 @@
+import { setTimeout } from 'node:timers/promises';
 import { RuleError } from '../../domain/errors.js';
 import { MAX_IMPORTED_AT_ONCE } from '../../domain/schemas/catalogue.js';
 import { MAX_PAGE_SIZE } from '../../domain/schemas/fields.js';
-import { identityOf, nameIdentity, refusalOfRows } from './readCatalogue.js';
+import { warehouseSchema } from '../../domain/schemas/setup.js';
+import { parseInput } from '../commands/parseInput.js';
+import { matchAgain, matchEntries } from './matchEntries.js';
+import { nameIdentity } from './readCatalogue.js';
+
+const BARCODES_AT_ONCE = 50;
+const PAUSE_MS = 20;
+
+// SQLite gives its lock to whoever asks first, and a server that waits asks only every few ms.
+const letTillsSell = () => setTimeout(PAUSE_MS);
 
 const listAll = async (call, route, filters) => {
   const items = [];
@@ -14,11 +24,11 @@ const listAll = async (call, route, filters) => {
   return items;
 };
 
-// A company's first warehouse is made on the way, so a new shop can import before anything else.
+/** The warehouse for opening stock. It has no `id` if it is the company's first, yet to be made. */
 const findWarehouse = async (call, name) => {
   const warehouses = (await listAll(call, 'GET /warehouses')).filter(each => each.active);
   if (warehouses.length === 0) {
-    if (name) return call('POST /warehouses', { name });
+    if (name) return parseInput(warehouseSchema, { name });
     throw new RuleError('invalid', 'Opening stock needs a warehouse. Name one with --warehouse.');
   }
   const matches = warehouses.filter(each => !name || nameIdentity(each) === nameIdentity({ name }));
@@ -28,80 +38,74 @@ const findWarehouse = async (call, name) => {
   throw new RuleError('invalid', `${cause}. Give --warehouse one of: ${names}.`);
 };
 
-/** Gives each entry the `existing` product that it is, if the shop has one. */
-const matchEntries = (entries, everyProduct) => {
-  const products = everyProduct.filter(product => !product.deleted);
-  // An archived product's barcode is free for other goods, so its name must match too.
-  const wholeIdentity = product => `${identityOf(product)} ${nameIdentity(product)}`;
-  const archived = new Map(
-    everyProduct.filter(product => product.deleted).map(each => [wholeIdentity(each), each])
-  );
-  const known = new Map(
-    products.flatMap(product => [
-      [identityOf(product), product],
-      [nameIdentity(product), product],
-    ])
-  );
-  // A file comes back with its barcodes filled in: those rows are the products that had none.
-  const uncoded = new Map(
-    products.filter(product => !product.barcode).map(product => [nameIdentity(product), product])
-  );
-  for (const { identity } of entries) uncoded.delete(identity);
-  return entries.map(entry => {
-    if (known.has(entry.identity)) return { ...entry, existing: known.get(entry.identity) };
-    const name = nameIdentity(entry.product);
-    const existing = uncoded.get(name);
-    uncoded.delete(name);
-    if (existing) return { ...entry, existing, gainsBarcode: true };
-    return { ...entry, existing: archived.get(wholeIdentity(entry.product)) };
+// Looks again under the lock, as another import may be making it too.
+const makeFirstWarehouse = (owner, name) =>
+  owner.atomically(async call => {
+    const warehouse = await findWarehouse(call, name);
+    return warehouse.id ? warehouse : call('POST /warehouses', warehouse);
+  });
+
+const atLine = (line, error) =>
+  line && error instanceof RuleError
+    ? new RuleError(error.code, `line ${line}: ${error.message}`)
+    : error;
+
+const giveBarcodes = async (call, rows) => {
+  for (const { line, product, existing } of rows) {
+    await call('PATCH /products/:id', { barcode: product.barcode }, existing.id).catch(error => {
+      throw atLine(line, error);
+    });
+  }
+};
+
+const addProducts = async (call, store, batch, warehouse) => {
+  await matchAgain(store, batch);
+  const rows = batch.filter(row => !row.existing);
+  if (rows.length === 0) return;
+  const products = rows.map(({ product, qty }) => ({ ...product, ...(qty > 0 && { qty }) }));
+  await call('POST /product-imports', { warehouseId: warehouse?.id, products }).catch(error => {
+    throw atLine(rows[error.details?.line]?.line, error);
   });
 };
 
-const addBatch = async (call, batch, warehouse) => {
-  const products = batch.map(({ product, qty }) => ({ ...product, ...(qty > 0 && { qty }) }));
-  try {
-    await call('POST /product-imports', { warehouseId: warehouse?.id, products });
-  } catch (error) {
-    const entry = batch[error.details?.line];
-    throw entry ? refusalOfRows([{ line: entry.line, message: error.message }]) : error;
-  }
-};
+const storeRows = async (owner, rows, warehouse, onProgress) => {
+  const gaining = rows.filter(row => row.gainsBarcode);
+  // Rows with no barcode go first. After a stop, one that was left out would otherwise be taken
+  // for the product of the same name that has a barcode.
+  const added = rows
+    .filter(row => !row.existing)
+    .sort((a, b) => Boolean(a.product.barcode) - Boolean(b.product.barcode));
 
-const addNewEntries = async (call, entries, { warehouseName, onProgress }) => {
-  const rows = matchEntries(entries, await listAll(call, 'GET /products', { archived: 'true' }));
-  for (const { product, existing } of rows.filter(row => row.gainsBarcode)) {
-    await call('PATCH /products/:id', { barcode: product.barcode }, existing.id);
+  for (let at = 0; at < gaining.length; at += BARCODES_AT_ONCE) {
+    await owner.atomically(call => giveBarcodes(call, gaining.slice(at, at + BARCODES_AT_ONCE)));
+    await letTillsSell();
   }
-  const added = rows.filter(row => !row.existing);
-  const needsWarehouse = warehouseName || added.some(row => row.qty > 0);
-  const warehouse = needsWarehouse ? await findWarehouse(call, warehouseName) : null;
-  for (let done = 0; done < added.length; done += MAX_IMPORTED_AT_ONCE) {
-    const batch = added.slice(done, done + MAX_IMPORTED_AT_ONCE);
-    await addBatch(call, batch, warehouse);
-    onProgress(done + batch.length, added.length);
+  for (let at = 0; at < added.length; at += MAX_IMPORTED_AT_ONCE) {
+    const batch = added.slice(at, at + MAX_IMPORTED_AT_ONCE);
+    await owner.atomically((call, store) => addProducts(call, store, batch, warehouse));
+    onProgress(at + batch.length, added.length);
+    await letTillsSell();
   }
-  return { rows, warehouse };
 };
 
 /**
- * Adds the entries that the shop lacks, with their opening stock, in one transaction. Resolves with
- * `{ rows, warehouse }`; a row's `existing` is the product that it matched, whose prices and
- * stock stay as they were.
+ * Adds the entries that the shop lacks, and resolves with `{ rows, warehouse }`. A row's `existing`
+ * is the product that it matched, whose prices and stock stay as they were.
+ *
+ * Each batch is a short transaction of its own, so that tills sell in between. A product is stored
+ * with its opening stock or not at all, so an import that was stopped can simply be run again.
  */
-export const importCatalogue = async (owner, entries, { dryRun, ...options }) => {
+export const importCatalogue = async (owner, entries, { dryRun, warehouseName, onProgress }) => {
   if (owner.employee.role !== 'owner') {
     throw new RuleError('forbidden', "Only an owner imports products. Give an owner's --login.");
   }
-  // A dry run does the same work and undoes it, so it meets every refusal that the real one would.
-  const undo = new Error('Dry run');
-  let outcome;
-  try {
-    await owner.atomically(async call => {
-      outcome = await addNewEntries(call, entries, options);
-      if (dryRun) throw undo;
-    });
-  } catch (error) {
-    if (error !== undo) throw error;
-  }
-  return outcome;
+  const products = await listAll(owner.call, 'GET /products', { archived: 'true' });
+  const rows = matchEntries(entries, products);
+  const needsWarehouse = warehouseName || rows.some(row => !row.existing && row.qty > 0);
+  let warehouse = needsWarehouse ? await findWarehouse(owner.call, warehouseName) : null;
+  if (dryRun) return { rows, warehouse };
+
+  if (warehouse && !warehouse.id) warehouse = await makeFirstWarehouse(owner, warehouse.name);
+  await storeRows(owner, rows, warehouse, onProgress);
+  return { rows, warehouse };
 };

@@ -2,7 +2,7 @@ import { barcodeKey } from '../../domain/codes.js';
 import { RuleError } from '../../domain/errors.js';
 import { isGtin } from '../../domain/gtin.js';
 import { hasNeededTitles, readTitles } from './columns.js';
-import { isBlank, textOf } from './readCells.js';
+import { textOf } from './readCells.js';
 import { readHeader, skipReason } from './readHeader.js';
 import { readProduct } from './readProduct.js';
 import { readTables } from './readTables.js';
@@ -44,7 +44,7 @@ const chooseTable = (tables, sheet) => {
 const mayHaveLostZero = ({ barcode }) => barcode?.length === 11 && isGtin(`0${barcode}`);
 
 /** The refusal of a whole import for its `{ line, message }` faults. */
-export const refusalOfRows = faults => {
+const refusalOfRows = faults => {
   const shown = faults
     .slice(0, FAULTS_SHOWN)
     .map(({ line, message }) => `line ${line}: ${message}`);
@@ -90,7 +90,9 @@ const readEntries = (rows, header, decimalMark) => {
 export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMark } = {}) => {
   const table = chooseTable(await readTables(file, encoding), sheet);
   const titleRow = findHeaderRow(table);
-  const rows = table.rows().filter(row => row.line > titleRow.line && !row.cells.every(isBlank));
+  const rows = table
+    .rows(HEADER_WITHIN_ROWS + MAX_ROWS + 1)
+    .filter(row => row.line > titleRow.line);
   if (rows.length === 0) throw new RuleError('invalid', 'There are no rows under the titles.');
   if (rows.length > MAX_ROWS) {
     throw new RuleError('invalid', `The file has over ${MAX_ROWS} rows. Split it in parts.`);
@@ -98,7 +100,7 @@ export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMa
   const header = readHeader(titleRow, rows);
   const { entries, notes } = readEntries(rows, header, decimalMark);
   if (header.ignored.length > 0) {
-    notes.push(`These columns were not read: ${header.ignored.map(textOf).join(', ')}.`);
+    notes.unshift(`These columns were not read: ${header.ignored.map(textOf).join(', ')}.`);
   }
   return { entries, notes };
 };

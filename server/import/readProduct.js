@@ -15,7 +15,8 @@ import {
 import { currencyShownBy, readPriceCell, readQuantityCell } from './readNumberCells.js';
 import { splitUnit } from './unitMarks.js';
 
-const checkShape = ({ cells, hasBadQuote }, header) => {
+// Only text can be split in the wrong places.
+const checkSplit = ({ cells, hasBadQuote }, header) => {
   if (hasBadQuote) {
     throw new RuleError('invalid', 'a cell opens with a quotation mark but does not end with one');
   }
@@ -80,7 +81,7 @@ const checkProduct = (product, filled) => {
 
 /** One row as `{ product, qty }`. Throws a RuleError that names what is wrong with it. */
 export const readProduct = (row, header, decimalMark) => {
-  checkShape(row, header);
+  if (row.isText) checkSplit(row, header);
   const filled = filledCells(row, header);
   const priceCurrency = currencyOf(filled);
   const price = field =>

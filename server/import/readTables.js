@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import Papa from 'papaparse';
 import { RuleError } from '../../domain/errors.js';
+import { isBlank } from './readCells.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const MAX_FILE_MEGABYTES = 50;
@@ -21,6 +22,8 @@ const decode = (bytes, encoding) => {
   }
 };
 
+const isFilled = cells => !cells.every(isBlank);
+
 const splitRows = (text, delimiter, rowLimit) => {
   const rows = [];
   let line = 1;
@@ -28,9 +31,11 @@ const splitRows = (text, delimiter, rowLimit) => {
   Papa.parse(text, {
     delimiter,
     newline: '\n',
-    preview: rowLimit,
-    step: ({ data, errors, meta }) => {
-      rows.push({ line, cells: data, hasBadQuote: errors.length > 0 });
+    // The fast mode would first split the whole text into lines, empty ones included.
+    fastMode: false,
+    step: ({ data: cells, errors, meta }, parser) => {
+      if (isFilled(cells)) rows.push({ line, cells, isText: true, hasBadQuote: errors.length > 0 });
+      if (rows.length === rowLimit) parser.abort();
       // A quoted cell may hold line breaks, so rows and lines are counted apart.
       line += text.slice(start, meta.cursor).split('\n').length - 1;
       start = meta.cursor;
@@ -47,12 +52,13 @@ const csvTables = (bytes, encoding) => {
 const workbookTables = async bytes =>
   (await readWorkbook(bytes)).map(({ sheet, rows }) => ({
     sheet,
-    rows: limit => rows.slice(0, limit).map((cells, index) => ({ line: index + 1, cells })),
+    rows: limit => rows.filter(row => isFilled(row.cells)).slice(0, limit),
   }));
 
 /**
  * Each way to read a file as a table: a workbook's sheets, or a text split at each delimiter.
- * A table's `rows(limit)` are `{ line, cells }`, and only a workbook has cells that are not text.
+ * A table's `rows(limit)` are the first that are not empty, as `{ line, cells }`. Only a workbook
+ * has cells that are not text.
  */
 export const readTables = async (file, encoding) => {
   if ((await stat(file)).size > MAX_FILE_MEGABYTES * 2 ** 20) {

@@ -1,6 +1,6 @@
-import { readXlsx } from 'hucre/xlsx';
-import { format as applyFormat } from 'numfmt';
+import { format as applyFormat, isDateFormat } from 'numfmt';
 import { RuleError } from '../../domain/errors.js';
+import { readSheets } from './xlsx/readSheets.js';
 
 const EXCEL_DIGITS = 15;
 const PLAIN_FORMAT = /^(general|@)?$/i;
@@ -20,15 +20,14 @@ class ShownCell {
   }
 }
 
-const readCell = (value, { formula, style } = {}) => {
-  const format = style?.numFmt ?? '';
-  if (value === null && formula !== undefined) {
+const readCell = ({ value, formula, format }) => {
+  if (value === null) {
     const fault = 'is a formula with no result. Open the file in Excel and save it again';
     return new ShownCell(`=${formula}`, { fault });
   }
-  if (value === null || PLAIN_FORMAT.test(format)) return value ?? '';
+  if (PLAIN_FORMAT.test(format) && !(value instanceof Date)) return value;
   const shows = applyFormat(format, value, { throws: false, ignoreTimezone: true });
-  if (value instanceof Date) {
+  if (value instanceof Date || (typeof value === 'number' && isDateFormat(format))) {
     const fault = 'is a date or a time. Format the column as Text or Number and enter it again';
     return new ShownCell(shows, { fault });
   }
@@ -48,38 +47,46 @@ const withFacts = (cell, facts) =>
   });
 
 // A merged cell shows in each of its rows, though only the first holds it.
-const spreadMergedCells = (rows, merges) => {
-  const isFilled = rows.map(cells => cells.some(cell => cell !== ''));
-  for (const { startRow, endRow, startCol, endCol } of merges) {
-    const cell = rows[startRow]?.[startCol] ?? '';
-    if (cell === '') continue;
-    if (endCol > startCol) rows[startRow][startCol] = withFacts(cell, { lastColumn: endCol });
-    const copy = withFacts(cell, { isFromAbove: true });
-    for (let row = startRow + 1; row <= Math.min(endRow, rows.length - 1); row += 1) {
-      if (isFilled[row]) rows[row][startCol] = copy;
+const spreadMergedCells = (rows, merges, usedColumns) => {
+  const indexOfLine = new Map(rows.map((row, index) => [row.line, index]));
+  for (const { first, last } of merges) {
+    const [top, left] = [indexOfLine.get(first.line), usedColumns.indexOf(first.column)];
+    const cell = rows[top]?.cells[left];
+    if (cell === undefined) continue;
+    if (last.column > first.column) {
+      const lastColumn = usedColumns.findLastIndex(column => column <= last.column);
+      rows[top].cells[left] = withFacts(cell, { lastColumn });
     }
+    const copy = withFacts(cell, { isFromAbove: true });
+    for (let at = top + 1; rows[at]?.line <= last.line; at += 1) rows[at].cells[left] = copy;
   }
   return rows;
 };
 
-const readSheet = ({ rows, cells, merges = [] }) =>
-  spreadMergedCells(
-    rows.map((values, row) =>
-      values.map((value, column) => readCell(value, cells?.get(`${row},${column}`)))
-    ),
-    merges
-  );
+/** A sheet's rows with each cell at its column's index. Columns that are empty throughout get none. */
+const alignRows = ({ rows, merges }) => {
+  const usedColumns = [...new Set(rows.flatMap(row => row.columns))].sort((a, b) => a - b);
+  const indexOfColumn = new Map(usedColumns.map((column, index) => [column, index]));
+  const aligned = rows.map(({ line, columns, cells: filled }) => {
+    const cells = [];
+    columns.forEach((column, at) => (cells[indexOfColumn.get(column)] = filled[at]));
+    return { line, cells };
+  });
+  return spreadMergedCells(aligned, merges, usedColumns);
+};
 
 /**
- * An XLSX file's sheets as `{ sheet, rows }`. `String(cell)` is what Excel shows, except that a
- * number with no format stays a number, with all its digits.
+ * An XLSX file's sheets as `{ sheet, rows: [{ line, cells }] }`, with no empty rows, and a hole in
+ * `cells` for an empty cell. `String(cell)` is what Excel shows, except that a number with no
+ * format stays a number, with all its digits.
  */
 export const readWorkbook = async bytes => {
-  const { sheets } = await readXlsx(bytes, { readStyles: true }).catch(error => {
+  const sheets = await readSheets(bytes, readCell).catch(error => {
+    if (error instanceof RuleError) throw error;
     throw new RuleError(
       'invalid',
       `The file is not a readable XLSX workbook (${error.message}). Save it again as XLSX or CSV.`
     );
   });
-  return sheets.map(sheet => ({ sheet: sheet.name, rows: readSheet(sheet) }));
+  return sheets.map(sheet => ({ sheet: sheet.name, rows: alignRows(sheet) }));
 };

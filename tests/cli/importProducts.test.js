@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { runBin, scratchFolder, startBin } from './runBin.js';
+import { runBin, scratchFolder, startBin, withFileSizeLimit } from './runBin.js';
 import { OWNER, createCompany, signIn } from './shopClient.js';
 
 const CATALOGUE = `Name;Barcode;Unit;Price;Currency;Qty
@@ -115,7 +115,12 @@ test('a large import shows progress, and reaches a phone in pages', async () => 
 
   const rows = Array.from({ length: 6000 }, (_, n) => `Product ${n},${1000 + n},2`);
   const result = await importText(['name,price,qty', ...rows].join('\n'), '--warehouse', 'A');
-  expect(result).toMatchObject({ code: 0, stderr: 'Read 6000 rows\nAdding 5000 of 6000\n' });
+  expect(result).toMatchObject({ code: 0, stderr: 'Read 6000 rows\nAdded 5000 of 6000\n' });
+  expect(result.stdout.split('\n').slice(50)).toEqual([
+    'and 5950 more rows: see --list-all',
+    'Added: 6000. With opening stock in "A": 6000. Already there: 0.',
+    '',
+  ]);
 
   const pages = await pull(cursor);
   const items = pages.flatMap(page => page.items);
@@ -123,4 +128,22 @@ test('a large import shows progress, and reaches a phone in pages', async () => 
   expect(items.filter(item => item.type === 'product')).toHaveLength(6000);
   expect(items.filter(item => item.type === 'stock' && item.record.qty === 2)).toHaveLength(6000);
   expect(await runBin(['check', ...data])).toMatchObject({ code: 0 });
+});
+
+test('an import that a full disk stops says so, and adds the rest when it is run again', async () => {
+  const own = ['--data', scratchFolder()];
+  await createCompany(own);
+  const file = join(scratchFolder(), 'goods.csv');
+  const rows = Array.from({ length: 3000 }, (_, n) => `Product ${n},9,2`);
+  writeFileSync(file, ['name,price,qty', ...rows].join('\n'));
+  const args = ['import-products', file, ...own, '--login', OWNER.login, '--warehouse', 'A'];
+
+  const { code, stderr } = await runBin(args, { command: withFileSizeLimit(2000) });
+  const stored = Number(/^Stopped after (\d+) of 3000. Import the file again/.exec(stderr)?.[1]);
+  expect([code, stored > 0]).toEqual([1, true]);
+
+  const { stdout } = await runBin([...args, '--list-all']);
+  expect(stdout).toContain(`Added: ${3000 - stored}. With opening stock in "A": ${3000 - stored}.`);
+  expect(stdout.match(/already there$/gm)).toHaveLength(stored);
+  expect(await runBin(['check', ...own])).toMatchObject({ code: 0 });
 });

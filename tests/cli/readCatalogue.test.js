@@ -177,9 +177,9 @@ test.each([
 test('what was not read is said', async () => {
   const { notes } = await readCsv('name,price,cost price,ean\nA,5,4,36000291452\nTotal,5');
   expect(notes).toEqual([
+    'These columns were not read: cost price.',
     'The barcode on line 2 may have lost a leading 0: 36000291452.',
     'Line 3 was skipped: it is a total.',
-    'These columns were not read: cost price.',
   ]);
 });
 

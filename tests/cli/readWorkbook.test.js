@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { writeXlsx } from 'hucre/xlsx';
 import writeWorkbook from 'write-excel-file/node';
 import { readCatalogue } from '../../server/import/readCatalogue.js';
+import { productRows, workbookOf } from '../support/workbookXml.js';
 import { scratchFolder } from './runBin.js';
 
 const file = join(scratchFolder(), 'goods.xlsx');
@@ -70,8 +70,11 @@ test.each(['Name', 'Barcode', 'Unit', 'Min', 'Currency', 'Qty'])(
   'an error cell under %s is refused',
   async title => {
     const row = { Name: 'Fen', Price: 5000, [title]: '#N/A' };
-    const sheets = [{ name: 'Goods', rows: [Object.keys(row), Object.values(row)] }];
-    await expect(readBytes(await writeXlsx({ sheets }))).rejects.toThrow(
+    const toCell = value => `<c t="${value === '#N/A' ? 'e' : 'str'}"><v>${value}</v></c>`;
+    const rows = [Object.keys(row), Object.values(row)].map(
+      cells => `<row>${cells.map(toCell).join('')}</row>`
+    );
+    await expect(readBytes(workbookOf(rows.join('')))).rejects.toThrow(
       `line 2: ${title} "#N/A" is a spreadsheet's error`
     );
   }
@@ -103,4 +106,20 @@ test('a quantity that is merged over two products is refused', async () => {
     ['White', 200, null],
   ];
   await expect(readRows(rows)).rejects.toThrow('line 3: Qty "4" is merged over several products');
+});
+
+test('a text is read whole from its pieces and codes, and a note beside the table is no cell of it', async () => {
+  const text =
+    '<si><r><t>Choy_x000D_</t></r><r><t>&amp; 茶 &#x1F375;</t></r><rPh><t>ちゃ</t></rPh></si>';
+  const row =
+    '<x:row r="9"><x:c r="A9" t="s"><x:v>0</x:v></x:c><c><f>2+3</f><v>5</v></c><c r="AB9" t="b"><v>1</v></c></x:row>';
+  const { products } = await readBytes(workbookOf(productRows(0) + row, text));
+  expect(products).toMatchObject([{ name: 'Choy & 茶 🍵', salePrice: 5 }]);
+});
+
+test('a workbook that would unpack past its limit is refused unread', async () => {
+  const bytes = Buffer.from(workbookOf(productRows(1)));
+  // In the ZIP's directory, a part's unpacked size stands 22 bytes before its name.
+  bytes.writeUInt32LE(2 ** 30, bytes.lastIndexOf('xl/worksheets/sheet1.xml') - 22);
+  await expect(readBytes(bytes)).rejects.toThrow('unpacks to over 1000 MB');
 });

@@ -1,23 +1,27 @@
 import { formatMoney } from '../../../domain/format.js';
+import { PRICING_FIELDS } from '../../../domain/pricing.js';
 import { actAs } from '../../commands/actAs.js';
 import { importCatalogue } from '../../import/importCatalogue.js';
 import { readCatalogue } from '../../import/readCatalogue.js';
 import { withDatabase } from '../withDatabase.js';
 
 const PROGRESS_EVERY_ROWS = 5000;
+const LINES_SHOWN = 50;
 
 const describePrices = ({ salePrice, minPrice, installmentPrice, priceCurrency }) => {
   const money = amount => formatMoney(amount, priceCurrency).replace(/\s/g, ' ');
   return `price ${money(salePrice)} | min ${money(minPrice)} | installment ${money(installmentPrice)}`;
 };
 
-const describeOutcome = ({ product, existing, gainsBarcode }) => {
-  if (!existing) return 'new';
-  const isRepriced = describePrices(existing) !== describePrices(product);
+const hasOtherPrices = ({ product, existing }) =>
+  PRICING_FIELDS.some(field => existing[field] !== product[field]);
+
+const describeOutcome = row => {
+  if (!row.existing) return 'new';
   return [
-    existing.deleted ? 'in the archive' : 'already there',
-    ...(gainsBarcode ? ['gets this barcode'] : []),
-    ...(isRepriced ? ['keeps its other prices'] : []),
+    row.existing.deleted ? 'in the archive' : 'already there',
+    ...(row.gainsBarcode ? ['gets this barcode'] : []),
+    ...(hasOtherPrices(row) ? ['keeps its other prices'] : []),
   ].join(', and ');
 };
 
@@ -30,32 +34,50 @@ const describeRow = row =>
     describeOutcome(row),
   ].join(' | ');
 
+const listSome = (items, shown, what, describe = String) => [
+  ...items.slice(0, shown).map(item => describe(item)),
+  ...(items.length > shown ? [`and ${items.length - shown} more ${what}: see --list-all`] : []),
+];
+
+const countIfAny = (what, rows) => (rows.length > 0 ? [`${what}: ${rows.length}.`] : []);
+
 const summarise = ({ rows, warehouse }, dryRun) => {
   const added = rows.filter(row => !row.existing);
-  const stocked = added.filter(row => row.qty > 0).length;
+  const stocked = added.filter(row => row.qty > 0);
+  const known = rows.filter(row => row.existing);
   return [
     `${dryRun ? 'Dry run, so nothing was changed. Would add' : 'Added'}: ${added.length}.`,
-    ...(stocked ? [`With opening stock in "${warehouse.name}": ${stocked}.`] : []),
-    `Already there: ${rows.length - added.length}.`,
+    ...countIfAny(`With opening stock in "${warehouse?.name}"`, stocked),
+    `Already there: ${known.length}.`,
+    ...countIfAny('Of those, keeping other prices', known.filter(hasOtherPrices)),
   ].join(' ');
 };
 
-const showProgress = verb => (done, total) => {
-  if (done % PROGRESS_EVERY_ROWS === 0) console.error(`${verb} ${done} of ${total}`);
+const importWithProgress = async (owner, entries, options) => {
+  let progress;
+  const onProgress = (done, total) => {
+    progress = `${done} of ${total}`;
+    if (done % PROGRESS_EVERY_ROWS === 0) console.error(`Added ${progress}`);
+  };
+  return importCatalogue(owner, entries, { ...options, onProgress }).catch(error => {
+    if (progress) console.error(`Stopped after ${progress}. Import the file again for the rest.`);
+    throw error;
+  });
 };
 
-/** `import-products`: adds a file's products, all or none, and prints each row as it was read. */
-export const importProducts = ({ storage, file, login, warehouse, dryRun, ...reading }) =>
+/** `import-products`: adds a file's products, and prints the first rows as they were read. */
+export const importProducts = ({ storage, file, login, warehouse, dryRun, listAll, ...reading }) =>
   withDatabase(storage, async database => {
     const owner = await actAs({ database }, login);
     const { entries, notes } = await readCatalogue(file, reading);
     if (entries.length >= PROGRESS_EVERY_ROWS) console.error(`Read ${entries.length} rows`);
-    const outcome = await importCatalogue(owner, entries, {
-      warehouseName: warehouse,
-      dryRun,
-      onProgress: showProgress(dryRun ? 'Checking' : 'Adding'),
-    });
+    const outcome = await importWithProgress(owner, entries, { warehouseName: warehouse, dryRun });
+    const shown = listAll ? Infinity : LINES_SHOWN;
     console.log(
-      [...outcome.rows.map(describeRow), ...notes, summarise(outcome, dryRun)].join('\n')
+      [
+        ...listSome(outcome.rows, shown, 'rows', describeRow),
+        ...listSome(notes, shown, 'notes'),
+        summarise(outcome, dryRun),
+      ].join('\n')
     );
   });

@@ -1,0 +1,54 @@
+import { barcodeKey } from '../../domain/codes.js';
+import { PRODUCT_KIND } from '../products/productKind.js';
+import { nameKeyOf } from '../records/namedRecords.js';
+import { identityOf, nameIdentity } from './readCatalogue.js';
+
+const byIdentity = products =>
+  new Map(
+    products.flatMap(product => [
+      [identityOf(product), product],
+      [nameIdentity(product), product],
+    ])
+  );
+
+/** Gives each entry the `existing` product that it is, if the shop has one. */
+export const matchEntries = (entries, everyProduct) => {
+  const products = everyProduct.filter(product => !product.deleted);
+  // An archived product's barcode is free for other goods, so its name must match too.
+  const wholeIdentity = product => `${identityOf(product)} ${nameIdentity(product)}`;
+  const archived = new Map(
+    everyProduct.filter(product => product.deleted).map(each => [wholeIdentity(each), each])
+  );
+  const known = byIdentity(products);
+  // A file comes back with its barcodes filled in: those rows are the products that had none.
+  const uncoded = new Map(
+    products.filter(product => !product.barcode).map(product => [nameIdentity(product), product])
+  );
+  for (const { identity } of entries) uncoded.delete(identity);
+  return entries.map(entry => {
+    if (known.has(entry.identity)) return { ...entry, existing: known.get(entry.identity) };
+    const name = nameIdentity(entry.product);
+    const existing = uncoded.get(name);
+    uncoded.delete(name);
+    if (existing) return { ...entry, existing, gainsBarcode: true };
+    return { ...entry, existing: archived.get(wholeIdentity(entry.product)) };
+  });
+};
+
+const findActive = async (store, column, keys) => {
+  if (keys.length === 0) return [];
+  const rows = store.from('products').selectAll().where(column, 'in', keys);
+  return (await rows.where('archived', '=', 0).execute()).map(row => PRODUCT_KIND.toRecord(row));
+};
+
+/** Matches new entries again, as another import or a storekeeper may have added them since. */
+export const matchAgain = async (store, entries) => {
+  const products = entries.map(entry => entry.product);
+  const barcodes = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
+  const names = products.filter(each => !each.barcode).map(each => nameKeyOf(each.name));
+  const known = byIdentity([
+    ...(await findActive(store, 'barcodeKey', barcodes)),
+    ...(await findActive(store, 'nameKey', names)),
+  ]);
+  for (const entry of entries) entry.existing = known.get(entry.identity);
+};
