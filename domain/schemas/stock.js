@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_SERIALS_AT_ONCE } from '../limits.js';
 import {
   amount,
   code,
@@ -17,16 +18,37 @@ import {
 export const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
 
 const MAX_STOCK_LINES = 500;
-const MAX_SERIALS_IN_LINE = 2000;
 const MAX_CODES_OF_SERIAL = 4;
 export const MAX_MARKUP_PCT = 100_000;
 
 const codes = listOf(code, 1, MAX_CODES_OF_SERIAL);
 
 /** New units: each is its code, or its several codes (two IMEIs). */
-const serials = listOf(z.union([code, codes]), 0, MAX_SERIALS_IN_LINE).nullish();
+const serials = listOf(z.union([code, codes]), 0, MAX_SERIALS_AT_ONCE).nullish();
 
-const serialIds = listOf(uuid, 0, MAX_SERIALS_IN_LINE).nullish();
+const serialIds = listOf(uuid, 0, MAX_SERIALS_AT_ONCE).nullish();
+
+const countSerials = lines =>
+  lines
+    .flatMap(line => [line?.serials, line?.serialIds])
+    .filter(Array.isArray)
+    .reduce((count, units) => count + units.length, 0);
+
+/** A document's lines. Their serials are counted before any is read, so too many cost no time. */
+const linesOf = (line, min) =>
+  z.preprocess(
+    (lines, context) => {
+      if (Array.isArray(lines) && countSerials(lines) > MAX_SERIALS_AT_ONCE) {
+        context.addIssue({
+          code: 'custom',
+          message: `have over ${MAX_SERIALS_AT_ONCE} serials in all. Enter them in several parts`,
+          params: { reason: 'tooManySerials' },
+        });
+      }
+      return lines;
+    },
+    listOf(line, min, MAX_STOCK_LINES)
+  );
 
 export const batchLineSchema = z.object({
   productId: uuid,
@@ -42,14 +64,14 @@ export const batchSchema = z.object({
   warehouseId: uuid,
   currency: currency.nullish().transform(value => value ?? 'UZS'),
   rate: rate.nullish(),
-  lines: listOf(batchLineSchema, 1, MAX_STOCK_LINES),
+  lines: linesOf(batchLineSchema, 1),
 });
 
 export const transferSchema = z
   .object({
     fromWh: uuid,
     toWh: uuid,
-    lines: listOf(z.object({ productId: uuid, qty, serialIds }), 1, MAX_STOCK_LINES),
+    lines: linesOf(z.object({ productId: uuid, qty, serialIds }), 1),
     note,
   })
   .refine(({ fromWh, toWh }) => fromWh !== toWh, {
@@ -60,11 +82,7 @@ export const transferSchema = z
 
 /** The lines that arrived. None means all. */
 export const acceptanceSchema = z.object({
-  lines: listOf(
-    z.object({ productId: uuid, qty: countedQty, serialIds }),
-    0,
-    MAX_STOCK_LINES
-  ).nullish(),
+  lines: linesOf(z.object({ productId: uuid, qty: countedQty, serialIds }), 0).nullish(),
   note,
 });
 

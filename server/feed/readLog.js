@@ -25,14 +25,18 @@ const entriesOf = (row, types) => [
 ];
 
 /** Up to `limit` distinct entries after `seq`, less the first `skip` of the row after it. */
-const collectEntries = async (store, types, start, limit) => {
+const collectEntries = async (store, sources, start, limit) => {
+  const roomByType = new Map(sources.map(source => [source.type, source.mostInPage ?? Infinity]));
   const entries = new Map();
   let { seq, skip } = start;
   for (;;) {
     const rows = await store.run(selectLogRows, { seq });
     for (const row of rows) {
-      for (const entry of entriesOf(row, types).slice(skip)) {
-        if (entries.size === limit) return { entries: [...entries.values()], seq, skip };
+      for (const entry of entriesOf(row, roomByType).slice(skip)) {
+        const room = roomByType.get(entry.type);
+        if (entries.size === limit || room === 0)
+          return { entries: [...entries.values()], seq, skip };
+        if (room) roomByType.set(entry.type, room - 1);
         // A record that changed again moves down, next to the latest command that changed it.
         entries.delete(`${entry.type} ${entry.id}`);
         entries.set(`${entry.type} ${entry.id}`, entry);
@@ -56,8 +60,7 @@ const fillRecords = async (context, source, entries) => {
 
 /** The records that changed past `{ seq, skip }`, as they are now, and the place after them. */
 export const readLog = async (context, sources, start, limit) => {
-  const types = new Set(sources.map(source => source.type));
-  const { entries, seq, skip } = await collectEntries(context.store, types, start, limit);
+  const { entries, seq, skip } = await collectEntries(context.store, sources, start, limit);
   for (const source of sources) {
     await fillRecords(
       context,

@@ -35,6 +35,7 @@ const namedSource = (kind, roles) => ({
 /**
  * What a phone keeps a copy of, in the order of a first load. `rows(store)` is a query for those
  * that exist, `key` the columns of their ids, and `atFirstLoad` narrows them for a new phone.
+ * `mostInPage` is for records that can be very large.
  */
 const SOURCES = [
   {
@@ -90,7 +91,14 @@ const SOURCES = [
         : { id: row.id, nextDueDate: row.nextDueDate },
   },
   namedSource(SUPPLIER_KIND, STOCK_KEEPERS),
-  { type: 'review', roles: OWNER, key: ['reviews.id'], rows: openReviewRows, toRecord: toReview },
+  {
+    type: 'review',
+    roles: OWNER,
+    key: ['reviews.id'],
+    rows: openReviewRows,
+    mostInPage: 20,
+    toRecord: toReview,
+  },
 ];
 
 export const sourcesFor = role => SOURCES.filter(source => source.roles.includes(role));

@@ -23,15 +23,16 @@ export const walkTables = async (context, sources, walk, limit) => {
   for (let index = walk.source; index < sources.length; index += 1) {
     const source = sources[index];
     const after = index === walk.source ? walk.after : null;
+    const room = Math.min(limit - items.length, source.mostInPage ?? limit);
     const rows = await orderedFrom(rowsToLoad(context, source), source.key, after)
-      .limit(limit - items.length)
+      .limit(room)
       .execute();
     for (const row of rows) {
       const id = keyOf(source, row).join(':');
       items.push({ type: source.type, id, record: source.toRecord(row, context), clientId: null });
     }
-    if (items.length === limit) {
-      const done = walk.done + limit;
+    if (rows.length === room) {
+      const done = walk.done + items.length;
       return { items, walk: { ...walk, source: index, after: keyOf(source, rows.at(-1)), done } };
     }
   }

@@ -1,10 +1,12 @@
+import { sql } from 'kysely';
+
 import { RuleError } from '../../domain/errors.js';
 import { pageSchema } from '../../domain/schemas/fields.js';
 import { resolutionSchema } from '../../domain/schemas/reviews.js';
 import { OWNER } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
-import { readPage } from '../storage/paging.js';
+import { limitBySize, readPage } from '../storage/paging.js';
 import { confirmFlaggedSale, rejectFlaggedSale } from './flaggedSales.js';
 import { postHeldCommand } from './heldCommands.js';
 import { closeReview, openReviewRows, toReview } from './reviews.js';
@@ -12,6 +14,14 @@ import { closeReview, openReviewRows, toReview } from './reviews.js';
 const RESOLVERS_BY_STATE = {
   flagged: { confirm: confirmFlaggedSale, reject: rejectFlaggedSale },
   held: { confirm: postHeldCommand, reject: () => null },
+};
+
+const REVIEW_SIZE = sql`octet_length(body) + octet_length(details)`;
+
+const listReviews = async ({ store }, query) => {
+  const [rows, order] = [openReviewRows(store), ['seq']];
+  const page = await limitBySize(rows, query, { order, bytes: REVIEW_SIZE });
+  return readPage(rows, page, { order, toRecord: toReview });
 };
 
 const resolveReview = async (context, body) => {
@@ -28,8 +38,7 @@ export const REVIEW_ROUTES = [
     summary: 'List the flagged sales and held commands that wait, oldest first',
     roles: OWNER,
     schema: pageSchema,
-    run: ({ store }, page) =>
-      readPage(openReviewRows(store), page, { order: ['seq'], toRecord: toReview }),
+    run: listReviews,
   }),
   command('POST /reviews/:id/resolve', {
     summary: 'Confirm or reject what waits',

@@ -3,6 +3,7 @@ import { isStorable } from '../../domain/schemas/fields.js';
 import { atMost } from './store.js';
 
 const INTEGER_FIELDS = new Set(['seq', 'n', 'at', 'number']);
+const MAX_PAGE_BYTES = 4 * 1024 * 1024;
 
 /** The name under which a row holds a column such as `sales.at`. */
 export const fieldOf = column => column.split('.').pop();
@@ -52,6 +53,19 @@ export const withinPage = (query, { limit, cursor }, { order, direction }) =>
   orderedFrom(query, order, cursor ? readPosition(cursor, order) : null, direction).$call(
     atMost(limit + 1)
   );
+
+/**
+ * A page's request, with its `limit` lowered until its rows are small enough to send at once.
+ * `bytes` is an expression for a row's size. A row that is too large alone has a page to itself.
+ */
+export const limitBySize = async (query, page, { order, direction, bytes }) => {
+  const sizes = query.clearSelect().select(bytes.as('bytes'));
+  let total = 0;
+  const firstOver = (await withinPage(sizes, page, { order, direction }).execute()).findIndex(
+    row => (total += row.bytes) > MAX_PAGE_BYTES
+  );
+  return firstOver < 0 ? page : { ...page, limit: Math.max(firstOver, 1) };
+};
 
 /**
  * One page of a query as `{ items, next }`. The `order` columns are unique together;

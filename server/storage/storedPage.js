@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 
-import { readPage } from './paging.js';
+import { limitBySize, readPage } from './paging.js';
 
 const RECORD_BYTES = {
   sqlite: sql`cast(record as blob)`.as('bytes'),
   postgres: sql`convert_to(record, 'UTF8')`.as('bytes'),
 };
+
+const RECORD_SIZE = sql`octet_length(record)`;
 
 const [OPENING, COMMA] = [Buffer.from('{"items":['), Buffer.from(',')];
 
@@ -16,7 +18,7 @@ const [OPENING, COMMA] = [Buffer.from('{"items":['), Buffer.from(',')];
 export const readStoredPage = async (store, rows, page, { order, direction }) => {
   const { items, next } = await readPage(
     rows.select([...order, RECORD_BYTES[store.dialect]]),
-    page,
+    await limitBySize(rows, page, { order, direction, bytes: RECORD_SIZE }),
     {
       order,
       direction,
