@@ -4,6 +4,7 @@ import { createClient } from './api/client.js';
 import { createSession } from './authentication/session.js';
 import { createSessionState } from './authentication/sessionState.js';
 import { createTokenKeeper } from './authentication/tokenKeeper.js';
+import { createDrafts } from './database/drafts.js';
 import { createEngine } from './sync/engine.js';
 import { createOutbox } from './sync/outbox.js';
 import { orderedStorage } from './utilities/storageAccess.js';
@@ -24,6 +25,7 @@ export const createServices = (adapters, { onSession, onStatus }) => {
   const outbox = createOutbox({ storage: storage('outbox'), clock });
   const engine = createEngine({ client, outbox, copyStorage: storage('copy'), clock, onStatus });
   const state = createSessionState({ storage: storage('session'), onChange: onSession });
+  const drafts = createDrafts({ storage: storage('drafts'), clock, newId: device.newId });
   const keeper = createTokenKeeper(device);
   const session = createSession({ state, keeper, client, engine, outbox, device });
 
@@ -45,5 +47,5 @@ export const createServices = (adapters, { onSession, onStatus }) => {
     },
   };
 
-  return { ...device, client, outbox, engine, session, lifecycle, shop: engine.shop };
+  return { ...device, client, outbox, drafts, engine, session, lifecycle, shop: engine.shop };
 };

@@ -28,7 +28,12 @@ export const productSchema = z.object({
   installmentPrice: amount.optional(),
   priceCurrency: currency.optional(),
 });
-export const productChangesSchema = changesTo(productSchema);
+
+/** `previousCurrency` is the one that the sender believes the product to have. */
+export const productChangesSchema = changesTo(productSchema).extend({
+  previousCurrency: currency.optional(),
+  allowUnitChange: z.boolean().optional(),
+});
 
 export const productImportSchema = z.object({
   warehouseId: uuid.nullish(),

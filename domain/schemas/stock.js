@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_SERIALS_AT_ONCE } from '../limits.js';
+import { productSchema } from './catalogue.js';
 import {
   amount,
   code,
@@ -50,14 +51,23 @@ const linesOf = (line, min) =>
     listOf(line, min, MAX_STOCK_LINES)
   );
 
-export const batchLineSchema = z.object({
-  productId: uuid,
-  qty,
-  cost: amount,
-  markupPct: decimal(2, MAX_MARKUP_PCT),
-  salePrice: amount.nullish(),
-  serials,
-});
+/** `priceCurrency` is the one that `salePrice` was meant in. A `newProduct` is added as `productId`. */
+export const batchLineSchema = z
+  .object({
+    productId: uuid,
+    qty,
+    cost: amount,
+    markupPct: decimal(2, MAX_MARKUP_PCT),
+    salePrice: amount.nullish(),
+    priceCurrency: currency.nullish(),
+    serials,
+    newProduct: productSchema.omit({ salePrice: true, priceCurrency: true }).nullish(),
+  })
+  .refine(line => !line.newProduct || Number.isInteger(line.salePrice), {
+    path: ['salePrice'],
+    message: 'is required for a new product',
+    params: { reason: 'required' },
+  });
 
 export const batchSchema = z.object({
   supplierId: uuid,

@@ -4,6 +4,8 @@ import { priceProblem } from '../../domain/saleRules.js';
 import { businessDay } from '../../domain/businessDay.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { checkRate, rateInForce } from '../companies/rates.js';
+import { noteCost } from '../products/costWarnings.js';
+import { checkPriceCurrency } from '../products/productKind.js';
 import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
@@ -11,14 +13,17 @@ import { referTo } from '../records/referTo.js';
 import { addSerials, checkSerialCount } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
+import { addNewProducts } from './newProducts.js';
 
 const isPricedByMarkup = line => (line.salePrice ?? null) === null;
 
 /** The rate that a receipt converts at, or null. Only a cost in dollars has to bring its own. */
 const rateOfBatch = async (context, { currency, rate: sent, lines }, products) => {
   const convertsCost = currency !== 'UZS';
+  // A line that names its currency shows a price which may have been worked out at the rate sent.
+  const usesRate = line => isPricedByMarkup(line) || Boolean(sent && line.priceCurrency);
   const convertsPrice = lines.some(
-    (line, n) => isPricedByMarkup(line) && products[n].priceCurrency !== currency
+    (line, n) => usesRate(line) && products[n].priceCurrency !== currency
   );
   if (!convertsCost && !convertsPrice) return null;
   const rate = convertsCost ? sent : (sent ?? (await rateInForce(context)));
@@ -28,6 +33,7 @@ const rateOfBatch = async (context, { currency, rate: sent, lines }, products) =
 
 const setSalePrice = async (context, product, line, { currency, rate }) => {
   const { priceCurrency } = product;
+  checkPriceCurrency(product, line.priceCurrency);
   const salePrice =
     line.salePrice ?? suggestedPrice({ ...line, costCurrency: currency, priceCurrency, rate });
   const problem = priceProblem(product, salePrice, { currency: priceCurrency });
@@ -58,14 +64,17 @@ export const receiveBatch = async (context, body) => {
   const warehouse = await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   requireWarehouse(actor, warehouseId);
   const supplier = await referTo(context, 'supplier', supplierId, { field: 'supplierId' });
+  await addNewProducts(context, body.lines);
   const products = await referToProducts(context, body.lines);
   const rate = await rateOfBatch(context, body, products);
 
   const id = await claimId(store, 'batch', body.id);
   const head = { id, supplierId, warehouseId, currency, rate };
-  const lines = await forEachLine(body.lines, (line, index) =>
-    receiveLine(context, products[index], line, head)
-  );
+  const costRate = rate ?? (await rateInForce(context));
+  const lines = await forEachLine(body.lines, async (line, index) => {
+    await noteCost(context, products[index], { amount: line.cost, currency }, costRate);
+    return receiveLine(context, products[index], line, head);
+  });
   const total = sumAmounts(lines.map(line => line.total));
   const totalUzs = convert(total, currency, 'UZS', head.rate);
   await addToBalance(context, 'supplier', supplierId, totalUzs);

@@ -1,4 +1,5 @@
 import { barcodeKey } from '../../domain/codes.js';
+import { RuleError } from '../../domain/errors.js';
 import { checkPriceOrder, PRICING_FIELDS } from '../../domain/pricing.js';
 import { isMeasured, standardUnit } from '../../domain/quantity.js';
 import { forbidden } from '../access/permissions.js';
@@ -18,7 +19,18 @@ const toProduct = row => ({
   deleted: Boolean(row.archived),
 });
 
+/** Throws if a price was `meantFor` another currency than the product's. */
+export const checkPriceCurrency = ({ id, name, priceCurrency }, meantFor) => {
+  if (!meantFor || meantFor === priceCurrency) return;
+  throw new RuleError('price_changed', `${name} is now priced in ${priceCurrency}`, {
+    productId: id,
+    currency: priceCurrency,
+    reason: 'currencyChanged',
+  });
+};
+
 const priceColumns = ({ actor }, body, before) => {
+  if (before) checkPriceCurrency(before, body.previousCurrency);
   const { salePrice } = body;
   const was = before ?? { minPrice: salePrice, installmentPrice: salePrice, priceCurrency: 'UZS' };
   const prices = Object.fromEntries(
@@ -50,7 +62,7 @@ const holdsAFraction = async (store, productId) => {
   return rows.some(({ qty }) => qty % 1000 !== 0);
 };
 
-const countingColumns = async ({ store }, body, before) => {
+const countingColumns = async ({ store, actor }, body, before) => {
   const unit = body.unit && standardUnit(body.unit);
   const serialTracked = toFlag(body.serialTracked);
   if (before?.used && (serialTracked ?? before.serialTracked) !== before.serialTracked) {
@@ -63,6 +75,13 @@ const countingColumns = async ({ store }, body, before) => {
     throw inUse(`The stock of ${before.name} is not a whole number`, {
       field: 'unit',
       reason: 'holdsAFraction',
+    });
+  }
+  const mayRelabel = body.allowUnitChange && actor.role === 'owner';
+  if (before?.used && unit && unit !== before.unit && !mayRelabel) {
+    throw inUse(`${before.name} has history in ${before.unit}: only the owner can relabel it`, {
+      field: 'unit',
+      reason: 'unitHasHistory',
     });
   }
   return { unit, serialTracked };

@@ -4,10 +4,17 @@ import { createFirstTables } from './migrations/1-firstTables.js';
 import { speedUpSearches } from './migrations/2-quickSearches.js';
 import { addAccountKinds } from './migrations/3-accountKinds.js';
 import { addAdjustedSerials } from './migrations/4-adjustedSerials.js';
+import { addCostWarnings } from './migrations/5-costWarnings.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
-const MIGRATIONS = [createFirstTables, speedUpSearches, addAccountKinds, addAdjustedSerials];
+const MIGRATIONS = [
+  createFirstTables,
+  speedUpSearches,
+  addAccountKinds,
+  addAdjustedSerials,
+  addCostWarnings,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -1,26 +1,115 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PageFrame } from '../../widgets/PageFrame.js';
-import { StateMessage } from '../../widgets/StateMessage.js';
+import { CURRENCIES } from '../../../domain/money.js';
+import { batchSchema } from '../../../domain/schemas/stock.js';
+import { useShop } from '../../hooks/useShop.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DraftForm } from '../parts/drafts/DraftForm.js';
 import { useFormat } from '../parts/useFormat.js';
-import { ReceiptForm } from './ReceiptForm.js';
+import { WarehousePicker } from '../parts/WarehousePicker.js';
+import { useLineRefusalText } from '../stock/useLineRefusalText.js';
+import { useWorkplace } from '../stock/useWorkplace.js';
+import { costOfLines, dependsOnRate, lineBody, repriced } from './receiptLines.js';
+import { ReceiptLinesField } from './ReceiptLinesField.js';
+import { SupplierField } from './SupplierField.js';
 
-/** Goods coming in: the form, and then what was received until the next one is started. */
+/** One delivery from a supplier, and then what was received until the next one is started. */
 export const GoodsReceiptPage = () => {
   const { t } = useTranslation('stock');
   const format = useFormat();
-  const [batch, setBatch] = useState(null);
+  const refusalText = useLineRefusalText();
+  const workplace = useWorkplace();
+  const rate = useShop(shop => shop.company()?.usdRate ?? null, []);
+  const productOf = useShop(shop => line => shop.get('product', line.productId), []);
+  const asOfNow = (line, currency) => repriced(line, { product: productOf(line), currency, rate });
 
-  if (!batch) return <ReceiptForm onSaved={setBatch} />;
+  const currencyHint = ({ currency, lines }) => {
+    if (!rate) return t('errors:reasons.noRate');
+    if (currency === 'USD') return format.rate(rate);
+    return lines.length > 0 ? t('receipt.currencyFixed') : undefined;
+  };
+
+  const fields = values => [
+    { name: 'supplierId', label: t('supplier'), component: SupplierField, required: true },
+    {
+      name: 'warehouseId',
+      component: WarehousePicker,
+      required: true,
+      disabled: workplace.isBound,
+    },
+    {
+      name: 'currency',
+      label: t('currency'),
+      type: 'toggle',
+      // The lines' costs were typed in the chosen currency.
+      options: CURRENCIES.map(value => ({
+        value,
+        label: value,
+        disabled: value !== values.currency && (!rate || values.lines.length > 0),
+      })),
+      hint: currencyHint(values),
+    },
+    {
+      name: 'lines',
+      component: ReceiptLinesField,
+      warehouseId: values.warehouseId,
+      currency: values.currency,
+      rate,
+      asOfNow: line => asOfNow(line, values.currency),
+      validate: lines => lines.length === 0 && t('noLines'),
+    },
+  ];
+
+  const toBody = ({ lines, ...values }) => ({
+    ...values,
+    rate,
+    lines: lines.map(line => lineBody(asOfNow(line, values.currency))),
+  });
+
+  const whatWentStale = ({ lines, currency }) => {
+    const isRateOld = lines.some(line => line.rate !== rate && dependsOnRate(line, currency));
+    const switched = lines.filter(
+      line => asOfNow(line, currency).priceCurrency !== line.priceCurrency
+    );
+    const names = switched.map(line => line.name).join(', ');
+    return [
+      isRateOld && t('forms:receipt.rateChanged', { rate: format.rate(rate) }),
+      names && t('forms:receipt.currencyChanged', { names }),
+    ]
+      .filter(Boolean)
+      .join('\n');
+  };
+
+  const renderTotal = ({ lines, currency }) => {
+    const total = lines.length > 0 ? costOfLines(lines) : null;
+    if (total === null) return null;
+    return <DetailLine strong label={t('common:total')} value={format.money(total, currency)} />;
+  };
+
+  const { warehouseId } = workplace;
+
   return (
-    <PageFrame scroll white>
-      <StateMessage
-        icon="check"
-        text={t('receipt.saved')}
-        hint={t('receipt.debtAdded', { amount: format.money(batch.totalUzs) })}
-        action={{ label: t('receipt.another'), icon: 'plus', onPress: () => setBatch(null) }}
-      />
-    </PageFrame>
+    <DraftForm
+      name="receipt"
+      path="/batches"
+      fields={fields}
+      initialValues={{
+        warehouseId: workplace.isGuess ? null : warehouseId,
+        currency: 'UZS',
+        lines: [],
+      }}
+      resume={values => (workplace.isBound ? { ...values, warehouseId } : values)}
+      schema={batchSchema}
+      toBody={toBody}
+      below={renderTotal}
+      notice={whatWentStale}
+      submitLabel={t('receipt.save')}
+      describeError={refusalText}
+      describeSaved={batch => ({
+        text: t('receipt.saved'),
+        hint: t('receipt.debtAdded', { amount: format.money(batch.totalUzs) }),
+        another: t('receipt.another'),
+      })}
+    />
   );
 };

@@ -1,57 +1,62 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { priceProblem } from '../../../domain/saleRules.js';
+import { priceProblem, quantityProblem } from '../../../domain/saleRules.js';
 import { batchLineSchema, MAX_MARKUP_PCT } from '../../../domain/schemas/stock.js';
+import { useShop } from '../../hooks/useShop.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
-import { NewSerialsField } from '../stock/NewSerialsField.js';
-import { costOfLines, suggestionFor } from './receiptLines.js';
+import { serialEntry } from '../stock/newSerials.js';
+import { useLineDraft } from '../stock/useLineDraft.js';
+import { useNewSerialsField } from '../stock/useNewSerialsField.js';
+import { PriceWarnings } from './PriceWarnings.js';
+import { costOfLines, followsMarkup, lineBody, repriced, suggestionFor } from './receiptLines.js';
+import { useNewProductFields } from './useNewProductFields.js';
 
-const BLANK_LINE = { qty: null, cost: null, markupPct: null, salePrice: null, serials: [] };
-
-/** One product's quantity, cost, markup, sale price and serials. `line` is given to edit it. */
-export const ReceiptLineSheet = ({ product, line, currency, rate, onDone, onClose }) => {
+/** One product's quantity, cost, markup, sale price and serials, and for a new one what it is. */
+export const ReceiptLineSheet = ({ line, otherLines, currency, rate, onDone, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const errorText = useErrorText();
-  const { priceCurrency, serialTracked } = product;
-  const suggest = values => suggestionFor(values, { product, currency, rate });
+  const { kept, formProps } = useLineDraft();
+  const newSerialsField = useNewSerialsField(otherLines);
+  const newProductFields = useNewProductFields(otherLines, rate);
+  const product = useShop(shop => shop.get('product', line.productId), [line.productId]);
+  const [opened] = useState(kept ?? line);
+  const asOfNow = values => repriced(values, { product, currency, rate });
+  const suggest = values => suggestionFor({ ...values, rate }, currency);
 
   const priceHint = values => {
+    const money = amount => format.money(amount, values.priceCurrency);
     const suggestion = suggest(values);
-    if (suggestion !== null) {
-      return t('receipt.suggested', { price: format.money(suggestion, priceCurrency) });
-    }
-    if (!rate && currency !== priceCurrency) return t('errors:reasons.noRate');
-    return t('receipt.priceNow', { price: format.money(product.salePrice, priceCurrency) });
+    if (suggestion !== null) return t('receipt.suggested', { price: money(suggestion) });
+    if (!rate && currency !== values.priceCurrency) return t('errors:reasons.noRate');
+    return product ? t('receipt.priceNow', { price: money(product.salePrice) }) : undefined;
   };
 
-  const belowMinimum = price => {
-    const problem = priceProblem(product, price, { currency: priceCurrency });
-    return problem && errorText(problem);
-  };
+  const inWords = problem => problem && errorText(problem);
 
   const serialsField = ({ serials, qty }) => ({
+    ...newSerialsField,
     name: 'serials',
     label: t('serials.title'),
-    component: NewSerialsField,
     required: true,
-    hint: qty ? t('serials.some', { some: serials.length, all: qty }) : undefined,
-    validate: () =>
-      qty && serials.length !== qty && t('serials.oneEach', { some: serials.length, all: qty }),
+    hint: qty ? t('serials.some', { some: serials.units.length, all: qty }) : undefined,
+    validate: ({ length }) =>
+      qty && length !== qty && t('serials.oneEach', { some: length, all: qty }),
   });
 
-  const fields = values => [
+  const costFields = values => [
     {
       name: 'qty',
       label: t('quantity'),
       type: 'quantity',
-      unit: serialTracked ? 'pcs' : product.unit,
-      suffix: format.unit(product.unit),
+      unit: values.serialTracked ? 'pcs' : values.unit,
+      suffix: format.unit(values.unit),
       required: true,
+      validate: qty => inWords(quantityProblem(values, qty)),
     },
     {
       name: 'cost',
@@ -73,38 +78,49 @@ export const ReceiptLineSheet = ({ product, line, currency, rate, onDone, onClos
       name: 'salePrice',
       label: t('prices.salePrice'),
       type: 'amount',
-      currency: priceCurrency,
+      currency: values.priceCurrency,
+      rate,
       required: true,
       hint: priceHint(values),
-      validate: belowMinimum,
+      validate: price =>
+        product && inWords(priceProblem(product, price, { currency: product.priceCurrency })),
     },
-    serialTracked && serialsField(values),
   ];
 
-  // A receipt sets only the sale price, so installments could go on selling below the new cost.
-  const warnOfInstallmentPrice = ({ salePrice }) =>
-    salePrice > product.installmentPrice && (
-      <NoticeBanner
-        tone="accent"
-        text={t('receipt.installmentLower', {
-          price: format.money(product.installmentPrice, priceCurrency),
-        })}
-      />
-    );
+  const fields = values => {
+    const { before = [], after = [] } = values.isNew ? newProductFields(values) : {};
+    const serials = values.serialTracked && serialsField(values);
+    return [...before, ...costFields(values), ...after, serials];
+  };
 
-  const followCost = (values, changedName) =>
-    ['cost', 'markupPct'].includes(changedName) && { salePrice: suggest(values) };
+  const followCost = (values, changedName, before) => {
+    const isSwitch = changedName === 'priceCurrency' && followsMarkup(before, currency);
+    const needsPrice = isSwitch || ['cost', 'markupPct'].includes(changedName);
+    return needsPrice && { salePrice: suggest(values), rate };
+  };
+
+  const renderWarnings = values =>
+    product && <PriceWarnings product={product} line={values} currency={currency} rate={rate} />;
+
+  const hasOtherCurrency = product && product.priceCurrency !== opened.priceCurrency;
 
   return (
-    <FullSheet title={product.name} onClose={onClose}>
+    <FullSheet title={opened.isNew ? t('newProduct') : opened.name} onClose={onClose}>
       <ShopForm
+        // A price is never carried into a currency that someone else chose.
+        key={product?.priceCurrency}
         fields={fields}
-        initialValues={line ?? { ...BLANK_LINE, product }}
+        initialValues={asOfNow(kept ?? { ...line, serials: serialEntry(line.serials) })}
+        {...formProps}
         derive={followCost}
         schema={batchLineSchema}
-        below={warnOfInstallmentPrice}
+        toBody={lineBody}
+        below={renderWarnings}
+        notice={() =>
+          hasOtherCurrency && t('forms:receipt.currencyChanged', { names: product.name })
+        }
         submitLabel={t('done')}
-        onSubmit={onDone}
+        onSubmit={({ serials }, values) => onDone({ ...values, serials })}
       />
     </FullSheet>
   );

@@ -1,29 +1,44 @@
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../hooks/useServices.js';
 import { useFormat } from '../parts/useFormat.js';
 import { LinesField } from '../stock/LinesField.js';
-import { costOfLines } from './receiptLines.js';
+import { knownFromSearch } from '../stock/productFields.js';
+import { costOfLines, lineFor, lineForNew } from './receiptLines.js';
 import { ReceiptLineSheet } from './ReceiptLineSheet.js';
 
-/** A receipt's lines. A product is picked, or added on the spot, and then costed in a sheet. */
-export const ReceiptLinesField = ({ currency, rate, ...field }) => {
+/** A receipt's lines, each shown `asOfNow`. A product is picked, or added on the spot. */
+export const ReceiptLinesField = ({ currency, rate, asOfNow, ...field }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
+  const { newId } = useServices();
 
-  const describe = line => ({
-    value: format.money(costOfLines([line]), currency),
-    note: [
-      `${format.qty(line.qty, line.product.unit)} × ${format.money(line.cost, currency)}`,
-      t('receipt.sellsAt', { price: format.money(line.salePrice, line.product.priceCurrency) }),
-    ].join('\n'),
-  });
+  const describe = line => {
+    const { qty, unit, cost, salePrice, priceCurrency } = asOfNow(line);
+    const price =
+      salePrice === null
+        ? t('errors:reasons.noRate')
+        : t('receipt.sellsAt', { price: format.money(salePrice, priceCurrency) });
+    return {
+      value: format.money(costOfLines([line]), currency),
+      note: `${format.qty(qty, unit)} × ${format.money(cost, currency)}\n${price}`,
+    };
+  };
 
   return (
     <LinesField
       {...field}
-      canCreate
       describe={describe}
-      renderLineSheet={sheet => <ReceiptLineSheet {...sheet} currency={currency} rate={rate} />}
+      lineFor={product => lineFor(product, rate)}
+      lineForNew={searched => lineForNew(newId(), knownFromSearch(searched), rate)}
+      renderLineSheet={sheet => (
+        <ReceiptLineSheet
+          {...sheet}
+          otherLines={field.value.filter(({ productId }) => productId !== sheet.line.productId)}
+          currency={currency}
+          rate={rate}
+        />
+      )}
     />
   );
 };

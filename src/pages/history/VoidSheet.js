@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { voidSchema } from '../../../domain/schemas/sales.js';
-import { sendWrite } from '../../actions/commands.js';
-import { useClientId } from '../../hooks/useClientId.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
@@ -11,17 +8,17 @@ import { AccountPicker } from '../parts/AccountPicker.js';
 import { QueryView } from '../parts/QueryView.js';
 import { ReversalSummary } from '../parts/ReversalSummary.js';
 import { ShopForm } from '../parts/ShopForm.js';
+import { useWrite } from '../parts/useWrite.js';
 
 /** Voids a sale, after saying what is handed back and from where. */
 export const VoidSheet = ({ saleId, onClose }) => {
   const { t } = useTranslation('history');
-  const dispatch = useDispatch();
+  const write = useWrite();
   const toast = useToast();
-  const [clientId] = useClientId();
   const previewQuery = useQuery(`/sales/${saleId}/void-preview`);
 
   const save = async ({ reason, accountId }) => {
-    await dispatch(sendWrite('POST', `/sales/${saleId}/void`, { clientId, reason, accountId }));
+    await write('POST', `/sales/${saleId}/void`, { reason, accountId });
     onClose();
     toast(t('void.done'));
   };

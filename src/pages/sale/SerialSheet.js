@@ -18,6 +18,11 @@ const UNIT_CODE_COLUMNS = [
   },
 ];
 
+const withCode = (serials, text) => {
+  const wanted = text.trim().toUpperCase();
+  return serials.filter(serial => serial.codes.some(code => code.toUpperCase().includes(wanted)));
+};
+
 /** Asks which unit of a serial-tracked product is being sold. */
 export const SerialSheet = ({ product, till: { cart, context }, onPick, onScan, onClose }) => {
   const { t } = useTranslation('sale');
@@ -36,10 +41,13 @@ export const SerialSheet = ({ product, till: { cart, context }, onPick, onScan, 
     },
     [product, cart, parked, context]
   );
-  const shown = useMemo(() => {
-    const wanted = query.trim().toUpperCase();
-    return free.filter(serial => serial.codes.some(code => code.toUpperCase().includes(wanted)));
-  }, [free, query]);
+  const shown = useMemo(() => withCode(free, query), [free, query]);
+
+  // A scanner's last keys come with its Enter, so `shown` can still be that of a shorter text.
+  const submit = text => {
+    const matches = withCode(free, text);
+    return text.trim() && matches.length === 1 ? onPick(matches[0]) : onScan(text);
+  };
 
   return (
     <FullSheet
@@ -50,7 +58,7 @@ export const SerialSheet = ({ product, till: { cart, context }, onPick, onScan, 
           label={t('serial.search')}
           value={query}
           onChange={setQuery}
-          onSubmit={text => (text.trim() && shown.length === 1 ? onPick(shown[0]) : onScan(text))}
+          onSubmit={submit}
         />
       }
     >

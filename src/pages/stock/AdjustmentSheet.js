@@ -5,23 +5,22 @@ import { useShop } from '../../hooks/useShop.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { ShopForm } from '../parts/ShopForm.js';
+import { DraftForm } from '../parts/drafts/DraftForm.js';
 import { useFormat } from '../parts/useFormat.js';
-import { useWrite } from '../parts/useWrite.js';
 import { WarehousePicker } from '../parts/WarehousePicker.js';
-import { NewSerialsField } from './NewSerialsField.js';
+import { serialEntry } from './newSerials.js';
 import { SerialChoiceField } from './SerialChoiceField.js';
 import { shelvedSerials } from './shelvedSerials.js';
+import { stillAmong } from './stillAmong.js';
+import { useNewSerialsField } from './useNewSerialsField.js';
 import { useRefusalText } from './useRefusalText.js';
-
-const forgetOtherShelf = (_, changedName) => changedName === 'warehouseId' && { serialIds: [] };
 
 /** The owner's correction of a balance: what was counted, or which units were lost and found. */
 export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const toast = useToast();
-  const write = useWrite();
+  const newSerialsField = useNewSerialsField();
   const refusalText = useRefusalText();
   const { id: productId, unit, serialTracked } = product;
   const qtyIn = useShop(shop => id => shop.stock(productId, id), [productId]);
@@ -44,9 +43,9 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
       label: t('adjust.missing'),
       component: SerialChoiceField,
       serials: serialsIn(values.warehouseId),
-      validate: ids => ids.length + values.serials.length === 0 && t('adjust.noUnits'),
+      validate: (ids, { serials }) => ids.length + serials.length === 0 && t('adjust.noUnits'),
     },
-    { name: 'serials', label: t('adjust.found'), component: NewSerialsField },
+    { ...newSerialsField, name: 'serials', label: t('adjust.found') },
   ];
 
   const fields = values => [
@@ -55,21 +54,43 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
     { name: 'reason', label: t('adjust.reason'), required: true },
   ];
 
-  const toBody = ({ serialIds, serials, ...values }) => {
+  const toBody = ({ serialIds, serials, balanceAtCount: _, ...values }) => {
     if (!serialTracked) return { productId, ...values };
     const qty = qtyIn(values.warehouseId) - serialIds.length + serials.length;
     return { productId, ...values, qty, serialIds, serials };
   };
 
-  const save = async body => {
-    await write('POST', '/stock-adjustments', body);
+  const followShelf = (values, changedName) => ({
+    ...(changedName === 'warehouseId' && { serialIds: [] }),
+    ...(['warehouseId', 'qty'].includes(changedName) && {
+      balanceAtCount: qtyIn(values.warehouseId),
+    }),
+  });
+
+  // Goods that were sold after the count would come back into stock.
+  const balanceNotice = values =>
+    Number.isFinite(values.qty) &&
+    values.balanceAtCount !== qtyIn(values.warehouseId) &&
+    t('forms:balanceChanged', {
+      from: format.qty(values.balanceAtCount, unit),
+      to: format.qty(qtyIn(values.warehouseId), unit),
+    });
+
+  const withoutUnitsThatLeft = values => ({
+    ...values,
+    serialIds: stillAmong(serialsIn(values.warehouseId), values.serialIds),
+  });
+
+  const finish = () => {
     toast(t('common:saved'));
     onClose();
   };
 
   return (
     <FullSheet title={t('adjust.title')} onClose={onClose}>
-      <ShopForm
+      <DraftForm
+        name={`adjustment/${productId}`}
+        path="/stock-adjustments"
         above={values => (
           <DetailLine
             strong
@@ -78,11 +99,18 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
           />
         )}
         fields={fields}
-        initialValues={{ warehouseId, serialIds: [], serials: [] }}
-        derive={forgetOtherShelf}
+        initialValues={{ warehouseId, serialIds: [], serials: serialEntry() }}
+        resume={withoutUnitsThatLeft}
+        derive={followShelf}
+        notice={balanceNotice}
         schema={adjustmentSchema}
         toBody={toBody}
-        onSubmit={save}
+        onSaved={finish}
+        describeSaved={({ qty }) => ({
+          text: t('common:saved'),
+          hint: `${product.name}: ${format.qty(qty, unit)}`,
+          another: t('adjust.title'),
+        })}
         describeError={refusalText}
       />
     </FullSheet>

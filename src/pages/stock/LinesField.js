@@ -1,42 +1,55 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { DraftContext } from '../../hooks/useDraft.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { FieldFrame } from '../../widgets/fields/FieldFrame.js';
-import { FullSheet } from '../../widgets/FullSheet.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { ProductChoiceSheet } from './ProductChoiceSheet.js';
-import { ProductForm } from './ProductForm.js';
 
 const withLine = (lines, line) =>
-  lines.some(({ product }) => product.id === line.product.id)
-    ? lines.map(other => (other.product.id === line.product.id ? line : other))
+  lines.some(({ productId }) => productId === line.productId)
+    ? lines.map(other => (other.productId === line.productId ? line : other))
     : [...lines, line];
 
 /**
- * The lines of a receipt or transfer, one a product. A product is picked, or added on the spot if
- * `canCreate`, and its line is filled in `renderLineSheet({ product, line, onDone, onClose })`.
- * `describe(line)` gives `{ value, note }`.
+ * The lines of a `DraftForm`, one a product, each with its `productId` and `name`. A line starts as
+ * `lineFor(product)`, or as `lineForNew(searched)` where products can be added on the spot, and is
+ * filled in `renderLineSheet({ line, onDone, onClose })`. `describe(line)` gives `{ value, note }`.
  */
 export const LinesField = ({
   value: lines,
   onChange,
   error,
   warehouseId,
-  canCreate,
+  lineFor,
+  lineForNew,
   describe,
   renderLineSheet,
 }) => {
   const { t } = useTranslation('stock');
   const confirm = useConfirm();
-  const [step, setStep] = useState(null);
-  const close = () => setStep(null);
-  const fill = product => setStep({ name: 'fill', product });
+  const draft = useContext(DraftContext);
+  const [isPicking, setIsPicking] = useState(false);
+  const [openLine, setOpenLine] = useState(draft.get().line);
+
+  const open = line => {
+    setIsPicking(false);
+    setOpenLine(line);
+  };
+
+  const pick = product =>
+    open(lines.find(({ productId }) => productId === product.id) ?? lineFor(product));
+
+  const close = () => {
+    draft.update({ line: null });
+    setOpenLine(null);
+  };
 
   const keep = line => {
     onChange(withLine(lines, line));
@@ -44,36 +57,23 @@ export const LinesField = ({
   };
 
   const remove = async line => {
-    const title = t('removeLine', { name: line.product.name });
+    const title = t('removeLine', { name: line.name });
     if (await confirm({ title, confirmLabel: t('common:delete') })) {
       onChange(lines.filter(other => other !== line));
     }
   };
 
-  const createButton = canCreate && (
-    <ActionButton
-      variant="outlined"
-      icon="plus"
-      label={t('newProduct')}
-      onPress={() => setStep({ name: 'create' })}
-    />
-  );
-
   return (
     <>
       <FieldFrame label={t('goods')} required error={error}>
         {lines.map(line => (
-          <View key={line.product.id} style={styles.line}>
+          <View key={line.productId} style={styles.line}>
             <View style={styles.words}>
-              <DetailLine
-                label={line.product.name}
-                {...describe(line)}
-                onPress={() => fill(line.product)}
-              />
+              <DetailLine label={line.name} {...describe(line)} onPress={() => open(line)} />
             </View>
             <GlyphButton
               icon="trash-can-outline"
-              label={t('remove', { name: line.product.name })}
+              label={t('remove', { name: line.name })}
               onPress={() => remove(line)}
             />
           </View>
@@ -82,30 +82,19 @@ export const LinesField = ({
           variant="outlined"
           icon="plus"
           label={t('addProduct')}
-          onPress={() => setStep({ name: 'pick' })}
+          onPress={() => setIsPicking(true)}
           style={styles.add}
         />
       </FieldFrame>
-      {step?.name === 'pick' && (
+      {isPicking && (
         <ProductChoiceSheet
           warehouseId={warehouseId}
-          onPick={fill}
-          onClose={close}
-          footer={createButton}
+          onPick={pick}
+          onCreate={lineForNew && (searched => open(lineForNew(searched)))}
+          onClose={() => setIsPicking(false)}
         />
       )}
-      {step?.name === 'create' && (
-        <FullSheet title={t('newProduct')} onClose={close}>
-          <ProductForm onSaved={fill} />
-        </FullSheet>
-      )}
-      {step?.name === 'fill' &&
-        renderLineSheet({
-          product: step.product,
-          line: lines.find(line => line.product.id === step.product.id),
-          onDone: keep,
-          onClose: close,
-        })}
+      {openLine && renderLineSheet({ line: openLine, onDone: keep, onClose: close })}
     </>
   );
 };

@@ -4,79 +4,85 @@ import { View } from 'react-native';
 
 import { readScan } from '../../../domain/codes.js';
 import { haptics } from '../../device/haptics.js';
-import { useShop } from '../../hooks/useShop.js';
 import { SwitchField } from '../../widgets/fields/SwitchField.js';
+import { useCodeEntry } from '../../widgets/fields/useCodeEntry.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { newCodeProblem, unitScans, withNewCode } from './newSerials.js';
+import { unitScans, withNewCode } from './newSerials.js';
 import { NewUnitRows } from './NewUnitRows.js';
 import { ScannableField } from './ScannableField.js';
 
-/** Codes of new units, scanned or typed. Its value is a list of units, each a list of its codes. */
-export const NewSerialsField = ({ value: units, onChange, error, ...fieldProps }) => {
-  const { t } = useTranslation('stock');
-  const findCode = useShop(shop => scan => shop.findCode(scan), []);
-  const [text, setText] = useState('');
-  const [inPairs, setInPairs] = useState(units.some(codes => codes.length > 1));
-  const [refusal, setRefusal] = useState(null);
+// The camera sees the same box in frame after frame, with its barcode beside its serials.
+const EXPECTED_IN_A_FRAME = ['repeated', 'isBarcode'];
 
-  /** Adds what it can of `scans`, and says whether it added any. */
-  const take = (scans, silentProblems = []) => {
-    let taken = units;
-    for (const scan of scans) {
-      const problem = newCodeProblem(scan, taken, findCode(scan));
-      if (!problem) taken = withNewCode(taken, scan.serial, inPairs);
-      if (silentProblems.includes(problem)) continue;
-      setRefusal(problem && t(`serials.${problem}`, { code: scan.serial }));
-    }
-    if (taken !== units) onChange(taken);
-    return taken !== units;
+/** Codes of new units, scanned or typed. `useNewSerialsField` declares it in a form. */
+export const NewSerialsField = ({ value, onChange, error, refusalOf, doubtOf, ...fieldProps }) => {
+  const { t } = useTranslation('stock');
+  const { units, inPairs, typed } = value;
+  // It outlasts the codes that follow, as someone who is scanning does not look up after each.
+  const [refusal, setRefusal] = useState(null);
+  const set = changes => onChange(entry => ({ ...entry, ...changes }));
+
+  /** Adds a scan to the latest entry, and says whether it could. */
+  const take = (scan, silentProblems = []) => {
+    let refused;
+    onChange(entry => {
+      refused = refusalOf(scan, entry.units);
+      return refused ? entry : withNewCode(entry, scan.serial);
+    });
+    if (refused && !silentProblems.includes(refused.problem)) setRefusal(refused.text);
+    return !refused;
   };
 
-  const takeTyped = () => {
-    const scan = readScan(text);
-    if (scan.serial) take([scan]);
+  const takeText = text => {
     // The refusal names the code, and a keyboard scanner's next code must start on an empty line.
-    setText('');
+    set({ typed: '' });
+    const scan = readScan(text);
+    if (scan.serial) take(scan);
   };
 
   const takeFrame = codes => {
-    if (take(unitScans(codes, inPairs), ['repeated', 'isBarcode'])) haptics.hit();
+    const taken = unitScans(codes, inPairs).filter(scan => take(scan, EXPECTED_IN_A_FRAME));
+    if (taken.length > 0) haptics.hit();
   };
 
   const remove = unit => {
     setRefusal(null);
-    onChange(units.filter(other => other !== unit));
+    onChange(entry => ({ ...entry, units: entry.units.filter(other => other !== unit) }));
   };
 
+  const typing = useCodeEntry({ onChange: text => set({ typed: text }), onSubmit: takeText });
   const awaitsSecond = inPairs && units.at(-1)?.length === 1;
 
   const entered = (
     <View>
-      <SwitchField label={t('serials.inPairs')} value={inPairs} onChange={setInPairs} />
-      <NewUnitRows units={units} onRemove={remove} />
+      {refusal ? <NoticeBanner tone="bad" text={refusal} /> : null}
+      <SwitchField
+        label={t('serials.inPairs')}
+        value={inPairs}
+        onChange={isOn => set({ inPairs: isOn })}
+      />
+      <NewUnitRows units={units} doubtOf={doubtOf} onRemove={remove} />
     </View>
+  );
+
+  const addButton = (
+    <GlyphButton icon="plus" label={t('serials.add')} onPress={() => takeText(typed)} />
   );
 
   return (
     <View>
       <ScannableField
         {...fieldProps}
-        value={text}
+        {...typing}
+        value={typed}
         placeholder={awaitsSecond ? t('serials.secondImei') : t('serials.code')}
-        error={[refusal, error].filter(Boolean).join('\n')}
+        error={error}
         submitBehavior="submit"
-        onChange={setText}
-        onSubmit={takeTyped}
         onCodes={takeFrame}
-        extra={
-          text ? <GlyphButton icon="plus" label={t('serials.add')} onPress={takeTyped} /> : null
-        }
+        extra={typed ? addButton : null}
       >
-        <NoticeBanner
-          tone={refusal ? 'bad' : 'plain'}
-          text={refusal ?? fieldProps.hint ?? t('aimAtCode')}
-        />
+        <NoticeBanner text={fieldProps.hint ?? t('aimAtCode')} />
         {entered}
       </ScannableField>
       {entered}

@@ -1,18 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../../widgets/AppText.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 
-/** The units that were entered, the latest first, each with its codes and a way to remove it. */
-export const NewUnitRows = ({ units, onRemove }) => {
+/** The units that were entered, the latest first, each with its codes, any doubt of them and a way to remove it. */
+export const NewUnitRows = ({ units, doubtOf, onRemove }) => {
   const { t } = useTranslation('stock');
   return [...units].reverse().map(unit => (
     <View key={unit[0]} style={styles.unit}>
-      <AppText tone="heading" style={styles.codes}>
-        {unit.join('\n')}
-      </AppText>
+      <View style={styles.codes}>
+        <AppText tone="heading">{unit.join('\n')}</AppText>
+        {unit
+          .map(doubtOf)
+          .filter(Boolean)
+          .map(doubt => (
+            <NoticeBanner key={doubt} tone="accent" text={doubt} />
+          ))}
+      </View>
       <GlyphButton
         icon="close"
         label={t('remove', { name: unit[0] })}
@@ -29,5 +37,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: PALETTE.hairline,
   },
-  codes: { flex: 1 },
+  codes: { flex: 1, paddingVertical: SPACE.xs },
 });

@@ -2,47 +2,74 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { productChangesSchema } from '../../../domain/schemas/catalogue.js';
+import { useShop } from '../../hooks/useShop.js';
 import { selectIsOwner } from '../../selectors/session.js';
+import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useWrite } from '../parts/useWrite.js';
 import {
+  currencyField,
   describingFields,
-  keepPricesApart,
   priceFields,
   productBody,
   productValues,
+  withTheirCurrency,
 } from './productFields.js';
 import { useRefusalText } from './useRefusalText.js';
 
-/** Adds a product, or edits `product`. Only the owner changes the prices of a stored one. */
-export const ProductForm = ({ product, barcode, onSaved }) => {
+/**
+ * Adds a product, from what is `known` of it, or edits `product`. Only the owner changes the prices
+ * of a stored one.
+ */
+export const ProductForm = ({ product, known, onSaved }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const write = useWrite();
+  const confirm = useConfirm();
   const refusalText = useRefusalText();
   const isOwner = useSelector(selectIsOwner);
-  const initialValues = productValues(product ?? { barcode });
+  const rate = useShop(shop => shop.company()?.usdRate, []);
+  const initialValues = productValues(product ?? known);
   const withPrices = isOwner || !product;
 
-  const fields = values => [
+  const fields = ({ priceCurrency: currency }) => [
     ...describingFields({ t, format, unit: initialValues.unit }),
-    ...(withPrices ? priceFields({ t, currency: values.priceCurrency }) : []),
+    ...(withPrices ? [currencyField(t), ...priceFields({ t, currency, rate })] : []),
   ];
 
+  const mayRelabel = unit =>
+    confirm({
+      title: t('forms:unit.question'),
+      text: t('forms:unit.consequence', {
+        from: format.unit(product.unit),
+        to: format.unit(unit),
+      }),
+      confirmLabel: t('forms:unit.change'),
+    });
+
+  const saveChanges = async changes => {
+    const path = `/products/${product.id}`;
+    try {
+      return await write('PATCH', path, changes);
+    } catch (error) {
+      if (error.details?.reason !== 'unitHasHistory' || !isOwner) throw error;
+      const isAllowed = await mayRelabel(changes.unit);
+      return isAllowed && write('PATCH', path, { ...changes, allowUnitChange: true });
+    }
+  };
+
   const save = async body => {
-    onSaved(
-      await (product
-        ? write('PATCH', `/products/${product.id}`, body)
-        : write('POST', '/products', body))
-    );
+    const saved = await (product ? saveChanges(body) : write('POST', '/products', body));
+    return saved && onSaved(saved);
   };
 
   return (
     <ShopForm
       fields={fields}
       initialValues={initialValues}
-      derive={keepPricesApart}
+      isEdit={Boolean(product)}
+      completeChanges={(changes, body) => withTheirCurrency(changes, body, product)}
       schema={productChangesSchema}
       toBody={values => productBody(values, withPrices)}
       onSubmit={save}

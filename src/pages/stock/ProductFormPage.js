@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useShop } from '../../hooks/useShop.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { MissingRecord } from '../parts/MissingRecord.js';
+import { knownFromSearch } from './productFields.js';
 import { ProductForm } from './ProductForm.js';
 
-/** Edits the product `productId`, or adds one, which may start from a scanned `barcode`. */
+/** Edits the product `productId`, or adds one, which may start from a scanned `barcode` or `searched` text. */
 export const ProductFormPage = ({ navigation, route }) => {
   const { t } = useTranslation('stock');
   const toast = useToast();
-  const { productId, barcode } = route.params ?? {};
+  const { productId, barcode, searched = '' } = route.params ?? {};
   const product = useShop(shop => productId && shop.get('product', productId), [productId]);
 
   useEffect(() => {
@@ -23,5 +24,6 @@ export const ProductFormPage = ({ navigation, route }) => {
   };
 
   if (productId && !product) return <MissingRecord />;
-  return <ProductForm product={product} barcode={barcode} onSaved={finish} />;
+  const known = barcode ? { barcode } : knownFromSearch(searched);
+  return <ProductForm product={product} known={known} onSaved={finish} />;
 };

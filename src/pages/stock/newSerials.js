@@ -1,16 +1,30 @@
 import { readScan, RETAIL_FORMATS, serialKey } from '../../../domain/codes.js';
+import { hasImeiForm } from '../../../domain/imei.js';
 import { MAX_CODE_LENGTH } from '../../../domain/schemas/fields.js';
 
-const IMEI = /^\d{15}$/;
+/**
+ * What the field for new serials holds: `units`, each a list of its codes, whether they come
+ * `inPairs`, and the text that is `typed` but not yet added.
+ */
+export const serialEntry = (units = []) => ({
+  units,
+  inPairs: units.some(codes => codes.length > 1),
+  typed: '',
+});
+
+/** Whether any of `units` has this code. */
+export const holdsCode = (units, code) => {
+  const key = serialKey(code);
+  return units.some(codes => codes.some(other => serialKey(other) === key));
+};
 
 /**
  * Why a scan cannot be the code of a new unit, as a key of the `serials` strings, or null.
- * `units` are those entered so far, each a list of its codes; `found` is what the shop knows it as.
+ * `units` are those entered so far; `found` is what the shop knows it as.
  */
 export const newCodeProblem = (scan, units, found) => {
-  const key = serialKey(scan.serial);
   if (scan.serial.length > MAX_CODE_LENGTH) return 'tooLong';
-  if (units.some(codes => codes.some(code => serialKey(code) === key))) return 'repeated';
+  if (holdsCode(units, scan.serial)) return 'repeated';
   if (found?.serial) return 'known';
   // A marking code holds the product's barcode and a serial of its own.
   const isBareBarcode = found && scan.barcode === scan.serial;
@@ -18,11 +32,14 @@ export const newCodeProblem = (scan, units, found) => {
 };
 
 /** Adds a code as a new unit or, `inPairs`, as the second IMEI of a last unit that has only one. */
-export const withNewCode = (units, code, inPairs) => {
+export const withNewCode = (entry, code) => {
+  const { units, inPairs } = entry;
   const last = units.at(-1);
-  return inPairs && last?.length === 1
-    ? [...units.slice(0, -1), [...last, code]]
-    : [...units, [code]];
+  const isSecond = inPairs && last?.length === 1;
+  return {
+    ...entry,
+    units: isSecond ? [...units.slice(0, -1), [...last, code]] : [...units, [code]],
+  };
 };
 
 /** The labels in a camera frame that may name a unit: never the goods' own barcode. */
@@ -30,4 +47,4 @@ export const unitScans = (codes, inPairs) =>
   codes
     .filter(({ format }) => !RETAIL_FORMATS.has(format))
     .map(({ value, format }) => readScan(value, format))
-    .filter(({ serial }) => (inPairs ? IMEI.test(serial) : serial));
+    .filter(({ serial }) => (inPairs ? hasImeiForm(serial) : serial));

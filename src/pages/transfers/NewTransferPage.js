@@ -3,24 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { transferSchema } from '../../../domain/schemas/stock.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useWrite } from '../parts/useWrite.js';
+import { DraftForm } from '../parts/drafts/DraftForm.js';
 import { WarehousePicker } from '../parts/WarehousePicker.js';
-import { useRefusalText } from '../stock/useRefusalText.js';
+import { useLineRefusalText } from '../stock/useLineRefusalText.js';
 import { useWorkplace } from '../stock/useWorkplace.js';
 import { TransferLinesField } from './TransferLinesField.js';
 
 const toBody = ({ lines, ...values }) => ({
   ...values,
-  lines: lines.map(({ product, ...line }) => ({ productId: product.id, ...line })),
+  lines: lines.map(({ productId, qty, serialIds }) => ({ productId, qty, serialIds })),
 });
 
 /** Sends goods from one warehouse to another. */
 export const NewTransferPage = ({ route }) => {
   const { t } = useTranslation('stock');
   const toast = useToast();
-  const write = useWrite();
-  const refusalText = useRefusalText();
+  const refusalText = useLineRefusalText();
   const { isBound } = useWorkplace();
   const { openScreen } = useScreens();
 
@@ -49,21 +47,27 @@ export const NewTransferPage = ({ route }) => {
     { name: 'note', label: t('common:note') },
   ];
 
-  const send = async body => {
-    await write('POST', '/transfers', body);
+  const showSent = ({ fromWh }) => {
     toast(t('transfers.sent'));
-    openScreen('Transfers', { direction: 'outgoing', warehouseId: body.fromWh });
+    openScreen('Transfers', { direction: 'outgoing', warehouseId: fromWh });
   };
 
   return (
-    <ShopForm
+    <DraftForm
+      name="transfer"
+      path="/transfers"
       fields={fields}
       initialValues={{ fromWh: route.params.fromWh, lines: [] }}
       derive={({ fromWh, toWh }) => fromWh === toWh && { toWh: null }}
       schema={transferSchema}
       toBody={toBody}
       submitLabel={t('transfers.send')}
-      onSubmit={send}
+      onSaved={showSent}
+      describeSaved={({ toName }) => ({
+        text: t('transfers.sent'),
+        hint: t('transfers.toNamed', { name: toName }),
+        another: t('transfers.new'),
+      })}
       describeError={refusalText}
     />
   );

@@ -8,13 +8,16 @@ import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
 import { SerialChoiceField } from '../stock/SerialChoiceField.js';
 import { shelvedSerials } from '../stock/shelvedSerials.js';
+import { stillAmong } from '../stock/stillAmong.js';
+import { useLineDraft } from '../stock/useLineDraft.js';
 
-/** How much of a product is sent, or which of its units. `line` is given to edit it. */
-export const TransferLineSheet = ({ product, line, warehouseId, onDone, onClose }) => {
+/** How much of a product is sent, or which of its units. */
+export const TransferLineSheet = ({ line, warehouseId, onDone, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const errorText = useErrorText();
-  const { id: productId, unit, serialTracked } = product;
+  const { kept, formProps } = useLineDraft();
+  const { productId, name, unit, serialTracked } = line;
   const { left, serials } = useShop(
     shop => ({
       left: shop.stock(productId, warehouseId),
@@ -43,17 +46,17 @@ export const TransferLineSheet = ({ product, line, warehouseId, onDone, onClose 
     validate: ids => ids.length === 0 && t('serials.chooseOne'),
   };
 
-  // A unit that has left the shelf since it was ticked has no row to untick.
-  const stillHere = (line?.serialIds ?? []).filter(id => serials.some(serial => serial.id === id));
+  const start = kept ?? line;
 
   return (
-    <FullSheet title={product.name} onClose={onClose}>
+    <FullSheet title={name} onClose={onClose}>
       <ShopForm
+        {...formProps}
         fields={[serialTracked ? serialsField : qtyField]}
-        initialValues={serialTracked ? { serialIds: stillHere } : { qty: line?.qty }}
+        initialValues={{ ...start, serialIds: stillAmong(serials, start.serialIds) }}
         submitLabel={t('done')}
-        onSubmit={({ qty, serialIds }) =>
-          onDone({ product, qty: qty ?? serialIds.length, serialIds })
+        onSubmit={values =>
+          onDone(serialTracked ? { ...values, qty: values.serialIds.length } : values)
         }
       />
     </FullSheet>

@@ -36,6 +36,7 @@ export const findFieldProblems = ({ fields, values, cleaned, refusals, t }) =>
 const describeIssue = ({ code, origin, minimum, maximum, inclusive, params }, t) => {
   if (params?.reason === 'required' || (origin === 'string' && minimum === 1))
     return t('problem.required');
+  if (params?.reason) return t([`errors:reasons.${params.reason}`, 'problem.invalid']);
   const isText = origin === 'string';
   if (code === 'too_big') {
     return isText ? t('problem.tooLong', { maximum }) : t('numberProblem.tooLarge');

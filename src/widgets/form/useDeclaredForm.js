@@ -13,13 +13,13 @@ const isEmpty = problems => Object.keys(problems).length === 0;
  * The state of a `DeclaredForm`, for a page that lays the fields and the button out itself.
  * - `isEdit`: `initialValues` are a stored record's, and only what was changed is submitted.
  *   `completeChanges(changes, body)` adds what must go with that.
- * - `keptValues` resume an unfinished form, and `onValues` hears of every change.
+ * - `isResumed`: `initialValues` were typed earlier and never saved. `onValues` hears of every change.
  * - A field's `question(value, values)` gives a question to confirm before saving, if it has one.
  */
 export const useDeclaredForm = ({
   fields: declared,
   initialValues = {},
-  keptValues,
+  isResumed,
   onValues,
   isEdit,
   completeChanges,
@@ -30,13 +30,14 @@ export const useDeclaredForm = ({
   describeError,
   errorFields = {},
   guardLeaving = true,
+  leavingText,
 }) => {
   const { t } = useTranslation('common');
   const confirm = useConfirm();
-  const [entered, setEntered] = useState({ values: keptValues ?? initialValues, refusals: {} });
+  const [entered, setEntered] = useState({ values: initialValues, refusals: {} });
   // A phone hands over a scanner's keys and its Enter with no render between them.
   const latest = useRef(entered);
-  const [savedValues, setSavedValues] = useState(initialValues);
+  const [savedValues, setSavedValues] = useState(isResumed ? {} : initialValues);
   const [isChecked, setIsChecked] = useState(false);
   const [failure, setFailure] = useState(null);
   const inputs = useRef(new Map());
@@ -50,7 +51,7 @@ export const useDeclaredForm = ({
   const shown = read(values);
   const edit = useEdit({ stored: isEdit && initialValues, read, toBody, completeChanges });
   const isChanged = Object.keys(values).some(name => differs(values[name], savedValues[name]));
-  const whileSaving = useLeaveGuard(guardLeaving && isChanged);
+  const whileSaving = useLeaveGuard(guardLeaving && isChanged, leavingText);
   const focus = name => inputs.current.get(name)?.focus();
 
   /** Sets a value. A function in its place is called at once with the latest one. */
@@ -108,9 +109,9 @@ export const useDeclaredForm = ({
     values,
     errors: {
       ...(isChecked && findProblems(entered, shown)),
-      ...(failedField && { [failedField]: describeError(failure) }),
+      ...(failedField && { [failedField]: describeError(failure, values) }),
     },
-    failureText: failure && !failedField ? describeError(failure) : null,
+    failureText: failure && !failedField ? describeError(failure, values) : null,
     staleText: isSaving ? null : edit.noticeFor(shown.cleaned),
     isSaving,
     change,

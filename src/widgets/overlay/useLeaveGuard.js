@@ -8,10 +8,10 @@ import { useConfirm } from './useConfirm.js';
 export const SheetGuardContext = createContext(null);
 
 /**
- * Asks before unsaved input is lost to the back button or to closing the sheet. Returns
- * `whileSaving(work)`, during which the page may navigate away unasked.
+ * Asks before unsaved input is lost to the back button or to closing the sheet, with `text` under
+ * the question. Returns `whileSaving(work)`, during which the page may navigate away unasked.
  */
-export const useLeaveGuard = hasUnsavedInput => {
+export const useLeaveGuard = (hasUnsavedInput, text) => {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -23,6 +23,7 @@ export const useLeaveGuard = hasUnsavedInput => {
     const mayLeave = () =>
       confirm({
         title: t('discardQuestion'),
+        text,
         confirmLabel: t('discard'),
         cancelLabel: t('keepEditing'),
       });
@@ -33,7 +34,7 @@ export const useLeaveGuard = hasUnsavedInput => {
       event.preventDefault();
       if (await mayLeave()) navigation.dispatch(event.data.action);
     });
-  }, [hasUnsavedInput, guardSheet, navigation, confirm, t]);
+  }, [hasUnsavedInput, text, guardSheet, navigation, confirm, t]);
 
   return async work => {
     isSaving.current = true;

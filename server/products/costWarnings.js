@@ -1,0 +1,39 @@
+import { sellsUnderCost } from '../../domain/costWarning.js';
+import { convert } from '../../domain/money.js';
+import { findRow } from '../records/findRecord.js';
+import { readPage } from '../storage/paging.js';
+import { joinById } from '../storage/store.js';
+
+/** Warns the owner if a product's latest `cost` is above its minimum, and else ends its warning. */
+export const noteCost = async ({ store }, product, cost, rate) => {
+  const { id: productId, priceCurrency: currency } = product;
+  const before = await store.find('costWarnings', { productId });
+  if (before) await store.remove('costWarnings', { productId });
+  if (!sellsUnderCost(product, cost, rate)) return;
+  const amount = convert(cost.amount, cost.currency, currency, rate, 'up');
+  // Prices that the owner chose to keep are not questioned again until the cost rises.
+  const isAccepted =
+    before?.accepted === 1 && before.currency === currency && amount <= before.cost;
+  const warning = { productId, cost: amount, currency, accepted: Number(isAccepted) };
+  await store.insert('costWarnings', warning);
+};
+
+/** The products that may sell under their latest cost. Mending the prices takes one off the list. */
+export const listCostWarnings = ({ store }, page) => {
+  const rows = store
+    .from('costWarnings')
+    .$call(joinById('products', 'costWarnings.productId'))
+    .select(['productId', 'name', 'cost', 'minPrice', 'installmentPrice', 'priceCurrency'])
+    .where('accepted', '=', 0)
+    .where('archived', '=', 0)
+    .whereRef('priceCurrency', '=', 'currency')
+    .whereRef('minPrice', '<', 'cost');
+  return readPage(rows, page, { order: ['productId'], toRecord: row => row });
+};
+
+/** The owner keeps a product's prices as they are. */
+export const acceptCostWarning = async ({ store, id: productId }) => {
+  await findRow(store, 'product', productId);
+  await store.update('costWarnings', { productId }, { accepted: 1 });
+  return { productId };
+};

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { barcodeKey, readScan } from '../../../domain/codes.js';
+import { productSchema } from '../../../domain/schemas/catalogue.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useFormat } from '../parts/useFormat.js';
+import { currencyField, describingFields, priceFields } from '../stock/productFields.js';
+
+const withChecks = (fields, checks) =>
+  fields.map(field => ({ ...field, validate: checks[field.name] }));
+
+/**
+ * What a receipt line also asks of a product that it adds: the fields `before` its own, and the
+ * optional prices `after` its sale price. They are checked now, as the server sees them only at Save.
+ */
+export const useNewProductFields = (otherLines, rate) => {
+  const { t } = useTranslation('stock');
+  const format = useFormat();
+  const { shop } = useServices();
+
+  const tooLong = (field, text) =>
+    !productSchema.shape[field].safeParse(text, { jitless: true }).success &&
+    t('common:problem.invalid');
+
+  const nameProblem = name =>
+    otherLines.some(line => line.isNew && line.name.toLowerCase() === name.toLowerCase())
+      ? t('forms:receipt.alreadyOnIt')
+      : tooLong('name', name);
+
+  const barcodeProblem = barcode => {
+    const stored = shop.findCode(readScan(barcode));
+    const holder =
+      (!stored?.serial && stored?.product) ||
+      otherLines.find(line => line.barcode && barcodeKey(line.barcode) === barcodeKey(barcode));
+    return holder ? t('barcodeTaken', { name: holder.name }) : tooLong('barcode', barcode);
+  };
+
+  const minimumTooHigh = isTooHigh => isTooHigh && t('errors:reasons.minAbovePrice');
+
+  return ({ unit, priceCurrency, salePrice, minPrice }) => ({
+    before: withChecks([...describingFields({ t, format, unit }), currencyField(t)], {
+      name: nameProblem,
+      barcode: barcodeProblem,
+    }),
+    after: withChecks(priceFields({ t, currency: priceCurrency, rate }).slice(1), {
+      minPrice: price => minimumTooHigh(price > salePrice),
+      installmentPrice: price => minimumTooHigh(price < (minPrice ?? salePrice)),
+    }),
+  });
+};
