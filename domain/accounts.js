@@ -1,4 +1,5 @@
-import { sumAmounts } from './money.js';
+import { invalidField } from './errors.js';
+import { convert, sumAmounts } from './money.js';
 import { boundWarehouseId } from './roles.js';
 
 // An account in a phone's copy from before accounts had kinds has no `kind`, `warehouseId` or
@@ -30,6 +31,29 @@ export const takesMoneyFor = (employee, account) =>
 /** Whether a till that sells from a warehouse offers an account to this employee. */
 export const isTillAccount = (employee, account, warehouseId) =>
   takesMoneyFor(employee, account) && servesWarehouse(account, warehouseId);
+
+/**
+ * The refusal for a settled sale whose change comes from a cashless account, or is more than the
+ * notes that were handed over, which would turn a card payment into cash. Otherwise null.
+ */
+export const changeProblem = ({ entries, change, rate }, accountOf) => {
+  if (!change) return null;
+  const isCashless = ({ accountId }) => kindOf(accountOf(accountId)) === 'cashless';
+  if (isCashless(change)) {
+    return invalidField('change', 'cannot come from a cashless account', {
+      reason: 'cashlessChange',
+    });
+  }
+  const notes = entries.filter(entry => !isCashless(entry));
+  const kept = sumAmounts(
+    notes.map(({ amount, currency }) => convert(amount, currency, 'UZS', rate))
+  );
+  return kept < 0
+    ? invalidField('tenders', 'a cashless account takes no more than is due', {
+        reason: 'cashlessOverDue',
+      })
+    : null;
+};
 
 /**
  * By how much a settled sale's change is more than its drawer holds, in the drawer's currency, or 0.

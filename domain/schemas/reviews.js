@@ -3,15 +3,23 @@ import { z } from 'zod';
 import { MAX_SALE_LINES } from '../limits.js';
 import { code, listOf, note, positiveAmount, rate, uuid } from './fields.js';
 
+const MAX_SWAPS = 20;
+
 const realSerial = z.object({
   line: z.int().min(0),
   serialId: uuid.nullish(),
   code: code.nullish(),
 });
 
-/** `serials` completes a flagged sale. The other fields replace those of a held command. */
+const accountSwap = z.object({ fromId: uuid, toId: uuid });
+
+/**
+ * `serials` completes a flagged sale, and `accounts` books a held one's tenders and change to other
+ * accounts. The other fields replace those of a held command.
+ */
 const correction = z.object({
   serials: listOf(realSerial, 0, MAX_SALE_LINES).optional(),
+  accounts: listOf(accountSwap, 0, MAX_SWAPS).optional(),
   amount: positiveAmount.optional(),
   rate: rate.optional(),
   refId: uuid.optional(),

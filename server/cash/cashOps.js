@@ -5,6 +5,7 @@ import { referTo } from '../records/referTo.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
 import { readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/store.js';
+import { accountForbidden, hiddenAccountIds, referToAccount } from './accountAccess.js';
 import { checkFunds, moveCash } from './cashLedger.js';
 
 const toCashOp = row => ({
@@ -49,7 +50,7 @@ const planTransfer = async (context, from, { toAccountId, amount, rate }) => {
 export const postCashOp = async (context, body) => {
   const { id, type, accountId, amount, note } = body;
   if (id) await checkIdIsFree(context.store, id);
-  const account = await referTo(context, 'account', accountId, { field: 'accountId' });
+  const account = await referToAccount(context, accountId);
   const transfer = type === 'transfer' ? await planTransfer(context, account, body) : null;
   const isIncome = type === 'income';
   const overdraftBy = isIncome ? null : checkFunds(context, account, amount, body.allowOverdraft);
@@ -66,15 +67,21 @@ export const postCashOp = async (context, body) => {
   return toCashOp({ ...row, accountName, currency, byName: context.actor.name });
 };
 
-export const listCashOps = ({ store }, query) =>
-  readPage(
-    store
+/** The operations of one account, or of all that the reader may use. */
+export const listCashOps = async (context, query) => {
+  const { accountId } = query;
+  const hidden = await hiddenAccountIds(context);
+  if (hidden.includes(accountId)) throw accountForbidden(accountId);
+  return readPage(
+    context.store
       .from('cashOps')
       .$call(joinById('accounts', 'cashOps.accountId'))
       .$call(joinById('employees', 'cashOps.by'))
       .selectAll('cashOps')
       .select(['accounts.name as accountName', 'accounts.currency', 'employees.name as byName'])
-      .$call(whereGiven({ accountId: query.accountId })),
+      .$call(whereGiven({ accountId }))
+      .$if(hidden.length > 0, rows => rows.where('accountId', 'not in', hidden)),
     query,
     { order: ['seq', 'n'], direction: 'desc', toRecord: toCashOp }
   );
+};

@@ -1,12 +1,12 @@
 import { contractRemaining } from '../../domain/contracts.js';
 import { appliedPayment } from '../../domain/payments.js';
 import { MONEY_TAKERS, OWNER, SELLERS, requireRole } from '../access/permissions.js';
+import { referToAccount } from '../cash/accountAccess.js';
 import { checkFunds, moveCash } from '../cash/cashLedger.js';
 import { checkRate } from '../companies/rates.js';
 import { payContract, termsOf } from '../contracts/contracts.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId, findRow } from '../records/findRecord.js';
-import { referTo } from '../records/referTo.js';
 import { toRateColumn } from '../storage/columns.js';
 import { toPayment } from './paymentRecords.js';
 
@@ -34,7 +34,7 @@ export const postPayment = async (context, body) => {
   const { type, roles, owed, apply, paysOut } = KINDS[kind];
   requireRole(actor, roles);
   const debtor = await findRow(store, type, refId, { field: 'refId' });
-  const account = await referTo(context, 'account', accountId, { field: 'accountId' });
+  const account = await referToAccount(context, accountId);
   const { name: accountName, currency } = account;
   const rate = currency === 'UZS' ? null : body.rate;
   if (currency !== 'UZS') await checkRate(context, rate);

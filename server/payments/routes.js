@@ -7,6 +7,7 @@ import {
   STOCK_KEEPERS,
   requireRole,
 } from '../access/permissions.js';
+import { hiddenAccountIds } from '../cash/accountAccess.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
@@ -15,11 +16,17 @@ import { postPayment } from './postPayment.js';
 
 const READERS = { contract: MONEY_TAKERS, debt: SELLERS, supplier: STOCK_KEEPERS };
 
-const listPayments = ({ store, actor }, { kind, refId, ...page }) => {
+const listPayments = async ({ store, actor }, { kind, refId, ...page }) => {
   if (kind) requireRole(actor, READERS[kind]);
   const kinds = kind ? [kind] : Object.keys(READERS).filter(k => READERS[k].includes(actor.role));
   const rows = paymentRows(store).where('payments.kind', 'in', kinds).$call(whereGiven({ refId }));
-  return readPage(rows, page, { order: ['seq'], direction: 'desc', toRecord: toPayment });
+  const hidden = await hiddenAccountIds({ store, actor });
+  // Otherwise this list would add up to the history of the owner's safe.
+  const toRecord = row =>
+    toPayment(
+      hidden.includes(row.accountId) ? { ...row, accountId: null, accountName: null } : row
+    );
+  return readPage(rows, page, { order: ['seq'], direction: 'desc', toRecord });
 };
 
 export const PAYMENT_ROUTES = [

@@ -1,17 +1,34 @@
+import { invalidField } from '../../domain/errors.js';
 import { CASH_ROUTES } from '../cash/routes.js';
 import { parseInput } from '../commands/parseInput.js';
 import { CUSTOMER_ROUTES } from '../customers/routes.js';
 import { PAYMENT_ROUTES } from '../payments/routes.js';
+import { findRow } from '../records/findRecord.js';
 import { SALE_ROUTES } from '../sales/routes.js';
 
 const QUEUEABLE_ROUTES = [...SALE_ROUTES, ...PAYMENT_ROUTES, ...CASH_ROUTES, ...CUSTOMER_ROUTES];
+
+/** A sale's request with other accounts in place of some. Each keeps its currency, as amounts stay. */
+const swapAccounts = async (store, body, swaps) => {
+  const field = 'correction.accounts';
+  for (const { fromId, toId } of swaps) {
+    const from = await store.find('accounts', { id: fromId });
+    const to = await findRow(store, 'account', toId, { field });
+    if (from && from.currency !== to.currency) throw invalidField(field, 'must keep the currency');
+  }
+  const swapped = entry => {
+    const swap = swaps.find(({ fromId }) => fromId === entry?.accountId);
+    return swap ? { ...entry, accountId: swap.toId } : entry;
+  };
+  return { ...swapped(body), tenders: body.tenders?.map(swapped), change: swapped(body.change) };
+};
 
 /** Posts a held command, as corrected: in its maker's name and time, on the owner's authority. */
 export const postHeldCommand = async (context, review, { correction, allowOverdraft }) => {
   const route = QUEUEABLE_ROUTES.find(({ queuedAs }) => queuedAs === review.kind);
   const maker = await context.store.find('employees', { id: review.by });
   const body = parseInput(route.input, {
-    ...review.body,
+    ...(await swapAccounts(context.store, review.body, correction?.accounts ?? [])),
     // Only an owner's own override stands. Any other low price is flagged once the sale posts.
     allowBelowMin: maker.role === 'owner' && review.body.allowBelowMin,
     allowOverdraft,

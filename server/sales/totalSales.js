@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { hiddenAccountIds } from '../cash/accountAccess.js';
 import { customersByPhone } from '../customers/customerSearch.js';
 import { storedRecord } from '../storage/columns.js';
 import { whereGiven } from '../storage/store.js';
@@ -74,7 +75,7 @@ const figuresFor = (context, query) => {
 
 const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 
-/** The totals of the unvoided sales that a filter keeps: sold, and collected by account. */
+/** The totals of the unvoided sales that a filter keeps: sold, and collected in the reader's accounts. */
 export const totalSales = async (context, query) => {
   const rows = await figuresFor(context, query);
   const accounts = await context.store
@@ -83,6 +84,7 @@ export const totalSales = async (context, query) => {
     .orderBy('nameKey')
     .orderBy('id')
     .execute();
+  const hidden = await hiddenAccountIds(context);
   const collectedIn = id =>
     sumOf(
       rows.filter(row => row.accountId === id),
@@ -94,6 +96,7 @@ export const totalSales = async (context, query) => {
     credit: sumOf(rows, 'credit'),
     financed: sumOf(rows, 'financed'),
     accounts: accounts
+      .filter(({ accountId }) => !hidden.includes(accountId))
       .map(account => ({ ...account, amount: collectedIn(account.accountId) }))
       .filter(({ amount }) => amount !== 0),
   };

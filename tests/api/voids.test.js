@@ -128,7 +128,10 @@ const bodyOf = (
     change: {
       currency: 'UZS',
       lines: [line(shop.kettle)],
-      tenders: [{ accountId: shop.cardUzs.id, amount: 100_001 + extra }],
+      tenders: [
+        { accountId: shop.cardUzs.id, amount: 60_000 },
+        { accountId: shop.cashUzs.id, amount: 40_001 + extra },
+      ],
       change: { accountId: shop.cashUzs.id, amount: 1 + extra },
     },
     installment: {

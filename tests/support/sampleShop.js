@@ -59,7 +59,7 @@ const addGoods = async (owner, supplier, warehouse) => {
 
 /**
  * Adds a company with a signed-in client for each role, at a rate of 12,500 and with empty
- * accounts. Its main warehouse holds 5 Kettles, 3 Phones and 10 m of Cable, for which the supplier
+ * accounts, which serve both warehouses. Its main warehouse holds 5 Kettles, 3 Phones and 10 m of Cable, for which the supplier
  * is owed 6,424,000. Each login is the role's name, after `prefix`.
  */
 export const openSampleShop = async (server, { prefix = '' } = {}) => {
@@ -73,15 +73,16 @@ export const openSampleShop = async (server, { prefix = '' } = {}) => {
   await owner.put('/company/rate', { usdRate: 12_500 });
   const warehouse = await owner.post('/warehouses', { name: 'Main' });
   const supplier = await owner.post('/suppliers', { name: 'Artel' });
+  const account = (name, currency, kind) => owner.post('/accounts', { name, currency, kind });
   return {
     company,
     owner,
     warehouse,
     supplier,
     branch: await owner.post('/warehouses', { name: 'Branch' }),
-    cashUzs: await owner.post('/accounts', { name: 'Cash-UZS', currency: 'UZS' }),
-    cardUzs: await owner.post('/accounts', { name: 'Card-UZS', currency: 'UZS' }),
-    cashUsd: await owner.post('/accounts', { name: 'Cash-USD', currency: 'USD' }),
+    cashUzs: await account('Cash-UZS', 'UZS', 'drawer'),
+    cardUzs: await account('Card-UZS', 'UZS', 'cashless'),
+    cashUsd: await account('Cash-USD', 'USD', 'drawer'),
     ...(await addStaff(server, owner, prefix)),
     ...(await addGoods(owner, supplier, warehouse)),
   };
