@@ -1,9 +1,10 @@
 import { code, pageSchema, uuid } from '../../domain/schemas/fields.js';
-import { reservationSchema } from '../../domain/schemas/stock.js';
-import { GOODS_HANDLERS, SELLERS } from '../access/permissions.js';
+import { codeCorrectionSchema, reservationSchema } from '../../domain/schemas/stock.js';
+import { GOODS_HANDLERS, OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/store.js';
+import { correctCodes } from './correctCodes.js';
 import { releaseSerial, reserveSerial } from './reservations.js';
 import { findSerialId, toSerial } from './serials.js';
 
@@ -38,6 +39,12 @@ export const SERIAL_ROUTES = [
       warehouseId: uuid.optional(),
     }),
     run: listSerials,
+  }),
+  command('PATCH /serials/:id', {
+    summary: "Correct a unit's codes",
+    roles: OWNER,
+    schema: codeCorrectionSchema,
+    run: correctCodes,
   }),
   command('POST /serials/:id/reservation', {
     summary: 'Hold a serial for your cart for 30 minutes, or renew the hold',
