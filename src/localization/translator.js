@@ -12,6 +12,7 @@ import money from './money.json';
 import reviews from './reviews.json';
 import sale from './sale.json';
 import setup from './setup.json';
+import shelves from './shelves.json';
 import stock from './stock.json';
 import sync from './sync.json';
 
@@ -26,6 +27,7 @@ const TOPICS = {
   reviews,
   sale,
   setup,
+  shelves,
   stock,
   sync,
 };

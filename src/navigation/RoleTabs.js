@@ -1,21 +1,27 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_BAR_HEIGHT } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
+import { TYPEFACE } from '../globalStyles/typography.js';
 import { useKeyboardShown } from '../hooks/useKeyboardShown.js';
 import { SECTIONS } from '../pages/parts/sections.js';
+import { useIncomingTransfers } from '../pages/transfers/useIncomingTransfers.js';
 import { AppText } from '../widgets/AppText.js';
 import { Glyph } from '../widgets/Glyph.js';
 import { AppHeader } from './AppHeader.js';
 
 const Tab = createBottomTabNavigator();
 
-const tabOptions = ({ name, title, mainOf }, t) => ({
+// Under this width, five equal tabs leave no space between their Russian labels.
+const NARROW_WIDTH = 360;
+
+const tabOptions = ({ name, title, mainOf }, count, t) => ({
   title: t(title),
-  tabBarAccessibilityLabel: t(title),
+  tabBarAccessibilityLabel: count > 0 ? `${t(title)}, ${count}` : t(title),
+  tabBarBadge: count > 0 ? count : undefined,
   tabBarButtonTestID: `tab-${name}`,
   tabBarIcon: ({ color }) => <Glyph name={SECTIONS[mainOf].icon} color={color} />,
   tabBarLabel: ({ focused }) => (
@@ -31,11 +37,11 @@ const tabOptions = ({ name, title, mainOf }, t) => ({
   ),
 });
 
-/** The role's bottom tabs. The bar gives its room to the keyboard. */
-export const RoleTabs = ({ tabs }) => {
+const Tabs = ({ tabs, counts }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
   const isKeyboardShown = useKeyboardShown();
+  const { width } = useWindowDimensions();
 
   return (
     <Tab.Navigator
@@ -44,6 +50,8 @@ export const RoleTabs = ({ tabs }) => {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: PALETTE.accent,
         tabBarInactiveTintColor: PALETTE.secondary,
+        tabBarBadgeStyle: styles.badge,
+        tabBarItemStyle: width < NARROW_WIDTH && styles.fitted,
         tabBarStyle: isKeyboardShown
           ? styles.hidden
           : { height: HEADER_BAR_HEIGHT + insets.bottom },
@@ -54,15 +62,30 @@ export const RoleTabs = ({ tabs }) => {
           key={screen.name}
           name={screen.name}
           component={screen.component}
-          options={tabOptions(screen, t)}
+          options={tabOptions(screen, counts?.[screen.mainOf], t)}
         />
       ))}
     </Tab.Navigator>
   );
 };
 
+// A component of its own, so that a till's tabs never ask the server for transfers.
+const TabsWithTransfers = ({ tabs }) => (
+  <Tabs tabs={tabs} counts={{ transfers: useIncomingTransfers().length }} />
+);
+
+/** The role's bottom tabs. The bar gives its room to the keyboard. */
+export const RoleTabs = ({ tabs }) =>
+  tabs.some(({ mainOf }) => mainOf === 'transfers') ? (
+    <TabsWithTransfers tabs={tabs} />
+  ) : (
+    <Tabs tabs={tabs} />
+  );
+
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
+  badge: { fontFamily: TYPEFACE.bold, color: PALETTE.white, backgroundColor: PALETTE.accentStrong },
+  fitted: { flex: 0, flexGrow: 1, flexBasis: 'auto' },
   // Lets a long label use the item's padding rather than wrap.
   label: { marginHorizontal: -5 },
 });

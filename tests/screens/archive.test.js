@@ -65,7 +65,10 @@ test('an archived product stays in Stock until its balance is written off', asyn
   await press('Save');
   await waitUntilGone('Counted quantity *');
   await press('Back');
-  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: /^Kettle.*Archived, 0.pcs$/ });
+  await press('Clear search');
+  await screen.findByRole('button', { name: /^Phone/ });
+  expect(screen.queryByRole('button', { name: /^Kettle/ })).toBeNull();
 });
 
 test('an archived product is not offered for a goods receipt', async () => {

@@ -3,6 +3,7 @@ import { MovementsPage } from '../../pages/movements/MovementsPage.js';
 import { ProductFormPage } from '../../pages/stock/ProductFormPage.js';
 import { ProductPage } from '../../pages/stock/ProductPage.js';
 import { StockListPage } from '../../pages/stock/StockListPage.js';
+import { BatchPage } from '../../pages/suppliers/BatchPage.js';
 import { SupplierPage } from '../../pages/suppliers/SupplierPage.js';
 import { SuppliersPage } from '../../pages/suppliers/SuppliersPage.js';
 import { NewTransferPage } from '../../pages/transfers/NewTransferPage.js';
@@ -34,6 +35,12 @@ export const STOCK_SCREENS = [
     title: 'stock:transfers.title',
   },
   { name: 'Movements', component: MovementsPage, sections: ['movements'] },
+  {
+    name: 'Batch',
+    component: BatchPage,
+    sections: ['movements', 'suppliers'],
+    title: 'common:sections.goodsReceipt',
+  },
   { name: 'Suppliers', component: SuppliersPage, sections: ['suppliers'] },
   { name: 'Supplier', component: SupplierPage, sections: ['suppliers'], title: 'stock:supplier' },
 ];

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { contractRemaining, scheduleOn } from '../../../domain/contracts.js';
+import { contractRemaining, plannedSchedule, scheduleOn } from '../../../domain/contracts.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
@@ -19,6 +19,10 @@ import { ContractPayments } from './ContractPayments.js';
 import { ContractSummary } from './ContractSummary.js';
 import { contractIdOf } from './findContracts.js';
 import { useContractWords } from './useContractWords.js';
+
+/** Nothing is due on a cancelled contract, and what was paid went back, so its rows have no status. */
+const shownSchedule = (contract, today) =>
+  contract.cancelled ? plannedSchedule(contract) : scheduleOn(contract, today);
 
 /** One contract with its schedule and payments. An open one is read from the phone's copy. */
 export const ContractDetailPage = ({ navigation, route }) => {
@@ -53,7 +57,7 @@ export const ContractDetailPage = ({ navigation, route }) => {
         )}
         <ContractSummary contract={contract} />
         <DetailSection title={t('contract.schedule')}>
-          <ScheduleTable schedule={scheduleOn(contract, today)} />
+          <ScheduleTable schedule={shownSchedule(contract, today)} />
         </DetailSection>
         <ContractPayments contractId={contractId} query={query} />
         {query.data && <ContractGoods lines={query.data.lines} saleId={contract.saleId} />}

@@ -11,6 +11,8 @@ import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { CustomerSheet } from '../parts/CustomerSheet.js';
 import { PERIODS } from './salesFilter.js';
 
+const sellsNow = ({ role, active }) => active && (role === 'owner' || role === 'cashier');
+
 /** Narrows the history by dates, seller and customer. Dates are put away during a search. */
 export const HistoryFilters = ({ filter, isSearching, onChange }) => {
   const { t } = useTranslation('history');
@@ -19,7 +21,8 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
   const employees = useShop(shop => shop.all('employee'), []);
   const customer = useShop(shop => shop.get('customer', customerId), [customerId]);
   const seller = employees.find(employee => employee.id === sellerId);
-  const sellers = employees.filter(({ role }) => role === 'owner' || role === 'cashier');
+  // Anyone may have sold under an earlier role, so the others follow today's sellers.
+  const sellers = [...employees.filter(sellsNow), ...employees.filter(each => !sellsNow(each))];
 
   const change = fields => {
     setSheet(null);

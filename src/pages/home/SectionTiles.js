@@ -10,6 +10,7 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { Tappable } from '../../widgets/Tappable.js';
 import { SECTIONS } from '../parts/sections.js';
+import { useIncomingTransfers } from '../transfers/useIncomingTransfers.js';
 
 const GROUPS = {
   selling: ['sale', 'salesHistory'],
@@ -18,7 +19,7 @@ const GROUPS = {
   managing: ['reviews', 'setup'],
 };
 
-const Tile = ({ section, count }) => {
+const Tile = ({ section, count, params }) => {
   const { t } = useTranslation('common');
   const { openScreen } = useScreens();
   const { route, icon } = SECTIONS[section];
@@ -28,7 +29,7 @@ const Tile = ({ section, count }) => {
     <Tappable
       label={count > 0 ? `${title}, ${count}` : title}
       testID={`tile-${route}`}
-      onPress={() => openScreen(route)}
+      onPress={() => openScreen(route, params)}
       style={styles.tile}
       pressedStyle={styles.pressed}
     >
@@ -39,6 +40,13 @@ const Tile = ({ section, count }) => {
       <CountMark count={count} style={styles.count} />
     </Tappable>
   );
+};
+
+/** Counts what is on its way, and opens at the warehouse that waits for it. */
+const TransfersTile = () => {
+  const incoming = useIncomingTransfers();
+  const params = incoming[0] && { direction: 'incoming', warehouseId: incoming[0].toWh };
+  return <Tile section="transfers" count={incoming.length} params={params} />;
 };
 
 /** A tile for each of the role's sections, in groups. `counts` are marks by section. */
@@ -52,9 +60,13 @@ export const SectionTiles = ({ counts }) => {
       own.length > 0 && (
         <DetailSection key={group} title={t(`groups.${group}`)}>
           <View style={styles.grid}>
-            {own.map(section => (
-              <Tile key={section} section={section} count={counts[section]} />
-            ))}
+            {own.map(section =>
+              section === 'transfers' ? (
+                <TransfersTile key={section} />
+              ) : (
+                <Tile key={section} section={section} count={counts[section]} />
+              )
+            )}
           </View>
         </DetailSection>
       )

@@ -1,11 +1,22 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
+import { barcodeKey, readScan } from '../../../domain/codes.js';
 import { searchKey } from '../../../domain/searchKey.js';
 
 /** The archived ones of any type of record. Products and customers say so with `deleted`. */
 export const archivedAmong = lruMemoize(records =>
   records.filter(record => record.deleted || record.active === false)
 );
+
+/** The archived products that a barcode or serial names. The index of barcodes leaves them out. */
+export const archivedWithCode = (shop, text) => {
+  const scan = readScan(text);
+  const coded = shop.findCode(scan)?.product;
+  return archivedAmong(shop.all('product')).filter(
+    ({ id, barcode }) =>
+      id === coded?.id || (barcode && scan.barcodeKeys.includes(barcodeKey(barcode)))
+  );
+};
 
 /** The records whose name has every typed word. The search index leaves archived ones out. */
 export const namedLike = (records, query) => {

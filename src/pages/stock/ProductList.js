@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
+import { archivedWithCode } from '../parts/archivedRecords.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useProductSearch } from './useProductSearch.js';
 
 /**
  * The products that match `query`, with their balance in a warehouse if one is given.
- * `withLeftovers` adds archived products that still have stock there.
+ * Without `withArchived`, it only tells of an archived product whose code was searched for.
  */
-export const ProductList = ({ query, warehouseId, withLeftovers, onPressItem }) => {
+export const ProductList = ({ query, warehouseId, withArchived, onPressItem }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
-  const { products, loadMore } = useProductSearch(query, withLeftovers && warehouseId);
+  const { products, loadMore } = useProductSearch(query, { warehouseId, withArchived });
+  const archivedName = useShop(
+    shop => products.length === 0 && archivedWithCode(shop, query)[0]?.name,
+    [products, query]
+  );
   // Balances are read for the rows in view only.
   const qtyOf = useShop(shop => product => shop.stock(product.id, warehouseId), [warehouseId]);
 
@@ -36,7 +41,10 @@ export const ProductList = ({ query, warehouseId, withLeftovers, onPressItem }) 
   }, [t, format, qtyOf, warehouseId]);
 
   const empty = query.trim()
-    ? { icon: 'magnify', hint: t('searchHint') }
+    ? {
+        icon: 'magnify',
+        hint: archivedName ? t('shelves:archive.hasCode', { name: archivedName }) : t('searchHint'),
+      }
     : { icon: 'package-variant', text: t('noProducts') };
 
   // The key starts a search at the top, however far the catalogue was scrolled.

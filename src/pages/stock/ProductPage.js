@@ -6,13 +6,16 @@ import { addQty } from '../../../domain/quantity.js';
 import { useShop } from '../../hooks/useShop.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
+import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
 import { MissingRecord } from '../parts/MissingRecord.js';
 import { RestoreButton } from '../parts/RestoreButton.js';
 import { useFormat } from '../parts/useFormat.js';
 import { AdjustmentSheet } from './AdjustmentSheet.js';
+import { CodeCorrectionSheet } from './CodeCorrectionSheet.js';
 import { ProductSummary } from './ProductSummary.js';
 import { SerialList } from './SerialList.js';
 
@@ -28,6 +31,7 @@ export const ProductPage = ({ navigation, route }) => {
   const product = useShop(shop => shop.get('product', productId), [productId]);
   const stock = useShop(shop => stockEverywhere(shop, productId), [productId]);
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const [corrected, setCorrected] = useState(null);
 
   if (!product) return <MissingRecord />;
 
@@ -42,12 +46,22 @@ export const ProductPage = ({ navigation, route }) => {
           onPress={() => setIsAdjusting(true)}
         />
       )}
+      {isOwner && product.serialTracked && (
+        <AppText size="small" tone="secondary">
+          {t('shelves:correction.howTo')}
+        </AppText>
+      )}
     </>
   );
 
   const path = `/products/${productId}`;
+  const restoring = isOwner ? (
+    <RestoreButton path={path} record={product} />
+  ) : (
+    <NoticeBanner text={t('shelves:archive.ownerRestores')} />
+  );
   const actions = product.deleted ? (
-    isOwner && <RestoreButton path={path} record={product} />
+    restoring
   ) : (
     <ButtonRow>
       {isOwner && (
@@ -67,7 +81,15 @@ export const ProductPage = ({ navigation, route }) => {
 
   return (
     <PageFrame scroll={!product.serialTracked} footer={actions}>
-      {product.serialTracked ? <SerialList productId={productId} header={summary} /> : summary}
+      {product.serialTracked ? (
+        <SerialList
+          productId={productId}
+          header={summary}
+          onPressItem={isOwner ? setCorrected : undefined}
+        />
+      ) : (
+        summary
+      )}
       {isAdjusting && (
         <AdjustmentSheet
           product={product}
@@ -75,6 +97,7 @@ export const ProductPage = ({ navigation, route }) => {
           onClose={() => setIsAdjusting(false)}
         />
       )}
+      {corrected && <CodeCorrectionSheet serial={corrected} onClose={() => setCorrected(null)} />}
     </PageFrame>
   );
 };

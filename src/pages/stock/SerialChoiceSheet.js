@@ -1,39 +1,54 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { serialKey } from '../../../domain/codes.js';
+import { readScan, serialKey } from '../../../domain/codes.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { SearchField } from '../../widgets/SearchField.js';
 
 const BY_CODE = { key: 'code' };
 
+/** The unit that has this whole code, or else those that have it as a part of one. */
 const withCode = (serials, text) => {
-  const key = serialKey(text);
-  return key
-    ? serials.filter(({ codes }) => codes.some(code => serialKey(code).includes(key)))
-    : serials;
+  const { serialKeys } = readScan(text);
+  if (serialKeys.length === 0) return serials;
+  const having = isMatch => serials.filter(({ codes }) => codes.map(serialKey).some(isMatch));
+  const whole = having(key => serialKeys.includes(key));
+  return whole.length > 0 ? whole : having(key => key.includes(serialKeys[0]));
 };
 
-/** Ticks any number of `serials`. Each tap is reported at once, so closing loses nothing. */
+/** Ticks any number of `serials`. Each tap is reported at once, as a change to the ids. */
 export const SerialChoiceSheet = ({ title, serials, value, onChange, onClose }) => {
   const { t } = useTranslation('stock');
-  const [query, setQuery] = useState('');
+  // `isUsed` once a row was tapped: the text was then a search, and not a code to be ticked.
+  const [{ query, isUsed }, setSearch] = useState({ query: '' });
+  const [refusal, setRefusal] = useState(null);
   const shown = useMemo(() => withCode(serials, query), [serials, query]);
 
   const toggle = useCallback(
-    ({ id }) => onChange(value.includes(id) ? value.filter(other => other !== id) : [...value, id]),
-    [value, onChange]
+    ({ id }) => {
+      onChange(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
+      setSearch(search => ({ ...search, isUsed: true }));
+      setRefusal(null);
+    },
+    [onChange]
   );
 
-  // A keyboard scanner types a code and Enter.
-  const takeOnlyMatch = text => {
-    const [match, another] = withCode(serials, text);
-    if (!match || another || !text) return;
-    if (!value.includes(match.id)) toggle(match);
-    setQuery('');
+  /** Ticks the one unit that has this code, or says why not. A keyboard scanner ends with Enter. */
+  const take = text => {
+    const code = text.trim();
+    if (!code) return true;
+    const [match, another] = withCode(serials, code);
+    const problem = (!match && 'notListed') || (another && 'several');
+    if (!problem) onChange(ids => (ids.includes(match.id) ? ids : [...ids, match.id]));
+    setRefusal(problem ? t(`shelves:choice.${problem}`, { code }) : null);
+    setSearch(another ? { query: text, isUsed: true } : { query: '' });
+    return !problem;
   };
+
+  const finish = () => (isUsed || take(query)) && onClose();
 
   const columns = useMemo(
     () => [
@@ -56,18 +71,19 @@ export const SerialChoiceSheet = ({ title, serials, value, onChange, onClose }) 
   return (
     <FullSheet
       title={title}
-      onClose={onClose}
+      onClose={finish}
       header={
-        <SearchField
-          label={t('serials.code')}
-          value={query}
-          onChange={setQuery}
-          onSubmit={takeOnlyMatch}
-        />
+        <>
+          <SearchField
+            label={t('serials.code')}
+            value={query}
+            onChange={text => setSearch({ query: text })}
+            onSubmit={take}
+          />
+          {refusal ? <NoticeBanner tone="bad" text={refusal} /> : null}
+        </>
       }
-      footer={
-        <ActionButton label={t('serials.done', { chosen: value.length })} onPress={onClose} />
-      }
+      footer={<ActionButton label={t('serials.done', { chosen: value.length })} onPress={finish} />}
     >
       <RecordList
         items={shown}

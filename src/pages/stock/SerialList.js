@@ -25,7 +25,7 @@ const serialRows = (shop, productId) =>
     );
 
 /** Every unit of a product with its status and place, under a `header` that scrolls with them. */
-export const SerialList = ({ productId, header }) => {
+export const SerialList = ({ productId, header, onPressItem }) => {
   const { t } = useTranslation('stock');
   const serials = useShop(shop => serialRows(shop, productId), [productId]);
 
@@ -54,6 +54,7 @@ export const SerialList = ({ productId, header }) => {
       header={header}
       items={serials}
       columns={columns}
+      onPressItem={onPressItem}
       empty={{ icon: 'barcode', text: t('serials.none') }}
     />
   );

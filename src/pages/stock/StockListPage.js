@@ -33,16 +33,11 @@ export const StockListPage = ({ navigation }) => {
         <ActionButton
           icon="plus"
           label={t('newProduct')}
-          onPress={() => navigation.navigate('ProductForm')}
+          onPress={() => navigation.navigate('ProductForm', { searched: query })}
         />
       }
     >
-      <ProductList
-        withLeftovers
-        query={query}
-        warehouseId={warehouseId}
-        onPressItem={openProduct}
-      />
+      <ProductList withArchived query={query} warehouseId={warehouseId} onPressItem={openProduct} />
     </PageFrame>
   );
 };

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { readScan } from '../../../domain/codes.js';
 import { useShop } from '../../hooks/useShop.js';
 import { firstInOrder } from '../../utilities/firstInOrder.js';
-import { archivedAmong, namedLike } from '../parts/archivedRecords.js';
+import { archivedAmong, archivedWithCode, namedLike } from '../parts/archivedRecords.js';
 
 const PAGE_SIZE = 100;
 
@@ -17,26 +17,35 @@ const listedByName = lruMemoize((products, limit, joinedLeftoverIds) => {
 const archivedWithStock = (shop, warehouseId) =>
   archivedAmong(shop.all('product')).filter(({ id }) => shop.stock(id, warehouseId) > 0);
 
-const findProducts = (shop, query, limit, leftoversIn) => {
-  const leftovers = leftoversIn ? archivedWithStock(shop, leftoversIn) : [];
-  if (!query.trim())
-    return listedByName(shop.all('product'), limit, leftovers.map(({ id }) => id).join(' '));
+const findActive = (shop, query, limit) => {
   const coded = shop.findCode(readScan(query))?.product;
-  if (coded && !coded.deleted) return [coded];
-  return [...shop.searchProducts(query, limit), ...namedLike(leftovers, query)];
+  return coded && !coded.deleted ? [coded] : shop.searchProducts(query, limit);
+};
+
+const findArchived = (shop, query) => {
+  const coded = archivedWithCode(shop, query);
+  return coded.length > 0 ? coded : namedLike(archivedAmong(shop.all('product')), query);
+};
+
+const findProducts = (shop, { query, limit, warehouseId, withArchived }) => {
+  if (query.trim()) {
+    return [...findActive(shop, query, limit), ...(withArchived ? findArchived(shop, query) : [])];
+  }
+  const leftovers = withArchived ? archivedWithStock(shop, warehouseId) : [];
+  return listedByName(shop.all('product'), limit, leftovers.map(({ id }) => id).join(' '));
 };
 
 /**
  * The products that match a name, barcode or serial; with nothing typed, all of them by name.
- * With `leftoversIn`, archived ones that still have stock in that warehouse are among them.
+ * `withArchived` adds the archived ones that match, or that still have stock in the warehouse.
  * They come a page at a time, because a list lays out every row that it is given.
  */
-export const useProductSearch = (query, leftoversIn) => {
+export const useProductSearch = (query, { warehouseId, withArchived }) => {
   const [reach, setReach] = useState({ query, limit: PAGE_SIZE });
   const limit = reach.query === query ? reach.limit : PAGE_SIZE;
   const found = useShop(
-    shop => findProducts(shop, query, limit, leftoversIn),
-    [query, limit, leftoversIn]
+    shop => findProducts(shop, { query, limit, warehouseId, withArchived }),
+    [query, limit, warehouseId, withArchived]
   );
   const products = useMemo(() => found.slice(0, limit), [found, limit]);
 

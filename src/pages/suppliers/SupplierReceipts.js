@@ -1,17 +1,18 @@
-import { useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { QueryList } from '../parts/QueryList.js';
 import { useFormat } from '../parts/useFormat.js';
-import { BatchSheet } from './BatchSheet.js';
 
 /** What a supplier delivered, newest first. A row opens its lines. */
 export const SupplierReceipts = ({ supplierId, header }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const query = usePagedQuery('/batches', { supplierId });
-  const [opened, setOpened] = useState(null);
+  const navigation = useNavigation();
+  const open = useCallback(batch => navigation.navigate('Batch', { batch }), [navigation]);
 
   const columns = useMemo(
     () => [
@@ -31,15 +32,12 @@ export const SupplierReceipts = ({ supplierId, header }) => {
   );
 
   return (
-    <>
-      <QueryList
-        query={query}
-        columns={columns}
-        header={header}
-        onPressItem={setOpened}
-        empty={{ icon: 'package-variant', text: t('suppliers.noReceipts') }}
-      />
-      {opened && <BatchSheet batch={opened} onClose={() => setOpened(null)} />}
-    </>
+    <QueryList
+      query={query}
+      columns={columns}
+      header={header}
+      onPressItem={open}
+      empty={{ icon: 'package-variant', text: t('suppliers.noReceipts') }}
+    />
   );
 };

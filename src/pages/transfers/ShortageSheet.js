@@ -1,45 +1,38 @@
 import { useTranslation } from 'react-i18next';
 
+import { addQty } from '../../../domain/quantity.js';
 import { acceptanceSchema } from '../../../domain/schemas/stock.js';
 import { useShop } from '../../hooks/useShop.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { FormFields } from '../../widgets/form/FormFields.js';
+import { useDeclaredForm } from '../../widgets/form/useDeclaredForm.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
+import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { ShopForm } from '../parts/ShopForm.js';
+import { PageFrame } from '../../widgets/PageFrame.js';
 import { useFormat } from '../parts/useFormat.js';
+import { ScannableField } from '../stock/ScannableField.js';
 import { SerialChoiceField } from '../stock/SerialChoiceField.js';
 import { useRefusalText } from '../stock/useRefusalText.js';
+import { isTracked, noneOf, toArrival, unitsOf } from './arrivals.js';
+import { useArrivalScanning } from './useArrivalScanning.js';
 
-const isTracked = line => line.serialIds.length > 0;
-const nameOfLine = index => `line${index}`;
+const arrivalOf = (line, values) => toArrival(line, values[line.productId]);
 
-const allArrived = lines =>
-  Object.fromEntries(
-    lines.map((line, index) => [nameOfLine(index), isTracked(line) ? line.serialIds : line.qty])
-  );
+const shortagesOf = (lines, values) =>
+  lines
+    .map(line => ({ ...line, qty: addQty(line.qty, -arrivalOf(line, values).qty) }))
+    .filter(({ qty }) => qty > 0);
 
-const arrivals = (lines, values) =>
-  lines.map((line, index) => {
-    const arrived = values[nameOfLine(index)];
-    const counted = isTracked(line)
-      ? { qty: arrived.length, serialIds: arrived }
-      : { qty: arrived };
-    return { productId: line.productId, ...counted };
-  });
-
-/** Counts what arrived of each line, by serial where tracked, with a note on what did not. */
-export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
+const useCountForm = ({ lines, fromName }, onSubmit) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const refusalText = useRefusalText();
-  const serialOf = useShop(shop => id => shop.get('serial', id), []);
-  const { lines } = transfer;
+  const units = useShop(shop => lines.map(line => unitsOf(shop, line)), [lines]);
 
   const lineField = (line, index) => {
-    const field = { name: nameOfLine(index), label: line.productName, required: true };
-    if (isTracked(line)) {
-      const serials = line.serialIds.map(serialOf).filter(Boolean);
-      return { ...field, component: SerialChoiceField, serials };
-    }
+    const field = { name: line.productId, label: line.productName };
+    if (isTracked(line)) return { ...field, component: SerialChoiceField, serials: units[index] };
     const qty = format.qty(line.qty, line.unit);
     return {
       ...field,
@@ -52,14 +45,86 @@ export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
     };
   };
 
-  const fields = values => [
-    ...lines.map(lineField),
-    {
-      name: 'note',
-      label: t('transfers.shortageNote'),
-      required: arrivals(lines, values).some(({ qty }, index) => qty < lines[index].qty),
-    },
-  ];
+  const noteField = shortages => {
+    const goods = shortages.map(each => `${each.productName} ${format.qty(each.qty, each.unit)}`);
+    const required = goods.length > 0;
+    const hint = required && t('shelves:arrival.goesBack', { fromName, goods: goods.join(', ') });
+    return { name: 'note', label: t('transfers.shortageNote'), required, hint };
+  };
+
+  return useDeclaredForm({
+    fields: values => [...lines.map(lineField), noteField(shortagesOf(lines, values))],
+    initialValues: Object.fromEntries(lines.map(line => [line.productId, noneOf(line)])),
+    schema: acceptanceSchema,
+    toBody: values => ({ lines: lines.map(line => arrivalOf(line, values)), note: values.note }),
+    onSubmit,
+    describeError: refusalText,
+  });
+};
+
+const ArrivalCount = ({ transfer, onAccept }) => {
+  const { t } = useTranslation('shelves');
+  const form = useCountForm(transfer, onAccept);
+  const { notices, takeText, takeFrame } = useArrivalScanning(transfer.lines, form);
+
+  /** Counts the code in the field, and says whether nothing was left uncounted. */
+  const takeTyped = (text = '') => {
+    form.change('code', '');
+    return !text.trim() || takeText(text);
+  };
+
+  const { code } = form.values;
+  const accept = () => takeTyped(code) && form.submit();
+
+  const banners = notices.map((notice, index) => <NoticeBanner key={index} {...notice} />);
+
+  const scanner = (
+    <ScannableField
+      autoFocus
+      label={t('arrival.code')}
+      value={code}
+      submitBehavior="submit"
+      onChange={text => form.change('code', text)}
+      onSubmit={takeTyped}
+      onCodes={takeFrame}
+      extra={
+        code ? (
+          <GlyphButton icon="plus" label={t('arrival.count')} onPress={() => takeTyped(code)} />
+        ) : null
+      }
+    >
+      {banners.length > 0 ? banners : <NoticeBanner text={t('stock:aimAtCode')} />}
+    </ScannableField>
+  );
+
+  const footer = (
+    <>
+      {form.failureText ? <NoticeBanner tone="bad" text={form.failureText} /> : null}
+      <ActionButton label={t('stock:transfers.accept')} busy={form.isSaving} onPress={accept} />
+    </>
+  );
+
+  return (
+    <PageFrame
+      scroll
+      white
+      header={
+        <>
+          {scanner}
+          {banners}
+        </>
+      }
+      footer={footer}
+    >
+      {notices.length === 0 && <NoticeBanner text={t('arrival.howTo')} />}
+      <FormFields form={{ ...form, submit: accept }} />
+    </PageFrame>
+  );
+};
+
+/** Counts what arrived, from nothing: by scanning, or by hand. What did not needs a note. */
+export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
+  const { t } = useTranslation('stock');
 
   const accept = async body => {
     await onAccept(body);
@@ -68,16 +133,7 @@ export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
 
   return (
     <FullSheet title={t('transfers.shortage')} onClose={onClose}>
-      <ShopForm
-        above={<NoticeBanner text={t('transfers.countArrived', { name: transfer.fromName })} />}
-        fields={fields}
-        initialValues={allArrived(lines)}
-        schema={acceptanceSchema}
-        toBody={values => ({ lines: arrivals(lines, values), note: values.note })}
-        submitLabel={t('transfers.accept')}
-        onSubmit={accept}
-        describeError={refusalText}
-      />
+      <ArrivalCount transfer={transfer} onAccept={accept} />
     </FullSheet>
   );
 };

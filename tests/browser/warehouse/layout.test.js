@@ -64,6 +64,9 @@ const tourStock = async ({ user, t, look, close, goTo }) => {
   await user.tapRow('Phone');
   await user.text(IMEIS[0]).scrollIntoViewIfNeeded();
   await look('product-serials');
+  await user.tapRow(IMEIS[0]);
+  await look('code-correction');
+  await close();
   await user.tap(t('adjust.title'));
   await user.tap(t('common:save'));
   await look('adjustment');
@@ -120,14 +123,16 @@ const tourTransfers = async ({ user, t, look, close, goTo }) => {
   await look('transfer');
   await user.tap(t('transfers.shortage'));
   await look('shortage');
-  await close();
+  for (const code of [IMEIS[0], 'S1']) await user.enter(t('shelves:arrival.code'), code);
+  await look('shortage-counted');
+  await close(true);
   await user.tap(t('common:back'));
   await user.tap(t('transfers.new'));
   await user.tap(t('transfers.send'));
   await look('new-transfer');
 };
 
-const tourHistories = async ({ user, t, look, close, goTo }) => {
+const tourHistories = async ({ user, t, look, goTo }) => {
   await goTo('Movements');
   await user.seeRow(FRIDGE);
   await look('movements');
@@ -143,7 +148,7 @@ const tourHistories = async ({ user, t, look, close, goTo }) => {
   await look('supplier');
   await user.text('Main').click();
   await look('batch');
-  await close();
+  await user.tap(t('common:back'));
   await user.tap(t('edit'));
   await look('supplier-form');
 };

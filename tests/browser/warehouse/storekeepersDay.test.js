@@ -99,9 +99,9 @@ test("a storekeeper's day, and the owner's settling of it, leave the books clean
     await user.tap('Done');
   });
   await user.tap('Shortage');
-  await user.tapRow('Phone: 2 of 2');
-  await user.tapRow('S2');
-  await user.tap('Done: 1 chosen');
+  await user.enter('Barcode, serial or IMEI', 'S1');
+  await user.seeRow('Phone: 1 of 2');
+  await user.fill({ Cable: '2.5' });
   await user.fill({ 'Shortage note': 'Not in the box' });
   await user.tap('Accept');
   await user.see('S1 S2 — did not arrive');
@@ -200,7 +200,7 @@ test('the owner edits prices, deletes a product with no history and archives one
   await user.row('Kettle').waitFor({ state: 'detached' });
   expect(await user.row('Kettle').count()).toBe(0);
 
-  await user.goTo('Movements');
+  await user.search(shop.kettle.barcode);
   await user.tapRow('Kettle');
   await user.tap('Restore from the archive');
   await user.button('Edit').waitFor();
