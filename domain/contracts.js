@@ -1,10 +1,11 @@
 import moment from 'moment';
 
 import { daysBetween } from './businessDay.js';
-import { invalidField } from './errors.js';
+import { RuleError, invalidField } from './errors.js';
 import { scaleAmount } from './money.js';
 
 const MONTHLY_STEP = 1000;
+const MOST_MONTHS_AHEAD = 3;
 
 /** The so'm that a contract spreads over its months. */
 export const financedAmount = ({ total, downPayment }) => total - downPayment;
@@ -24,6 +25,19 @@ export const checkDownPayment = (total, downPayment) => {
 // Counted from the start each time, so that a short February does not pull later dates back.
 const dueDateOf = (startDate, n) =>
   moment.utc(Date.parse(startDate)).add(n, 'months').toISOString().slice(0, 10);
+
+/** Whether a contract starts over three months ahead, so that nothing is overdue for a long time. */
+export const startsFarAhead = ({ startDate }, today) =>
+  startDate > dueDateOf(today, MOST_MONTHS_AHEAD);
+
+/** The refusal for a start date that only the owner may give, or null. */
+export const startProblem = (terms, today, { role }) =>
+  role !== 'owner' && startsFarAhead(terms, today)
+    ? new RuleError('forbidden', 'Only the owner can start a contract over three months ahead', {
+        field: 'contract.startDate',
+        reason: 'startTooFar',
+      })
+    : null;
 
 const monthlyAmount = terms =>
   scaleAmount(financedAmount(terms), 1n, BigInt(terms.months * MONTHLY_STEP), 'down') *

@@ -66,8 +66,24 @@ export const sumAmounts = amounts => checkedAmount(amounts.reduce((sum, each) =>
 export const lineTotal = (qty, price) =>
   scaleAmount(price, BigInt(toThousandths(qty)), 1000n, 'halfUp');
 
-/** The total of `{ qty, price }` lines. */
-export const linesTotal = lines => sumAmounts(lines.map(({ qty, price }) => lineTotal(qty, price)));
+/** Whether a line states its total, and not just a price for one unit. */
+export const hasOwnTotal = ({ total }) => typeof total === 'number';
+
+/** What a line costs: its own `total` if it has one, or else `qty x price`. */
+export const totalOfLine = ({ qty, price, total }) => total ?? lineTotal(qty, price);
+
+/** A line's `{ price, total }`. With a total of its own, the price is `total / qty`, rounded half up. */
+export const lineFigures = line => {
+  const total = totalOfLine(line);
+  const qty = BigInt(toThousandths(line.qty));
+  return {
+    price: hasOwnTotal(line) ? scaleAmount(total, 1000n, qty, 'halfUp') : line.price,
+    total,
+  };
+};
+
+/** The total of lines. */
+export const linesTotal = lines => sumAmounts(lines.map(totalOfLine));
 
 /** Whether a new rate is over 5% from the last, which is more often a typo than the market. */
 export const isRateJump = (lastRate, newRate) => {

@@ -4,6 +4,7 @@ import {
   convert,
   exchangeFraction,
   isWorthLess,
+  lineTotal,
   scaleAmount,
   toHundredths,
 } from './money.js';
@@ -27,6 +28,17 @@ export const priceIn = ({ amount, currency }, toCurrency, rate) =>
 export const listPrice = (product, field, currency, rate) =>
   priceIn({ amount: product[field], currency: product.priceCurrency }, currency, rate);
 
+/**
+ * What `qty` of a product costs at one of its prices, in a sale's currency. The total converts, not
+ * the price: 150 so'm rounds up to 2 cents, which for 1 000 pieces would be 70% too much.
+ */
+export const listTotal = (product, field, qty, currency, rate) =>
+  priceIn(
+    { amount: lineTotal(qty, product[field]), currency: product.priceCurrency },
+    currency,
+    rate
+  );
+
 /** Whether a price is under the product's minimum, compared exactly. */
 export const isBelowMinimum = (product, price, currency, rate) =>
   isWorthLess(
@@ -35,7 +47,7 @@ export const isBelowMinimum = (product, price, currency, rate) =>
     rate
   );
 
-/** A price less a percentage. It stops at `minimum`, and a price already under that stays. */
+/** A price or total less a percentage. It stops at `minimum`, and one already under that stays. */
 export const discountedPrice = (price, percent, minimum) => {
   const lowered = scaleAmount(
     price,

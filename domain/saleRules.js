@@ -1,6 +1,7 @@
 import { RuleError, invalidField } from './errors.js';
 import { formatMoney } from './format.js';
-import { isBelowMinimum, listPrice } from './pricing.js';
+import { hasOwnTotal, totalOfLine } from './money.js';
+import { isBelowMinimum, listPrice, listTotal } from './pricing.js';
 import { isMeasured, qtyByProduct, toThousandths } from './quantity.js';
 
 // These return their refusal rather than throw it: the till marks the line with it, the server
@@ -15,26 +16,43 @@ export const quantityProblem = (product, qty) =>
         productId: product.id,
       });
 
-/** The refusal for a line's price in a sale of `{ currency, rate, payType }`, or null. */
-export const priceProblem = (product, price, { currency, rate, payType }) => {
-  const productId = product.id;
-  if (payType === 'installment') {
-    const expected = listPrice(product, 'installmentPrice', currency, rate);
-    if (price === expected) return null;
-    return new RuleError(
-      'price_changed',
-      `The installment price of ${product.name} is ${formatMoney(expected, currency)}`,
-      { productId, price: expected, currency }
-    );
-  }
-  if (!isBelowMinimum(product, price, currency, rate)) return null;
-  const minPrice = listPrice(product, 'minPrice', currency, rate);
-  return new RuleError(
+const belowMinimum = (productId, minPrice, currency) =>
+  new RuleError(
     'below_min_price',
     `Price is below the minimum of ${formatMoney(minPrice, currency)}`,
     { productId, minPrice, currency }
   );
+
+/** The refusal for a price of one unit, in `{ currency, rate }`, that is under the minimum, or null. */
+export const priceProblem = (product, price, { currency, rate }) =>
+  isBelowMinimum(product, price, currency, rate)
+    ? belowMinimum(product.id, listPrice(product, 'minPrice', currency, rate), currency)
+    : null;
+
+const minimumProblem = (product, line, terms) => {
+  const lowest = listTotal(product, 'minPrice', line.qty, terms.currency, terms.rate);
+  if (totalOfLine(line) >= lowest) return null;
+  // Rounding alone can put a line under that, although its price for one unit is allowed.
+  if (!hasOwnTotal(line)) return priceProblem(product, line.price, terms);
+  return belowMinimum(product.id, product.minPrice, product.priceCurrency);
 };
+
+const installmentProblem = (product, line, { currency, rate }) => {
+  const price = listPrice(product, 'installmentPrice', currency, rate);
+  const isListed = hasOwnTotal(line)
+    ? line.total === listTotal(product, 'installmentPrice', line.qty, currency, rate)
+    : line.price === price;
+  if (isListed) return null;
+  return new RuleError(
+    'price_changed',
+    `The installment price of ${product.name} is ${formatMoney(price, currency)}`,
+    { productId: product.id, price, currency }
+  );
+};
+
+/** The refusal for what a line costs in a sale of `{ currency, rate, payType }`, or null. */
+export const lineCostProblem = (product, line, terms) =>
+  (terms.payType === 'installment' ? installmentProblem : minimumProblem)(product, line, terms);
 
 /** The refusal for taking more of a product than is left. */
 export const insufficientStock = (productId, left, details = {}) =>

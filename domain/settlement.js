@@ -26,14 +26,33 @@ const settleInOneAccount = (sale, amount, currencyOf) => {
   return converted > 0 ? [{ accountId: sale.accountId, currency, amount: converted }] : [];
 };
 
+const withCurrency = ({ accountId, amount }, currencyOf) => ({
+  accountId,
+  currency: currencyOf(accountId),
+  amount,
+});
+
+const tendersOf = (sale, currencyOf) =>
+  (sale.tenders ?? [])
+    .filter(({ amount }) => amount > 0)
+    .map(each => withCurrency(each, currencyOf));
+
+const settleDownPayment = (sale, currencyOf) => {
+  const { downPayment } = sale.contract;
+  if (!sale.tenders?.length) return settleInOneAccount(sale, downPayment, currencyOf);
+  const tenders = tendersOf(sale, currencyOf);
+  if (unpaidUzs({ ...sale, total: downPayment }, tenders) !== 0) {
+    throw invalidField('tenders', 'must add up to the down payment');
+  }
+  return tenders;
+};
+
 const settleInstallment = (sale, total, currencyOf) => {
   if (sale.currency !== 'UZS') throw invalidField('currency', 'an installment sale is in UZS');
   if (!sale.contract) throw invalidField('contract', 'an installment sale needs its terms');
-  if (sale.tenders?.length || sale.change) {
-    throw invalidField('tenders', 'a down payment goes into accountId');
-  }
+  if (sale.change) throw invalidField('change', 'a down payment has no change');
   checkDownPayment(total, sale.contract.downPayment);
-  const tenders = settleInOneAccount(sale, sale.contract.downPayment, currencyOf);
+  const tenders = settleDownPayment(sale, currencyOf);
   return { payType: 'installment', tenders, change: null, credit: 0 };
 };
 
@@ -42,13 +61,8 @@ export const accountEntries = ({ tenders, change }) =>
   change ? [...tenders, { ...change, amount: -change.amount }] : tenders;
 
 const settleTenders = (sale, total, currencyOf) => {
-  const withCurrency = ({ accountId, amount }) => ({
-    accountId,
-    currency: currencyOf(accountId),
-    amount,
-  });
-  const tenders = (sale.tenders ?? []).filter(({ amount }) => amount > 0).map(withCurrency);
-  const change = sale.change?.amount ? withCurrency(sale.change) : null;
+  const tenders = tendersOf(sale, currencyOf);
+  const change = sale.change?.amount ? withCurrency(sale.change, currencyOf) : null;
   const credit = unpaidUzs({ ...sale, total }, accountEntries({ tenders, change }));
   if (credit < 0) {
     throw new RuleError(

@@ -1,9 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 
 import { keepCarts } from './actions/cartStorage.js';
+import { keepDrawers } from './actions/drawerStorage.js';
 import { keepReservations } from './actions/reservations.js';
 import { createServices } from './createServices.js';
 import { cartsReducer } from './reducers/carts.js';
+import { drawersReducer } from './reducers/drawers.js';
 import { sessionChanged, sessionReducer } from './reducers/session.js';
 import { statusChanged, statusReducer } from './reducers/sync.js';
 
@@ -14,7 +16,12 @@ export const createStore = adapters => {
     onStatus: status => store.dispatch(statusChanged(status)),
   });
   const store = configureStore({
-    reducer: { session: sessionReducer, sync: statusReducer, carts: cartsReducer },
+    reducer: {
+      session: sessionReducer,
+      sync: statusReducer,
+      carts: cartsReducer,
+      drawers: drawersReducer,
+    },
     middleware: defaults =>
       defaults({
         thunk: { extraArgument: services },
@@ -24,6 +31,7 @@ export const createStore = adapters => {
     devTools: false,
   });
   keepCarts(store, services);
+  keepDrawers(store, services);
   keepReservations(store, services);
   return { ...store, services };
 };

@@ -18,13 +18,19 @@ export const payType = z.enum(['cash', 'credit', 'installment']);
 
 const tender = z.object({ accountId: uuid, amount });
 
-const saleLine = z.object({
-  productId: uuid,
-  serialId: uuid.nullish(),
-  serialCode: code.nullish(),
-  qty,
-  price: amount,
-});
+const saleLine = z
+  .object({
+    productId: uuid,
+    serialId: uuid.nullish(),
+    serialCode: code.nullish(),
+    qty,
+    price: amount.nullish(),
+    total: amount.nullish(),
+  })
+  .refine(line => typeof (line.total ?? line.price) === 'number', {
+    path: ['price'],
+    message: 'is required, unless the line has a total',
+  });
 
 const contractTermsSchema = z.object({
   id: uuid.nullish(),

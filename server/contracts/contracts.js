@@ -1,4 +1,5 @@
-import { contractStatus, nextDueDate } from '../../domain/contracts.js';
+import { businessDay } from '../../domain/businessDay.js';
+import { contractStatus, nextDueDate, startProblem } from '../../domain/contracts.js';
 import { CONTRACT_TERMS, addTerms } from '../customers/customerSearch.js';
 import { claimId } from '../records/findRecord.js';
 import { joinById } from '../storage/store.js';
@@ -48,6 +49,7 @@ export const toContract = (row, today) => {
 export const openContract = async (context, { saleId, customer, total }, requested) => {
   const { store } = context;
   const { downPayment, months, startDate } = requested;
+  context.tolerate(startProblem(requested, businessDay(context.at), context.actor));
   const id = await claimId(store, 'contract', requested.id, 'contract.id');
   const number = await store.nextNumber('contracts');
   const terms = { id, number, total, downPayment, months, startDate };

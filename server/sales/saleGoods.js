@@ -1,5 +1,5 @@
 import { RuleError, invalidField } from '../../domain/errors.js';
-import { lineTotal } from '../../domain/money.js';
+import { lineFigures } from '../../domain/money.js';
 import { addQty, qtyByProduct } from '../../domain/quantity.js';
 import { stockProblems } from '../../domain/saleRules.js';
 import { forEachLine, onLine } from '../products/productLines.js';
@@ -50,7 +50,7 @@ const sellSerial = async (context, line, index, warehouseId) => {
 };
 
 const describeLine = async (context, product, line, index, warehouseId) => {
-  const { productId, qty, price } = line;
+  const { productId, qty } = line;
   if (!product.serialTracked && line.serialId) {
     throw invalidField('serialId', `${product.name} has no serials`, { productId });
   }
@@ -58,7 +58,7 @@ const describeLine = async (context, product, line, index, warehouseId) => {
     ? await sellSerial(context, line, index, warehouseId)
     : NO_SERIAL;
   const { name, unit } = product;
-  return { productId, name, unit, ...serial, qty, price, total: lineTotal(qty, price) };
+  return { productId, name, unit, ...serial, qty, ...lineFigures(line) };
 };
 
 /** The lines of a sale that took something out of stock. */

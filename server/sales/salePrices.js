@@ -1,4 +1,5 @@
-import { priceProblem } from '../../domain/saleRules.js';
+import { lineFigures } from '../../domain/money.js';
+import { lineCostProblem } from '../../domain/saleRules.js';
 import { onLine } from '../products/productLines.js';
 import { toInstant } from '../storage/columns.js';
 
@@ -20,10 +21,12 @@ export const checkPrices = (context, body, products, rate) => {
   const terms = { currency: body.currency, rate, payType: context.queued ? 'cash' : body.payType };
   return body.lines.flatMap((line, index) => {
     const product = products[index];
-    const problem = priceProblem(product, line.price, terms);
+    const problem = lineCostProblem(product, line, terms);
     if (problem?.code === 'below_min_price' && body.allowBelowMin) {
       const { name, minPrice, priceCurrency } = product;
-      return [overrideOf(context, { ...line, name }, minPrice, priceCurrency)];
+      return [
+        overrideOf(context, { ...line, ...lineFigures(line), name }, minPrice, priceCurrency),
+      ];
     }
     context.tolerate(onLine(problem, index));
     return [];

@@ -7,7 +7,11 @@ import {
   lineRemoved,
   lineRestored,
   priceTyped,
+  qtyRefused,
+  qtySet,
   rateApplied,
+  scanMissed,
+  tendersOutdated,
   unitAdded,
 } from '../reducers/cart.js';
 import { cartParked, cartReplaced, cartResumed } from '../reducers/carts.js';
@@ -20,6 +24,7 @@ import {
 import { emptyCart, lineFor } from '../till/cart.js';
 import { priceCart } from '../till/cartPricing.js';
 import { serialProblem } from '../till/cartReview.js';
+import { missKeysOf, refusedMiss } from '../till/misses.js';
 import { placeCart, viewCart, viewPayment } from '../till/tillView.js';
 
 /** What the till's rules read besides the cart. */
@@ -31,6 +36,9 @@ const openCart = (state, services) => {
   const context = tillContext(selectSeller(state), services);
   return { context, cart: placeCart(selectCart(state), context) };
 };
+
+const outdatesTenders = (cart, edited) =>
+  cart.payment.tenders?.length > 0 && priceCart(cart).totalUzs !== priceCart(edited).totalUzs;
 
 /** Applies an action of `reducers/cart.js`, or throws the RuleError of a cart that it would spoil. */
 export const editCart = action => (dispatch, getState, services) => {
@@ -45,6 +53,7 @@ export const editCart = action => (dispatch, getState, services) => {
   viewPayment(viewCart(edited, context), context);
   if (selectCart(getState()).rate !== cart.rate) dispatch(rateApplied(cart.rate));
   dispatch(action);
+  if (outdatesTenders(cart, edited)) dispatch(tendersOutdated());
 };
 
 const checkSerial = (serial, cart, parked, context) => {
@@ -56,24 +65,53 @@ const checkSerial = (serial, cart, parked, context) => {
   if (problem) throw problem;
 };
 
-/** Adds one of a product, or one serial of it. Throws a RuleError and adds nothing if it cannot. */
+/**
+ * Adds one of a product, or one serial of it. If it cannot, it throws a RuleError, and the cart
+ * keeps that as a miss unless the unit is there already.
+ */
 export const addToCart = (product, serial) => (dispatch, getState, services) => {
   const { cart, context } = openCart(getState(), services);
-  if (product.deleted) throw new RuleError('product_gone', 'The product is no longer sold');
-  if (serial) checkSerial(serial, cart, selectParkedCarts(getState()), context);
-  else if (product.serialTracked)
-    throw new RuleError('serial_needed', 'Which serial?', { product });
   const { warehouseId, rate } = cart;
-  dispatch(editCart(unitAdded({ line: lineFor(product, serial), warehouseId, rate })));
+  try {
+    if (product.deleted) throw new RuleError('product_gone', 'The product is no longer sold');
+    if (serial) checkSerial(serial, cart, selectParkedCarts(getState()), context);
+    else if (product.serialTracked) throw new RuleError('serial_needed', 'Which serial?');
+    const missKeys = cart.misses.length > 0 ? missKeysOf(product, serial) : [];
+    dispatch(editCart(unitAdded({ line: lineFor(product, serial), warehouseId, rate, missKeys })));
+  } catch (error) {
+    if (error instanceof RuleError && error.code !== 'serial_in_cart') {
+      dispatch(scanMissed(refusedMiss({ product, serial }, error)));
+    }
+    throw error;
+  }
+};
+
+const restoreLine = (line, index, clientId) => editCart(lineRestored({ line, index, clientId }));
+
+// An emptied cart is a new cart. Undo brings the old one back whole, unless the new one has begun.
+const removeLastLine = emptied => (dispatch, getState, services) => {
+  openCart(getState(), services);
+  const next = { ...emptyCart(services.newId), misses: emptied.misses };
+  dispatch(cartReplaced(next));
+  return () => {
+    const { clientId, lines, misses } = selectCart(getState());
+    const isUnused = clientId === next.clientId && lines.length === 0;
+    dispatch(
+      isUnused
+        ? cartReplaced({ ...emptied, misses })
+        : restoreLine(emptied.lines[0], 0, next.clientId)
+    );
+  };
 };
 
 /** Removes a line, and returns the action that puts it back. */
 export const removeLine = lineId => (dispatch, getState) => {
-  const { lines, clientId } = selectCart(getState());
-  const index = lines.findIndex(line => line.id === lineId);
+  const cart = selectCart(getState());
+  const index = cart.lines.findIndex(line => line.id === lineId);
   if (index < 0) return null;
+  if (cart.lines.length === 1) return dispatch(removeLastLine(cart));
   dispatch(editCart(lineRemoved(lineId)));
-  return editCart(lineRestored({ line: lines[index], index, clientId }));
+  return restoreLine(cart.lines[index], index, cart.clientId);
 };
 
 /** Sets a line's price. Under the minimum it throws, unless the owner has confirmed it. */
@@ -87,6 +125,22 @@ export const setLinePrice =
     const price = { amount, currency: cart.currency, belowMinConfirmed };
     dispatch(editCart(priceTyped({ lineId, price })));
   };
+
+/** The reviewed row that stands in the way of payment now, or null. */
+export const blockedLine = () => (dispatch, getState, services) => {
+  const { cart, context } = openCart(getState(), services);
+  return viewCart(cart, context).review.blockedRow;
+};
+
+/** Sets a line's quantity. One that the cart cannot hold stays in the field, refused. */
+export const setLineQty = (lineId, qty) => dispatch => {
+  try {
+    dispatch(editCart(qtySet({ lineId, qty })));
+  } catch (error) {
+    if (error.details?.reason !== 'tooLarge') throw error;
+    dispatch(editCart(qtyRefused({ lineId, text: String(qty), reason: 'tooLarge' })));
+  }
+};
 
 /** Starts afresh: no customer, no prices and a new clientId. */
 export const clearCart = () => (dispatch, getState, services) => {

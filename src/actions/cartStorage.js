@@ -2,22 +2,37 @@ import { cartsLoaded, cartsSaveEnded, cartsUnloaded } from '../reducers/carts.js
 import { selectSessionKey } from '../selectors/session.js';
 import { emptyCart } from '../till/cart.js';
 
-const CARTS_FORMAT = 1;
-const STORED_FIELDS = ['tillId', 'current', 'parked', 'lastAccountIds', 'warehouseId'];
+const CARTS_FORMAT = 2;
+const STORED_FIELDS = ['tillId', 'current', 'parked', 'warehouseId'];
 
 const freshCarts = newId => ({ tillId: newId(), current: emptyCart(newId) });
+
+// Format 1 had no misses, and kept a down payment apart from the tenders, always in so'm.
+const fromFormat1 = ({ payment, ...cart }) => {
+  const { tenders = [], downPayment, accountId = 'UZS', months, startDate } = payment;
+  const typed =
+    cart.payType === 'installment'
+      ? [{ wayId: accountId, amount: downPayment, currency: 'UZS' }]
+      : tenders.map(({ accountId: wayId, amount }) => ({ wayId, amount }));
+  const withAmounts = typed.filter(({ amount }) => amount > 0);
+  return { ...cart, misses: [], payment: { tenders: withAmounts, months, startDate } };
+};
+
+const CART_READERS = { 1: fromFormat1, [CARTS_FORMAT]: cart => cart };
 
 const readCarts = async (storage, key, { outbox, newId }) => {
   const text = await storage.getItem(key);
   if (!text) return freshCarts(newId);
-  const { format, current, parked, ...choices } = JSON.parse(text);
-  if (format !== CARTS_FORMAT) throw new Error(`Carts are stored in format ${format}`);
+  const { format, tillId, current, parked, warehouseId } = JSON.parse(text);
+  const readCart = CART_READERS[format];
+  if (!readCart) throw new Error(`Carts are stored in format ${format}`);
   // Storing the sale's command is the one write that finishes a cart.
   const isOpen = cart => !outbox.has(cart.clientId);
   return {
-    ...choices,
-    current: isOpen(current) ? current : emptyCart(newId),
-    parked: parked.filter(isOpen),
+    tillId,
+    current: isOpen(current) ? readCart(current) : emptyCart(newId),
+    parked: parked.filter(isOpen).map(readCart),
+    warehouseId,
   };
 };
 

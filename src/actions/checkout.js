@@ -2,6 +2,7 @@ import { completionFinished, completionRefused, completionStarted } from '../red
 import { selectCart, selectIsCompleting, selectSeller } from '../selectors/carts.js';
 import { emptyCart } from '../till/cart.js';
 import { saleCommand } from '../till/saleCommand.js';
+import { saleDoubts } from '../till/saleDoubts.js';
 import { viewCart, viewPayment } from '../till/tillView.js';
 import { tillContext } from './cart.js';
 import { submitCommand } from './commands.js';
@@ -14,29 +15,33 @@ const refusalOf = ({ code, message, details }, cart) => ({
   lineId: cart.lines[details?.line]?.id ?? null,
 });
 
-// By the account's own currency, or one dollar note would send the next so'm sale to the dollars.
-const accountsToRemember = ({ tenders: [tender], change }) => ({
-  ...(tender && { [tender.currency]: tender.accountId }),
-  ...(change?.currency === 'UZS' && { change: change.accountId }),
-});
+const prepareSale = (state, services, restBy) => {
+  const context = tillContext(selectSeller(state), services);
+  const view = viewCart(selectCart(state), context);
+  const { plan } = viewPayment(view, context, restBy);
+  return { cart: view.cart, context, command: saleCommand(view.cart, view.review, plan, context) };
+};
+
+/** The `sale` that `completeSale(restBy)` would make now, and its `doubts`. Throws its refusal. */
+export const previewSale = restBy => (dispatch, getState, services) => {
+  const { cart, context, command } = prepareSale(getState(), services, restBy);
+  return { sale: command.preview, doubts: saleDoubts(cart, command.preview, context) };
+};
 
 /**
- * Completes the cart in hand and resolves with its sale, whose `number` is null while it waits in the
- * queue; with null on a second tap. A refusal rejects and leaves the cart as it was.
+ * Completes the cart in hand, with what is unpaid settled by `restBy` (see `planPayment`). Resolves
+ * with its sale, whose `number` is null while it waits in the queue; with null on a second tap.
+ * A refusal rejects and leaves the cart as it was.
  */
-export const completeSale = () => async (dispatch, getState, services) => {
+export const completeSale = restBy => async (dispatch, getState, services) => {
   if (selectIsCompleting(getState())) return null;
-  const context = tillContext(selectSeller(getState()), services);
-  const view = viewCart(selectCart(getState()), context);
-  const { cart, review } = view;
-  const command = saleCommand(cart, review, viewPayment(view, context).plan, context);
+  const { cart, command } = prepareSale(getState(), services, restBy);
   const { clientId } = cart;
 
   dispatch(completionStarted());
   try {
     const { record } = await dispatch(submitCommand(command));
-    const lastAccountIds = accountsToRemember(command.preview);
-    dispatch(completionFinished({ clientId, next: emptyCart(services.newId), lastAccountIds }));
+    dispatch(completionFinished({ clientId, next: emptyCart(services.newId) }));
     return record ?? command.preview;
   } catch (error) {
     dispatch(completionRefused({ clientId, refusal: refusalOf(error, cart) }));

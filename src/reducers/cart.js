@@ -1,20 +1,34 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { addQty } from '../../domain/quantity.js';
+import { withMisses } from '../till/misses.js';
 
 const lineOf = (cart, lineId) => cart.lines.find(line => line.id === lineId);
+
+const dropMisses = (cart, keys) => {
+  if (cart.misses.some(({ key }) => keys.includes(key))) {
+    cart.misses = cart.misses.filter(({ key }) => !keys.includes(key));
+  }
+};
 
 const slice = createSlice({
   name: 'cart',
   initialState: null,
   reducers: {
     // The line moves to the end, which the till shows first.
-    unitAdded: (cart, { payload: { line, warehouseId, rate } }) => {
+    unitAdded: (cart, { payload: { line, warehouseId, rate, missKeys = [] } }) => {
       if (cart.lines.length === 0) Object.assign(cart, { warehouseId, rate });
       const known = lineOf(cart, line.id);
       cart.lines = cart.lines.filter(other => other.id !== line.id);
-      cart.lines.push(known ? { ...known, qty: addQty(known.qty, 1) } : line);
+      cart.lines.push(
+        known ? { ...known, qty: addQty(known.qty, 1), refusedQty: undefined } : line
+      );
+      dropMisses(cart, missKeys);
     },
+    scanMissed: (cart, { payload: miss }) => {
+      cart.misses = withMisses(cart.misses, [miss]);
+    },
+    missDismissed: (cart, { payload: key }) => dropMisses(cart, [key]),
     lineRemoved: (cart, { payload: lineId }) => {
       cart.lines = cart.lines.filter(line => line.id !== lineId);
     },
@@ -23,7 +37,12 @@ const slice = createSlice({
     },
     qtySet: (cart, { payload: { lineId, qty } }) => {
       const line = lineOf(cart, lineId);
-      if (line) line.qty = qty;
+      if (line) Object.assign(line, { qty, refusedQty: undefined });
+    },
+    // The text stays in its field, and stops the sale until it is mended.
+    qtyRefused: (cart, { payload: { lineId, text, reason } }) => {
+      const line = lineOf(cart, lineId);
+      if (line) line.refusedQty = { text, reason };
     },
     priceTyped: (cart, { payload: { lineId, price } }) => {
       const line = lineOf(cart, lineId);
@@ -31,7 +50,6 @@ const slice = createSlice({
     },
     discountSet: (cart, { payload: percent }) => {
       cart.discountPct = percent;
-      for (const { typedPrice } of cart.lines) if (typedPrice) typedPrice.includesDiscount = false;
     },
     currencySet: (cart, { payload: currency }) => {
       cart.currency = currency;
@@ -46,11 +64,17 @@ const slice = createSlice({
       cart.customerId = customerId;
     },
     payTypeSet: (cart, { payload: payType }) => {
-      if (cart.payType !== payType) cart.payment.tenders = undefined;
       cart.payType = payType;
     },
     paymentEdited: (cart, { payload: fields }) => {
       Object.assign(cart.payment, fields);
+    },
+    tendersSet: ({ payment }, { payload: tenders }) => {
+      Object.assign(payment, { tenders, wereTendersCleared: undefined });
+    },
+    tendersOutdated: ({ payment }) => {
+      const wereTendersCleared = payment.tenders.some(({ amount }) => amount > 0);
+      Object.assign(payment, { tenders: undefined, changeWayId: undefined, wereTendersCleared });
     },
   },
 });
@@ -66,11 +90,16 @@ export const {
   discountSet,
   lineRemoved,
   lineRestored,
+  missDismissed,
   payTypeSet,
   paymentEdited,
   priceTyped,
   pricesApplied,
+  qtyRefused,
   qtySet,
   rateApplied,
+  scanMissed,
+  tendersOutdated,
+  tendersSet,
   unitAdded,
 } = slice.actions;

@@ -1,12 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { withMisses } from '../till/misses.js';
 import { cartReducer, isCartEdit } from './cart.js';
 
 const UNLOADED = {
   tillId: null,
   current: null,
   parked: [],
-  lastAccountIds: {},
   warehouseId: null,
   isCompleting: false,
   isUnsaved: false,
@@ -37,6 +37,9 @@ const slice = createSlice({
       if (index < 0) return;
       const [resumed] = state.parked.splice(index, 1);
       parkCurrent(state, at);
+      // A cart with no lines is not parked, but its missed scans must stay in sight.
+      const { lines, misses } = state.current;
+      if (lines.length === 0) resumed.misses = withMisses(resumed.misses, misses);
       state.current = resumed;
     },
     parkedCartDropped: (state, { payload: clientId }) => {
@@ -59,11 +62,10 @@ const slice = createSlice({
       state.isCompleting = false;
       state.current.refusal = refusal;
     },
-    completionFinished: (state, { payload: { clientId, next, lastAccountIds } }) => {
+    completionFinished: (state, { payload: { clientId, next } }) => {
       if (state.current?.clientId !== clientId) return;
       state.isCompleting = false;
       state.current = next;
-      Object.assign(state.lastAccountIds, lastAccountIds);
     },
   },
   extraReducers: builder =>
@@ -73,7 +75,7 @@ const slice = createSlice({
     }),
 });
 
-/** The signed-in employee's carts: the one in hand, the parked ones, and the till's last choices. */
+/** The signed-in employee's carts: the one in hand, the parked ones, and the warehouse chosen last. */
 export const cartsReducer = slice.reducer;
 
 export const {

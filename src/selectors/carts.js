@@ -7,10 +7,14 @@ export const selectCart = state => state.carts.current;
 
 export const selectParkedCarts = state => state.carts.parked;
 
-/** Who is selling, and the warehouse and accounts that they chose last. */
+/** Who is selling, the warehouse that they chose last, and the drawers chosen on this phone. */
 export const selectSeller = createSelector(
-  [selectEmployee, state => state.carts.warehouseId, state => state.carts.lastAccountIds],
-  (employee, chosenWarehouseId, lastAccountIds) => ({ employee, chosenWarehouseId, lastAccountIds })
+  [selectEmployee, state => state.carts.warehouseId, state => state.drawers],
+  (employee, chosenWarehouseId, chosenDrawerIds) => ({
+    employee,
+    chosenWarehouseId,
+    chosenDrawerIds,
+  })
 );
 
 export const selectIsCompleting = state => state.carts.isCompleting;

@@ -15,6 +15,7 @@ export const emptyCart = newId => ({
   customerId: null,
   discountPct: 0,
   lines: [],
+  misses: [],
   payment: {},
   refusal: null,
 });

@@ -1,25 +1,46 @@
-import { convert, lineTotal, sumAmounts } from '../../domain/money.js';
-import { discountedPrice, listPrice, priceIn } from '../../domain/pricing.js';
+import { convert, lineFigures, lineTotal, sumAmounts } from '../../domain/money.js';
+import { discountedPrice, listTotal, priceIn } from '../../domain/pricing.js';
 
 /** The currency that a cart is priced in. An installment is always in so'm. */
 export const saleCurrency = cart => (cart.payType === 'installment' ? 'UZS' : cart.currency);
 
-// Always worked out from the price as it was listed or typed, so switching currency never drifts.
-const linePrice = ({ prices, typedPrice }, cart) => {
-  const currency = saleCurrency(cart);
-  const listed = field => listPrice(prices, field, currency, cart.rate);
-  if (cart.payType === 'installment') return listed('installmentPrice');
-  const price = typedPrice ? priceIn(typedPrice, currency, cart.rate) : listed('salePrice');
-  if (!cart.discountPct || typedPrice?.includesDiscount) return price;
-  return discountedPrice(price, cart.discountPct, listed('minPrice'));
+/** A line's price for one unit, in the currency in which it was listed or typed. */
+const ownPrice = ({ prices, typedPrice }, { payType }) => {
+  const listed = field => ({ amount: prices[field], currency: prices.priceCurrency });
+  return payType === 'installment'
+    ? listed('installmentPrice')
+    : (typedPrice ?? listed('salePrice'));
 };
 
-/** A cart's `{ line, price, total }` rows and totals. Throws a RuleError past the amount limit. */
+const takesDiscount = ({ typedPrice }, { discountPct, payType }) =>
+  discountPct > 0 && payType !== 'installment' && !typedPrice?.includesDiscount;
+
+// The total is worked out in the price's own currency and converts last, so switching the cart's
+// currency never drifts, and changes a line by less than a cent.
+const costOf = (line, cart) => {
+  const { qty, prices } = line;
+  const { amount: price, currency } = ownPrice(line, cart);
+  const isDiscounted = takesDiscount(line, cart);
+  if (currency === saleCurrency(cart) && !isDiscounted) return { qty, price };
+  const full = lineTotal(qty, price);
+  const lowest = () => listTotal(prices, 'minPrice', qty, currency, cart.rate);
+  const amount = isDiscounted ? discountedPrice(full, cart.discountPct, lowest()) : full;
+  return {
+    qty,
+    total: priceIn({ amount, currency }, saleCurrency(cart), cart.rate),
+    stopsAtMinimum: isDiscounted && amount > discountedPrice(full, cart.discountPct, 0),
+  };
+};
+
+/**
+ * A cart's totals and its `{ line, price, total, cost }` rows, where `cost` is the line as the sale
+ * states it: by its price, or by its total. Throws a RuleError past the amount limit.
+ */
 export const priceCart = cart => {
   const currency = saleCurrency(cart);
   const rows = cart.lines.map(line => {
-    const price = linePrice(line, cart);
-    return { line, price, total: lineTotal(line.qty, price) };
+    const cost = costOf(line, cart);
+    return { line, cost, ...lineFigures(cost) };
   });
   const total = sumAmounts(rows.map(row => row.total));
   const totalUzs = total && convert(total, currency, 'UZS', cart.rate);

@@ -1,6 +1,6 @@
-import { RuleError } from '../../domain/errors.js';
-import { listPrice, PRICING_FIELDS } from '../../domain/pricing.js';
-import { priceProblem, quantityProblem, stockProblems } from '../../domain/saleRules.js';
+import { RuleError, invalidField } from '../../domain/errors.js';
+import { listPrice, listTotal, PRICING_FIELDS } from '../../domain/pricing.js';
+import { lineCostProblem, quantityProblem, stockProblems } from '../../domain/saleRules.js';
 import { serialObstacle, serialUnavailable } from '../../domain/serialRules.js';
 import { pricesOf } from './cart.js';
 import { priceCart } from './cartPricing.js';
@@ -19,10 +19,10 @@ const unitProblem = (line, cart, context) => {
   return serialProblem(serial, cart.warehouseId, context) ?? line.reservationRefusal;
 };
 
-const checkPrice = (product, price, terms) => {
+const checkPrice = (product, cost, terms) => {
   try {
     const minimum = listPrice(product, 'minPrice', terms.currency, terms.rate);
-    return { minimum, priceRefusal: priceProblem(product, price, terms) };
+    return { minimum, priceRefusal: lineCostProblem(product, cost, terms) };
   } catch (error) {
     // The product's new price needs a rate that the cart lacks, or converts past the limit.
     if (error instanceof RuleError) return { minimum: null, priceRefusal: error };
@@ -30,8 +30,11 @@ const checkPrice = (product, price, terms) => {
   }
 };
 
+const typedQtyProblem = ({ refusedQty }) =>
+  refusedQty ? invalidField('qty', 'cannot be read', { numberProblem: refusedQty.reason }) : null;
+
 const reviewRow = (row, cart, currency, context) => {
-  const { line, price } = row;
+  const { line, cost, total } = row;
   const product = context.shop.get('product', line.productId);
   if (!product || product.deleted) {
     return {
@@ -40,7 +43,7 @@ const reviewRow = (row, cart, currency, context) => {
       problem: new RuleError('product_gone', 'The product is no longer sold'),
     };
   }
-  const { minimum, priceRefusal } = checkPrice(product, price, { ...cart, currency });
+  const { minimum, priceRefusal } = checkPrice(product, cost, { ...cart, currency });
   const isOverride =
     priceRefusal?.code === 'below_min_price' &&
     context.employee.role === 'owner' &&
@@ -53,7 +56,9 @@ const reviewRow = (row, cart, currency, context) => {
     isOverride,
     newPrices: hasNewPrices ? pricesOf(product) : null,
     listedPrice: listPrice(line.prices, 'salePrice', currency, cart.rate),
+    isReduced: total < listTotal(line.prices, 'salePrice', line.qty, currency, cart.rate),
     problem:
+      typedQtyProblem(line) ??
       unitProblem(line, cart, context) ??
       quantityProblem(product, line.qty) ??
       (isOverride ? null : priceRefusal),

@@ -1,13 +1,17 @@
-import { convert } from '../../domain/money.js';
-import { unpaidUzs } from '../../domain/settlement.js';
+import { changeProblem } from '../../domain/accounts.js';
+import { convert, sumAmounts } from '../../domain/money.js';
+import { accountEntries, unpaidUzs } from '../../domain/settlement.js';
 
 const DEFAULT_MONTHS = 6;
 const QUICK_AMOUNT_COUNT = 3;
 
+/** In place of a way's id: what the typed amounts leave unpaid becomes the customer's debt. */
+export const ON_CREDIT = 'credit';
+
 /** The round sums that buyers hand over, in so'm and in cents. */
 const NOTE_STEPS = {
   UZS: [5000, 10_000, 50_000, 100_000, 200_000, 500_000, 1_000_000],
-  USD: [100, 500, 1000, 2000, 5000, 10_000],
+  USD: [1000, 5000, 10_000],
 };
 
 /** The next round amounts above what is due. */
@@ -19,70 +23,104 @@ export const quickAmounts = (due, currency) => {
     .slice(0, QUICK_AMOUNT_COUNT);
 };
 
-/** Those of the accounts that a sale can pay into. With no rate, dollars are out. */
-export const usableAccounts = (accounts, rate) =>
-  accounts.filter(account => rate || account.currency === 'UZS');
+const entriesOf = tenders =>
+  tenders.filter(({ amount }) => amount > 0).map(({ way, amount }) => ({ ...way, amount }));
 
-const findAccount = (accounts, currency, preferredIds) =>
-  preferredIds.map(id => accounts.find(account => account.id === id)).find(Boolean) ??
-  accounts.find(account => account.currency === currency) ??
-  accounts[0];
-
-const asEntry = ({ account, amount }) => ({ currency: account.currency, amount: amount ?? 0 });
-
-// In a cash sale, the last tender that is left blank takes whatever the others leave unpaid.
-const planTenders = (cart, owed, accountFor) => {
-  const drafts = (cart.payment.tenders ?? [{}]).map(({ accountId, amount }) => {
-    const account = accountFor(owed.currency, accountId);
-    // An amount typed for an account that has since gone may be in another currency.
-    return { account, amount: account.id === accountId ? amount : null };
-  });
-  const open = cart.payType === 'cash' ? drafts.findLast(draft => draft.amount === null) : null;
-  return drafts.map(draft => {
-    const others = drafts.filter(other => other !== draft).map(asEntry);
-    const left = Math.max(0, unpaidUzs(owed, others));
-    const due = convert(left, 'UZS', draft.account.currency, owed.rate);
-    return {
-      ...draft,
-      due,
-      typed: draft.amount,
-      amount: draft.amount ?? (draft === open ? due : 0),
-    };
-  });
+/** What is left to pay after `tenders`, in the `wanted` currency; negative when change is due. */
+const leftIn = (wanted, owed, tenders) => {
+  const entries = entriesOf(tenders);
+  const leftOf = currency =>
+    (owed.currency === currency ? owed.total : 0) -
+    sumAmounts(entries.filter(entry => entry.currency === currency).map(entry => entry.amount));
+  const other = wanted === 'UZS' ? 'USD' : 'UZS';
+  // The lines of a dollar cart were rounded up already, so this rounding favours the buyer.
+  const rounding = owed.currency === 'USD' && wanted === 'USD' ? 'up' : 'halfUp';
+  const converted = leftOf(other) && convert(leftOf(other), other, wanted, owed.rate, rounding);
+  const left = leftOf(wanted) + converted;
+  // Dollars cannot pay more finely than a cent.
+  const isSettled = unpaidUzs(owed, entries) === 0 && (left > 0 || owed.currency === 'UZS');
+  return isSettled ? 0 : left;
 };
 
-// Change for dollars or a split comes from the drawer: the last account used may be a card's.
-const planChange = (cart, overUzs, tenders, { accounts, lastAccountIds }) => {
-  const givenInto =
-    tenders.length === 1 && tenders[0].account.currency === 'UZS' && tenders[0].account.id;
-  const account = findAccount(accounts, 'UZS', [
-    cart.payment.changeAccountId,
-    givenInto,
-    lastAccountIds.change,
-  ]);
-  return { account, amount: convert(overUzs, 'UZS', account.currency, cart.rate) };
+// A cart stored in format 1 names its drawer by account, and may give dollars by their so'm.
+const typedTenders = ({ payment: { tenders = [] }, rate }, ways) =>
+  tenders.map(({ wayId, amount, currency }) => {
+    const way = ways.find(({ id, account }) => wayId === id || wayId === account.id);
+    const isConverted = way && currency && amount;
+    return { way, amount: isConverted ? convert(amount, currency, way.currency, rate) : amount };
+  });
+
+// Change comes from this phone's drawer, unless the owner put the notes into a safe.
+const planChange = ({ payment }, owed, tenders, ways) => {
+  const safes = entriesOf(tenders).filter(({ kind }) => kind === 'safe');
+  const givers = ways.filter(way => way.isOwnDrawer || safes.some(({ id }) => id === way.id));
+  const inSom = givers.filter(({ currency }) => currency === 'UZS');
+  const usual = inSom.at(-1) ?? givers[0];
+  const hasDollars = entriesOf(tenders).some(({ currency }) => currency === 'USD');
+  const options = givers
+    .filter(way => way === usual || (way.currency === 'USD' && hasDollars))
+    .sort((one, other) => (other === usual) - (one === usual))
+    .map(way => ({ way, amount: -leftIn(way.currency, owed, tenders) }))
+    .filter(({ amount }) => amount > 0);
+  const chosen = options.find(({ way }) => way.id === payment.changeWayId) ?? options[0];
+  return chosen ? { ...chosen, other: options.find(option => option !== chosen) } : null;
+};
+
+const problemWith = (change, tenders, ways, rate) => {
+  const toEntry = ({ way, amount }) => ({ accountId: way.id, currency: way.currency, amount });
+  const money = {
+    tenders: tenders.filter(({ amount }) => amount > 0).map(toEntry),
+    change: toEntry(change),
+  };
+  const accountOf = id => ways.find(way => way.id === id).account;
+  return changeProblem({ ...money, entries: accountEntries(money), rate }, accountOf);
+};
+
+const planInstallment = ({ payment: { months, startDate }, rate }, tenders, today) => {
+  const downPayment = -leftIn('UZS', { total: 0, currency: 'UZS', rate }, tenders) || 0;
+  return { downPayment, months: months ?? DEFAULT_MONTHS, startDate: startDate ?? today };
 };
 
 /**
- * How a priced cart is paid, with defaults for all that the cashier left alone: the `terms` and
- * `account` of an installment, or else the `tenders`, the `change` and the so'm left on `credit`.
+ * How a priced cart is paid: the `tenders` that were typed, and an installment's `terms`, or else
+ * the `change`, or the so'm that are `unpaid` with the `rests` that would pay them in one go.
+ * `restBy`, the id of a way or `ON_CREDIT`, settles what is unpaid.
  */
-export const planPayment = (cart, priced, { accounts, lastAccountIds, today }) => {
-  const accountFor = (currency, id) =>
-    findAccount(accounts, currency, [id, lastAccountIds[currency]]);
+export const planPayment = (cart, priced, { ways, today, restBy }) => {
+  const typed = typedTenders(cart, ways);
+  const known = typed.filter(({ way }) => way);
+  const hasLostTender = typed.some(({ way, amount }) => !way && amount > 0);
   if (cart.payType === 'installment') {
-    const { downPayment, months, startDate = today, accountId } = cart.payment;
-    return {
-      terms: { downPayment: downPayment ?? 0, months: months ?? DEFAULT_MONTHS, startDate },
-      account: accountFor('UZS', accountId),
-    };
+    return { tenders: known, hasLostTender, terms: planInstallment(cart, known, today) };
   }
+
   const owed = { total: priced.total, currency: priced.currency, rate: cart.rate };
-  const tenders = accounts.length > 0 ? planTenders(cart, owed, accountFor) : [];
-  const unpaid = unpaidUzs(owed, tenders.filter(tender => tender.amount > 0).map(asEntry));
+  const dueIn = (way, tenders) => Math.max(0, leftIn(way.currency, owed, tenders));
+  // A way that has an amount is not offered again: its button would seem to confirm that amount.
+  const restsAfter = tenders =>
+    ways
+      .filter(way => !entriesOf(tenders).some(({ id }) => id === way.id))
+      .map(way => ({ way, amount: dueIn(way, tenders) }))
+      .filter(({ amount }) => amount > 0);
+  const rest = restsAfter(known).find(({ way }) => way.id === restBy);
+  const tenders = rest ? [...known.filter(({ way }) => way !== rest.way), rest] : known;
+  const unpaid = Math.max(0, unpaidUzs(owed, entriesOf(tenders)));
+  const isOnCredit = cart.payType === 'credit' || restBy === ON_CREDIT;
+  const change = unpaid === 0 && !rest ? planChange(cart, owed, tenders, ways) : null;
+
   return {
     tenders,
-    change: unpaid < 0 ? planChange(cart, -unpaid, tenders, { accounts, lastAccountIds }) : null,
-    credit: Math.max(0, unpaid),
+    hasLostTender,
+    change,
+    changeRefusal: change && problemWith(change, tenders, ways, cart.rate),
+    credit: isOnCredit ? unpaid : 0,
+    unpaid: isOnCredit ? 0 : unpaid,
+    rests: isOnCredit || unpaid === 0 ? [] : restsAfter(tenders),
+    /** What a way would have to bring, were its own amount blank. */
+    dueBy: way =>
+      dueIn(
+        way,
+        known.filter(tender => tender.way !== way)
+      ),
   };
 };

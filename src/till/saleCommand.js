@@ -1,29 +1,22 @@
-import { hasContacts } from '../../domain/contracts.js';
+import { businessDay } from '../../domain/businessDay.js';
+import { hasContacts, startProblem } from '../../domain/contracts.js';
 import { RuleError } from '../../domain/errors.js';
 import { referenceOf } from '../../domain/saleReference.js';
 import { saleConverts } from '../../domain/saleRules.js';
 import { settleSale } from '../../domain/settlement.js';
 import { isScannedAmount } from './scannedAmount.js';
 
-const asTender = ({ account, amount }) => ({ accountId: account.id, amount });
+const asTender = ({ way, amount }) => ({ accountId: way.account.id, amount });
 
-const paymentFields = (cart, plan) => {
-  if (plan.terms) {
-    return {
-      payType: 'installment',
-      accountId: plan.terms.downPayment > 0 ? plan.account?.id : undefined,
-      contract: { id: cart.contractId, ...plan.terms },
-    };
-  }
-  const [first] = plan.tenders;
-  if (cart.payType === 'cash' && plan.tenders.length <= 1 && (first?.typed ?? null) === null) {
-    return { payType: 'cash', accountId: first?.account.id };
-  }
-  const tenders = plan.tenders.filter(tender => tender.amount > 0).map(asTender);
+const paymentFields = (cart, { tenders, change, credit, terms }) => {
+  const paid = tenders.filter(({ amount }) => amount > 0).map(asTender);
+  const fields = { tenders: paid.length > 0 ? paid : undefined };
+  if (terms)
+    return { ...fields, payType: 'installment', contract: { id: cart.contractId, ...terms } };
   return {
-    payType: plan.credit > 0 ? 'credit' : 'cash',
-    tenders: tenders.length > 0 ? tenders : undefined,
-    change: plan.change?.amount ? asTender(plan.change) : undefined,
+    ...fields,
+    payType: credit > 0 ? 'credit' : 'cash',
+    change: change ? asTender(change) : undefined,
   };
 };
 
@@ -35,12 +28,13 @@ const requestBody = (cart, review, plan) => ({
   currency: review.currency,
   rate: cart.rate ?? undefined,
   customerId: cart.customerId ?? undefined,
-  lines: review.rows.map(({ line, price }) => ({
+  lines: review.rows.map(({ line, cost: { qty, price, total } }) => ({
     productId: line.productId,
     serialId: line.serialId ?? undefined,
     serialCode: line.serialCode ?? undefined,
-    qty: line.qty,
+    qty,
     price,
+    total,
   })),
   allowBelowMin: review.rows.some(row => row.isOverride) || undefined,
   ...paymentFields(cart, plan),
@@ -59,8 +53,8 @@ const previewOf = (body, review, settlement, { shop, employee, now }) => {
     customerName: customer?.name,
     customerPhone: customer?.phone,
     lines: body.lines.map((line, index) => {
-      const { product, total } = review.rows[index];
-      return { ...line, name: product.name, unit: product.unit, total };
+      const { product, price, total } = review.rows[index];
+      return { ...line, name: product.name, unit: product.unit, price, total };
     }),
     total: settlement.total,
     totalUzs: settlement.totalUzs,
@@ -85,19 +79,27 @@ const checkCustomer = (customer, cart, plan) => {
   }
 };
 
+const checkPayment = (
+  { tenders, hasLostTender, changeRefusal, unpaid, terms },
+  { shop, employee, now }
+) => {
+  if (hasLostTender) throw new RuleError('tender_lost', 'An account can no longer be used');
+  if (tenders.some(({ way, amount }) => amount && isScannedAmount(shop, amount, way.currency))) {
+    throw new RuleError('scanned_amount', 'That is a barcode, not an amount');
+  }
+  if (changeRefusal) throw changeRefusal;
+  if (unpaid > 0) throw new RuleError('unpaid', 'Say how the rest is paid');
+  const problem = terms && startProblem(terms, businessDay(now), employee);
+  if (problem) throw problem;
+};
+
 /** The command that completes a reviewed cart. Throws the RuleError that stands in its way. */
 export const saleCommand = (cart, review, plan, context) => {
   const { shop } = context;
   if (review.rows.length === 0) throw new RuleError('cart_empty', 'The cart is empty');
   if (review.blockedRow) throw review.blockedRow.problem;
+  checkPayment(plan, context);
   checkCustomer(shop.get('customer', cart.customerId), cart, plan);
-  if (
-    plan.tenders?.some(
-      ({ typed, account }) => typed && isScannedAmount(shop, typed, account.currency)
-    )
-  ) {
-    throw new RuleError('scanned_amount', 'That is a barcode, not an amount');
-  }
   const body = requestBody(cart, review, plan);
   const settlement = settleSale(body, accountId => shop.get('account', accountId).currency);
   const products = review.rows.map(row => row.product);

@@ -1,14 +1,9 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { boundWarehouseId } from '../../domain/roles.js';
 import { reviewCart } from './cartReview.js';
-import { planPayment, usableAccounts } from './paymentPlan.js';
-
-// The server's ids rise with time, so the shop's first drawer and warehouse come first.
-const activeOldestFirst = (shop, type) =>
-  shop
-    .all(type)
-    .filter(record => record.active)
-    .sort((one, other) => (one.id < other.id ? -1 : 1));
+import { activeOldestFirst } from './drawers.js';
+import { planPayment } from './paymentPlan.js';
+import { paymentWays } from './paymentWays.js';
 
 /** The warehouses that an employee may sell from. */
 export const sellingWarehouses = ({ shop, employee }) => {
@@ -38,9 +33,9 @@ export const viewCart = (storedCart, context) => {
   return { cart, review: reviewCart(cart, context) };
 };
 
-/** The `accounts` that a viewed cart can be paid into, and its payment `plan`. */
-export const viewPayment = ({ cart, review }, { shop, lastAccountIds, now }) => {
-  const accounts = usableAccounts(activeOldestFirst(shop, 'account'), cart.rate);
-  const plan = planPayment(cart, review, { accounts, lastAccountIds, today: businessDay(now) });
-  return { accounts, plan };
+/** The `ways` that a viewed cart can be paid, this phone's `drawers`, and the payment's `plan`. */
+export const viewPayment = ({ cart, review }, context, restBy) => {
+  const { ways, drawers } = paymentWays(cart, context);
+  const plan = planPayment(cart, review, { ways, restBy, today: businessDay(context.now) });
+  return { ways, drawers, plan };
 };

@@ -11,7 +11,7 @@ test('a session that ends at Complete returns to sign-in, and the cart is still 
   // Otherwise a pull could meet the 401 before the sale does.
   await till.page.route('**/changes?*', () => {});
   await shop.owner.patch(`/employees/${shop.cashier.employee.id}`, { password: PASSWORD });
-  await till.button('Complete').click();
+  await till.row(/^Cash: /).click();
   await till.button('Sign in').waitFor();
   await till.page.unrouteAll();
 

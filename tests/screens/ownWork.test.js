@@ -81,7 +81,7 @@ test('a sale shows once in the history and its totals', async () => {
   await type('Name, barcode or IMEI', 'kettle');
   await press(/^Kettle/);
   await press('Pay');
-  await press('Complete');
+  await press(/^Cash: /);
   await screen.findByText('New sale');
   await launchApp(shop.standIn);
   await openSection('SalesHistory');

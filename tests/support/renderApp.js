@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { App } from '../../src/App.js';
 import { adapters } from '../../src/device/adapters.js';
@@ -51,11 +52,23 @@ export const startSampleShop = async () => {
   return { standIn, ...(await openSampleShop({ services: standIn.services(), signIn })) };
 };
 
-/** Waits until a control is there and not busy, then taps it. Of several, the last is on top. */
-export const press = async (name, role = 'button') => {
-  const controls = await screen.findAllByRole(role, { name, busy: false });
+const takesTaps = element =>
+  !element ||
+  (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && takesTaps(element.parent));
+
+/** Waits until a control is there and takes taps. Of several, the last is on top. */
+export const findControl = (name, role = 'button') =>
+  waitFor(() => {
+    const control = screen.getAllByRole(role, { name, busy: false }).at(-1);
+    if (!takesTaps(control)) throw new Error(`Takes no taps: ${name}`);
+    return control;
+  });
+
+/** Taps a control, once it is there and not busy. */
+export const press = async (name, role) => {
+  const control = await findControl(name, role);
   // The handler's promise is not awaited: it may be waiting on a question.
-  await act(async () => void fireEvent.press(controls.at(-1)));
+  await act(async () => void fireEvent.press(control));
 };
 
 /** Replaces the text of the input with this label. */

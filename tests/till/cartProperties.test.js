@@ -8,17 +8,20 @@ import {
   payTypeSet,
   priceTyped,
   qtySet,
+  tendersSet,
   unitAdded,
 } from '../../src/reducers/cart.js';
 import { emptyCart, lineFor } from '../../src/till/cart.js';
 import { priceCart } from '../../src/till/cartPricing.js';
+import { ON_CREDIT } from '../../src/till/paymentPlan.js';
 import { saleCommand } from '../../src/till/saleCommand.js';
 import { viewCart, viewPayment } from '../../src/till/tillView.js';
 
 const ID = '5b0c1f0e-7c56-4d0b-9d1e-0c6a1f3b7a01';
-const ACCOUNTS = ['UZS', 'UZS', 'USD'].map((currency, at) => ({
-  id: `account ${at}`,
+const ACCOUNTS = ['UZS', 'USD'].map(currency => ({
+  id: `drawer ${currency}`,
   currency,
+  sorted: true,
   active: true,
 }));
 
@@ -33,10 +36,7 @@ const anyProduct = fc
     installmentPrice: minPrice + margin + surcharge,
     priceCurrency,
   }));
-const anyTender = fc.record({
-  accountId: fc.constantFrom(...ACCOUNTS.map(({ id }) => id)),
-  amount: fc.option(fc.nat(5_000_000), { freq: 3 }),
-});
+const anyTender = fc.record({ wayId: anyCurrency, amount: fc.option(fc.nat(5_000_000)) });
 
 // A cashier's typed price goes in unchecked here, as if its minimum had risen since.
 const anyEdit = fc.oneof(
@@ -51,8 +51,8 @@ const anyEdit = fc.oneof(
     .map(([at, amount, currency]) =>
       priceTyped({ lineId: `product ${at}`, price: { amount, currency, belowMinConfirmed: true } })
     ),
-  fc.array(anyTender, { minLength: 1, maxLength: 3 }).map(tenders => paymentEdited({ tenders })),
-  anyIndex.map(at => paymentEdited({ changeAccountId: ACCOUNTS[at].id }))
+  fc.uniqueArray(anyTender, { selector: ({ wayId }) => wayId }).map(tendersSet),
+  anyCurrency.map(changeWayId => paymentEdited({ changeWayId }))
 );
 
 const tillOf = ([goods, rateHundredths, edits]) => {
@@ -78,7 +78,7 @@ const tillOf = ([goods, rateHundredths, edits]) => {
     ...emptyCart(() => ID),
     customerId: 'buyer',
   });
-  const context = { shop, employee: { role: 'cashier' }, lastAccountIds: {}, now: 0 };
+  const context = { shop, employee: { id: 'ali', role: 'cashier' }, chosenDrawerIds: [], now: 0 };
   // In ten-thousandths of a so'm, where nothing rounds.
   const worth = (amount, currency) =>
     BigInt(amount) * BigInt(currency === 'USD' ? rateHundredths : 10_000);
@@ -103,16 +103,23 @@ const holdsForAnyTill = check =>
 const commandOf = ({ cart, context }) => {
   const view = viewCart(cart, context);
   fc.pre(!view.review.blockedRow && view.review.total > 0);
-  return saleCommand(view.cart, view.review, viewPayment(view, context).plan, context);
+  const { plan } = viewPayment(view, context, ON_CREDIT);
+  fc.pre(!(plan.terms?.downPayment >= view.review.total));
+  return saleCommand(view.cart, view.review, plan, context);
 };
 
-test('a total is the sum of its lines, each rounded half up', () =>
-  holdsForAnyTill(({ cart }) => {
-    const { rows, total } = priceCart(cart);
-    const lineTotals = rows.map(
-      ({ line, price }) => (BigInt(Math.round(line.qty * 1000)) * BigInt(price) + 500n) / 1000n
+test('a total is the sum of its lines, and switching currency moves a line by less than a cent', () =>
+  holdsForAnyTill(({ cart, worth }) => {
+    const [inSom, inDollars] = ['UZS', 'USD'].map(currency =>
+      priceCart({ ...cart, currency, payType: 'cash' })
     );
-    expect(total).toBe(Number(lineTotals.reduce((sum, each) => sum + each)));
+    for (const { rows, total } of [inSom, inDollars]) {
+      expect(total).toBe(rows.reduce((sum, row) => sum + row.total, 0));
+    }
+    inSom.rows.forEach(({ total }, at) => {
+      const gap = worth(inDollars.rows[at].total, 'USD') - worth(total, 'UZS');
+      expect((gap < 0n ? -gap : gap) < worth(1, 'USD')).toBe(true);
+    });
   }));
 
 test('any toggling of currency and payment type comes back to the same prices', () =>
@@ -132,9 +139,16 @@ test('no sale that a cashier can complete is under a minimum', () =>
   holdsForAnyTill(till => {
     const { body } = commandOf(till);
     expect(body.allowBelowMin).toBeUndefined();
-    for (const { productId, price } of body.lines) {
+    for (const { productId, qty, price, total } of body.lines) {
       const { minPrice, priceCurrency } = till.products.find(({ id }) => id === productId);
-      expect(till.worth(price, body.currency) >= till.worth(minPrice, priceCurrency)).toBe(true);
+      const minTotal = (BigInt(Math.round(qty * 1000)) * BigInt(minPrice) + 500n) / 1000n;
+      const isAtLeast = (paid, least) =>
+        till.worth(paid, body.currency) >= till.worth(least, priceCurrency);
+      const isAllowed =
+        total === undefined
+          ? isAtLeast(price, minPrice) || isAtLeast(Math.round(qty * price), minTotal)
+          : isAtLeast(total, minTotal);
+      expect(isAllowed).toBe(true);
     }
   }));
 

@@ -1,23 +1,17 @@
-import {
-  currencySet,
-  customerSet,
-  paymentEdited,
-  payTypeSet,
-  qtySet,
-} from '../../src/reducers/cart.js';
-import { quickAmounts } from '../../src/till/paymentPlan.js';
+import { customerSet, payTypeSet, qtySet } from '../../src/reducers/cart.js';
+import { drawerChosen } from '../../src/reducers/drawers.js';
+import { ON_CREDIT, quickAmounts } from '../../src/till/paymentPlan.js';
 import { createGate, withShopFloor } from '../sync/shopFloor.js';
 import { KETTLE, openCounter } from './counter.js';
 
 const floor = withShopFloor();
 const read = path => floor.standIn.call('GET', path);
 const balanceOf = async ({ id }) => (await read(`/accounts/${id}`)).balance;
-const tender = (account, amount) => ({ accountId: account.id, amount });
 
 test('200,000 handed over for 100,000 gives change, and the account gains 100,000', async () => {
   const till = await openCounter(floor);
   till.scan(KETTLE);
-  till.edit(paymentEdited({ tenders: [tender(floor.cashUzs, 200_000)] }));
+  till.tender({ UZS: 200_000 });
   expect((await till.complete()).change).toMatchObject({ amount: 100_000, currency: 'UZS' });
   expect(await balanceOf(floor.cashUzs)).toBe(100_000);
 });
@@ -25,7 +19,7 @@ test('200,000 handed over for 100,000 gives change, and the account gains 100,00
 test('change for dollars is in so’m', async () => {
   const till = await openCounter(floor);
   till.scan(KETTLE);
-  till.edit(paymentEdited({ tenders: [tender(floor.cashUsd, 1000)] }));
+  till.tender({ USD: 1000 });
   await till.complete();
   expect([await balanceOf(floor.cashUsd), await balanceOf(floor.cashUzs)]).toEqual([1000, -25_000]);
 });
@@ -34,12 +28,12 @@ test('a split payment leaves its remainder on credit, once there is a customer',
   const { id } = await floor.standIn.call('POST', '/customers', { name: 'Olim' });
   const till = await openCounter(floor);
   till.scan('S1');
-  till.edit(
-    paymentEdited({ tenders: [tender(floor.cashUsd, 10_000), tender(floor.cashUzs, 1_000_000)] })
-  );
-  await expect(till.complete()).rejects.toMatchObject({ code: 'customer_needed' });
+  till.tender({ USD: 10_000, UZS: 1_000_000 });
+  await expect(till.complete()).rejects.toMatchObject({ code: 'unpaid' });
+  await expect(till.complete(ON_CREDIT)).rejects.toMatchObject({ code: 'customer_needed' });
   till.edit(customerSet(id));
-  expect(await till.complete()).toMatchObject({ payType: 'credit', credit: 250_000 });
+  expect(till.doubts(ON_CREDIT)).toEqual(['shortPayment']);
+  expect(await till.complete(ON_CREDIT)).toMatchObject({ payType: 'credit', credit: 250_000 });
   expect((await read(`/customers/${id}`)).creditBalance).toBe(250_000);
 });
 
@@ -55,32 +49,36 @@ test('an installment needs the customer’s phone and address', async () => {
   await expect(till.complete()).rejects.toMatchObject({ code: 'contacts_needed' });
 });
 
-test('the last account is preselected, for each currency', async () => {
-  const card = await floor.standIn.call('POST', '/accounts', {
-    name: 'Terminal',
-    currency: 'UZS',
-  });
+test('of several drawers the phone uses the one that was chosen, also after a restart', async () => {
+  const second = await floor.standIn.call('POST', '/accounts', { name: 'Till 2', currency: 'UZS' });
   const till = await openCounter(floor);
   till.scan(KETTLE);
-  till.edit(paymentEdited({ tenders: [tender(card, null)] }));
-  await till.complete();
+  await expect(till.complete()).rejects.toMatchObject({ code: 'unpaid' });
+  till.phone.dispatch(drawerChosen(second.id));
   await till.restart();
-  till.scan(KETTLE);
-  expect(till.plan().tenders[0].account.id).toBe(card.id);
-  till.edit(currencySet('USD'));
-  expect(till.plan().tenders[0].account.id).toBe(floor.cashUsd.id);
+  expect(till.plan().rests.map(({ way }) => way.account.name)).toEqual([
+    'Till 2',
+    'Card-UZS',
+    'Cash-USD',
+  ]);
+  await till.complete();
+  expect([await balanceOf(second), await balanceOf(floor.cashUzs)]).toEqual([100_000, 0]);
 });
 
-test('a dollar note does not redirect the next sale, and its change never comes off a card', async () => {
+test('a card takes no more than is due', async () => {
   const till = await openCounter(floor);
-  const sell = (...tenders) => {
-    till.scan(KETTLE);
-    if (tenders.length > 0) till.edit(paymentEdited({ tenders }));
-    return till.complete();
-  };
-  await sell(tender(floor.cardUzs, null));
-  expect((await sell(tender(floor.cashUsd, 10_000))).change.accountId).toBe(floor.cashUzs.id);
-  expect((await sell()).tenders).toMatchObject([{ currency: 'UZS', amount: 100_000 }]);
+  till.scan(KETTLE);
+  till.tender({ [floor.cardUzs.id]: 100_001 });
+  await expect(till.complete()).rejects.toMatchObject({ details: { reason: 'cashlessOverDue' } });
+});
+
+test('an amount for an account that has gone stops the sale, and is not moved to another', async () => {
+  const till = await openCounter(floor);
+  till.scan(KETTLE);
+  till.tender({ [floor.cardUzs.id]: 60_000 });
+  await floor.standIn.call('DELETE', `/accounts/${floor.cardUzs.id}`);
+  await till.phone.sync();
+  await expect(till.complete()).rejects.toMatchObject({ code: 'tender_lost' });
 });
 
 test.each([4780000123454, 4780000555552])(
@@ -88,7 +86,7 @@ test.each([4780000123454, 4780000555552])(
   async code => {
     const till = await openCounter(floor);
     till.scan(KETTLE);
-    till.edit(paymentEdited({ tenders: [tender(floor.cashUzs, code)] }));
+    till.tender({ UZS: code });
     await expect(till.complete()).rejects.toMatchObject({ code: 'scanned_amount' });
   }
 );
@@ -131,7 +129,7 @@ test('an offline receipt has the figures that the server later records', async (
   const till = await openCounter(floor);
   till.phone.disconnect();
   till.scan('S1');
-  till.edit(paymentEdited({ tenders: [tender(floor.cashUsd, 25_000)] }));
+  till.tender({ USD: 25_000 });
   const { id, reference, lines, total, tenders, change, credit } = await till.complete();
   await till.phone.reconnect();
   expect(await read(`/sales/${id}`)).toMatchObject({

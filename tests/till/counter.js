@@ -1,6 +1,7 @@
 import { readScan } from '../../domain/codes.js';
 import { addToCart, editCart, tillContext } from '../../src/actions/cart.js';
-import { completeSale } from '../../src/actions/checkout.js';
+import { completeSale, previewSale } from '../../src/actions/checkout.js';
+import { tendersSet } from '../../src/reducers/cart.js';
 import { selectCart, selectSeller } from '../../src/selectors/carts.js';
 import { viewCart, viewPayment } from '../../src/till/tillView.js';
 import { until } from '../sync/shopFloor.js';
@@ -26,7 +27,14 @@ export const openCounter = async (floor, login = 'ali') => {
       const { product, serial } = phone.shop.findCode(readScan(code));
       phone.dispatch(addToCart(product, serial));
     },
-    complete: () => phone.dispatch(completeSale()),
+    /** Types the amounts of `{ [way's id]: amount }`. */
+    tender: amounts => {
+      const tenders = Object.entries(amounts).map(([wayId, amount]) => ({ wayId, amount }));
+      phone.dispatch(editCart(tendersSet(tenders)));
+    },
+    doubts: restBy => phone.dispatch(previewSale(restBy)).doubts.map(({ name }) => name),
+    /** Completes the sale, with what is unpaid in cash unless another way is given. */
+    complete: (restBy = 'UZS') => phone.dispatch(completeSale(restBy)),
     /** Lets the carts reach storage, then starts the app anew. */
     restart: async () => {
       await new Promise(resolve => setImmediate(resolve));

@@ -3,6 +3,7 @@ import { selectCartsUnsaved, selectParkedCarts } from '../../src/selectors/carts
 import { until, withShopFloor } from '../sync/shopFloor.js';
 import { KETTLE, openCounter } from './counter.js';
 import storedCarts from './storedCarts.json';
+import storedCarts2 from './storedCarts2.json';
 
 const floor = withShopFloor();
 
@@ -52,16 +53,31 @@ const restartOn = async stored => {
   return { till, readBack: () => JSON.parse(storage.get(key)) };
 };
 
-test('format 1 opens whole', async () => {
-  const { till, readBack } = await restartOn(storedCarts);
+test('format 1 opens whole, with its tender and its down payment', async () => {
+  const [inHand, [parked]] = [storedCarts.current, storedCarts.parked];
+  const oldAccountId = inHand.payment.tenders[0].accountId;
+  const { till } = await restartOn(
+    JSON.parse(JSON.stringify(storedCarts).replaceAll(oldAccountId, floor.cashUzs.id))
+  );
+  expect(till.cart()).toMatchObject({ ...inHand, payment: {} });
   expect(till.review().total).toBe(2_565_000);
-  expect(readBack()).toEqual(storedCarts);
+  expect(till.plan().change.amount).toBe(35_000);
+
+  till.phone.dispatch(resumeCart(parked.clientId));
+  expect(till.cart()).toMatchObject({ ...parked, payment: {} });
+  expect(till.plan().terms).toEqual(parked.payment);
+});
+
+test('format 2 opens unchanged', async () => {
+  const { till, readBack } = await restartOn(storedCarts2);
+  expect(till.plan()).toMatchObject({ tenders: [{ amount: 1000 }], change: { amount: 25_000 } });
+  expect(readBack()).toEqual(storedCarts2);
 });
 
 test('a newer format is left untouched while the till goes on', async () => {
-  const { till, readBack } = await restartOn({ format: 2 });
+  const { till, readBack } = await restartOn({ format: 3 });
   till.scan(KETTLE);
   await till.restart();
   expect(till.phone.select(selectCartsUnsaved)).toBe(true);
-  expect(readBack()).toEqual({ format: 2 });
+  expect(readBack()).toEqual({ format: 3 });
 });

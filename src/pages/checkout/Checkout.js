@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 
-import { paymentEdited, payTypeSet } from '../../reducers/cart.js';
+import { readAmount } from '../../../domain/typedNumbers.js';
+import { SPACE } from '../../globalStyles/metrics.js';
+import { useScreens } from '../../hooks/useScreens.js';
+import { paymentEdited, payTypeSet, tendersSet } from '../../reducers/cart.js';
+import { drawerChosen } from '../../reducers/drawers.js';
+import { splitOffScan } from '../../till/scannedAmount.js';
 import { viewPayment } from '../../till/tillView.js';
-import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
+import { ChoiceChip } from '../../widgets/ChoiceChips.js';
+import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
@@ -15,60 +23,58 @@ import { useCustomerStanding } from '../parts/useCustomerStanding.js';
 import { CartCustomerSheet } from '../sale/CartCustomerSheet.js';
 import { CartTotal } from '../sale/CartTotal.js';
 import { ChangeNotices } from '../sale/ChangeNotices.js';
+import { KeyboardScanner } from '../sale/KeyboardScanner.js';
+import { MissNotices } from '../sale/MissNotices.js';
 import { useCartActions } from '../sale/useCartActions.js';
-import { useTillErrorText } from '../sale/useTillErrorText.js';
 import { CustomerField } from './CustomerField.js';
+import { DrawerQuestion } from './DrawerQuestion.js';
 import { InstallmentFields } from './InstallmentFields.js';
+import { PayButtons } from './PayButtons.js';
 import { PaymentOutcome } from './PaymentOutcome.js';
-import { TenderFields } from './TenderFields.js';
+import { TenderRows } from './TenderRows.js';
+import { useCompletion } from './useCompletion.js';
 
 const PAY_TYPES = ['cash', 'credit', 'installment'];
 
-/** The refusals that a sheet of this page mends. */
-const SHEET_FOR_REFUSAL = { customer_needed: 'customer', contacts_needed: 'contacts' };
+const TENDER_TITLES = {
+  cash: 'pay.handedOver',
+  credit: 'pay.paidNow',
+  installment: 'installment.downPayment',
+};
 
-/** How the cart is paid. `onComplete` rejects with a refusal, which is shown above the button. */
-export const Checkout = ({ till, onComplete }) => {
+const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) => {
   const { t } = useTranslation('sale');
   const navigation = useNavigation();
-  const errorText = useTillErrorText();
+  const { openScreen } = useScreens();
   const { edit } = useCartActions();
   const standingOf = useCustomerStanding();
-  const [sheet, setSheet] = useState(null);
-  const [failure, setFailure] = useState(null);
-  // An amount that cannot be read is stored as blank, which must not pass for "the exact total".
+  const { complete, failure, setFailure, sheet, setSheet } = useCompletion(till, onComplete);
+  // An amount that cannot be read is stored as blank, which must not pass for "nothing".
   const [unreadable, setUnreadable] = useState({});
   const { cart, review, context } = till;
-  const { accounts, plan } = viewPayment(till, context);
-  const chosen = context.shop.get('customer', cart.customerId);
-  const customer = chosen && { ...chosen, ...standingOf(context.shop, chosen) };
-  const isCash = cart.payType === 'cash';
+  const { shop } = context;
+  const chosen = shop.get('customer', cart.customerId);
+  const customer = chosen && { ...chosen, ...standingOf(shop, chosen) };
+  const isInFull = cart.payType === 'cash';
 
-  const change = (action, typing) => {
+  const change = action => {
     setFailure(null);
-    if (typing) setUnreadable({ ...unreadable, [typing.field]: typing.problem });
     edit(action);
   };
-  const editPayment = (fields, typing) => {
-    if (fields.tenders && !typing) setUnreadable({});
-    change(paymentEdited(fields), typing);
-  };
-  const choosePayType = payType => {
-    if (payType !== cart.payType) setUnreadable({});
-    change(payTypeSet(payType));
+  const noteProblem = (field, text) => setUnreadable(known => ({ ...known, [field]: text }));
+  const completeIfReadable = restBy => {
+    const fields = [...plan.tenders.map(({ way }) => way.id), plan.terms && 'months'];
+    const text = fields.map(field => unreadable[field]).find(Boolean);
+    return text ? setFailure({ text }) : complete(restBy);
   };
 
-  const complete = async () => {
-    const problem = Object.values(unreadable).find(Boolean);
-    setFailure(problem ? { text: problem } : null);
-    if (problem) return;
-    try {
-      await onComplete(till);
-    } catch (error) {
-      const line = cart.lines[error.details?.line] ?? review.blockedRow?.line;
-      if (SHEET_FOR_REFUSAL[error.code]) setSheet(SHEET_FOR_REFUSAL[error.code]);
-      setFailure({ text: [line?.name, errorText(error)].filter(Boolean).join(': '), line });
-    }
+  // One more item was scanned, so the cart shows it and the new total.
+  const takeScan = scanned => scanned.trim() && openScreen('Sale', { scanned });
+  const takeScanFromAmount = (text, { currency }, restoreAmount) => {
+    const scan = splitOffScan(shop, text.replace(/\s/g, ''));
+    if (!scan) return;
+    restoreAmount(readAmount(scan.before, currency).value ?? null);
+    takeScan(scan.code);
   };
 
   const closeSheet = () => {
@@ -76,22 +82,8 @@ export const Checkout = ({ till, onComplete }) => {
     setFailure(null);
   };
 
-  const header = (
-    <>
-      <CartTotal till={till}>
-        <AppText>{t('common:total')}</AppText>
-      </CartTotal>
-      <SegmentedToggle
-        label={t('pay.type')}
-        options={PAY_TYPES.map(value => ({ value, label: t(`payType.${value}`) }))}
-        value={cart.payType}
-        onChange={choosePayType}
-      />
-    </>
-  );
-
   const footer = (
-    <>
+    <DoubleTapGuard style={styles.footer}>
       {failure ? (
         <NoticeBanner
           tone="bad"
@@ -99,37 +91,67 @@ export const Checkout = ({ till, onComplete }) => {
           action={failure.line && { label: t('pay.toCart'), onPress: () => navigation.goBack() }}
         />
       ) : null}
-      <PaymentOutcome plan={plan} total={review.total} customer={customer} />
-      <ActionButton label={t('pay.complete')} icon="check" onPress={complete} />
-    </>
+      <PaymentOutcome
+        plan={plan}
+        total={review.total}
+        customer={customer}
+        onChangeFrom={changeWayId => change(paymentEdited({ changeWayId }))}
+      />
+      <PayButtons plan={plan} onComplete={completeIfReadable} />
+    </DoubleTapGuard>
   );
 
   const customerField = (
-    <CustomerField
-      customer={customer}
-      required={!isCash || plan.credit > 0}
-      onPress={() => setSheet('customer')}
-    />
+    <CustomerField customer={customer} required={!isInFull} onPress={() => setSheet('customer')} />
   );
 
   return (
-    <PageFrame scroll footer={footer}>
-      {header}
+    <PageFrame scroll white footer={footer}>
+      {!sheet && <KeyboardScanner onScan={takeScan} />}
+      <CartTotal till={till}>
+        <AppText>{t('common:total')}</AppText>
+      </CartTotal>
+      <SegmentedToggle
+        label={t('pay.type')}
+        options={PAY_TYPES.map(value => ({ value, label: t(`payType.${value}`) }))}
+        value={cart.payType}
+        onChange={payType => change(payTypeSet(payType))}
+      />
+      <MissNotices misses={cart.misses} />
       <ChangeNotices till={till} />
-      {!isCash && customerField}
-      {isCash && accounts.length === 0 && <NoticeBanner tone="bad" text={t('common:noAccounts')} />}
-      {plan.terms ? (
-        <InstallmentFields till={till} plan={plan} accounts={accounts} onEdit={editPayment} />
-      ) : (
-        <TenderFields
-          key={cart.payType}
-          plan={plan}
-          accounts={accounts}
-          isCash={isCash}
-          onEdit={editPayment}
+      {cart.payment.wereTendersCleared && <NoticeBanner tone="accent" text={t('pay.cleared')} />}
+      {plan.hasLostTender && (
+        <NoticeBanner
+          tone="bad"
+          text={t('refusal.tender_lost')}
+          action={{ label: t('cart.clear'), onPress: () => change(tendersSet([])) }}
         />
       )}
-      {isCash && customerField}
+      {!isInFull && customerField}
+      {ways.length === 0 ? (
+        <NoticeBanner tone={isInFull ? 'bad' : 'plain'} text={t('common:noAccounts')} />
+      ) : (
+        <TenderRows
+          title={t(TENDER_TITLES[cart.payType])}
+          ways={ways}
+          tenders={plan.tenders}
+          dueBy={isInFull && plan.dueBy}
+          onChange={tenders => change(tendersSet(tenders))}
+          onProblem={noteProblem}
+          onEnter={takeScanFromAmount}
+        >
+          {children}
+        </TenderRows>
+      )}
+      {plan.terms && (
+        <InstallmentFields
+          till={till}
+          terms={plan.terms}
+          onEdit={fields => change(paymentEdited(fields))}
+          onProblem={noteProblem}
+        />
+      )}
+      {isInFull && customer && customerField}
       {sheet === 'customer' && <CartCustomerSheet cart={cart} onClose={closeSheet} />}
       {sheet === 'contacts' && (
         <FullSheet title={t('refusal.contacts_needed')} onClose={closeSheet}>
@@ -139,3 +161,46 @@ export const Checkout = ({ till, onComplete }) => {
     </PageFrame>
   );
 };
+
+/**
+ * How the cart is paid, once this phone knows its drawers. `onComplete(till, restBy)` rejects with
+ * a refusal, which is shown above the buttons.
+ */
+export const Checkout = ({ till, onComplete }) => {
+  const { t } = useTranslation('sale');
+  const dispatch = useDispatch();
+  const [currenciesToAsk, setCurrenciesToAsk] = useState([]);
+  const payment = viewPayment(till, till.context);
+  const optional = Object.values(payment.drawers).filter(({ choices }) => choices.length > 1);
+  const asked = optional.find(
+    ({ drawer, currency }) => !drawer || currenciesToAsk.includes(currency)
+  );
+
+  if (asked) {
+    const choose = id => {
+      dispatch(drawerChosen(id));
+      setCurrenciesToAsk(currenciesToAsk.filter(currency => currency !== asked.currency));
+    };
+    return (
+      <PageFrame scroll>
+        <DrawerQuestion {...asked} onChoose={choose} />
+      </PageFrame>
+    );
+  }
+
+  return (
+    <PaymentSteps till={till} payment={payment} onComplete={onComplete}>
+      {optional.length > 0 && (
+        <ChoiceChip
+          icon="swap-horizontal"
+          label={t('drawer.change')}
+          onPress={() => setCurrenciesToAsk(optional.map(({ currency }) => currency))}
+        />
+      )}
+    </PaymentSteps>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACE.sm },
+});

@@ -27,11 +27,11 @@ const Payment = ({ navigation, onSold }) => {
   );
 
   const complete = useCallback(
-    async shownTill => {
+    async (shownTill, restBy) => {
       Keyboard.dismiss();
       setSentTill(shownTill);
       try {
-        const sale = await dispatch(completeSale());
+        const sale = await dispatch(completeSale(restBy));
         if (sale) onSold(sale);
       } catch (error) {
         setSentTill(null);

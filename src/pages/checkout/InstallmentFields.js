@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { plannedSchedule } from '../../../domain/contracts.js';
 import { MAX_MONTHS } from '../../../domain/limits.js';
-import { convert } from '../../../domain/money.js';
 import { readQuantity } from '../../../domain/typedNumbers.js';
 import { ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { AmountField } from '../../widgets/fields/AmountField.js';
 import { DateField } from '../../widgets/fields/DateField.js';
 import { NumberField } from '../../widgets/fields/NumberField.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { lineSum } from '../parts/receiptText.js';
 import { ScheduleTable } from '../parts/ScheduleTable.js';
 import { useFormat } from '../parts/useFormat.js';
-import { AccountChips } from './AccountChips.js';
 
 const USUAL_TERMS = [3, 6, 9, 12].map(value => ({ value, label: String(value) }));
 
@@ -22,45 +21,20 @@ const readMonths = text => {
 };
 
 /** A contract's terms, with its goods at their installment prices and the schedule as it changes. */
-export const InstallmentFields = ({
-  till: { cart, review },
-  plan: { terms, account },
-  accounts,
-  onEdit,
-}) => {
+export const InstallmentFields = ({ till: { cart, review }, terms, onEdit, onProblem }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const { downPayment } = terms;
-  const setMonths = (months, problem) => onEdit({ months }, { field: 'months', problem });
   const isFinanced = downPayment < review.total;
+  const setMonths = (months, problem) => {
+    onProblem('months', problem);
+    onEdit({ months });
+  };
 
   return (
     <>
+      {!isFinanced && <NoticeBanner tone="bad" text={t('refusal.downPaymentTooLarge')} />}
       <DetailSection>
-        <AmountField
-          label={t('installment.downPayment')}
-          value={cart.payment.downPayment}
-          placeholder="0"
-          error={isFinanced ? undefined : t('refusal.downPaymentTooLarge')}
-          onChange={(amount, problem) =>
-            onEdit({ downPayment: amount }, { field: 'downPayment', problem })
-          }
-        />
-        {downPayment > 0 && account ? (
-          <AccountChips
-            label={t('common:account')}
-            accounts={accounts}
-            account={account}
-            onChange={({ id }) => onEdit({ accountId: id })}
-          />
-        ) : null}
-        {downPayment > 0 && account?.currency === 'USD' && (
-          <DetailLine
-            label={t('installment.inDollars')}
-            value={format.money(convert(downPayment, 'UZS', 'USD', cart.rate), 'USD')}
-            strong
-          />
-        )}
         <NumberField
           label={t('installment.months')}
           read={readMonths}
@@ -84,6 +58,7 @@ export const InstallmentFields = ({
       </DetailSection>
       {isFinanced && (
         <DetailSection title={t('schedule.title')}>
+          <DetailLine label={t('installment.downPayment')} value={format.money(downPayment)} />
           <DetailLine
             label={t('installment.financed')}
             value={format.money(review.total - downPayment)}
@@ -98,7 +73,7 @@ export const InstallmentFields = ({
             key={line.id}
             label={line.name}
             value={format.money(total)}
-            note={`${format.qty(line.qty, line.unit)} × ${format.money(price)}`}
+            note={lineSum({ ...line, price, total }, 'UZS', format)}
           />
         ))}
       </DetailSection>

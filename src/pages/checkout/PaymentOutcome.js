@@ -1,29 +1,77 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { plannedSchedule } from '../../../domain/contracts.js';
+import { SPACE } from '../../globalStyles/metrics.js';
+import { AppText } from '../../widgets/AppText.js';
+import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useFormat } from '../parts/useFormat.js';
+import { useTillErrorText } from '../sale/useTillErrorText.js';
 
-/** What completing would leave: change to give, a new debt, or a monthly payment. */
-export const PaymentOutcome = ({ plan: { terms, change, credit }, total, customer }) => {
+const MonthlyLine = ({ terms }) => {
+  const { t } = useTranslation('sale');
+  const format = useFormat();
+  const schedule = plannedSchedule(terms);
+  const [first, last] = [schedule[0], schedule.at(-1)];
+  const lastAmount = format.money(last.amount);
+
+  // Under 1 000 so'm a month rounds down to nothing, and the last month takes it all.
+  if (first.amount === 0 || schedule.length === 1) {
+    const label = t('installment.onePayment', { day: format.day(last.dueDate) });
+    return <DetailLine label={label} value={lastAmount} strong />;
+  }
+  return (
+    <DetailLine
+      label={t('installment.monthly')}
+      value={format.money(first.amount)}
+      note={last.amount !== first.amount && t('installment.lastMonth', { amount: lastAmount })}
+      strong
+    />
+  );
+};
+
+const ChangeLine = ({ change: { way, amount, other }, onChangeFrom }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
 
-  if (terms) {
-    if (terms.downPayment >= total) return null;
-    const monthly = plannedSchedule({ ...terms, total }).find(item => item.amount > 0);
-    return (
-      <DetailLine label={t('installment.monthly')} value={format.money(monthly.amount)} strong />
-    );
-  }
-  if (change) {
-    return (
-      <DetailLine
-        label={t('pay.change')}
-        value={format.money(change.amount, change.account.currency)}
-        tone="good"
-        strong
-      />
+  return (
+    <View style={styles.change}>
+      <View style={styles.grow}>
+        <AppText size="small">{t('pay.changeFrom', { name: way.account.name })}</AppText>
+        <AppText size="title" tone="good" bold>
+          {format.money(amount, way.currency)}
+        </AppText>
+      </View>
+      {other && (
+        <ChoiceChip
+          icon="swap-horizontal"
+          label={t(`pay.changeIn.${other.way.currency}`)}
+          onPress={() => onChangeFrom(other.way.id)}
+        />
+      )}
+    </View>
+  );
+};
+
+/** What completing would leave: something to pay, change to give, a new debt or monthly payments. */
+export const PaymentOutcome = ({ plan, total, customer, onChangeFrom }) => {
+  const { t } = useTranslation('sale');
+  const format = useFormat();
+  const errorText = useTillErrorText();
+  const { tenders, terms, change, credit, unpaid, changeRefusal } = plan;
+
+  if (changeRefusal) return <NoticeBanner tone="bad" text={errorText(changeRefusal)} />;
+  if (terms) return terms.downPayment < total && <MonthlyLine terms={{ ...terms, total }} />;
+  if (change) return <ChangeLine change={change} onChangeFrom={onChangeFrom} />;
+  if (unpaid) {
+    return tenders.some(({ amount }) => amount > 0) ? (
+      <DetailLine label={t('pay.rest')} value={format.money(unpaid)} tone="accent" strong />
+    ) : (
+      <AppText size="small" tone="secondary">
+        {t('pay.exactly')}
+      </AppText>
     );
   }
   if (!credit) return null;
@@ -39,3 +87,8 @@ export const PaymentOutcome = ({ plan: { terms, change, credit }, total, custome
     />
   );
 };
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  grow: { flex: 1 },
+});

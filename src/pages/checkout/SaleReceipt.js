@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,15 +11,13 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
+import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useReceipt } from '../parts/useReceipt.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
-
-// The second half of a double tap on Complete lands here, and must not dismiss the change.
-const DOUBLE_TAP_MS = 400;
 
 /** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */
 export const SaleReceipt = ({ sale }) => {
@@ -30,11 +28,6 @@ export const SaleReceipt = ({ sale }) => {
   const receipt = useReceipt(sale);
   const isPending = usePendingCommands('sale').some(command => command.clientId === sale.clientId);
   const { change } = sale;
-  const [takesTaps, setTakesTaps] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   // A new title renders the whole navigator, which the change to give should not wait for.
   useEffect(() => {
@@ -43,7 +36,7 @@ export const SaleReceipt = ({ sale }) => {
   }, [navigation, t]);
 
   const footer = (
-    <View style={!takesTaps && styles.untouchable}>
+    <DoubleTapGuard>
       <ButtonRow>
         <ActionButton
           variant="outlined"
@@ -53,7 +46,7 @@ export const SaleReceipt = ({ sale }) => {
         />
         <ActionButton label={t('receipt.newSale')} onPress={navigation.goBack} />
       </ButtonRow>
-    </View>
+    </DoubleTapGuard>
   );
 
   return (
@@ -64,9 +57,12 @@ export const SaleReceipt = ({ sale }) => {
         <AppText role="heading" size="heading" tone="good" bold>
           {t('receipt.done')}
         </AppText>
+        {change && (
+          <AppText align="center">{t('pay.changeFrom', { name: change.accountName })}</AppText>
+        )}
         <AppText size="total" tone="heading" bold align="center">
           {change
-            ? `${t('pay.change')} ${format.money(change.amount, change.currency)}`
+            ? format.money(change.amount, change.currency)
             : format.money(sale.total, sale.currency)}
         </AppText>
       </View>
@@ -82,5 +78,4 @@ export const SaleReceipt = ({ sale }) => {
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: SPACE.xs },
-  untouchable: { pointerEvents: 'none' },
 });

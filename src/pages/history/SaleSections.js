@@ -4,6 +4,7 @@ import { financedAmount } from '../../../domain/contracts.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
+import { lineSum } from '../parts/receiptText.js';
 import { useFormat } from '../parts/useFormat.js';
 
 /** A sale's goods, its payments, who made it, and any prices that the owner allowed. */
@@ -22,9 +23,7 @@ export const SaleSections = ({ sale }) => {
             key={index}
             label={line.name}
             value={money(line.total)}
-            note={[`${format.qty(line.qty, line.unit)} × ${money(line.price)}`, line.serialCode]
-              .filter(Boolean)
-              .join(' · ')}
+            note={[lineSum(line, currency, format), line.serialCode].filter(Boolean).join(' · ')}
           />
         ))}
         <DetailLine label={t('common:total')} value={money(sale.total)} strong />

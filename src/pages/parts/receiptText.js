@@ -1,9 +1,16 @@
 import { financedAmount, plannedSchedule } from '../../../domain/contracts.js';
+import { lineTotal } from '../../../domain/money.js';
+
+/** A line's `2 pcs × 50 000 so'm`. A price that was rounded from the line's total is marked with ≈. */
+export const lineSum = ({ qty, unit, price, total }, currency, format) => {
+  const mark = lineTotal(qty, price) === total ? '' : '≈';
+  return `${format.qty(qty, unit)} × ${mark}${format.money(price, currency)}`;
+};
 
 const describeLine = (line, currency, { t, format }) => [
   line.name,
   line.serialCode && t('receipt.serial', { code: line.serialCode }),
-  `${format.qty(line.qty, line.unit)} × ${format.money(line.price, currency)} = ${format.money(line.total, currency)}`,
+  `${lineSum(line, currency, format)} = ${format.money(line.total, currency)}`,
 ];
 
 const describeContract = (contract, { t, format }) => [
@@ -40,7 +47,8 @@ export const receiptText = (sale, shopName, words) => {
         tender =>
           `${t('receipt.paid')} (${tender.accountName}): ${format.money(tender.amount, tender.currency)}`
       ),
-      change && `${t('pay.change')}: ${format.money(change.amount, change.currency)}`,
+      change &&
+        `${t('pay.change')} (${change.accountName}): ${format.money(change.amount, change.currency)}`,
       sale.credit > 0 && `${t('pay.onCredit')}: ${format.money(sale.credit)}`,
     ],
     sale.contract ? describeContract(sale.contract, words) : [],

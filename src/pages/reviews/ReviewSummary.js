@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { lineFigures } from '../../../domain/money.js';
 import { useServices } from '../../hooks/useServices.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { lineSum } from '../parts/receiptText.js';
 import { useCommandWords } from '../parts/useCommandWords.js';
 import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
@@ -40,12 +42,12 @@ export const ReviewSummary = ({ review }) => {
         {facts.map(
           ([label, value]) => value && <DetailLine key={label} label={label} value={value} />
         )}
-        {body.lines?.map(({ productId, qty, price, serialCode }, index) => (
+        {body.lines?.map((line, index) => (
           <DetailLine
             key={index}
-            label={productName(productId) ?? t('deletedProduct')}
-            value={`${format.qty(qty)} × ${format.money(price, body.currency)}`}
-            note={serialCode}
+            label={productName(line.productId) ?? t('deletedProduct')}
+            value={lineSum({ qty: line.qty, ...lineFigures(line) }, body.currency, format)}
+            note={line.serialCode}
           />
         ))}
         {amount && <DetailLine strong label={t('common:total')} value={amount} />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { removeLine } from '../../actions/cart.js';
+import { removeLine, setLineQty } from '../../actions/cart.js';
 import { PALETTE } from '../../globalStyles/palette.js';
-import { qtySet } from '../../reducers/cart.js';
+import { qtyRefused } from '../../reducers/cart.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { CartRow } from './CartRow.js';
 import { useCartActions } from './useCartActions.js';
@@ -46,17 +46,19 @@ const SteadyList = memo(
   (before, after) => before.label === after.label && shallowEqual(before.lineIds, after.lineIds)
 );
 
-const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onTyped }) => {
+const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onTyped }) => {
   const { t } = useTranslation('sale');
   const toast = useToast();
   const errorText = useTillErrorText();
   const { run, edit } = useCartActions();
   const list = useRef(null);
+  const commitTyping = useRef(null);
   const lineIds = review.rows.map(row => row.line.id);
 
   useImperativeHandle(ref, () => ({
     showNewest: () => list.current.scrollToOffset({ offset: 0, animated: false }),
     showLine: lineId => scrollToLine(list.current, lineId),
+    finishTyping: () => commitTyping.current?.(),
   }));
   useEffect(() => {
     if (refusal?.lineId) scrollToLine(list.current, refusal.lineId);
@@ -64,25 +66,31 @@ const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onTyped }) => 
 
   const handlers = useMemo(
     () => ({
-      setQty: (line, qty) => edit(qtySet({ lineId: line.id, qty })),
+      setQty: (line, qty) => run(setLineQty(line.id, qty)),
+      refuseQty: (line, refused) => edit(qtyRefused({ lineId: line.id, ...refused })),
+      noteTyping: commit => {
+        commitTyping.current = commit;
+      },
       takeTyped: onTyped,
       editPrice: onEditPrice,
       remove: line => {
         const undo = run(removeLine(line.id));
         if (!undo) return;
+        onRemoved();
         const action = { label: t('cart.undo'), onPress: () => run(undo) };
         toast(t('cart.removed', { name: line.name }), { action });
       },
     }),
-    [edit, run, toast, t, onTyped, onEditPrice]
+    [edit, run, toast, t, onTyped, onEditPrice, onRemoved]
   );
 
   const rowProps = lineId => {
     const index = lineIds.indexOf(lineId);
-    const { line, price, total, listedPrice, isOverride, problem } = review.rows[index];
+    const { line, price, total, listedPrice, isReduced, isOverride, problem } = review.rows[index];
     const cause = problem ?? (refusal?.lineId === lineId ? refusal : null);
     return {
-      ...{ line, price, total, listedPrice, isOverride, handlers },
+      ...{ line, price, total, isOverride, handlers },
+      struckPrice: isReduced ? listedPrice : null,
       currency: review.currency,
       problemText: cause && errorText(cause),
       // Counted from the oldest line, so that a new one does not repaint the rest.
@@ -97,7 +105,10 @@ const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onTyped }) => 
   );
 };
 
-/** The cart's lines, the last one scanned first. Its `ref` has `showNewest()` and `showLine(id)`. */
+/**
+ * The cart's lines, the last one scanned first. Its `ref` has `showNewest()`, `showLine(id)`, and
+ * `finishTyping()`, which makes a quantity that is being typed count.
+ */
 export const CartList = memo(CartLines);
 
 const styles = StyleSheet.create({

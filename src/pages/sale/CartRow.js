@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { lineTotal } from '../../../domain/money.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -31,7 +32,7 @@ const CartLine = ({
   price,
   total,
   currency,
-  listedPrice,
+  struckPrice,
   problemText,
   isOverride,
   isStriped,
@@ -66,7 +67,10 @@ const CartLine = ({
             label={t('cart.quantityOf', { name: line.name })}
             value={line.qty}
             unit={line.unit}
+            refusedText={line.refusedQty?.text}
             onChange={qty => handlers.setQty(line, qty)}
+            onRefused={refused => handlers.refuseQty(line, refused)}
+            onTyping={handlers.noteTyping}
             onTyped={handlers.takeTyped}
           />
         )}
@@ -74,7 +78,8 @@ const CartLine = ({
           name={label}
           unit={line.unit}
           price={price}
-          listedPrice={listedPrice}
+          isRounded={lineTotal(line.qty, price) !== total}
+          struckPrice={struckPrice}
           currency={currency}
           onPress={editPrice}
         />

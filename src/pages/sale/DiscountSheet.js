@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { discountedPrice } from '../../../domain/pricing.js';
 import { editCart } from '../../actions/cart.js';
 import { cartReducer, discountSet } from '../../reducers/cart.js';
 import { priceCart } from '../../till/cartPricing.js';
@@ -24,15 +23,15 @@ const DiscountPreview = ({ cart, percent }) => {
     <DetailSection>
       <DetailLine label={t('discount.before')} value={money(before.total)} />
       <DetailLine label={t('common:total')} value={money(after.total)} strong />
-      {after.rows.map(({ line, price }, index) => (
+      {after.rows.map(({ line, total, cost }) => (
         <DetailLine
           key={line.id}
           label={line.name}
-          value={money(price)}
+          value={money(total)}
           note={
-            price > discountedPrice(before.rows[index].price, percent, 0)
-              ? t('discount.stopped')
-              : null
+            line.typedPrice?.includesDiscount
+              ? t('discount.typed')
+              : cost.stopsAtMinimum && t('discount.stopped')
           }
         />
       ))}
@@ -40,7 +39,7 @@ const DiscountPreview = ({ cart, percent }) => {
   );
 };
 
-/** Takes a percent off the whole cart, showing each line's price before it is applied. */
+/** Takes a percent off the whole cart, showing each line's total before it is applied. */
 export const DiscountSheet = ({ cart, onClose }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();

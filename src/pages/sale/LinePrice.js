@@ -10,7 +10,7 @@ import { AppText } from '../../widgets/AppText.js';
 import { Tappable } from '../../widgets/Tappable.js';
 import { useFormat } from '../parts/useFormat.js';
 
-const UnitPrice = ({ name, unit, price, listedPrice, currency, onPress }) => {
+const UnitPrice = ({ name, unit, price, isRounded, struckPrice, currency, onPress }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const priceText = format.money(price, currency);
@@ -22,11 +22,12 @@ const UnitPrice = ({ name, unit, price, listedPrice, currency, onPress }) => {
       style={styles.price}
     >
       <AppText size="small" tone="heading" style={styles.underline}>
+        {isRounded && '≈'}
         {currency === 'USD' ? priceText : formatAmount(price, currency)}
       </AppText>
-      {listedPrice > price ? (
+      {struckPrice ? (
         <AppText size="tab" tone="secondary" style={styles.struck}>
-          {formatAmount(listedPrice, currency)}
+          {formatAmount(struckPrice, currency)}
         </AppText>
       ) : (
         <AppText size="tab" tone="secondary">

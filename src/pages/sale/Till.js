@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { blockedLine } from '../../actions/cart.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown.js';
 import { payTypeSet } from '../../reducers/cart.js';
@@ -19,7 +20,7 @@ import { CartList } from './CartList.js';
 import { CartTools } from './CartTools.js';
 import { ChangeNotices } from './ChangeNotices.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
-import { MissNotice } from './MissNotice.js';
+import { MissNotices } from './MissNotices.js';
 import { SerialSheet } from './SerialSheet.js';
 import { TillLists } from './TillLists.js';
 import { TillSheet } from './TillSheet.js';
@@ -35,7 +36,7 @@ export const Till = ({ till, request }) => {
   const navigation = useNavigation();
   const toast = useToast();
   const errorText = useTillErrorText();
-  const { edit } = useCartActions();
+  const { run, edit } = useCartActions();
   const { cart, review, context } = till;
   const { shop } = context;
   const cartList = useRef(null);
@@ -47,9 +48,10 @@ export const Till = ({ till, request }) => {
     useCallback(() => cartList.current?.showNewest(), [])
   );
   const search = useTillSearch(shop, scanning);
-  const { takeText, serialProduct } = scanning;
+  const { takeText, askSerial, serialProduct } = scanning;
+  const [removals, setRemovals] = useState(0);
 
-  // Other pages send a new contract here, or a code that was scanned over the last receipt.
+  // Other pages send a new contract here, or a code that was scanned over payment or a receipt.
   useEffect(() => {
     if (!request?.payType && !request?.scanned) return;
     navigation.setParams({ payType: undefined, scanned: undefined });
@@ -73,15 +75,18 @@ export const Till = ({ till, request }) => {
     [isInstallment, toast, t]
   );
 
+  const noteRemoval = useCallback(() => setRemovals(count => count + 1), []);
+  const chooseSerial = useCallback(id => askSerial(shop.get('product', id)), [askSerial, shop]);
+
   const openCamera = useLatestCallback(() => {
     scanning.forgetFrames();
     return camera.open();
   });
 
   const pay = useLatestCallback(() => {
+    cartList.current.finishTyping();
     Keyboard.dismiss();
-    const { blockedRow } = review;
-    scanning.dismissMiss();
+    const blockedRow = run(blockedLine());
     if (!blockedRow) return navigation.navigate('Checkout');
     cartList.current.showLine(blockedRow.line.id);
     return toast(`${blockedRow.line.name}: ${errorText(blockedRow.problem)}`, { tone: 'bad' });
@@ -123,7 +128,7 @@ export const Till = ({ till, request }) => {
       {camera.isOpen && !search.isOpen && (
         <CameraPanel paused={isCovered} onCodes={scanning.takeFrame} onClose={camera.close} />
       )}
-      {scanning.miss && <MissNotice scanning={scanning} style={styles.notice} />}
+      <MissNotices misses={cart.misses} onChooseSerial={chooseSerial} />
       {!search.isOpen && <ChangeNotices till={till} style={styles.notice} />}
       {isInstallment && !search.isOpen && (
         <NoticeBanner
@@ -133,12 +138,13 @@ export const Till = ({ till, request }) => {
           style={styles.notice}
         />
       )}
-      <TillLists cart={cart} search={search}>
+      <TillLists cart={cart} search={search} removals={removals}>
         <CartList
           ref={cartList}
           cart={cart}
           review={review}
           onEditPrice={editPrice}
+          onRemoved={noteRemoval}
           onTyped={scanning.takeFromNumberField}
         />
       </TillLists>
@@ -151,7 +157,7 @@ export const Till = ({ till, request }) => {
           till={till}
           onPick={serial => scanning.add({ product: serialProduct, serial })}
           onScan={takeText}
-          onClose={() => scanning.askSerial(null)}
+          onClose={() => askSerial(null)}
         />
       )}
     </PageFrame>

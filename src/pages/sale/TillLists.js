@@ -2,14 +2,16 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PALETTE } from '../../globalStyles/palette.js';
+import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { BestSellers } from './BestSellers.js';
 import { FoundGoods } from './FoundGoods.js';
 
 /**
  * The cart (`children`), or the goods to pick from while it is empty or search is open. The cart
- * and the best sellers stay mounted, as each sale goes back and forth between them.
+ * and the best sellers stay mounted, as each sale goes back and forth between them. Each of the
+ * `removals` brings another row under the finger.
  */
-export const TillLists = ({ cart, search: { isOpen, query, pick }, children }) => {
+export const TillLists = ({ cart, search: { isOpen, query, pick }, removals, children }) => {
   const { warehouseId, currency, payType, rate } = cart;
   const terms = useMemo(
     () => ({ warehouseId, currency, payType, rate }),
@@ -19,7 +21,7 @@ export const TillLists = ({ cart, search: { isOpen, query, pick }, children }) =
   const isIdle = isOffering && !query;
 
   return (
-    <View style={styles.fill}>
+    <DoubleTapGuard changedBy={removals} style={styles.fill}>
       {/* Covered and not hidden, as a list with no layout takes its rows for 0 high. */}
       <View
         aria-hidden={isOffering}
@@ -37,7 +39,7 @@ export const TillLists = ({ cart, search: { isOpen, query, pick }, children }) =
           <FoundGoods query={query} terms={terms} onPick={pick} />
         </View>
       ) : null}
-    </View>
+    </DoubleTapGuard>
   );
 };
 

@@ -5,16 +5,24 @@ import { readScan } from '../../../domain/codes.js';
 import { RuleError } from '../../../domain/errors.js';
 import { addToCart } from '../../actions/cart.js';
 import { haptics } from '../../device/haptics.js';
+import { scanMissed } from '../../reducers/cart.js';
 import { createFrameFilter } from '../../till/frameFilter.js';
-import { SHORTEST_CODE } from '../../till/scannedAmount.js';
+import { unknownCodeMiss } from '../../till/misses.js';
+import { splitOffScan } from '../../till/scannedAmount.js';
+import { useToast } from '../../widgets/overlay/useToast.js';
+import { useTillErrorText } from './useTillErrorText.js';
 
-/**
- * Every way that goods enter the cart. `miss` is the RuleError of the last try, if it added nothing;
- * `serialProduct` is the product whose serial is being asked for.
- */
+/** Refusals that leave nothing uncharged, so the cart keeps no miss of them. */
+const PASSING_REFUSALS = ['serial_in_cart', 'completing'];
+
+// No quantity is this long.
+const LOOKS_LIKE_A_CODE = /^[^\s.,]{8,}$/;
+
+/** Every way that goods enter the cart. `serialProduct` is the one whose serial is being asked for. */
 export const useScanning = (shop, onAdded) => {
   const dispatch = useDispatch();
-  const [miss, setMiss] = useState(null);
+  const toast = useToast();
+  const errorText = useTillErrorText();
   const [serialProduct, setSerialProduct] = useState(null);
   const filterFrame = useRef(null);
 
@@ -25,14 +33,12 @@ export const useScanning = (shop, onAdded) => {
         dispatch(addToCart(product, serial));
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
-        const needsSerial = error.code === 'serial_needed';
+        if (PASSING_REFUSALS.includes(error.code)) toast(errorText(error), { tone: 'bad' });
+        if (error.code !== 'serial_needed') haptics.miss();
         // The camera stays open for the serial, which is on the same box.
-        if (needsSerial && !isFromCamera) setSerialProduct(product);
-        else setMiss(error);
-        if (!needsSerial) haptics.miss();
+        else if (!isFromCamera) setSerialProduct(product);
         return;
       }
-      setMiss(null);
       haptics.hit();
       onAdded();
     };
@@ -41,37 +47,24 @@ export const useScanning = (shop, onAdded) => {
       if (found) return add(found, options);
       haptics.miss();
       setSerialProduct(null);
-      return setMiss(new RuleError('unknown_code', 'Unknown code', { code: scan.barcode }));
+      return dispatch(scanMissed(unknownCodeMiss(scan.barcode)));
     };
 
-    const lookUp = text => {
+    const takeText = text => {
       const scan = readScan(text);
-      return { scan, found: shop.findCode(scan) };
+      if (scan.text) take({ scan, found: shop.findCode(scan) });
     };
 
-    // A scanner types after whatever the field held, so the code may be only the end of the text.
     const takeFromNumberField = text => {
-      for (
-        let start = 0;
-        start <= Math.min(text.length - SHORTEST_CODE, SHORTEST_CODE);
-        start += 1
-      ) {
-        const read = lookUp(text.slice(start));
-        if (read.found) {
-          take(read);
-          return true;
-        }
-      }
-      const isCode = /^\S{8,}$/.test(text) && !/[.,]/.test(text);
-      if (isCode) take(lookUp(text));
-      return isCode;
+      const code = splitOffScan(shop, text)?.code ?? (LOOKS_LIKE_A_CODE.test(text) && text);
+      if (code) takeText(code);
+      return Boolean(code);
     };
 
     return {
       add,
-      lookUp,
+      takeText,
       takeFromNumberField,
-      takeText: text => text.trim() && take(lookUp(text)),
       takeFrame: codes => {
         for (const read of filterFrame.current(codes, Date.now()))
           take(read, { isFromCamera: true });
@@ -81,9 +74,8 @@ export const useScanning = (shop, onAdded) => {
         filterFrame.current = createFrameFilter(scan => shop.findCode(scan));
       },
       askSerial: setSerialProduct,
-      dismissMiss: () => setMiss(null),
     };
-  }, [dispatch, shop, onAdded]);
+  }, [dispatch, shop, onAdded, toast, errorText]);
 
-  return { ...actions, miss, serialProduct };
+  return { ...actions, serialProduct };
 };

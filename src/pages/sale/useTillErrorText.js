@@ -12,9 +12,21 @@ export const useTillErrorText = () => {
     error => {
       const { code, details } = error;
       if (code === 'invalid' && details?.field === 'accountId') return t('common:noAccounts');
-      const cause = (code === 'invalid' && details?.reason) || code;
+      if (details?.numberProblem) return t(`common:numberProblem.${details.numberProblem}`);
+      const cause = details?.reason ?? code;
       return t(`refusal.${cause}`, { replace: details, defaultValue: '' }) || errorText(error);
     },
     [t, errorText]
   );
+};
+
+/** `missText(miss)` says what was scanned, and why it is not in the cart. */
+export const useMissText = () => {
+  const { t } = useTranslation('sale');
+  const errorText = useTillErrorText();
+
+  return miss =>
+    miss.code === 'serial_needed'
+      ? t('serial.scanIt', { name: miss.name })
+      : [!miss.details.code && miss.name, errorText(miss)].filter(Boolean).join(': ');
 };

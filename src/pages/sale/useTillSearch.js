@@ -1,23 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { readScan } from '../../../domain/codes.js';
 import { backButton } from '../../device/backButton.js';
 import { usePacedText } from '../../hooks/usePacedText.js';
+import { splitOffScan } from '../../till/scannedAmount.js';
 
 // Quicker than a thumb, so only a scanner's burst of keys is thinned out.
 const SEARCH_INTERVAL_MS = 40;
-// One word with a digit in it, and longer than a model's name or an IMEI's last digits.
-const LOOKS_SCANNED = /^(?=.*\d)\S{8,}$/;
+// One word with a digit in it.
+const LOOKS_SCANNED = /^(?=.*\d)\S+$/;
 
 /** The till's search field. While it `isOpen`, results stand in place of the cart. */
-export const useTillSearch = (shop, { add, lookUp, takeText, dismissMiss }) => {
+export const useTillSearch = (shop, { add, takeText }) => {
   const { text: typed, query, type } = usePacedText(SEARCH_INTERVAL_MS);
   const [isOpen, setIsOpen] = useState(false);
+  // Text that an Enter left in the field, as it found goods by name. It may have been a scan.
+  const entered = useRef('');
 
   const close = useCallback(() => {
     type('');
+    entered.current = '';
     setIsOpen(false);
     Keyboard.dismiss();
   }, [type]);
@@ -29,18 +34,25 @@ export const useTillSearch = (shop, { add, lookUp, takeText, dismissMiss }) => {
     add(offer);
   });
 
-  const open = useLatestCallback(() => {
-    setIsOpen(true);
-    dismissMiss();
-  });
+  const open = useCallback(() => setIsOpen(true), []);
 
-  const submit = useLatestCallback(text => {
+  const scansIn = text => {
+    if (shop.findCode(readScan(text))) return [text];
+    const earlier = text.startsWith(entered.current) ? entered.current : '';
+    const later = text.slice(earlier.length);
+    const code =
+      earlier && shop.findCode(readScan(later)) ? later : splitOffScan(shop, later)?.code;
     const hasResults = () =>
       shop.searchProducts(text, 1).length + shop.searchSerials(text, 1).length > 0;
-    const isScan = lookUp(text).found || (LOOKS_SCANNED.test(text.trim()) && !hasResults());
-    if (!isScan) return;
-    close();
-    takeText(text);
+    if (hasResults() || !(code || LOOKS_SCANNED.test(later))) return [];
+    return [LOOKS_SCANNED.test(earlier) && earlier, code ?? later].filter(Boolean);
+  };
+
+  const submit = useLatestCallback(text => {
+    const scans = scansIn(text.trim());
+    entered.current = text.trim();
+    if (scans.length > 0) close();
+    scans.forEach(takeText);
   });
 
   const onChange = useLatestCallback(text => {

@@ -8,6 +8,7 @@ import { PALETTE } from '../../globalStyles/palette.js';
 import { ActionButton } from '../ActionButton.js';
 import { AppText } from '../AppText.js';
 import { ButtonRow } from '../ButtonRow.js';
+import { DoubleTapGuard } from '../DoubleTapGuard.js';
 
 /** The charcoal question at the bottom of the screen. Raise it with `useConfirm`. */
 export const ConfirmBar = ({ title, text, confirmLabel, cancelLabel, isNews, answer }) => {
@@ -25,38 +26,40 @@ export const ConfirmBar = ({ title, text, confirmLabel, cancelLabel, isNews, ans
 
   return (
     <View style={styles.overlay}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => answer(false)} style={styles.scrim} />
-      <View
-        role="alertdialog"
-        aria-modal
-        aria-live="assertive"
-        aria-label={title}
-        style={[styles.bar, { paddingBottom: insets.bottom + SPACE.lg }]}
-      >
-        <ScrollView contentContainerStyle={styles.words}>
-          <AppText role="heading" size="heading" tone="white" bold>
-            {title}
-          </AppText>
-          {text ? <AppText tone="dim">{text}</AppText> : null}
-        </ScrollView>
-        <ButtonRow>
-          {!isNews && (
-            <ActionButton
-              variant="light"
-              label={cancelLabel ?? t('cancel')}
-              onPress={() => answer(false)}
-            />
-          )}
-          <ActionButton label={confirmLabel ?? t('confirm')} onPress={() => answer(true)} />
-        </ButtonRow>
-      </View>
+      <DoubleTapGuard changedBy={title} style={styles.fill}>
+        <Pressable aria-hidden tabIndex={-1} onPress={() => answer(false)} style={styles.fill} />
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-live="assertive"
+          aria-label={title}
+          style={[styles.bar, { paddingBottom: insets.bottom + SPACE.lg }]}
+        >
+          <ScrollView contentContainerStyle={styles.words}>
+            <AppText role="heading" size="heading" tone="white" bold>
+              {title}
+            </AppText>
+            {text ? <AppText tone="dim">{text}</AppText> : null}
+          </ScrollView>
+          <ButtonRow>
+            {!isNews && (
+              <ActionButton
+                variant="light"
+                label={cancelLabel ?? t('cancel')}
+                onPress={() => answer(false)}
+              />
+            )}
+            <ActionButton label={confirmLabel ?? t('confirm')} onPress={() => answer(true)} />
+          </ButtonRow>
+        </View>
+      </DoubleTapGuard>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, backgroundColor: PALETTE.scrim },
-  scrim: { flex: 1 },
+  fill: { flex: 1 },
   bar: {
     alignSelf: 'center',
     width: '100%',

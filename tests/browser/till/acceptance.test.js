@@ -30,7 +30,7 @@ test('acceptance 4: two sold for cash in USD at 12,500, and still there after ki
   await till.button('Increase: Quantity of Kettle').click();
   await till.radio('USD').click();
   await till.pay();
-  const receipt = await till.complete();
+  const receipt = await till.complete({ way: 'Dollars' });
   expect(receipt).toContain("Total: $16.00\nTotal in so'm: 200 000 so'm\nRate: $1 = 12 500 so'm");
   expect(receipt).toContain('This is not a fiscal receipt.');
 
@@ -61,7 +61,7 @@ test('acceptance 6: 1,200,000 with 200,000 down over 3 months is 333,000, 333,00
   await till.scan(KETTLE);
   await till.pay('installment');
   await till.createCustomer({ name: 'Olim', phone: '90 123 45 67', address: 'Chilonzor 9' });
-  await till.field('Down payment').fill('200 000');
+  await till.tender('Cash', '200 000');
   await till.field('Months').fill('37');
   await till.button('Complete').click();
   await till.text('This number is too large').waitFor();
@@ -93,12 +93,10 @@ test('an amount that cannot be read is never taken for the exact total', async (
   const till = await openTill(shop, 'cashier');
   await till.scan(KETTLE);
   await till.pay();
-  await till.field('Handed over').fill('50,5');
-  await till.button('Complete').click();
+  await till.tender('Cash', '50,5');
+  await till.payBy('Cash').click();
   await till.text('Whole numbers only').waitFor();
   expect(await figures.sales()).toEqual([]);
-  await till.radio('Card-UZS').click();
-  expect(await till.field('Handed over').inputValue()).toBe('');
-  await till.field('Handed over').fill('150.000');
-  expect(await till.complete()).toContain("Change: 50 000 so'm");
+  await till.tender('Cash', '150.000');
+  expect(await till.complete()).toContain("Change (Cash-UZS): 50 000 so'm");
 });

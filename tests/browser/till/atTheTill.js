@@ -54,9 +54,20 @@ export const openTill = async (shop, login, options) => {
       await button(t('common:save')).click();
       await row(`${t('common:customer')}: ${name}`).waitFor();
     },
-    /** Completes the sale, and gives its receipt as it is shared, with plain spaces. */
-    complete: async () => {
-      await button(t('sale:pay.complete')).click();
+    /** The button that pays the rest in one `way`, by its name. */
+    payBy: way => row(new RegExp(`^${way}: `)),
+    /** Adds a tender's row, if it is not there, and types its amount. */
+    tender: async (way, text) => {
+      await button(`+ ${way}`).or(field(way)).click();
+      await field(way).fill(text);
+    },
+    /**
+     * Completes the sale, with the rest in cash unless another `way` is named, and says yes to the
+     * `doubts`. Gives its receipt as it is shared, with plain spaces.
+     */
+    complete: async ({ way = t('sale:way.UZS'), doubts = [] } = {}) => {
+      await button(t('sale:pay.complete')).or(till.payBy(way)).click();
+      for (const doubt of doubts) await button(t(`sale:doubt.${doubt}.yes`)).click();
       await button(t('sale:receipt.share')).click();
       await app.text(t('sale:receipt.copied')).waitFor();
       const receipt = await app.clipboard();

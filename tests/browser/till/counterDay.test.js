@@ -21,9 +21,11 @@ const sellByCamera = async till => {
   await till.button('Apply').click();
   await till.showsTotal("2 465 000 so'm");
   await till.pay();
-  await till.radio('Cash-USD').click();
+  await till.button('+ Dollars').click();
   await till.button('$200.00').click();
-  expect(await till.complete()).toContain("Paid (Cash-USD): $200.00\nChange: 35 000 so'm");
+  expect(await till.complete({ doubts: ['missedScans', 'shortDrawer'] })).toContain(
+    "Paid (Cash-USD): $200.00\nChange (Cash-UZS): 35 000 so'm"
+  );
 };
 
 const parkMeasuredGoods = async till => {
@@ -47,16 +49,15 @@ const sellOnPartCredit = async (till, shop) => {
   await till.searchbox().press('Enter');
   await till.button('S2').click();
   await shop.owner.put('/company/rate', { usdRate: 12_600 });
-  await till.pay();
-  await till.radio('Cash-USD').click();
-  await till.field('Handed over').fill('100');
-  await till.button('Split the payment').click();
-  await till.radio('Card-UZS').click();
-  await till.field('Handed over').fill('1 000 000');
+  await till.pay('credit');
+  await till.tender('Dollars', '100');
   await till.createCustomer({ name: 'Gʻayrat', phone: '901234567', address: 'Yunusobod 4' });
   await till.button('Complete').click();
   await till.text("The total would be 2 520 000 so'm").waitFor();
   await till.button('Apply').click();
+  await till.text('The total changed').waitFor();
+  await till.tender('Dollars', '100');
+  await till.tender('Card-UZS', '1 000 000');
   expect(await till.complete()).toContain("On credit: 260 000 so'm");
 };
 
@@ -73,9 +74,8 @@ const finishParkedCart = async till => {
   await till.pay('installment');
   await till.text("Owes 260 000 so'm").waitFor();
   await till.showsTotal("128 050 so'm");
-  await till.radio('Cash').click();
-  await till.radio('Cash-UZS').click();
-  await till.button('Complete').dblclick();
+  await till.radio('In full').click();
+  await till.payBy('Cash').dblclick();
   await till.button('New sale').click();
 };
 
@@ -84,6 +84,7 @@ const overrideAndVoid = async owner => {
   await owner.button('Add product').click();
   expect(await owner.field('Barcode').inputValue()).toBe('4780000555552');
   await owner.button('Back').click();
+  await owner.row(/^Dismiss/).click();
   await owner.scan(KETTLE);
   await owner.typePrice('Kettle', '80000');
   await owner.button('Allow').click();

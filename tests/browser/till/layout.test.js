@@ -59,10 +59,28 @@ const expectAboveKeyboard = async ({ page }, ...controls) => {
 
 const walkThePayment = async (till, look) => {
   const { t, button, field } = till;
+  const [cash, dollars] = [t('sale:way.UZS'), t('sale:way.USD')];
   await till.pay();
-  await field(t('sale:pay.handedOver')).fill('2000000000');
+  await look('missed-scans');
+  await till.payBy(cash).click();
+  await look('missed-scans-question');
+  await button(t('common:back')).click();
+  const dismiss = till.row(new RegExp(`^${t('sale:miss.dismiss', { text: '' })}`));
+  await dismiss.click();
+  await dismiss.click();
+  await look('ways');
+  await till.tender(cash, '2000000000');
   await look('change');
-  await expectAboveKeyboard(till, field(t('sale:pay.handedOver')), button(t('sale:pay.complete')));
+  await expectAboveKeyboard(till, field(cash), button(t('sale:pay.complete')));
+  await button(t('sale:pay.complete')).click();
+  await look('absurd');
+  await button(t('common:back')).click();
+  await till.tender(cash, '500000');
+  await till.tender(dollars, '100');
+  await look('rest');
+  await till.tender('Card-UZS', '2000000000');
+  await look('card-over');
+  await button(t('sale:cart.remove', { name: 'Card-UZS' })).click();
   await till.radio(t('sale:payType.credit')).click();
   await button(t('sale:pay.complete')).click();
   await look('no-customers');
@@ -77,13 +95,12 @@ const walkThePayment = async (till, look) => {
     phone: '901234567',
     address: 'Toshkent, Chilonzor 9-mavze, 14-uy',
   });
-  await button(t('sale:pay.split')).click();
   await look('credit');
   await till.radio(t('sale:payType.installment')).click();
-  await field(t('sale:installment.downPayment')).fill('9000000000');
+  await till.tender(cash, '9000000000');
   await button(t('sale:pay.complete')).click();
   await look('refused');
-  await field(t('sale:installment.downPayment')).fill('100000000');
+  await till.tender(cash, '100000000');
   await till.text(t('sale:schedule.title')).scrollIntoViewIfNeeded();
   await look('installment');
   await button(t('sale:pay.complete')).click();

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER_RADIUS, SPACE } from '../../globalStyles/metrics.js';
+import { PALETTE, TONES } from '../../globalStyles/palette.js';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown.js';
+import { ON_CREDIT } from '../../till/paymentPlan.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
+import { AppText } from '../../widgets/AppText.js';
+import { BusyIndicator } from '../../widgets/BusyIndicator.js';
+import { Glyph } from '../../widgets/Glyph.js';
+import { Tappable } from '../../widgets/Tappable.js';
+import { useSingleFlight } from '../../widgets/useSingleFlight.js';
+import { useWayWords } from '../accounts/useWayWords.js';
+import { useFormat } from '../parts/useFormat.js';
+
+/** Any more ways are added as rows. Above a keyboard there is room for one line of buttons. */
+const MOST_WAYS = 6;
+const MOST_ABOVE_KEYBOARD = 2;
+const LONGEST_LARGE_AMOUNT = 15;
+
+const WayButton = ({ name, icon, amount, isMain, onPress }) => {
+  const [press, isBusy] = useSingleFlight(onPress);
+  const tone = isMain ? 'white' : 'accent';
+  const { color } = TONES[tone];
+
+  return (
+    <Tappable
+      label={`${name}: ${amount}`}
+      aria-busy={isBusy}
+      onPress={press}
+      style={[styles.button, isMain && styles.main]}
+    >
+      <View style={styles.name}>
+        {isBusy ? <BusyIndicator color={color} /> : <Glyph name={icon} size={20} color={color} />}
+        <AppText tone={tone} align="center" style={styles.shrink}>
+          {name}
+        </AppText>
+      </View>
+      <AppText tone={tone} size={amount.length > LONGEST_LARGE_AMOUNT ? 'small' : 'body'} bold>
+        {amount}
+      </AppText>
+    </Tappable>
+  );
+};
+
+/**
+ * The buttons that complete a sale. While something is unpaid, each names a way to pay it and the
+ * amount, and calls `onComplete` with that way's id.
+ */
+export const PayButtons = ({
+  plan: { tenders, rests = [], unpaid, changeRefusal },
+  onComplete,
+}) => {
+  const { t } = useTranslation('sale');
+  const format = useFormat();
+  const wordsOf = useWayWords();
+  const most = useKeyboardShown() ? MOST_ABOVE_KEYBOARD : MOST_WAYS;
+  if (!unpaid) {
+    return (
+      <ActionButton
+        label={t('pay.complete')}
+        icon="check"
+        disabled={Boolean(changeRefusal)}
+        onPress={() => onComplete()}
+      />
+    );
+  }
+
+  // The owner's safe is never one tap from a till that has a drawer.
+  const hasDrawer = [...rests, ...tenders].some(({ way }) => way.isOwnDrawer);
+  const buttons = rests
+    .filter(({ way }) => way.kind !== 'safe' || !hasDrawer)
+    .map(({ way, amount }) => ({
+      id: way.id,
+      ...wordsOf(way),
+      amount: format.money(amount, way.currency),
+      isMain: way.id === 'UZS',
+    }));
+  if (tenders.some(({ amount }) => amount > 0)) {
+    const debt = { name: t('pay.onCredit'), icon: 'notebook-outline' };
+    buttons.splice(most - 1, Infinity, { id: ON_CREDIT, ...debt, amount: format.money(unpaid) });
+  }
+
+  return (
+    <View style={styles.buttons}>
+      {buttons.slice(0, most).map(({ id, ...button }) => (
+        <WayButton key={id} {...button} onPress={() => onComplete(id)} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS,
+    borderColor: PALETTE.accent,
+    backgroundColor: PALETTE.white,
+  },
+  main: { borderColor: PALETTE.accentStrong, backgroundColor: PALETTE.accentStrong },
+  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+});
