@@ -58,7 +58,7 @@ test('a code that was not sent stays in sight after the next scan', async () => 
   expect(screen.getByText('Not in this transfer: S3, NOBODY')).toBeOnTheScreen();
 });
 
-test('the camera counts a box once, even if its product was archived on the way', async () => {
+test('the camera counts a box once each time it opens, even if its product was archived on the way', async () => {
   const { phone, kettle, accept } = await startCounting(shop =>
     shop.owner.delete(`/products/${shop.kettle.id}`)
   );
@@ -68,8 +68,11 @@ test('the camera counts a box once, even if its product was archived on the way'
     await showFrame(barcodeOf(phone), { value: 'S1', format: 'code-128' }, barcodeOf(kettle));
   }
   await press('Done');
+  await press('Scan with the camera');
+  await showFrame(barcodeOf(kettle));
+  await press('Done');
 
-  expect(await accept()).toEqual([1, 1, 0]);
+  expect(await accept()).toEqual([1, 2, 0]);
 });
 
 test('a code that was typed and not entered is counted, or stops Accept', async () => {

@@ -9,20 +9,18 @@ import { DateField } from '../../widgets/fields/DateField.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { CustomerSheet } from '../parts/CustomerSheet.js';
+import { useAllRecords } from '../parts/useAllRecords.js';
 import { PERIODS } from './salesFilter.js';
-
-const sellsNow = ({ role, active }) => active && (role === 'owner' || role === 'cashier');
 
 /** Narrows the history by dates, seller and customer. Dates are put away during a search. */
 export const HistoryFilters = ({ filter, isSearching, onChange }) => {
   const { t } = useTranslation('history');
   const [sheet, setSheet] = useState(null);
   const { period, from, to, sellerId, customerId } = filter;
-  const employees = useShop(shop => shop.all('employee'), []);
+  // All of them, as anyone may have sold under an earlier role.
+  const employees = useAllRecords('employee');
   const customer = useShop(shop => shop.get('customer', customerId), [customerId]);
   const seller = employees.find(employee => employee.id === sellerId);
-  // Anyone may have sold under an earlier role, so the others follow today's sellers.
-  const sellers = [...employees.filter(sellsNow), ...employees.filter(each => !sellsNow(each))];
 
   const change = fields => {
     setSheet(null);
@@ -74,7 +72,7 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
           title={t('sale:receipt.seller')}
           options={[
             { value: null, label: t('allSellers') },
-            ...sellers.map(({ id, name }) => ({ value: id, label: name })),
+            ...employees.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={sellerId}
           onPick={({ value }) => change({ sellerId: value })}

@@ -8,14 +8,14 @@ import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
+import { useAllRecords } from '../parts/useAllRecords.js';
 import { ProductChoiceSheet } from '../stock/ProductChoiceSheet.js';
 
-/** Three chips that narrow the log to a product, a warehouse and a type. */
+/** Three chips that narrow the log to a product, a warehouse and a type. Archived ones count. */
 export const MovementFilters = ({ filters, onChange }) => {
   const { t } = useTranslation('stock');
   const [openName, setOpenName] = useState(null);
-  const warehouses = useActiveRecords('warehouse');
+  const warehouses = useAllRecords('warehouse');
   const { productId } = filters;
   const product = useShop(shop => productId && shop.get('product', productId), [productId]);
 
@@ -56,6 +56,7 @@ export const MovementFilters = ({ filters, onChange }) => {
       })}
       {openName === 'productId' && (
         <ProductChoiceSheet
+          withArchived
           onPick={({ id }) => pick(id)}
           onClose={close}
           footer={

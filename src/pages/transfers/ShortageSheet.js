@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addQty } from '../../../domain/quantity.js';
@@ -62,10 +63,15 @@ const useCountForm = ({ lines, fromName }, onSubmit) => {
   });
 };
 
+const OnOpening = ({ run }) => {
+  useEffect(run, [run]);
+  return null;
+};
+
 const ArrivalCount = ({ transfer, onAccept }) => {
   const { t } = useTranslation('shelves');
   const form = useCountForm(transfer, onAccept);
-  const { notices, takeText, takeFrame } = useArrivalScanning(transfer.lines, form);
+  const { notices, takeText, takeFrame, forgetFrames } = useArrivalScanning(transfer.lines, form);
 
   /** Counts the code in the field, and says whether nothing was left uncounted. */
   const takeTyped = (text = '') => {
@@ -76,7 +82,10 @@ const ArrivalCount = ({ transfer, onAccept }) => {
   const { code } = form.values;
   const accept = () => takeTyped(code) && form.submit();
 
-  const banners = notices.map((notice, index) => <NoticeBanner key={index} {...notice} />);
+  const noticesOr = text =>
+    (notices.length > 0 ? notices : [{ text }]).map((notice, index) => (
+      <NoticeBanner key={index} {...notice} />
+    ));
 
   const scanner = (
     <ScannableField
@@ -93,7 +102,8 @@ const ArrivalCount = ({ transfer, onAccept }) => {
         ) : null
       }
     >
-      {banners.length > 0 ? banners : <NoticeBanner text={t('stock:aimAtCode')} />}
+      <OnOpening run={forgetFrames} />
+      {noticesOr(t('stock:aimAtCode'))}
     </ScannableField>
   );
 
@@ -105,18 +115,9 @@ const ArrivalCount = ({ transfer, onAccept }) => {
   );
 
   return (
-    <PageFrame
-      scroll
-      white
-      header={
-        <>
-          {scanner}
-          {banners}
-        </>
-      }
-      footer={footer}
-    >
-      {notices.length === 0 && <NoticeBanner text={t('arrival.howTo')} />}
+    <PageFrame scroll white footer={footer}>
+      {scanner}
+      {noticesOr(t('arrival.howTo'))}
       <FormFields form={{ ...form, submit: accept }} />
     </PageFrame>
   );

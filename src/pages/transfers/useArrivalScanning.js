@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readScan } from '../../../domain/codes.js';
@@ -17,6 +17,10 @@ export const useArrivalScanning = (lines, form) => {
   const [lastScan, setLastScan] = useState(null);
   const [strayCodes, setStrayCodes] = useState([]);
   const filterFrame = useRef(null);
+
+  const forgetFrames = useCallback(() => {
+    filterFrame.current = null;
+  }, []);
 
   const countInto = (line, found) => {
     let outcome;
@@ -53,6 +57,8 @@ export const useArrivalScanning = (lines, form) => {
 
   return {
     notices: [strays, lastScan].filter(Boolean),
+    /** Called as the camera opens, so that a second box of what it saw last time counts. */
+    forgetFrames,
     takeText: text => {
       const scan = readScan(text);
       return take({ scan, found: findCode(scan) });
