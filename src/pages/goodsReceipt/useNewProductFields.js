@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { barcodeKey, readScan } from '../../../domain/codes.js';
 import { productSchema } from '../../../domain/schemas/catalogue.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useArchivedBarcodeQuestion } from '../parts/useDuplicateQuestions.js';
 import { useFormat } from '../parts/useFormat.js';
 import { currencyField, describingFields, priceFields } from '../stock/productFields.js';
 
@@ -17,6 +18,7 @@ export const useNewProductFields = (otherLines, rate) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const { shop } = useServices();
+  const barcodeQuestion = useArchivedBarcodeQuestion();
 
   const tooLong = (field, text) =>
     !productSchema.shape[field].safeParse(text, { jitless: true }).success &&
@@ -38,10 +40,13 @@ export const useNewProductFields = (otherLines, rate) => {
   const minimumTooHigh = isTooHigh => isTooHigh && t('errors:reasons.minAbovePrice');
 
   return ({ unit, priceCurrency, salePrice, minPrice }) => ({
-    before: withChecks([...describingFields({ t, format, unit }), currencyField(t)], {
-      name: nameProblem,
-      barcode: barcodeProblem,
-    }),
+    before: withChecks(
+      [...describingFields({ t, format, unit, barcodeQuestion }), currencyField(t)],
+      {
+        name: nameProblem,
+        barcode: barcodeProblem,
+      }
+    ),
     after: withChecks(priceFields({ t, currency: priceCurrency, rate }).slice(1), {
       minPrice: price => minimumTooHigh(price > salePrice),
       installmentPrice: price => minimumTooHigh(price < (minPrice ?? salePrice)),

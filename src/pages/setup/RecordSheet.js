@@ -7,6 +7,7 @@ import { useToast } from '../../widgets/overlay/useToast.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
 import { RestoreButton } from '../parts/RestoreButton.js';
 import { ShopForm } from '../parts/ShopForm.js';
+import { useSameNameQuestion } from '../parts/useDuplicateQuestions.js';
 import { useWrite } from '../parts/useWrite.js';
 import { RECORD_KINDS } from './recordKinds.js';
 
@@ -15,9 +16,15 @@ export const RecordSheet = ({ type, record, onClose }) => {
   const { t } = useTranslation('setup');
   const write = useWrite();
   const toast = useToast();
+  const question = useSameNameQuestion(type, record);
   const kind = RECORD_KINDS[type];
   const isNew = !record;
   const path = isNew ? kind.path : `${kind.path}/${record.id}`;
+
+  const fields = values =>
+    kind
+      .fields({ t, isNew, values })
+      .map(field => (field?.name === 'name' ? { ...field, question } : field));
 
   const save = async body => {
     await write(isNew ? 'POST' : 'PATCH', path, body);
@@ -35,7 +42,7 @@ export const RecordSheet = ({ type, record, onClose }) => {
   return (
     <FullSheet title={isNew ? t(`new.${type}`) : record.name} onClose={onClose}>
       <ShopForm
-        fields={values => kind.fields({ t, isNew, values })}
+        fields={fields}
         initialValues={kind.initialValues(record)}
         isEdit={!isNew}
         schema={isNew ? kind.schemas.create : kind.schemas.change}

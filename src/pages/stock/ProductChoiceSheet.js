@@ -6,28 +6,40 @@ import { FullSheet } from '../../widgets/FullSheet.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { ProductList } from './ProductList.js';
 
-/** A sheet in which one product is found and picked. `onCreate` gets what was searched for. */
-export const ProductChoiceSheet = ({ warehouseId, onPick, onCreate, onClose }) => {
+/** A sheet in which one product is found and picked. `onCreate(searched)` offers a new one. */
+export const ProductChoiceSheet = ({
+  warehouseId,
+  withArchived,
+  footer,
+  onPick,
+  onCreate,
+  onClose,
+}) => {
   const { t } = useTranslation('stock');
   const [query, setQuery] = useState('');
+
+  const createButton = (
+    <ActionButton
+      variant="outlined"
+      icon="plus"
+      label={t('newProduct')}
+      onPress={() => onCreate(query)}
+    />
+  );
 
   return (
     <FullSheet
       title={t('product')}
       onClose={onClose}
       header={<SearchField label={t('findProduct')} value={query} onChange={setQuery} />}
-      footer={
-        onCreate && (
-          <ActionButton
-            variant="outlined"
-            icon="plus"
-            label={t('newProduct')}
-            onPress={() => onCreate(query)}
-          />
-        )
-      }
+      footer={onCreate ? createButton : footer}
     >
-      <ProductList query={query} warehouseId={warehouseId} onPressItem={onPick} />
+      <ProductList
+        query={query}
+        warehouseId={warehouseId}
+        withArchived={withArchived}
+        onPressItem={onPick}
+      />
     </FullSheet>
   );
 };

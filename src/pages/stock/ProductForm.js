@@ -6,6 +6,7 @@ import { useShop } from '../../hooks/useShop.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { ShopForm } from '../parts/ShopForm.js';
+import { useArchivedBarcodeQuestion } from '../parts/useDuplicateQuestions.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useWrite } from '../parts/useWrite.js';
 import {
@@ -28,13 +29,14 @@ export const ProductForm = ({ product, known, onSaved }) => {
   const write = useWrite();
   const confirm = useConfirm();
   const refusalText = useRefusalText();
+  const barcodeQuestion = useArchivedBarcodeQuestion(product);
   const isOwner = useSelector(selectIsOwner);
   const rate = useShop(shop => shop.company()?.usdRate, []);
   const initialValues = productValues(product ?? known);
   const withPrices = isOwner || !product;
 
   const fields = ({ priceCurrency: currency }) => [
-    ...describingFields({ t, format, unit: initialValues.unit }),
+    ...describingFields({ t, format, unit: initialValues.unit, barcodeQuestion }),
     ...(withPrices ? [currencyField(t), ...priceFields({ t, currency, rate })] : []),
   ];
 

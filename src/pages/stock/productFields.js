@@ -38,9 +38,9 @@ export const withTheirCurrency = (changes, body, product) => {
 };
 
 /** The fields that say what a product is. */
-export const describingFields = ({ t, format, unit }) => [
+export const describingFields = ({ t, format, unit, barcodeQuestion }) => [
   { name: 'name', label: t('common:name'), required: true },
-  { name: 'barcode', label: t('barcode'), component: BarcodeField },
+  { name: 'barcode', label: t('barcode'), component: BarcodeField, question: barcodeQuestion },
   {
     name: 'unit',
     label: t('unit'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { supplierSchema } from '../../../domain/schemas/setup.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { ShopForm } from '../parts/ShopForm.js';
+import { useSameNameQuestion } from '../parts/useDuplicateQuestions.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useWrite } from '../parts/useWrite.js';
 
@@ -11,6 +12,7 @@ export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const write = useWrite();
+  const question = useSameNameQuestion('supplier', supplier);
 
   const save = async body => {
     const saved = await (supplier
@@ -24,7 +26,7 @@ export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {
     <FullSheet title={supplier ? t('suppliers.edit') : t('suppliers.new')} onClose={onClose}>
       <ShopForm
         fields={[
-          { name: 'name', label: t('common:name'), required: true },
+          { name: 'name', label: t('common:name'), required: true, question },
           { name: 'phone', label: t('common:phone'), type: 'phone' },
         ]}
         initialValues={{ name: supplier?.name, phone: format.phone(supplier?.phone) }}
