@@ -35,20 +35,17 @@ export const matchEntries = (entries, everyProduct) => {
   });
 };
 
-const findActive = async (store, column, keys) => {
-  if (keys.length === 0) return [];
-  const rows = store.from('products').selectAll().where(column, 'in', keys);
-  return (await rows.where('archived', '=', 0).execute()).map(row => PRODUCT_KIND.toRecord(row));
-};
-
 /** Matches new entries again, as another import or a storekeeper may have added them since. */
 export const matchAgain = async (store, entries) => {
   const products = entries.map(entry => entry.product);
   const barcodes = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
   const names = products.filter(each => !each.barcode).map(each => nameKeyOf(each.name));
-  const known = byIdentity([
-    ...(await findActive(store, 'barcodeKey', barcodes)),
-    ...(await findActive(store, 'nameKey', names)),
-  ]);
+  const rows = [
+    ...(await store.findAll('products', 'barcodeKey', barcodes)),
+    ...(await store.findAll('products', 'nameKey', names)),
+  ];
+  const known = byIdentity(
+    rows.filter(row => !row.archived).map(row => PRODUCT_KIND.toRecord(row))
+  );
   for (const entry of entries) entry.existing = known.get(entry.identity);
 };

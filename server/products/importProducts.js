@@ -9,8 +9,7 @@ import { checkQuantity, forEachLine } from './productLines.js';
 /** The products that already have any of these barcodes, by key. */
 const findHolders = async (store, products) => {
   const keys = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
-  if (keys.length === 0) return new Map();
-  const rows = await store.from('products').selectAll().where('barcodeKey', 'in', keys).execute();
+  const rows = await store.findAll('products', 'barcodeKey', keys);
   return new Map(rows.map(row => [row.barcodeKey, row]));
 };
 

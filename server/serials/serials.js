@@ -1,7 +1,7 @@
 import { readScan, serialKey } from '../../domain/codes.js';
 import { invalidField } from '../../domain/errors.js';
 import { serialObstacle, serialStatusAt, serialUnavailable } from '../../domain/serialRules.js';
-import { duplicate, findRow } from '../records/findRecord.js';
+import { duplicate, findRow, notFound } from '../records/findRecord.js';
 import { toInstant } from '../storage/columns.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 
@@ -37,35 +37,47 @@ export const checkSerialCount = (product, qty, units, field) => {
   throw invalidField(field, message, { productId: product.id, reason: 'serialCount' });
 };
 
-/** Makes each code find its unit. Throws, naming `field`, for one that is empty or taken. */
-export const claimCodes = async (store, { serialId, productId, codes }, field) => {
-  for (const code of codes) {
-    const key = serialKey(code);
-    if (!key) throw invalidField(field, 'has a code with nothing to read');
-    if (await store.find('serialCodes', { key })) {
+const claimCodesOfUnits = async (store, productId, units, field) => {
+  const claims = units.flatMap(({ id, codes }) =>
+    codes.map(code => ({ code, row: { key: serialKey(code), serialId: id } }))
+  );
+  const rows = claims.map(claim => claim.row);
+  const recorded = await store.findAll(
+    'serialCodes',
+    'key',
+    rows.map(row => row.key)
+  );
+  const taken = new Set(recorded.map(row => row.key));
+  for (const { code, row } of claims) {
+    if (!row.key) throw invalidField(field, 'has a code with nothing to read');
+    if (taken.has(row.key)) {
       throw duplicate(field, `Serial ${code} is already recorded`, { productId, code });
     }
-    await store.insert('serialCodes', { key, serialId });
+    taken.add(row.key);
   }
+  await store.insertAll('serialCodes', rows);
 };
 
-export const freeCodes = async (store, codes) => {
-  for (const code of codes) await store.remove('serialCodes', { key: serialKey(code) });
-};
+/** Makes each code find its unit. Throws, naming `field`, for one that is empty or taken. */
+export const claimCodes = (store, { serialId, productId, codes }, field) =>
+  claimCodesOfUnits(store, productId, [{ id: serialId, codes }], field);
+
+export const freeCodes = (store, codes) =>
+  store.removeAll(
+    'serialCodes',
+    'key',
+    codes.map(code => serialKey(code))
+  );
 
 /** Records new units, each given as its code or codes, and gives their ids. */
-export const addSerials = async (context, { productId, warehouseId, batchId }, units) => {
-  const ids = [];
-  for (const unit of units) {
-    const id = orderedUuid();
-    const codes = [unit].flat();
-    await claimCodes(context.store, { serialId: id, productId, codes }, 'serials');
-    const place = { productId, warehouseId, batchId, status: 'in_stock', removed: 0 };
-    await context.store.insert('serials', { id, codes: JSON.stringify(codes), ...place });
-    context.touch('serial', id);
-    ids.push(id);
-  }
-  return ids;
+export const addSerials = async (context, { productId, warehouseId, batchId }, given) => {
+  const units = given.map(unit => ({ id: orderedUuid(), codes: [unit].flat() }));
+  await claimCodesOfUnits(context.store, productId, units, 'serials');
+  const place = { productId, warehouseId, batchId, status: 'in_stock', removed: 0 };
+  const rows = units.map(({ id, codes }) => ({ id, codes: JSON.stringify(codes), ...place }));
+  await context.store.insertAll('serials', rows);
+  for (const { id } of units) context.touch('serial', id);
+  return units.map(unit => unit.id);
 };
 
 /** Sets a unit's status, and any other columns. That ends the reservation it had. */
@@ -74,10 +86,23 @@ export const setSerial = (context, id, columns) => {
   return context.store.update('serials', { id }, { ...NO_RESERVATION, ...columns });
 };
 
-/** Leaves a tombstone of a unit that is lost, and frees its codes in case it turns up. */
-export const writeOffSerial = async (context, { id, codes }) => {
-  await freeCodes(context.store, codes);
-  await setSerial(context, id, { removed: 1 });
+/** `setSerial` for many units, in one statement. */
+export const setSerials = (context, ids, columns) => {
+  for (const id of ids) context.touch('serial', id);
+  return context.store.updateAll('serials', 'id', ids, { ...NO_RESERVATION, ...columns });
+};
+
+/** Leaves tombstones of units that are lost, and frees their codes in case they turn up. */
+export const writeOffSerials = async (context, serials) => {
+  await freeCodes(
+    context.store,
+    serials.flatMap(serial => serial.codes)
+  );
+  await setSerials(
+    context,
+    serials.map(serial => serial.id),
+    { removed: 1 }
+  );
 };
 
 /** The refusal for a serial with this obstacle, which says where the unit is. */
@@ -88,21 +113,27 @@ export const obstacleProblem = async (store, serial, obstacle) =>
 export const obstacleFor = ({ actor, now }, serial, warehouseId) =>
   serialObstacle(serial, { warehouseId, employeeId: actor.id, now });
 
-/** The record of a unit that must be one of this product's. */
-export const findUnit = async ({ store, now }, productId, id, field) => {
-  const serial = toSerial(await findRow(store, 'serial', id, { field, productId }), now);
+const toUnitOf = (productId, row, now, field) => {
+  if (!row || row.removed) throw notFound('serial', { field, productId });
+  const serial = toSerial(row, now);
   if (serial.productId !== productId) {
     throw invalidField(field, `${serial.code} is a serial of another product`, { productId });
   }
   return serial;
 };
 
+/** The record of a unit that must be one of this product's. */
+export const findUnit = async ({ store, now }, productId, id, field) =>
+  toUnitOf(productId, await store.find('serials', { id }), now, field);
+
 /** The records of units that are free to leave a warehouse. Throws for any that is not. */
 export const takeSerials = async (context, product, warehouseId, ids) => {
   if (new Set(ids).size < ids.length) throw invalidField('serialIds', 'names a unit twice');
+  const rows = await context.store.findAll('serials', 'id', ids);
+  const rowsById = new Map(rows.map(row => [row.id, row]));
   const serials = [];
   for (const id of ids) {
-    const serial = await findUnit(context, product.id, id, 'serialIds');
+    const serial = toUnitOf(product.id, rowsById.get(id), context.now, 'serialIds');
     const obstacle = obstacleFor(context, serial, warehouseId);
     if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
     serials.push(serial);

@@ -3,7 +3,7 @@ import { addQty } from '../../domain/quantity.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
 import { markUsed, referTo } from '../records/referTo.js';
-import { addSerials, checkSerialCount, takeSerials, writeOffSerial } from '../serials/serials.js';
+import { addSerials, checkSerialCount, takeSerials, writeOffSerials } from '../serials/serials.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 import { moveStock, stockOf } from './stockLedger.js';
 
@@ -18,7 +18,7 @@ const adjustSerials = async (context, product, qtyDelta, body) => {
     });
   }
   const taken = await takeSerials(context, product, warehouseId, lost);
-  for (const serial of taken) await writeOffSerial(context, serial);
+  await writeOffSerials(context, taken);
   await addSerials(context, { productId: product.id, warehouseId, batchId: null }, found);
   return [
     { qtyDelta: -lost.length, serials: { serialsOut: taken.map(({ codes }) => codes) } },

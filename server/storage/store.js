@@ -107,6 +107,12 @@ export class TenantStore {
     return (await this.run(query, key))[0];
   }
 
+  /** The rows whose `column` has one of these values. */
+  async findAll(table, column, values) {
+    if (values.length === 0) return [];
+    return this.from(table).selectAll().where(column, 'in', values).execute();
+  }
+
   /** The next of a table's gapless numbers. The company's lock makes it safe. */
   async nextNumber(table) {
     const query = rowQuery(['last', table], (db, $) =>
@@ -131,6 +137,18 @@ export class TenantStore {
       db.updateTable(table).set(slotsFor(changes, $)).where(matching(key, $))
     );
     return this.run(query, { ...changes, ...key });
+  }
+
+  async updateAll(table, column, values, changes) {
+    if (values.length === 0) return;
+    const rows = this.db.updateTable(table).where('tenant', '=', this.tenant);
+    await rows.where(column, 'in', values).set(changes).execute();
+  }
+
+  async removeAll(table, column, values) {
+    if (values.length === 0) return;
+    const rows = this.db.deleteFrom(table).where('tenant', '=', this.tenant);
+    await rows.where(column, 'in', values).execute();
   }
 
   remove(table, key) {

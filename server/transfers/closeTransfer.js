@@ -3,7 +3,7 @@ import { addQty } from '../../domain/quantity.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
-import { checkSerialCount, setSerial } from '../serials/serials.js';
+import { checkSerialCount, setSerials } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { storedRecord, toInstant } from '../storage/columns.js';
 import { mergeByProduct } from './transferLines.js';
@@ -63,10 +63,9 @@ const landLine = async (context, transfer, line, arrived, note) => {
     await moveStock(context, { ...movement, ...back });
   }
   const arrivedIds = new Set(arrived.serialIds);
-  for (const id of line.serialIds) {
-    const warehouseId = arrivedIds.has(id) ? transfer.toWh : transfer.fromWh;
-    await setSerial(context, id, { status: 'in_stock', warehouseId });
-  }
+  const missingIds = line.serialIds.filter(id => !arrivedIds.has(id));
+  await setSerials(context, arrived.serialIds, { status: 'in_stock', warehouseId: transfer.toWh });
+  await setSerials(context, missingIds, { status: 'in_stock', warehouseId: transfer.fromWh });
   return { ...line, acceptedQty: arrived.qty, acceptedSerialIds: arrived.serialIds };
 };
 

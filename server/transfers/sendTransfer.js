@@ -2,7 +2,7 @@ import { requireWarehouse } from '../access/permissions.js';
 import { onLine, referToProducts } from '../products/productLines.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
-import { checkSerialCount, setSerial, takeSerials } from '../serials/serials.js';
+import { checkSerialCount, setSerials, takeSerials } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
 import { mergeByProduct } from './transferLines.js';
@@ -10,7 +10,7 @@ import { mergeByProduct } from './transferLines.js';
 const sendLine = async (context, product, { productId, qty, serialIds }, { id, fromWh }) => {
   checkSerialCount(product, qty, serialIds, 'serialIds');
   const serials = await takeSerials(context, product, fromWh, serialIds);
-  for (const serial of serials) await setSerial(context, serial.id, { status: 'in_transit' });
+  await setSerials(context, serialIds, { status: 'in_transit' });
   const movement = { productId, warehouseId: fromWh, qtyDelta: -qty, refId: id };
   await moveStock(context, { ...movement, type: 'transfer_out' });
   return {
