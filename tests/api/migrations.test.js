@@ -1,8 +1,7 @@
 import { checkBalances } from '../../server/check/checkBalances.js';
 import { createFirstTables } from '../../server/storage/migrations/1-firstTables.js';
 import { openDatabase } from '../../server/storage/openDatabase.js';
-import { connectPostgres } from '../../server/storage/postgres.js';
-import { connectSqliteMemory } from '../../server/storage/sqlite.js';
+import { storeTables } from '../support/storeTables.js';
 import { scratchPlace, startTestServer } from '../support/testServer.js';
 import { tables, answers } from './storedShop.json';
 
@@ -10,19 +9,8 @@ import { tables, answers } from './storedShop.json';
 
 const ADDED_TABLES = ['customerTerms', 'contractTerms', 'saleSums'];
 
-const storeFirstRelease = async ({ databaseUrl, image }, prepare) => {
-  const { db, dialect, sqlite } = databaseUrl
-    ? connectPostgres(databaseUrl)
-    : connectSqliteMemory(image);
-  await prepare?.(db);
-  await createFirstTables(db, dialect);
-  for (const [table, rows] of Object.entries(tables)) {
-    await db.insertInto(table).values(rows).execute();
-  }
-  const place = databaseUrl ? { databaseUrl } : { memory: sqlite.serialize() };
-  await db.destroy();
-  return place;
-};
+const storeFirstRelease = (where, ...steps) =>
+  storeTables(where, [...steps, createFirstTables], tables);
 
 let scratch, place;
 

@@ -67,7 +67,7 @@ const fullSale = s =>
   s.sale({
     accountId: undefined,
     customerId: s.customer.id,
-    tenders: [{ accountId: s.cardUzs.id, amount: 3_000_000 }],
+    tenders: [{ accountId: s.cashUzs.id, amount: 3_000_000 }],
     change: { accountId: s.cashUzs.id, amount: 400_000 },
     lines: [line(s.kettle), s.phoneLine('S2')],
   });
