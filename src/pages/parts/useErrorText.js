@@ -12,6 +12,8 @@ const FIGURES = {
   overpayment: ({ owed }, format) => owed !== undefined && { owed: format.money(owed) },
   insufficient_balance: ({ balance, currency }, format) =>
     balance !== undefined && { balance: format.money(balance, currency) },
+  change_shortfall: ({ shortfall, currency, accountName }, format) =>
+    shortfall && { shortfall: format.money(shortfall, currency), name: accountName },
 };
 
 // These cover many causes, which the server's own (English) message tells apart.

@@ -19,14 +19,15 @@ const useColumns = () => {
   const errorText = useErrorText();
   const wordsOf = useCommandWords();
 
-  return useMemo(
-    () => [
+  return useMemo(() => {
+    const briefly = ({ code, details }) => errorText({ code, details: { reason: details.reason } });
+    return [
       {
         key: 'what',
         text: review => wordsOf(review).title,
         subtext: ({ at, byName }) => `${format.dateTime(at)} · ${byName}`,
-        tag: ({ reasons }) => ({
-          label: reasons.map(code => errorText({ code })).join('; '),
+        tag: ({ details }) => ({
+          label: [...new Set(details.map(briefly))].join('; '),
           tone: 'bad',
         }),
       },
@@ -36,12 +37,11 @@ const useColumns = () => {
         text: review => wordsOf(review).amount,
         subtext: ({ state }) => t(`state.${state}`),
       },
-    ],
-    [t, format, errorText, wordsOf]
-  );
+    ];
+  }, [t, format, errorText, wordsOf]);
 };
 
-/** Offline work that broke a rule by the time it reached the server, and waits for the owner. */
+/** Work that broke a rule by the time it reached the server, and waits for the owner. */
 export const ReviewsPage = () => {
   const { t } = useTranslation('reviews');
   const dispatch = useDispatch();
