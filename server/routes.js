@@ -10,6 +10,7 @@ import { PRODUCT_ROUTES } from './products/routes.js';
 import { REVIEW_ROUTES } from './reviews/routes.js';
 import { SALE_ROUTES } from './sales/routes.js';
 import { SERIAL_ROUTES } from './serials/routes.js';
+import { STATUS_ROUTES } from './status/routes.js';
 import { STOCK_ROUTES } from './stock/routes.js';
 import { SUPPLIER_ROUTES } from './suppliers/routes.js';
 import { TRANSFER_ROUTES } from './transfers/routes.js';
@@ -30,6 +31,7 @@ export const SHOP_ROUTES = [
   ...REVIEW_ROUTES,
   ...SALE_ROUTES,
   ...SERIAL_ROUTES,
+  ...STATUS_ROUTES,
   ...STOCK_ROUTES,
   ...SUPPLIER_ROUTES,
   ...TRANSFER_ROUTES,

@@ -54,11 +54,11 @@ export const backUpBeforeMigration = async (place, { from }) => {
   return file;
 };
 
-const recordOf = ({ mountPoint }, { file, day }) => ({
-  at: Math.max(Math.round(statSync(file).mtimeMs), dayStart(day)),
-  file,
-  mountPoint,
-});
+const recordOf = ({ mountPoint }, { file, day }) => {
+  // Copying a file changes its time, but not the day in its name.
+  const modifiedAt = Math.floor(statSync(file).mtimeMs);
+  return { at: businessDay(modifiedAt) === day ? modifiedAt : dayStart(day), file, mountPoint };
+};
 
 /** The newest good backup that is already in a folder, as the status file records one. */
 export const findLastGood = (folder, now) => {

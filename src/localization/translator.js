@@ -11,6 +11,7 @@ import home from './home.json';
 import money from './money.json';
 import reviews from './reviews.json';
 import sale from './sale.json';
+import server from './server.json';
 import setup from './setup.json';
 import shelves from './shelves.json';
 import stock from './stock.json';
@@ -26,6 +27,7 @@ const TOPICS = {
   money,
   reviews,
   sale,
+  server,
   setup,
   shelves,
   stock,

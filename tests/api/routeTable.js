@@ -80,6 +80,7 @@ export const ROUTE_TABLE = [
   ['PUT /company/rate', OWNER, () => ({ input: { usdRate: 12_600 } })],
   ['PATCH /employees/me', ALL, () => ({ input: { biometricEnabled: true } })],
   ['GET /changes', ALL],
+  ['GET /status', OWNER],
   ['GET /writes', ALL, s => ({ input: { clientId: s.received.id } })],
   [
     'POST /product-imports',

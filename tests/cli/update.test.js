@@ -1,19 +1,20 @@
 import { cpSync, readFileSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { wipeLeafOf } from '../support/damage.js';
 import { runBin, scratchFolder, startBin } from './runBin.js';
 import { createCompany } from './shopClient.js';
 
 const CHECKOUT = resolve(__dirname, '../..');
 
 /** The `command` of a copy of this program that has one more migration. */
-const nextVersion = () => {
+const nextVersion = (migration = 'db => sql`create table extra (id text)`.execute(db)') => {
   const copy = scratchFolder();
   for (const part of ['server', 'domain', 'package.json']) {
     cpSync(join(CHECKOUT, part), join(copy, part), { recursive: true });
   }
   symlinkSync(join(CHECKOUT, 'node_modules'), join(copy, 'node_modules'));
   const file = join(copy, 'server/storage/migrate.js');
-  const added = 'MIGRATIONS.push(db => sql`create table extra (id text)`.execute(db));\n';
+  const added = `MIGRATIONS.push(${migration});\n`;
   writeFileSync(
     file,
     readFileSync(file, 'utf8').replace(/^(?=export const SCHEMA_VERSION)/m, added)
@@ -55,4 +56,28 @@ test('an update waits until the old server is stopped, and then shares the folde
 
   await startBin(['serve', ...data], updated);
   expect(await runBin(['check', ...data], updated)).toMatchObject({ code: 0 });
+});
+
+test('an update that is cut short again and again keeps one copy', async () => {
+  const dataDir = scratchFolder();
+  const data = ['--data', dataDir];
+  await createCompany(data);
+  const cutShort = { command: nextVersion("() => process.kill(process.pid, 'SIGKILL')") };
+  for (let tries = 0; tries < 2; tries += 1) {
+    expect(await runBin(['check', ...data], cutShort)).toMatchObject({ signal: 'SIGKILL' });
+  }
+  expect(await runBin(['check', ...data], { command: nextVersion() })).toMatchObject({ code: 0 });
+  expect(readdirSync(join(dataDir, 'backups'))).toHaveLength(1);
+});
+
+test('a damaged database is not updated, and no copy of it passes for a backup', async () => {
+  const dataDir = scratchFolder();
+  const file = join(dataDir, 'shop.sqlite');
+  await createCompany(['--data', dataDir]);
+  wipeLeafOf(file, 'commands_tenant_clientId');
+  const before = readFileSync(file);
+  const starting = startBin(['serve', '--data', dataDir], { command: nextVersion() });
+  await expect(starting).rejects.toThrow('The database is damaged');
+  expect(readFileSync(file).equals(before)).toBe(true);
+  expect(readdirSync(join(dataDir, 'backups'))).toEqual([]);
 });

@@ -8,6 +8,7 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ProgressTrack } from '../../widgets/ProgressTrack.js';
+import { ServerNotice } from '../parts/ServerNotice.js';
 import { useAttempt } from '../parts/useAttempt.js';
 import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
@@ -39,6 +40,7 @@ export const FirstLoadPage = () => {
       )}
       {problem && (
         <>
+          <ServerNotice />
           <NoticeBanner tone="bad" text={errorText({ code: problem })} />
           <ActionButton label={t('common:retry')} onPress={() => dispatch(syncNow())} />
         </>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useScreens } from '../../hooks/useScreens.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
+import { ServerNotice } from '../parts/ServerNotice.js';
 import { useNeedsSetup } from '../parts/useNeedsSetup.js';
 import { useSyncSummary } from '../sync/useSyncSummary.js';
 
-/** Banners for unsent work, for the owner's reviews, and for a shop that cannot sell yet. */
+/** Banners for the server's problems, unsent work, reviews, and a shop that cannot sell yet. */
 export const HomeNotices = ({ reviewCount }) => {
   const { t } = useTranslation('home');
   const { canOpen, openScreen } = useScreens();
@@ -18,9 +19,12 @@ export const HomeNotices = ({ reviewCount }) => {
     needsSetup && { route: 'Setup', icon: 'cog-outline', text: t('setup:firstSteps') },
   ];
 
-  return notices
-    .filter(Boolean)
-    .map(({ route, ...notice }) => (
-      <NoticeBanner key={route} tone="accent" {...notice} onPress={() => openScreen(route)} />
-    ));
+  return (
+    <>
+      <ServerNotice />
+      {notices.filter(Boolean).map(({ route, ...notice }) => (
+        <NoticeBanner key={route} tone="accent" {...notice} onPress={() => openScreen(route)} />
+      ))}
+    </>
+  );
 };
