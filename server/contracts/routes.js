@@ -6,9 +6,9 @@ import { MONEY_TAKERS } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
 import { CONTRACT_TERMS, recordsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
-import { findRow, notFound } from '../records/findRecord.js';
+import { notFound } from '../records/findRecord.js';
 import { numberIn } from '../records/numberIn.js';
-import { storedRecord } from '../storage/columns.js';
+import { findSale } from '../sales/saleRows.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { contractRows, toContract } from './contracts.js';
@@ -62,7 +62,7 @@ const readContract = async ({ store, id, today }) => {
     ...contract,
     schedule: scheduleOn(contract, today),
     payments: await paymentsOf(store, 'contract', id),
-    lines: storedRecord(await findRow(store, 'sale', row.saleId)).lines,
+    lines: (await findSale(store, row.saleId)).lines,
   };
 };
 

@@ -1,15 +1,13 @@
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { forEachLine } from '../products/productLines.js';
-import { findRow } from '../records/findRecord.js';
 import { reopenHolders } from '../sales/reopenHolders.js';
 import { findNamedUnit } from '../sales/saleGoods.js';
-import { indexSale } from '../sales/saleKeys.js';
 import { overrideOf } from '../sales/salePrices.js';
+import { changeSale, findSale } from '../sales/saleRows.js';
 import { reverseSale } from '../sales/voidSale.js';
 import { obstacleFor, obstacleProblem, setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
-import { storedRecord } from '../storage/columns.js';
 
 const findFreeUnit = async (context, warehouseId, productId, { serialId, code }) => {
   const serial = await findNamedUnit(context, productId, { serialId, serialCode: code });
@@ -40,7 +38,7 @@ const sellRealSerial = async (context, { id, warehouseId }, line, given) => {
 
 /** Accepts a flagged sale. Each line whose serial was gone gets its real one. */
 export const confirmFlaggedSale = async (context, review, { correction }) => {
-  const sale = storedRecord(await findRow(context.store, 'sale', review.refId));
+  const sale = await findSale(context.store, review.refId);
   const lines = await forEachLine(sale.lines, (line, index) => {
     const given = correction?.serials?.find(serial => serial.line === index);
     return line.serialMissing ? sellRealSerial(context, sale, line, given) : line;
@@ -50,17 +48,15 @@ export const confirmFlaggedSale = async (context, review, { correction }) => {
     .map(({ details }) =>
       overrideOf(context, lines[details.line], details.minPrice, details.currency)
     );
-  const confirmed = { ...sale, lines, overrides: [...sale.overrides, ...allowed], flags: [] };
-  const record = JSON.stringify(confirmed);
-  await context.store.update('sales', { number: sale.number }, { record });
-  await indexSale(context.store, confirmed);
+  const overrides = [...sale.overrides, ...allowed];
+  const confirmed = await changeSale(context, sale, { lines, overrides, flags: [] });
   await reopenHolders(context, { entries: accountEntries(sale), warehouseId: sale.warehouseId });
   return confirmed;
 };
 
 /** Voids a flagged sale, on any day. */
 export const rejectFlaggedSale = async (context, review, { note, correction }) =>
-  reverseSale(context, await findRow(context.store, 'sale', review.refId), {
+  reverseSale(context, await findSale(context.store, review.refId), {
     reason: note ?? 'Rejected in review',
     accountId: correction?.accountId,
   });

@@ -11,10 +11,9 @@ import { referTo } from '../records/referTo.js';
 import { openReview } from '../reviews/reviews.js';
 import { toInstant } from '../storage/columns.js';
 import { takeGoods } from './saleGoods.js';
-import { indexSale } from './saleKeys.js';
 import { settleMoney, toSaleEntry } from './saleMoney.js';
 import { checkPrices } from './salePrices.js';
-import { countSale } from './saleTotals.js';
+import { saveSale } from './saleRows.js';
 
 const MAX_CLOCK_LEAD_MS = 10 * 60 * 1000;
 const MAX_QUEUED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -59,23 +58,6 @@ const flagForReview = async (context, refId, body) => {
   if (problems.length === 0) return [];
   const review = { kind: 'sale', refId, state: 'flagged', problems, body };
   return (await openReview(context, review)).reasons;
-};
-
-const saveSale = async (context, sale, covers) => {
-  const { id, number, sellerId, customerId, payType } = sale;
-  await context.store.insert('sales', {
-    id,
-    number,
-    at: context.at,
-    sellerId,
-    customerId,
-    payType,
-    debtReduction: 0,
-    covers: JSON.stringify(covers),
-    record: JSON.stringify(sale),
-  });
-  await indexSale(context.store, sale);
-  await countSale(context, sale, 1);
 };
 
 /** Posts a sale with its stock, its money, and its debt or contract. */

@@ -4,10 +4,9 @@ import { calendarDate, pageSchema, searchText, uuid } from '../../domain/schemas
 import { payType, saleSchema, voidSchema } from '../../domain/schemas/sales.js';
 import { OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
-import { findRow } from '../records/findRecord.js';
-import { storedRecord } from '../storage/columns.js';
 import { postSale } from './postSale.js';
 import { listSales } from './saleHistory.js';
+import { findSale } from './saleRows.js';
 import { totalSales } from './totalSales.js';
 import { previewVoid, voidSale } from './voidSale.js';
 
@@ -45,7 +44,7 @@ export const SALE_ROUTES = [
   lookup('GET /sales/:id', {
     summary: 'Read one sale',
     roles: SELLERS,
-    run: async ({ store, id }) => storedRecord(await findRow(store, 'sale', id)),
+    run: ({ store, id }) => findSale(store, id),
   }),
   lookup('GET /sales/:id/void-preview', {
     summary: 'See what voiding a sale would hand back, and from where',

@@ -12,10 +12,10 @@ import { referTo } from '../records/referTo.js';
 import { closeReviewOfSale } from '../reviews/reviews.js';
 import { setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
-import { storedRecord, toInstant } from '../storage/columns.js';
+import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
 import { stockedLines } from './saleGoods.js';
-import { countSale } from './saleTotals.js';
+import { changeSale, coversOf, findSale } from './saleRows.js';
 
 const netByAccount = entries => {
   const nets = new Map();
@@ -66,42 +66,37 @@ const refundEntries = async (context, sale, { refund, refundAccountId }, pickedI
   return amount > 0 ? [{ accountId, accountName: name, currency, amount }] : [];
 };
 
-/** Reverses all that the sale in `row` did, and gives its record. */
-export const reverseSale = async (context, row, { reason, accountId: pickedId }) => {
-  const sale = storedRecord(row);
+/** Reverses all that a sale did, and gives its new record. */
+export const reverseSale = async (context, sale, { reason, accountId: pickedId }) => {
   const plan = await planVoid(context.store, sale);
   const { debtReduction } = plan;
   const handedBack = [...plan.handBack, ...(await refundEntries(context, sale, plan, pickedId))];
 
-  await returnGoods(context, sale, JSON.parse(row.covers));
+  await returnGoods(context, sale, await coversOf(context.store, sale.id));
   for (const { accountId, amount } of handedBack) {
     const operation = { accountId, delta: -amount, category: 'void', refId: sale.id };
     await moveCash(context, { ...operation, note: reason });
   }
   if (debtReduction > 0) await addToBalance(context, 'customer', sale.customerId, -debtReduction);
   if (sale.contractId) await cancelContract(context, sale.contractId);
-  await countSale(context, sale, -1);
   await reopenHolders(context, { entries: handedBack, warehouseId: sale.warehouseId });
 
   const { id: by, name: byName } = context.actor;
   const voiding = { reason, at: toInstant(context.at), by, byName, handedBack };
-  const voided = { ...sale, status: 'voided', void: voiding, flags: [] };
-  const changes = { debtReduction, record: JSON.stringify(voided) };
-  await context.store.update('sales', { number: sale.number }, changes);
-  return voided;
+  return changeSale(context, sale, { status: 'voided', void: voiding, flags: [], debtReduction });
 };
 
 export const previewVoid = async ({ store, id }) => {
-  const sale = storedRecord(await findRow(store, 'sale', id));
+  const sale = await findSale(store, id);
   return { ...(await planVoid(store, sale)), contract: sale.contract };
 };
 
 export const voidSale = async (context, body) => {
-  const row = await findRow(context.store, 'sale', context.id);
-  if (storedRecord(row).status === 'done' && businessDay(row.at) !== context.today) {
+  const sale = await findSale(context.store, context.id);
+  if (sale.status === 'done' && businessDay(sale.at) !== context.today) {
     throw new RuleError('void_too_late', 'A sale can be voided only on the day it was made');
   }
-  const voided = await reverseSale(context, row, body);
-  await closeReviewOfSale(context, row.id, body.reason);
+  const voided = await reverseSale(context, sale, body);
+  await closeReviewOfSale(context, sale.id, body.reason);
   return voided;
 };

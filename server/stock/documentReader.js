@@ -1,8 +1,12 @@
 import { tableOf } from '../records/findRecord.js';
+import { findSale } from '../sales/saleRows.js';
 import { storedRecord } from '../storage/columns.js';
 
 // Some tens of milliseconds of parsing, so that no page of movements holds up a till.
 const MOST_CHARACTERS = 2_000_000;
+
+// Reading a sale's line from its row takes as long as parsing about this much.
+const CHARACTERS_A_LINE = 500;
 
 /** Reads the receipts, sales and transfers behind one page of movements, each once. */
 export const createDocumentReader = store => {
@@ -14,8 +18,9 @@ export const createDocumentReader = store => {
     read: async (type, id) => {
       if (!records.has(id)) {
         const row = await store.find(tableOf(type), { id });
-        characters += row?.record.length ?? 0;
-        records.set(id, row ? storedRecord(row) : null);
+        const record = row && (type === 'sale' ? await findSale(store, id) : storedRecord(row));
+        characters += row ? (row.record?.length ?? record.lines.length * CHARACTERS_A_LINE) : 0;
+        records.set(id, record ?? null);
       }
       return records.get(id);
     },
