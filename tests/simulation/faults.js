@@ -2,17 +2,17 @@ const HIGHEST_CHANCES = {
   lostRequest: 0.1,
   lostAnswer: 0.15,
   duplicate: 0.1,
-  delay: 0.1,
+  delay: 0.08,
   serverError: 0.08,
-  unauthorized: 0.02,
+  unauthorized: 0.01,
   loginPage: 0.05,
-  kill: 0.02,
+  kill: 0.01,
   failedWrite: 0.06,
   failedRead: 0.03,
-  outage: 0.08,
-  serverRestart: 0.05,
-  restore: 0.12,
-  wrongClock: 0.05,
+  outage: 0.2,
+  serverRestart: 0.03,
+  restore: 0.08,
+  wrongClock: 0.04,
 };
 
 /** Every kind of fault that the simulation injects. */
@@ -22,7 +22,7 @@ export const FAULT_NAMES = Object.keys(HIGHEST_CHANCES);
  * One seed's faults. Each seed leaves some kinds out and strengthens others, which reaches states
  * that an even mix would not. `strikes(name)` rolls for one, and `counts` tells how often each did.
  */
-export const createFaults = (random, note) => {
+export const createFaults = ({ random, note }, leftOut) => {
   const chances = Object.fromEntries(
     Object.entries(HIGHEST_CHANCES).map(([name, highest]) => [
       name,
@@ -30,18 +30,18 @@ export const createFaults = (random, note) => {
     ])
   );
   const counts = Object.fromEntries(FAULT_NAMES.map(name => [name, 0]));
-  let isCalm = false;
+  let isStorm = false;
 
   return {
     counts,
     strikes: (name, where) => {
-      if (isCalm || !random.chance(chances[name])) return false;
+      if (!isStorm || !random.chance(chances[name]) || leftOut.includes(name)) return false;
       counts[name] += 1;
       note(`fault ${name}: ${where}`);
       return true;
     },
-    calm: () => {
-      isCalm = true;
+    setStorm: isOn => {
+      isStorm = isOn;
     },
   };
 };

@@ -1,13 +1,22 @@
 import { answerOf, loginPage } from '../support/answers.js';
 
 const NEVER = new Promise(() => {});
+const HELD_STATUS = 202;
 
-/** A `fetch` for one phone, over a network that loses, repeats, delays and answers for the server. */
-export const createFaultyFetch = (
-  { timeline, faults, random, server, pageSize, note, model },
-  phone
-) => {
-  const wait = delay => new Promise(resolve => timeline.after(delay, resolve));
+/**
+ * The network between the phones and the server, which loses, repeats, delays and answers for the
+ * server. `arrivals` tells the judge when each write first got through, by its clientId.
+ */
+export const createNetwork = ({ timeline, faults, random, host, note, fail }) => {
+  const { wait } = timeline;
+  const arrivals = new Map();
+  const refused = new Set();
+  const heardAt = new Map();
+  const withHeldWork = new Set();
+  // Short pages make a small shop's pulls long enough to interrupt.
+  const pageSize = random.pick([20, 1000, 1000, 1000]);
+  let writeCount = 0;
+
   const latency = what =>
     faults.strikes('delay', what) ? random.between(2000, 25_000) : random.between(20, 300);
 
@@ -15,45 +24,78 @@ export const createFaultyFetch = (
   const loss = () =>
     random.chance(0.3) ? NEVER : wait(50).then(() => Promise.reject(new TypeError('No route')));
 
-  const arrive = async (request, what) => {
-    const isRepeated = faults.strikes('duplicate', what);
-    const isTogether = isRepeated && random.chance(0.5);
-    const [answer] = await Promise.all([
-      server.handle(request),
-      isTogether && server.handle(request),
-    ]);
-    note(`${what} -> ${answer.status}`);
-    if (answer.status >= 500) model.fail(`${what} answered ${answer.status}`);
-    // A refusal is final only for its moment, so nothing can make a late copy of it harmless.
-    if (isRepeated && !isTogether && answer.status < 300) {
-      timeline.after(random.between(100, 30_000), () => server.handle(request));
+  const handle = async ({ request, what, phoneName }) => {
+    const answer = await host.handle(request);
+    const { status } = answer;
+    if (status >= 500) fail('server error', `${what} answered ${status}`);
+    const { clientId, queued } = request.body ? JSON.parse(request.body) : {};
+    if (!clientId) {
+      note(`    ${what} -> ${status}`);
+      return answer;
+    }
+    const outcome = status < HELD_STATUS ? '' : JSON.stringify(await answer.json());
+    note(`  ${what} ${request.body} -> ${status} ${outcome}`);
+    if (status === HELD_STATUS) withHeldWork.add(phoneName);
+    if (status < 300) writeCount += 1;
+    if (status < 300 && !arrivals.has(clientId)) {
+      arrivals.set(clientId, {
+        at: timeline.now(),
+        isQueued: Boolean(queued),
+        isHeld: status === HELD_STATUS,
+      });
     }
     return answer;
   };
 
-  return async (fullUrl, init) => {
-    // Short pages make a small shop's pulls long enough to interrupt.
-    const request = { ...init, url: fullUrl.replace(/limit=\d+/, `limit=${pageSize}`) };
-    const what = `${phone.name} ${init.method} ${new URL(fullUrl).pathname}`.replace(
-      /[\da-f-]{36}/,
-      ':id'
-    );
-    if (!phone.isConnected() || faults.strikes('lostRequest', what)) return loss();
-    if (faults.strikes('loginPage', what)) return wait(50).then(loginPage);
-    if (faults.strikes('unauthorized', what))
-      return wait(50).then(() => answerOf(401, 'unauthorized'));
+  // No request outlives the server that it was sent to, or a night. A refusal is final only for
+  // its moment, so nothing could make an earlier copy harmless that arrived after it.
+  const deliver = (packet, delay) => {
+    const opening = host.opening();
+    refused.delete(packet.request.body);
+    return new Promise(resolve => {
+      timeline.after(delay, async () => {
+        const { request, what } = packet;
+        const isGone = !host.isUp() || opening !== host.opening() || refused.has(request.body);
+        if (isGone) return resolve(null);
+        const isRepeated = faults.strikes('duplicate', what);
+        const isTogether = isRepeated && random.chance(0.5);
+        const [answer] = await Promise.all([handle(packet), isTogether && handle(packet)]);
+        if (answer.status >= 400 && request.body) refused.add(request.body);
+        else if (isRepeated && !isTogether) deliver(packet, random.between(100, 30_000));
+        return resolve(answer);
+      });
+    });
+  };
 
+  const fetchFor = (phoneName, isConnected) => async (url, init) => {
+    const request = { ...init, url: url.replace(/limit=\d+/, `limit=${pageSize}`) };
+    const what = `${phoneName} ${init.method} ${new URL(url).pathname.replace('/api/v1', '')}`;
+    if (!isConnected() || faults.strikes('lostRequest', what)) return loss();
+    if (faults.strikes('loginPage', what)) return wait(50).then(loginPage);
+    if (faults.strikes('unauthorized', what)) {
+      return wait(50).then(() => answerOf(401, 'unauthorized'));
+    }
     const isBroken = faults.strikes('serverError', what);
     const serverError = () => answerOf(random.pick([429, 500, 503]), 'internal');
     if (isBroken && random.chance(0.5)) return wait(50).then(serverError);
 
-    const answer = await new Promise(resolve => {
-      timeline.after(latency(what), async () =>
-        resolve(server.isUp() && (await arrive(request, what)))
-      );
-    });
+    const skipped = timeline.skipped();
+    const answer = await deliver({ request, what, phoneName }, latency(what));
     if (!answer || faults.strikes('lostAnswer', what)) return loss();
+    const answeredAt = timeline.now();
     await wait(latency(what));
+    // No phone waits minutes for an answer.
+    if (skipped !== timeline.skipped()) return loss();
+    heardAt.set(phoneName, answeredAt);
     return isBroken ? serverError() : answer;
+  };
+
+  return {
+    fetchFor,
+    arrivals,
+    /** The server's time at the last answer that reached a phone. */
+    heardAt: phoneName => heardAt.get(phoneName),
+    hasHeldWork: phoneName => withHeldWork.has(phoneName),
+    writeCount: () => writeCount,
   };
 };

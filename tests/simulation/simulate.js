@@ -1,119 +1,139 @@
-import assert from 'node:assert/strict';
-
-import { actAs } from '../../server/commands/actAs.js';
-import { checkBalances } from '../../server/check/checkBalances.js';
-import { syncNow } from '../../src/actions/sync.js';
-import { selectPendingCount, selectSyncProblem } from '../../src/selectors/sync.js';
 import { createRandom } from '../../bench/data/random.js';
 import { startMemoryServer } from '../support/memoryServer.js';
-import { checkConverged, readBooks } from './books.js';
-import { createCashier } from './cashier.js';
+import { slip } from './deeds/goods.js';
 import { createFaults } from './faults.js';
-import { createModel } from './model.js';
-import { createOwner } from './owner.js';
-import { LOGINS_BY_PHONE, openShop } from './shopFixture.js';
-import { createTimeline } from './timeline.js';
+import { createNetwork } from './faultyNetwork.js';
+import { createHost } from './host.js';
+import { judgeBooks, readBooks } from './judge/books.js';
+import { judgeLateWork } from './judge/lateWork.js';
+import { judgePhone, watchPhone } from './judge/phones.js';
+import { POSTS, openShop } from './openShop.js';
+import { createStaff } from './staff.js';
+import { DAY_MS, HOUR_MS, createTimeline, dayOf } from './timeline.js';
+import { createTrace } from './trace.js';
 
-const START = Date.parse('2027-03-09T06:00:00Z');
-const TODAY = {
-  date: '2027-03-09',
-  from: Date.parse('2027-03-08T19:00:00Z'),
-  to: Date.parse('2027-03-09T19:00:00Z'),
+const OPENED_AT = Date.parse('2027-03-09T04:00:00Z');
+const STORM_MS = 36_000;
+const STEP_MS = 1000;
+const MAX_CALM_STEPS = 120;
+
+/** The least and most milliseconds between two deeds. */
+const PAUSES = {
+  cashier: [500, 6000],
+  storekeeper: [500, 10_000],
+  collector: [500, 20_000],
+  owner: [500, 4000],
 };
-const STORM_MS = 40_000;
-const CALM_STEP_MS = 1000;
-const MAX_CALM_STEPS = 300;
 
-const storm = async ({ timeline, random }, actors, check) => {
-  const end = timeline.now() + STORM_MS;
-  const keepActing = act => {
-    timeline.after(random.between(500, 7000), async () => {
-      if (timeline.now() >= end) return;
+/** Some seeds close the shop in mid-storm, with work still waiting on the phones. */
+const CLOSURES = [
+  { name: 'the night', duration: 22 * HOUR_MS },
+  { name: 'the night', duration: 22 * HOUR_MS },
+  { name: 'three days', duration: 3 * DAY_MS },
+  { name: 'five weeks', duration: 35 * DAY_MS, isLong: true },
+];
+
+const storm = async (run, staff, watch) => {
+  const { timeline, random, faults, host, note } = run;
+  const keepDoing = (act, [least, most]) =>
+    timeline.after(random.between(least, most), async () => {
+      if (run.isCalm) return;
       await act();
-      keepActing(act);
+      keepDoing(act, [least, most]);
     });
-  };
-  actors.forEach(({ act }) => keepActing(act));
-  await timeline.run({ duration: STORM_MS, check });
+  for (const { act, post } of staff) keepDoing(act, PAUSES[post.role]);
+  keepDoing(host.act, [500, 7000]);
+  keepDoing(() => slip(run, -1), [0, STORM_MS]);
+  for (let extra = random.between(0, 2); extra > 0; extra -= 1) slip(run, 1);
+
+  run.isLastDay = random.chance(0.7);
+  if (!run.isLastDay) {
+    timeline.after(random.between(5000, STORM_MS - 10_000), async () => {
+      const closure = random.pick(CLOSURES);
+      note(`the shop closes for ${closure.name}`);
+      await host.closeFor(closure);
+      run.isLastDay = true;
+    });
+  }
+  faults.setStorm(true);
+  await timeline.run(STORM_MS, watch);
+  faults.setStorm(false);
 };
 
-/** With the faults gone, everyone signs in and syncs until a whole pass finds nothing to send. */
-const calm = async ({ timeline, faults }, cashiers, check) => {
-  faults.calm();
-  for (const { phone } of cashiers) {
+/** With the faults gone, everyone sends and decides what is left, until a round finds nothing. */
+const calm = async (run, staff, watch) => {
+  const { timeline, network, world, note, fail } = run;
+  note('the calm begins');
+  run.isCalm = true;
+  for (const { phone } of staff) {
     phone.controls.setConnected(true);
     phone.controls.setForeground(true);
   }
-  let quietPasses = 0;
-  for (let step = 0; quietPasses < 2; step += 1) {
-    assert.ok(step < MAX_CALM_STEPS, 'the queues never emptied');
-    if (cashiers.map(cashier => cashier.getReady()).includes(false)) {
-      quietPasses = 0;
-      await timeline.run({ duration: CALM_STEP_MS, check });
-      continue;
-    }
-    const hasPending = ({ phone }) => selectPendingCount(phone.store().getState()) > 0;
-    const wasIdle = !cashiers.some(hasPending);
-    let syncing = cashiers.length;
-    for (const { phone } of cashiers)
-      phone
-        .store()
-        .dispatch(syncNow())
-        .then(() => (syncing -= 1));
-    await timeline.run({ duration: 10 * STORM_MS, isDone: () => syncing === 0, check });
-    assert.equal(syncing, 0, 'a sync never ended');
-
-    const isWell = ({ phone }) =>
-      phone.phase() === 'ready' && !selectSyncProblem(phone.store().getState());
-    const stuck = cashiers.filter(hasPending);
-    quietPasses = wasIdle && stuck.length === 0 && cashiers.every(isWell) ? quietPasses + 1 : 0;
-    stuck.forEach(cashier => cashier.handOver());
+  let busy = [];
+  let writesBefore = network.writeCount();
+  for (let step = 0; step < MAX_CALM_STEPS; step += 1) {
+    await timeline.run(STEP_MS, watch);
+    busy = [];
+    for (const each of staff) if (!(await each.windDown())) busy.push(each.post.name);
+    if (busy.length > 0) continue;
+    if (writesBefore === network.writeCount()) return true;
+    writesBefore = network.writeCount();
+    staff.forEach(each => each.syncAgain());
   }
+  const last = world.deeds.findLast(({ phoneName, error }) => busy.includes(phoneName) && error);
+  const why =
+    last?.endedAt > timeline.now() - 10 * STEP_MS && `${last.says}: ${last.error.message}`;
+  fail('stuck', `${busy.join(', ')} never finished${why ? `: ${why}` : ''}`);
+  return false;
 };
 
-/** Starts the real server once. `run(seed)` then plays one storm of faults in a fresh shop. */
+const countsOf = ({ world, faults }) => {
+  const counts = { ...faults.counts };
+  for (const { kind, outcome } of world.deeds) {
+    const name = outcome === 'done' ? kind : 'refused';
+    counts[name] = (counts[name] ?? 0) + 1;
+  }
+  return counts;
+};
+
+/**
+ * Starts the real server once. `play(seed)` then plays one storm of faults in a fresh shop, and
+ * resolves with its `failures`, each `{ kind, message }`, and the `counts` of its deeds and faults.
+ */
 export const openSimulation = async () => {
-  let timeline = createTimeline(START);
+  let timeline = createTimeline(OPENED_AT);
   const server = await startMemoryServer({ clock: { now: () => timeline.now() } });
-  const fixture = await openShop(server.services());
+  const newWorld = await openShop(server.services(), dayOf(OPENED_AT));
   const opening = await server.backUp();
 
-  const run = async (seed, onNote = () => {}) => {
-    timeline = createTimeline(START);
+  const play = async (seed, { onLine, leftOut = [] } = {}) => {
+    timeline = createTimeline(OPENED_AT + HOUR_MS);
     await server.restore(opening);
-    const random = createRandom(seed);
-    const note = text => onNote(`${String(timeline.now() - START).padStart(7)} ${text}`);
-    const faults = createFaults(random, note);
-    const model = createModel(fixture);
-    const pageSize = random.pick([8, 1000, 1000]);
-    const world = { timeline, random, faults, model, fixture, note, pageSize };
-    const owner = createOwner(world, server, opening);
-    const reachable = { url: server.url, handle: server.handle, isUp: owner.isServerUp };
-    const cashiers = Object.keys(LOGINS_BY_PHONE).map(name =>
-      createCashier({ ...world, server: reachable }, name)
-    );
-
-    const check = () => {
-      for (const { phone } of cashiers.filter(each => each.phone.phase() === 'ready')) {
-        const { shop } = phone.store().services;
-        assert.notEqual(selectSyncProblem(phone.store().getState()), 'internal');
-        model.checkShownStock(
-          phone.name,
-          shop.stock(fixture.bulk[phone.name], fixture.warehouseId)
-        );
-      }
+    const world = newWorld();
+    const failures = new Map();
+    const { note, plain } = createTrace(timeline, world.nameOf, onLine);
+    const fail = (kind, message) => {
+      if (!failures.has(message)) note(`FAILS ${kind}: ${message}`);
+      failures.set(message, { kind, message: plain(message) });
     };
-    await storm(world, [...cashiers, owner], check);
-    await calm(world, cashiers, check);
+    const run = { timeline, world, note, fail, random: createRandom(seed), isCalm: false };
+    run.faults = createFaults(run, leftOut);
+    run.host = createHost(run, server, opening);
+    run.network = createNetwork(run);
 
-    const books = await readBooks((await actAs(server.services(), 'owner')).call);
-    model.checkBooks(books);
-    assert.deepEqual(await checkBalances(server.services().database), []);
-    for (const { phone } of cashiers)
-      checkConverged(phone.name, phone.store().services.shop, books, TODAY);
-    const done = [...model.intents.values()].filter(({ outcome }) => outcome === 'done').length;
-    return { done, reviews: books.reviews.length, ...faults.counts };
+    const staff = POSTS.map(post => createStaff(run, post));
+    const watchers = staff.flatMap(each => [each.phone.noticeSync, watchPhone(run, each)]);
+    const watch = () => watchers.forEach(watcher => watcher());
+    while (staff.map(each => each.getReady()).includes(false)) await timeline.run(STEP_MS, watch);
+    await storm(run, staff, watch);
+    const isAtRest = await calm(run, staff, watch);
+
+    const books = await readBooks(run.host.readerFor('owner'));
+    await judgeBooks(run, books, server.services().database);
+    judgeLateWork(run, books);
+    if (isAtRest) for (const each of staff) await judgePhone(run, each);
+    return { failures: [...failures.values()], counts: countsOf(run) };
   };
 
-  return { run, close: server.close };
+  return { play, close: server.close };
 };

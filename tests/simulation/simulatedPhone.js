@@ -1,8 +1,8 @@
 import { startApp } from '../../src/actions/session.js';
 import { createStore } from '../../src/createStore.js';
 import { selectSessionPhase } from '../../src/selectors/session.js';
+import { selectLastSyncAt } from '../../src/selectors/sync.js';
 import { createFakeDevice } from '../support/fakeDevice.js';
-import { createFaultyFetch } from './faultyNetwork.js';
 
 const NEVER = new Promise(() => {});
 const mapValues = (object, change) =>
@@ -13,12 +13,14 @@ const mapValues = (object, change) =>
  * and the app can be killed before the call takes effect or before its result arrives. A killed app's
  * promises never settle and its timers never fire; only what it stored meets the next one.
  */
-export const createSimulatedPhone = (world, { name, onKill }) => {
-  const { timeline, faults, random, server } = world;
+export const createSimulatedPhone = (run, { name, onKill }) => {
+  const { timeline, faults, random, host, network } = run;
   const device = createFakeDevice();
-  const fetch = createFaultyFetch(world, { name, isConnected: () => device.controls.isConnected });
+  const fetch = network.fetchFor(name, () => device.controls.isConnected);
   let app = null;
   let clockError = 0;
+  let lastSync = { shown: null, at: timeline.now() };
+  let syncsToLearnClock = 0;
 
   const kill = () => {
     app.isDead = true;
@@ -33,11 +35,10 @@ export const createSimulatedPhone = (world, { name, onKill }) => {
       if (!life.isDead && faults.strikes('kill', `${name} at ${what}`)) kill();
       return !life.isDead;
     };
-    const wait = () => new Promise(resolve => timeline.after(random.between(1, 40), resolve));
     const mortal =
       (what, call) =>
       async (...args) => {
-        await wait();
+        await timeline.wait(random.between(1, 40));
         if (!survives(`the start of ${what}`)) return NEVER;
         const [result] = await Promise.allSettled([call(...args)]);
         if (!survives(`the end of ${what}`)) return NEVER;
@@ -61,7 +62,7 @@ export const createSimulatedPhone = (world, { name, onKill }) => {
 
     return {
       ...device,
-      defaultServerUrl: server.url,
+      defaultServerUrl: host.url,
       fetch: mortal('a request', fetch),
       openStorage: storage => unreliable(storage, device.openStorage(storage)),
       vault: unreliable('vault', device.vault),
@@ -92,6 +93,16 @@ export const createSimulatedPhone = (world, { name, onKill }) => {
     phase: () => (app ? selectSessionPhase(app.store.getState()) : 'dead'),
     setClockError: error => {
       clockError = error;
+      // The first may have been answered before the clock was set.
+      syncsToLearnClock = 2;
     },
+    noticeSync: () => {
+      const shown = app && selectLastSyncAt(app.store.getState());
+      if (!shown || shown === lastSync.shown) return;
+      syncsToLearnClock = Math.max(0, syncsToLearnClock - 1);
+      lastSync = { shown, at: syncsToLearnClock > 0 ? lastSync.at : network.heardAt(name) };
+    },
+    /** If the clock was set since the phone last synced, all it can know is that it is after this. */
+    unsureOfTimeSince: () => (syncsToLearnClock > 0 ? lastSync.at : null),
   };
 };

@@ -3,32 +3,46 @@ const promisesSettled = () => new Promise(resolve => setImmediate(resolve));
 /** Fake time. Events run one at a time, in order, and each to its end before the next begins. */
 export const createTimeline = start => {
   const events = [];
-  let now = start;
+  let played = 0;
+  let skipped = 0;
 
   const after = (delay, run) => {
-    const event = { at: now + delay, run };
+    const event = { at: played + delay, run };
     events.splice(events.findLastIndex(other => other.at <= event.at) + 1, 0, event);
     return event;
   };
 
   return {
-    now: () => now,
+    now: () => start + played + skipped,
     after,
+    wait: delay => new Promise(resolve => after(delay, resolve)),
     cancel: event => {
       if (events.includes(event)) events.splice(events.indexOf(event), 1);
     },
-    /** Runs until `isDone()` or for `duration`, and calls `check` after every event. */
-    run: async ({ duration, isDone = () => false, check }) => {
-      const end = now + duration;
+    /** Moves every clock on, with every timer asleep meanwhile. So minutes and nights cost nothing. */
+    skip: duration => {
+      skipped += duration;
+    },
+    skipped: () => skipped,
+    /** Runs for `duration`, and calls `afterEach` after every event. */
+    run: async (duration, afterEach) => {
+      const end = played + duration;
       await promisesSettled();
-      while (!isDone() && events[0]?.at <= end) {
+      while (events[0]?.at <= end) {
         const event = events.shift();
-        now = event.at;
+        played = event.at;
         await event.run();
         await promisesSettled();
-        check();
+        afterEach();
       }
-      if (!isDone()) now = end;
+      played = end;
     },
   };
 };
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The date in Tashkent. */
+export const dayOf = instant => new Date(instant + 5 * HOUR_MS).toISOString().slice(0, 10);

@@ -1,5 +1,5 @@
-import { actAs } from '../../server/commands/actAs.js';
-import { createCompany } from '../../server/companies/createCompany.js';
+import { actAs } from '../../../server/commands/actAs.js';
+import { createCompany } from '../../../server/companies/createCompany.js';
 
 export const PASSWORD = 'simulated-password';
 export const OPENING = { bulk: 10_000, kettles: 4, serials: ['S1', 'S2', 'S3'] };

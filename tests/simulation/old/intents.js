@@ -1,4 +1,4 @@
-import { readScan } from '../../domain/codes.js';
+import { readScan } from '../../../domain/codes.js';
 import { OPENING } from './shopFixture.js';
 
 // The server's ids differ from run to run, so every choice is made by name or number.

@@ -1,4 +1,4 @@
-import { actAs } from '../../server/commands/actAs.js';
+import { actAs } from '../../../server/commands/actAs.js';
 
 /** What goes on at the server: the owner's changes, and its restarts, backups and restores. */
 export const createOwner = ({ timeline, random, faults, fixture, note }, server, opening) => {

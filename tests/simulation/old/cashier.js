@@ -1,7 +1,7 @@
-import { submitCommand } from '../../src/actions/commands.js';
-import { signIn, signOut, startApp } from '../../src/actions/session.js';
-import { syncNow } from '../../src/actions/sync.js';
-import { selectStartError } from '../../src/selectors/session.js';
+import { submitCommand } from '../../../src/actions/commands.js';
+import { signIn, signOut, startApp } from '../../../src/actions/session.js';
+import { syncNow } from '../../../src/actions/sync.js';
+import { selectStartError } from '../../../src/selectors/session.js';
 import { inventCommand } from './intents.js';
 import { LOGINS_BY_PHONE, PASSWORD } from './shopFixture.js';
 import { createSimulatedPhone } from './simulatedPhone.js';
