@@ -58,8 +58,8 @@ test('the owner corrects a sold unit, and its new code then finds it', async () 
   await screen.findByText('S2 has been received before');
   await type('Serial or IMEI', IMEI.slice(0, 14));
   await press('Save');
-  await screen.findByText(/14 digits/);
-  await press('Back');
+  await screen.findByText(/this has 14/);
+  await press('Correct it');
   await type('Serial or IMEI', IMEI);
   await press('Save');
   await findRow(`${IMEI}, Sold`);

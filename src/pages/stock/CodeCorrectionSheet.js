@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { readScan, serialKey } from '../../../domain/codes.js';
-import { hasImeiForm, imeiDoubt } from '../../../domain/imei.js';
+import { hasImeiForm } from '../../../domain/imei.js';
 import { codeCorrectionSchema } from '../../../domain/schemas/stock.js';
 import { useServices } from '../../hooks/useServices.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
@@ -11,6 +11,7 @@ import { ShopForm } from '../parts/ShopForm.js';
 import { useWrite } from '../parts/useWrite.js';
 import { newCodeProblem, unitScans } from './newSerials.js';
 import { ScannableField } from './ScannableField.js';
+import { useNewSerialsField } from './useNewSerialsField.js';
 import { useRefusalText } from './useRefusalText.js';
 
 // A field for each code, and always one for a second IMEI that was never entered.
@@ -45,6 +46,7 @@ export const CodeCorrectionSheet = ({ serial, onClose }) => {
   const toast = useToast();
   const write = useWrite();
   const refusalText = useRefusalText();
+  const { question: questionImeis } = useNewSerialsField();
   const length = Math.max(serial.codes.length, FEWEST_FIELDS);
   const names = Array.from({ length }, (_, index) => `code${index}`);
   const codesIn = (values, fieldNames) => fieldNames.map(name => values[name]).filter(Boolean);
@@ -55,17 +57,6 @@ export const CodeCorrectionSheet = ({ serial, onClose }) => {
     const isOwn = found?.serial?.id === serial.id;
     const problem = newCodeProblem(scan, [earlierCodes], isOwn ? null : found);
     return problem && t(`stock:serials.${problem}`, { code });
-  };
-
-  const questionOf = code => {
-    const doubt = !serial.codes.includes(code) && imeiDoubt(code);
-    return (
-      doubt && {
-        title: t(`correction.doubts.${doubt}`, { code, length: code.length }),
-        confirmLabel: t('saveAnyway'),
-        cancelLabel: t('common:back'),
-      }
-    );
   };
 
   const fields = values => [
@@ -79,7 +70,7 @@ export const CodeCorrectionSheet = ({ serial, onClose }) => {
         names.filter(other => other !== name)
       ),
       validate: (code, cleaned) => problemOf(code, codesIn(cleaned, names.slice(0, index))),
-      question: questionOf,
+      question: code => !serial.codes.includes(code) && questionImeis([[code]]),
     })),
     { name: 'note', label: t('common:note') },
   ];
