@@ -13,14 +13,11 @@ export const financedAmount = ({ total, downPayment }) => total - downPayment;
 /** Whether a customer can be reached, as an installment requires. */
 export const hasContacts = ({ phone, address }) => Boolean(phone && address);
 
-/** Throws unless the down payment leaves something to finance. */
-export const checkDownPayment = (total, downPayment) => {
-  if (downPayment >= total) {
-    throw invalidField('downPayment', 'must be less than the total', {
-      reason: 'downPaymentTooLarge',
-    });
-  }
-};
+/** The refusal for a down payment that leaves nothing to finance, or null. */
+export const downPaymentProblem = (total, downPayment) =>
+  downPayment >= total
+    ? invalidField('downPayment', 'must be less than the total', { reason: 'downPaymentTooLarge' })
+    : null;
 
 // Counted from the start each time, so that a short February does not pull later dates back.
 const dueDateOf = (startDate, n) =>

@@ -1,4 +1,4 @@
-import { checkDownPayment } from './contracts.js';
+import { downPaymentProblem } from './contracts.js';
 import { RuleError, invalidField } from './errors.js';
 import { formatMoney } from './format.js';
 import { convert, isWithinACent, linesTotal, sumAmounts } from './money.js';
@@ -51,7 +51,8 @@ const settleInstallment = (sale, total, currencyOf) => {
   if (sale.currency !== 'UZS') throw invalidField('currency', 'an installment sale is in UZS');
   if (!sale.contract) throw invalidField('contract', 'an installment sale needs its terms');
   if (sale.change) throw invalidField('change', 'a down payment has no change');
-  checkDownPayment(total, sale.contract.downPayment);
+  const problem = downPaymentProblem(total, sale.contract.downPayment);
+  if (problem) throw problem;
   const tenders = settleDownPayment(sale, currencyOf);
   return { payType: 'installment', tenders, change: null, credit: 0 };
 };

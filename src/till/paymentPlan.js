@@ -1,4 +1,5 @@
 import { changeProblem } from '../../domain/accounts.js';
+import { downPaymentProblem } from '../../domain/contracts.js';
 import { convert, sumAmounts } from '../../domain/money.js';
 import { accountEntries, unpaidUzs } from '../../domain/settlement.js';
 
@@ -84,6 +85,7 @@ const planInstallment = ({ payment: { months, startDate }, rate }, tenders, toda
 /**
  * How a priced cart is paid: the `tenders` that were typed, and an installment's `terms`, or else
  * the `change`, or the so'm that are `unpaid` with the `rests` that would pay them in one go.
+ * `refusal` is what is wrong with the amounts.
  * `restBy`, the id of a way or `ON_CREDIT`, settles what is unpaid.
  */
 export const planPayment = (cart, priced, { ways, today, restBy }) => {
@@ -91,7 +93,9 @@ export const planPayment = (cart, priced, { ways, today, restBy }) => {
   const known = typed.filter(({ way }) => way);
   const hasLostTender = typed.some(({ way, amount }) => !way && amount > 0);
   if (cart.payType === 'installment') {
-    return { tenders: known, hasLostTender, terms: planInstallment(cart, known, today) };
+    const terms = planInstallment(cart, known, today);
+    const refusal = downPaymentProblem(priced.total, terms.downPayment);
+    return { tenders: known, hasLostTender, terms, refusal };
   }
 
   const owed = { total: priced.total, currency: priced.currency, rate: cart.rate };
@@ -112,7 +116,7 @@ export const planPayment = (cart, priced, { ways, today, restBy }) => {
     tenders,
     hasLostTender,
     change,
-    changeRefusal: change && problemWith(change, tenders, ways, cart.rate),
+    refusal: change && problemWith(change, tenders, ways, cart.rate),
     credit: isOnCredit ? unpaid : 0,
     unpaid: isOnCredit ? 0 : unpaid,
     rests: isOnCredit || unpaid === 0 ? [] : restsAfter(tenders),

@@ -80,14 +80,14 @@ const checkCustomer = (customer, cart, plan) => {
 };
 
 const checkPayment = (
-  { tenders, hasLostTender, changeRefusal, unpaid, terms },
+  { tenders, hasLostTender, refusal, unpaid, terms },
   { shop, employee, now }
 ) => {
   if (hasLostTender) throw new RuleError('tender_lost', 'An account can no longer be used');
   if (tenders.some(({ way, amount }) => amount && isScannedAmount(shop, amount, way.currency))) {
     throw new RuleError('scanned_amount', 'That is a barcode, not an amount');
   }
-  if (changeRefusal) throw changeRefusal;
+  if (refusal) throw refusal;
   if (unpaid > 0) throw new RuleError('unpaid', 'Say how the rest is paid');
   const problem = terms && startProblem(terms, businessDay(now), employee);
   if (problem) throw problem;

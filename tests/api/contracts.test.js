@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 
 const trySell = (terms, fields) =>
-  shop.cashier.try.post('/sales', { ...shop.installmentSale(customer, terms), ...fields });
+  shop.owner.try.post('/sales', { ...shop.installmentSale(customer, terms), ...fields });
 const open = async (terms, fields) => (await trySell(terms, fields)).body.contractId;
 const oneKettle = () => ({ lines: [line(shop.kettle, 1, 120_000)] });
 const read = id => shop.owner.get(`/contracts/${id}`);

@@ -82,7 +82,7 @@ test('the OpenAPI document has the limits of the schemas that validate', async (
   expect(sale.required.sort()).toEqual(['clientId', 'currency', 'lines', 'payType', 'warehouseId']);
   expect(sale.properties.lines).toMatchObject({
     maxItems: 500,
-    items: { properties: { price: { type: 'integer', maximum: 1e13 } } },
+    items: { properties: { price: { anyOf: [{ type: 'integer', maximum: 1e13 }, {}] } } },
   });
   const { parameters } = paths['/api/v1/products/{id}'].delete;
   expect(parameters.map(({ name }) => name).sort()).toEqual(['clientId', 'id']);

@@ -249,7 +249,7 @@ describe('an installment', () => {
   test('says below what its schedule says', async () => {
     await openTerms('cashier', 'CUP');
     await type('Months', '18');
-    expect(screen.queryByText('Each month')).toBeNull();
+    expect(screen.queryByText(/^Each of/)).toBeNull();
     expect(screen.getByText(/^One payment, on/)).toBeTruthy();
     await type('Months', '3');
     expect(screen.getByText(words("The last month: 6 000 so'm"))).toBeTruthy();

@@ -64,9 +64,9 @@ const openShop = async () => {
   const setAside = () => buyer.basket.size > 0 && waiting.push({ buyer, id: till.cart().clientId });
 
   const pay = async way => {
-    const { rests, unpaid, change, changeRefusal } = till.plan();
+    const { rests, unpaid, change, refusal } = till.plan();
     const button = rests.find(rest => rest.way.id === wayIds[way]);
-    if (buyer.basket.size === 0 || changeRefusal || (unpaid && !button)) return;
+    if (buyer.basket.size === 0 || refusal || (unpaid && !button)) return;
     const moved = { UZS: 0, USD: 0, card: 0, ...buyer.handed };
     if (button) moved[way] += button.amount;
     if (change) moved[change.way.currency] -= change.amount;

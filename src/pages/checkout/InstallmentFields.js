@@ -8,7 +8,6 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { DateField } from '../../widgets/fields/DateField.js';
 import { NumberField } from '../../widgets/fields/NumberField.js';
-import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { lineSum } from '../parts/receiptText.js';
 import { ScheduleTable } from '../parts/ScheduleTable.js';
 import { useFormat } from '../parts/useFormat.js';
@@ -33,7 +32,6 @@ export const InstallmentFields = ({ till: { cart, review }, terms, onEdit, onPro
 
   return (
     <>
-      {!isFinanced && <NoticeBanner tone="bad" text={t('refusal.downPaymentTooLarge')} />}
       <DetailSection>
         <NumberField
           label={t('installment.months')}

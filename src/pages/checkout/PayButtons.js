@@ -48,10 +48,7 @@ const WayButton = ({ name, icon, amount, isMain, onPress }) => {
  * The buttons that complete a sale. While something is unpaid, each names a way to pay it and the
  * amount, and calls `onComplete` with that way's id.
  */
-export const PayButtons = ({
-  plan: { tenders, rests = [], unpaid, changeRefusal },
-  onComplete,
-}) => {
+export const PayButtons = ({ plan: { tenders, rests = [], unpaid, refusal }, onComplete }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const wordsOf = useWayWords();
@@ -61,7 +58,7 @@ export const PayButtons = ({
       <ActionButton
         label={t('pay.complete')}
         icon="check"
-        disabled={Boolean(changeRefusal)}
+        disabled={Boolean(refusal)}
         onPress={() => onComplete()}
       />
     );
@@ -92,7 +89,8 @@ export const PayButtons = ({
 };
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  // The usual ways come first, and so lie lowest, under the thumb.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm },
   button: {
     flexGrow: 1,
     flexBasis: '40%',

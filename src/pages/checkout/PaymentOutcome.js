@@ -24,7 +24,7 @@ const MonthlyLine = ({ terms }) => {
   }
   return (
     <DetailLine
-      label={t('installment.monthly')}
+      label={t('installment.monthly', { months: terms.months })}
       value={format.money(first.amount)}
       note={last.amount !== first.amount && t('installment.lastMonth', { amount: lastAmount })}
       strong
@@ -60,10 +60,10 @@ export const PaymentOutcome = ({ plan, total, customer, onChangeFrom }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const errorText = useTillErrorText();
-  const { tenders, terms, change, credit, unpaid, changeRefusal } = plan;
+  const { tenders, terms, change, credit, unpaid, refusal } = plan;
 
-  if (changeRefusal) return <NoticeBanner tone="bad" text={errorText(changeRefusal)} />;
-  if (terms) return terms.downPayment < total && <MonthlyLine terms={{ ...terms, total }} />;
+  if (refusal) return <NoticeBanner tone="bad" text={errorText(refusal)} />;
+  if (terms) return <MonthlyLine terms={{ ...terms, total }} />;
   if (change) return <ChangeLine change={change} onChangeFrom={onChangeFrom} />;
   if (unpaid) {
     return tenders.some(({ amount }) => amount > 0) ? (
