@@ -1,4 +1,6 @@
+import { RuleError } from '../../domain/errors.js';
 import { loginKeyOf } from '../../domain/logins.js';
+import { OLDEST_APP, PROTOCOL_HEADER, protocolIn } from '../../domain/protocol.js';
 import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
 import { createAttemptLimiter } from '../access/attemptLimiter.js';
 import { EVERYONE } from '../access/permissions.js';
@@ -81,6 +83,13 @@ export const apiRoutes = async (app, { services }) => {
     });
 
   app.decorateRequest('actor', null);
+  // Other programs name no level, and are never turned away.
+  app.addHook('onRequest', async ({ headers }) => {
+    const level = headers[PROTOCOL_HEADER];
+    if (level && protocolIn(level) < OLDEST_APP) {
+      throw new RuleError('app_outdated', 'This app is too old for the server: update the app');
+    }
+  });
 
   for (const route of entryRoutes(app, services)) {
     addRoute(route, async (request, reply) => {

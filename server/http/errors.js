@@ -9,6 +9,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   archived: 404,
   too_large: 413,
+  app_outdated: 426,
   too_many_attempts: 429,
   internal: 500,
   storage_failed: 503,

@@ -1,5 +1,7 @@
 import helmet from 'helmet';
 
+import { PROTOCOL, PROTOCOL_HEADER } from '../../domain/protocol.js';
+
 const SELF = "'self'";
 
 // Named one by one, as the defaults would upgrade to HTTPS a shop that serves its LAN without it.
@@ -29,7 +31,8 @@ export const securityHeaders = ({ hasTls }) => {
   });
   return (request, reply, done) => {
     // Tells a phone that the answer is ours, and not a Wi-Fi login page's.
-    reply.header('x-store-warehouse', '1').header('cache-control', 'no-store');
+    reply.header('x-store-warehouse', '1').header(PROTOCOL_HEADER, String(PROTOCOL));
+    reply.header('cache-control', 'no-store');
     setHelmetHeaders(request.raw, reply.raw, done);
   };
 };

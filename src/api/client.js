@@ -1,4 +1,5 @@
 import { RuleError } from '../../domain/errors.js';
+import { OLDEST_SERVER, PROTOCOL, PROTOCOL_HEADER, protocolIn } from '../../domain/protocol.js';
 import { createListeners } from '../utilities/listeners.js';
 
 const BASE_PATH = '/api/v1';
@@ -18,15 +19,31 @@ export const signedOutError = () => new RuleError('signed_out', 'Sign in again t
 const noAnswer = (cause, more) =>
   new RuleError('offline', 'The server did not answer', { cause, ...more });
 
+/** What is wrong with a server that is in reach and yet did not do as asked, by its own code. */
+const TROUBLES = {
+  storage_failed: 'server_storage_failed',
+  too_many_attempts: 'too_many_attempts',
+  app_outdated: 'app_outdated',
+};
+
+/** The app is too old, or asks too often. */
+const UNHEARD_STATUSES = [426, 429];
+
+const troubled = (trouble, serverError) => noAnswer('server', { trouble, serverError });
+
 const errorOf = (status, error = {}) => {
   if (status === 401) return signedOutError();
-  if (status === 429 || status >= 500) return noAnswer('server', { serverError: error });
+  if (status >= 500 || UNHEARD_STATUSES.includes(status)) {
+    return troubled(TROUBLES[error.code] ?? 'server_failed', error);
+  }
   return new RuleError(error.code ?? 'invalid', error.message ?? `HTTP ${status}`, error.details);
 };
 
 const readAnswer = async response => {
   // A Wi-Fi login page or a proxy can answer with any status, 200 and 401 included.
   if (response.headers.get('x-store-warehouse') !== '1') throw noAnswer('foreign');
+  const protocol = protocolIn(response.headers.get(PROTOCOL_HEADER));
+  if (protocol < OLDEST_SERVER) throw troubled('server_outdated');
   const json = response.status === 204 ? null : await response.json();
   if (response.status < 300) return json;
   throw Object.assign(errorOf(response.status, json?.error), { status: response.status });
@@ -35,13 +52,15 @@ const readAnswer = async response => {
 /**
  * The one way to the server. A request resolves with the answer's JSON, or rejects with a
  * `RuleError`: `offline` when it is unknown whether the server acted, `signed_out` for a 401, and
- * otherwise the server's own refusal.
+ * otherwise the server's own refusal. An `offline` from a server that is in reach says what is wrong
+ * with it in `details.trouble`.
  */
 export const createClient = ({ fetch, clock }) => {
   const reachability = createListeners();
   const expiry = createListeners();
   const inFlight = new Set();
   let session = null;
+  let renewToken = async () => null;
 
   const exchange = (url, init) =>
     new Promise((resolve, reject) => {
@@ -67,20 +86,38 @@ export const createClient = ({ fetch, clock }) => {
     exchange(`${serverUrl}${BASE_PATH}${withQuery(path, query)}`, {
       method,
       headers: {
+        [PROTOCOL_HEADER]: String(PROTOCOL),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body && { 'content-type': 'application/json' }),
       },
       body: body && JSON.stringify(body),
     });
 
-  const requestIn = async (own, ...request) => {
-    if (!own) throw signedOutError();
+  const sendRenewing = async (own, ...request) => {
+    const { token } = own;
     try {
-      const answer = await send(own, ...request);
+      return await send(own, ...request);
+    } catch (error) {
+      if (error.code !== 'signed_out' || own !== session) throw error;
+      if (own.token === token) own.token = (await renewToken()) ?? own.token;
+      if (own.token === token) throw error;
+      return send(own, ...request);
+    }
+  };
+
+  const requestIn = async (own, method, ...request) => {
+    if (!own) throw signedOutError();
+    // An older server would drop the fields that it does not know, and post the rest.
+    if (own.isServerOutdated && method !== 'GET') throw troubled('server_outdated');
+    try {
+      const answer = await sendRenewing(own, method, ...request);
+      own.isServerOutdated = false;
       if (own === session) reachability.notify(true);
       return answer;
     } catch (error) {
-      if (own === session) reachability.notify(error.code !== 'offline');
+      const trouble = error.details?.trouble;
+      if (trouble === 'server_outdated') own.isServerOutdated = true;
+      if (own === session) reachability.notify(error.code !== 'offline' || Boolean(trouble));
       if (own === session && error.code === 'signed_out') expiry.notify();
       throw error;
     }
@@ -89,7 +126,7 @@ export const createClient = ({ fetch, clock }) => {
   return {
     /** Sets the `{ serverUrl, token }` of later requests, or null when nobody is signed in. */
     setSession: next => {
-      session = next;
+      session = next && { ...next };
     },
     request: (...request) => requestIn(session, ...request),
     /** A `request` that stays with the present employee, whoever signs in later. */
@@ -98,6 +135,10 @@ export const createClient = ({ fetch, clock }) => {
     requestAt: (serverUrl, ...request) => send({ serverUrl }, ...request),
     /** Stops waiting for every answer, as when the phone loses its network. */
     abandonAll: () => [...inFlight].forEach(giveUp => giveUp('network')),
+    /** On a 401, `renew()` may resolve with a new token, and the request is then sent again. */
+    renewWith: renew => {
+      renewToken = renew;
+    },
     onReachability: reachability.subscribe,
     onExpiry: expiry.subscribe,
   };

@@ -9,6 +9,10 @@ export const explained = error => {
   return error.status === 429 && code ? new RuleError(code, message, details) : error;
 };
 
+/** Resolves with the server's `{ token, employee }` for a login and password. */
+export const askServer = (client, serverUrl, { login, password }) =>
+  client.requestAt(serverUrl, 'POST', '/sessions', { body: { login, password } });
+
 /**
  * Resolves with `{ token, employee, isNew }` for a login and password. The server decides whenever
  * it answers. When it does not, the last employee's password still opens their last token.
@@ -16,8 +20,7 @@ export const explained = error => {
 export const checkCredentials = async ({ client, keeper, session }, { login, password }) => {
   const { serverUrl, employee, lastLogin } = session;
   try {
-    const body = { login, password };
-    return { ...(await client.requestAt(serverUrl, 'POST', '/sessions', { body })), isNew: true };
+    return { ...(await askServer(client, serverUrl, { login, password })), isNew: true };
   } catch (error) {
     if (error.code === 'signed_out') throw wrongPassword();
     const mayFallBack =

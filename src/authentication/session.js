@@ -2,7 +2,7 @@ import { RuleError } from '../../domain/errors.js';
 import { findServer } from '../api/findServer.js';
 import { scopeOf } from '../sync/engine.js';
 import { createTurns } from '../utilities/turns.js';
-import { checkCredentials, explained } from './credentials.js';
+import { askServer, checkCredentials, explained } from './credentials.js';
 
 const entryStage = ({ needsCompany }) => (needsCompany ? 'needsCompany' : 'signedOut');
 
@@ -12,6 +12,9 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
   const isAt = (...stages) => stages.includes(state.get().stage);
   const usesBiometrics = employee => state.get().biometricChoices[employee.id] === true;
   let token = null;
+  // After a sign-in with no server, the password stays in memory until the server is reached:
+  // the token that it unlocked may have been ended by signing out.
+  let unconfirmed = null;
 
   const enter = async (employee, nextToken) => {
     await engine.enter({ serverUrl: state.get().serverUrl, token: nextToken, employee });
@@ -21,6 +24,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
 
   const leave = changes => {
     token = null;
+    unconfirmed = null;
     state.show(changes);
     engine.leave();
   };
@@ -57,7 +61,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
   const orStartError = step =>
     step().catch(error => leave({ stage: 'starting', startError: error.code ?? 'storage_failed' }));
 
-  const admit = async ({ token: nextToken, employee, isNew }, { login, password }) => {
+  const keepToken = async ({ token: nextToken, employee, isNew }, { login, password }) => {
     if (isNew) await keeper.keepLocked(employee, nextToken, password);
     if (usesBiometrics(employee)) {
       await keeper.forgetPlain();
@@ -66,8 +70,44 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
       await keeper.forgetGuarded();
       await keeper.keepPlain(employee, nextToken);
     }
-    await state.save({ employee, lastLogin: login.trim(), isSignedIn: true });
-    await enter(employee, nextToken);
+    await state.save({
+      employee,
+      lastLogin: login.trim(),
+      isSignedIn: true,
+      isUnconfirmed: !isNew,
+    });
+  };
+
+  const admit = async (granted, credentials) => {
+    await keepToken(granted, credentials);
+    unconfirmed = granted.isNew ? null : { credentials };
+    await enter(granted.employee, granted.token);
+  };
+
+  const signInAgain = async attempt => {
+    const { serverUrl, employee } = state.get();
+    try {
+      const granted = await askServer(client, serverUrl, attempt.credentials);
+      if (attempt !== unconfirmed || granted.employee.id !== employee.id) return null;
+      ({ token } = granted);
+      const kept = { token, employee, isNew: true };
+      // If this is not stored, the next start asks for the password.
+      inTurn(() => token === kept.token && keepToken(kept, attempt.credentials)).catch(() => {});
+      return kept.token;
+    } catch (error) {
+      if (error.code !== 'signed_out') {
+        attempt.renewal = null;
+        throw error;
+      }
+      if (attempt === unconfirmed) state.show({ isUnconfirmed: false });
+      return null;
+    }
+  };
+
+  const confirm = () => {
+    unconfirmed = null;
+    if (state.get().isUnconfirmed)
+      inTurn(() => state.save({ isUnconfirmed: false })).catch(() => {});
   };
 
   // Either step alone keeps the next start out, so one that fails does not stop the others.
@@ -81,8 +121,10 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
 
   const expire = async () => {
     leave({ stage: 'signedOut', isExpired: true });
-    // The employee may have been deactivated, so the password stops working offline too.
-    await inTurn(() => forgetTokens(keeper.forgetLocked()));
+    // The employee may have been deactivated, so the password stops working offline too. A token
+    // that the server has not accepted since a sign-out says nothing of that.
+    const { isUnconfirmed } = state.get();
+    await inTurn(() => forgetTokens(!isUnconfirmed && keeper.forgetLocked()));
     await recheckEntry();
   };
 
@@ -98,6 +140,8 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
   };
 
   client.onExpiry(expire);
+  client.renewWith(() => unconfirmed && (unconfirmed.renewal ??= signInAgain(unconfirmed)));
+  engine.onPulled(confirm);
   engine.onOwnRecord(record => inTurn(() => adoptOwnRecord(record)));
 
   const steps = {

@@ -7,6 +7,8 @@ const NOTHING_SAVED = {
   employee: null,
   lastLogin: '',
   isSignedIn: false,
+  /** The last sign-in was made with no server, which has not yet accepted its token. */
+  isUnconfirmed: false,
   /** By employee id: true once they turn biometric unlock on, false once they decline it. */
   biometricChoices: {},
 };

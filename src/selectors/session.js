@@ -17,6 +17,7 @@ export const selectSessionKey = state => {
 };
 
 export const selectServerUrl = ({ session }) => session.serverUrl;
+export const selectLastCompanyId = ({ session }) => session.employee?.companyId;
 export const selectLastLogin = ({ session }) => session.lastLogin;
 
 /** Whether the server, and not the employee, ended the last session. */

@@ -86,7 +86,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
       } catch (error) {
         status.set({
           isBusy: false,
-          problem: actor === active ? (error.code ?? 'internal') : null,
+          problem: actor === active ? (error.details?.trouble ?? error.code ?? 'internal') : null,
         });
         throw error;
       }

@@ -1,3 +1,8 @@
+import { PROTOCOL, PROTOCOL_HEADER } from '../../domain/protocol.js';
+
+/** The headers by which the app knows its server. */
+export const OURS = { 'x-store-warehouse': '1', [PROTOCOL_HEADER]: String(PROTOCOL) };
+
 /** As much of a `fetch` response as the app's client reads. */
 export const responseOf = (status, headers, text) => ({
   status,
@@ -7,11 +12,7 @@ export const responseOf = (status, headers, text) => ({
 
 /** An error as our server sends it. */
 export const answerOf = (status, code) =>
-  responseOf(
-    status,
-    { 'x-store-warehouse': '1' },
-    JSON.stringify({ error: { code, message: code, details: {} } })
-  );
+  responseOf(status, OURS, JSON.stringify({ error: { code, message: code, details: {} } }));
 
 /** What a Wi-Fi login page answers to any request. */
 export const loginPage = () => responseOf(200, {}, '<html>Sign in to this network</html>');

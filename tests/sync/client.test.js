@@ -1,9 +1,8 @@
 import { createClient, withQuery } from '../../src/api/client.js';
 import { findServer } from '../../src/api/findServer.js';
 import { systemClock } from '../../src/utilities/systemClock.js';
-import { answerOf, loginPage, responseOf } from '../support/answers.js';
+import { answerOf, loginPage, OURS, responseOf } from '../support/answers.js';
 
-const OURS = { 'x-store-warehouse': '1' };
 const never = () => new Promise(() => {});
 
 const clientOn = fetch => {

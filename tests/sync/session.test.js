@@ -118,6 +118,52 @@ describe('a session', () => {
     expect(readableOn(phone)).not.toContain(floor.standIn.password);
   });
 
+  describe('that was ended online and opened again offline', () => {
+    const reopenOffline = async () => {
+      const phone = await floor.openPhone('ali');
+      await phone.dispatch(signOut());
+      await floor.standIn.call('PUT', '/company/rate', { usdRate: 12_600 });
+      phone.disconnect();
+      await phone.signIn('ali');
+      return phone;
+    };
+    const signInOffline = phone => {
+      phone.disconnect();
+      return phone.signIn('ali');
+    };
+
+    it('goes on when the network returns, and after a restart', async () => {
+      const phone = await reopenOffline();
+      const phases = new Set();
+      phone.store.subscribe(() => phases.add(phone.phase()));
+      await phone.submit(floor.make.sale());
+      await phone.reconnect();
+      expect(await phone.submit(floor.make.sale())).toMatchObject({ record: { number: 2 } });
+      expect([...phases]).toEqual(['ready']);
+
+      await phone.restart();
+      await phone.sync();
+      expect(phone.phase()).toBe('ready');
+      expect(readableOn(phone)).not.toContain(floor.standIn.password);
+    });
+
+    it('keeps the password working offline if the app restarted in between', async () => {
+      const phone = await reopenOffline();
+      await phone.restart();
+      await phone.reconnect();
+      await signInOffline(phone);
+      expect(phone.phase()).toBe('ready');
+    });
+
+    it('ends for good if the employee was deactivated meanwhile', async () => {
+      const phone = await reopenOffline();
+      await floor.standIn.call('PATCH', `/employees/${floor.ali.id}`, { active: false });
+      await phone.reconnect();
+      expect(phone.phase()).toBe('signedOut');
+      await expect(signInOffline(phone)).rejects.toMatchObject({ code: 'offline' });
+    });
+  });
+
   it('sends no token to a new server address', async () => {
     const phone = await floor.openPhone('ali');
     await phone.dispatch(signOut());

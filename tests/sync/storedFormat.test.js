@@ -53,11 +53,11 @@ describe('what is stored on a phone', () => {
     await phone.sync();
     phone.disconnect();
     for (const command of [floor.make.customer(), floor.make.sale()]) await phone.submit(command);
-    for (const name of ['session', 'outbox']) {
-      expect(outline([...phone.controls.stored(name)])).toEqual(
-        outline(Object.entries(STORED[name]))
-      );
-    }
+    const written = name => outline([...phone.controls.stored(name)]);
+    const pinned = name => outline(Object.entries(STORED[name]));
+    expect(written('outbox')).toEqual(pinned('outbox'));
+    // A session that lacks this field reads it as false.
+    expect([written('session')[0].replace(' isUnconfirmed', '')]).toEqual(pinned('session'));
   });
 
   it("takes the next pull on top of the first release's copy, with no reload", async () => {

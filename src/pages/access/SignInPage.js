@@ -8,6 +8,7 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useErrorText } from '../parts/useErrorText.js';
+import { useWaitingWork } from '../sync/useWaitingWork.js';
 import { EntryCard } from './EntryCard.js';
 import { EntryForm } from './EntryForm.js';
 import { ServerLink } from './ServerLink.js';
@@ -29,6 +30,7 @@ export const SignInPage = () => {
   const lastLogin = useSelector(selectLastLogin);
   const hasExpired = useSelector(selectSessionExpired);
   const { isLocked, failure, unlock } = useBiometricUnlock();
+  const { pending, names } = useWaitingWork();
 
   if (isLocked && !failure) {
     return (
@@ -43,6 +45,12 @@ export const SignInPage = () => {
   return (
     <EntryCard title={t('signInTitle')} below={!isLocked && <ServerLink />}>
       {notice && <NoticeBanner tone="accent" text={errorText(notice)} />}
+      {pending > 0 && (
+        <NoticeBanner
+          icon="cloud-upload-outline"
+          text={t('workWaits', { pending, names: names.join(', ') })}
+        />
+      )}
       <EntryForm
         fields={fieldsOf(t)}
         initialValues={{ login: lastLogin }}

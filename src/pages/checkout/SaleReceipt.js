@@ -26,7 +26,10 @@ export const SaleReceipt = ({ sale }) => {
   const format = useFormat();
   const { openScreen } = useScreens();
   const receipt = useReceipt(sale);
-  const isPending = usePendingCommands('sale').some(command => command.clientId === sale.clientId);
+  const waiting = usePendingCommands();
+  const state = waiting.find(command => command.clientId === sale.clientId)?.state;
+  const stuck = waiting.filter(command => ['otherEmployee', 'setAside'].includes(command.state));
+  const names = [...new Set(stuck.map(command => command.makerName))].join(', ');
   const { change } = sale;
 
   // A new title renders the whole navigator, which the change to give should not wait for.
@@ -66,7 +69,13 @@ export const SaleReceipt = ({ sale }) => {
             : format.money(sale.total, sale.currency)}
         </AppText>
       </View>
-      {isPending && <NoticeBanner tone="accent" icon="clock-outline" text={t('receipt.pending')} />}
+      {state && (
+        <NoticeBanner
+          tone="accent"
+          icon="clock-outline"
+          text={state === 'blocked' ? t('receipt.blocked', { names }) : t('receipt.pending')}
+        />
+      )}
       <DetailSection>
         <AppText size="small" selectable>
           {receipt.text}

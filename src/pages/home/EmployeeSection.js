@@ -7,7 +7,7 @@ import {
   selectBiometricsOn,
   selectEmployee,
 } from '../../selectors/session.js';
-import { selectPendingCount } from '../../selectors/sync.js';
+import { selectIsOnline, selectPendingCount } from '../../selectors/sync.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { SwitchField } from '../../widgets/fields/SwitchField.js';
@@ -25,14 +25,19 @@ export const EmployeeSection = () => {
   const isEnrolled = useSelector(selectBiometricsEnrolled);
   const isUnlockOn = useSelector(selectBiometricsOn);
   const pending = useSelector(selectPendingCount);
+  const isOnline = useSelector(selectIsOnline);
 
   const leave = async () => {
+    const warnings = [
+      pending > 0 && t('signOutPending', { pending }),
+      !isOnline && t('signOutOffline'),
+    ];
     const question = {
-      title: t('signOutQuestion'),
-      text: t('signOutPending', { pending }),
+      title: t(pending > 0 ? 'signOutQuestion' : 'signOutOfflineQuestion'),
+      text: warnings.filter(Boolean).join('\n'),
       confirmLabel: t('signOut'),
     };
-    if (pending === 0 || (await confirm(question))) await attempt(signOut());
+    if (!question.text || (await confirm(question))) await attempt(signOut());
   };
 
   return (

@@ -33,7 +33,7 @@ const describe = ({ code, message, details }, { t, format, i18n }) => {
   const figures = FIGURES[code]?.(known, format);
   if (figures) return t(`withFigures.${code}`, figures);
   if (i18n.language === 'en' && message && BROAD_CODES.includes(code)) return message;
-  return t(`codes.${code}`, fallback);
+  return t(`codes.${known.trouble ?? code}`, fallback);
 };
 
 /** `errorText(error)` puts a refusal `{ code, message, details }` into the app's language. */

@@ -25,14 +25,18 @@ const STATE_TAGS = {
 
 const clientIdOf = command => command.clientId;
 
-const useColumns = () => {
+const useColumns = isOwner => {
   const { t } = useTranslation('sync');
   const format = useFormat();
   const errorText = useErrorText();
-  const wordsOf = useCommandWords();
+  const commandWords = useCommandWords();
 
-  return useMemo(
-    () => [
+  return useMemo(() => {
+    const wordsOf = command =>
+      command.state === 'otherEmployee' && !isOwner
+        ? { title: t('othersWork') }
+        : commandWords(command);
+    return [
       {
         key: 'what',
         text: command => wordsOf(command).title,
@@ -47,9 +51,8 @@ const useColumns = () => {
         tag: ({ state }) => ({ label: t(`commandState.${state}`), ...STATE_TAGS[state] }),
       },
       { key: 'amount', align: 'right', text: command => wordsOf(command).amount },
-    ],
-    [t, format, errorText, wordsOf]
-  );
+    ];
+  }, [t, format, errorText, commandWords, isOwner]);
 };
 
 /** What this phone has done that the server has not yet taken. Nothing here can be dropped. */
@@ -59,8 +62,8 @@ export const PendingPage = () => {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const commands = usePendingCommands();
-  const columns = useColumns();
   const isOwner = useSelector(selectIsOwner);
+  const columns = useColumns(isOwner);
   const sync = () => dispatch(syncNow());
 
   const sendAsOwner = async ({ clientId, makerName: name }) => {

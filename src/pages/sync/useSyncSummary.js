@@ -31,7 +31,10 @@ export const useSyncSummary = () => {
   // Back online, the last round's lack of a network is no trouble any more.
   const isTroubled = setAsideCount > 0 || (problem !== null && problem !== 'offline');
   const status = statusOf({ isOnline, isTroubled, pendingCount });
-  const text = t(`status.${status}`, { pending: pendingCount });
+  // A version that must be updated is named, as nothing is sent until it is.
+  const wording =
+    status === 'troubled' ? [`status.${problem}`, 'status.troubled'] : `status.${status}`;
+  const text = t(wording, { pending: pendingCount });
 
   return { status, text, icon: ICONS[status], pendingCount, problem };
 };

@@ -1,0 +1,15 @@
+/**
+ * The level of what the app and its server say to each other. Raise it when either side comes to
+ * need something new of the other. Release 0.2.0, which names no level, is 1.
+ */
+export const PROTOCOL = 2;
+
+/** The lowest level of server that this app works with, and of app that this server works with. */
+export const OLDEST_SERVER = 2;
+export const OLDEST_APP = 1;
+
+/** Each side's level goes in this header, on every request of the app and on every answer. */
+export const PROTOCOL_HEADER = 'x-store-warehouse-protocol';
+
+/** The level in such a header. */
+export const protocolIn = header => Number(header ?? 1);
