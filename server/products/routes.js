@@ -4,12 +4,13 @@ import {
   productImportSchema,
   productSchema,
 } from '../../domain/schemas/catalogue.js';
-import { code, name, queryFlag } from '../../domain/schemas/fields.js';
+import { code, name, pageSchema, queryFlag } from '../../domain/schemas/fields.js';
 import { GOODS_HANDLERS, OWNER, STOCK_KEEPERS } from '../access/permissions.js';
-import { command } from '../commands/defineRoute.js';
+import { command, lookup } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { nameKeyOf } from '../records/namedRecords.js';
 import { whereGiven } from '../storage/store.js';
+import { acceptCostWarning, listCostWarnings } from './costWarnings.js';
 import { importProducts } from './importProducts.js';
 import { PRODUCT_KIND } from './productKind.js';
 
@@ -28,6 +29,17 @@ export const PRODUCT_ROUTES = [
           archived: query.archived ? undefined : 0,
         })
       ),
+  }),
+  lookup('GET /cost-warnings', {
+    summary: 'List the products whose minimum price is under their latest cost',
+    roles: OWNER,
+    schema: pageSchema,
+    run: listCostWarnings,
+  }),
+  command('DELETE /products/:id/cost-warning', {
+    summary: "Keep a product's prices although they are under its cost",
+    roles: OWNER,
+    run: acceptCostWarning,
   }),
   command('POST /product-imports', {
     summary: 'Add many products, with their opening stock',

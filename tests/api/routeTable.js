@@ -87,6 +87,8 @@ export const ROUTE_TABLE = [
     OWNER,
     s => ({ input: { warehouseId: s.warehouse.id, products: [{ name: 'Rice', salePrice: 1 }] } }),
   ],
+  ['GET /cost-warnings', OWNER],
+  ['DELETE /products/:id/cost-warning', OWNER, s => ({ id: s.kettle.id })],
   ['GET /stock', GOODS, s => ({ input: ofKettle(s) })],
   ['POST /stock-adjustments', OWNER, s => ({ input: { ...ofKettle(s), qty: 9, reason: 'Count' } })],
   ['GET /movements', KEEPERS, s => ({ input: ofKettle(s) })],

@@ -7,8 +7,8 @@ import { useArchivedBarcodeQuestion } from '../parts/useDuplicateQuestions.js';
 import { useFormat } from '../parts/useFormat.js';
 import { currencyField, describingFields, priceFields } from '../stock/productFields.js';
 
-const withChecks = (fields, checks) =>
-  fields.map(field => ({ ...field, validate: checks[field.name] }));
+const withProps = (fields, propsByName) =>
+  fields.map(field => ({ ...field, ...propsByName[field.name] }));
 
 /**
  * What a receipt line also asks of a product that it adds: the fields `before` its own, and the
@@ -40,16 +40,16 @@ export const useNewProductFields = (otherLines, rate) => {
   const minimumTooHigh = isTooHigh => isTooHigh && t('errors:reasons.minAbovePrice');
 
   return ({ unit, priceCurrency, salePrice, minPrice }) => ({
-    before: withChecks(
+    before: withProps(
       [...describingFields({ t, format, unit, barcodeQuestion }), currencyField(t)],
       {
-        name: nameProblem,
-        barcode: barcodeProblem,
+        name: { validate: nameProblem },
+        barcode: { validate: barcodeProblem, scanLabel: t('forms:receipt.scanBarcode') },
       }
     ),
-    after: withChecks(priceFields({ t, currency: priceCurrency, rate }).slice(1), {
-      minPrice: price => minimumTooHigh(price > salePrice),
-      installmentPrice: price => minimumTooHigh(price < (minPrice ?? salePrice)),
+    after: withProps(priceFields({ t, currency: priceCurrency, rate }).slice(1), {
+      minPrice: { validate: price => minimumTooHigh(price > salePrice) },
+      installmentPrice: { validate: price => minimumTooHigh(price < (minPrice ?? salePrice)) },
     }),
   });
 };

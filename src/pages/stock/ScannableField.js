@@ -11,14 +11,14 @@ import { useCameraSwitch } from '../parts/useCameraSwitch.js';
  * An input for codes, whose camera opens in a sheet above `children` and calls
  * `onCodes(codes, closeCamera)` for each frame. `extra` stands beside the camera's button.
  */
-export const ScannableField = ({ onCodes, extra, children, ...fieldProps }) => {
+export const ScannableField = ({ onCodes, extra, scanLabel, children, ...fieldProps }) => {
   const { t } = useTranslation('stock');
   const { canScan, isOpen, open, close } = useCameraSwitch();
 
   const buttons = (
     <>
       {extra}
-      {canScan && <GlyphButton icon="barcode-scan" label={t('scan')} onPress={open} />}
+      {canScan && <GlyphButton icon="barcode-scan" label={scanLabel ?? t('scan')} onPress={open} />}
     </>
   );
 

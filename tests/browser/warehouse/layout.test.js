@@ -77,7 +77,7 @@ const tourStock = async ({ user, t, look, close, goTo }) => {
   await close(true);
 };
 
-const tourReceipt = async ({ user, t, look, goTo }) => {
+const tourReceipt = async ({ page, user, t, look, close, goTo }) => {
   await goTo('GoodsReceipt');
   await user.tap(t('receipt.save'));
   await look('receipt-errors');
@@ -102,6 +102,17 @@ const tourReceipt = async ({ user, t, look, goTo }) => {
   await user.tap(t('done'));
   await user.text(t('common:total')).scrollIntoViewIfNeeded();
   await look('receipt');
+  await user.tap(t('addProduct'));
+  await user.search(FRIDGE.toUpperCase());
+  await user.tap(t('newProduct'));
+  await look('receipt-new-product');
+  await user.flip(t('serialTracked'));
+  await user.enter(t('serials.title'), '49015420323751');
+  await look('receipt-doubt');
+  await page.reload();
+  await goTo('GoodsReceipt');
+  await close(true);
+  await look('receipt-draft');
   await user.tap(t('receipt.save'));
   await user.see(t('receipt.saved'));
   await look('receipt-saved');

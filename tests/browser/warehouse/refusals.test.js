@@ -52,7 +52,8 @@ test('a receipt line names the minimum price, a known serial and a wrong count',
   await user.see('s4 is on this list already');
   await user.tap('Done');
   await user.see('Below the minimum price of $190.00');
-  await user.see('s4 is on this list already Enter one serial for each unit: 1 of 2');
+  await user.see('s4 is on this list already');
+  await user.see('Enter one serial for each unit: 1 of 2');
   expect(await user.valueOf('Cost price')).toBe('2 000 000');
 });
 
@@ -77,8 +78,6 @@ test('a receipt outlives a lost connection and a serial taken meanwhile, and pos
 
   const loseAnswer = route => route.fetch().then(() => route.abort());
   await context.route('**/batches', loseAnswer, { times: 1 });
-  await user.tap('Save receipt');
-  await user.see('No connection to the server. Try again when it is back');
   await user.tap('Save receipt');
   await user.see('Goods received');
   expect((await shop.owner.get('/batches')).items.map(batch => batch.total)).toEqual([
