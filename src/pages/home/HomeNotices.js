@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useScreens } from '../../hooks/useScreens.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ServerNotice } from '../parts/ServerNotice.js';
 import { useNeedsSetup } from '../parts/useNeedsSetup.js';
 import { useSyncSummary } from '../sync/useSyncSummary.js';
+import { CostWarnings } from './CostWarnings.js';
 
-/** Banners for the server's problems, unsent work, reviews, and a shop that cannot sell yet. */
+/** Banners for the server's problems, unsent work, reviews, low prices, and a shop that cannot sell yet. */
 export const HomeNotices = ({ reviewCount }) => {
   const { t } = useTranslation('home');
   const { canOpen, openScreen } = useScreens();
+  const isOwner = useSelector(selectIsOwner);
   const sync = useSyncSummary();
   const needsSetup = useNeedsSetup() && canOpen('Setup');
 
@@ -25,6 +29,7 @@ export const HomeNotices = ({ reviewCount }) => {
       {notices.filter(Boolean).map(({ route, ...notice }) => (
         <NoticeBanner key={route} tone="accent" {...notice} onPress={() => openScreen(route)} />
       ))}
+      {isOwner && <CostWarnings />}
     </>
   );
 };

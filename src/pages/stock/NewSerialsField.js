@@ -54,9 +54,12 @@ export const NewSerialsField = ({ value, onChange, error, refusalOf, doubtOf, ..
   const typing = useCodeEntry({ onChange: text => set({ typed: text }), onSubmit: takeText });
   const awaitsSecond = inPairs && units.at(-1)?.length === 1;
 
+  // Above the input, as the keyboard or the button often hides what is under it.
+  const alarm = (typed && error) || refusal;
+  const alarmBanner = alarm ? <NoticeBanner tone="bad" text={alarm} /> : null;
+
   const entered = (
     <View>
-      {refusal ? <NoticeBanner tone="bad" text={refusal} /> : null}
       <SwitchField
         label={t('serials.inPairs')}
         value={inPairs}
@@ -72,16 +75,18 @@ export const NewSerialsField = ({ value, onChange, error, refusalOf, doubtOf, ..
 
   return (
     <View>
+      {alarmBanner}
       <ScannableField
         {...fieldProps}
         {...typing}
         value={typed}
         placeholder={awaitsSecond ? t('serials.secondImei') : t('serials.code')}
-        error={error}
+        error={typed ? undefined : error}
         submitBehavior="submit"
         onCodes={takeFrame}
         extra={typed ? addButton : null}
       >
+        {alarmBanner}
         <NoticeBanner text={fieldProps.hint ?? t('aimAtCode')} />
         {entered}
       </ScannableField>

@@ -49,6 +49,6 @@ export const useNewSerialsField = (otherLines = []) => {
     return (serial ? withNewCode(entry, serial) : entry).units;
   };
 
-  const type = { Field: NewSerialsField, clean: unitsOf, problem: typedRefusal };
+  const type = { Field: NewSerialsField, isTyped: true, clean: unitsOf, problem: typedRefusal };
   return { type, question, refusalOf, doubtOf };
 };
