@@ -86,6 +86,14 @@ test('a code that was typed and not entered is counted, or stops Accept', async 
   expect(await accept()).toEqual([1, 0, 0]);
 });
 
+test('a scan that lands in the note does not accept the transfer', async () => {
+  const { accept } = await startCounting();
+  await enter('Shortage note', 'S1');
+  await enter(CODE, 'S1');
+
+  expect(await accept()).toEqual([1, 0, 0]);
+});
+
 test('in a list of units, Done ticks a typed code or says why not', async () => {
   await startCounting();
   await press('Phone: 0 of 2');

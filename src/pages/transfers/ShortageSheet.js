@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { addQty } from '../../../domain/quantity.js';
 import { acceptanceSchema } from '../../../domain/schemas/stock.js';
@@ -118,7 +119,8 @@ const ArrivalCount = ({ transfer, onAccept }) => {
     <PageFrame scroll white footer={footer}>
       {scanner}
       {noticesOr(t('arrival.howTo'))}
-      <FormFields form={{ ...form, submit: accept }} />
+      {/* A scan that lands in the note ends with Enter, which must not accept the transfer. */}
+      <FormFields form={{ ...form, submit: Keyboard.dismiss }} />
     </PageFrame>
   );
 };
