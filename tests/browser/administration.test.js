@@ -37,6 +37,7 @@ test('first use: from the one-time code to a shop with a cashier who can sign in
   await save(app);
   await button('Add account').click();
   await fill(app, { Name: 'Dollars' });
+  await radio('Drawer').click();
   await radio('USD').click();
   await save(app);
   await button('Set rate').click();
@@ -57,7 +58,7 @@ test('first use: from the one-time code to a shop with a cashier who can sign in
   await button('Sign out').click();
   await app.signIn('aziz');
   await button('Setup').click();
-  await button('Dollars, $0.00').waitFor();
+  await button('Dollars, $0.00, Drawer · USD').waitFor();
   await button(/^Dilnoza/).click();
   await button('Warehouse: Shop floor').waitFor();
   expect(await app.field('Phone').inputValue()).toBe('+998 90 123 45 67');

@@ -114,8 +114,6 @@ describe.each(PHONES)('in $language, $size.width wide', phone => {
     await tour.context.setOffline(true);
     await page.getByTestId('tab-Cash').click();
     await tap('money:cash.types.income');
-    await tapRow('common:choose');
-    await button(/^Cash-UZS/).click();
     await enter('common:amount', '1000000000');
     await enter('money:cash.category', 'Float');
     await tap('common:save');

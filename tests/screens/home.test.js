@@ -24,8 +24,6 @@ const recordOffline = async (standIn, operation) => {
   await setConnected(false);
   await openSection('Cash');
   await press(operation);
-  await press('Account: Choose');
-  await press(/^Cash-UZS, UZS/);
   await type('Amount', '70000');
   await type('Category', 'Float');
   await press('Save');
@@ -156,8 +154,7 @@ test('a collector is told of a held payment, across restarts, until they close t
   standIn.set({ offline: true });
   await setConnected(false);
   await press(/^Karim Aliyev/);
-  await press('Account: Choose');
-  await press(/^Cash-UZS/);
+  await press(/^Due: /);
   await press('Save payment');
   await screen.findByText(/^Saved on this phone/);
   const inFull = { kind: 'contract', refId: contractId, accountId: cashUzs.id, amount: 1_000_000 };

@@ -19,11 +19,6 @@ beforeEach(async () => {
   shop = await startSampleShop();
 });
 
-const pick = async (label, option) => {
-  await press(new RegExp(`^${label}:`));
-  await press(new RegExp(`^${option},`));
-};
-
 const setOffline = async offline => {
   shop.standIn.set({ offline, delay: 0 });
   await setConnected(!offline);
@@ -67,7 +62,6 @@ const expectOnceThroughout = async (texts, reopen) => {
 };
 
 const pay = async amount => {
-  await pick('Account', 'Cash-UZS');
   await type('Amount', amount);
   await press('Save payment');
 };

@@ -1,13 +1,17 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useShop } from '../../hooks/useShop.js';
 import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
+import { selectIsOwner } from '../../selectors/session.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { MissingRecord } from '../parts/MissingRecord.js';
 import { QueryList } from '../parts/QueryList.js';
+import { RestoreButton } from '../parts/RestoreButton.js';
+import { useAccounts } from '../parts/useAccounts.js';
 import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
 import { ownCashOps } from './ownCashOps.js';
@@ -51,7 +55,9 @@ export const AccountHistoryPage = ({ navigation, route }) => {
   const { accountId } = route.params;
   const { t } = useTranslation('money');
   const format = useFormat();
-  const account = useShop(shop => shop.get('account', accountId), [accountId]);
+  const isOwner = useSelector(selectIsOwner);
+  const { accountOf, mayUse } = useAccounts();
+  const account = accountOf(accountId);
   const query = usePagedQuery('/cash-ops', { accountId }, { adds: 'rows' });
   const commands = useUnlistedCommands(query);
   const columns = useHistoryColumns(account?.currency);
@@ -68,7 +74,7 @@ export const AccountHistoryPage = ({ navigation, route }) => {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
 
-  if (!account) return <MissingRecord />;
+  if (!account || !mayUse(account)) return <MissingRecord />;
 
   const balance = (
     <DetailLine
@@ -79,8 +85,14 @@ export const AccountHistoryPage = ({ navigation, route }) => {
     />
   );
 
+  const footer = account.active ? (
+    <CashOpButtons accountId={accountId} />
+  ) : (
+    isOwner && <RestoreButton path={`/accounts/${accountId}`} record={account} />
+  );
+
   return (
-    <PageFrame header={balance} footer={account.active && <CashOpButtons accountId={accountId} />}>
+    <PageFrame header={balance} footer={footer}>
       <QueryList
         query={query}
         items={rows}

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { transferredAmount } from '../../../domain/payments.js';
 import { cashOpSchema } from '../../../domain/schemas/money.js';
+import { useDrawers } from '../accounts/useDrawers.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useAccounts } from '../parts/useAccounts.js';
 import { useConversionNote } from '../parts/useConversionNote.js';
+import { useFormat } from '../parts/useFormat.js';
 import { useMoneyCommand } from '../parts/useMoneyCommand.js';
 
 const ERROR_FIELDS = { insufficient_balance: 'amount' };
@@ -13,14 +15,26 @@ const ERROR_FIELDS = { insufficient_balance: 'amount' };
 /** An income, an expense or a transfer, by `type`. It works offline. */
 export const CashOpForm = ({ type, accountId, onDone }) => {
   const { t } = useTranslation('money');
-  const { accountOf, obviousAccount, rate } = useAccounts();
+  const { accountOf, currencyOf, rate } = useAccounts();
+  const { drawers } = useDrawers();
+  const format = useFormat();
   const conversionNote = useConversionNote();
   const save = useMoneyCommand('cashOp');
   const isTransfer = type === 'transfer';
-  const firstAccount = accountOf(accountId) ?? obviousAccount;
+  const firstAccount = accountOf(accountId) ?? drawers.UZS.drawer;
+  // What a collector hands in goes into this phone's drawer.
+  const firstTarget = isTransfer && firstAccount?.holderId && drawers[firstAccount.currency].drawer;
 
-  const targetCurrency = values => accountOf(values.toAccountId)?.currency ?? values.currency;
-  const converts = values => targetCurrency(values) !== values.currency;
+  const currenciesOf = values => [
+    currencyOf(values.accountId),
+    currencyOf(values.toAccountId ?? values.accountId),
+  ];
+  const converts = values => new Set(currenciesOf(values)).size > 1;
+
+  const wholeBalance = ({ balance, currency } = {}) =>
+    isTransfer && balance > 0
+      ? [{ amount: balance, label: t('wholeAmount', { amount: format.money(balance, currency) }) }]
+      : [];
 
   const fields = values => [
     {
@@ -32,6 +46,7 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
     isTransfer && {
       name: 'toAccountId',
       component: AccountPicker,
+      destination: true,
       label: t('cash.to'),
       required: true,
       filter: account => account.id !== values.accountId,
@@ -41,9 +56,11 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
       name: 'amount',
       type: 'amount',
       label: t('common:amount'),
-      currency: values.currency,
+      currency: currencyOf(values.accountId),
+      rate,
+      offers: wholeBalance(accountOf(values.accountId)),
       required: true,
-      hint: conversionNote(values.amount, values.currency, targetCurrency(values)),
+      hint: conversionNote(values.amount, ...currenciesOf(values)),
     },
     !isTransfer && {
       name: 'category',
@@ -54,25 +71,14 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
     { name: 'note', label: t('common:note') },
   ];
 
-  const followAccount = (values, changed) => {
-    if (changed !== 'accountId') return undefined;
-    const { currency } = accountOf(values.accountId);
-    return {
-      currency,
-      // So'm that were typed must not turn into as many cents.
-      amount: currency === values.currency ? values.amount : null,
-      toAccountId: values.toAccountId === values.accountId ? undefined : values.toAccountId,
-    };
-  };
+  const keepAccountsApart = ({ accountId: fromId, toAccountId }) =>
+    fromId === toAccountId ? { toAccountId: undefined } : undefined;
 
-  const toBody = values => {
-    const { currency: _currency, ...entered } = values;
-    return { ...entered, type, rate: converts(values) ? rate : undefined };
-  };
+  const toBody = values => ({ ...values, type, rate: converts(values) ? rate : undefined });
 
-  const submit = async (body, values) => {
+  const submit = async body => {
     // Throws when the amount would arrive as nothing, or above the limit.
-    transferredAmount(body.amount, values.currency, targetCurrency(values), rate);
+    transferredAmount(body.amount, ...currenciesOf(body), rate);
     const isSaved = await save(body, type !== 'income' && accountOf(body.accountId));
     if (isSaved) onDone();
     return isSaved;
@@ -81,8 +87,8 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
   return (
     <ShopForm
       fields={fields}
-      initialValues={{ accountId: firstAccount?.id, currency: firstAccount?.currency ?? 'UZS' }}
-      derive={followAccount}
+      initialValues={{ accountId: firstAccount?.id, toAccountId: firstTarget?.id }}
+      derive={keepAccountsApart}
       toBody={toBody}
       schema={cashOpSchema}
       errorFields={ERROR_FIELDS}

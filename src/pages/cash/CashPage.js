@@ -6,17 +6,18 @@ import { syncNow } from '../../actions/sync.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
+import { useAccountNote, useAccounts } from '../parts/useAccounts.js';
 import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
 
-/** The cash accounts with their balances. */
+/** The accounts that the employee may use, with their balances. */
 export const CashPage = ({ navigation }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const dispatch = useDispatch();
   const { canOpen, openScreen } = useScreens();
-  const accounts = useActiveRecords('account');
+  const { usable: accounts } = useAccounts();
+  const noteOf = useAccountNote();
 
   const columns = useMemo(
     () => [
@@ -24,7 +25,7 @@ export const CashPage = ({ navigation }) => {
         key: 'name',
         title: t('common:account'),
         text: account => account.name,
-        subtext: account => account.currency,
+        subtext: noteOf,
       },
       {
         key: 'balance',
@@ -34,7 +35,7 @@ export const CashPage = ({ navigation }) => {
         tone: account => (account.balance < 0 ? 'bad' : undefined),
       },
     ],
-    [t, format]
+    [t, format, noteOf]
   );
 
   const open = useCallback(

@@ -11,7 +11,7 @@ export const PaymentEntryPage = ({ navigation, route }) => {
   const words = useContractWords();
   const contract = useShop(shop => shop.get('contract', contractId), [contractId]);
 
-  // Replaced, so that going back never lands on a form that offers the same amount again.
+  // Replaced, so that going back never lands on a form that still holds the amount.
   const showContract = () => navigation.replace('ContractDetail', { contractId });
 
   return (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useShop } from '../../hooks/useShop.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -14,6 +15,7 @@ import { CustomerContacts } from '../parts/CustomerContacts.js';
 import { CustomerForm } from '../parts/CustomerForm.js';
 import { DeleteButton } from '../parts/DeleteButton.js';
 import { RestoreButton } from '../parts/RestoreButton.js';
+import { useCustomerStanding } from '../parts/useCustomerStanding.js';
 import { useFormat } from '../parts/useFormat.js';
 
 /** A customer and their debt, with editing and, for the owner, deleting or restoring. */
@@ -26,9 +28,9 @@ export const DebtorCard = ({ customer, onDeleted }) => {
   const { id, name } = customer;
   const path = `/customers/${id}`;
 
-  const debtWarning =
-    customer.creditBalance > 0 &&
-    t('debts.stillOwes', { debt: format.money(customer.creditBalance) });
+  const standingOf = useCustomerStanding();
+  const owed = useShop(shop => standingOf(shop, customer).owed, [standingOf, customer]);
+  const debtWarning = owed > 0 && t('debts.stillOwes', { debt: format.money(owed) });
 
   return (
     <DetailSection title={name} aside={customer.pending && <PendingTag />}>

@@ -2,6 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import { useShop } from '../../hooks/useShop.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
+import { UnsortedAccounts } from '../setup/UnsortedAccounts.js';
 import { EmployeeSection } from './EmployeeSection.js';
 import { HeldNotices } from './HeldNotices.js';
 import { HomeNotices } from './HomeNotices.js';
@@ -22,6 +23,7 @@ export const HomePage = ({ navigation }) => {
     <PageFrame scroll>
       <HeldNotices />
       <HomeNotices reviewCount={reviewCount} />
+      <UnsortedAccounts />
       <TodayPanel overdueCount={overdueCount} />
       <SectionTiles counts={{ collection: overdueCount, reviews: reviewCount }} />
       <EmployeeSection />

@@ -1,21 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../widgets/fields/PickerField.js';
-import { useActiveRecords } from './useActiveRecords.js';
+import { useAccountNote, useAccounts } from './useAccounts.js';
 import { useFormat } from './useFormat.js';
 
-/** Picks a cash account by id, showing balances to roles that have them. `filter` narrows the list. */
-export const AccountPicker = ({ filter = () => true, ...fieldProps }) => {
+/**
+ * Picks by id an account that the employee may use, or any as the `destination` of a transfer.
+ * `filter` narrows the list. It shows the balances that the server has sent.
+ */
+export const AccountPicker = ({ destination, filter = () => true, ...fieldProps }) => {
   const { t } = useTranslation('common');
   const format = useFormat();
-  const options = useActiveRecords('account')
-    .filter(filter)
-    .map(({ id, name, currency, balance }) => ({
-      value: id,
-      label: name,
-      note: currency,
-      aside: balance === undefined ? undefined : format.money(balance, currency),
-    }));
+  const noteOf = useAccountNote();
+  const { active, usable } = useAccounts();
+  const options = (destination ? active : usable).filter(filter).map(account => ({
+    value: account.id,
+    label: account.name,
+    note: noteOf(account),
+    aside:
+      account.balance === undefined ? undefined : format.money(account.balance, account.currency),
+  }));
 
   return (
     <PickerField

@@ -3,11 +3,13 @@ import { useDispatch } from 'react-redux';
 
 import { toE164 } from '../../../domain/phone.js';
 import { customerSchema } from '../../../domain/schemas/catalogue.js';
-import { sendWrite, submitCommand } from '../../actions/commands.js';
+import { submitCommand } from '../../actions/commands.js';
 import { useClientId } from '../../hooks/useClientId.js';
 import { useShop } from '../../hooks/useShop.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ShopForm } from './ShopForm.js';
+import { useCustomerStanding } from './useCustomerStanding.js';
+import { useWrite } from './useWrite.js';
 
 const KnownPhoneOffer = ({ typedPhone, onPick }) => {
   const { t } = useTranslation('sale');
@@ -25,18 +27,26 @@ const KnownPhoneOffer = ({ typedPhone, onPick }) => {
 
 /**
  * Edits a `customer`, or makes a new one from `initialValues`, which works offline. A phone that the
- * shop knows offers its customer instead. `needsContacts` requires the phone and the address.
+ * shop knows offers its customer instead. `needsContacts` requires the phone and the address,
+ * and so does a debt, if the customer has given them.
  */
 export const CustomerForm = ({ customer, initialValues, needsContacts, onDone }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
   const [clientId] = useClientId();
   const [id] = useClientId();
+  const write = useWrite();
+  const standingOf = useCustomerStanding();
+  const owes = useShop(
+    shop => Boolean(customer) && standingOf(shop, customer).owed > 0,
+    [customer, standingOf]
+  );
+  const contact = name => ({ name, required: needsContacts || (owes && Boolean(customer[name])) });
 
   const fields = [
     { name: 'name', label: t('customer.name'), required: true, autoCapitalize: 'words' },
-    { name: 'phone', label: t('common:phone'), type: 'phone', required: needsContacts },
-    { name: 'address', label: t('customer.address'), required: needsContacts },
+    { ...contact('phone'), label: t('common:phone'), type: 'phone' },
+    { ...contact('address'), label: t('customer.address') },
     { name: 'passport', label: t('customer.passport'), type: 'code', autoCapitalize: 'characters' },
   ];
   const ownValues = source =>
@@ -44,7 +54,7 @@ export const CustomerForm = ({ customer, initialValues, needsContacts, onDone })
 
   const save = async values => {
     if (customer) {
-      onDone(await dispatch(sendWrite('PATCH', `/customers/${customer.id}`, values)));
+      onDone(await write('PATCH', `/customers/${customer.id}`, values));
       return;
     }
     const preview = { ...values, id, creditBalance: 0, deleted: false };
@@ -56,6 +66,7 @@ export const CustomerForm = ({ customer, initialValues, needsContacts, onDone })
     <ShopForm
       fields={fields}
       initialValues={ownValues(customer ?? initialValues)}
+      isEdit={Boolean(customer)}
       schema={customerSchema}
       above={values => !customer && <KnownPhoneOffer typedPhone={values.phone} onPick={onDone} />}
       onSubmit={save}

@@ -7,7 +7,8 @@ import { paymentSchema } from '../../../domain/schemas/money.js';
 import { useShop } from '../../hooks/useShop.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { AccountPicker } from './AccountPicker.js';
+import { PaymentWayField } from '../accounts/PaymentWayField.js';
+import { useDrawers } from '../accounts/useDrawers.js';
 import { ShopForm } from './ShopForm.js';
 import { useAccounts } from './useAccounts.js';
 import { useConversionNote } from './useConversionNote.js';
@@ -33,58 +34,65 @@ const DEBTS = {
 
 const ERROR_FIELDS = { overpayment: 'amount', insufficient_balance: 'amount' };
 
-/** A payment on a contract, on a customer's debt or to a supplier. It works offline. */
+/**
+ * A payment on a contract, on a customer's debt or to a supplier. It works offline. The amount starts
+ * empty, so that what is saved is what somebody counted.
+ */
 export const PaymentForm = ({ kind, refId, onDone, below }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const today = useToday();
   const record = useShop(shop => shop.get(DEBTS[kind].type, refId), [kind, refId]);
-  const { accountOf, obviousAccount, rate } = useAccounts();
+  const { accountOf, currencyOf, rate } = useAccounts();
+  const { drawers } = useDrawers();
   const conversionNote = useConversionNote();
   const save = useMoneyCommand('payment');
   const { name, owed, due } = record ? DEBTS[kind].read(record, today) : wholeBalance('', 0);
 
-  // Dollars round up, or a few so'm would stay overdue.
-  const offerIn = (currency = 'UZS') => ({
-    currency,
-    amount:
-      due > 0 && (currency === 'UZS' || rate) ? convert(due, 'UZS', currency, rate, 'up') : null,
-  });
-
-  const fields = ({ amount, currency }) => [
-    {
-      name: 'accountId',
-      component: AccountPicker,
-      required: true,
-      validate: () => currency === 'USD' && !rate && t('errors:reasons.noRate'),
-    },
-    {
-      name: 'amount',
-      type: 'amount',
-      label: t('common:amount'),
-      currency,
-      required: true,
-      hint: conversionNote(amount, currency, 'UZS'),
-    },
-    { name: 'note', label: t('common:note') },
-  ];
-
-  const followAccount = (values, changed) => {
-    const currency = changed === 'accountId' && accountOf(values.accountId).currency;
-    return currency && currency !== values.currency ? offerIn(currency) : undefined;
+  const offersIn = currency => {
+    const offer = (key, som) => {
+      // Dollars round up, or a few so'm would stay overdue.
+      const amount = convert(som, 'UZS', currency, rate, 'up');
+      return { amount, label: t(key, { amount: format.money(amount, currency) }) };
+    };
+    if (owed <= 0 || (currency === 'USD' && !rate)) return [];
+    const whole = offer('wholeAmount', owed);
+    return due > 0 && due < owed ? [offer('payment.due', due), whole] : [whole];
   };
 
-  const toBody = ({ accountId, amount, currency, note }) => ({
+  const fields = ({ accountId, amount }) => {
+    const currency = currencyOf(accountId);
+    return [
+      {
+        name: 'accountId',
+        component: PaymentWayField,
+        label: t('payment.paidBy'),
+        required: true,
+        validate: () => currency === 'USD' && !rate && t('errors:reasons.noRate'),
+      },
+      {
+        name: 'amount',
+        type: 'amount',
+        label: t('common:amount'),
+        currency,
+        rate,
+        offers: offersIn(currency),
+        required: true,
+        hint: conversionNote(amount, currency, 'UZS'),
+      },
+      { name: 'note', label: t('common:note') },
+    ];
+  };
+
+  const toBody = values => ({
     kind,
     refId,
-    accountId,
-    amount,
-    note,
-    rate: currency === 'USD' ? rate : undefined,
+    ...values,
+    rate: currencyOf(values.accountId) === 'USD' ? rate : undefined,
   });
 
-  const submit = async (body, { currency }) => {
-    appliedPayment({ amount: body.amount, currency, rate }, owed);
+  const submit = async body => {
+    appliedPayment({ amount: body.amount, currency: currencyOf(body.accountId), rate }, owed);
     const isSaved = await save(body, kind === 'supplier' && accountOf(body.accountId));
     if (isSaved) onDone();
     return isSaved;
@@ -93,8 +101,7 @@ export const PaymentForm = ({ kind, refId, onDone, below }) => {
   return (
     <ShopForm
       fields={fields}
-      initialValues={{ accountId: obviousAccount?.id, ...offerIn(obviousAccount?.currency) }}
-      derive={followAccount}
+      initialValues={{ accountId: drawers.UZS.drawer?.id }}
       toBody={toBody}
       schema={paymentSchema}
       errorFields={ERROR_FIELDS}

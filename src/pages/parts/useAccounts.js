@@ -1,17 +1,38 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { kindOf, mayUseAccount } from '../../../domain/accounts.js';
 import { useShop } from '../../hooks/useShop.js';
+import { selectEmployee } from '../../selectors/session.js';
 import { useActiveRecords } from './useActiveRecords.js';
 
-/** What a money form needs of the accounts: a look-up, the one to offer first, and the USD rate. */
+/** The `active` accounts by name, those of them that are `usable` by this employee, and the USD rate. */
 export const useAccounts = () => {
-  const accounts = useActiveRecords('account');
+  const employee = useSelector(selectEmployee);
+  const all = useShop(shop => shop.all('account'), []);
+  const active = useActiveRecords('account');
   const rate = useShop(shop => shop.company().usdRate, []);
-  const inSom = accounts.filter(account => account.currency === 'UZS');
-  const likely = inSom.length > 0 ? inSom : accounts;
 
-  return {
-    accountOf: id => accounts.find(account => account.id === id),
-    // Among several, a guess would put money in the wrong drawer unnoticed.
-    obviousAccount: likely.length === 1 ? likely[0] : undefined,
-    rate,
-  };
+  return useMemo(() => {
+    const mayUse = account => Boolean(employee) && mayUseAccount(employee, account);
+    const accountOf = id => all.find(account => account.id === id);
+    const currencyOf = id => accountOf(id)?.currency ?? 'UZS';
+    return { active, usable: active.filter(mayUse), mayUse, accountOf, currencyOf, rate };
+  }, [employee, all, active, rate]);
+};
+
+/** `noteOf(account)` says what an account is and whose: `Drawer · Main · UZS`. */
+export const useAccountNote = () => {
+  const { t } = useTranslation('money');
+  const warehouses = useShop(shop => shop.all('warehouse'), []);
+
+  return useCallback(
+    account => {
+      const kind = account.sorted && t(`kinds.${account.holderId ? 'pocket' : kindOf(account)}`);
+      const warehouse = warehouses.find(({ id }) => id === account.warehouseId);
+      return [kind, warehouse?.name, account.currency].filter(Boolean).join(' · ');
+    },
+    [t, warehouses]
+  );
 };

@@ -1,29 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../hooks/useServices.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { ShopForm } from '../parts/ShopForm.js';
+import { useAccounts } from '../parts/useAccounts.js';
 import { useOverdraftQuestion } from '../parts/useOverdraftQuestion.js';
 
-const MONEY_KINDS = ['payment', 'cashOp'];
 const ERROR_FIELDS = { overpayment: 'amount', insufficient_balance: 'amount' };
 
-// An amount means nothing in another currency, so it is typed again.
-const clearAmountOnNewCurrency = currencyOf => (values, changed, before) =>
-  changed === 'accountId' && currencyOf(values.accountId) !== currencyOf(before.accountId)
-    ? { amount: null }
-    : null;
-
-/** Posts a held command. The amount and accounts of a payment or cash operation can be corrected. */
-export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
-  const { t } = useTranslation('reviews');
-  const { shop } = useServices();
-  const mayOverdraw = useOverdraftQuestion();
-  const { amount, accountId, toAccountId } = review.body;
-  const isMoney = MONEY_KINDS.includes(review.kind);
-  const currencyOf = id => shop.get('account', id)?.currency;
-
-  const moneyFields = values => [
+/** A payment or cash operation: its amount and its accounts. */
+const moneyCorrection = ({ amount, accountId, toAccountId, rate }, accounts, t) => ({
+  initialValues: { amount, accountId, toAccountId: toAccountId ?? undefined },
+  fields: values => [
     { name: 'accountId', component: AccountPicker, required: true },
     toAccountId && {
       name: 'toAccountId',
@@ -35,16 +22,46 @@ export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
       name: 'amount',
       type: 'amount',
       label: t('common:amount'),
-      currency: currencyOf(values.accountId),
+      currency: accounts.currencyOf(values.accountId),
+      rate: rate ?? accounts.rate,
       required: true,
       validate: typed => typed === 0 && t('common:numberProblem.zero'),
     },
-  ];
+  ],
+  // A corrected account may need a rate that the entry never had.
+  toBody: values => ({ ...values, rate: rate ?? accounts.rate ?? undefined }),
+});
 
-  const post = async values => {
-    // A corrected account may need a rate that the entry never had.
-    const rate = review.body.rate ?? shop.company().usdRate ?? undefined;
-    const correction = isMoney ? { ...values, rate } : {};
+/** A sale: for each account that it names, the one of that currency where the money really is. */
+const saleCorrection = ({ accountId, tenders, change }, { accountOf }, t) => {
+  const entries = [{ accountId }, ...(tenders ?? []), change];
+  const named = [...new Set(entries.map(entry => accountOf(entry?.accountId)))].filter(Boolean);
+  return {
+    initialValues: Object.fromEntries(named.map(({ id }) => [id, id])),
+    fields: named.map(({ id, name, currency }) => ({
+      name: id,
+      component: AccountPicker,
+      label: t('realAccount', { name }),
+      filter: account => account.currency === currency,
+    })),
+    toBody: values => ({ accounts: named.map(({ id }) => ({ fromId: id, toId: values[id] })) }),
+  };
+};
+
+const CORRECTIONS = {
+  payment: moneyCorrection,
+  cashOp: moneyCorrection,
+  sale: saleCorrection,
+  customer: () => ({ fields: [] }),
+};
+
+/** Posts a held command, with what the owner corrects in it. */
+export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
+  const { t } = useTranslation('reviews');
+  const accounts = useAccounts();
+  const mayOverdraw = useOverdraftQuestion();
+
+  const post = async correction => {
     try {
       return await onResolve({ action: 'confirm', correction });
     } catch (error) {
@@ -55,9 +72,7 @@ export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
 
   return (
     <ShopForm
-      fields={isMoney ? moneyFields : []}
-      initialValues={isMoney ? { amount, accountId, toAccountId: toAccountId ?? undefined } : {}}
-      derive={clearAmountOnNewCurrency(currencyOf)}
+      {...CORRECTIONS[review.kind](review.body, accounts, t)}
       errorFields={ERROR_FIELDS}
       submitLabel={t('post')}
       onSubmit={post}

@@ -13,11 +13,12 @@ const PAGE_OF_TYPE = {
   product: id => ['Product', { productId: id }],
   customer: id => ['Debtor', { customerId: id }],
   supplier: id => ['Supplier', { supplierId: id }],
+  account: id => ['AccountHistory', { accountId: id }],
 };
 
 const BY_NAME = { key: 'name', descending: false };
 
-/** Archived products, customers and suppliers. Each opens its own page, where it is restored. */
+/** Archived products, customers, suppliers and accounts. Each opens its own page, where it is restored. */
 export const ArchivePage = ({ navigation }) => {
   const { t } = useTranslation('setup');
   const format = useFormat();

@@ -50,6 +50,8 @@ const RateSheet = ({ lastRate, onClose }) => {
           },
         ]}
         initialValues={{ usdRate: lastRate }}
+        isEdit
+        completeChanges={(changes, body) => body}
         schema={rateSchema}
         onSubmit={save}
       />

@@ -7,6 +7,7 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
+import { useAccountNote } from '../parts/useAccounts.js';
 import { useFormat } from '../parts/useFormat.js';
 import { RECORD_KINDS } from './recordKinds.js';
 import { RecordSheet } from './RecordSheet.js';
@@ -14,10 +15,11 @@ import { RecordSheet } from './RecordSheet.js';
 const activeFirstByName = (one, other) =>
   other.active - one.active || one.name.localeCompare(other.name);
 
-/** The company's warehouses, accounts or employees, with archived ones last. */
-export const RecordSection = ({ type }) => {
+/** The company's warehouses, accounts or employees, with archived ones last, then `children`. */
+export const RecordSection = ({ type, children }) => {
   const { t } = useTranslation('setup');
   const format = useFormat();
+  const accountNote = useAccountNote();
   const records = useShop(shop => [...shop.all(type)].sort(activeFirstByName), [type]);
   const [editing, setEditing] = useState(null);
 
@@ -28,7 +30,7 @@ export const RecordSection = ({ type }) => {
           <DetailLine
             key={record.id}
             label={record.name}
-            {...RECORD_KINDS[type].summary(record, { t, format })}
+            {...RECORD_KINDS[type].summary(record, { t, format, accountNote })}
             {...(!record.active && { value: t('common:archived'), tone: 'secondary' })}
             onPress={() => setEditing({ record })}
           />
@@ -39,6 +41,7 @@ export const RecordSection = ({ type }) => {
           </AppText>
         )}
       </View>
+      {children}
       <ActionButton
         variant={records.length === 0 ? 'filled' : 'outlined'}
         icon="plus"

@@ -5,6 +5,7 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { useNeedsSetup } from '../parts/useNeedsSetup.js';
 import { FirstGoodsNotice } from './FirstGoodsNotice.js';
+import { PocketOffers } from './PocketOffers.js';
 import { RateSection } from './RateSection.js';
 import { RecordSection } from './RecordSection.js';
 
@@ -19,7 +20,9 @@ export const SetupPage = ({ navigation }) => {
       {!needsSetup && <FirstGoodsNotice />}
       {needsSetup ? <NoticeBanner text={t('firstSteps')} /> : <RateSection />}
       <RecordSection type="warehouse" />
-      <RecordSection type="account" />
+      <RecordSection type="account">
+        <PocketOffers />
+      </RecordSection>
       {needsSetup && <RateSection />}
       <RecordSection type="employee" />
       <ActionButton

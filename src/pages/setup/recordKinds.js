@@ -11,6 +11,7 @@ import {
   warehouseSchema,
 } from '../../../domain/schemas/setup.js';
 import { WarehousePicker } from '../parts/WarehousePicker.js';
+import { branchField, HolderPicker, kindField } from './accountFields.js';
 
 const ROLES_WITH_WAREHOUSE = ['cashier', 'storekeeper'];
 
@@ -27,8 +28,9 @@ const warehouse = {
 const account = {
   path: '/accounts',
   schemas: { create: accountSchema, change: accountChangesSchema },
-  fields: ({ t, isNew }) => [
+  fields: ({ t, isNew, values: { kind, warehouseId } }) => [
     { ...nameField(t('common:name')), placeholder: t('accountExample') },
+    { ...kindField(t), hint: kind && t(`kindNotes.${kind}`) },
     {
       name: 'currency',
       type: 'toggle',
@@ -37,9 +39,25 @@ const account = {
       options: CURRENCIES.map(value => ({ value, label: value })),
       disabled: !isNew,
     },
+    kind !== 'safe' && { ...branchField(t), hint: warehouseId && t('branchHint') },
+    kind === 'drawer' && { name: 'holderId', component: HolderPicker },
   ],
-  initialValues: record => ({ name: record?.name, currency: record?.currency ?? 'UZS' }),
-  summary: ({ balance, currency }, { format }) => ({ value: format.money(balance, currency) }),
+  initialValues: record => ({
+    name: record?.name,
+    kind: record?.sorted ? record.kind : undefined,
+    currency: record?.currency ?? 'UZS',
+    warehouseId: record?.warehouseId,
+    holderId: record?.holderId,
+  }),
+  toBody: ({ warehouseId, holderId, ...values }) => ({
+    ...values,
+    warehouseId: values.kind === 'safe' ? null : warehouseId,
+    holderId: values.kind === 'drawer' ? holderId : null,
+  }),
+  summary: (record, { format, accountNote }) => ({
+    value: format.money(record.balance, record.currency),
+    note: accountNote(record),
+  }),
 };
 
 const employee = {

@@ -28,13 +28,15 @@ const useCurrencySwitch = (state, onSwitch) => {
  * Money in `currency`, as whole so'm or cents, with the `onChange` of a `NumberField`. When the
  * currency changes, the number stays as it was typed: 20 becomes $20.00. If it may have meant the
  * old currency, the field has a problem and no value until the user picks the same number, or its
- * worth at `rate`. A `compact` field shows no label.
+ * worth at `rate`. `offers` are `{ amount, label }` to fill it with one tap. A `compact` field shows
+ * no label.
  */
 export const AmountField = ({
   value = null,
   currency = 'UZS',
   onChange,
   rate,
+  offers = [],
   label,
   compact,
   style,
@@ -67,6 +69,8 @@ export const AmountField = ({
     />
   );
 
+  const chips = typed?.choices?.map(amount => ({ amount, label: money(amount) })) ?? offers;
+
   return (
     <View style={style}>
       <NumberInput
@@ -78,10 +82,14 @@ export const AmountField = ({
         {...typing}
         numberText={numberText}
       />
-      {typed?.choices && (
-        <View style={styles.choices}>
-          {typed.choices.map(amount => (
-            <ChoiceChip key={amount} label={money(amount)} onPress={() => setAmount(amount)} />
+      {chips.length > 0 && (
+        <View style={styles.chips}>
+          {chips.map(chip => (
+            <ChoiceChip
+              key={chip.label}
+              label={chip.label}
+              onPress={() => setAmount(chip.amount)}
+            />
           ))}
         </View>
       )}
@@ -90,5 +98,5 @@ export const AmountField = ({
 };
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

@@ -39,7 +39,6 @@ test('acceptance 8: a payment entered offline is pending, syncs once and clears 
   await app.context.setOffline(true);
 
   await app.row(KARIM.name).click();
-  await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('333,000');
   await app.button('Save payment').dblclick();
   await app.see('Pending: includes what this phone has not sent yet');
@@ -71,16 +70,16 @@ test("a collector's day: longest overdue first, a refusal, dollars, and a restar
   expect(await top(NODIRA)).toBeLessThan(await top(KARIM));
 
   await app.row(NODIRA.name).click();
-  await app.row('Account:').click();
-  expect(await app.row('Card-UZS').getAttribute('aria-label')).toBe('Card-UZS, UZS');
-  await app.row('Cash-UZS').click();
   await app.typeAmount('1 000 001');
   await app.field('Note').fill('At the gate');
   await app.press('Save payment');
   await app.see("More than is owed: 1 000 000 so'm left to pay");
   expect(await app.field('Note').inputValue()).toBe('At the gate');
 
-  await app.pick('Account', 'Cash-USD');
+  await app.radio('Dollars').click();
+  await app.see("This was typed as 1 000 001 so'm");
+  await app.typeAmount('');
+  await app.press('Due: $53.28');
   expect(await app.field('Amount').inputValue()).toBe('53.28');
   await app.typeAmount('40');
   await app.see("500 000 so'm at $1 = 12 500 so'm");
@@ -93,7 +92,6 @@ test("a collector's day: longest overdue first, a refusal, dollars, and a restar
   await app.whenInstalled();
   await shop.server.kill();
   await app.row(KARIM.name).click();
-  await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('1000000');
   await app.press('Save payment');
   await app.see(/^Closed$/);

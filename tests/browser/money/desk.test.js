@@ -8,7 +8,7 @@ const openWith50000 = async login => {
   await shop.owner.post('/cash-ops', { ...opening, accountId: shop.cashUzs.id });
   const app = await openDesk(shop, login);
   await app.openSection('Cash');
-  await app.row("Cash-UZS, UZS, 50.000.so'm").click();
+  await app.row("Cash-UZS, Drawer · UZS, 50.000.so'm").click();
   await app.press('Expense');
   await app.typeAmount('60 000');
   await app.field('Category').fill('Rent');
@@ -43,7 +43,6 @@ test('acceptance 10: a repayment over the debt is rejected, and the exact one cl
   await app.row('.*Fridge, 300.000').waitFor();
   expect(await app.button('Delete').count()).toBe(0);
   await app.press('Accept repayment');
-  await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('400,000');
   await app.press('Save payment');
   await app.see("More than is owed: 300 000 so'm left to pay");
@@ -100,7 +99,6 @@ test("a cashier's desk day: contracts, debts and cash, partly offline", async ()
   await app.radio('Overdue').click();
   await app.row(`${KARIM.name}, Contract № 1, 1.000.000`).click();
   await app.press('Accept payment');
-  await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('1000000');
   await app.press('Save payment');
   await app.see(/^Closed$/);
@@ -122,7 +120,6 @@ test("a cashier's desk day: contracts, debts and cash, partly offline", async ()
   await app.openSection('Contracts');
   await app.row(`${NODIRA.name}, No number yet.*Pending$`).click();
   await app.press('Accept payment');
-  await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('100000');
   await app.press('Save payment');
   await app.see("1 100 000 so'm");
@@ -131,14 +128,13 @@ test("a cashier's desk day: contracts, debts and cash, partly offline", async ()
   await app.openSection('DebtBook');
   await app.row(NODIRA.name).click();
   await app.press('Accept repayment');
-  await app.pick('Account', 'Cash-UZS');
   await app.typeAmount('120000');
   await app.press('Save payment');
   await app.see("180 000 so'm");
   await app.back();
 
   await app.openSection('Cash');
-  await app.row('Cash-UZS, UZS, 1.220.000').click();
+  await app.row('Cash-UZS, Drawer · UZS, 1.220.000').click();
   await app.press('Transfer');
   await app.pick('To account', 'Cash-USD');
   await app.typeAmount('250000');
@@ -159,7 +155,7 @@ test("a cashier's desk day: contracts, debts and cash, partly offline", async ()
   await app.see("+1 000 000 so'm");
   expect(await app.page.getByText('Lunch', { exact: true }).count()).toBe(1);
   await app.back();
-  await app.row('Cash-USD, USD, \\$20.00$').click();
+  await app.row('Cash-USD, Drawer · USD, \\$20.00$').click();
   await app.see('Transfer from Cash-UZS');
 
   expect(await balancesOf(shop)).toEqual({
@@ -199,7 +195,7 @@ test('the owner edits a customer, deletes one with no history and archives one w
   // An archived customer's debt stays in the book until it is repaid.
   await app.row(`${KARIM.name}.*Archived, 300.000`).click();
   await app.press('Accept repayment');
-  await app.pick('Account', 'Cash-UZS');
+  await app.row('All:').click();
   await app.press('Save payment');
   await app.see(/^0.so'm$/);
   const { items } = await shop.owner.get('/customers', { archived: true });

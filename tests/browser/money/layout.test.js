@@ -93,7 +93,10 @@ test.each(['en', 'uz', 'ru'])('the money screens fit a small phone in %s', async
   await app.openSection('Collection');
   await look('collection', KARIM.address);
   await app.row(KARIM.name).click();
-  await app.pick(t('common:account'), 'Cash-USD');
+  await look('payment', t('money:payment.paidBy'));
+  await app.typeAmount('333000');
+  await app.radio(t('sale:way.USD')).click();
+  await look('payment-currency', '$26.64');
   await pay('500');
   await look(
     'payment-refused',

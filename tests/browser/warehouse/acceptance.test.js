@@ -14,6 +14,7 @@ test('acceptance 1: a new product appears in Stock with qty 0', async () => {
   await user.seeRow('Main');
   await user.tap('Add account');
   await user.fill({ Name: 'Drawer' });
+  await user.choose('Drawer');
   await user.tap('Save');
   await user.seeRow('Drawer');
 

@@ -134,7 +134,6 @@ test("a storekeeper's day, and the owner's settling of it, leave the books clean
   await owner.goTo('Suppliers');
   await owner.tapRow('Artel');
   await owner.tap('Pay supplier');
-  await owner.pick('Account', 'Cash-UZS');
   await owner.fill({ Amount: '736 500' });
   await owner.tap('Save payment');
   await owner.see("9 000 000 so'm");
