@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
 import { RuleError } from '../../domain/errors.js';
+import { readingFile } from '../check/findFault.js';
 import { diskOf, roomForSales, sizeOf } from '../storage/diskRoom.js';
 import { databaseFileIn } from '../storage/openDatabase.js';
-import { readingFile } from '../check/findFault.js';
 
 /** The size that a copy of the shop would have, with what is still in its log. */
 export const copySize = dataDir =>

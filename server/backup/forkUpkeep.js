@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { RuleError } from '../../domain/errors.js';
 
 const PROGRAM = new URL('./upkeepProcess.js', import.meta.url);
 
@@ -17,5 +18,5 @@ export const forkUpkeep = async (job, signal) => {
   child.on('message', message => (outcome = message));
   const [code, killedBy] = await once(child, 'close');
   if (outcome) return outcome;
-  throw new Error(`The backup's process ended early (${killedBy ?? code}).`);
+  throw new RuleError('internal', `The backup's process ended early (${killedBy ?? code}).`);
 };

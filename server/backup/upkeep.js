@@ -12,6 +12,12 @@ const FAILURES = {
   SQLITE_FULL: 'no_room',
 };
 
+/** What `doUpkeep` resolves with when an error stops it. */
+export const failedUpkeep = error => ({
+  changes: { failure: FAILURES[error.code] ?? 'failed' },
+  warning: `The daily backup failed, and will be tried again. ${explainFailure(error)}`,
+});
+
 /**
  * The server's slow work, all that is due at `now`: it reads the database through if it
  * `mustCheck`, gives sales their room back, and takes the day's backup if it `mustBackUp`.
@@ -20,7 +26,6 @@ const FAILURES = {
 export const doUpkeep = async ({ place, keep, now, status, mustCheck, mustBackUp }) => {
   const { dataDir } = place;
   const changes = {};
-  const isDamaged = () => changes.isDamaged ?? status.isDamaged;
   let warning;
   try {
     if (mustCheck) {
@@ -31,17 +36,16 @@ export const doUpkeep = async ({ place, keep, now, status, mustCheck, mustBackUp
     const folder = openBackupFolder(place);
     await makeRoom(dataDir, folder, now);
     try {
-      if (mustBackUp && !isDamaged()) {
+      if (mustBackUp && !(changes.isDamaged ?? status.isDamaged)) {
         changes.daily = await takeDailyBackup(dataDir, folder, keep, now);
       }
     } finally {
       // Backups that an earlier version took count once they have passed.
       if (!status.daily) changes.daily ??= findLastGood(folder, now);
     }
-    changes.failure = null;
+    return { changes: { ...changes, failure: null }, warning };
   } catch (error) {
-    changes.failure = FAILURES[error.code] ?? 'failed';
-    warning ??= `The daily backup failed, and will be tried again. ${explainFailure(error)}`;
+    const failed = failedUpkeep(error);
+    return { changes: { ...changes, ...failed.changes }, warning: warning ?? failed.warning };
   }
-  return { changes, warning };
 };

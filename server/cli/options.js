@@ -56,7 +56,10 @@ export const listenOptions = webRoot => [
 
 /** Where the server's own backups go, and how many it keeps. */
 export const backupOptions = () => [
-  setting('--backup-dir <dir>', 'folder for daily backups (default: "backups" in the data folder)'),
+  setting(
+    '--backup-dir <dir>',
+    'existing folder for daily backups (default: "backups" in the data folder)'
+  ).argParser(filled),
   setting('--keep-backups <n>', 'daily backups to keep; 0 turns them off')
     .argParser(wholeNumberUpTo(3650))
     .default(14),

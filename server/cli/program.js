@@ -60,7 +60,7 @@ const subcommands = webRoot => [
   },
   {
     usage: 'backup <file>',
-    summary: 'copy the embedded database to a file, even while it is served',
+    summary: 'save a verified copy of the embedded database, even while it is served',
     options: [new Option('--force', 'replace the file if it exists')],
     run: backUp,
   },
@@ -72,7 +72,7 @@ const subcommands = webRoot => [
   },
   {
     usage: 'check',
-    summary: 'recompute every balance from the ledgers, and name each mismatch',
+    summary: 'look for damage, and recompute every balance from the ledgers',
     options: [],
     run: check,
   },

@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { businessDay } from '../../domain/businessDay.js';
 import { backupFolder } from '../backup/backupFolder.js';
 import { isDiskNearlyFull, spareRoom } from '../backup/backupRoom.js';
+import { failedUpkeep } from '../backup/upkeep.js';
 import { rememberShop, statusFileOf } from './statusFile.js';
 
 const MINUTE_MS = 60 * 1000;
@@ -48,10 +49,7 @@ export const watchShop = ({ database, clock, place, keep, runUpkeep, warn }) => 
   };
 
   const doWork = async job => {
-    const { changes, warning } = await runUpkeep(job).catch(error => ({
-      changes: { failure: 'failed' },
-      warning: `The daily backup failed, and will be tried again. ${error.message}`,
-    }));
+    const { changes, warning } = await runUpkeep(job).catch(failedUpkeep);
     if (changes.checkedAt) checkedOn = businessDay(job.now);
     statusFile.update(changes);
     if (warning) warn(warning);
@@ -62,6 +60,7 @@ export const watchShop = ({ database, clock, place, keep, runUpkeep, warn }) => 
     if (!(await rememberShop(database, dataDir))) return;
     const now = clock.now();
     watchingSince ??= now;
+    // A clock that is set back must not lengthen the pause.
     const isPaused = now < retryAt && retryAt - now <= RETRY_AFTER_MS;
     const job = keep > 0 && !isPaused && (await findWork(now));
     if (!job) return;
