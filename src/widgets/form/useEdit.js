@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { differs } from './checkForm.js';
@@ -16,13 +16,14 @@ const describe = (field, value) => {
 export const useEdit = ({ stored, read, toBody, completeChanges = changes => changes }) => {
   const { t } = useTranslation('forms');
   const [opened] = useState(stored);
-  // A save with no answer may have arrived, so a field that is then put back must be sent too.
-  const sentNames = useRef([]);
+  // A save with no answer may have arrived. It is nobody else's change, and a field that is then put
+  // back must be sent too.
+  const [sent, setSent] = useState({});
 
   const changesIn = cleaned => {
     const [body, before] = [toBody(cleaned), toBody(read(opened).cleaned)];
     const changed = Object.entries(body).filter(
-      ([name, value]) => differs(value, before[name]) || sentNames.current.includes(name)
+      ([name, value]) => differs(value, before[name]) || name in sent
     );
     return completeChanges(Object.fromEntries(changed), body);
   };
@@ -31,7 +32,8 @@ export const useEdit = ({ stored, read, toBody, completeChanges = changes => cha
     const { fields, cleaned: now } = read(stored);
     const before = read(opened).cleaned;
     return fields
-      .filter(({ name }) => differs(now[name], before[name]) && differs(now[name], cleaned[name]))
+      .filter(({ name }) => [before, cleaned].every(values => differs(now[name], values[name])))
+      .filter(({ name }) => !(name in sent) || differs(now[name], sent[name]))
       .filter(isWanted)
       .map(field => describe(field, now[field.name]))
       .filter(Boolean)
@@ -42,7 +44,7 @@ export const useEdit = ({ stored, read, toBody, completeChanges = changes => cha
   return {
     takeBody: cleaned => {
       const changes = changesIn(cleaned);
-      sentNames.current = Object.keys(changes);
+      setSent(changes);
       return changes;
     },
     noticeFor: cleaned => {

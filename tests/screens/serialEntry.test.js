@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderApp, startSampleShop, type } from '../support/renderApp.js';
 import {
@@ -86,4 +86,16 @@ test('an IMEI that another line has is refused as it is entered', async () => {
   await enterCode('Serials', IMEIS[0]);
   expect(screen.getByText(`${IMEIS[0]} is already entered for Phone`)).toBeOnTheScreen();
   expect(screen.getByText('0 of 1')).toBeOnTheScreen();
+});
+
+test('at the till, a batch of keys never picks the last unit in place of the one that was scanned', async () => {
+  const { standIn, owner, phone, warehouse, serials } = await startSampleShop();
+  const serialIds = [serials.S2.id, serials.S3.id];
+  const count = { productId: phone.id, warehouseId: warehouse.id, qty: 1, serialIds };
+  await owner.post('/stock-adjustments', { ...count, reason: 'Lost' });
+  await renderApp(standIn, 'cashier', 'Sale');
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'Phone');
+  await press(/^Phone/);
+  await scanInOneBatch('Serial or IMEI', 'X999');
+  expect(await screen.findByText(/X999/)).toBeOnTheScreen();
 });
