@@ -1,4 +1,4 @@
-import { invalidField } from './errors.js';
+import { forbidden, invalidField } from './errors.js';
 import { convert, sumAmounts } from './money.js';
 import { boundWarehouseId } from './roles.js';
 
@@ -19,6 +19,14 @@ export const mayUseAccount = (employee, account) => {
   const warehouseId = boundWarehouseId(employee);
   return kindOf(account) !== 'safe' && (!warehouseId || servesWarehouse(account, warehouseId));
 };
+
+/** The refusal for an account that `mayUseAccount` denies. */
+export const accountForbidden = accountId =>
+  forbidden("This account is the owner's, or another warehouse's", {
+    field: 'accountId',
+    reason: 'notYourAccount',
+    accountId,
+  });
 
 /** Whether change can come from an account, in a sale that this employee makes. */
 export const givesChange = (employee, account) =>

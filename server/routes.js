@@ -1,5 +1,6 @@
 import { BATCH_ROUTES } from './batches/routes.js';
 import { CASH_ROUTES } from './cash/routes.js';
+import { QUEUEABLE_ROUTES } from './commands/queueableRoutes.js';
 import { COMPANY_ROUTES } from './companies/routes.js';
 import { CONTRACT_ROUTES } from './contracts/routes.js';
 import { CUSTOMER_ROUTES } from './customers/routes.js';
@@ -28,6 +29,7 @@ export const SHOP_ROUTES = [
   ...FEED_ROUTES,
   ...PAYMENT_ROUTES,
   ...PRODUCT_ROUTES,
+  ...QUEUEABLE_ROUTES,
   ...REVIEW_ROUTES,
   ...SALE_ROUTES,
   ...SERIAL_ROUTES,

@@ -47,3 +47,8 @@ export const customerSchema = z.object({
   passport: optionalText(50),
 });
 export const customerChangesSchema = changesTo(customerSchema);
+
+const contacts = customerSchema.pick({ phone: true, address: true });
+
+/** `previous` has the phone and address that the sender saw. */
+export const contactsSchema = contacts.extend({ customerId: uuid, previous: contacts.nullish() });

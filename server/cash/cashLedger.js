@@ -1,4 +1,3 @@
-import { overdraftProblem } from '../../domain/payments.js';
 import { addToBalance } from '../records/balances.js';
 import { toRateColumn } from '../storage/columns.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
@@ -24,11 +23,4 @@ export const moveCash = async (context, operation) => {
   await addToBalance(context, 'account', accountId, delta);
   await context.store.insert('cashOps', row);
   return row;
-};
-
-/** Refuses to take more than an account holds, or gives the id of the owner who allowed it. */
-export const checkFunds = (context, account, amount, allowOverdraft) => {
-  const problem = overdraftProblem(account, amount);
-  if (problem && !allowOverdraft) throw problem;
-  return problem ? context.sender.id : null;
 };

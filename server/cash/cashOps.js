@@ -1,12 +1,8 @@
-import { transferredAmount } from '../../domain/payments.js';
-import { checkRate } from '../companies/rates.js';
-import { duplicate } from '../records/findRecord.js';
-import { referTo } from '../records/referTo.js';
+import { accountForbidden } from '../../domain/accounts.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
 import { readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/store.js';
-import { accountForbidden, hiddenAccountIds, referToAccount } from './accountAccess.js';
-import { checkFunds, moveCash } from './cashLedger.js';
+import { hiddenAccountIds } from './accountAccess.js';
 
 const toCashOp = row => ({
   id: row.id,
@@ -28,44 +24,6 @@ const toCashOp = row => ({
   by: row.by,
   byName: row.byName,
 });
-
-const checkIdIsFree = async (store, id) => {
-  const entered = store.from('cashOps').select('seq').where('clientId', 'is not', null);
-  if (await entered.where('id', '=', id).executeTakeFirst()) {
-    throw duplicate('id', 'There is already a cash operation with this id');
-  }
-};
-
-/** What a transfer adds to the other account, and the fields that both of its rows share. */
-const planTransfer = async (context, from, { toAccountId, amount, rate }) => {
-  const to = await referTo(context, 'account', toAccountId, { field: 'toAccountId' });
-  const converts = to.currency !== from.currency;
-  if (converts) await checkRate(context, rate);
-  const received = transferredAmount(amount, from.currency, to.currency, rate);
-  const shared = { fromAccountId: from.id, toAccountId, rate: converts ? rate : null };
-  return { received, shared };
-};
-
-/** Posts an income, an expense, or a transfer, which is one row in each of its accounts. */
-export const postCashOp = async (context, body) => {
-  const { id, type, accountId, amount, note } = body;
-  if (id) await checkIdIsFree(context.store, id);
-  const account = await referToAccount(context, accountId);
-  const transfer = type === 'transfer' ? await planTransfer(context, account, body) : null;
-  const isIncome = type === 'income';
-  const overdraftBy = isIncome ? null : checkFunds(context, account, amount, body.allowOverdraft);
-
-  const { clientId } = context;
-  const shared = { type, note, clientId, category: body.category ?? type, ...transfer?.shared };
-  const delta = isIncome ? amount : -amount;
-  const row = await moveCash(context, { ...shared, id, accountId, delta, overdraftBy });
-  if (transfer) {
-    const arrival = { accountId: body.toAccountId, delta: transfer.received, refId: row.id };
-    await moveCash(context, { ...shared, ...arrival });
-  }
-  const { name: accountName, currency } = account;
-  return toCashOp({ ...row, accountName, currency, byName: context.actor.name });
-};
 
 /** The operations of one account, or of all that the reader may use. */
 export const listCashOps = async (context, query) => {

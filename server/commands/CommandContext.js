@@ -6,15 +6,12 @@ export class CommandContext {
   /** The records that changed, for the feed. */
   touched = new Set();
 
-  /** The refusals that a queued sale went past. */
-  problems = [];
-
   #ledgerRows = 0;
 
   /**
    * `actor` made the command, `at` that time, and `sender` is signed in `now`. They differ only
    * for a queued one. `id` is from the route's path, and `seq` is this command's place in the log.
-   * A `lenient` command goes past what it can; a `reviewed` one was held and is now confirmed.
+   * `delivery` is `live`, `queued`, or `confirmed` for one that was held and that the owner posts.
    */
   constructor(facts) {
     this.facts = facts;
@@ -26,9 +23,12 @@ export class CommandContext {
     this.seq = facts.seq;
     this.now = facts.now;
     this.at = facts.at;
-    this.queued = facts.queued;
-    this.lenient = facts.lenient;
-    this.reviewed = facts.reviewed;
+    this.delivery = facts.delivery;
+  }
+
+  /** Whether it was made earlier than it is posted. */
+  get queued() {
+    return this.delivery !== 'live';
   }
 
   get today() {
@@ -40,13 +40,6 @@ export class CommandContext {
     this.touched.add(touchKey(type, id));
   }
 
-  /** Throws a refusal, if there is one, unless this command is lenient and only notes it. */
-  tolerate(problem) {
-    if (!problem) return;
-    if (!this.lenient) throw problem;
-    this.problems.push(problem);
-  }
-
   /** The key, time and maker of this command's next row in a ledger. */
   nextLedgerRow() {
     this.#ledgerRows += 1;
@@ -55,7 +48,7 @@ export class CommandContext {
 
   /** The context for a held command that this one posts. It must write that command's only rows. */
   forHeldCommand(facts) {
-    const context = new CommandContext({ ...this.facts, ...facts, queued: true, reviewed: true });
+    const context = new CommandContext({ ...this.facts, ...facts, delivery: 'confirmed' });
     context.touched = this.touched;
     return context;
   }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { instant, uuid } from '../../domain/schemas/fields.js';
 
-const QUEUE_FIELDS = {
+/** What a phone adds to a command that it sends from its queue. */
+export const QUEUE_FIELDS = {
   queued: z.boolean().nullish(),
   at: instant.nullish(),
   madeBy: uuid.nullish(),
@@ -19,7 +20,6 @@ const addressOf = name => {
  * - `run(context, body)` holds its business logic, and gives the answer.
  * - `creates`: it makes a record, which may bring its own `id`.
  * - `queuedAs`: a phone may replay it from its queue, and this is its kind in a review.
- * - `postsFlagged`: when queued, it posts in spite of the problems that it `tolerate`s.
  * - `prepare(services, body, sender)` gives the body to run and log, before the lock is taken.
  */
 export const command = (name, { schema = z.object({}), ...definition }) => ({

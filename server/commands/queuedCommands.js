@@ -1,34 +1,53 @@
-import { RuleError } from '../../domain/errors.js';
-import { forbidden, requireOverridesAllowed, requireRole } from '../access/permissions.js';
-import { notFound } from '../records/findRecord.js';
+import { z } from 'zod';
+
+import { RuleError, forbidden, notFound } from '../../domain/errors.js';
+import { OWNER, requireRole } from '../../domain/roles.js';
+import { uuid } from '../../domain/schemas/fields.js';
 import { openReview } from '../reviews/reviews.js';
+import { QUEUE_FIELDS } from './defineRoute.js';
+import { parseInput } from './parseInput.js';
 
 const HELD_STATUS = 202;
 
-/** Who made a queued command. Only the owner sends another's, once that one cannot sign in. */
-export const findMaker = async (store, sender, madeBy) => {
-  if (!madeBy || madeBy === sender.id) return sender;
-  requireRole(sender, ['owner']);
-  const maker = await store.find('employees', { id: madeBy });
-  if (!maker) throw notFound('employee', { field: 'madeBy' });
-  if (!maker.archived) throw forbidden(`${maker.name} can still sign in and send this`);
-  return maker;
-};
+// Holding a command needs only its clientId. Any of these others that is wrong is left out.
+const envelopeSchema = z.looseObject({
+  clientId: uuid,
+  id: uuid.nullish().catch(undefined),
+  at: QUEUE_FIELDS.at.catch(undefined),
+  madeBy: QUEUE_FIELDS.madeBy.catch(undefined),
+});
 
-const post = (context, route, body) => {
-  const { actor, sender } = context;
-  requireRole(actor, route.roles);
-  requireOverridesAllowed(actor, body);
-  // A new customer moves no goods or money, and later commands depend on them.
-  if (actor !== sender && route.queuedAs !== 'customer') {
-    context.tolerate(new RuleError('sent_by_owner', `Sent by the owner for ${actor.name}`));
+/** A queued command's body as `parsed`. One that is `unreadable`, for that reason, stays as it came. */
+export const parseQueued = (route, input) => {
+  try {
+    return { parsed: parseInput(route.input, input) };
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    return { parsed: parseInput(envelopeSchema, input), unreadable: error };
   }
-  return route.run(context, body);
 };
 
-/** Posts a command from a phone's queue, or holds it whole for review. It is never refused. */
-export const postOrHold = async (context, route, body) => {
-  const { value, error } = await context.store.attempt(() => post(context, route, body));
+/**
+ * The `actor` who made a command. Only the owner sends another's, once that one cannot sign in.
+ * With an `unknownMaker`, which is a problem, the sender stands in.
+ */
+export const findMaker = async (store, sender, madeBy) => {
+  if (!madeBy || madeBy === sender.id) return { actor: sender };
+  requireRole(sender, OWNER);
+  const actor = await store.find('employees', { id: madeBy });
+  if (!actor) {
+    const details = { field: 'madeBy', reason: 'unknownMaker' };
+    return { actor: sender, unknownMaker: notFound('employee', details) };
+  }
+  if (!actor.archived) throw forbidden(`${actor.name} can still sign in and send this`);
+  return { actor };
+};
+
+/** Posts a command from a phone's queue, or holds it whole for review, as it does given a `problem`. */
+export const postOrHold = async (context, route, body, problem) => {
+  const { value, error } = problem
+    ? { error: problem }
+    : await context.store.attempt(() => route.run(context, body));
   if (!error) return { status: route.status, record: value };
   if (!(error instanceof RuleError)) throw error;
 
@@ -36,7 +55,7 @@ export const postOrHold = async (context, route, body) => {
     kind: route.queuedAs,
     refId: body.id ?? body.clientId,
     state: 'held',
-    problems: [...context.problems, error],
+    problems: error.stops ?? [error],
     body,
   });
   const record = { held: true, reviewId: review.id, reasons: review.reasons };

@@ -4,7 +4,7 @@ import { markUsed } from '../records/referTo.js';
 import { CommandContext } from './CommandContext.js';
 import { appendToLog, fingerprintOf, readLogHead } from './commandLog.js';
 import { parseInput, parsePathId } from './parseInput.js';
-import { findMaker, postOrHold } from './queuedCommands.js';
+import { findMaker, parseQueued, postOrHold } from './queuedCommands.js';
 
 const repeatOf = (logged, fingerprint) => {
   if (logged.fingerprint !== fingerprint) {
@@ -13,22 +13,22 @@ const repeatOf = (logged, fingerprint) => {
   return { status: logged.status, json: logged.answer };
 };
 
-const runOnce = async (store, { route, sender, id, body, fingerprint, now }) => {
+const runOnce = async (store, { route, sender, id, body, unreadable, fingerprint, now }) => {
   const { clientId } = body;
   const queued = Boolean(body.queued);
   const logged = await store.find('commands', { clientId });
   if (logged) return repeatOf(logged, fingerprint);
 
   const seq = (await readLogHead(store)).seq + 1;
-  const actor = queued ? await findMaker(store, sender, body.madeBy) : sender;
+  const { actor, unknownMaker } = await findMaker(store, sender, queued && body.madeBy);
   const at = queued && body.at ? Date.parse(body.at) : now;
-  const lenient = queued && route.postsFlagged;
-  const facts = { store, sender, actor, id, clientId, seq, now, at, queued, lenient };
+  const delivery = queued ? 'queued' : 'live';
+  const facts = { store, sender, actor, id, clientId, seq, now, at, delivery };
   const context = new CommandContext(facts);
   await markUsed(context, 'employee', actor);
 
   const { status, record } = queued
-    ? await postOrHold(context, route, body)
+    ? await postOrHold(context, route, body, unreadable ?? unknownMaker)
     : { status: route.status, record: await route.run(context, body) };
 
   const answer = JSON.stringify(record);
@@ -47,13 +47,15 @@ export const runCommand = async (services, route, sender, request) => {
   const isQueued = route.queuedAs && request.input?.queued === true;
   if (!isQueued) requireRole(sender, route.roles);
   const id = parsePathId(route, request.id);
-  const parsed = parseInput(route.input, request.input);
+  const { parsed, unreadable } = isQueued
+    ? parseQueued(route, request.input)
+    : { parsed: parseInput(route.input, request.input) };
   if (!isQueued) requireOverridesAllowed(sender, parsed);
 
   const body = route.prepare ? await route.prepare(services, parsed, sender) : parsed;
   const fingerprint = fingerprintOf(route, id, body);
   const now = services.clock.now();
   return services.database.write(sender.tenant, store =>
-    runOnce(store, { route, sender, id, body, fingerprint, now })
+    runOnce(store, { route, sender, id, body, unreadable, fingerprint, now })
   );
 };

@@ -1,5 +1,4 @@
-import { RuleError, invalidField } from '../../domain/errors.js';
-import { formatDecimal } from '../../domain/format.js';
+import { rateProblem } from '../../domain/commands/moneyChecks.js';
 import { fromRateColumn, toRateColumn } from '../storage/columns.js';
 import { atMost, precompiled } from '../storage/store.js';
 import { readCompany } from './companies.js';
@@ -35,25 +34,22 @@ export const setRate = async (context, { usdRate }) => {
 export const rateInForce = async ({ store, queued, at }) =>
   queued ? rateAt(store, at) : (await readCompany(store)).usdRate;
 
-/** The refusal for a rate that is not the one in force. */
-export const rateChanged = inForce =>
-  new RuleError(
-    'rate_changed',
-    inForce
-      ? `The rate has changed: it is ${formatDecimal(inForce)}`
-      : 'No USD rate is set: the owner sets it in Setup',
-    { rate: inForce }
-  );
-
-/** Checks the rate of a command that converts: it was sent, and it was the one in force. */
-export const checkRate = async (context, rate) => {
-  // Confirming a held command accepts its rate. A held sale shows none, so it is flagged instead.
-  if (rate && context.reviewed && !context.lenient) return;
+/** What a command that was sent with this rate reads under its `rateKey`. */
+export const readRate = async (context, sent) => {
+  const { store, queued, at } = context;
   const inForce = await rateInForce(context);
-  if (!rate && inForce) throw invalidField('rate', 'is required to convert', { reason: 'noRate' });
-  if (!rate) throw rateChanged(null);
-  if (rate === inForce) return;
+  if (!sent || sent === inForce) return { inForce, wasEverInForce: true };
   // A change in the very same instant leaves both rates valid.
-  if (context.queued && rate === (await rateAt(context.store, context.at - 1))) return;
-  context.tolerate(rateChanged(inForce));
+  if (queued && sent === (await rateAt(store, at - 1)))
+    return { inForce: sent, wasEverInForce: true };
+  return {
+    inForce,
+    wasEverInForce: Boolean(await store.find('rates', { rate: toRateColumn(sent) })),
+  };
+};
+
+/** Throws unless the rate of a write that converts was sent, and is the one in force. */
+export const checkRate = async (context, rate) => {
+  const problem = rateProblem(rate, (await readRate(context, rate)).inForce);
+  if (problem) throw problem;
 };

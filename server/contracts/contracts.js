@@ -1,7 +1,5 @@
-import { businessDay } from '../../domain/businessDay.js';
-import { contractStatus, nextDueDate, startProblem } from '../../domain/contracts.js';
+import { contractStatus, nextDueDate } from '../../domain/contracts.js';
 import { CONTRACT_TERMS, addTerms } from '../customers/customerSearch.js';
-import { claimId } from '../records/findRecord.js';
 import { joinById } from '../storage/store.js';
 
 /** A contract's row in the form that the rules take. */
@@ -45,26 +43,18 @@ export const toContract = (row, today) => {
   return contract;
 };
 
-/** Opens the contract of an installment sale, and gives the terms that the sale's record keeps. */
-export const openContract = async (context, { saleId, customer, total }, requested) => {
+/** Stores the contract that an installment sale opens. */
+export const openContract = async (context, { customer, paid, cancelled, ...columns }) => {
   const { store } = context;
-  const { downPayment, months, startDate } = requested;
-  context.tolerate(startProblem(requested, businessDay(context.at), context.actor));
-  const id = await claimId(store, 'contract', requested.id, 'contract.id');
-  const number = await store.nextNumber('contracts');
-  const terms = { id, number, total, downPayment, months, startDate };
-  const parties = { saleId, customerId: customer.id };
-  await store.insert('contracts', { ...terms, ...parties, ...standingOf({ ...terms, paid: 0 }) });
-  await addTerms(store, CONTRACT_TERMS, terms, customer);
-  context.touch('contract', id);
-  return terms;
+  await store.insert('contracts', { ...columns, ...standingOf({ ...columns, paid }) });
+  await addTerms(store, CONTRACT_TERMS, columns, customer);
+  context.touch('contract', columns.id);
 };
 
-/** Takes so'm off a contract, oldest items first. */
-export const payContract = (context, row, amountUzs) => {
-  context.touch('contract', row.id);
-  const standing = standingOf({ ...termsOf(row), paid: row.paid + amountUzs });
-  return context.store.update('contracts', { id: row.id }, standing);
+/** Stores what is now `paid` on a contract. */
+export const payContract = (context, terms) => {
+  context.touch('contract', terms.id);
+  return context.store.update('contracts', { id: terms.id }, standingOf(terms));
 };
 
 /** Cancels the contract of a voided sale, whose payments have been handed back. */

@@ -1,4 +1,4 @@
-import { customerChangesSchema, customerSchema } from '../../domain/schemas/catalogue.js';
+import { customerChangesSchema } from '../../domain/schemas/catalogue.js';
 import { queryFlag, searchText } from '../../domain/schemas/fields.js';
 import { SELLERS } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
@@ -8,9 +8,7 @@ import { CUSTOMER_TERMS, recordsFound } from './customerSearch.js';
 export const CUSTOMER_ROUTES = namedRecordRoutes(CUSTOMER_KIND, {
   readers: SELLERS,
   editors: SELLERS,
-  schema: customerSchema,
   changesSchema: customerChangesSchema,
-  queuedAs: 'customer',
   filters: { q: searchText, archived: queryFlag.optional() },
   narrow: (rows, { q, archived }, store) =>
     rows

@@ -1,4 +1,4 @@
-import { fromRateColumn, toInstant } from '../storage/columns.js';
+import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
 import { joinById } from '../storage/store.js';
 
 /** A query for the rows that `toPayment` reads. */
@@ -34,3 +34,13 @@ export const paymentsOf = async (store, kind, refId) => {
   const rows = paymentRows(store).where(eb => eb.and({ 'payments.kind': kind, refId }));
   return (await rows.orderBy('seq', 'desc').execute()).map(toPayment);
 };
+
+/** Stores the record of a new payment. */
+export const savePayment = (context, { accountName, currency, byName, ...payment }) =>
+  context.store.insert('payments', {
+    ...payment,
+    rate: toRateColumn(payment.rate),
+    voided: 0,
+    at: context.at,
+    seq: context.seq,
+  });

@@ -1,5 +1,5 @@
 import { pageSchema, uuid } from '../../domain/schemas/fields.js';
-import { paymentKind, paymentSchema } from '../../domain/schemas/money.js';
+import { paymentKind } from '../../domain/schemas/money.js';
 import {
   EVERYONE,
   MONEY_TAKERS,
@@ -8,11 +8,10 @@ import {
   requireRole,
 } from '../access/permissions.js';
 import { hiddenAccountIds } from '../cash/accountAccess.js';
-import { command, lookup } from '../commands/defineRoute.js';
+import { lookup } from '../commands/defineRoute.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { paymentRows, toPayment } from './paymentRecords.js';
-import { postPayment } from './postPayment.js';
 
 const READERS = { contract: MONEY_TAKERS, debt: SELLERS, supplier: STOCK_KEEPERS };
 
@@ -30,14 +29,6 @@ const listPayments = async ({ store, actor }, { kind, refId, ...page }) => {
 };
 
 export const PAYMENT_ROUTES = [
-  command('POST /payments', {
-    summary: 'Take a payment on a contract or a debt, or pay a supplier',
-    roles: MONEY_TAKERS,
-    schema: paymentSchema,
-    creates: true,
-    queuedAs: 'payment',
-    run: postPayment,
-  }),
   lookup('GET /payments', {
     summary: 'List the payments that your role may see, newest first',
     roles: EVERYONE,

@@ -1,12 +1,6 @@
-import { RuleError } from '../../domain/errors.js';
+import { onLine } from '../../domain/errors.js';
 import { quantityProblem } from '../../domain/saleRules.js';
 import { referTo } from '../records/referTo.js';
-
-/** A refusal, if there is one, now naming the line that it is about. */
-export const onLine = (problem, line) => {
-  if (problem instanceof RuleError) problem.details = { line, ...problem.details };
-  return problem;
-};
 
 /** The results of `work(line, index)` for each line in turn. A refusal names its line. */
 export const forEachLine = async (lines, work) => {

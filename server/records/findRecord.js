@@ -1,10 +1,10 @@
-import { RuleError } from '../../domain/errors.js';
+import { RuleError, notFound } from '../../domain/errors.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 
 /** The table of a type of record: `products` for `product`. */
 export const tableOf = type => (type === 'batch' ? 'batches' : `${type}s`);
 
-export const notFound = (type, details) => new RuleError('not_found', `No such ${type}`, details);
+export { notFound };
 
 /** A value that must be unique and is taken. */
 export const duplicate = (field, message, details) =>

@@ -10,7 +10,8 @@ const archivedBy = ({ active, deleted }) => toFlag(active === undefined ? delete
 /**
  * The five routes of a kind of named record. `readers` and `editors` are roles; only the owner
  * deletes. `narrow(rows, query, store)` applies the list's `filters`. If it joins a table that
- * has the rows in order, `sortedIn(query)` names that one.
+ * has the rows in order, `sortedIn(query)` names that one. A kind that is added by a queueable
+ * command has no `schema`.
  */
 export const namedRecordRoutes = (kind, options) => {
   const { readers, editors, schema, changesSchema, filters = {}, narrow, prepare } = options;
@@ -34,15 +35,15 @@ export const namedRecordRoutes = (kind, options) => {
       roles: readers,
       run: async ({ store, actor, id }) => toRecord(await findRow(store, type, id), actor),
     }),
-    command(`POST /${table}`, {
-      summary: `Add one ${type}`,
-      roles: editors,
-      schema,
-      creates: true,
-      queuedAs: options.queuedAs,
-      prepare,
-      run: (context, body) => createNamed(context, kind, body),
-    }),
+    schema &&
+      command(`POST /${table}`, {
+        summary: `Add one ${type}`,
+        roles: editors,
+        schema,
+        creates: true,
+        prepare,
+        run: (context, body) => createNamed(context, kind, body),
+      }),
     command(`PATCH /${table}/:id`, {
       summary: `Edit, archive or restore one ${type}`,
       roles: editors,
@@ -60,5 +61,5 @@ export const namedRecordRoutes = (kind, options) => {
       roles: OWNER,
       run: context => deleteNamed(context, kind),
     }),
-  ];
+  ].filter(Boolean);
 };

@@ -12,11 +12,9 @@ export const markUsed = async (context, type, row) => {
 /** The row of a record that a command is about to write history for. It must not be archived. */
 export const referTo = async (context, type, id, details) => {
   const row = await context.store.find(tableOf(type), { id });
-  if (!row || (row.removed && !context.lenient)) throw notFound(type, details);
+  if (!row || row.removed) throw notFound(type, details);
   if (row.archived) {
-    context.tolerate(
-      new RuleError('archived', `${row.name} is archived`, { ...details, type, id })
-    );
+    throw new RuleError('archived', `${row.name} is archived`, { ...details, type, id });
   }
   await markUsed(context, type, row);
   return row;

@@ -1,12 +1,11 @@
+import { overrideOf } from '../../domain/commands/sale.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { forEachLine } from '../products/productLines.js';
 import { reopenHolders } from '../sales/reopenHolders.js';
-import { findNamedUnit } from '../sales/saleGoods.js';
-import { overrideOf } from '../sales/salePrices.js';
 import { changeSale, findSale } from '../sales/saleRows.js';
 import { reverseSale } from '../sales/voidSale.js';
-import { obstacleFor, obstacleProblem, setSerial } from '../serials/serials.js';
+import { findNamedUnit, obstacleFor, obstacleProblem, setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 
 const findFreeUnit = async (context, warehouseId, productId, { serialId, code }) => {

@@ -1,15 +1,11 @@
 import { invalidField } from '../../domain/errors.js';
-import { CASH_ROUTES } from '../cash/routes.js';
 import { parseInput } from '../commands/parseInput.js';
-import { CUSTOMER_ROUTES } from '../customers/routes.js';
-import { PAYMENT_ROUTES } from '../payments/routes.js';
+import { QUEUEABLE_ROUTES } from '../commands/queueableRoutes.js';
 import { findRow } from '../records/findRecord.js';
-import { SALE_ROUTES } from '../sales/routes.js';
-
-const QUEUEABLE_ROUTES = [...SALE_ROUTES, ...PAYMENT_ROUTES, ...CASH_ROUTES, ...CUSTOMER_ROUTES];
 
 /** A sale's request with other accounts in place of some. Each keeps its currency, as amounts stay. */
 const swapAccounts = async (store, body, swaps) => {
+  if (swaps.length === 0) return body;
   const field = 'correction.accounts';
   for (const { fromId, toId } of swaps) {
     const from = await store.find('accounts', { id: fromId });
@@ -20,7 +16,7 @@ const swapAccounts = async (store, body, swaps) => {
     const swap = swaps.find(({ fromId }) => fromId === entry?.accountId);
     return swap ? { ...entry, accountId: swap.toId } : entry;
   };
-  return { ...swapped(body), tenders: body.tenders?.map(swapped), change: swapped(body.change) };
+  return { ...swapped(body), tenders: body.tenders?.map?.(swapped), change: swapped(body.change) };
 };
 
 /** Posts a held command, as corrected: in its maker's name and time, on the owner's authority. */
@@ -35,10 +31,9 @@ export const postHeldCommand = async (context, review, { correction, allowOverdr
     ...correction,
   });
   const heldContext = context.forHeldCommand({
-    actor: { ...maker, role: 'owner' },
+    actor: { ...maker, role: 'owner', confirmedBy: context.actor.id },
     clientId: body.clientId,
     at: Date.parse(review.at),
-    lenient: route.postsFlagged,
   });
   return route.run(heldContext, body);
 };

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { calendarDate, pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
-import { payType, saleSchema, voidSchema } from '../../domain/schemas/sales.js';
+import { payType, voidSchema } from '../../domain/schemas/sales.js';
 import { OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
-import { postSale } from './postSale.js';
 import { listSales } from './saleHistory.js';
 import { findSale } from './saleRows.js';
 import { totalSales } from './totalSales.js';
@@ -20,15 +19,6 @@ const FILTERS = {
 };
 
 export const SALE_ROUTES = [
-  command('POST /sales', {
-    summary: 'Make a sale: for cash, on credit, or with an installment contract',
-    roles: SELLERS,
-    schema: saleSchema,
-    creates: true,
-    queuedAs: 'sale',
-    postsFlagged: true,
-    run: postSale,
-  }),
   lookup('GET /sales', {
     summary: 'List sales, newest first; q is a number, reference, serial or phone',
     roles: SELLERS,

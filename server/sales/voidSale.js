@@ -1,4 +1,5 @@
 import { businessDay } from '../../domain/businessDay.js';
+import { stockedLines } from '../../domain/commands/saleGoods.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { convert } from '../../domain/money.js';
 import { accountEntries } from '../../domain/settlement.js';
@@ -14,7 +15,6 @@ import { setSerial } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
-import { stockedLines } from './saleGoods.js';
 import { changeSale, coversOf, findSale } from './saleRows.js';
 
 const netByAccount = entries => {

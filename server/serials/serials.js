@@ -126,6 +126,15 @@ const toUnitOf = (productId, row, now, field) => {
 export const findUnit = async ({ store, now }, productId, id, field) =>
   toUnitOf(productId, await store.find('serials', { id }), now, field);
 
+/** The record of the unit that a line names, by its id or else by its code. */
+export const findNamedUnit = async (context, productId, { serialId, serialCode }) => {
+  const details = { field: 'serialId', productId };
+  if (!serialId && !serialCode) throw invalidField('serialId', 'say which unit is sold', details);
+  const id = serialId ?? (await findSerialId(context.store, serialCode));
+  if (!id) throw notFound('serial', details);
+  return findUnit(context, productId, id, 'serialId');
+};
+
 /** The records of units that are free to leave a warehouse. Throws for any that is not. */
 export const takeSerials = async (context, product, warehouseId, ids) => {
   if (new Set(ids).size < ids.length) throw invalidField('serialIds', 'names a unit twice');

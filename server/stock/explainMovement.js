@@ -1,4 +1,4 @@
-import { stockedLines } from '../sales/saleGoods.js';
+import { stockedLines } from '../../domain/commands/saleGoods.js';
 
 // What a movement was is worked out from its document as it is read, so a sale writes no more for it.
 // Each explainer gives a `cause`, and may give a `partyName` and the `units` (lists of codes) moved.

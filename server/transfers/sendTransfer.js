@@ -1,5 +1,6 @@
+import { onLine } from '../../domain/errors.js';
 import { requireWarehouse } from '../access/permissions.js';
-import { onLine, referToProducts } from '../products/productLines.js';
+import { referToProducts } from '../products/productLines.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
 import { checkSerialCount, setSerials, takeSerials } from '../serials/serials.js';

@@ -1,4 +1,5 @@
-import { applyCommand } from './commandEffects.js';
+import { foldEntries } from '../../domain/commands/entries.js';
+import { entriesOf } from './decideCommand.js';
 import { TABLE_KINDS } from './tableKinds.js';
 
 /** A copy's records with commands laid over them. It is rebuilt when the copy changes. */
@@ -7,15 +8,11 @@ export const createOverlay = copy => {
   const lists = new Map();
   const laid = [];
 
-  const get = (type, id) => touched[type].get(id) ?? copy.table(type).get(id);
+  const get = (type, id) => touched[type]?.get(id) ?? copy.table(type)?.get(id);
 
-  const view = {
-    get,
-    put: (type, id, record) => {
-      touched[type].set(id, { ...record, pending: true });
-      lists.delete(type);
-    },
-    rate: () => copy.table('company').all()[0]?.usdRate,
+  const put = (type, id, record) => {
+    touched[type]?.set(id, { ...record, pending: true });
+    lists.delete(type);
   };
 
   const added = type =>
@@ -32,11 +29,13 @@ export const createOverlay = copy => {
     return lists.get(type);
   };
 
+  const view = { get, all, put, company: () => all('company')[0] };
+
   /** Lays the commands that follow those already laid. False if the list does not begin with them. */
   const extendTo = commands => {
     if (!laid.every((clientId, index) => commands[index]?.clientId === clientId)) return false;
     for (const command of commands.slice(laid.length)) {
-      applyCommand(view, command);
+      foldEntries(view, entriesOf(view, command), Date.parse(command.at));
       laid.push(command.clientId);
     }
     return true;

@@ -1,10 +1,10 @@
 import { businessDay } from '../../domain/businessDay.js';
+import { stockId } from '../../domain/commands/entries.js';
 import { daysOverdue } from '../../domain/contracts.js';
 import { createListeners } from '../utilities/listeners.js';
 import { createTables } from './copyStorage.js';
 import { createFinders } from './finders.js';
 import { createOverlay } from './overlay.js';
-import { stockId } from './tableKinds.js';
 
 const NO_TABLES = createTables();
 const NO_COPY = {

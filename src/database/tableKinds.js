@@ -1,8 +1,6 @@
 import { barcodeKey, serialKey } from '../../domain/codes.js';
+import { stockId } from '../../domain/commands/entries.js';
 import { inSlices } from '../utilities/inSlices.js';
-
-/** The id of a product's balance in a warehouse. */
-export const stockId = (productId, warehouseId) => `${productId}:${warehouseId}`;
 
 const byId = perChunk => ({ idOf: record => record.id, perChunk });
 

@@ -1,7 +1,6 @@
+import { COMMANDS } from '../../domain/commands/index.js';
 import { createTurns } from '../utilities/turns.js';
 import { commandStates } from './commandStates.js';
-
-const PATHS = { sale: '/sales', payment: '/payments', cashOp: '/cash-ops', customer: '/customers' };
 
 const COMMANDS_PER_ROUND = 100;
 const FAILURES_BEFORE_SETTING_ASIDE = 5;
@@ -29,7 +28,7 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
 
   const sendLive = async (request, { kind, clientId, body }) => {
     try {
-      const answer = await request('POST', PATHS[kind], { body });
+      const answer = await request('POST', COMMANDS[kind].path, { body });
       outbox.answer(clientId, answer);
       return outcomeOf({ answer });
     } catch (error) {
@@ -79,7 +78,7 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
   };
 
   const sendQueued = async (request, { kind, clientId, body, at }, more) => {
-    const answer = await request('POST', PATHS[kind], {
+    const answer = await request('POST', COMMANDS[kind].path, {
       body: { ...body, queued: true, at, ...more },
     });
     failures.delete(clientId);

@@ -4,6 +4,7 @@ import { RuleError } from '../../domain/errors.js';
 import { referenceOf } from '../../domain/saleReference.js';
 import { saleConverts } from '../../domain/saleRules.js';
 import { settleSale } from '../../domain/settlement.js';
+import { previewCommand } from '../database/decideCommand.js';
 import { isScannedAmount } from './scannedAmount.js';
 
 const asTender = ({ way, amount }) => ({ accountId: way.account.id, amount });
@@ -40,35 +41,6 @@ const requestBody = (cart, review, plan) => ({
   ...paymentFields(cart, plan),
 });
 
-// The sale as the server will record it, for the receipt and the history until it has.
-const previewOf = (body, review, settlement, { shop, employee, now }) => {
-  const named = tender => ({ ...tender, accountName: shop.get('account', tender.accountId).name });
-  const customer = shop.get('customer', body.customerId);
-  return {
-    ...body,
-    number: null,
-    at: new Date(now).toISOString(),
-    sellerId: employee.id,
-    sellerName: employee.name,
-    customerName: customer?.name,
-    customerPhone: customer?.phone,
-    lines: body.lines.map((line, index) => {
-      const { product, price, total } = review.rows[index];
-      return { ...line, name: product.name, unit: product.unit, price, total };
-    }),
-    total: settlement.total,
-    totalUzs: settlement.totalUzs,
-    payType: settlement.payType,
-    tenders: settlement.tenders.map(named),
-    change: settlement.change && named(settlement.change),
-    credit: settlement.credit,
-    contract: body.contract && { ...body.contract, total: settlement.total },
-    overrides: [],
-    flags: [],
-    status: 'done',
-  };
-};
-
 const checkCustomer = (customer, cart, plan) => {
   const isOnTrust = Boolean(plan.terms) || plan.credit > 0;
   if ((isOnTrust || cart.customerId) && (!customer || customer.deleted)) {
@@ -95,16 +67,19 @@ const checkPayment = (
 
 /** The command that completes a reviewed cart. Throws the RuleError that stands in its way. */
 export const saleCommand = (cart, review, plan, context) => {
-  const { shop } = context;
+  const { shop, employee, now } = context;
   if (review.rows.length === 0) throw new RuleError('cart_empty', 'The cart is empty');
   if (review.blockedRow) throw review.blockedRow.problem;
   checkPayment(plan, context);
   checkCustomer(shop.get('customer', cart.customerId), cart, plan);
   const body = requestBody(cart, review, plan);
-  const settlement = settleSale(body, accountId => shop.get('account', accountId).currency);
-  const products = review.rows.map(row => row.product);
-  if (review.newRate && saleConverts(body.currency, products, settlement)) {
-    throw new RuleError('rate_changed', 'The rate has changed', { rate: review.newRate });
+  if (review.newRate) {
+    const settlement = settleSale(body, accountId => shop.get('account', accountId).currency);
+    const products = review.rows.map(row => row.product);
+    if (saleConverts(body.currency, products, settlement)) {
+      throw new RuleError('rate_changed', 'The rate has changed', { rate: review.newRate });
+    }
   }
-  return { kind: 'sale', body, preview: previewOf(body, review, settlement, context) };
+  const command = { kind: 'sale', body };
+  return { ...command, preview: previewCommand(shop, command, { at: now, actor: employee }) };
 };

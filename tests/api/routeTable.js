@@ -122,6 +122,7 @@ export const ROUTE_TABLE = [
   ['GET /contracts', MONEY, s => ({ input: { customerId: s.customer.id } })],
   ['GET /contracts/:id', MONEY, s => ({ id: s.posted.contractId })],
   ['POST /payments', MONEY, s => ({ input: s.payment('contract', s.posted.contractId, 1000) })],
+  ['POST /customer-contacts', SELLERS, s => ({ input: { customerId: s.posted.customerId } })],
   ['GET /payments', ALL, s => ({ input: { refId: s.supplier.id } })],
   [
     'POST /cash-ops',

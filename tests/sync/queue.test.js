@@ -60,7 +60,7 @@ describe('a command that keeps failing', () => {
 
   it('does not keep a new sale from its answer', async () => {
     const phone = await floor.openPhone('ali');
-    await queueOn(phone, [floor.make.cashOp('no such type', 1000)]);
+    await queueOn(phone, [floor.make.cashOp('income', 1000, { madeBy: floor.bek.id })]);
     await phone.reconnect();
     expect(statesOn(phone)).toEqual(['setAside']);
     expect(await phone.submit(floor.make.sale())).toMatchObject({ status: 'posted' });

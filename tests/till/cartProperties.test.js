@@ -66,7 +66,7 @@ const tillOf = ([goods, rateHundredths, edits]) => {
   };
   const shop = {
     all: type => tables[type],
-    get: (type, id) => tables[type].find(record => record.id === id),
+    get: (type, id) => tables[type]?.find(record => record.id === id),
     company: () => ({ usdRate: rate }),
     stock: () => 100,
     findCode: () => null,

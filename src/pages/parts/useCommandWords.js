@@ -1,30 +1,17 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { linesTotal } from '../../../domain/money.js';
+import { COMMANDS } from '../../../domain/commands/index.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useShop } from '../../hooks/useShop.js';
 import { useFormat } from './useFormat.js';
 
-const titleOf = ({ kind, body }, t) => {
-  if (kind === 'sale') return t('command.sale', { reference: body.reference ?? '' }).trim();
-  if (kind === 'payment') return t(`command.payment.${body.kind}`);
-  if (kind === 'cashOp') return t(`command.cashOp.${body.type}`);
-  return t('command.customer', { name: body.name });
-};
-
-const partyOf = ({ kind, refId, customerId }, shop) => {
-  if (kind === 'contract') return shop.get('contract', refId)?.customer?.name;
-  if (kind === 'supplier') return shop.get('supplier', refId)?.name;
-  return shop.get('customer', customerId ?? refId)?.name;
-};
-
-// A sale may be held for the very reason that its total is past the limit.
-const saleAmount = ({ lines, currency }, format) => {
+// A command may be held for the very reason that it cannot be read, or that its total is too large.
+const describe = ({ kind, body }, get) => {
   try {
-    return format.money(linesTotal(lines), currency);
+    return COMMANDS[kind].describe(COMMANDS[kind].schema.parse(body), get);
   } catch {
-    return undefined;
+    return { title: 'unreadable' };
   }
 };
 
@@ -37,13 +24,14 @@ export const useCommandWords = () => {
 
   return useCallback(
     command => {
-      const { kind, body } = command;
-      const title = titleOf(command, t);
-      if (kind === 'customer') return { title };
-      const party = partyOf(body, shop);
-      if (kind === 'sale') return { title, party, amount: saleAmount(body, format) };
-      const account = accounts.find(({ id }) => id === body.accountId);
-      return { title, party, amount: format.money(body.amount, account?.currency) };
+      const get = (type, id) =>
+        type === 'account' ? accounts.find(account => account.id === id) : shop.get(type, id);
+      const { title, named, party, amount, currency } = describe(command, get);
+      return {
+        title: t(`command.${title}`, named).trim(),
+        party,
+        amount: amount === undefined ? undefined : format.money(amount, currency),
+      };
     },
     [t, format, shop, accounts]
   );

@@ -1,0 +1,9 @@
+import { CASH_OP } from './cashOp.js';
+import { CONTACTS, CUSTOMER } from './customer.js';
+import { PAYMENT } from './payment.js';
+import { SALE } from './sale.js';
+
+/** Every command that a phone can queue, by its kind. */
+export const COMMANDS = Object.fromEntries(
+  [SALE, PAYMENT, CASH_OP, CUSTOMER, CONTACTS].map(command => [command.kind, command])
+);

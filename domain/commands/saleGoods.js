@@ -1,0 +1,97 @@
+import { readScan } from '../codes.js';
+import { RuleError, invalidField, notFound, onLine } from '../errors.js';
+import { lineFigures } from '../money.js';
+import { stockProblems } from '../saleRules.js';
+import { serialObstacle, serialUnavailable } from '../serialRules.js';
+import { stockId } from './entries.js';
+import { readsInReviewAs } from './problems.js';
+
+const codeKeys = ({ serialId, serialCode }) =>
+  serialCode && !serialId ? readScan(serialCode).serialKeys.map(key => ['serialCode', key]) : [];
+
+/** The id of the unit that a line names, by its id or else by its code. */
+const unitIdOf = (line, get) =>
+  line.serialId ??
+  codeKeys(line)
+    .map(key => get(...key)?.owner)
+    .find(Boolean);
+
+/** The keys of the records that a sale's line is decided by. */
+export const lineReads = (line, warehouseId, get) => {
+  const unitId = unitIdOf(line, get);
+  return [
+    ['product', line.productId],
+    ['stock', stockId(line.productId, warehouseId)],
+    ...codeKeys(line),
+    ['serial', unitId],
+    unitId && ['warehouse', get('serial', unitId)?.warehouseId],
+  ];
+};
+
+const unknownUnit = ({ productId, serialId, serialCode = null }, line) =>
+  readsInReviewAs(
+    new RuleError('serial_unavailable', `Serial ${serialCode ?? serialId} is not on record`, {
+      line,
+      productId,
+      code: serialCode,
+      status: 'unknown',
+    }),
+    notFound('serial', { line, field: 'serialId', productId })
+  );
+
+/** The serial fields of a tracked line. One whose unit is gone takes no stock, and keeps its code. */
+const sellUnit = (books, line, index, { taker, soldIds }) => {
+  const details = { line: index, productId: line.productId };
+  if (line.qty !== 1) throw invalidField('qty', 'is 1 for a serial', details);
+  if (!line.serialId && !line.serialCode) {
+    throw invalidField('serialId', 'say which unit is sold', details);
+  }
+  const id = unitIdOf(line, books.get);
+  const unit = id && books.get('serial', id);
+  if (!unit) {
+    books.note(unknownUnit(line, index));
+    return { serialId: null, serialCode: line.serialCode ?? null, serialMissing: true };
+  }
+  if (unit.productId !== line.productId) {
+    throw invalidField('serialId', `${unit.code} is a serial of another product`, details);
+  }
+  const obstacle = soldIds.has(id) ? 'sold' : serialObstacle(unit, taker);
+  if (obstacle) {
+    const place = books.get('warehouse', unit.warehouseId)?.name;
+    books.note(onLine(serialUnavailable(unit, obstacle, place), index));
+    // A buyer who left with the unit outweighs a cart that only reserved it.
+    if (obstacle !== 'reserved')
+      return { serialId: null, serialCode: unit.code, serialMissing: true };
+  }
+  soldIds.add(id);
+  return { serialId: id, serialCode: unit.code };
+};
+
+/** The lines of a sale that took something out of stock. */
+export const stockedLines = lines => lines.filter(line => !line.serialMissing);
+
+/** A sale's `lines` as its record has them, and the `entries` that take them out of its warehouse. */
+export const takeGoods = (books, body, products, { id: refId, at, actor }) => {
+  const { warehouseId } = body;
+  const units = { taker: { warehouseId, employeeId: actor.id, now: at }, soldIds: new Set() };
+  const lines = body.lines.map((line, index) => {
+    const { id: productId, name, unit, serialTracked } = products[index];
+    if (!serialTracked && line.serialId) {
+      throw invalidField('serialId', `${name} has no serials`, { line: index, productId });
+    }
+    const serial = serialTracked
+      ? sellUnit(books, line, index, units)
+      : { serialId: null, serialCode: null };
+    return { productId, name, unit, ...serial, qty: line.qty, ...lineFigures(line) };
+  });
+
+  const counted = lines.map(line => (line.serialMissing ? { ...line, qty: 0 } : line));
+  const left = productId => books.get('stock', stockId(productId, warehouseId))?.qty ?? 0;
+  stockProblems(counted, left).forEach(books.note);
+
+  const entries = stockedLines(lines).flatMap(({ productId, serialId, qty }) => [
+    { kind: 'stock', productId, warehouseId, type: 'sale', qtyDelta: -qty, refId },
+    ...(serialId ? [{ kind: 'serial', id: serialId, changes: { status: 'sold' } }] : []),
+  ]);
+  return { lines, entries };
+};

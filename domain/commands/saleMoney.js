@@ -1,0 +1,58 @@
+import { changeProblem, changeShortfall } from '../accounts.js';
+import { RuleError } from '../errors.js';
+import { formatMoney } from '../format.js';
+import { convert } from '../money.js';
+import { saleConverts } from '../saleRules.js';
+import { settleSale, unpaidUzs } from '../settlement.js';
+import { accountFor, checkedRate, rateChanged, rateKey } from './moneyChecks.js';
+
+/** The ids of the accounts that a sale's request names. */
+export const accountIdsOf = ({ accountId, tenders, change }) =>
+  [...new Set([{ accountId }, ...(tenders ?? []), change].map(each => each?.accountId))].filter(
+    Boolean
+  );
+
+/** A settled sale at another rate. What was handed over stays, and only its worth in so'm changes. */
+const revalued = (money, currency, rate) => {
+  const { total, entries, credit } = money;
+  return {
+    ...money,
+    rate,
+    totalUzs: convert(total, currency, 'UZS', rate),
+    credit: credit && Math.max(0, unpaidUzs({ total, currency, rate }, entries)),
+  };
+};
+
+// The change was handed over, so it is the drawer's books that are wrong.
+const shortfallProblem = (money, accounts) => {
+  const shortfall = changeShortfall(money, id => accounts.get(id).balance);
+  if (shortfall === 0) return null;
+  const { id: accountId, name: accountName, currency } = accounts.get(money.change.accountId);
+  const message = `The change is ${formatMoney(shortfall, currency)} more than ${accountName} held`;
+  const details = { accountId, accountName, currency, shortfall };
+  return new RuleError('change_shortfall', message, details);
+};
+
+/**
+ * A sale's totals and where its money goes. It is valued at the rate in force, unless it converted
+ * at another that the company once had, as a phone does that has not heard of the new one.
+ */
+export const settleMoney = (books, body, products, actor) => {
+  const accounts = new Map(accountIdsOf(body).map(id => [id, accountFor(books, id, actor)]));
+  const { inForce, wasEverInForce } = books.get(...rateKey(body));
+  const hasDollars = [body, ...accounts.values()].some(({ currency }) => currency === 'USD');
+  const rate = body.rate ?? inForce;
+  if (hasDollars && !rate) throw rateChanged(null);
+
+  const sent = {
+    rate,
+    accounts,
+    ...settleSale({ ...body, rate }, id => accounts.get(id).currency),
+  };
+  const needsRate = saleConverts(body.currency, products, sent) || (hasDollars && !inForce);
+  if (needsRate) checkedRate(books, body);
+  books.note(changeProblem(sent, id => accounts.get(id)) ?? shortfallProblem(sent, accounts));
+
+  const keepsRate = rate === inForce || (needsRate && (wasEverInForce || !inForce));
+  return keepsRate ? sent : revalued(sent, body.currency, inForce);
+};

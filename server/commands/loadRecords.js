@@ -1,0 +1,92 @@
+import { ACCOUNT_KIND } from '../cash/accountKind.js';
+import { readRate } from '../companies/rates.js';
+import { termsOf } from '../contracts/contracts.js';
+import { CUSTOMER_KIND } from '../customers/customerKind.js';
+import { PRODUCT_KIND } from '../products/productKind.js';
+import { duplicate, tableOf } from '../records/findRecord.js';
+import { markUsed } from '../records/referTo.js';
+import { toSerial } from '../serials/serials.js';
+import { stockOf } from '../stock/stockLedger.js';
+import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
+import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
+
+// The rules see all of a record, whatever its maker may.
+const SEES_ALL = { role: 'owner' };
+
+const named = kind => async (context, id, namedRows) => {
+  const row = await context.store.find(tableOf(kind.type), { id });
+  if (!row) return undefined;
+  namedRows.push([kind.type, row]);
+  const record = kind.toRecord(row, SEES_ALL);
+  return row.removed ? { ...record, removed: true } : record;
+};
+
+/** For each type that a command may read, its record in the shape that a phone's copy has. */
+const LOADERS = {
+  warehouse: named(WAREHOUSE_KIND),
+  account: named(ACCOUNT_KIND),
+  customer: named(CUSTOMER_KIND),
+  supplier: named(SUPPLIER_KIND),
+  product: named(PRODUCT_KIND),
+  stock: async ({ store }, id) => ({ qty: await stockOf(store, ...id.split(':')) }),
+  serial: async ({ store, now }, id) => {
+    const row = await store.find('serials', { id });
+    return row && !row.removed ? toSerial(row, now) : undefined;
+  },
+  serialCode: async ({ store }, key) => {
+    const row = await store.find('serialCodes', { key });
+    return row && { owner: row.serialId };
+  },
+  contract: async ({ store }, id) => {
+    const row = await store.find('contracts', { id });
+    return row && termsOf(row);
+  },
+  rate: readRate,
+  nextNumber: ({ store }, type) => store.nextNumber(tableOf(type)),
+};
+
+/** The records that a command `reads`, to `get`. `markUsed` notes that the named ones have history. */
+export const loadRecords = async (context, definition, body) => {
+  const loaded = new Map();
+  const namedRows = [];
+  const peek = (type, id) => loaded.get(`${type}/${id}`);
+  const has = (type, id) => loaded.has(`${type}/${id}`);
+
+  for (let count = -1; count < loaded.size;) {
+    count = loaded.size;
+    for (const [type, id] of definition.reads(body, peek)) {
+      if (!has(type, id)) loaded.set(`${type}/${id}`, await LOADERS[type](context, id, namedRows));
+    }
+  }
+  return {
+    get: (type, id) => {
+      if (!has(type, id))
+        throw new Error(`A ${definition.kind} does not say that it reads a ${type}`);
+      return peek(type, id);
+    },
+    markUsed: async () => {
+      for (const [type, row] of namedRows) await markUsed(context, type, row);
+    },
+  };
+};
+
+// Only operations that people entered are indexed by id, and only those bring their own.
+const findEnteredCashOp = (store, id) =>
+  store
+    .from('cashOps')
+    .select('seq')
+    .where('clientId', 'is not', null)
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+/** Throws if a record that a command creates brings an id that is taken. */
+export const checkNewIds = async (store, definition, body) => {
+  for (const [type, id] of definition.writes(body).filter(([, , part]) => !part)) {
+    const found =
+      type === 'cashOp' ? findEnteredCashOp(store, id) : store.find(tableOf(type), { id });
+    if (await found) {
+      const field = id === body.id ? 'id' : `${type}.id`;
+      throw duplicate(field, `There is already a ${type} with this id`);
+    }
+  }
+};

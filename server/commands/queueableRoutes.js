@@ -1,0 +1,55 @@
+import { COMMANDS } from '../../domain/commands/index.js';
+import { sortProblems } from '../../domain/commands/problems.js';
+import { RuleError } from '../../domain/errors.js';
+import { openReview } from '../reviews/reviews.js';
+import { toInstant } from '../storage/columns.js';
+import { orderedUuid } from '../storage/orderedUuid.js';
+import { command } from './defineRoute.js';
+import { checkNewIds, loadRecords } from './loadRecords.js';
+import { writeEntries } from './writeEntries.js';
+
+const MAX_CLOCK_LEAD_MS = 10 * 60 * 1000;
+const MAX_QUEUED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** The problems of how goods or money came to the server, which no command's own rules can see. */
+const deliveryProblems = ({ at, now, actor, sender, delivery }) =>
+  [
+    delivery === 'queued' &&
+      actor.id !== sender.id &&
+      new RuleError('sent_by_owner', `Sent by the owner for ${actor.name}`),
+    (at > now + MAX_CLOCK_LEAD_MS || at < now - MAX_QUEUED_AGE_MS) &&
+      new RuleError('implausible_time', "The phone's clock looks wrong", { at: toInstant(at) }),
+  ].filter(Boolean);
+
+/** Loads, decides and writes a command. Throws the first of its `stops`, which carries them all. */
+const post = async (context, definition, body) => {
+  const { at, actor, delivery } = context;
+  const hasHistory = definition.moves !== 'nothing';
+  await checkNewIds(context.store, definition, body);
+  const records = await loadRecords(context, definition, body);
+  const decision = definition.decide(records, body, { at, actor, newId: orderedUuid });
+  if (hasHistory) decision.problems.unshift(...deliveryProblems(context));
+  const { flags, stops } = sortProblems(definition, decision, delivery);
+  if (stops.length > 0) throw Object.assign(stops[0], { stops });
+
+  const { record, entries } = decision;
+  if (flags.length > 0) {
+    const review = { kind: definition.kind, refId: record.id, state: 'flagged', body };
+    record.flags = (await openReview(context, { ...review, problems: flags })).reasons;
+  }
+  if (hasHistory) await records.markUsed();
+  await writeEntries(context, entries, records);
+  return record;
+};
+
+/** The route of each command in domain/commands. */
+export const QUEUEABLE_ROUTES = Object.values(COMMANDS).map(definition =>
+  command(`POST ${definition.path}`, {
+    summary: definition.summary,
+    roles: definition.roles,
+    schema: definition.schema,
+    creates: true,
+    queuedAs: definition.kind,
+    run: (context, body) => post(context, definition, body),
+  })
+);

@@ -1,0 +1,40 @@
+import { moveCash } from '../cash/cashLedger.js';
+import { openContract, payContract } from '../contracts/contracts.js';
+import { CUSTOMER_KIND } from '../customers/customerKind.js';
+import { savePayment } from '../payments/paymentRecords.js';
+import { addToBalance } from '../records/balances.js';
+import { findRow } from '../records/findRecord.js';
+import { changeNamed, createNamed } from '../records/namedRecords.js';
+import { saveSale } from '../sales/saleRows.js';
+import { setSerial } from '../serials/serials.js';
+import { writeStockEntries } from '../stock/stockEntries.js';
+
+const saveCustomer = async (context, { record, before }) => {
+  if (!before) return createNamed(context, CUSTOMER_KIND, record);
+  const row = await findRow(context.store, 'customer', record.id);
+  return changeNamed(context, CUSTOMER_KIND, row, record, {});
+};
+
+const RECORD_WRITERS = {
+  sale: (context, { record }, covers) => saveSale(context, record, covers),
+  payment: (context, { record }) => savePayment(context, record),
+  customer: saveCustomer,
+};
+
+const WRITERS = {
+  serial: (context, { id, changes }) => setSerial(context, id, changes),
+  cash: (context, { operation }) => moveCash(context, operation),
+  balance: (context, { type, id, delta }) => addToBalance(context, type, id, delta),
+  contract: (context, { contract, isNew }) =>
+    (isNew ? openContract : payContract)(context, contract),
+  record: (context, entry, covers) => RECORD_WRITERS[entry.type](context, entry, covers),
+};
+
+/** Writes a command's entries through the ledgers: its stock together, and then the rest in order. */
+export const writeEntries = async (context, entries, records) => {
+  const isStock = ({ kind }) => kind === 'stock';
+  const covers = await writeStockEntries(context, entries.filter(isStock), records);
+  for (const entry of entries) {
+    if (!isStock(entry)) await WRITERS[entry.kind](context, entry, covers);
+  }
+};
