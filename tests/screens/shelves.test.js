@@ -133,6 +133,18 @@ test('a seller who has another role now can still be chosen in Sales history', a
   expect(await findRow('Dilnoza')).toBeOnTheScreen();
 });
 
+test("an archived account's history opens from the archive", async () => {
+  const shop = await startShop();
+  await shop.owner.post('/cash-ops', shop.cashOp('income', 5000, { category: 'Scrap metal' }));
+  await shop.owner.post('/cash-ops', shop.cashOp('expense', 5000));
+  await shop.owner.delete(`/accounts/${shop.cashUzs.id}`);
+  await renderApp(shop.standIn, 'owner', 'Setup');
+  await press('Archive');
+  await press('Accounts', 'radio');
+  await press(/^Cash-UZS/);
+  expect(await screen.findByText('Scrap metal')).toBeOnTheScreen();
+});
+
 test('nothing is shown as due on a cancelled contract', async () => {
   const shop = await startShop();
   const startDate = businessDay(Date.now());

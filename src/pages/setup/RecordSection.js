@@ -2,25 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { useAccountNote } from '../parts/useAccounts.js';
+import { useAllRecords } from '../parts/useAllRecords.js';
 import { useFormat } from '../parts/useFormat.js';
 import { RECORD_KINDS } from './recordKinds.js';
 import { RecordSheet } from './RecordSheet.js';
-
-const activeFirstByName = (one, other) =>
-  other.active - one.active || one.name.localeCompare(other.name);
 
 /** The company's warehouses, accounts or employees, with archived ones last, then `children`. */
 export const RecordSection = ({ type, children }) => {
   const { t } = useTranslation('setup');
   const format = useFormat();
   const accountNote = useAccountNote();
-  const records = useShop(shop => [...shop.all(type)].sort(activeFirstByName), [type]);
+  const records = useAllRecords(type);
   const [editing, setEditing] = useState(null);
 
   return (
