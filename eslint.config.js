@@ -36,6 +36,12 @@ const ONE_WAY_IMPORTS = [
   { target: 'server', from: ['src', 'web'], message: 'The server and the app share only domain/.' },
   { target: 'src', from: ['server', 'web'], message: 'The server and the app share only domain/.' },
   { target: ['domain', 'server', 'src', 'web'], from: ['bench', 'scripts', 'tests'] },
+  {
+    target: 'server/storage/migrations',
+    from: '.',
+    except: ['server/storage/migrations', 'node_modules'],
+    message: 'A migration must do the same for ever, so it keeps its own copy of any rule.',
+  },
   { target: LOGIC, from: INTERFACE, message: 'Logic is handed what it needs by the store.' },
   {
     target: inSrc(['device', 'widgets']),

@@ -13,6 +13,7 @@ import { referTo } from '../records/referTo.js';
 import { addSerials, checkSerialCount } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
+import { addToAverageCost, setSerialCosts } from './costs.js';
 import { addNewProducts } from './newProducts.js';
 
 const isPricedByMarkup = line => (line.salePrice ?? null) === null;
@@ -43,17 +44,20 @@ const setSalePrice = async (context, product, line, { currency, rate }) => {
   return salePrice;
 };
 
-const receiveLine = async (context, product, line, batch) => {
+const receiveLine = async (context, product, line, position, batch) => {
   const { productId, qty, cost, markupPct } = line;
   const { id: batchId, warehouseId } = batch;
   const serials = line.serials ?? [];
   checkSerialCount(product, qty, serials, 'serials');
   const salePrice = await setSalePrice(context, product, line, batch);
   const serialIds = await addSerials(context, { productId, warehouseId, batchId }, serials);
+  const total = lineTotal(qty, cost);
+  await setSerialCosts(context.store, batch, { serialIds, cost });
+  await addToAverageCost(context, batch, position, { productId, qty, total });
   const movement = { productId, warehouseId, type: 'receipt', qtyDelta: qty, refId: batchId };
   await moveStock(context, movement);
   const { name: productName, unit, priceCurrency } = product;
-  const prices = { cost, markupPct, salePrice, priceCurrency, total: lineTotal(qty, cost) };
+  const prices = { cost, markupPct, salePrice, priceCurrency, total };
   return { productId, productName, unit, qty, ...prices, serials, serialIds };
 };
 
@@ -73,7 +77,7 @@ export const receiveBatch = async (context, body) => {
   const costRate = rate ?? (await rateInForce(context));
   const lines = await forEachLine(body.lines, async (line, index) => {
     await noteCost(context, products[index], { amount: line.cost, currency }, costRate);
-    return receiveLine(context, products[index], line, head);
+    return receiveLine(context, products[index], line, index, head);
   });
   const total = sumAmounts(lines.map(line => line.total));
   const totalUzs = convert(total, currency, 'UZS', head.rate);

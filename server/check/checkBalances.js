@@ -1,26 +1,26 @@
 import {
   checkAccounts,
   checkContracts,
+  checkCosts,
   checkCustomers,
   checkNumbering,
   checkStock,
   checkSuppliers,
 } from './recompute.js';
-import { recountSales } from './recountSales.js';
+import { checkSaleLines, checkSaleSums } from './recountSales.js';
 
-const compareFigures = async store => {
-  const { figures, credited } = await recountSales(store);
-  return [
-    ...(await checkStock(store)),
-    ...(await checkAccounts(store)),
-    ...(await checkSuppliers(store)),
-    ...(await checkCustomers(store, credited)),
-    ...(await checkContracts(store)),
-    ...(await checkNumbering(store, 'sales')),
-    ...(await checkNumbering(store, 'contracts')),
-    ...figures,
-  ];
-};
+const compareFigures = async store => [
+  ...(await checkStock(store)),
+  ...(await checkAccounts(store)),
+  ...(await checkSuppliers(store)),
+  ...(await checkCustomers(store)),
+  ...(await checkContracts(store)),
+  ...(await checkNumbering(store, 'sales')),
+  ...(await checkNumbering(store, 'contracts')),
+  ...(await checkSaleLines(store)),
+  ...(await checkSaleSums(store)),
+  ...(await checkCosts(store)),
+];
 
 /**
  * Recomputes every balance from the ledgers, each company in one snapshot. Gives a

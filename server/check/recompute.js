@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { fromThousandths } from '../../domain/quantity.js';
 import { standingOf, termsOf } from '../contracts/contracts.js';
 
@@ -83,9 +85,27 @@ export const checkSuppliers = async store => {
   return compareBalances(store, 'supplier', received, [await paidBy(store, 'supplier')]);
 };
 
-/** `credited` has what each customer's sales put on credit, less what their voids took off. */
-export const checkCustomers = async (store, credited) =>
-  compareBalances(store, 'customer', credited, [await paidBy(store, 'debt')]);
+/** A debt is what a customer's sales put on credit, less what voids and payments took off. */
+export const checkCustomers = async store => {
+  const onCredit = store.from('sales').where('credit', '>', 0);
+  return compareBalances(store, 'customer', await sumsBy(onCredit, ['customerId'], 'credit'), [
+    await sumsBy(onCredit, ['customerId'], 'debtReduction'),
+    await paidBy(store, 'debt'),
+  ]);
+};
+
+/** The quantities behind each product's average cost, against what its goods receipts brought in. */
+export const checkCosts = async store => {
+  const receipts = store.from('movements').where('type', '<>', sql.lit('sale'));
+  const received = await sumsBy(receipts.where('type', '=', 'receipt'), ['productId'], 'qtyDelta');
+  const costed = await sumsBy(store.from('productCosts'), ['productId'], 'qty');
+  return [...(await namesIn(store, 'products'))].map(([id, name]) => ({
+    kind: 'cost',
+    name: `${name} received`,
+    kept: fromThousandths(costed.get(id) ?? 0),
+    recomputed: fromThousandths(received.get(id) ?? 0),
+  }));
+};
 
 export const checkContracts = async store => {
   const paid = await paidBy(store, 'contract');

@@ -1,30 +1,78 @@
-import { TOTAL_FIGURES } from '../sales/saleTotals.js';
-import { keyOfSum, sumSales } from '../sales/sumSales.js';
+import { sql } from 'kysely';
 
-// Only those that differ, as a large shop has millions.
+import { SUM_FIGURES, SUM_GROUPS, SUM_KEY, selectFigures, sumRowsOf } from '../sales/saleTotals.js';
+
+// These give only the figures that differ, as a large shop has millions.
+
+const SALES_AT_ONCE = 20_000;
+
+const keyOf = row => SUM_KEY.map(column => row[column]).join(' ');
+
+const recountSums = async store => {
+  const groups = ['customerId', 'day', ...SUM_GROUPS];
+  const end = await store.nextNumber('sales');
+  const sums = new Map();
+  for (let first = 1; first < end; first += SALES_AT_ONCE) {
+    const figures = store
+      .from('sales')
+      .where(eb => eb.between('sales.number', first, first + SALES_AT_ONCE - 1))
+      .$call(selectFigures);
+    const days = await store.db
+      .selectFrom(figures.as('figures'))
+      .select(({ fn }) => [...groups, ...SUM_FIGURES.map(name => fn.sum(name).as(name))])
+      .groupBy(groups)
+      .execute();
+    for (const row of days.flatMap(sumRowsOf)) {
+      const sum = sums.get(keyOf(row));
+      if (sum) for (const name of SUM_FIGURES) sum[name] += row[name];
+      else sums.set(keyOf(row), row);
+    }
+  }
+  return sums;
+};
+
 const differences = (key, kept, recomputed) =>
-  TOTAL_FIGURES.filter(figure => (kept?.[figure] ?? 0) !== (recomputed?.[figure] ?? 0)).map(
+  SUM_FIGURES.filter(figure => (kept?.[figure] ?? 0) !== (recomputed?.[figure] ?? 0)).map(
     figure => ({
       kind: 'sales total',
-      name: `${figure} of ${key}`,
+      name: `${figure} of ${key.trim()}`,
       kept: kept?.[figure] ?? 0,
       recomputed: recomputed?.[figure] ?? 0,
     })
   );
 
-/** Reads every sale once. Gives the kept totals' wrong `figures`, and each customer's `credited`. */
-export const recountSales = async store => {
-  const credited = new Map();
-  const sums = await sumSales(store, ({ customerId, credit }, { debtReduction }) =>
-    credited.set(customerId, (credited.get(customerId) ?? 0) + credit - debtReduction)
-  );
-
+/** The kept totals against the sales. */
+export const checkSaleSums = async store => {
+  const sums = await recountSums(store);
   const figures = [];
   for (const kept of await store.from('saleSums').selectAll().execute()) {
-    const key = keyOfSum(kept.period, kept);
-    figures.push(...differences(key, kept, sums.get(key)));
-    sums.delete(key);
+    figures.push(...differences(keyOf(kept), kept, sums.get(keyOf(kept))));
+    sums.delete(keyOf(kept));
   }
   for (const [key, unkept] of sums) figures.push(...differences(key, null, unkept));
-  return { figures, credited };
+  return figures;
+};
+
+const overLines = figure => sql`(select ${figure} from "saleLines" as line
+  where line.tenant = sales.tenant and "saleNumber" = sales.number)`;
+
+const LINE_FIGURES = {
+  total: overLines(sql`coalesce(sum(line.total), 0)`),
+  lineCount: overLines(sql`count(*)`),
+};
+
+/** Each sale's total and number of lines against the lines themselves. */
+export const checkSaleLines = async store => {
+  const figures = [];
+  for (const [column, recomputed] of Object.entries(LINE_FIGURES)) {
+    const wrong = await store
+      .from('sales')
+      .select(['number', `${column} as kept`, recomputed.as('recomputed')])
+      .where(column, '<>', recomputed)
+      .execute();
+    for (const { number, ...figure } of wrong) {
+      figures.push({ kind: 'sale', name: `No. ${number} ${column}`, ...figure });
+    }
+  }
+  return figures;
 };

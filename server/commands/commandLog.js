@@ -1,5 +1,6 @@
 import { hash, randomInt } from 'node:crypto';
 
+import { saleRows, toSales } from '../sales/saleRows.js';
 import { atMost, precompiled } from '../storage/store.js';
 
 const MARK_RANGE = 2 ** 47;
@@ -31,19 +32,31 @@ export const fingerprintOf = (route, id, body) =>
 /** The company's latest log row, as `{ seq, mark }`. Creating a company writes its first. */
 export const readLogHead = async store => (await store.run(selectHead))[0];
 
-/**
- * Logs a command. The row answers its repeats, and tells the feed which records changed. `mark` is
- * random, so that a row written after a restore is not taken for the lost one in its place.
- */
-export const appendToLog = (store, { touched, ...entry }) =>
-  store.insert('commands', {
-    mark: randomInt(MARK_RANGE),
-    touched: JSON.stringify([...touched]),
-    ...entry,
-  });
-
 /** How the log names a record that a command changed. */
 export const touchKey = (type, id) => `${type}/${id}`;
+
+/**
+ * Logs a command, with the `record` that it answered. The row answers its repeats, and tells the
+ * feed which records changed. `mark` is random, so that a row written after a restore is not taken
+ * for the lost one in its place. A new sale is named and not copied, until it changes.
+ */
+export const appendToLog = (store, { touched, record, ...entry }) => {
+  const isOwnSale = record?.clientId === entry.clientId && touched.has(touchKey('sale', record.id));
+  return store.insert('commands', {
+    mark: randomInt(MARK_RANGE),
+    touched: JSON.stringify([...touched]),
+    answer: isOwnSale ? null : JSON.stringify(record),
+    saleNumber: isOwnSale ? record.number : null,
+    ...entry,
+  });
+};
+
+/** The JSON that a logged command was first answered with. */
+export const answerOf = async (store, { answer, saleNumber }) => {
+  if (answer !== null) return answer;
+  const rows = await saleRows(store).where('number', '=', saleNumber).execute();
+  return JSON.stringify((await toSales(store, rows))[0]);
+};
 
 /** The `{ type, id }` of each record that a log row changed. */
 export const touchedBy = row =>

@@ -2,22 +2,22 @@ import { RuleError } from '../../domain/errors.js';
 import { requireOverridesAllowed, requireRole } from '../access/permissions.js';
 import { markUsed } from '../records/referTo.js';
 import { CommandContext } from './CommandContext.js';
-import { appendToLog, fingerprintOf, readLogHead } from './commandLog.js';
+import { answerOf, appendToLog, fingerprintOf, readLogHead } from './commandLog.js';
 import { parseInput, parsePathId } from './parseInput.js';
 import { findMaker, parseQueued, postOrHold } from './queuedCommands.js';
 
-const repeatOf = (logged, fingerprint) => {
+const repeatOf = async (store, logged, fingerprint) => {
   if (logged.fingerprint !== fingerprint) {
     throw new RuleError('client_id_reused', 'This clientId was already used for something else');
   }
-  return { status: logged.status, json: logged.answer };
+  return { status: logged.status, json: await answerOf(store, logged) };
 };
 
 const runOnce = async (store, { route, sender, id, body, unreadable, fingerprint, now }) => {
   const { clientId } = body;
   const queued = Boolean(body.queued);
   const logged = await store.find('commands', { clientId });
-  if (logged) return repeatOf(logged, fingerprint);
+  if (logged) return repeatOf(store, logged, fingerprint);
 
   const seq = (await readLogHead(store)).seq + 1;
   const { actor, unknownMaker } = await findMaker(store, sender, queued && body.madeBy);
@@ -31,11 +31,10 @@ const runOnce = async (store, { route, sender, id, body, unreadable, fingerprint
     ? await postOrHold(context, route, body, unreadable ?? unknownMaker)
     : { status: route.status, record: await route.run(context, body) };
 
-  const answer = JSON.stringify(record);
   const { touched } = context;
-  const entry = { seq, clientId, fingerprint, by: sender.id, loggedAt: now, status, answer };
+  const entry = { seq, clientId, fingerprint, by: sender.id, loggedAt: now, status, record };
   await appendToLog(store, { touched, ...entry });
-  return { status, json: answer };
+  return { status, json: JSON.stringify(record) };
 };
 
 /**

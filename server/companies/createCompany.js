@@ -23,8 +23,8 @@ const startLog = (store, ownerId, loggedAt) =>
     by: ownerId,
     loggedAt,
     status: 201,
-    answer: '{}',
-    touched: [],
+    record: {},
+    touched: new Set(),
   });
 
 /** Adds a company and its owner. `checkAllowed(store)` runs first, under the server's lock. */

@@ -16,7 +16,7 @@ import { EMPLOYEE_KIND } from '../employees/employeeKind.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { tableOf } from '../records/findRecord.js';
 import { openReviewRows, toReview } from '../reviews/reviews.js';
-import { ALL_TIME } from '../sales/salePeriods.js';
+import { dayTotalRows } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
@@ -52,12 +52,7 @@ const SOURCES = [
     type: 'day',
     roles: EVERYONE,
     key: ['period'],
-    rows: store =>
-      store
-        .from('saleSums')
-        .select(({ fn }) => ['period', fn.sum('sold').as('total'), fn.sum('count').as('count')])
-        .where('period', '<', ALL_TIME)
-        .groupBy('period'),
+    rows: dayTotalRows,
     atFirstLoad: (rows, { today }) => rows.where('period', '>=', shiftDay(today, -1)),
     toRecord: ({ period, total, count }) => ({ id: period, total, count }),
   },

@@ -2,18 +2,21 @@ import { sql } from 'kysely';
 
 import { dayStart, shiftDay } from '../../domain/businessDay.js';
 import { customersByPhone } from '../customers/customerSearch.js';
-import { withinPage } from '../storage/paging.js';
+import { limitBySize, readPage, withinPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
-import { readStoredPage } from '../storage/storedPage.js';
 import { numbersNamedBy } from './saleKeys.js';
+import { toSales } from './saleRows.js';
 
 const NEWEST_FIRST = { order: ['at', 'number'], direction: 'desc' };
 
+// Building a line takes about as long as sending 1,000 stored bytes does.
+const SALE_SIZE = sql`"lineCount" * 1000`;
+
 /** A query for the sales that every filter but the search keeps. */
-export const filteredSales = (store, { from, to, sellerId, customerId, payType }) =>
+export const filteredSales = (store, { from, to, warehouseId, sellerId, customerId, payType }) =>
   store
     .from('sales')
-    .$call(whereGiven({ sellerId, customerId, payType }))
+    .$call(whereGiven({ warehouseId, sellerId, 'sales.customerId': customerId, payType }))
     .$if(Boolean(from), sales => sales.where('at', '>=', dayStart(from)))
     .$if(Boolean(to), sales => sales.where('at', '<', dayStart(shiftDay(to, 1))))
     .$if(Boolean(payType) && payType !== 'cash', sales =>
@@ -38,5 +41,7 @@ export const listSales = async (context, query) => {
   const listed = query.q
     ? sales.where('number', 'in', await numbersFound(context, sales, query))
     : sales;
-  return readStoredPage(context.store, listed, query, NEWEST_FIRST);
+  const page = await limitBySize(listed, query, { ...NEWEST_FIRST, bytes: SALE_SIZE });
+  const { items, next } = await readPage(listed.selectAll(), page, NEWEST_FIRST);
+  return { items: await toSales(context.store, items), next };
 };

@@ -1,7 +1,6 @@
 import { serialKey } from '../../domain/codes.js';
 import { numberIn } from '../records/numberIn.js';
 import { findSerialId, toSerial } from '../serials/serials.js';
-import { storedRecord } from '../storage/columns.js';
 import { precompiled } from '../storage/store.js';
 
 const addKey = precompiled((db, $) =>
@@ -24,10 +23,9 @@ export const indexSale = async (store, { number, reference, lines }) => {
 /** Makes a unit's sales findable by its new first code. The one on their receipts still finds them. */
 export const reindexSalesOfUnit = async (store, { id, code }, newCode) => {
   const numbers = store.from('saleKeys').select('number').where('key', '=', serialKey(code));
-  const rows = await store.from('sales').select('record').where('number', 'in', numbers).execute();
-  for (const { number, lines } of rows.map(storedRecord)) {
-    if (!lines.some(line => line.serialId === id)) continue;
-    await store.run(addKey, { key: serialKey(newCode), number });
+  const lines = store.from('saleLines').select('saleNumber').where('saleNumber', 'in', numbers);
+  for (const { saleNumber } of await lines.where('serialId', '=', id).execute()) {
+    await store.run(addKey, { key: serialKey(newCode), number: saleNumber });
   }
 };
 

@@ -1,51 +1,185 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { businessDay } from '../../domain/businessDay.js';
+import { fromThousandths, toThousandths } from '../../domain/quantity.js';
+import { accountEntries } from '../../domain/settlement.js';
+import { costOfSoldLine } from '../batches/costs.js';
 import { findRow } from '../records/findRecord.js';
-import { storedRecord } from '../storage/columns.js';
+import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
 import { indexSale } from './saleKeys.js';
 import { countSale } from './saleTotals.js';
+
+// A sale is a row of `sales`, with its rows of `saleLines` and `saleTenders`. Its record never has
+// a cost, so it can go to any seller. A field that has no column fails the write.
+
+const toListColumn = list => (list.length > 0 ? JSON.stringify(list) : null);
+const fromListColumn = text => JSON.parse(text) ?? [];
+
+const toLine = row => ({
+  productId: row.productId,
+  name: row.name,
+  unit: row.unit,
+  serialId: row.serialId,
+  serialCode: row.serialCode,
+  ...(row.serialMissing && { serialMissing: true }),
+  qty: fromThousandths(row.qty),
+  price: row.price,
+  total: row.total,
+});
+
+const toTender = ({ accountId, accountName, currency, amount }) => ({
+  accountId,
+  accountName,
+  currency,
+  amount: Math.abs(amount),
+});
+
+const toTerms = ({ id, number, total, downPayment, months, startDate }) => ({
+  id,
+  number,
+  total,
+  downPayment,
+  months,
+  startDate,
+});
+
+const toSale = (row, lines, money, contract) => ({
+  id: row.id,
+  clientId: row.clientId,
+  number: row.number,
+  reference: row.reference,
+  at: toInstant(row.at),
+  sellerId: row.sellerId,
+  sellerName: row.sellerName,
+  warehouseId: row.warehouseId,
+  customerId: row.customerId,
+  customerName: row.customerName,
+  customerPhone: row.customerPhone,
+  currency: row.currency,
+  lines: lines.map(toLine),
+  rate: fromRateColumn(row.rate),
+  total: row.total,
+  totalUzs: row.totalUzs,
+  payType: row.payType,
+  accountId: money.find(({ amount }) => amount > 0)?.accountId ?? null,
+  tenders: money.filter(({ amount }) => amount > 0).map(toTender),
+  change: money.filter(({ amount }) => amount < 0).map(toTender)[0] ?? null,
+  credit: row.credit,
+  contractId: row.contractId,
+  contract: contract ? toTerms(contract) : null,
+  overrides: fromListColumn(row.overrides),
+  status: row.status,
+  void: JSON.parse(row.void),
+  flags: fromListColumn(row.flags),
+});
+
+const toSaleRow = ({ number, lines, accountId, tenders, change, contract, ...fields }) => ({
+  ...fields,
+  at: Date.parse(fields.at),
+  day: businessDay(fields.at),
+  lineCount: lines.length,
+  rate: toRateColumn(fields.rate),
+  overrides: toListColumn(fields.overrides),
+  void: fields.void && JSON.stringify(fields.void),
+  flags: toListColumn(fields.flags),
+});
+
+const toLineRow = async (store, sale, line) => ({
+  ...line,
+  serialMissing: line.serialMissing ? 1 : 0,
+  qty: toThousandths(line.qty),
+  cost: await costOfSoldLine(store, line, Date.parse(sale.at)),
+});
 
 /** A query for the rows that `toSales` reads. */
 export const saleRows = store => store.from('sales').selectAll('sales');
 
-/** The records of some `saleRows`, in their order. */
-export const toSales = async (store, rows) => rows.map(storedRecord);
-
-/** The record of the sale with this id. Throws `not_found` when there is none. */
-export const findSale = async (store, id) => storedRecord(await findRow(store, 'sale', id));
-
-/** Each `{ productId, qty }` that was added to stock to cover a sale. */
-export const coversOf = async (store, id) => JSON.parse((await findRow(store, 'sale', id)).covers);
-
-/** Stores a finished sale, makes it findable, and adds it to the totals. */
-export const saveSale = async (context, sale, covers) => {
-  const { id, number, sellerId, customerId, payType } = sale;
-  await context.store.insert('sales', {
-    id,
-    number,
-    at: context.at,
-    sellerId,
-    customerId,
-    payType,
-    debtReduction: 0,
-    covers: JSON.stringify(covers),
-    record: JSON.stringify(sale),
-  });
-  await indexSale(context.store, sale);
-  await countSale(context, sale, 1);
+const partsBySale = async (store, table, numbers) => {
+  const parts = new Map(numbers.map(number => [number, []]));
+  for (const row of await store.findAll(table, 'saleNumber', numbers)) {
+    parts.get(row.saleNumber)[row.position] = row;
+  }
+  return parts;
 };
 
-/** Changes some fields of a stored sale, or its `covers` or `debtReduction`. Gives its new record. */
+/** The records of some `saleRows`, in their order. It takes three queries, however many they are. */
+export const toSales = async (store, rows) => {
+  const numbers = rows.map(row => row.number);
+  const contractIds = rows.map(row => row.contractId).filter(Boolean);
+  const lines = await partsBySale(store, 'saleLines', numbers);
+  const money = await partsBySale(store, 'saleTenders', numbers);
+  const contracts = new Map(
+    (await store.findAll('contracts', 'id', contractIds)).map(row => [row.id, row])
+  );
+  return rows.map(row =>
+    toSale(row, lines.get(row.number), money.get(row.number), contracts.get(row.contractId))
+  );
+};
+
+/** The record of the sale with this id. Throws `not_found` when there is none. */
+export const findSale = async (store, id) =>
+  (await toSales(store, [await findRow(store, 'sale', id)]))[0];
+
+/** Each `{ productId, qty }` that was added to stock to cover a sale. */
+export const coversOf = async (store, id) =>
+  fromListColumn((await findRow(store, 'sale', id)).covers);
+
+/** What each line of a sale cost the shop in so'm, or null where that is not known. */
+export const readSaleCosts = async ({ store, id }) => {
+  const { number } = await findRow(store, 'sale', id);
+  const lines = (await partsBySale(store, 'saleLines', [number])).get(number);
+  return { lines: lines.map(({ productId, cost }) => ({ productId, cost })) };
+};
+
+/** Stores a finished sale, after its contract. It also becomes findable, and joins the totals. */
+export const saveSale = async (context, sale, covers) => {
+  const { store } = context;
+  const { number } = sale;
+  const numbered = rows => rows.map((row, position) => ({ saleNumber: number, position, ...row }));
+  const lines = [];
+  for (const line of sale.lines) lines.push(await toLineRow(store, sale, line));
+
+  const unsent = { covers: toListColumn(covers), debtReduction: 0 };
+  await store.insert('sales', { number, ...unsent, ...toSaleRow(sale) });
+  await store.insertAll('saleLines', numbered(lines));
+  await store.insertAll('saleTenders', numbered(accountEntries(sale)));
+  await indexSale(store, sale);
+  await countSale(context, number, 1);
+  context.touch('sale', sale.id);
+};
+
+/** A repeat gets the first answer, so the log takes its own copy of a sale that is about to change. */
+const keepFirstAnswer = async (store, sale) => {
+  const { seq, answer } = (await store.find('commands', { clientId: sale.clientId })) ?? {};
+  if (answer === null) await store.update('commands', { seq }, { answer: JSON.stringify(sale) });
+};
+
+/**
+ * Changes some fields of a stored sale, or its `covers` or `debtReduction`, and gives its new
+ * record. Its lines stay as many as they were, and its tenders never change.
+ */
 export const changeSale = async (context, sale, { covers, debtReduction, ...fields }) => {
+  const { store } = context;
+  const { number } = sale;
   const changed = { ...sale, ...fields };
-  await context.store.update(
+  await keepFirstAnswer(store, sale);
+  await countSale(context, number, -1);
+  await store.update(
     'sales',
-    { number: sale.number },
+    { number },
     {
-      record: JSON.stringify(changed),
-      ...(covers && { covers: JSON.stringify(covers) }),
-      ...(debtReduction && { debtReduction }),
+      ...toSaleRow(changed),
+      ...(covers && { covers: toListColumn(covers) }),
+      ...(debtReduction !== undefined && { debtReduction }),
     }
   );
-  if (fields.lines) await indexSale(context.store, changed);
-  if (fields.status === 'voided') await countSale(context, sale, -1);
+  for (const [position, line] of changed.lines.entries()) {
+    if (isDeepStrictEqual(line, sale.lines[position])) continue;
+    const row = await toLineRow(store, changed, line);
+    await store.update('saleLines', { saleNumber: number, position }, row);
+  }
+  await indexSale(store, changed);
+  await countSale(context, number, 1);
+  context.touch('sale', sale.id);
   return changed;
 };

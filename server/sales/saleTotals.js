@@ -1,59 +1,84 @@
-import { financedAmount } from '../../domain/contracts.js';
-import { accountEntries } from '../../domain/settlement.js';
-import { precompiled } from '../storage/store.js';
-import { periodsOf } from './salePeriods.js';
+import { sql } from 'kysely';
 
-const TOTAL_KEYS = ['period', 'sellerId', 'payType', 'accountId'];
-export const TOTAL_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected'];
+import { joinById, precompiled } from '../storage/store.js';
 
-const COLUMNS = ['tenant', ...TOTAL_KEYS, ...TOTAL_FIGURES];
+// `saleSums` adds up the unvoided sales of each day and each month, for the whole company and for
+// each customer, so that a total need not read the sales.
 
-const addFigures = precompiled((db, ...rows) =>
+/** The `customerId` of the company's own sums. */
+export const WHOLE_COMPANY = '';
+
+/** Beside its period and customer, what sets a row of the sums apart. */
+export const SUM_GROUPS = ['warehouseId', 'sellerId', 'payType', 'accountId'];
+export const SUM_KEY = ['customerId', 'span', 'period', ...SUM_GROUPS];
+export const SUM_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected'];
+
+// A sale has a row for each tender, and its own figures must count once.
+const onFirstRow = figure =>
+  sql`case when coalesce("saleTenders".position, 0) = 0 then ${figure} else 0 end`;
+
+/** Turns a query of `sales` into one for what they add to the sums, for `query.$call`. */
+export const selectFigures = sales =>
+  sales
+    .leftJoin('saleTenders', join =>
+      join
+        .onRef('saleTenders.tenant', '=', 'sales.tenant')
+        .onRef('saleTenders.saleNumber', '=', 'sales.number')
+    )
+    .$call(joinById('contracts', 'sales.contractId'))
+    .where('sales.status', '=', 'done')
+    .select(['sales.customerId', 'day', 'warehouseId', 'sellerId', 'payType'])
+    .select([
+      sql`coalesce("accountId", '')`.as('accountId'),
+      onFirstRow(sql`1`).as('count'),
+      onFirstRow(sql`"totalUzs"`).as('sold'),
+      onFirstRow(sql`credit`).as('credit'),
+      onFirstRow(sql`coalesce(contracts.total - "downPayment", 0)`).as('financed'),
+      sql`coalesce(amount, 0)`.as('collected'),
+    ]);
+
+/** The rows of `saleSums` that a row of `selectFigures` is added to. */
+export const sumRowsOf = ({ customerId, day, ...figures }) =>
+  (customerId ? [WHOLE_COMPANY, customerId] : [WHOLE_COMPANY]).flatMap(id => [
+    { customerId: id, span: 'day', period: day, ...figures },
+    { customerId: id, span: 'month', period: day.slice(0, 7), ...figures },
+  ]);
+
+const selectFiguresOfSale = precompiled((db, $) =>
+  db
+    .selectFrom('sales')
+    .where(eb => eb.and({ 'sales.tenant': $.tenant, 'sales.number': $.number }))
+    .$call(selectFigures)
+);
+
+const byName = (names, valueOf) => Object.fromEntries(names.map(name => [name, valueOf(name)]));
+
+const addToSums = precompiled((db, ...rows) =>
   db
     .insertInto('saleSums')
-    .values(rows.map($ => Object.fromEntries(COLUMNS.map(name => [name, $[name]]))))
+    .values(rows.map($ => byName(['tenant', ...SUM_KEY, ...SUM_FIGURES], name => $[name])))
     .onConflict(conflict =>
       conflict
-        .columns(['tenant', ...TOTAL_KEYS])
+        .columns(['tenant', ...SUM_KEY])
         .doUpdateSet(eb =>
-          Object.fromEntries(
-            TOTAL_FIGURES.map(name => [
-              name,
-              eb(`saleSums.${name}`, '+', eb.ref(`excluded.${name}`)),
-            ])
-          )
+          byName(SUM_FIGURES, name => eb(`saleSums.${name}`, '+', eb.ref(`excluded.${name}`)))
         )
     )
 );
 
-/** What a sale adds, one row for each account. Its own figures ride on the first row. */
-export const figuresOf = sale => {
-  const { sellerId, payType, contract } = sale;
-  const entries = accountEntries(sale);
-  const own = {
-    count: 1,
-    sold: sale.totalUzs,
-    credit: sale.credit,
-    financed: contract ? financedAmount(contract) : 0,
-  };
-  return (entries.length > 0 ? entries : [{ accountId: '', amount: 0 }]).map((entry, index) => ({
-    sellerId,
-    payType,
-    accountId: entry.accountId,
-    collected: entry.amount,
-    ...(index === 0 ? own : { count: 0, sold: 0, credit: 0, financed: 0 }),
-  }));
+/** Adds a stored sale to the sums, or with a `sign` of -1 takes it out. A voided one adds nothing. */
+export const countSale = async (context, number, sign) => {
+  for (const figures of await context.store.run(selectFiguresOfSale, { number })) {
+    for (const name of SUM_FIGURES) figures[name] *= sign;
+    await context.store.runForRows(addToSums, sumRowsOf(figures));
+    context.touch('day', figures.day);
+  }
 };
 
-/** Adds a sale to the sums, or with a `sign` of -1 takes it out. */
-export const countSale = async (context, sale, sign) => {
-  const periods = periodsOf(sale);
-  for (const figures of figuresOf(sale)) {
-    for (const name of TOTAL_FIGURES) figures[name] *= sign;
-    await context.store.runForRows(
-      addFigures,
-      periods.map(period => ({ period, ...figures }))
-    );
-  }
-  context.touch('day', periods[0]);
-};
+/** A query for the `{ period, total, count }` of each of the company's days. */
+export const dayTotalRows = store =>
+  store
+    .from('saleSums')
+    .select(({ fn }) => ['period', fn.sum('sold').as('total'), fn.sum('count').as('count')])
+    .where(eb => eb.and({ customerId: WHOLE_COMPANY, span: 'day' }))
+    .groupBy('period');

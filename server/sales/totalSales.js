@@ -1,77 +1,65 @@
-import { sql } from 'kysely';
-
+import { shiftDay } from '../../domain/businessDay.js';
 import { hiddenAccountIds } from '../cash/accountAccess.js';
 import { customersByPhone } from '../customers/customerSearch.js';
-import { storedRecord } from '../storage/columns.js';
 import { whereGiven } from '../storage/store.js';
 import { filteredSales } from './saleHistory.js';
 import { numbersNamedBy } from './saleKeys.js';
-import { COMPANY_MARKS, CUSTOMER_MARKS, CUSTOMER_PERIOD, spansOf } from './salePeriods.js';
-import { TOTAL_FIGURES, figuresOf } from './saleTotals.js';
+import { SUM_FIGURES, WHOLE_COMPANY, selectFigures } from './saleTotals.js';
 
-/** The kept sums of some `rows` over the query's days. `periodOf(end)` gives the end of a span. */
-const sumKept = async (store, query, { rows, marks, periodOf }) => {
-  const { sellerId, payType } = query;
-  const sums = rows
-    .where('saleSums.tenant', '=', store.tenant)
-    .$call(whereGiven({ sellerId, payType }))
+const [BEFORE_ANY_MONTH, AFTER_ANY_MONTH] = ['0', '9'];
+
+const monthOf = day => day.slice(0, 7);
+
+/** The `[span, first, last]` runs of periods that add up to some days: whole months, and each end. */
+const runsOf = ({ from, to }) => {
+  const firstMonth = from ? monthOf(shiftDay(`${monthOf(from)}-01`, 31)) : BEFORE_ANY_MONTH;
+  const lastMonth = to ? monthOf(shiftDay(`${monthOf(to)}-01`, -1)) : AFTER_ANY_MONTH;
+  if (firstMonth > lastMonth) return [['day', from, to]];
+  return [
+    ['month', firstMonth, lastMonth],
+    ...(from ? [['day', from, `${monthOf(from)}-31`]] : []),
+    ...(to ? [['day', `${monthOf(to)}-01`, to]] : []),
+  ];
+};
+
+/** The kept sums of `customers`, a list or subquery of ids, for each account and run of periods. */
+const keptFigures = async (store, customers, query) => {
+  const { warehouseId, sellerId, payType, customerId } = query;
+  const sums = store
+    .from('saleSums')
+    .where('customerId', 'in', customers)
+    .$call(whereGiven({ warehouseId, sellerId, payType, customerId }))
     .select('accountId')
-    .select(eb => TOTAL_FIGURES.map(name => eb.fn.sum(name).as(name)))
+    .select(eb => SUM_FIGURES.map(name => eb.fn.sum(name).as(name)))
     .groupBy('accountId');
   const figures = [];
-  for (const span of spansOf(marks, query)) {
-    figures.push(
-      ...(await sums.where(eb => eb.between('period', ...span.map(periodOf))).execute())
-    );
+  for (const [span, first, last] of runsOf(query)) {
+    const run = sums.where('span', '=', span).where(eb => eb.between('period', first, last));
+    figures.push(...(await run.execute()));
   }
   return figures;
 };
-
-const companyFigures = (store, query) =>
-  sumKept(store, query, {
-    rows: store.db.selectFrom('saleSums'),
-    marks: COMPANY_MARKS,
-    periodOf: end => end,
-  });
-
-/** `customers` is a subquery of `customerId`s. A cross join makes SQLite start from them. */
-const customerFigures = (store, customers, query) =>
-  sumKept(store, query, {
-    rows: store.db
-      .selectFrom(customers.as('buyers'))
-      .crossJoin('saleSums')
-      .$call(whereGiven({ customerId: query.customerId })),
-    marks: CUSTOMER_MARKS,
-    periodOf: end => sql`${CUSTOMER_PERIOD} || buyers."customerId" || ${end}`,
-  });
 
 // The few sales that a search names are read, less those that a customer's sums already count.
 const searchedFigures = async (context, query) => {
   const { store } = context;
   const customers = customersByPhone(store, query.q);
   const named = await filteredSales(store, query)
-    .select('record')
-    .where('number', 'in', await numbersNamedBy(context, query.q))
+    .where('sales.number', 'in', await numbersNamedBy(context, query.q))
     .$if(customers !== null, sales =>
-      sales.where(eb => eb('customerId', 'is', null).or('customerId', 'not in', customers))
+      sales.where(eb =>
+        eb('sales.customerId', 'is', null).or('sales.customerId', 'not in', customers)
+      )
     )
+    .$call(selectFigures)
     .execute();
-  return [
-    ...named
-      .map(storedRecord)
-      .filter(sale => sale.status === 'done')
-      .flatMap(figuresOf),
-    ...(customers ? await customerFigures(store, customers, query) : []),
-  ];
+  return customers ? [...named, ...(await keptFigures(store, customers, query))] : named;
 };
 
-const figuresFor = (context, query) => {
-  const { store } = context;
-  if (query.q) return searchedFigures(context, query);
-  if (!query.customerId) return companyFigures(store, query);
-  const customer = store.db.selectNoFrom(eb => eb.val(query.customerId).as('customerId'));
-  return customerFigures(store, customer, query);
-};
+const figuresFor = (context, query) =>
+  query.q
+    ? searchedFigures(context, query)
+    : keptFigures(context.store, [query.customerId ?? WHOLE_COMPANY], query);
 
 const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 

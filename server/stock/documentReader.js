@@ -1,5 +1,5 @@
 import { tableOf } from '../records/findRecord.js';
-import { findSale } from '../sales/saleRows.js';
+import { toSales } from '../sales/saleRows.js';
 import { storedRecord } from '../storage/columns.js';
 
 // Some tens of milliseconds of parsing, so that no page of movements holds up a till.
@@ -18,7 +18,8 @@ export const createDocumentReader = store => {
     read: async (type, id) => {
       if (!records.has(id)) {
         const row = await store.find(tableOf(type), { id });
-        const record = row && (type === 'sale' ? await findSale(store, id) : storedRecord(row));
+        const record =
+          row && (type === 'sale' ? (await toSales(store, [row]))[0] : storedRecord(row));
         characters += row ? (row.record?.length ?? record.lines.length * CHARACTERS_A_LINE) : 0;
         records.set(id, record ?? null);
       }

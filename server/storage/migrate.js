@@ -5,6 +5,7 @@ import { speedUpSearches } from './migrations/2-quickSearches.js';
 import { addAccountKinds } from './migrations/3-accountKinds.js';
 import { addAdjustedSerials } from './migrations/4-adjustedSerials.js';
 import { addCostWarnings } from './migrations/5-costWarnings.js';
+import { storeSalesAsRows } from './migrations/6-saleRows.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   addAccountKinds,
   addAdjustedSerials,
   addCostWarnings,
+  storeSalesAsRows,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

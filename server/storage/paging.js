@@ -72,7 +72,8 @@ export const limitBySize = async (query, page, { order, direction, bytes }) => {
  * `positionOf(row)` gives their values where a row holds them under other names.
  */
 export const readPage = async (query, { limit, cursor }, { order, direction, ...read }) => {
-  const { toRecord, positionOf = row => order.map(column => row[fieldOf(column)]) } = read;
+  const { toRecord = row => row, positionOf = row => order.map(column => row[fieldOf(column)]) } =
+    read;
   const rows = await withinPage(query, { limit, cursor }, { order, direction }).execute();
   return {
     items: rows.slice(0, limit).map(row => toRecord(row)),

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { uuid } from '../../domain/schemas/fields.js';
 import { EVERYONE } from '../access/permissions.js';
+import { answerOf } from '../commands/commandLog.js';
 import { lookup } from '../commands/defineRoute.js';
 
 const findOwnWrite = async ({ store, actor }, { clientId }) => {
   const logged = await store.find('commands', { clientId });
-  return { answer: logged?.by === actor.id ? JSON.parse(logged.answer) : null };
+  return { answer: logged?.by === actor.id ? JSON.parse(await answerOf(store, logged)) : null };
 };
 
 export const WRITE_ROUTES = [

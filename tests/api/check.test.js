@@ -19,8 +19,11 @@ test.each([
   [`update customers set balance = 7 where name = 'Zuhra'`, 'customer', 'Zuhra', 7, 0],
   [`update contracts set paid = 7`, 'contract', 'No. 1 paid', 7, 0],
   [`update contracts set number = 2`, 'numbering', 'contracts', 2, 1],
+  [`update "saleLines" set total = 7`, 'sale', 'No. 1 total', 120_000, 7],
+  [`update sales set "lineCount" = 7`, 'sale', 'No. 1 lineCount', 7, 1],
+  [`delete from "productCosts" where qty = 10000`, 'cost', 'Cable received', 0, 10],
   [
-    `update "saleSums" set sold = 7 where period = 'all'`,
+    `update "saleSums" set sold = 7 where span = 'month' and "customerId" = ''`,
     'sales total',
     expect.any(String),
     7,

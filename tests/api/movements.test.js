@@ -123,12 +123,18 @@ test('an adjustment that was stored as one bare movement gains its units', async
 });
 
 test('a page ends early among large documents, and the next one goes on from there', async () => {
-  const sell = () => shop.cashier.post('/sales', shop.sale());
-  const sales = [await sell(), await sell(), await sell()];
-  const record = JSON.stringify({ ...sales[1], padding: 'x'.repeat(3_000_000) });
-  await shop.server.database.committed.of(1).update('sales', { number: 2 }, { record });
+  const receive = () =>
+    shop.owner.post(
+      '/batches',
+      shop.batch([{ productId: shop.kettle.id, qty: 1, cost: 80_000, markupPct: 25 }])
+    );
+  const batches = [await receive(), await receive(), await receive()];
+  const record = JSON.stringify({ ...batches[1], padding: 'x'.repeat(3_000_000) });
+  await shop.server.database.committed.of(1).update('batches', { id: batches[1].id }, { record });
 
-  expect((await shop.owner.get('/movements', { type: 'sale' })).items).toHaveLength(2);
-  const movements = await movementsOf(shop.kettle, { type: 'sale' });
-  expect(movements.map(({ document }) => document.number)).toEqual([1, 2, 3]);
+  expect((await shop.owner.get('/movements', { type: 'receipt' })).items).toHaveLength(2);
+  const movements = await movementsOf(shop.kettle, { type: 'receipt' });
+  expect(movements.slice(1).map(({ document }) => document.id)).toEqual(
+    batches.map(({ id }) => id)
+  );
 });

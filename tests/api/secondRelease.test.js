@@ -1,7 +1,7 @@
 import { checkBalances } from '../../server/check/checkBalances.js';
 import { createFirstTables } from '../../server/storage/migrations/1-firstTables.js';
 import { speedUpSearches } from '../../server/storage/migrations/2-quickSearches.js';
-import { storeTables } from '../support/storeTables.js';
+import { expectNothingLost, storeTables } from '../support/storeTables.js';
 import { scratchPlace, startTestServer } from '../support/testServer.js';
 import { answers, cursor, sent, tables } from './storedShop2.json';
 
@@ -28,12 +28,7 @@ const idOf = name => tables.accounts.find(account => account.name === name).id;
 const sort = (name, kind) => owner.patch(`/accounts/${idOf(name)}`, { kind });
 
 test('it keeps every row, and gives the answers that it gave', async () => {
-  for (const [table, rows] of Object.entries(tables)) {
-    if (table === 'schemaVersion') continue;
-    expect(await server.database.committed.db.selectFrom(table).selectAll().execute()).toEqual(
-      expect.arrayContaining(rows.map(row => expect.objectContaining(row)))
-    );
-  }
+  await expectNothingLost(server.database, tables);
   for (const { path, answer } of answers) {
     expect({ path, answer: await owner.get(path) }).toMatchObject({ path, answer });
   }

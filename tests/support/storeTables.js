@@ -1,14 +1,16 @@
+import { answerOf } from '../../server/commands/commandLog.js';
+import { coversOf, findSale } from '../../server/sales/saleRows.js';
 import { connectPostgres } from '../../server/storage/postgres.js';
 import { connectSqliteMemory } from '../../server/storage/sqlite.js';
 
 /**
  * Stores an older release's rows in a scratch place, after the `steps` that make its tables. Gives
- * the place to open. An `image` of a SQLite database is written over.
+ * the place to open.
  */
-export const storeTables = async ({ databaseUrl, image }, steps, tables) => {
+export const storeTables = async ({ databaseUrl }, steps, tables) => {
   const { db, dialect, sqlite } = databaseUrl
     ? connectPostgres(databaseUrl)
-    : connectSqliteMemory(image);
+    : connectSqliteMemory();
   for (const step of steps) await step(db, dialect);
   for (const [table, rows] of Object.entries(tables)) {
     await db.insertInto(table).values(rows).execute();
@@ -16,4 +18,35 @@ export const storeTables = async ({ databaseUrl, image }, steps, tables) => {
   const place = databaseUrl ? { databaseUrl } : { memory: sqlite.serialize() };
   await db.destroy();
   return place;
+};
+
+/** Made afresh from the other tables. */
+const DERIVED = /^(schemaVersion|sale(Totals|Sums|Keys)|customerWords|(customer|contract)Terms)$/;
+
+/** A row as an older release stored it, from what has become of it. */
+const AS_STORED = {
+  sales: async (store, row) => ({
+    ...row,
+    covers: JSON.stringify(await coversOf(store, row.id)),
+    record: await findSale(store, row.id),
+  }),
+  commands: async (store, row) => ({ ...row, answer: JSON.parse(await answerOf(store, row)) }),
+};
+
+const PARSED = {
+  sales: row => ({ ...row, record: JSON.parse(row.record) }),
+  commands: row => ({ ...row, answer: JSON.parse(row.answer) }),
+};
+
+/** Expects an updated database to have all that an older release's `tables` had. */
+export const expectNothingLost = async ({ committed }, tables) => {
+  for (const [table, stored] of Object.entries(tables)) {
+    if (DERIVED.test(table)) continue;
+    const rows = [];
+    for (const row of await committed.db.selectFrom(table).selectAll().execute()) {
+      rows.push((await AS_STORED[table]?.(committed.of(row.tenant), row)) ?? row);
+    }
+    const expected = stored.map(row => expect.objectContaining(PARSED[table]?.(row) ?? row));
+    expect(rows).toEqual(expect.arrayContaining(expected));
+  }
 };

@@ -1,4 +1,4 @@
-import { createTables } from '../createTables.js';
+import { createTables } from './createTables.js';
 
 // Money is in so'm or cents, a quantity in thousandths, a rate in hundredths, an instant in
 // milliseconds, and a flag is 0 or 1. `seq` is the place in the log of the command that wrote a row.

@@ -1,10 +1,8 @@
-import { CONTRACT_TERMS, CUSTOMER_TERMS, addTerms } from '../../customers/customerSearch.js';
-import { sumSales } from '../../sales/sumSales.js';
-import { createIndexes, createTables } from '../createTables.js';
-import { TenantStore } from '../store.js';
+import { sql } from 'kysely';
 
-// The rows come from the program's own rules, so migrations.test.js pins them: a change to those
-// rules needs a migration of its own, for the shops that have already run this one.
+import { termsOfCustomer } from './2-searchTerms.js';
+import { createIndexes, createTables } from './createTables.js';
+import { businessDay, insertRows, readInBatches } from './rows.js';
 
 const TABLES = {
   customerTerms: {
@@ -37,16 +35,21 @@ const INDEXES = {
   ],
 };
 
-const fillTerms = async store => {
-  const customers = await store
-    .from('customers')
-    .select(['id', 'name', 'nameKey', 'phone'])
-    .orderBy('nameKey')
-    .execute();
-  for (const customer of customers) await addTerms(store, CUSTOMER_TERMS, customer, customer);
+const fillTerms = async (db, tenant) => {
+  const rowsOf = table => db.selectFrom(table).selectAll().where('tenant', '=', tenant);
+  const addTerms = (table, customer, place) =>
+    insertRows(
+      db,
+      table,
+      [...termsOfCustomer(customer)].map(term => ({ tenant, term, ...place }))
+    );
+  const customers = await rowsOf('customers').orderBy('nameKey').execute();
+  for (const customer of customers) {
+    await addTerms('customerTerms', customer, { nameKey: customer.nameKey, id: customer.id });
+  }
   const byId = new Map(customers.map(customer => [customer.id, customer]));
-  for (const contract of await store.from('contracts').select(['number', 'customerId']).execute()) {
-    await addTerms(store, CONTRACT_TERMS, contract, byId.get(contract.customerId));
+  for (const { number, customerId } of await rowsOf('contracts').execute()) {
+    await addTerms('contractTerms', byId.get(customerId), { number });
   }
 };
 
@@ -57,14 +60,48 @@ const moveSums = async db => {
   await db.schema.dropTable('saleTotals').execute();
 };
 
+const periodsOf = ({ at, customerId }) => {
+  const day = businessDay(at);
+  const month = day.slice(0, 7);
+  const own = customerId ? [`:${day}`, ` ${month}`, ''] : [];
+  return [day, `all ${month}`, 'all', ...own.map(end => `all:${customerId}${end}`)];
+};
+
+const addSale = (sums, tenant, sale) => {
+  const { sellerId, payType, tenders, change, contract } = sale;
+  const entries = change ? [...tenders, { ...change, amount: -change.amount }] : tenders;
+  for (const period of periodsOf(sale)) {
+    const sumIn = accountId => {
+      const key = `${period} ${sellerId} ${payType} ${accountId}`;
+      const zeros = { count: 0, sold: 0, credit: 0, financed: 0, collected: 0 };
+      if (!sums.has(key)) sums.set(key, { tenant, period, sellerId, payType, accountId, ...zeros });
+      return sums.get(key);
+    };
+    const first = sumIn(entries[0]?.accountId ?? '');
+    first.count += 1;
+    first.sold += sale.totalUzs;
+    first.credit += sale.credit;
+    first.financed += contract ? contract.total - contract.downPayment : 0;
+    for (const { accountId, amount } of entries) sumIn(accountId).collected += amount;
+  }
+};
+
 // The sums that the first release kept stay as they are.
-const fillSums = async store => {
-  const rows = await store.from('saleSums').select('period').distinct().execute();
+const fillSums = async (db, tenant) => {
+  const { rows } =
+    await sql`select distinct period from "saleSums" where tenant = ${tenant}`.execute(db);
   const kept = new Set(rows.map(({ period }) => period));
-  const sums = [...(await sumSales(store)).values()];
-  await store.insertAll(
+  const sums = new Map();
+  const sales = db.selectFrom('sales').select(['number', 'record']).where('tenant', '=', tenant);
+  for await (const batch of readInBatches(sales, 'number')) {
+    for (const sale of batch.map(({ record }) => JSON.parse(record))) {
+      if (sale.status !== 'voided') addSale(sums, tenant, sale);
+    }
+  }
+  await insertRows(
+    db,
     'saleSums',
-    sums.filter(({ period }) => !kept.has(period))
+    [...sums.values()].filter(({ period }) => !kept.has(period))
   );
 };
 
@@ -78,8 +115,7 @@ export const speedUpSearches = async (db, dialect) => {
   await moveSums(db);
   await createIndexes(db, dialect, INDEXES);
   for (const { tenant } of await db.selectFrom('companies').select('tenant').execute()) {
-    const store = new TenantStore(db, dialect, tenant);
-    await fillTerms(store);
-    await fillSums(store);
+    await fillTerms(db, tenant);
+    await fillSums(db, tenant);
   }
 };

@@ -1,4 +1,4 @@
-import { createTables } from '../createTables.js';
+import { createTables } from './createTables.js';
 
 const TABLES = {
   // A product's latest cost, in the currency of its prices, if that was above its minimum.

@@ -16,6 +16,7 @@ const DISTINCT_VALUES = {
   accountId: 5,
   sellerId: 10,
   supplierId: 100,
+  span: 2,
   period: 1000,
   productId: 50_000,
   customerId: 50_000,
@@ -41,14 +42,15 @@ const createIndex = (db, table, name, { on, unique, where }) =>
 
 // SQLite would otherwise take `tenant = ?` for a narrow filter and walk a whole company's rows.
 // Fixed statistics also give a new shop the very plans that a large one has.
-const describeToPlanner = (db, table, index, columns) => {
+const describeToPlanner = async (db, table, index, columns) => {
   let rows = LARGE_TABLE_ROWS;
   const rowsPerPrefix = columns.map(column => {
     rows = Math.ceil(rows / (DISTINCT_VALUES[column] ?? LARGE_TABLE_ROWS));
     return rows;
   });
   const stat = [LARGE_TABLE_ROWS, ...rowsPerPrefix].join(' ');
-  return sql`insert into sqlite_stat1 values (${table}, ${index}, ${stat})`.execute(db);
+  await sql`delete from sqlite_stat1 where idx = ${index}`.execute(db);
+  await sql`insert into sqlite_stat1 values (${table}, ${index}, ${stat})`.execute(db);
 };
 
 const addIndexes = async (db, dialect, table, indexes) => {
@@ -60,9 +62,14 @@ const addIndexes = async (db, dialect, table, indexes) => {
 };
 
 const createTable = async (db, dialect, table, definition) => {
-  const { key, indexes = [], check, wide } = definition;
+  const { key, indexes = [], references = {}, check, wide } = definition;
   const isSqlite = dialect === 'sqlite';
   const parts = [...columnDefinitions(definition, dialect), sql`primary key (${columnList(key)})`];
+  for (const [column, target] of Object.entries(references)) {
+    const [parent, parentColumn] = target.split('.');
+    parts.push(sql`foreign key (${columnList(['tenant', column])})
+      references ${sql.id(parent)} (${columnList(['tenant', parentColumn])})`);
+  }
   if (check) parts.push(sql.raw(`check (${check})`));
   const layout = sql.raw(isSqlite && !wide ? 'without rowid' : '');
   await sql`create table ${sql.id(table)} (${sql.join(parts)}) ${layout}`.execute(db);
@@ -82,8 +89,9 @@ const forEachTable = async (db, dialect, tables, change) => {
 };
 
 /**
- * Creates tables from `{ text, integer, key, indexes, check, wide }`. A `?` after a column lets it
- * be null. `wide` marks rows too long to be stored inside their key's own tree.
+ * Creates tables from `{ text, integer, key, indexes, references, check, wide }`. A `?` after a
+ * column lets it be null. `references` are foreign keys within a company, such as
+ * `{ sellerId: 'employees.id' }`. `wide` marks rows too long to be stored inside their key's own tree.
  */
 export const createTables = (db, dialect, tables) => forEachTable(db, dialect, tables, createTable);
 
