@@ -131,6 +131,15 @@ test('an empty server does not push out the backups of a lost shop', async () =>
   expect(readdirSync(folder)).toEqual(['daily-2020-01-10.sqlite']);
 });
 
+test('two data folders both back up to one folder', async () => {
+  const folder = scratchFolder();
+  for (const dataDir of [scratchFolder(), scratchFolder()]) {
+    await createCompany(['--data', dataDir]);
+    await (await startBin(['serve', '--data', dataDir, '--backup-dir', folder])).stop();
+  }
+  expect(readdirSync(folder)).toEqual(Array(2).fill(expect.stringMatching(/^daily-.*\.sqlite$/)));
+});
+
 test('a daily backup that fails is reported, and the shop keeps selling', async () => {
   const notAFolder = join(scratchFolder(), 'file');
   writeFileSync(notAFolder, '');
