@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { answerOf, responseOf } from '../support/answers.js';
+import { OURS, answerOf, responseOf } from '../support/answers.js';
 import {
   connectApp,
   launchApp,
@@ -15,11 +15,7 @@ const DAMAGED =
   /^The shop's data on the server is damaged.* Last good backup: 10\.03\.2027 10:00\.$/;
 
 const statusWith = (problem, lastGoodAt = '2027-03-10T05:00:00.000Z') =>
-  responseOf(
-    200,
-    { 'x-store-warehouse': '1' },
-    JSON.stringify({ backup: { lastGoodAt, problem } })
-  );
+  responseOf(200, OURS, JSON.stringify({ backup: { lastGoodAt, problem } }));
 
 /** The sample shop's server, on which a function in `answers` answers in place of its route. */
 const startServer = async answers => {
