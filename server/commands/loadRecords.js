@@ -2,6 +2,7 @@ import { ACCOUNT_KIND } from '../cash/accountKind.js';
 import { readRate } from '../companies/rates.js';
 import { termsOf } from '../contracts/contracts.js';
 import { CUSTOMER_KIND } from '../customers/customerKind.js';
+import { pricedAt } from '../products/earlierPrices.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { duplicate, tableOf } from '../records/findRecord.js';
 import { markUsed } from '../records/referTo.js';
@@ -13,13 +14,15 @@ import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 // The rules see all of a record, whatever its maker may.
 const SEES_ALL = { role: 'owner' };
 
-const named = kind => async (context, id, namedRows) => {
-  const row = await context.store.find(tableOf(kind.type), { id });
-  if (!row) return undefined;
-  namedRows.push([kind.type, row]);
-  const record = kind.toRecord(row, SEES_ALL);
-  return row.removed ? { ...record, removed: true } : record;
-};
+const named =
+  (kind, asOf = row => row) =>
+  async (context, id, namedRows) => {
+    const row = await context.store.find(tableOf(kind.type), { id });
+    if (!row) return undefined;
+    namedRows.push([kind.type, row]);
+    const record = kind.toRecord(asOf(row, context.at), SEES_ALL);
+    return row.removed ? { ...record, removed: true } : record;
+  };
 
 /** For each type that a command may read, its record in the shape that a phone's copy has. */
 const LOADERS = {
@@ -27,7 +30,7 @@ const LOADERS = {
   account: named(ACCOUNT_KIND),
   customer: named(CUSTOMER_KIND),
   supplier: named(SUPPLIER_KIND),
-  product: named(PRODUCT_KIND),
+  product: named(PRODUCT_KIND, pricedAt),
   stock: async ({ store }, id) => ({ qty: await stockOf(store, ...id.split(':')) }),
   serial: async ({ store, now }, id) => {
     const row = await store.find('serials', { id });

@@ -5,6 +5,7 @@ import { isMeasured, standardUnit } from '../../domain/quantity.js';
 import { forbidden } from '../access/permissions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
+import { earlierPricesColumn } from './earlierPrices.js';
 
 const toProduct = row => ({
   id: row.id,
@@ -29,7 +30,7 @@ export const checkPriceCurrency = ({ id, name, priceCurrency }, meantFor) => {
   });
 };
 
-const priceColumns = ({ actor }, body, before) => {
+const priceColumns = ({ actor, now }, body, before) => {
   if (before) checkPriceCurrency(before, body.previousCurrency);
   const { salePrice } = body;
   const was = before ?? { minPrice: salePrice, installmentPrice: salePrice, priceCurrency: 'UZS' };
@@ -40,7 +41,7 @@ const priceColumns = ({ actor }, body, before) => {
     throw forbidden('Only the owner edits prices');
   }
   checkPriceOrder(prices);
-  return prices;
+  return { ...prices, ...earlierPricesColumn(before, prices, now) };
 };
 
 // Only an active product holds a key, so an archived one's barcode is free for another.

@@ -6,6 +6,7 @@ import { addAccountKinds } from './migrations/3-accountKinds.js';
 import { addAdjustedSerials } from './migrations/4-adjustedSerials.js';
 import { addCostWarnings } from './migrations/5-costWarnings.js';
 import { storeSalesAsRows } from './migrations/6-saleRows.js';
+import { addEarlierPrices } from './migrations/7-earlierPrices.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   addAdjustedSerials,
   addCostWarnings,
   storeSalesAsRows,
+  addEarlierPrices,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
