@@ -32,13 +32,13 @@ export const CUSTOMER = defineCommand({
 const changeContacts = (books, body) => {
   const before = books.need('customer', body.customerId, { field: 'customerId' });
   const record = { ...before };
-  for (const field of ['phone', 'address'].filter(each => body[each])) {
-    record[field] = body[field];
-    const isUnseen =
-      before[field] && ![body.previous?.[field], body[field]].includes(before[field]);
-    if (isUnseen) {
-      const details = { reason: 'changedMeanwhile', value: before[field] };
-      books.note(invalidField(field, `is now ${before[field]}`, details));
+  for (const field of ['phone', 'address']) {
+    const [seen, wanted, current] = [body.previous?.[field], body[field], before[field]];
+    if (!wanted || wanted === seen) continue;
+    record[field] = wanted;
+    if (current && current !== seen && current !== wanted) {
+      const details = { reason: 'changedMeanwhile', names: [current] };
+      books.note(invalidField(field, `is now ${current}`, details));
     }
   }
   return storing(record, before);

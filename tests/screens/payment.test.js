@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PASSWORD } from '../support/apiClient.js';
+import { setConnected } from '../support/native/phone.js';
 import { launchApp, openSection, press, type } from '../support/renderApp.js';
 import {
   addGoods,
@@ -254,4 +255,28 @@ describe('an installment', () => {
     await type('Months', '3');
     expect(screen.getByText(words("The last month: 6 000 so'm"))).toBeTruthy();
   });
+});
+
+test('offline, a customer is given the address that an installment needs', async () => {
+  const shop = await openTill(({ owner }) =>
+    owner.post('/customers', { name: 'Olim', phone: '901234567' })
+  );
+  await chooseCustomer('Olim');
+  await scan(KETTLE);
+  shop.standIn.set({ offline: true });
+  await setConnected(false);
+  await press('Pay');
+  await press('Installment', 'radio');
+  await press('Complete');
+  await type('Address', 'Sergeli 2');
+  await press('Save');
+  await press('Complete');
+  await nextSale();
+
+  shop.standIn.set({ offline: false });
+  await setConnected(true);
+  await waitFor(async () => expect(await sales(shop)).toMatchObject([{ flags: [] }]));
+  expect((await shop.owner.get('/contracts')).items).toMatchObject([
+    { customer: { phone: '+998901234567', address: 'Sergeli 2' } },
+  ]);
 });

@@ -18,7 +18,6 @@ import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { CustomerForm } from '../parts/CustomerForm.js';
 import { useCustomerStanding } from '../parts/useCustomerStanding.js';
 import { CartCustomerSheet } from '../sale/CartCustomerSheet.js';
 import { CartTotal } from '../sale/CartTotal.js';
@@ -26,6 +25,7 @@ import { ChangeNotices } from '../sale/ChangeNotices.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 import { MissNotices } from '../sale/MissNotices.js';
 import { useCartActions } from '../sale/useCartActions.js';
+import { ContactsForm } from './ContactsForm.js';
 import { CustomerField } from './CustomerField.js';
 import { DrawerQuestion } from './DrawerQuestion.js';
 import { InstallmentFields } from './InstallmentFields.js';
@@ -155,7 +155,7 @@ const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) =
       {sheet === 'customer' && <CartCustomerSheet cart={cart} onClose={closeSheet} />}
       {sheet === 'contacts' && (
         <FullSheet title={t('refusal.contacts_needed')} onClose={closeSheet}>
-          <CustomerForm customer={customer} needsContacts onDone={closeSheet} />
+          <ContactsForm customer={customer} onDone={closeSheet} />
         </FullSheet>
       )}
     </PageFrame>
