@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { RuleError } from '../../domain/errors.js';
+import { RuleError, invalidField } from '../../domain/errors.js';
 import { pageSchema } from '../../domain/schemas/fields.js';
 import { resolutionSchema } from '../../domain/schemas/reviews.js';
 import { OWNER } from '../access/permissions.js';
@@ -16,6 +16,17 @@ const RESOLVERS_BY_STATE = {
   held: { confirm: postHeldCommand, reject: () => null },
 };
 
+// Only a sale can be undone. Any other flagged command stands, and the owner confirms seeing it.
+const FOR_FLAGGED_OTHERS = {
+  confirm: () => null,
+  reject: () => {
+    throw invalidField('action', 'this is posted, and can only be confirmed');
+  },
+};
+
+const resolversOf = ({ kind, state }) =>
+  state === 'flagged' && kind !== 'sale' ? FOR_FLAGGED_OTHERS : RESOLVERS_BY_STATE[state];
+
 const REVIEW_SIZE = sql`octet_length(body) + octet_length(details)`;
 
 const listReviews = async ({ store }, query) => {
@@ -29,7 +40,7 @@ const resolveReview = async (context, body) => {
   if (row.resolution) throw new RuleError('already_done', 'This review is already resolved');
   const review = toReview(row);
   const resolution = await closeReview(context, row.id, body.action, body.note ?? null);
-  const record = await RESOLVERS_BY_STATE[review.state][body.action](context, review, body);
+  const record = await resolversOf(review)[body.action](context, review, body);
   return { ...review, resolution, record };
 };
 

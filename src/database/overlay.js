@@ -2,28 +2,39 @@ import { foldEntries } from '../../domain/commands/entries.js';
 import { entriesOf } from './decideCommand.js';
 import { TABLE_KINDS } from './tableKinds.js';
 
+const NONE = [];
+
+/** For a type of record that commands make, but that the copy does not keep. */
+const NO_TABLE = { get: () => undefined, all: () => NONE };
+
 /** A copy's records with commands laid over them. It is rebuilt when the copy changes. */
 export const createOverlay = copy => {
-  const touched = Object.fromEntries(Object.keys(TABLE_KINDS).map(type => [type, new Map()]));
+  const touched = new Map();
   const lists = new Map();
   const laid = [];
 
-  const get = (type, id) => touched[type]?.get(id) ?? copy.table(type)?.get(id);
+  const tableOf = type => copy.table(type) ?? NO_TABLE;
+
+  const get = (type, id) => touched.get(type)?.get(id) ?? tableOf(type).get(id);
 
   const put = (type, id, record) => {
-    touched[type]?.set(id, { ...record, pending: true });
+    if (!touched.has(type)) touched.set(type, new Map());
+    touched.get(type).set(id, { ...record, pending: true });
     lists.delete(type);
   };
 
   const added = type =>
-    [...touched[type]].filter(([id]) => !copy.table(type).get(id)).map(([, record]) => record);
+    [...(touched.get(type) ?? [])]
+      .filter(([id]) => !tableOf(type).get(id))
+      .map(([, record]) => record);
 
   const all = type => {
-    const synced = copy.table(type).all();
-    if (touched[type].size === 0) return synced;
+    const synced = tableOf(type).all();
+    if (!touched.has(type)) return synced;
     if (!lists.has(type)) {
-      const { idOf } = TABLE_KINDS[type];
-      const current = synced.map(record => touched[type].get(idOf(record)) ?? record);
+      const current = synced.map(
+        record => touched.get(type).get(TABLE_KINDS[type].idOf(record)) ?? record
+      );
       lists.set(type, current.concat(added(type)));
     }
     return lists.get(type);

@@ -89,3 +89,11 @@ describe('a held expense of 60,000 from 50,000', () => {
     expect(await balanceOf(shop)).toBe(50_000);
   });
 });
+
+test('a held sale that could not be read can still be opened and dismissed', async () => {
+  await openReview(shop => oversellKettles(shop, { qty: 'two', price: {} }), /Unreadable entry/);
+  await press('Dismiss');
+  await type('Reason', 'Nonsense');
+  await press('Dismiss');
+  expect(await untilResolved()).toBeOnTheScreen();
+});

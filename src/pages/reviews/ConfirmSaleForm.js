@@ -15,7 +15,7 @@ export const ConfirmSaleForm = ({ review, onResolve, ...formProps }) => {
   const { id: employeeId } = useSelector(selectEmployee);
   const { lines, warehouseId } = review.body;
   const gaps = review.details
-    .filter(({ code }) => code === 'serial_unavailable')
+    .filter(({ code, details }) => code === 'serial_unavailable' && details.status !== 'reserved')
     .map(({ details }) => details.line);
 
   const fields = gaps.map(line => {

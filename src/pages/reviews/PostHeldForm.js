@@ -52,7 +52,6 @@ const CORRECTIONS = {
   payment: moneyCorrection,
   cashOp: moneyCorrection,
   sale: saleCorrection,
-  customer: () => ({ fields: [] }),
 };
 
 /** Posts a held command, with what the owner corrects in it. */
@@ -72,7 +71,7 @@ export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
 
   return (
     <ShopForm
-      {...CORRECTIONS[review.kind](review.body, accounts, t)}
+      {...(CORRECTIONS[review.kind]?.(review.body, accounts, t) ?? { fields: [] })}
       errorFields={ERROR_FIELDS}
       submitLabel={t('post')}
       onSubmit={post}

@@ -42,11 +42,16 @@ export const ReviewSummary = ({ review }) => {
         {facts.map(
           ([label, value]) => value && <DetailLine key={label} label={label} value={value} />
         )}
+        {/* With no amount, a line's own total may be past the limit. */}
         {body.lines?.map((line, index) => (
           <DetailLine
             key={index}
             label={productName(line.productId) ?? t('deletedProduct')}
-            value={lineSum({ qty: line.qty, ...lineFigures(line) }, body.currency, format)}
+            value={
+              amount
+                ? lineSum({ qty: line.qty, ...lineFigures(line) }, body.currency, format)
+                : format.qty(line.qty)
+            }
             note={line.serialCode}
           />
         ))}
