@@ -141,9 +141,9 @@ test('what a collector takes is in their own drawer until a cashier takes it in'
     await openSection(section);
   };
   await renderApp(shop.standIn, 'owner', 'Setup');
-  await press('Add their own drawer');
+  await press('Add a drawer for Bekzod');
   await screen.findByText('Bekzod, USD');
-  expect(screen.queryByText('Add their own drawer')).toBeNull();
+  expect(screen.queryByText('Add a drawer for Bekzod')).toBeNull();
 
   await switchTo('collector', 'Collection');
   await press(/^Karim Aliyev/);

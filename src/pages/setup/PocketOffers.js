@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CURRENCIES } from '../../../domain/money.js';
+import { ActionButton } from '../../widgets/ActionButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { useActiveRecords } from '../parts/useActiveRecords.js';
@@ -31,10 +32,15 @@ const PocketOffer = ({ collector, currencies }) => {
   };
 
   return (
-    <NoticeBanner
-      text={t('pocket.offer', { name: collector.name })}
-      action={{ label: t('pocket.add'), onPress: add }}
-    />
+    <>
+      <NoticeBanner text={t('pocket.offer', { name: collector.name })} />
+      <ActionButton
+        variant="outlined"
+        icon="plus"
+        label={t('pocket.add', { name: collector.name })}
+        onPress={add}
+      />
+    </>
   );
 };
 

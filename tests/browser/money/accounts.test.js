@@ -62,7 +62,7 @@ test.each(['uz', 'ru'])(
     await app.seeNo(t('setup:sorting.title'));
 
     await app.openSection('Setup');
-    await look('setup', t('setup:pocket.add'));
+    await look('setup', t('setup:pocket.add', { name: 'Bekzod' }));
     await app.row('Касса Чиланзар').click();
     await look('form', t('setup:kindNotes.drawer'));
     await app.press(t('common:close'));
