@@ -99,6 +99,7 @@ test("closing over typed text asks inside the sheet's own window", async () => {
   expect(onClose).not.toHaveBeenCalled();
 
   await press('Close');
+  await act(async () => jest.advanceTimersByTime(1000));
   await press('Leave');
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -38,7 +38,7 @@ export const lineForNew = (productId, known, rate) => ({
   ...BLANK_LINE,
 });
 
-/** The sale price that a line's cost in `currency` and its markup suggest, or null while there is none. */
+/** The sale price that a line's cost in `currency` and its markup suggest, or else null. */
 export const suggestionFor = ({ cost, markupPct, priceCurrency, rate }, currency) =>
   cost === null || markupPct === null
     ? null

@@ -7,9 +7,9 @@ import { useServices } from '../../hooks/useServices.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 
 /**
- * `write(method, path, body)` resolves with the saved record. A POST keeps its clientId
- * until it is known to be saved, so no retry posts twice: if it turns out to have been saved before the form was changed,
- * the employee is told, and that record is the result. An edit can safely be made again.
+ * `write(method, path, body)` resolves with the saved record. A POST keeps its clientId until it is
+ * known to be saved, so no retry posts twice. If it was saved before the form was changed, the
+ * employee is told, and that record is the result. An edit can safely be made again.
  */
 export const useWrite = () => {
   const { t } = useTranslation('forms');

@@ -7,7 +7,7 @@ import { AppText } from '../../widgets/AppText.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 
-/** The units that were entered, the latest first, each with its codes, any doubt of them and a way to remove it. */
+/** The entered units, the latest first, each with its codes, any doubt of them and a way to remove it. */
 export const NewUnitRows = ({ units, doubtOf, onRemove }) => {
   const { t } = useTranslation('stock');
   return [...units].reverse().map(unit => (

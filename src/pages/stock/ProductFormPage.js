@@ -7,7 +7,7 @@ import { MissingRecord } from '../parts/MissingRecord.js';
 import { knownFromSearch } from './productFields.js';
 import { ProductForm } from './ProductForm.js';
 
-/** Edits the product `productId`, or adds one, which may start from a scanned `barcode` or `searched` text. */
+/** Edits the product `productId`, or adds one from a scanned `barcode` or `searched` text. */
 export const ProductFormPage = ({ navigation, route }) => {
   const { t } = useTranslation('stock');
   const toast = useToast();

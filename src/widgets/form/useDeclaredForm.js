@@ -91,13 +91,15 @@ export const useDeclaredForm = ({
     }
 
     const questions = fields.map(field => field.question?.(cleaned[field.name], cleaned));
-    for (const question of [...questions, edit.questionFor(cleaned)].filter(Boolean)) {
+    for (const question of [...questions, edit.questionFor?.(cleaned)].filter(Boolean)) {
       if (!(await confirm(question))) return;
     }
+    const body = edit.bodyFor(cleaned);
     try {
-      const outcome = await whileSaving(() => onSubmit(edit.takeBody(cleaned), cleaned));
+      const outcome = await whileSaving(() => onSubmit(body, cleaned));
       if (outcome !== false) setSavedValues(entry.values);
     } catch (error) {
+      if (error.code === 'offline') edit.noteUnanswered?.(body);
       setFailure(error);
       focus(fieldOfError(error));
     }
@@ -112,7 +114,7 @@ export const useDeclaredForm = ({
       ...(failedField && { [failedField]: describeError(failure, values) }),
     },
     failureText: failure && !failedField ? describeError(failure, values) : null,
-    staleText: isSaving ? null : edit.noticeFor(shown.cleaned),
+    staleText: isSaving ? null : edit.noticeFor?.(shown.cleaned),
     isSaving,
     change,
     submit,

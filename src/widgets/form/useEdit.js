@@ -40,13 +40,10 @@ export const useEdit = ({ stored, read, toBody, completeChanges = changes => cha
       .join('; ');
   };
 
-  if (!stored) return { takeBody: toBody, noticeFor: () => null, questionFor: () => null };
+  if (!stored) return { bodyFor: toBody };
   return {
-    takeBody: cleaned => {
-      const changes = changesIn(cleaned);
-      setSent(changes);
-      return changes;
-    },
+    bodyFor: changesIn,
+    noteUnanswered: setSent,
     noticeFor: cleaned => {
       const changes = changedElsewhere(cleaned);
       return changes && t('edit.changedElsewhere', { changes });
