@@ -50,22 +50,28 @@ const LOADERS = {
 
 /** The records that a command `reads`, to `get`. `markUsed` notes that the named ones have history. */
 export const loadRecords = async (context, definition, body) => {
-  const loaded = new Map();
+  const loaded = {};
   const namedRows = [];
-  const peek = (type, id) => loaded.get(`${type}/${id}`);
-  const has = (type, id) => loaded.has(`${type}/${id}`);
+  const has = (type, id) => loaded[type]?.has(id);
 
-  for (let count = -1; count < loaded.size;) {
-    count = loaded.size;
+  // `reads` is asked again only if it looked for a record that has been loaded since.
+  let missed;
+  const peek = (type, id) => {
+    if (!has(type, id)) missed.push([type, id]);
+    return loaded[type]?.get(id);
+  };
+  do {
+    missed = [];
     for (const [type, id] of definition.reads(body, peek)) {
-      if (!has(type, id)) loaded.set(`${type}/${id}`, await LOADERS[type](context, id, namedRows));
+      loaded[type] ??= new Map();
+      if (!has(type, id)) loaded[type].set(id, await LOADERS[type](context, id, namedRows));
     }
-  }
+  } while (missed.some(([type, id]) => has(type, id)));
+
   return {
     get: (type, id) => {
-      if (!has(type, id))
-        throw new Error(`A ${definition.kind} does not say that it reads a ${type}`);
-      return peek(type, id);
+      if (has(type, id)) return loaded[type].get(id);
+      throw new Error(`A ${definition.kind} does not say that it reads a ${type}`);
     },
     markUsed: async () => {
       for (const [type, row] of namedRows) await markUsed(context, type, row);
