@@ -95,7 +95,11 @@ const post = (books, body, facts) => {
   const overrides = checkPrices(books, body, products, { ...facts, rate: money.rate });
   const goods = takeGoods(books, body, products, { ...facts, id });
   const contract = body.contract ? termsOf(books, body.contract, money.total, facts) : null;
-  const named = each => ({ ...each, accountName: money.accounts.get(each.accountId).name });
+  const named = ({ accountId, ...paid }) => ({
+    accountId,
+    accountName: money.accounts.get(accountId).name,
+    ...paid,
+  });
 
   const record = {
     id,

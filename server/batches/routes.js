@@ -4,15 +4,12 @@ import { STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
+import { readStoredPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
-import { readStoredPage } from '../storage/storedPage.js';
 import { receiveBatch } from './receiveBatch.js';
 
 const listBatches = ({ store }, { supplierId, ...page }) =>
-  readStoredPage(store, store.from('batches').$call(whereGiven({ supplierId })), page, {
-    order: ['seq'],
-    direction: 'desc',
-  });
+  readStoredPage(store.from('batches').$call(whereGiven({ supplierId })), page);
 
 export const BATCH_ROUTES = [
   command('POST /batches', {

@@ -34,7 +34,7 @@ export const command = (name, { schema = z.object({}), ...definition }) => ({
   }),
 });
 
-/** A read. `run(context, query)` sees one snapshot of the company. A Buffer that it gives is JSON. */
+/** A read. `run(context, query)` sees one snapshot of the company. */
 export const lookup = (name, { schema = z.object({}), ...definition }) => ({
   ...addressOf(name),
   ...definition,

@@ -11,7 +11,7 @@ const runLookup = async ({ database, clock, readStatus }, route, actor, request)
   const answer = await database.read(actor.tenant, store =>
     route.run({ store, actor, id, now, today: businessDay(now), readStatus }, query)
   );
-  return { status: route.status, json: Buffer.isBuffer(answer) ? answer : JSON.stringify(answer) };
+  return { status: route.status, json: JSON.stringify(answer) };
 };
 
 /** Runs a route as an employee, with `{ id, input }`, and gives `{ status, json }`. */

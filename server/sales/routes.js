@@ -5,7 +5,7 @@ import { payType, voidSchema } from '../../domain/schemas/sales.js';
 import { OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { listSales } from './saleHistory.js';
-import { findSale } from './saleRows.js';
+import { findSale, readSaleCosts } from './saleRows.js';
 import { totalSales } from './totalSales.js';
 import { previewVoid, voidSale } from './voidSale.js';
 
@@ -35,6 +35,11 @@ export const SALE_ROUTES = [
     summary: 'Read one sale',
     roles: SELLERS,
     run: ({ store, id }) => findSale(store, id),
+  }),
+  lookup('GET /sales/:id/costs', {
+    summary: "Read what each line of a sale cost the shop, in so'm",
+    roles: OWNER,
+    run: readSaleCosts,
   }),
   lookup('GET /sales/:id/void-preview', {
     summary: 'See what voiding a sale would hand back, and from where',

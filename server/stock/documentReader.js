@@ -14,8 +14,9 @@ export const createDocumentReader = store => {
   let characters = 0;
 
   return {
-    /** The record of a type with this id, or null. */
-    read: async (type, id) => {
+    /** The record of a type with this id, or null. A sale's lines are read only if needed. */
+    read: async (type, id, { needsLines }) => {
+      if (type === 'sale' && !needsLines) return (await store.find('sales', { id })) ?? null;
       if (!records.has(id)) {
         const row = await store.find(tableOf(type), { id });
         const record =

@@ -83,7 +83,7 @@ const BY_MOVEMENT_TYPE = {
 /** What a stored movement was: its cause, its document, the other party, and the units' codes. */
 export const explainMovement = async (store, documents, row) => {
   const [type, explain] = BY_MOVEMENT_TYPE[row.type];
-  const record = await documents.read(type, row.refId);
+  const record = await documents.read(type, row.refId, { needsLines: row.serialTracked });
   const { cause, partyName = null, units = [] } = await explain(store, row, record);
   return {
     cause,

@@ -54,8 +54,8 @@ export const moveStock = async (context, ...movements) => {
       type,
       qtyDelta: toThousandths(qtyDelta),
       refId,
-      note,
-      ...(serials && { serials: JSON.stringify(serials) }),
+      note: note ?? null,
+      serials: serials ? JSON.stringify(serials) : null,
       ...context.nextLedgerRow(),
     })
   );

@@ -23,7 +23,7 @@ const connect = async ({ dataDir, databaseUrl, memory }) => {
  */
 export const openDatabase = async ({ beforeMigrate, ...place }) => {
   const connection = await connect(place);
-  const { db, dialect, sqlite, write, executorOf } = connection;
+  const { db, dialect, sqlite, write } = connection;
   try {
     await bringUpToDate(connection, beforeMigrate);
   } catch (error) {
@@ -31,7 +31,7 @@ export const openDatabase = async ({ beforeMigrate, ...place }) => {
     throw error;
   }
 
-  const storeOn = (on, tenant) => new TenantStore(on, dialect, tenant, executorOf(on));
+  const storeOn = (on, tenant) => new TenantStore(on, connection, tenant);
 
   const queue = createWriteQueue((tenant, work) =>
     write(tenant, transaction => work(storeOn(transaction, tenant)))

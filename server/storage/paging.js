@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
+
 import { invalidField } from '../../domain/errors.js';
 import { isStorable } from '../../domain/schemas/fields.js';
+import { storedRecord } from './columns.js';
 import { atMost } from './store.js';
 
 const INTEGER_FIELDS = new Set(['seq', 'n', 'at', 'number']);
@@ -79,4 +82,14 @@ export const readPage = async (query, { limit, cursor }, { order, direction, ...
     items: rows.slice(0, limit).map(row => toRecord(row)),
     next: rows.length > limit ? encodeCursor(positionOf(rows[limit - 1])) : null,
   };
+};
+
+/** A page, newest first, of the rows that keep their `record` whole: goods receipts and transfers. */
+export const readStoredPage = async (rows, page) => {
+  const newestFirst = { order: ['seq'], direction: 'desc' };
+  const sized = await limitBySize(rows, page, { ...newestFirst, bytes: sql`octet_length(record)` });
+  return readPage(rows.select(['seq', 'record']), sized, {
+    ...newestFirst,
+    toRecord: storedRecord,
+  });
 };

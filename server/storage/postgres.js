@@ -1,8 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
-import { executorOf } from './store.js';
-
 const WAIT_FOR_CONNECTION_MS = 10_000;
 
 /** Any fixed number: the advisory lock for what belongs to no one company. */
@@ -44,7 +42,6 @@ export const connectPostgres = connectionString => {
   return {
     dialect: 'postgres',
     db,
-    executorOf,
     configure: () => {},
     write: (tenant, work) =>
       db.transaction().execute(async transaction => {

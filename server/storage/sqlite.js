@@ -5,7 +5,6 @@ import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 
-import { executorOf } from './store.js';
 import { withStatementCache } from './sqliteStatements.js';
 
 const WAIT_FOR_OTHER_PROCESS_MS = 30_000;
@@ -53,25 +52,6 @@ const writeWhenFree = async (db, work) => {
   }
 };
 
-// Kysely's way to the driver costs more than a small statement does, so it is taken only to wait.
-const executorFor = database => db => {
-  const runNow = ({ sql }, parameters) => {
-    const statement = database.prepare(sql);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
-  };
-  if (!db.isTransaction) {
-    const runInTurn = executorOf(db);
-    return (query, parameters) => (database.inTransaction ? runInTurn : runNow)(query, parameters);
-  }
-  return (query, parameters) => {
-    // Outside its transaction, a statement would be committed alone.
-    if (!database.inTransaction) throw new Error('The transaction has ended');
-    return runNow(query, parameters);
-  };
-};
-
 const connect = sqlite => {
   const config = { database: withStatementCache(sqlite) };
   const dialect = Object.assign(new SqliteDialect(config), {
@@ -82,11 +62,12 @@ const connect = sqlite => {
     dialect: 'sqlite',
     sqlite,
     db,
-    executorOf: executorFor(config.database),
     configure: () => {
       // A sale changes a little of some thirty pages, and each goes to the WAL whole.
       sqlite.pragma(`page_size = ${PAGE_BYTES}`);
       sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / PAGE_BYTES}`);
+      // An update's log is as large as all that it rewrites, and would otherwise stay so.
+      sqlite.pragma(`journal_size_limit = ${2 * CHECKPOINT_BYTES}`);
       // A commit may sweep this whole cache, and the system's own is close behind it.
       sqlite.pragma(`cache_size = -${CACHE_KIB}`);
       sqlite.pragma('journal_mode = WAL');

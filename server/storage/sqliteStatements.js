@@ -27,9 +27,6 @@ export const withStatementCache = sqlite => {
   const statements = new Map();
   return {
     close: () => sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
     prepare: text => {
       if (!statements.has(text)) {
         // A kept statement has the names of the columns that its tables had when it was prepared.

@@ -1,4 +1,7 @@
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
+
+// Compiling each statement afresh makes a sale cost 1.6 times as much (1.9 with 16 tills), so the
+// statements of a write are compiled once, with slots for their values.
 
 class Slot {
   constructor(name, row) {
@@ -9,7 +12,8 @@ class Slot {
 
 const slotsOfRow = row => new Proxy({}, { get: (_, name) => sql.val(new Slot(name, row)) });
 
-// Short enough for the SQLite connection to keep the statement prepared.
+// With a statement for each row, receiving 2,000 serials takes twice as long on SQLite and four
+// times as long on PostgreSQL, while every till waits.
 const MOST_ROWS_A_STATEMENT = 32;
 
 /**
@@ -17,82 +21,86 @@ const MOST_ROWS_A_STATEMENT = 32;
  * goes, and `store.run(query, { name })` supplies it. `$.tenant` is always supplied.
  * For `store.runForRows`, `build(db, ...rows)` gets a `$` for each row of the statement.
  */
-export const precompiled = build => ({ build, compiled: {} });
+export const precompiled = build => ({ build, compiled: { sqlite: [], postgres: [] } });
 
 /** A `limit` for `query.$call`, written into the SQL: SQLite plans again whenever one is bound. */
 export const atMost = count => query => query.limit(sql.lit(count));
 
-const rowQueries = { next: new Map() };
+const queriesByName = new Map();
 
-// A tree with a branch for each word of a signature, as joining them on every call is slow.
-const rowQuery = (signature, build) => {
-  let branch = rowQueries;
-  for (const word of signature) {
-    if (!branch.next.has(word)) branch.next.set(word, { next: new Map(), query: null });
-    branch = branch.next.get(word);
-  }
-  branch.query ??= precompiled(build);
-  return branch.query;
+const memoized = (name, build) => {
+  if (!queriesByName.has(name)) queriesByName.set(name, precompiled(build));
+  return queriesByName.get(name);
 };
 
 const slotsFor = (row, $) => Object.fromEntries(Object.keys(row).map(name => [name, $[name]]));
 
 const matching = (key, $) => eb => eb.and({ tenant: $.tenant, ...slotsFor(key, $) });
 
-const insertQuery = (table, row) =>
-  rowQuery(['insert', table, ...Object.keys(row)], (db, ...rows) =>
-    db.insertInto(table).values(rows.map($ => ({ ...slotsFor(row, $), tenant: $.tenant })))
-  );
-
-const statement = text => precompiled(() => ({ compile: () => CompiledQuery.raw(text) }));
+const statement = text => precompiled(db => ({ compile: () => sql.raw(text).compile(db) }));
 
 const SAVEPOINT = statement('savepoint attempt');
 const ROLL_BACK = statement('rollback to savepoint attempt');
 const RELEASE = statement('release savepoint attempt');
 
-/** The function that gives the rows of a compiled query with some parameters, through Kysely. */
-export const executorOf = db => async (query, parameters) =>
-  (await db.executeQuery({ ...query, parameters })).rows;
+/** With no type checker, a misspelt field would otherwise be stored as NULL, or not at all. */
+const valueIn = (row, name) => {
+  if (row[name] === undefined) throw new TypeError(`${name} is undefined: write null for no value`);
+  return row[name];
+};
+
+const checkChanges = (keyColumns, changes) => {
+  for (const name of Object.keys(changes)) {
+    if (name === 'tenant' || keyColumns.includes(name)) {
+      throw new TypeError(`${name} finds the rows, so it cannot be among their changes`);
+    }
+    valueIn(changes, name);
+  }
+};
 
 /** One company's rows, inside one transaction. No method here reaches another company's. */
 export class TenantStore {
-  constructor(db, dialect, tenant, execute = executorOf(db)) {
+  #connection;
+
+  constructor(db, connection, tenant) {
     this.db = db;
-    this.dialect = dialect;
+    this.dialect = connection.dialect;
     this.tenant = tenant;
-    this.execute = execute;
+    this.#connection = connection;
   }
 
   /** The same transaction, for another company. */
   of(tenant) {
-    return new TenantStore(this.db, this.dialect, tenant, this.execute);
+    return new TenantStore(this.db, this.#connection, tenant);
   }
 
   /** The rows of a `precompiled` query. */
-  async run(query, values = {}) {
+  run(query, values = {}) {
     return this.#execute(query, [values]);
   }
 
-  /** Runs a `precompiled` query over any number of rows, many to a statement. */
+  /** Runs a `precompiled` query over any number of rows, many to a statement. Gives what it read. */
   async runForRows(query, rows) {
-    // Sizes are powers of two, so that a query has few forms to compile and keep.
-    let done = 0;
-    for (let size = MOST_ROWS_A_STATEMENT; done < rows.length; size /= 2) {
-      for (; done + size <= rows.length; done += size) {
-        await this.#execute(query, rows.slice(done, done + size));
-      }
+    const results = [];
+    for (let done = 0; done < rows.length; done += MOST_ROWS_A_STATEMENT) {
+      results.push(await this.#execute(query, rows.slice(done, done + MOST_ROWS_A_STATEMENT)));
     }
+    return results.flat();
   }
 
-  #execute({ build, compiled }, rows) {
-    const bySize = (compiled[this.dialect] ??= {});
+  async #execute({ build, compiled }, rows) {
+    // SQLite rolls back by itself when the disk is full. A later statement would be committed alone.
+    if (this.db.isTransaction && this.#connection.sqlite?.inTransaction === false) {
+      throw new Error('The transaction has ended');
+    }
+    const bySize = compiled[this.dialect];
     bySize[rows.length] ??= build(this.db, ...rows.map((_, row) => slotsOfRow(row))).compile();
     const query = bySize[rows.length];
     const parameters = query.parameters.map(slot => {
       if (!(slot instanceof Slot)) return slot;
-      return slot.name === 'tenant' ? this.tenant : (rows[slot.row][slot.name] ?? null);
+      return slot.name === 'tenant' ? this.tenant : valueIn(rows[slot.row], slot.name);
     });
-    return this.execute(query, parameters);
+    return (await this.db.executeQuery({ ...query, parameters })).rows;
   }
 
   /** A query builder over this company's rows of a table. */
@@ -101,45 +109,65 @@ export class TenantStore {
   }
 
   async find(table, key) {
-    const query = rowQuery(['find', table, ...Object.keys(key)], (db, $) =>
+    const query = memoized(`find ${table} ${Object.keys(key)}`, (db, $) =>
       db.selectFrom(table).selectAll().where(matching(key, $)).$call(atMost(1))
     );
     return (await this.run(query, key))[0];
   }
 
   /** The rows whose `column` has one of these values. */
-  async findAll(table, column, values) {
-    if (values.length === 0) return [];
-    return this.from(table).selectAll().where(column, 'in', values).execute();
+  findAll(table, column, values) {
+    const query = memoized(`findAll ${table} ${column}`, (db, ...slots) =>
+      db
+        .selectFrom(table)
+        .selectAll()
+        .where(matching({}, slots[0]))
+        .where(
+          column,
+          'in',
+          slots.map($ => $.value)
+        )
+    );
+    return this.runForRows(
+      query,
+      [...new Set(values)].map(value => ({ value }))
+    );
   }
 
   /** The next of a table's gapless numbers. The company's lock makes it safe. */
   async nextNumber(table) {
-    const query = rowQuery(['last', table], (db, $) =>
+    const query = memoized(`last ${table}`, (db, $) =>
       db.selectFrom(table).select(db.fn.max('number').as('last')).where(matching({}, $))
     );
     return ((await this.run(query))[0].last ?? 0) + 1;
   }
 
   insert(table, row) {
-    return this.run(insertQuery(table, row), row);
+    return this.insertAll(table, [row]);
   }
 
-  /** Inserts rows that all have the same columns. */
-  async insertAll(table, rows) {
-    if (rows.length > 0) await this.runForRows(insertQuery(table, rows[0]), rows);
+  /** Inserts rows, each of which has every column that any of them has. */
+  insertAll(table, rows) {
+    const columns = {};
+    for (const row of rows) Object.assign(columns, row);
+    const query = memoized(`insert ${table} ${Object.keys(columns)}`, (db, ...slots) =>
+      db.insertInto(table).values(slots.map($ => ({ ...slotsFor(columns, $), tenant: $.tenant })))
+    );
+    return this.runForRows(query, rows);
   }
 
   /** Sets `changes`, which name none of the columns in `key`. */
-  update(table, key, changes) {
-    const signature = ['update', table, ...Object.keys(key), '=', ...Object.keys(changes)];
-    const query = rowQuery(signature, (db, $) =>
+  async update(table, key, changes) {
+    checkChanges(Object.keys(key), changes);
+    const name = `update ${table} ${Object.keys(key)} set ${Object.keys(changes)}`;
+    const query = memoized(name, (db, $) =>
       db.updateTable(table).set(slotsFor(changes, $)).where(matching(key, $))
     );
     return this.run(query, { ...changes, ...key });
   }
 
   async updateAll(table, column, values, changes) {
+    checkChanges([column], changes);
     if (values.length === 0) return;
     const rows = this.db.updateTable(table).where('tenant', '=', this.tenant);
     await rows.where(column, 'in', values).set(changes).execute();
@@ -152,7 +180,7 @@ export class TenantStore {
   }
 
   remove(table, key) {
-    const query = rowQuery(['remove', table, ...Object.keys(key)], (db, $) =>
+    const query = memoized(`remove ${table} ${Object.keys(key)}`, (db, $) =>
       db.deleteFrom(table).where(matching(key, $))
     );
     return this.run(query, key);

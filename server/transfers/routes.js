@@ -11,7 +11,7 @@ import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
 import { whereGiven } from '../storage/store.js';
-import { readStoredPage } from '../storage/storedPage.js';
+import { readStoredPage } from '../storage/paging.js';
 import { acceptTransfer, cancelTransfer } from './closeTransfer.js';
 import { sendTransfer } from './sendTransfer.js';
 
@@ -26,7 +26,7 @@ const listTransfers = ({ store, actor }, { direction, status, ...query }) => {
     .$if(Boolean(warehouseId), each =>
       each.where(eb => eb.or(sides.map(side => eb(side, '=', warehouseId))))
     );
-  return readStoredPage(store, rows, query, { order: ['seq'], direction: 'desc' });
+  return readStoredPage(rows, query);
 };
 
 export const TRANSFER_ROUTES = [

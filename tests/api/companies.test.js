@@ -40,7 +40,8 @@ test("another company's id is 404 in any place, and finds nothing as a filter", 
     for (const call of trespassesOf(row)) {
       const answer = await callRoute(shop.owner, row.name, call);
       const isFilter = row.name.startsWith('GET') && !call.id;
-      const nothing = row.name === 'GET /sales/totals' ? { count: 0 } : { items: [] };
+      const nothings = { 'GET /sales/totals': { count: 0 }, 'GET /writes': { answer: null } };
+      const nothing = nothings[row.name] ?? { items: [] };
       const expected = isFilter ? { status: 200, body: nothing } : refusal(404, 'not_found');
       expect({ route: row.name, call, ...answer }).toMatchObject({ route: row.name, ...expected });
       tried += 1;

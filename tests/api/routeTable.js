@@ -117,6 +117,7 @@ export const ROUTE_TABLE = [
   ['GET /sales', SELLERS, s => ({ input: { customerId: s.customer.id } })],
   ['GET /sales/totals', SELLERS, s => ({ input: { sellerId: s.owner.employee.id } })],
   ['GET /sales/:id', SELLERS, s => ({ id: s.posted.id })],
+  ['GET /sales/:id/costs', OWNER, s => ({ id: s.posted.id })],
   ['GET /sales/:id/void-preview', OWNER, s => ({ id: s.posted.id })],
   ['POST /sales/:id/void', OWNER, s => ({ id: s.posted.id, input: { reason: 'Returned' } })],
   ['GET /contracts', MONEY, s => ({ input: { customerId: s.customer.id } })],

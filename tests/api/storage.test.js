@@ -44,6 +44,29 @@ describe('a transaction', () => {
   });
 });
 
+describe('a mistake in the code', () => {
+  const shop = freshShop();
+  const write = work => shop.server.database.write(1, work);
+
+  test('that leaves a value undefined throws, and stores no NULL', async () => {
+    const { id } = shop.kettle;
+    for (const work of [
+      store => store.update('products', { id }, { barcode: undefined }),
+      store => store.updateAll('products', 'id', [id], { barcode: undefined }),
+      store => store.find('products', { barcode: undefined }),
+      store => store.insertAll('serialCodes', [{ key: 'a' }, { key: 'b', barcode: 'c' }]),
+    ]) {
+      await expect(write(work)).rejects.toThrow('barcode is undefined');
+    }
+    expect((await shop.owner.get(`/products/${id}`)).barcode).toBe(shop.kettle.barcode);
+  });
+
+  test('that changes the column which finds the rows throws', async () => {
+    const selling = store => store.update('serials', { status: 'in_stock' }, { status: 'sold' });
+    await expect(write(selling)).rejects.toThrow('status finds the rows');
+  });
+});
+
 describe('the embedded database', () => {
   let folder, place, shop;
   beforeEach(async () => {
