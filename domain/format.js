@@ -1,9 +1,9 @@
 import { DECIMALS } from './money.js';
 
 // A no-break space, so that an amount never wraps.
-export const SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
-export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, SPACE);
+export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
 
 /** An amount with no currency sign, as an amount field shows it: `1 250 000` or `12.50`. */
 export const formatAmount = (amount, currency) => {
@@ -17,7 +17,7 @@ export const formatAmount = (amount, currency) => {
 export const formatMoney = (amount, currency, somWord = "so'm") => {
   const sign = amount < 0 ? '-' : '';
   const size = formatAmount(Math.abs(amount), currency);
-  return currency === 'USD' ? `${sign}$${size}` : `${sign}${size}${SPACE}${somWord}`;
+  return currency === 'USD' ? `${sign}$${size}` : `${sign}${size}${NO_BREAK_SPACE}${somWord}`;
 };
 
 /** A quantity, rate or percentage: `12 650.5`. */

@@ -1,4 +1,4 @@
-import { SPACE, groupDigits } from './format.js';
+import { NO_BREAK_SPACE, groupDigits } from './format.js';
 import { MAX_AMOUNT, MAX_QTY, MAX_RATE } from './limits.js';
 import { DECIMALS, convert, isWorthLess } from './money.js';
 import { isMeasured } from './quantity.js';
@@ -78,7 +78,7 @@ export const rereadAmount = (text, from, to, rate) => {
  */
 export const groupTyped = (typed, caret = typed.length) => {
   if (typed.length > MAX_TYPED_LENGTH) return { text: typed, caret };
-  const bare = text => text.split(SPACE).join('');
+  const bare = text => text.split(NO_BREAK_SPACE).join('');
   const text = bare(typed).replace(/^[1-9]\d*/, groupDigits);
   const charactersBefore = bare(typed.slice(0, caret)).length;
   let position = 0;
