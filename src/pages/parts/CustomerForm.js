@@ -5,6 +5,7 @@ import { toE164 } from '../../../domain/phone.js';
 import { customerSchema } from '../../../domain/schemas/catalogue.js';
 import { submitCommand } from '../../actions/commands.js';
 import { useClientId } from '../../hooks/useClientId.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useShop } from '../../hooks/useShop.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ShopForm } from './ShopForm.js';
@@ -33,6 +34,7 @@ const KnownPhoneOffer = ({ typedPhone, onPick }) => {
 export const CustomerForm = ({ customer, initialValues, needsContacts, onDone }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
+  const services = useServices();
   const [clientId] = useClientId();
   const [id] = useClientId();
   const write = useWrite();
@@ -57,9 +59,8 @@ export const CustomerForm = ({ customer, initialValues, needsContacts, onDone })
       onDone(await write('PATCH', `/customers/${customer.id}`, values));
       return;
     }
-    const preview = { ...values, id, creditBalance: 0, deleted: false };
-    await dispatch(submitCommand({ kind: 'customer', body: { ...values, id, clientId }, preview }));
-    onDone(preview);
+    await dispatch(submitCommand({ kind: 'customer', body: { ...values, id, clientId } }));
+    onDone(services.shop.get('customer', id));
   };
 
   return (
