@@ -13,3 +13,11 @@ export const PROTOCOL_HEADER = 'x-store-warehouse-protocol';
 
 /** The level in such a header. */
 export const protocolIn = header => Number(header ?? 1);
+
+/** The header of a write's answer that has its proof, with which it can be sent again after a restore. */
+export const PROOF_HEADER = 'x-store-warehouse-proof';
+
+export const MOST_RESENT_AT_ONCE = 200;
+
+/** A write's body as a phone keeps it: of a password, only that there was one. */
+export const hidePassword = body => (body.password ? { ...body, password: true } : body);

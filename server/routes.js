@@ -8,6 +8,7 @@ import { EMPLOYEE_ROUTES } from './employees/routes.js';
 import { FEED_ROUTES } from './feed/routes.js';
 import { PAYMENT_ROUTES } from './payments/routes.js';
 import { PRODUCT_ROUTES } from './products/routes.js';
+import { restoreRoutes } from './restore/routes.js';
 import { REVIEW_ROUTES } from './reviews/routes.js';
 import { SALE_ROUTES } from './sales/routes.js';
 import { SERIAL_ROUTES } from './serials/routes.js';
@@ -18,8 +19,7 @@ import { TRANSFER_ROUTES } from './transfers/routes.js';
 import { WAREHOUSE_ROUTES } from './warehouses/routes.js';
 import { WRITE_ROUTES } from './writes/routes.js';
 
-/** Every route that needs a session. */
-export const SHOP_ROUTES = [
+const BUSINESS_ROUTES = [
   ...BATCH_ROUTES,
   ...CASH_ROUTES,
   ...COMPANY_ROUTES,
@@ -40,3 +40,6 @@ export const SHOP_ROUTES = [
   ...WAREHOUSE_ROUTES,
   ...WRITE_ROUTES,
 ];
+
+/** Every route that needs a session. */
+export const SHOP_ROUTES = [...BUSINESS_ROUTES, ...restoreRoutes(BUSINESS_ROUTES)];

@@ -23,7 +23,14 @@ export const createServices = (adapters, { onSession, onStatus }) => {
 
   const client = createClient(device);
   const outbox = createOutbox({ storage: storage('outbox'), clock });
-  const engine = createEngine({ client, outbox, copyStorage: storage('copy'), clock, onStatus });
+  const engine = createEngine({
+    client,
+    outbox,
+    copyStorage: storage('copy'),
+    clock,
+    newId: device.newId,
+    onStatus,
+  });
   const state = createSessionState({ storage: storage('session'), onChange: onSession });
   const drafts = createDrafts({ storage: storage('drafts'), clock, newId: device.newId });
   const keeper = createTokenKeeper(device);

@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { readingFile } from '../check/findFault.js';
+import { newRestore } from '../restore/restoreState.js';
 import { statusFileOf } from '../status/statusFile.js';
 import { databaseFileIn } from '../storage/openDatabase.js';
 import { backupFolder, fileStamp } from './backupFolder.js';
@@ -16,6 +19,33 @@ const setAside = async (live, dataDir) => {
   return kept;
 };
 
+// A database that is gone or damaged vouches for no session.
+const tokenHashesIn = live => {
+  try {
+    return readingFile(live, shop =>
+      shop.prepare('SELECT "tokenHash" FROM sessions').pluck().all()
+    );
+  } catch {
+    return [];
+  }
+};
+
+/** Ends the sessions that were ended after the backup, and has the owner's Home say what happened. */
+const markRestored = (incoming, live) => {
+  const shop = new Sqlite(incoming);
+  try {
+    shop
+      .prepare('DELETE FROM sessions WHERE "tokenHash" NOT IN (SELECT value FROM json_each(?))')
+      .run(JSON.stringify(tokenHashesIn(live)));
+    // An older version's backup has no place for this. Its restore opens when a phone finds it out.
+    if (shop.pragma('table_info(companies)').some(({ name }) => name === 'restore')) {
+      shop.prepare('UPDATE companies SET restore = ?').run(JSON.stringify(newRestore(Date.now())));
+    }
+  } finally {
+    shop.close();
+  }
+};
+
 /**
  * Puts a checked backup in place of a data folder's database; the caller holds the folder.
  * Resolves with where the replaced database now is, or null if there was none.
@@ -25,6 +55,7 @@ export const restoreDatabase = async (file, dataDir) => {
   const incoming = `${live}.incoming`;
   await clearUnfinishedCopies(dataDir);
   await copyDatabase(file, incoming);
+  markRestored(incoming, live);
   const kept = existsSync(live) ? await setAside(live, dataDir) : null;
   // A log left by another database would be replayed into this one.
   await Promise.all(['-wal', '-shm'].map(suffix => rm(`${live}${suffix}`, { force: true })));

@@ -10,6 +10,7 @@ import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
+import { withoutLaterEdits } from '../restore/laterEdits.js';
 import { addSerials, checkSerialCount } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
@@ -37,6 +38,8 @@ const setSalePrice = async (context, product, line, { currency, rate }) => {
   checkPriceCurrency(product, line.priceCurrency);
   const salePrice =
     line.salePrice ?? suggestedPrice({ ...line, costCurrency: currency, priceCurrency, rate });
+  const edit = await withoutLaterEdits(context, product, { salePrice });
+  if (edit.salePrice === undefined) return salePrice;
   const problem = priceProblem(product, salePrice, { currency: priceCurrency });
   if (problem) throw problem;
   await context.store.update('products', { id: product.id }, { salePrice });
@@ -72,7 +75,7 @@ export const receiveBatch = async (context, body) => {
   const products = await referToProducts(context, body.lines);
   const rate = await rateOfBatch(context, body, products);
 
-  const id = await claimId(store, 'batch', body.id);
+  const id = await claimId(context, 'batch', body.id);
   const head = { id, supplierId, warehouseId, currency, rate };
   const costRate = rate ?? (await rateInForce(context));
   const lines = await forEachLine(body.lines, async (line, index) => {

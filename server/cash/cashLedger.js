@@ -22,5 +22,7 @@ export const moveCash = async (context, operation) => {
   };
   await addToBalance(context, 'account', accountId, delta);
   await context.store.insert('cashOps', row);
+  const { money } = context.effects;
+  money.set(accountId, (money.get(accountId) ?? 0) + delta);
   return row;
 };

@@ -1,3 +1,4 @@
+import { countUnusedNumbers } from '../restore/numbers.js';
 import { sql } from 'kysely';
 
 import { fromThousandths } from '../../domain/quantity.js';
@@ -121,12 +122,13 @@ export const checkContracts = async store => {
   );
 };
 
-/** Sales and contracts are numbered from 1 with no gaps, so the last number is their count. */
+/** Sales and contracts are numbered from 1 on, so the last number is their count plus the gaps that restores left. */
 export const checkNumbering = async (store, table) => {
   const { count } = await store
     .from(table)
     .select(({ fn }) => fn.countAll().as('count'))
     .executeTakeFirst();
   const last = (await store.nextNumber(table)) - 1;
-  return [{ kind: 'numbering', name: table, kept: last, recomputed: count }];
+  const recomputed = count + (await countUnusedNumbers(store, table));
+  return [{ kind: 'numbering', name: table, kept: last, recomputed }];
 };

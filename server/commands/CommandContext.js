@@ -1,10 +1,14 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { touchKey } from './commandLog.js';
+import { createDerivedIds } from './derivedIds.js';
 
 /** What a command's handler works with. */
 export class CommandContext {
   /** The records that changed, for the feed. */
   touched = new Set();
+
+  /** The `money` moved in each account, the `numbers` taken and the `reasons` for review, for its proof. */
+  effects = { money: new Map(), numbers: {}, reasons: [] };
 
   #ledgerRows = 0;
 
@@ -12,6 +16,7 @@ export class CommandContext {
    * `actor` made the command, `at` that time, and `sender` is signed in `now`. They differ only
    * for a queued one. `id` is from the route's path, and `seq` is this command's place in the log.
    * `delivery` is `live`, `queued`, or `confirmed` for one that was held and that the owner posts.
+   * A write that is sent again after a restore has its `firstRun`, and that run's times and role.
    */
   constructor(facts) {
     this.facts = facts;
@@ -24,11 +29,20 @@ export class CommandContext {
     this.now = facts.now;
     this.at = facts.at;
     this.delivery = facts.delivery;
+    this.company = facts.company;
+    this.firstRun = facts.firstRun;
+    this.wasHeld = facts.wasHeld;
+    /** `newId(type)` makes the id of a record that other writes may name. */
+    this.newId = createDerivedIds(facts.clientId);
   }
 
   /** Whether it was made earlier than it is posted. */
   get queued() {
     return this.delivery !== 'live';
+  }
+
+  get isResent() {
+    return Boolean(this.firstRun);
   }
 
   get today() {
@@ -50,6 +64,7 @@ export class CommandContext {
   forHeldCommand(facts) {
     const context = new CommandContext({ ...this.facts, ...facts, delivery: 'confirmed' });
     context.touched = this.touched;
+    context.effects = this.effects;
     return context;
   }
 }

@@ -21,6 +21,9 @@ const addressOf = name => {
  * - `creates`: it makes a record, which may bring its own `id`.
  * - `queuedAs`: a phone may replay it from its queue, and this is its kind in a review.
  * - `prepare(services, body, sender)` gives the body to run and log, before the lock is taken.
+ * - `afterwards(services, body, sender)` runs once it has committed, and before it is answered.
+ * - `againWith(answer)` gives fields of its first answer to add to its body when it is re-sent.
+ * - `isUnproven`: its answer has no proof, so it is not sent again after a restore.
  */
 export const command = (name, { schema = z.object({}), ...definition }) => ({
   ...addressOf(name),

@@ -6,6 +6,7 @@ import { pricedAt } from '../products/earlierPrices.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { duplicate, tableOf } from '../records/findRecord.js';
 import { markUsed } from '../records/referTo.js';
+import { takeNumber } from '../restore/numbers.js';
 import { toSerial } from '../serials/serials.js';
 import { stockOf } from '../stock/stockLedger.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
@@ -45,7 +46,7 @@ const LOADERS = {
     return row && termsOf(row);
   },
   rate: readRate,
-  nextNumber: ({ store }, type) => store.nextNumber(tableOf(type)),
+  nextNumber: (context, type) => takeNumber(context, tableOf(type)),
 };
 
 /** The records that a command `reads`, to `get`. `markUsed` notes that the named ones have history. */

@@ -1,9 +1,9 @@
 import { COMMANDS } from '../../domain/commands/index.js';
 import { sortProblems } from '../../domain/commands/problems.js';
 import { RuleError } from '../../domain/errors.js';
+import { sortResentProblems } from '../restore/resentProblems.js';
 import { openReview } from '../reviews/reviews.js';
 import { toInstant } from '../storage/columns.js';
-import { orderedUuid } from '../storage/orderedUuid.js';
 import { command } from './defineRoute.js';
 import { checkNewIds, loadRecords } from './loadRecords.js';
 import { writeEntries } from './writeEntries.js';
@@ -27,15 +27,20 @@ const post = async (context, definition, body) => {
   const hasHistory = definition.moves !== 'nothing';
   await checkNewIds(context.store, definition, body);
   const records = await loadRecords(context, definition, body);
-  const decision = definition.decide(records, body, { at, actor, newId: orderedUuid });
+  const newId = () => context.newId('record');
+  const decision = definition.decide(records, body, { at, actor, newId });
   if (hasHistory) decision.problems.unshift(...deliveryProblems(context));
-  const { flags, stops } = sortProblems(definition, decision, delivery);
+  const { flags, stops } =
+    context.isResent && delivery === 'queued'
+      ? sortResentProblems(context, definition, decision)
+      : sortProblems(definition, decision, delivery);
   if (stops.length > 0) throw Object.assign(stops[0], { stops });
 
   const { record, entries } = decision;
   if (flags.length > 0) {
     const review = { kind: definition.kind, refId: record.id, state: 'flagged', body };
     record.flags = (await openReview(context, { ...review, problems: flags })).reasons;
+    context.effects.reasons = record.flags;
   }
   if (hasHistory) await records.markUsed();
   await writeEntries(context, entries, records);

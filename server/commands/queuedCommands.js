@@ -7,7 +7,7 @@ import { openReview } from '../reviews/reviews.js';
 import { QUEUE_FIELDS } from './defineRoute.js';
 import { parseInput } from './parseInput.js';
 
-const HELD_STATUS = 202;
+export const HELD_STATUS = 202;
 
 // Holding a command needs only its clientId. Any of these others that is wrong is left out.
 const envelopeSchema = z.looseObject({
@@ -58,6 +58,7 @@ export const postOrHold = async (context, route, body, problem) => {
     problems: error.stops ?? [error],
     body,
   });
+  Object.assign(context.effects, { money: new Map(), numbers: {}, reasons: review.reasons });
   const record = { held: true, reviewId: review.id, reasons: review.reasons };
   return { status: HELD_STATUS, record };
 };

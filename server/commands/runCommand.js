@@ -1,29 +1,33 @@
 import { RuleError } from '../../domain/errors.js';
 import { requireOverridesAllowed, requireRole } from '../access/permissions.js';
 import { markUsed } from '../records/referTo.js';
+import { firstRunOf, keptFingerprintOf, proofOf } from '../restore/proofs.js';
 import { CommandContext } from './CommandContext.js';
 import { answerOf, appendToLog, fingerprintOf, readLogHead } from './commandLog.js';
 import { parseInput, parsePathId } from './parseInput.js';
 import { findMaker, parseQueued, postOrHold } from './queuedCommands.js';
 
-const repeatOf = async (store, logged, fingerprint) => {
+const repeatOf = async (store, company, logged, fingerprint) => {
   if (logged.fingerprint !== fingerprint) {
     throw new RuleError('client_id_reused', 'This clientId was already used for something else');
   }
-  return { status: logged.status, json: await answerOf(store, logged) };
+  const json = await answerOf(store, logged);
+  return { status: logged.status, json, proof: proofOf(company, logged), isRepeat: true };
 };
 
-const runOnce = async (store, { route, sender, id, body, unreadable, fingerprint, now }) => {
+const runOnce = async (store, request) => {
+  const { route, sender, id, body, unreadable, fingerprint, keptFingerprint, now } = request;
   const { clientId } = body;
   const queued = Boolean(body.queued);
+  const company = await store.find('companies', {});
   const logged = await store.find('commands', { clientId });
-  if (logged) return repeatOf(store, logged, fingerprint);
+  if (logged) return repeatOf(store, company, logged, fingerprint);
 
   const seq = (await readLogHead(store)).seq + 1;
   const { actor, unknownMaker } = await findMaker(store, sender, queued && body.madeBy);
   const at = queued && body.at ? Date.parse(body.at) : now;
   const delivery = queued ? 'queued' : 'live';
-  const facts = { store, sender, actor, id, clientId, seq, now, at, delivery };
+  const facts = { store, company, sender, actor, id, clientId, seq, now, at, delivery };
   const context = new CommandContext(facts);
   await markUsed(context, 'employee', actor);
 
@@ -31,15 +35,18 @@ const runOnce = async (store, { route, sender, id, body, unreadable, fingerprint
     ? await postOrHold(context, route, body, unreadable ?? unknownMaker)
     : { status: route.status, record: await route.run(context, body) };
 
-  const { touched } = context;
-  const entry = { seq, clientId, fingerprint, by: sender.id, loggedAt: now, status, record };
-  await appendToLog(store, { touched, ...entry });
-  return { status, json: JSON.stringify(record) };
+  const firstRun = route.isUnproven
+    ? null
+    : JSON.stringify(firstRunOf(context, route, { keptFingerprint, record }));
+  const entry = { seq, clientId, fingerprint, by: sender.id, loggedAt: now, status, firstRun };
+  await appendToLog(store, { touched: context.touched, record, ...entry });
+  return { status, json: JSON.stringify(record), proof: proofOf(company, entry) };
 };
 
 /**
  * The way of every write: check the role, validate, take the company's lock, answer a repeat from
- * the log, run the handler, log it, and commit. It gives `{ status, json }` once that is durable.
+ * the log, run the handler, log it, and commit. It gives `{ status, json, proof }` once that is
+ * durable.
  */
 export const runCommand = async (services, route, sender, request) => {
   // A queued command outside its maker's role is held for the owner rather than refused.
@@ -53,8 +60,11 @@ export const runCommand = async (services, route, sender, request) => {
 
   const body = route.prepare ? await route.prepare(services, parsed, sender) : parsed;
   const fingerprint = fingerprintOf(route, id, body);
+  const keptFingerprint = route.prepare && keptFingerprintOf(route, id, parsed);
   const now = services.clock.now();
-  return services.database.write(sender.tenant, store =>
-    runOnce(store, { route, sender, id, body, unreadable, fingerprint, now })
+  const answer = await services.database.write(sender.tenant, store =>
+    runOnce(store, { route, sender, id, body, unreadable, fingerprint, keptFingerprint, now })
   );
+  if (!answer.isRepeat) await route.afterwards?.(services, body, sender);
+  return answer;
 };

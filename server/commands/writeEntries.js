@@ -12,7 +12,8 @@ import { writeStockEntries } from '../stock/stockEntries.js';
 const saveCustomer = async (context, { record, before }) => {
   if (!before) return createNamed(context, CUSTOMER_KIND, record);
   const row = await findRow(context.store, 'customer', record.id);
-  return changeNamed(context, CUSTOMER_KIND, row, record, {});
+  const changes = Object.entries(record).filter(([field, value]) => value !== before[field]);
+  return changeNamed(context, CUSTOMER_KIND, row, Object.fromEntries(changes));
 };
 
 const RECORD_WRITERS = {

@@ -5,6 +5,7 @@ import { parseInput } from '../commands/parseInput.js';
 import { EMPLOYEE_KIND, claimLogin } from '../employees/employeeKind.js';
 import { toEmployee } from '../employees/employees.js';
 import { newNamedRow } from '../records/namedRecords.js';
+import { newProofKey } from '../restore/proofs.js';
 import { withDefaults } from '../services.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 import { readCompany } from './companies.js';
@@ -44,7 +45,7 @@ export const createCompany = async (given, fields, checkAllowed) => {
       loginKey: await claimLogin(store, login),
       passwordHash,
     });
-    await store.insert('companies', { id: companyId, name });
+    await store.insert('companies', { id: companyId, name, proofKey: newProofKey() });
     await store.insert('employees', owner);
     await startLog(store, owner.id, clock.now());
     await store.db.deleteFrom('firstUseCodes').execute();

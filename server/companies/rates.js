@@ -24,7 +24,9 @@ const rateAt = async (store, at) => {
 export const setRate = async (context, { usdRate }) => {
   const { store, now, seq, today } = context;
   const rate = toRateColumn(usdRate);
-  await store.update('companies', {}, { rate, rateDate: today });
+  const later = store.from('rates').select('at').where('at', '>', now).limit(1);
+  const isReplaced = context.isResent && (await later.executeTakeFirst());
+  if (!isReplaced) await store.update('companies', {}, { rate, rateDate: today });
   await store.insert('rates', { at: now, seq, rate });
   context.touch('company', context.actor.companyId);
   return readCompany(store);

@@ -28,9 +28,15 @@ const checkAnOwnerStays = async (store, before, { role = before.role, archived }
   if (!other) throw inUse('A company keeps one active owner', { reason: 'lastOwner' });
 };
 
+// A re-sent write has a password that nobody knows. An owner keeps the old one, to be able to sign in.
+const passwordColumns = ({ isResent }, { passwordHash }, before) => ({
+  passwordHash: isResent && before?.role === 'owner' ? undefined : passwordHash,
+  needsPassword: passwordHash && toFlag(isResent),
+});
+
 const toColumns = async (context, body, before) => {
   const { store, actor } = context;
-  const { phone, role, warehouseId, login, passwordHash } = body;
+  const { phone, role, warehouseId, login } = body;
   if (before) await checkAnOwnerStays(store, before, body);
   await checkRestoredWarehouse(store, body, before);
   if (warehouseId && warehouseId !== before?.warehouseId) {
@@ -41,7 +47,8 @@ const toColumns = async (context, body, before) => {
   const loginKey = body.removed ? null : wanted && (await claimLogin(store, wanted, before));
   const biometricEnabled = toFlag(body.biometricEnabled);
   const { companyId } = actor;
-  return { companyId, phone, role, warehouseId, login, loginKey, passwordHash, biometricEnabled };
+  const password = passwordColumns(context, body, before);
+  return { companyId, phone, role, warehouseId, login, loginKey, biometricEnabled, ...password };
 };
 
 export const EMPLOYEE_KIND = {

@@ -33,7 +33,7 @@ export const EMPLOYEE_ROUTES = [
     prepare: (services, body, sender) => ({ ...body, employeeId: sender.id }),
     run: async (context, body) => {
       const before = await findRow(context.store, 'employee', body.employeeId);
-      return changeNamed(context, EMPLOYEE_KIND, before, body, { archived: before.archived });
+      return changeNamed(context, EMPLOYEE_KIND, before, body);
     },
   }),
 ];

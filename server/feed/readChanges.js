@@ -47,8 +47,10 @@ const readItems = async (context, sources, place, head, limit) => {
 
 const answerAsked = async (store, clientIds) => {
   if (clientIds.length === 0) return [];
-  const logged = store.from('commands').select('clientId').where('clientId', 'in', clientIds);
-  return (await logged.execute()).map(({ clientId }) => commandItem(clientId));
+  const among = table => store.from(table).select('clientId').where('clientId', 'in', clientIds);
+  return (await among('commands').union(among('resentWrites')).execute()).map(({ clientId }) =>
+    commandItem(clientId)
+  );
 };
 
 /**

@@ -1,6 +1,6 @@
 import { RuleError } from '../../domain/errors.js';
 import { loginKeyOf } from '../../domain/logins.js';
-import { OLDEST_APP, PROTOCOL_HEADER, protocolIn } from '../../domain/protocol.js';
+import { OLDEST_APP, PROOF_HEADER, PROTOCOL_HEADER, protocolIn } from '../../domain/protocol.js';
 import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
 import { createAttemptLimiter } from '../access/attemptLimiter.js';
 import { EVERYONE } from '../access/permissions.js';
@@ -101,7 +101,9 @@ export const apiRoutes = async (app, { services }) => {
   for (const route of SHOP_ROUTES) {
     addRoute(route, async ({ actor, params, query, body }, reply) => {
       const input = takesQuery(route.method) ? query : body;
-      const { status, json } = await runRoute(services, route, actor, { id: params.id, input });
+      const request = { id: params.id, input };
+      const { status, json, proof } = await runRoute(services, route, actor, request);
+      if (proof) reply.header(PROOF_HEADER, proof);
       return reply.code(status).type('application/json; charset=utf-8').send(json);
     });
   }

@@ -1,5 +1,4 @@
 import { RuleError, notFound } from '../../domain/errors.js';
-import { orderedUuid } from '../storage/orderedUuid.js';
 
 /** The table of a type of record: `products` for `product`. */
 export const tableOf = type => (type === 'batch' ? 'batches' : `${type}s`);
@@ -20,8 +19,8 @@ export const findRow = async (store, type, id, details) => {
 };
 
 /** The id for a new record: the one that the request brought, if it is free, or else a new one. */
-export const claimId = async (store, type, id, field = 'id') => {
-  if (!id) return orderedUuid();
+export const claimId = async ({ store, newId }, type, id, field = 'id') => {
+  if (!id) return newId(type);
   if (await store.find(tableOf(type), { id })) {
     throw duplicate(field, `There is already a ${type} with this id`);
   }

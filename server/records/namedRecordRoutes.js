@@ -51,9 +51,9 @@ export const namedRecordRoutes = (kind, options) => {
       prepare,
       run: async (context, body) => {
         const before = await findRow(context.store, type, context.id);
-        const archived = archivedBy(body) ?? before.archived;
-        if (archived !== before.archived) requireRole(context.actor, OWNER);
-        return changeNamed(context, kind, before, body, { archived });
+        const archived = archivedBy(body);
+        if ((archived ?? before.archived) !== before.archived) requireRole(context.actor, OWNER);
+        return changeNamed(context, kind, before, { ...body, archived });
       },
     }),
     command(`DELETE /${table}/:id`, {

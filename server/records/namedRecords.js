@@ -1,3 +1,4 @@
+import { withoutLaterEdits } from '../restore/laterEdits.js';
 import { claimId, findRow, tableOf } from './findRecord.js';
 
 // A named record is one that people create, edit and delete. Its `kind` has:
@@ -36,7 +37,7 @@ const announce = async (context, kind, row, before) => {
 
 /** Checks a request for a new record, and gives the row for `saveDrafts`. */
 export const draftNamed = async (context, kind, body) => {
-  const id = await claimId(context.store, kind.type, body.id);
+  const id = await claimId(context, kind.type, body.id);
   return newNamedRow(kind, id, body.name, (await kind.toColumns?.(context, body)) ?? {});
 };
 
@@ -51,8 +52,13 @@ export const saveDrafts = async (context, kind, rows) => {
 export const createNamed = async (context, kind, body) =>
   (await saveDrafts(context, kind, [await draftNamed(context, kind, body)]))[0];
 
-/** Applies a request to a record. `columns` are further ones to set, such as `archived`. */
-export const changeNamed = async (context, kind, before, body, columns) => {
+/** Applies a request to a record. Besides its kind's fields, it may set `archived` and `removed`. */
+export const changeNamed = async (context, kind, before, given) => {
+  const body = await withoutLaterEdits(context, before, given);
+  const columns = {
+    archived: body.archived ?? before.archived,
+    removed: body.archived ? body.removed : undefined,
+  };
   if (columns.archived && !before.archived) await kind.checkArchivable?.(context, before);
   const request = { ...body, ...columns };
   const changes = withoutUndefined({
@@ -68,5 +74,5 @@ export const changeNamed = async (context, kind, before, body, columns) => {
 export const deleteNamed = async (context, kind) => {
   const before = await findRow(context.store, kind.type, context.id);
   const columns = { archived: 1, removed: toFlag(!before.used) };
-  return { ...(await changeNamed(context, kind, before, {}, columns)), removed: !before.used };
+  return { ...(await changeNamed(context, kind, before, columns)), removed: !before.used };
 };

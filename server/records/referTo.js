@@ -12,8 +12,9 @@ export const markUsed = async (context, type, row) => {
 /** The row of a record that a command is about to write history for. It must not be archived. */
 export const referTo = async (context, type, id, details) => {
   const row = await context.store.find(tableOf(type), { id });
-  if (!row || row.removed) throw notFound(type, details);
-  if (row.archived) {
+  // What a re-sent write names was in use at its time, even if it has been deleted since.
+  if (!row || (row.removed && !context.isResent)) throw notFound(type, details);
+  if (row.archived && !context.isResent) {
     throw new RuleError('archived', `${row.name} is archived`, { ...details, type, id });
   }
   await markUsed(context, type, row);

@@ -1,5 +1,4 @@
 import { toInstant } from '../storage/columns.js';
-import { orderedUuid } from '../storage/orderedUuid.js';
 import { joinById } from '../storage/store.js';
 
 /** A query for the reviews that wait, as the rows that `toReview` reads. */
@@ -23,7 +22,8 @@ export const openReview = async (context, { kind, refId, state, problems, body }
   const { actor, seq, at } = context;
   const refusals = problems.map(({ code, message, details }) => ({ code, message, details }));
   const content = { details: JSON.stringify(refusals), body: JSON.stringify(body) };
-  const row = { id: orderedUuid(), kind, refId, state, ...content, seq, at, by: actor.id };
+  const id = context.newId(`${state} review of ${refId}`);
+  const row = { id, kind, refId, state, ...content, seq, at, by: actor.id };
   await context.store.insert('reviews', row);
   context.touch('review', row.id);
   return toReview({ ...row, byName: actor.name });

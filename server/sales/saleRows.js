@@ -71,9 +71,10 @@ const toSale = (row, lines, money, contract) => ({
   status: row.status,
   void: JSON.parse(row.void),
   flags: fromListColumn(row.flags),
+  ...(row.resent && { resent: true }),
 });
 
-const toSaleRow = ({ number, lines, accountId, tenders, change, contract, ...fields }) => ({
+const toSaleRow = ({ number, lines, accountId, tenders, change, contract, resent, ...fields }) => ({
   ...fields,
   at: Date.parse(fields.at),
   day: businessDay(fields.at),
@@ -140,7 +141,8 @@ export const saveSale = async (context, sale, covers) => {
   for (const line of sale.lines) lines.push(await toLineRow(store, sale, line));
 
   const unsent = { covers: toListColumn(covers), debtReduction: 0 };
-  await store.insert('sales', { number, ...unsent, ...toSaleRow(sale) });
+  const resent = context.isResent ? 1 : null;
+  await store.insert('sales', { number, resent, ...unsent, ...toSaleRow(sale) });
   await store.insertAll('saleLines', numbered(lines));
   await store.insertAll('saleTenders', numbered(accountEntries(sale)));
   await indexSale(store, sale);

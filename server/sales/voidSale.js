@@ -93,7 +93,7 @@ export const previewVoid = async ({ store, id }) => {
 
 export const voidSale = async (context, body) => {
   const sale = await findSale(context.store, context.id);
-  if (sale.status === 'done' && businessDay(sale.at) !== context.today) {
+  if (sale.status === 'done' && !sale.resent && businessDay(sale.at) !== context.today) {
     throw new RuleError('void_too_late', 'A sale can be voided only on the day it was made');
   }
   const voided = await reverseSale(context, sale, body);

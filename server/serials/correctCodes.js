@@ -1,4 +1,5 @@
 import { findRow } from '../records/findRecord.js';
+import { withoutLaterEdits } from '../restore/laterEdits.js';
 import { reindexSalesOfUnit } from '../sales/saleKeys.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { claimCodes, freeCodes, toSerial } from './serials.js';
@@ -8,7 +9,8 @@ export const correctCodes = async (context, { codes, note }) => {
   const { store, id, now } = context;
   const before = toSerial(await findRow(store, 'serial', id), now);
   const stored = JSON.stringify(codes);
-  if (stored === JSON.stringify(before.codes)) return before;
+  const edit = await withoutLaterEdits(context, before, { codes });
+  if (!edit.codes || stored === JSON.stringify(before.codes)) return before;
 
   const { productId, warehouseId } = before;
   await freeCodes(store, before.codes);

@@ -3,7 +3,6 @@ import { invalidField } from '../../domain/errors.js';
 import { serialObstacle, serialStatusAt, serialUnavailable } from '../../domain/serialRules.js';
 import { duplicate, findRow, notFound } from '../records/findRecord.js';
 import { toInstant } from '../storage/columns.js';
-import { orderedUuid } from '../storage/orderedUuid.js';
 
 const NO_RESERVATION = { reservedBy: null, reservedFor: null, reservedUntil: null };
 
@@ -71,7 +70,7 @@ export const freeCodes = (store, codes) =>
 
 /** Records new units, each given as its code or codes, and gives their ids. */
 export const addSerials = async (context, { productId, warehouseId, batchId }, given) => {
-  const units = given.map(unit => ({ id: orderedUuid(), codes: [unit].flat() }));
+  const units = given.map(unit => ({ id: context.newId('serial'), codes: [unit].flat() }));
   await claimCodesOfUnits(context.store, productId, units, 'serials');
   const place = { productId, warehouseId, batchId, status: 'in_stock', removed: 0 };
   const rows = units.map(({ id, codes }) => ({ id, codes: JSON.stringify(codes), ...place }));

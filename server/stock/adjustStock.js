@@ -4,7 +4,6 @@ import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
 import { markUsed, referTo } from '../records/referTo.js';
 import { addSerials, checkSerialCount, takeSerials, writeOffSerials } from '../serials/serials.js';
-import { orderedUuid } from '../storage/orderedUuid.js';
 import { moveStock, stockOf } from './stockLedger.js';
 
 /** Writes off the lost units and records the found ones. Each side is a movement of its own. */
@@ -39,7 +38,7 @@ export const adjustStock = async (context, body) => {
   checkQuantity(product, qty);
   await markUsed(context, 'product', product);
 
-  const id = orderedUuid();
+  const id = context.newId('count');
   const qtyDelta = addQty(qty, -(await stockOf(context.store, productId, warehouseId)));
   const changes = product.serialTracked
     ? await adjustSerials(context, product, qtyDelta, body)

@@ -7,6 +7,7 @@ import { addAdjustedSerials } from './migrations/4-adjustedSerials.js';
 import { addCostWarnings } from './migrations/5-costWarnings.js';
 import { storeSalesAsRows } from './migrations/6-saleRows.js';
 import { addEarlierPrices } from './migrations/7-earlierPrices.js';
+import { addRestores } from './migrations/8-restores.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   addCostWarnings,
   storeSalesAsRows,
   addEarlierPrices,
+  addRestores,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -34,7 +34,7 @@ export const sendTransfer = async (context, body) => {
   const to = await referTo(context, 'warehouse', toWh, { field: 'toWh' });
   requireWarehouse(actor, fromWh);
   const products = await referToProducts(context, body.lines);
-  const head = { id: await claimId(store, 'transfer', body.id), fromWh, toWh, status: 'sent' };
+  const head = { id: await claimId(context, 'transfer', body.id), fromWh, toWh, status: 'sent' };
 
   const lines = [];
   for (const merged of mergeByProduct(body.lines).values()) {

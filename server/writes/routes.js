@@ -4,10 +4,13 @@ import { uuid } from '../../domain/schemas/fields.js';
 import { EVERYONE } from '../access/permissions.js';
 import { answerOf } from '../commands/commandLog.js';
 import { lookup } from '../commands/defineRoute.js';
+import { proofOf } from '../restore/proofs.js';
 
 const findOwnWrite = async ({ store, actor }, { clientId }) => {
   const logged = await store.find('commands', { clientId });
-  return { answer: logged?.by === actor.id ? JSON.parse(await answerOf(store, logged)) : null };
+  if (logged?.by !== actor.id) return { answer: null };
+  const proof = proofOf(await store.find('companies', {}), logged);
+  return { answer: JSON.parse(await answerOf(store, logged)), proof };
 };
 
 export const WRITE_ROUTES = [

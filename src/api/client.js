@@ -1,5 +1,11 @@
 import { RuleError } from '../../domain/errors.js';
-import { OLDEST_SERVER, PROTOCOL, PROTOCOL_HEADER, protocolIn } from '../../domain/protocol.js';
+import {
+  OLDEST_SERVER,
+  PROOF_HEADER,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  protocolIn,
+} from '../../domain/protocol.js';
 import { createListeners } from '../utilities/listeners.js';
 
 const BASE_PATH = '/api/v1';
@@ -39,21 +45,24 @@ const errorOf = (status, error = {}) => {
   return new RuleError(error.code ?? 'invalid', error.message ?? `HTTP ${status}`, error.details);
 };
 
-const readAnswer = async response => {
+const readAnswer = async (response, onProof) => {
   // A Wi-Fi login page or a proxy can answer with any status, 200 and 401 included.
   if (response.headers.get('x-store-warehouse') !== '1') throw noAnswer('foreign');
   const protocol = protocolIn(response.headers.get(PROTOCOL_HEADER));
   if (protocol < OLDEST_SERVER) throw troubled('server_outdated');
   const json = response.status === 204 ? null : await response.json();
-  if (response.status < 300) return json;
-  throw Object.assign(errorOf(response.status, json?.error), { status: response.status });
+  if (response.status >= 300) {
+    throw Object.assign(errorOf(response.status, json?.error), { status: response.status });
+  }
+  onProof?.(response.headers.get(PROOF_HEADER));
+  return json;
 };
 
 /**
  * The one way to the server. A request resolves with the answer's JSON, or rejects with a
  * `RuleError`: `offline` when it is unknown whether the server acted, `signed_out` for a 401, and
  * otherwise the server's own refusal. An `offline` from a server that is in reach says what is wrong
- * with it in `details.trouble`.
+ * with it in `details.trouble`. A write's `onProof` is given the proof that came with its answer.
  */
 export const createClient = ({ fetch, clock }) => {
   const reachability = createListeners();
@@ -62,7 +71,7 @@ export const createClient = ({ fetch, clock }) => {
   let session = null;
   let renewToken = async () => null;
 
-  const exchange = (url, init) =>
+  const exchange = (url, { onProof, ...init }) =>
     new Promise((resolve, reject) => {
       const controller = new AbortController();
       const finish = () => {
@@ -77,12 +86,12 @@ export const createClient = ({ fetch, clock }) => {
       const timer = clock.setTimeout(() => giveUp('timeout'), TIMEOUT_MS);
       inFlight.add(giveUp);
       fetch(url, { ...init, signal: controller.signal })
-        .then(readAnswer)
+        .then(response => readAnswer(response, onProof))
         .finally(finish)
         .then(resolve, error => reject(error instanceof RuleError ? error : noAnswer('network')));
     });
 
-  const send = ({ serverUrl, token }, method, path, { query, body } = {}) =>
+  const send = ({ serverUrl, token }, method, path, { query, body, onProof } = {}) =>
     exchange(`${serverUrl}${BASE_PATH}${withQuery(path, query)}`, {
       method,
       headers: {
@@ -91,6 +100,7 @@ export const createClient = ({ fetch, clock }) => {
         ...(body && { 'content-type': 'application/json' }),
       },
       body: body && JSON.stringify(body),
+      onProof,
     });
 
   const sendRenewing = async (own, ...request) => {

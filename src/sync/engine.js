@@ -3,6 +3,7 @@ import { openCopy } from '../database/localCopy.js';
 import { createShop } from '../database/shop.js';
 import { createListeners } from '../utilities/listeners.js';
 import { oneAtATime } from '../utilities/turns.js';
+import { createKeptWrites } from './keptWrites.js';
 import { pullChanges } from './pull.js';
 import { createReadMarks } from './readMarks.js';
 import { createScheduler } from './scheduler.js';
@@ -16,7 +17,7 @@ export const scopeOf = (serverUrl, { companyId, role, warehouseId }) =>
   [serverUrl, companyId, role, warehouseId ?? ''].join(' ');
 
 /** Keeps the signed-in employee's copy and queue in step with the server. */
-export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) => {
+export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStatus }) => {
   const status = createStatus(onStatus);
   const pulled = createListeners();
   const ownRecord = createListeners();
@@ -29,6 +30,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
   const isOnline = () => status.get().isOnline;
   const isIncluded = clientId => Boolean(active?.copy.includes(clientId));
   const sender = createSender({ outbox, clock, isOnline, isIncluded });
+  const keptWrites = createKeptWrites({ outbox });
   const marks = createReadMarks({ outbox, isIncluded });
 
   const countedCommands = () =>
@@ -64,7 +66,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
       if (scopeOf(actor.serverUrl, own.record) !== actor.copy.scope) actor.copy.close();
       ownRecord.notify(own.record);
     };
-    const hasNews = await pullChanges({ ...actor, outbox, clock, onPage });
+    const hasNews = await pullChanges({ ...actor, outbox, keptWrites, clock, newId, onPage });
     if (actor !== active) return;
     showCopyStatus(actor.copy);
     pulled.notify(hasNews);
@@ -139,7 +141,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, onStatus }) =
     retry: clientId => thenSync(actor => sender.retry(actor, clientId)),
     sendForMaker: clientId => thenSync(actor => sender.sendForMaker(actor, clientId)),
     write: async (method, path, content) => {
-      const record = await current().request(method, path, content);
+      const record = await keptWrites.send(current(), method, path, content);
       // The write stands even if the copy can only show it later.
       await pull().catch(() => {});
       await outbox.revise(record).catch(() => {});

@@ -8,6 +8,7 @@ import {
   parseSettledKey,
   readOutbox,
   settledKey,
+  unprovenKey,
 } from './outboxStorage.js';
 
 const COMMANDS_PER_CALL = 100;
@@ -20,13 +21,15 @@ const ownOpenKey = ({ clientId }) => openKey(clientId);
 /**
  * Every command made on this phone, under a key of its own. A command is open until the server has
  * answered it and the copy shows its result. It is then settled, and kept for a week in case the
- * server is restored from a backup. A move writes the new key before it removes the old one.
+ * server is restored from a backup. A write that needs the server is never open: it is kept
+ * among the settled from the start. A move writes the new key before it removes the old one.
  */
 export const createOutbox = ({ storage, clock }) => {
   const listeners = createListeners();
   const live = new Set();
   let open = new Map();
   let settled = new Map();
+  let unproven = new Set();
   let lastOrder = 0;
 
   const write = commands => storage.write(entriesOf(commands, ownOpenKey));
@@ -35,6 +38,7 @@ export const createOutbox = ({ storage, clock }) => {
     const stored = await readOutbox(storage);
     open = new Map(stored.open.map(command => [command.clientId, command]));
     settled = new Map(stored.settled.map(entry => [entry.clientId, entry]));
+    unproven = new Set(stored.unproven);
     lastOrder = Math.max(stored.open.at(-1)?.order ?? 0, stored.settled.at(-1)?.order ?? 0);
   };
 
@@ -65,8 +69,37 @@ export const createOutbox = ({ storage, clock }) => {
   };
 
   const forget = async entries => {
-    await storage.remove(entries.map(({ key }) => key));
-    for (const { clientId } of entries) settled.delete(clientId);
+    if (entries.length === 0) return;
+    const marks = entries.map(({ clientId }) => clientId).filter(id => unproven.has(id));
+    await storage.remove([...entries.map(({ key }) => key), ...marks.map(unprovenKey)]);
+    for (const { clientId } of entries) [settled, unproven].forEach(ids => ids.delete(clientId));
+  };
+
+  const forgetExpired = () => forget(expiredAmong([...settled.values()]));
+
+  const keep = async ({ clientId, companyId, makerId, bodies, answer, proof }) => {
+    const order = settled.get(clientId)?.order ?? (lastOrder += 1);
+    const kept = {
+      format: COMMAND_FORMAT,
+      order,
+      clientId,
+      companyId,
+      makerId,
+      bodies,
+      answer,
+      proof,
+    };
+    const key = settled.get(clientId)?.key ?? settledKey(kept, clock.now());
+    settled.set(clientId, { ...kept, ...parseSettledKey(key) });
+    unproven.add(clientId);
+    await storage.write({
+      [key]: JSON.stringify(kept),
+      ...(!proof && { [unprovenKey(clientId)]: '' }),
+    });
+    if (!proof) return;
+    await storage.remove([unprovenKey(clientId)]);
+    unproven.delete(clientId);
+    await forgetExpired();
   };
 
   const settle = async commands => {
@@ -80,12 +113,14 @@ export const createOutbox = ({ storage, clock }) => {
       await storage.remove(batch.map(ownOpenKey));
       for (const { clientId } of batch) open.delete(clientId);
     }
-    if (commands.length > 0) await forget(expiredAmong([...settled.values()]));
+    if (commands.length > 0) await forgetExpired();
   };
 
   const find = async clientId => {
     if (open.has(clientId)) return open.get(clientId);
-    return settled.has(clientId) ? storage.readJson(settled.get(clientId).key) : null;
+    const entry = settled.get(clientId);
+    if (!entry) return null;
+    return entry.bodies ? entry : storage.readJson(entry.key);
   };
 
   const revise = async record => {
@@ -106,8 +141,9 @@ export const createOutbox = ({ storage, clock }) => {
 
   // All in one write, so that the sender never meets a sale before the customer made for it.
   const reopen = async clientIds => {
-    const found = await Promise.all(clientIds.map(find));
-    const commands = found.map(({ answer, ...command }) => ({
+    const found = (await Promise.all(clientIds.map(find))).filter(command => command?.kind);
+    if (found.length === 0) return;
+    const commands = found.map(({ answer, proof, ...command }) => ({
       ...command,
       at: answer?.at ?? command.at,
       preview: command.preview ?? { ...answer, number: null },
@@ -148,15 +184,22 @@ export const createOutbox = ({ storage, clock }) => {
     },
     /** Erases a live command. */
     discard,
-    /** Notes the server's answer. Its record takes the place of the preview. */
-    answer: (clientId, answer) =>
-      update(clientId, { answer, problem: null, ...(!answer.held && { preview: null }) }),
+    /** Notes the server's answer and its proof. The record takes the place of the preview. */
+    answer: (clientId, answer, proof) =>
+      update(clientId, { answer, proof, problem: null, ...(!answer.held && { preview: null }) }),
     setAside: (clientId, { code, message, details }) =>
       update(clientId, { problem: { code, message, details } }),
     settle,
+    /** Stores a write that needs the server, with the `bodies` sent and, once known, its `answer` and `proof`. */
+    keep,
+    /** Erases such a write. */
+    drop: clientId => forget([settled.get(clientId)].filter(Boolean)),
+    /** The clientIds of such writes whose proofs are not stored. */
+    unproven: () => [...unproven],
     /** If `record` is a settled command's, as a sale that was just voided, it becomes its answer. */
     revise,
-    /** Returns answered commands to the queue, in their first order and at the server's time. */
+    /** Returns answered commands to the queue, in their first order and at the server's time.
+     * It is for those that have no proof, as from release 0.2.0. */
     reopen,
     subscribe: listeners.subscribe,
   };

@@ -1,4 +1,5 @@
 import { withSearchKey } from '../database/finders.js';
+import { resendLost } from './resend.js';
 
 const PAGE_SIZE = 1000;
 const IDS_PER_ASK = 50;
@@ -9,20 +10,36 @@ const IDS_PER_ASK = 50;
  *
  * The feed names each command as it passes. A load from nothing skips the history, so it asks about
  * every command on the phone. One that the server answered and no longer has was lost to a restore
- * from backup, and returns to the queue.
+ * from backup. It is sent again before the pull ends, so a pull that is cut short finds it once more.
+ * A command whose proof the server does not take returns to the queue.
  */
-export const pullChanges = async ({ copy, outbox, clock, request, employee, onPage }) => {
+export const pullChanges = async context => {
+  const { copy, outbox, keptWrites, clock, request, employee, onPage } = context;
   const { companyId } = employee;
   const answered = () => outbox.openOf(companyId).filter(command => command.answer);
   const answeredBefore = new Set(answered().map(command => command.clientId));
   const asked = new Set();
   const onServer = new Set();
+  const notTaken = new Set();
 
   const unaccountedFor = page => {
     const ids = copy.isFresh(page)
       ? outbox.keptOf(companyId).map(({ clientId }) => clientId)
       : [...answeredBefore].filter(id => !copy.includes(id));
     return ids.filter(id => !onServer.has(id));
+  };
+
+  const isSettled = id => outbox.has(id) && !outbox.isOpen(id);
+  const lostBy = page => unaccountedFor(page).filter(id => answeredBefore.has(id) || isSettled(id));
+
+  /** The ids to ask the server about: those not yet asked, and then those just sent again. */
+  const nextQuestions = async page => {
+    const unasked = unaccountedFor(page).filter(id => !asked.has(id));
+    if (unasked.length > 0) return unasked;
+    const lost = lostBy(page).filter(id => !notTaken.has(id));
+    const taken = await resendLost(context, lost);
+    lost.forEach(id => (taken.has(id) ? asked.delete(id) : notTaken.add(id)));
+    return [...taken];
   };
 
   const readPage = async ask => {
@@ -39,14 +56,14 @@ export const pullChanges = async ({ copy, outbox, clock, request, employee, onPa
   const startCursor = copy.cursor();
   let page = await readPage([]);
   for (;;) {
-    const ask = page.next ? [] : unaccountedFor(page).filter(id => !asked.has(id));
+    const ask = page.next ? [] : await nextQuestions(page);
     if (!page.next && ask.length === 0) break;
     await copy.stage(page);
     page = await readPage(ask.slice(0, IDS_PER_ASK));
   }
 
-  const isSettled = id => outbox.has(id) && !outbox.isOpen(id);
-  const lost = unaccountedFor(page).filter(id => answeredBefore.has(id) || isSettled(id));
+  await keptWrites.fetchProofs(context, id => onServer.has(id));
+  const lost = lostBy(page).filter(id => notTaken.has(id));
   if (lost.length > 0) {
     await copy.markIncluded(lost.filter(isSettled));
     await outbox.reopen(lost);

@@ -26,11 +26,18 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
 
   const nextFor = employee => statesFor(employee).find(({ state }) => state === 'waiting')?.command;
 
-  const sendLive = async (request, { kind, clientId, body }) => {
+  const post = async (request, { kind, clientId }, body) => {
+    let proof;
+    const onProof = given => (proof = given);
+    const answer = await request('POST', COMMANDS[kind].path, { body, onProof });
+    outbox.answer(clientId, answer, proof);
+    return answer;
+  };
+
+  const sendLive = async (request, command) => {
+    const { clientId, body } = command;
     try {
-      const answer = await request('POST', COMMANDS[kind].path, { body });
-      outbox.answer(clientId, answer);
-      return outcomeOf({ answer });
+      return outcomeOf({ answer: await post(request, command, body) });
     } catch (error) {
       // A refused command that cannot be erased would be sent after a restart, so it stands.
       const isWithdrawn =
@@ -77,12 +84,9 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
     return submitting.get(clientId);
   };
 
-  const sendQueued = async (request, { kind, clientId, body, at }, more) => {
-    const answer = await request('POST', COMMANDS[kind].path, {
-      body: { ...body, queued: true, at, ...more },
-    });
-    failures.delete(clientId);
-    outbox.answer(clientId, answer);
+  const sendQueued = async (request, command, more) => {
+    await post(request, command, { ...command.body, queued: true, at: command.at, ...more });
+    failures.delete(command.clientId);
   };
 
   const isHopeless = ({ clientId }, error, isServerHealthy) => {

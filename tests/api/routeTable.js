@@ -81,6 +81,10 @@ export const ROUTE_TABLE = [
   ['PATCH /employees/me', ALL, () => ({ input: { biometricEnabled: true } })],
   ['GET /changes', ALL],
   ['GET /status', OWNER],
+  ['GET /restore', OWNER],
+  ['POST /restore/writes', ALL, () => ({ input: { writes: [] } })],
+  ['POST /restore/stop-waiting', OWNER],
+  ['POST /restore/finish', OWNER],
   ['GET /writes', ALL, s => ({ input: { clientId: s.received.id } })],
   [
     'POST /product-imports',

@@ -133,8 +133,8 @@ describe('after a restore from backup', () => {
     phone.shop.subscribe(() => shown.add(floor.kettlesOn(phone)));
     await phone.sync();
 
-    const resent = floor.standIn.requests.filter(({ body }) => body?.queued);
-    expect(resent.map(({ path }) => path)).toEqual(['/customers', '/sales', '/payments']);
+    const resent = floor.standIn.requests.filter(({ path }) => path === '/restore/writes');
+    expect(resent.map(({ body }) => body.writes.length)).toEqual([3]);
     expect(await floor.list('/sales')).toMatchObject([
       { at: '2027-03-09T06:00:00.000Z' },
       { number: 1 },

@@ -52,7 +52,7 @@ export const restore = async ({ storage, file, force }) => {
     const kept = await restoreDatabase(file, dataDir);
     if (kept) console.log(`The replaced database is kept as ${kept}`);
     console.log(
-      'Restored. Start the server: phones will send their recent sales and payments again.'
+      "Restored. Start the server: phones will send their recent work again. Open the app on the owner's phone first, and enter nothing by hand before Home shows what came back."
     );
   } finally {
     release();

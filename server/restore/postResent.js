@@ -1,0 +1,135 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { RuleError, notFound } from '../../domain/errors.js';
+import { CommandContext } from '../commands/CommandContext.js';
+import { appendToLog, readLogHead } from '../commands/commandLog.js';
+import { HELD_STATUS, parseQueued, postOrHold } from '../commands/queuedCommands.js';
+import { markUsed } from '../records/referTo.js';
+import { outcomeOf, readProof } from './proofs.js';
+
+// Tills get their turn between transactions.
+const WRITES_A_TRANSACTION = 20;
+
+const contextFor = async (store, row, { by, now, status, run }, maker) =>
+  new CommandContext({
+    store,
+    company: await store.find('companies', {}),
+    sender: { id: by },
+    // The role is the one of that time, and the warehouse was allowed then.
+    actor: { ...maker, role: run.role, warehouseId: null },
+    id: run.id,
+    clientId: row.clientId,
+    seq: (await readLogHead(store)).seq + 1,
+    now,
+    at: run.at ?? now,
+    delivery: 'queued',
+    firstRun: run,
+    wasHeld: status === HELD_STATUS,
+  });
+
+const runAsFirstTime = async (context, route, body) => {
+  const { money, reasons } = context.firstRun;
+  const record = await route.run(context, body);
+  if (!isDeepStrictEqual(outcomeOf(context), { money, reasons })) {
+    throw new RuleError('differs', 'It would not come out as it did the first time');
+  }
+  return { status: route.status, record };
+};
+
+/** Runs and logs one write. Unless it `isForced`, it throws if the outcome is not the first one. */
+const post = async (store, route, row, isForced) => {
+  const first = readProof(row.proof);
+  const body = JSON.parse(row.body);
+  const maker = await store.find('employees', { id: row.makerId });
+  const noMaker = maker ? undefined : notFound('employee', { reason: 'unknownMaker' });
+  const mayHold = route.queuedAs && (isForced || (maker && first.status === HELD_STATUS));
+  if (noMaker && !mayHold) throw noMaker;
+
+  const actor = maker ?? (await store.find('employees', { id: row.sentBy }));
+  const context = await contextFor(store, row, first, actor);
+  await markUsed(context, 'employee', actor);
+  let outcome;
+  if (mayHold) {
+    outcome = await postOrHold(
+      context,
+      route,
+      body,
+      parseQueued(route, body).unreadable ?? noMaker
+    );
+  } else if (isForced) {
+    outcome = { status: route.status, record: await route.run(context, body) };
+  } else {
+    outcome = await runAsFirstTime(context, route, body);
+  }
+
+  await appendToLog(store, {
+    ...outcome,
+    touched: context.touched,
+    seq: context.seq,
+    clientId: row.clientId,
+    fingerprint: row.fingerprint,
+    by: first.by,
+    loggedAt: first.now,
+    firstRun: JSON.stringify(first.run),
+  });
+};
+
+/** Resolves with whether the write no longer waits. */
+const tryToPost = async (store, routes, clientId, isForced) => {
+  const row = await store.find('resentWrites', { clientId });
+  if (row.state !== 'waiting') return true;
+  const { error } = (await store.find('commands', { clientId }))
+    ? {}
+    : await store.attempt(() => post(store, routes.get(row.route), row, isForced));
+  if (error && !(error instanceof RuleError)) throw error;
+  if (!error) {
+    await store.update(
+      'resentWrites',
+      { clientId },
+      { state: 'posted', body: null, problem: null }
+    );
+    return true;
+  }
+  const { code, message, details } = error;
+  // Someone has voided, accepted or decided the same thing since the restore, and that stands.
+  const state = code === 'already_done' ? 'failed' : 'waiting';
+  const problem = JSON.stringify({ code, message, details });
+  if (problem !== row.problem) await store.update('resentWrites', { clientId }, { state, problem });
+  return state === 'failed';
+};
+
+/** A query for the re-sent writes in some states, in the order in which they first came. */
+export const resentRows = (store, states) =>
+  store.from('resentWrites').where('state', 'in', states).orderBy('madeAt').orderBy('firstSeq');
+
+/** Tries each in turn, and again while that gets any further. Gives those that are left. */
+const postInRounds = async (write, routes, clientIds, isForced) => {
+  const left = [];
+  for (let start = 0; start < clientIds.length; start += WRITES_A_TRANSACTION) {
+    await write(async store => {
+      for (const clientId of clientIds.slice(start, start + WRITES_A_TRANSACTION)) {
+        if (!(await tryToPost(store, routes, clientId, isForced))) left.push(clientId);
+      }
+    });
+  }
+  return left.length < clientIds.length ? postInRounds(write, routes, left, isForced) : left;
+};
+
+/**
+ * Posts the waiting writes that now come out as they first did. When `isForced`, the rest then post
+ * as they can, under the rules for queued work, and those that cannot have `failed`.
+ */
+export const postResent = async ({ database }, routes, { tenant }, { isForced }) => {
+  const write = work => database.write(tenant, work);
+  const rows = await database.read(tenant, store =>
+    resentRows(store, ['waiting']).select('clientId').execute()
+  );
+  const clientIds = rows.map(row => row.clientId);
+  const waiting = await postInRounds(write, routes, clientIds, false);
+  if (!isForced) return;
+  const failed = await postInRounds(write, routes, waiting, true);
+  await write(async store => {
+    for (const clientId of failed)
+      await store.update('resentWrites', { clientId }, { state: 'failed' });
+  });
+};

@@ -1,0 +1,76 @@
+import { RuleError } from '../../domain/errors.js';
+import { fingerprintOf } from '../commands/commandLog.js';
+import { parseInput } from '../commands/parseInput.js';
+import { parseQueued } from '../commands/queuedCommands.js';
+import { digestOf, isSigned, keptFingerprintOf, readProof, sign } from './proofs.js';
+import { newRestore, restoreOf, saveRestore } from './restoreState.js';
+
+/** A re-sent body as its route reads it: `{ parsed, unreadable }`. */
+const parseResent = (route, body) =>
+  route.queuedAs ? parseQueued(route, body) : { parsed: parseInput(route.input, body) };
+
+const proveWrite = async (services, routes, company, { proof, body, answer }) => {
+  const { run, by } = readProof(proof) ?? {};
+  const route = routes.get(run?.route);
+  if (!route) return null;
+  // Phones keep no password, so one that nobody knows stands in for it.
+  const password = body.password === true ? sign(company, `password ${proof}`) : body.password;
+  const { parsed } = parseResent(route, { ...body, password });
+  const kept = (route.prepare ? keptFingerprintOf : fingerprintOf)(route, run.id, parsed);
+  if (!isSigned(company, proof, kept)) return null;
+  if (run.answer && run.answer !== digestOf(answer ?? null)) return null;
+  const ready = route.prepare ? await route.prepare(services, parsed, { id: by }) : parsed;
+  return {
+    proof,
+    fingerprint: fingerprintOf(route, run.id, ready),
+    body: { ...ready, ...(run.answer && route.againWith(answer)) },
+  };
+};
+
+const nullIfRefused = error => (error instanceof RuleError ? null : Promise.reject(error));
+
+/** Of some `{ proof, body, answer }`, those that this company did accept, each with its body ready to run. */
+export const proveWrites = async (services, routes, { tenant }, writes) => {
+  const company = await services.database.read(tenant, store => store.find('companies', {}));
+  const proven = [];
+  for (const write of writes) {
+    proven.push(await proveWrite(services, routes, company, write).catch(nullIfRefused));
+  }
+  return proven.filter(Boolean);
+};
+
+/** Opens the restore that lost these rows. A phone that is late opens the last one again. */
+const noticeRestore = ({ store, company, now }, rows) => {
+  const known = restoreOf(company);
+  const isKnown = known && rows.every(({ madeAt }) => madeAt <= known.noticedAt);
+  return saveRestore(store, isKnown ? { ...known, isOpen: true } : newRestore(now));
+};
+
+/** Keeps the proven writes that the server lacks, to be posted. Gives the clientIds that it now has. */
+export const receiveWrites = async (context, { writes }) => {
+  const { store, actor, now } = context;
+  const lost = new Map();
+  for (const { proof, fingerprint, body } of writes) {
+    const { clientId } = body;
+    if (await store.find('commands', { clientId })) continue;
+    if (await store.find('resentWrites', { clientId })) continue;
+    const first = readProof(proof);
+    lost.set(clientId, {
+      clientId,
+      route: first.run.route,
+      makerId: first.run.makerId ?? first.by,
+      madeAt: first.now,
+      firstSeq: first.seq,
+      sentBy: actor.id,
+      arrivedAt: now,
+      state: 'waiting',
+      proof,
+      fingerprint,
+      body: JSON.stringify(body),
+    });
+  }
+  const rows = [...lost.values()];
+  await store.insertAll('resentWrites', rows);
+  if (rows.length > 0) await noticeRestore(context, rows);
+  return { received: writes.map(({ body }) => body.clientId) };
+};

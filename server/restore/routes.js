@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { RuleError } from '../../domain/errors.js';
+import { MOST_RESENT_AT_ONCE } from '../../domain/protocol.js';
+import { EVERYONE, OWNER } from '../../domain/roles.js';
+import { listOf } from '../../domain/schemas/fields.js';
+import { command, lookup } from '../commands/defineRoute.js';
+import { postResent } from './postResent.js';
+import { proveWrites, receiveWrites } from './receiveWrites.js';
+import { readReport } from './report.js';
+import { restoreOf, saveRestore } from './restoreState.js';
+
+const writeSchema = z.object({
+  proof: z.string(),
+  body: z.looseObject({}),
+  answer: z.unknown().optional(),
+});
+
+const resentSchema = z.object({
+  writes: listOf(writeSchema, 0, MOST_RESENT_AT_ONCE),
+  more: z.boolean().nullish(),
+});
+
+const finishRestore = async ({ store, company }) => {
+  if (await store.find('resentWrites', { state: 'waiting' })) {
+    throw new RuleError('in_use', 'Some re-sent writes still wait', { reason: 'writesWait' });
+  }
+  for (const { clientId } of await store.findAll('resentWrites', 'state', ['failed'])) {
+    await store.update('resentWrites', { clientId }, { state: 'dropped', body: null });
+  }
+  const restore = restoreOf(company);
+  if (restore) await saveRestore(store, { ...restore, isOpen: false, mayLackNumbers: false });
+  return { restore: null };
+};
+
+/** The routes by which a write to any of the `others` comes back after a restore. */
+export const restoreRoutes = others => {
+  const routes = new Map(others.map(route => [route.name, route]));
+  return [
+    command('POST /restore/writes', {
+      summary: 'Send again writes that a restore lost, each with its proof',
+      roles: EVERYONE,
+      schema: resentSchema,
+      isUnproven: true,
+      prepare: async (services, body, sender) => ({
+        ...body,
+        writes: await proveWrites(services, routes, sender, body.writes),
+      }),
+      run: receiveWrites,
+      afterwards: (services, { more }, sender) =>
+        more || postResent(services, routes, sender, { isForced: false }),
+    }),
+    lookup('GET /restore', {
+      summary: 'Read what has come back since a restore',
+      roles: OWNER,
+      run: readReport,
+    }),
+    command('POST /restore/stop-waiting', {
+      summary: 'Post the re-sent writes that wait for others, as far as they can be',
+      roles: OWNER,
+      isUnproven: true,
+      run: () => ({}),
+      afterwards: (services, body, sender) =>
+        postResent(services, routes, sender, { isForced: true }),
+    }),
+    command('POST /restore/finish', {
+      summary: 'Say that you have seen what came back',
+      roles: OWNER,
+      isUnproven: true,
+      run: finishRestore,
+    }),
+  ];
+};
