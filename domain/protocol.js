@@ -14,6 +14,9 @@ export const PROTOCOL_HEADER = 'x-store-warehouse-protocol';
 /** The level in such a header. */
 export const protocolIn = header => Number(header ?? 1);
 
+/** Carries the server's time on each answer, and on a request the time at which the app sent it. */
+export const TIME_HEADER = 'x-store-warehouse-time';
+
 /** The header of a write's answer that has its proof, with which it can be sent again after a restore. */
 export const PROOF_HEADER = 'x-store-warehouse-proof';
 

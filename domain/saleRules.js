@@ -1,3 +1,4 @@
+import { businessDay } from './businessDay.js';
 import { RuleError, invalidField } from './errors.js';
 import { formatMoney } from './format.js';
 import { hasOwnTotal, totalOfLine } from './money.js';
@@ -75,3 +76,10 @@ export const stockProblems = (lines, stockOf) =>
 /** Whether any price or payment of a sale depends on the rate. */
 export const saleConverts = (currency, products, settlement) =>
   settlement.converts || products.some(product => product.priceCurrency !== currency);
+
+/**
+ * Whether a sale can be voided on a day: its own, the later one on which it reached the server, or
+ * any if it was sent again after a restore.
+ */
+export const canVoidOn = ({ at, arrivedAt, resent }, day) =>
+  resent || [at, arrivedAt].some(instant => instant && businessDay(instant) === day);

@@ -4,6 +4,7 @@ const SERIAL_MESSAGES = {
   sold: () => 'is already sold',
   reserved: () => 'is reserved in another cart',
   in_transit: () => 'is in transit between warehouses',
+  counted: () => 'was counted on the shelf after this sale',
   elsewhere: warehouseName => `is in ${warehouseName}`,
 };
 

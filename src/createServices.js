@@ -1,6 +1,7 @@
 import { v4 } from 'react-native-uuid/dist/v4.js';
 
 import { createClient } from './api/client.js';
+import { createServerClock } from './api/serverClock.js';
 import { createSession } from './authentication/session.js';
 import { createSessionState } from './authentication/sessionState.js';
 import { createTokenKeeper } from './authentication/tokenKeeper.js';
@@ -12,16 +13,19 @@ import { systemClock } from './utilities/systemClock.js';
 
 /** Builds the data layer on a device's adapters. Thunks receive the result. */
 export const createServices = (adapters, { onSession, onStatus }) => {
+  const storage = name => orderedStorage(adapters.openStorage(name));
+  const clock = createServerClock({
+    clock: adapters.clock ?? systemClock,
+    storage: storage('clock'),
+  });
   const device = {
-    clock: systemClock,
     fetch: (url, init) => fetch(url, init),
     newId: () => v4({ random: adapters.randomBytes(16) }),
     ...adapters,
+    clock,
   };
-  const { clock } = device;
-  const storage = name => orderedStorage(device.openStorage(name));
 
-  const client = createClient(device);
+  const client = createClient({ ...device, onTime: clock.learn });
   const outbox = createOutbox({ storage: storage('outbox'), clock });
   const engine = createEngine({
     client,

@@ -46,7 +46,8 @@ const namedKeys = keys => keys.filter(key => key && key[1] != null);
  *   load, so one record may name another.
  * - `writes(body)` lists the records that it creates, which later commands wait for. A key with a
  *   third word, as `['customer', id, 'balance']`, is one part of a record that exists.
- * - `post(books, body, { at, actor, newId })` is pure, and gives `{ record, entries }`.
+ * - `post(books, body, { at, actor, newId })` is pure, and gives `{ record, entries }`. The server
+ *   also gives it `now`.
  * - `describe(body, get)` gives its `{ title, named, party, amount, currency }` for lists. The title
  *   is a key under `command` in the sync strings, whose blanks `named` fills.
  */

@@ -15,6 +15,9 @@ import { addQty } from '../quantity.js';
 /** The id of a product's balance in a warehouse. */
 export const stockId = (productId, warehouseId) => `${productId}:${warehouseId}`;
 
+/** Whether a `stock` record was counted after a time. Work from before then leaves it as it is. */
+export const isCountedAfter = (stock, at) => Date.parse(stock?.countedAt) > at;
+
 /** The fields of a record that say when its command was made, and by whom. */
 export const madeFields = ({ at, actor }) => ({
   at: new Date(at).toISOString(),
@@ -70,10 +73,11 @@ const CONSEQUENCES = {
 
 const FOLDS = {
   // The server covers a shortage, so stock stops at 0.
-  stock: (view, { productId, warehouseId, qtyDelta }) => {
+  stock: (view, { productId, warehouseId, qtyDelta }, at) => {
     const id = stockId(productId, warehouseId);
-    const qty = Math.max(0, addQty(view.get('stock', id)?.qty ?? 0, qtyDelta));
-    view.put('stock', id, { productId, warehouseId, qty });
+    const stock = view.get('stock', id) ?? { productId, warehouseId, qty: 0 };
+    if (isCountedAfter(stock, at)) return;
+    view.put('stock', id, { ...stock, qty: Math.max(0, addQty(stock.qty, qtyDelta)) });
   },
   serial: (view, { id, changes }) => {
     const unreserved = { reservedBy: null, reservedFor: null, reservedUntil: null };

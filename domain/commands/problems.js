@@ -27,6 +27,7 @@ const MEANINGS = {
   archived:           [REFUSE, FLAG,  HOLD,  REFUSE],
   rate_changed:       [REFUSE, FLAG,  HOLD,  ACCEPT],
   implausible_time:   [REFUSE, FLAG,  HOLD,  ACCEPT],
+  timeAhead:          [REFUSE, FLAG,  FLAG,  ACCEPT],
   sent_by_owner:      [REFUSE, FLAG,  HOLD,  ACCEPT],
   changedMeanwhile:   [REFUSE, HOLD,  HOLD,  ACCEPT],
   change_shortfall:   [FLAG,   FLAG,  FLAG,  REFUSE],

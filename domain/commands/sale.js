@@ -84,7 +84,7 @@ const contractEntry = ({ id: saleId, customerId, contract }, { name, phone, addr
 };
 
 const post = (books, body, facts) => {
-  const { actor, at } = facts;
+  const { actor, at, now = at } = facts;
   const { warehouseId, currency } = body;
   const id = body.id ?? facts.newId();
   books.use('warehouse', warehouseId, { field: 'warehouseId' });
@@ -107,6 +107,7 @@ const post = (books, body, facts) => {
     number: books.get('nextNumber', 'sale') ?? null,
     reference: body.reference ?? referenceOf(id),
     at: new Date(at).toISOString(),
+    ...(businessDay(now) > businessDay(at) && { arrivedAt: new Date(now).toISOString() }),
     sellerId: actor.id,
     sellerName: actor.name,
     warehouseId,

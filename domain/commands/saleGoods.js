@@ -3,18 +3,20 @@ import { RuleError, invalidField, notFound, onLine } from '../errors.js';
 import { lineFigures } from '../money.js';
 import { stockProblems } from '../saleRules.js';
 import { serialObstacle, serialUnavailable } from '../serialRules.js';
-import { stockId } from './entries.js';
+import { isCountedAfter, stockId } from './entries.js';
 import { readsInReviewAs } from './problems.js';
 
-const codeKeys = ({ serialId, serialCode }) =>
-  serialCode && !serialId ? readScan(serialCode).serialKeys.map(key => ['serialCode', key]) : [];
+// A unit's id is unknown if a restore lost it, and its code may have been entered again since.
+const codeKeys = ({ serialId, serialCode }, get) =>
+  serialCode && (!serialId || get('serial', serialId) === null)
+    ? readScan(serialCode).serialKeys.map(key => ['serialCode', key])
+    : [];
 
 /** The id of the unit that a line names, by its id or else by its code. */
 const unitIdOf = (line, get) =>
-  line.serialId ??
-  codeKeys(line)
+  codeKeys(line, get)
     .map(key => get(...key)?.owner)
-    .find(Boolean);
+    .find(Boolean) ?? line.serialId;
 
 /** The keys of the records that a sale's line is decided by. */
 export const lineReads = (line, warehouseId, get) => {
@@ -22,7 +24,7 @@ export const lineReads = (line, warehouseId, get) => {
   return [
     ['product', line.productId],
     ['stock', stockId(line.productId, warehouseId)],
-    ...codeKeys(line),
+    ...codeKeys(line, get),
     ['serial', unitId],
     unitId && ['warehouse', get('serial', unitId)?.warehouseId],
   ];
@@ -39,8 +41,14 @@ const unknownUnit = ({ productId, serialId, serialCode = null }, line) =>
     notFound('serial', { line, field: 'serialId', productId })
   );
 
+/** A unit that a later count saw on the shelf cannot be the one that left. */
+const obstacleOf = (unit, taker, isCountedSince) => {
+  const obstacle = serialObstacle(unit, taker);
+  return isCountedSince && (!obstacle || obstacle === 'reserved') ? 'counted' : obstacle;
+};
+
 /** The serial fields of a tracked line. One whose unit is gone takes no stock, and keeps its code. */
-const sellUnit = (books, line, index, { taker, soldIds }) => {
+const sellUnit = (books, line, index, { taker, soldIds, isCounted }) => {
   const details = { line: index, productId: line.productId };
   if (line.qty !== 1) throw invalidField('qty', 'is 1 for a serial', details);
   if (!line.serialId && !line.serialCode) {
@@ -48,14 +56,17 @@ const sellUnit = (books, line, index, { taker, soldIds }) => {
   }
   const id = unitIdOf(line, books.get);
   const unit = id && books.get('serial', id);
-  if (!unit) {
+  const isCountedSince = isCounted(line.productId);
+  // A later count wrote the unit off because this sale had taken it.
+  const wasMissed = isCountedSince && unit?.removed && unit.warehouseId === taker.warehouseId;
+  if (!unit || (unit.removed && !wasMissed)) {
     books.note(unknownUnit(line, index));
     return { serialId: null, serialCode: line.serialCode ?? null, serialMissing: true };
   }
   if (unit.productId !== line.productId) {
     throw invalidField('serialId', `${unit.code} is a serial of another product`, details);
   }
-  const obstacle = soldIds.has(id) ? 'sold' : serialObstacle(unit, taker);
+  const obstacle = soldIds.has(id) ? 'sold' : !wasMissed && obstacleOf(unit, taker, isCountedSince);
   if (obstacle) {
     const place = books.get('warehouse', unit.warehouseId)?.name;
     books.note(onLine(serialUnavailable(unit, obstacle, place), index));
@@ -73,7 +84,10 @@ export const stockedLines = lines => lines.filter(line => !line.serialMissing);
 /** A sale's `lines` as its record has them, and the `entries` that take them out of its warehouse. */
 export const takeGoods = (books, body, products, { id: refId, at, actor }) => {
   const { warehouseId } = body;
-  const units = { taker: { warehouseId, employeeId: actor.id, now: at }, soldIds: new Set() };
+  const stockOf = productId => books.get('stock', stockId(productId, warehouseId));
+  const isCounted = productId => isCountedAfter(stockOf(productId), at);
+  const taker = { warehouseId, employeeId: actor.id, now: at };
+  const units = { taker, soldIds: new Set(), isCounted };
   const lines = body.lines.map((line, index) => {
     const { id: productId, name, unit, serialTracked } = products[index];
     if (!serialTracked && line.serialId) {
@@ -85,9 +99,9 @@ export const takeGoods = (books, body, products, { id: refId, at, actor }) => {
     return { productId, name, unit, ...serial, qty: line.qty, ...lineFigures(line) };
   });
 
-  const counted = lines.map(line => (line.serialMissing ? { ...line, qty: 0 } : line));
-  const left = productId => books.get('stock', stockId(productId, warehouseId))?.qty ?? 0;
-  stockProblems(counted, left).forEach(books.note);
+  const takesStock = line => !line.serialMissing && !isCounted(line.productId);
+  const taken = lines.map(line => (takesStock(line) ? line : { ...line, qty: 0 }));
+  stockProblems(taken, productId => stockOf(productId)?.qty ?? 0).forEach(books.note);
 
   const entries = stockedLines(lines).flatMap(({ productId, serialId, qty }) => [
     { kind: 'stock', productId, warehouseId, type: 'sale', qtyDelta: -qty, refId },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_SALE_LINES } from '../limits.js';
-import { code, listOf, note, positiveAmount, rate, uuid } from './fields.js';
+import { code, countedQty, listOf, note, positiveAmount, rate, uuid } from './fields.js';
 
 const MAX_SWAPS = 20;
 
@@ -11,14 +11,17 @@ const realSerial = z.object({
   code: code.nullish(),
 });
 
+const shelfCount = z.object({ productId: uuid, qty: countedQty });
+
 const accountSwap = z.object({ fromId: uuid, toId: uuid });
 
 /**
- * `serials` completes a flagged sale, and `accounts` books a held one's tenders and change to other
- * accounts. The other fields replace those of a held command.
+ * `serials` completes a flagged sale and `counts` sets its goods' stock. `accounts` books a held one's
+ * tenders and change to other accounts. The other fields replace those of a held command.
  */
 const correction = z.object({
   serials: listOf(realSerial, 0, MAX_SALE_LINES).optional(),
+  counts: listOf(shelfCount, 0, MAX_SALE_LINES).optional(),
   accounts: listOf(accountSwap, 0, MAX_SWAPS).optional(),
   amount: positiveAmount.optional(),
   rate: rate.optional(),
@@ -34,5 +37,6 @@ export const resolutionSchema = z.object({
   action: z.enum(['confirm', 'reject']),
   note,
   correction: correction.nullish(),
+  nothingChangedHands: z.boolean().nullish(),
   allowOverdraft: z.boolean().nullish(),
 });

@@ -55,4 +55,8 @@ export const saleSchema = z.object({
 });
 
 /** `accountId` hands back what the customer had already repaid of a credit. */
-export const voidSchema = z.object({ reason, accountId: uuid.nullish() });
+export const voidSchema = z.object({
+  reason,
+  accountId: uuid.nullish(),
+  nothingChangedHands: z.boolean().nullish(),
+});

@@ -19,6 +19,7 @@ import {
 export const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
 
 const MAX_STOCK_LINES = 500;
+const MAX_COUNTED_CODES = 20_000;
 const MAX_CODES_OF_SERIAL = 4;
 export const MAX_MARKUP_PCT = 100_000;
 
@@ -96,9 +97,12 @@ export const acceptanceSchema = z.object({
   note,
 });
 
-export const cancellationSchema = z.object({ note });
+export const cancellationSchema = z.object({ note, nothingChangedHands: z.boolean().nullish() });
 
-/** `qty` is what was counted; `serialIds` are the units written off, and `serials` those found. */
+/**
+ * `qty` is what was counted; `serialIds` are the units written off, and `serials` those found. A count
+ * that is sent again brings the `countedCodes` of its first answer.
+ */
 export const adjustmentSchema = z.object({
   productId: uuid,
   warehouseId: uuid,
@@ -106,6 +110,7 @@ export const adjustmentSchema = z.object({
   reason,
   serialIds,
   serials,
+  countedCodes: listOf(code, 0, MAX_COUNTED_CODES).nullish(),
 });
 
 /** All the codes that a unit should have. */

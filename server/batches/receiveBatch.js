@@ -12,6 +12,7 @@ import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
 import { withoutLaterEdits } from '../restore/laterEdits.js';
 import { addSerials, checkSerialCount } from '../serials/serials.js';
+import { matchUnits } from '../stock/moveGoods.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
 import { addToAverageCost, setSerialCosts } from './costs.js';
@@ -53,12 +54,16 @@ const receiveLine = async (context, product, line, position, batch) => {
   const serials = line.serials ?? [];
   checkSerialCount(product, qty, serials, 'serials');
   const salePrice = await setSalePrice(context, product, line, batch);
-  const serialIds = await addSerials(context, { productId, warehouseId, batchId }, serials);
+  // A count that came after this receipt may have found its units first.
+  const isBack = row => row.removed || (!row.batchId && row.placedAt > context.at);
+  const place = { productId, warehouseId, batchId };
+  const { ids: serialIds } = await addSerials(context, place, serials, isBack);
   const total = lineTotal(qty, cost);
   await setSerialCosts(context.store, batch, { serialIds, cost });
   await addToAverageCost(context, batch, position, { productId, qty, total });
   const movement = { productId, warehouseId, type: 'receipt', qtyDelta: qty, refId: batchId };
   await moveStock(context, movement);
+  if (serials.length > 0) await matchUnits(context, movement, [warehouseId]);
   const { name: productName, unit, priceCurrency } = product;
   const prices = { cost, markupPct, salePrice, priceCurrency, total };
   return { productId, productName, unit, qty, ...prices, serials, serialIds };

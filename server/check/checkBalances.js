@@ -1,3 +1,4 @@
+import { checkCounts } from './recheckCounts.js';
 import {
   checkAccounts,
   checkContracts,
@@ -11,6 +12,7 @@ import { checkSaleLines, checkSaleSums } from './recountSales.js';
 
 const compareFigures = async store => [
   ...(await checkStock(store)),
+  ...(await checkCounts(store)),
   ...(await checkAccounts(store)),
   ...(await checkSuppliers(store)),
   ...(await checkCustomers(store)),

@@ -13,8 +13,9 @@ export class CommandContext {
   #ledgerRows = 0;
 
   /**
-   * `actor` made the command, `at` that time, and `sender` is signed in `now`. They differ only
-   * for a queued one. `id` is from the route's path, and `seq` is this command's place in the log.
+   * `actor` made the command, `at` that time, and `sender` is signed in `now`. A time ahead
+   * becomes `now`, and stays in `statedAt`. `id` is from the route's path, and `seq` is this
+   * command's place in the log.
    * `delivery` is `live`, `queued`, or `confirmed` for one that was held and that the owner posts.
    * A write that is sent again after a restore has its `firstRun`, and that run's times and role.
    */
@@ -27,7 +28,8 @@ export class CommandContext {
     this.clientId = facts.clientId;
     this.seq = facts.seq;
     this.now = facts.now;
-    this.at = facts.at;
+    this.statedAt = facts.at;
+    this.at = Math.min(facts.at, facts.now);
     this.delivery = facts.delivery;
     this.company = facts.company;
     this.firstRun = facts.firstRun;
@@ -43,6 +45,11 @@ export class CommandContext {
 
   get isResent() {
     return Boolean(this.firstRun);
+  }
+
+  /** When it happened, as far as counts go. Null if it was made as it arrived, after all of them. */
+  get moment() {
+    return this.queued || this.at < this.now ? { at: this.at, seq: this.seq } : null;
   }
 
   get today() {

@@ -8,7 +8,7 @@ import { duplicate, tableOf } from '../records/findRecord.js';
 import { markUsed } from '../records/referTo.js';
 import { takeNumber } from '../restore/numbers.js';
 import { toSerial } from '../serials/serials.js';
-import { stockOf } from '../stock/stockLedger.js';
+import { readShelf, shelfOf, toStock } from '../stock/shelfHistory.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
@@ -32,10 +32,13 @@ const LOADERS = {
   customer: named(CUSTOMER_KIND),
   supplier: named(SUPPLIER_KIND),
   product: named(PRODUCT_KIND, pricedAt),
-  stock: async ({ store }, id) => ({ qty: await stockOf(store, ...id.split(':')) }),
+  stock: async ({ store, moment }, id) => {
+    const { qty, countedAt } = await readShelf(store, shelfOf(id));
+    return toStock({ qty, countedAt: moment && countedAt });
+  },
   serial: async ({ store, now }, id) => {
     const row = await store.find('serials', { id });
-    return row && !row.removed ? toSerial(row, now) : undefined;
+    return row ? toSerial(row, now) : null;
   },
   serialCode: async ({ store }, key) => {
     const row = await store.find('serialCodes', { key });

@@ -11,24 +11,30 @@ import { writeEntries } from './writeEntries.js';
 const MAX_CLOCK_LEAD_MS = 10 * 60 * 1000;
 const MAX_QUEUED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
+const wrongTime = (at, details) =>
+  new RuleError('implausible_time', "The phone's clock looks wrong", {
+    at: toInstant(at),
+    ...details,
+  });
+
 /** The problems of how goods or money came to the server, which no command's own rules can see. */
-const deliveryProblems = ({ at, now, actor, sender, delivery }) =>
+const deliveryProblems = ({ statedAt, now, actor, sender, delivery }) =>
   [
     delivery === 'queued' &&
       actor.id !== sender.id &&
       new RuleError('sent_by_owner', `Sent by the owner for ${actor.name}`),
-    (at > now + MAX_CLOCK_LEAD_MS || at < now - MAX_QUEUED_AGE_MS) &&
-      new RuleError('implausible_time', "The phone's clock looks wrong", { at: toInstant(at) }),
+    statedAt > now + MAX_CLOCK_LEAD_MS && wrongTime(statedAt, { reason: 'timeAhead' }),
+    statedAt < now - MAX_QUEUED_AGE_MS && wrongTime(statedAt),
   ].filter(Boolean);
 
 /** Loads, decides and writes a command. Throws the first of its `stops`, which carries them all. */
 const post = async (context, definition, body) => {
-  const { at, actor, delivery } = context;
+  const { at, now, actor, delivery } = context;
   const hasHistory = definition.moves !== 'nothing';
   await checkNewIds(context.store, definition, body);
   const records = await loadRecords(context, definition, body);
   const newId = () => context.newId('record');
-  const decision = definition.decide(records, body, { at, actor, newId });
+  const decision = definition.decide(records, body, { at, now, actor, newId });
   if (hasHistory) decision.problems.unshift(...deliveryProblems(context));
   const { flags, stops } =
     context.isResent && delivery === 'queued'
@@ -43,7 +49,7 @@ const post = async (context, definition, body) => {
     context.effects.reasons = record.flags;
   }
   if (hasHistory) await records.markUsed();
-  await writeEntries(context, entries, records);
+  await writeEntries(context, entries);
   return record;
 };
 

@@ -7,6 +7,13 @@ import { answerOf, appendToLog, fingerprintOf, readLogHead } from './commandLog.
 import { parseInput, parsePathId } from './parseInput.js';
 import { findMaker, parseQueued, postOrHold } from './queuedCommands.js';
 
+// A phone waits 15 s for an answer. Within twice that, the server's own time is the more exact.
+const DELAYS_MS = { least: 30_000, most: 24 * 60 * 60 * 1000 };
+
+/** When a live request was made. A network may deliver one long after its phone gave up. */
+const timeOfLive = (sentAt, now) =>
+  now - sentAt > DELAYS_MS.least && now - sentAt < DELAYS_MS.most ? sentAt : now;
+
 const repeatOf = async (store, company, logged, fingerprint) => {
   if (logged.fingerprint !== fingerprint) {
     throw new RuleError('client_id_reused', 'This clientId was already used for something else');
@@ -25,7 +32,7 @@ const runOnce = async (store, request) => {
 
   const seq = (await readLogHead(store)).seq + 1;
   const { actor, unknownMaker } = await findMaker(store, sender, queued && body.madeBy);
-  const at = queued && body.at ? Date.parse(body.at) : now;
+  const at = queued && body.at ? Date.parse(body.at) : timeOfLive(request.sentAt, now);
   const delivery = queued ? 'queued' : 'live';
   const facts = { store, company, sender, actor, id, clientId, seq, now, at, delivery };
   const context = new CommandContext(facts);
@@ -61,9 +68,9 @@ export const runCommand = async (services, route, sender, request) => {
   const body = route.prepare ? await route.prepare(services, parsed, sender) : parsed;
   const fingerprint = fingerprintOf(route, id, body);
   const keptFingerprint = route.prepare && keptFingerprintOf(route, id, parsed);
-  const now = services.clock.now();
+  const times = { now: services.clock.now(), sentAt: request.sentAt };
   const answer = await services.database.write(sender.tenant, store =>
-    runOnce(store, { route, sender, id, body, unreadable, fingerprint, keptFingerprint, now })
+    runOnce(store, { route, sender, id, body, unreadable, fingerprint, keptFingerprint, ...times })
   );
   if (!answer.isRepeat) await route.afterwards?.(services, body, sender);
   return answer;

@@ -6,8 +6,8 @@ import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { changeNamed, createNamed } from '../records/namedRecords.js';
 import { saveSale } from '../sales/saleRows.js';
-import { setSerial } from '../serials/serials.js';
-import { writeStockEntries } from '../stock/stockEntries.js';
+import { setSerial } from '../serials/placeUnits.js';
+import { moveStock } from '../stock/stockLedger.js';
 
 const saveCustomer = async (context, { record, before }) => {
   if (!before) return createNamed(context, CUSTOMER_KIND, record);
@@ -17,25 +17,26 @@ const saveCustomer = async (context, { record, before }) => {
 };
 
 const RECORD_WRITERS = {
-  sale: (context, { record }, covers) => saveSale(context, record, covers),
+  sale: (context, { record }) => saveSale(context, record),
   payment: (context, { record }) => savePayment(context, record),
   customer: saveCustomer,
 };
 
 const WRITERS = {
-  serial: (context, { id, changes }) => setSerial(context, id, changes),
+  serial: (context, { id, changes }) =>
+    setSerial(context, id, { ...changes, placedAt: context.at, removed: 0 }),
   cash: (context, { operation }) => moveCash(context, operation),
   balance: (context, { type, id, delta }) => addToBalance(context, type, id, delta),
   contract: (context, { contract, isNew }) =>
     (isNew ? openContract : payContract)(context, contract),
-  record: (context, entry, covers) => RECORD_WRITERS[entry.type](context, entry, covers),
+  record: (context, entry) => RECORD_WRITERS[entry.type](context, entry),
 };
 
 /** Writes a command's entries through the ledgers: its stock together, and then the rest in order. */
-export const writeEntries = async (context, entries, records) => {
+export const writeEntries = async (context, entries) => {
   const isStock = ({ kind }) => kind === 'stock';
-  const covers = await writeStockEntries(context, entries.filter(isStock), records);
+  await moveStock(context, ...entries.filter(isStock));
   for (const entry of entries) {
-    if (!isStock(entry)) await WRITERS[entry.kind](context, entry, covers);
+    if (!isStock(entry)) await WRITERS[entry.kind](context, entry);
   }
 };

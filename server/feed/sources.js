@@ -1,5 +1,4 @@
 import { shiftDay } from '../../domain/businessDay.js';
-import { fromThousandths } from '../../domain/quantity.js';
 import {
   EVERYONE,
   GOODS_HANDLERS,
@@ -19,6 +18,7 @@ import { openReviewRows, toReview } from '../reviews/reviews.js';
 import { dayTotalRows } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
+import { toStock } from '../stock/shelfHistory.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
@@ -61,9 +61,10 @@ const SOURCES = [
     type: 'stock',
     roles: GOODS_HANDLERS,
     key: ['productId', 'warehouseId'],
-    rows: store => store.from('stock').select(['productId', 'warehouseId', 'qty']),
-    atFirstLoad: rows => rows.where('qty', '>', 0),
-    toRecord: row => ({ ...row, qty: fromThousandths(row.qty) }),
+    rows: store => store.from('stock').select(['productId', 'warehouseId', 'qty', 'countedAt']),
+    atFirstLoad: rows =>
+      rows.where(eb => eb.or([eb('qty', '>', 0), eb('countedAt', 'is not', null)])),
+    toRecord: toStock,
   },
   {
     type: 'serial',

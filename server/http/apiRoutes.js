@@ -1,6 +1,12 @@
 import { RuleError } from '../../domain/errors.js';
 import { loginKeyOf } from '../../domain/logins.js';
-import { OLDEST_APP, PROOF_HEADER, PROTOCOL_HEADER, protocolIn } from '../../domain/protocol.js';
+import {
+  OLDEST_APP,
+  PROOF_HEADER,
+  PROTOCOL_HEADER,
+  TIME_HEADER,
+  protocolIn,
+} from '../../domain/protocol.js';
 import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
 import { createAttemptLimiter } from '../access/attemptLimiter.js';
 import { EVERYONE } from '../access/permissions.js';
@@ -83,6 +89,11 @@ export const apiRoutes = async (app, { services }) => {
     });
 
   app.decorateRequest('actor', null);
+  // Phones date their work by the server's time, which they learn from each answer.
+  app.addHook('onSend', (request, reply, payload, done) => {
+    reply.header(TIME_HEADER, new Date(services.clock.now()).toISOString());
+    done();
+  });
   // Other programs name no level, and are never turned away.
   app.addHook('onRequest', async ({ headers }) => {
     const level = headers[PROTOCOL_HEADER];
@@ -99,9 +110,9 @@ export const apiRoutes = async (app, { services }) => {
   }
 
   for (const route of SHOP_ROUTES) {
-    addRoute(route, async ({ actor, params, query, body }, reply) => {
+    addRoute(route, async ({ actor, params, query, body, headers }, reply) => {
       const input = takesQuery(route.method) ? query : body;
-      const request = { id: params.id, input };
+      const request = { id: params.id, input, sentAt: Date.parse(headers[TIME_HEADER]) };
       const { status, json, proof } = await runRoute(services, route, actor, request);
       if (proof) reply.header(PROOF_HEADER, proof);
       return reply.code(status).type('application/json; charset=utf-8').send(json);

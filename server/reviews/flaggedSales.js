@@ -1,17 +1,24 @@
 import { overrideOf } from '../../domain/commands/sale.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { accountEntries } from '../../domain/settlement.js';
+import { countAfter } from '../counts/counts.js';
 import { forEachLine } from '../products/productLines.js';
 import { reopenHolders } from '../sales/reopenHolders.js';
 import { changeSale, findSale } from '../sales/saleRows.js';
 import { reverseSale } from '../sales/voidSale.js';
-import { findNamedUnit, obstacleFor, obstacleProblem, setSerial } from '../serials/serials.js';
+import { setSerial } from '../serials/placeUnits.js';
+import { findNamedUnit, requireFree } from '../serials/serials.js';
+import { adjustStock } from '../stock/adjustStock.js';
+import { matchUnits } from '../stock/moveGoods.js';
+import { momentAfterCounts, shelfId } from '../stock/shelfHistory.js';
 import { moveStock } from '../stock/stockLedger.js';
 
+const COUNT_REASON = 'Counted in review';
+
+/** A unit that is on the shelf, or that a count has written off because this sale took it. */
 const findFreeUnit = async (context, warehouseId, productId, { serialId, code }) => {
   const serial = await findNamedUnit(context, productId, { serialId, serialCode: code });
-  const obstacle = obstacleFor(context, serial, warehouseId);
-  if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
+  if (!serial.removed) await requireFree(context, [serial], warehouseId);
   return serial;
 };
 
@@ -25,22 +32,46 @@ const findOwnUnit = (context, warehouseId, { productId, name, serialCode }) =>
     });
   });
 
-const sellRealSerial = async (context, { id, warehouseId }, line, given) => {
+const sellRealSerial = async (context, { id, warehouseId }, soldMoment, line, given) => {
   const { productId } = line;
   const serial = given
     ? await findFreeUnit(context, warehouseId, productId, given)
     : await findOwnUnit(context, warehouseId, line);
-  await setSerial(context, serial.id, { status: 'sold' });
-  await moveStock(context, { productId, warehouseId, type: 'sale', qtyDelta: -1, refId: id });
+  const movement = { productId, warehouseId, type: 'sale', qtyDelta: -1, refId: id };
+  // The owner's word that a unit left outweighs a later count that kept it on the books.
+  const isKept =
+    !serial.removed && (await countAfter(context.store, shelfId(movement), soldMoment));
+  const moment = isKept ? await momentAfterCounts(context, movement) : soldMoment;
+  await setSerial(context, serial.id, {
+    status: 'sold',
+    warehouseId,
+    placedAt: moment.at,
+    removed: 0,
+  });
+  await moveStock(context, { ...movement, moment });
+  await matchUnits(context, movement, [warehouseId]);
   return { ...line, serialId: serial.id, serialCode: serial.code, serialMissing: undefined };
 };
 
-/** Accepts a flagged sale. Each line whose serial was gone gets its real one. */
+const countGoods = async (context, { warehouseId, lines }, counts) => {
+  for (const [productId, qty] of new Map(counts.map(each => [each.productId, each.qty]))) {
+    if (!lines.some(line => line.productId === productId)) {
+      throw invalidField('correction.counts', 'names goods that are not in this sale', {
+        productId,
+      });
+    }
+    await adjustStock(context, { productId, warehouseId, qty, reason: COUNT_REASON });
+  }
+};
+
+/** Accepts a flagged sale. Each line whose serial was gone gets its real one, and goods may be counted. */
 export const confirmFlaggedSale = async (context, review, { correction }) => {
   const sale = await findSale(context.store, review.refId);
+  await countGoods(context, sale, correction?.counts ?? []);
+  const soldMoment = { at: Date.parse(sale.at), seq: context.seq };
   const lines = await forEachLine(sale.lines, (line, index) => {
     const given = correction?.serials?.find(serial => serial.line === index);
-    return line.serialMissing ? sellRealSerial(context, sale, line, given) : line;
+    return line.serialMissing ? sellRealSerial(context, sale, soldMoment, line, given) : line;
   });
   const allowed = review.details
     .filter(({ code }) => code === 'below_min_price')
@@ -53,9 +84,14 @@ export const confirmFlaggedSale = async (context, review, { correction }) => {
   return confirmed;
 };
 
-/** Voids a flagged sale, on any day. */
-export const rejectFlaggedSale = async (context, review, { note, correction }) =>
+/** Voids a flagged sale, on any day. Unless told otherwise, it never happened. */
+export const rejectFlaggedSale = async (
+  context,
+  review,
+  { note, correction, nothingChangedHands }
+) =>
   reverseSale(context, await findSale(context.store, review.refId), {
     reason: note ?? 'Rejected in review',
     accountId: correction?.accountId,
+    nothingChangedHands: nothingChangedHands ?? true,
   });

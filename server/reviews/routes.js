@@ -30,7 +30,7 @@ const resolversOf = ({ kind, state }) =>
 const REVIEW_SIZE = sql`octet_length(body) + octet_length(details)`;
 
 const listReviews = async ({ store }, query) => {
-  const [rows, order] = [openReviewRows(store), ['seq']];
+  const [rows, order] = [openReviewRows(store), ['seq', 'reviews.id']];
   const page = await limitBySize(rows, query, { order, bytes: REVIEW_SIZE });
   return readPage(rows, page, { order, toRecord: toReview });
 };

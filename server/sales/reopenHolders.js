@@ -1,5 +1,5 @@
 import { tableOf } from '../records/findRecord.js';
-import { holdsStock } from '../stock/stockLedger.js';
+import { holdsStock } from '../stock/shelfHistory.js';
 
 /**
  * Brings back each archived account or warehouse in which a sale, or its void, has left money or

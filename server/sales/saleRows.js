@@ -49,6 +49,7 @@ const toSale = (row, lines, money, contract) => ({
   number: row.number,
   reference: row.reference,
   at: toInstant(row.at),
+  ...(row.arrivedAt && { arrivedAt: toInstant(row.arrivedAt) }),
   sellerId: row.sellerId,
   sellerName: row.sellerName,
   warehouseId: row.warehouseId,
@@ -77,6 +78,7 @@ const toSale = (row, lines, money, contract) => ({
 const toSaleRow = ({ number, lines, accountId, tenders, change, contract, resent, ...fields }) => ({
   ...fields,
   at: Date.parse(fields.at),
+  arrivedAt: fields.arrivedAt ? Date.parse(fields.arrivedAt) : null,
   day: businessDay(fields.at),
   lineCount: lines.length,
   rate: toRateColumn(fields.rate),
@@ -121,10 +123,6 @@ export const toSales = async (store, rows) => {
 export const findSale = async (store, id) =>
   (await toSales(store, [await findRow(store, 'sale', id)]))[0];
 
-/** Each `{ productId, qty }` that was added to stock to cover a sale. */
-export const coversOf = async (store, id) =>
-  fromListColumn((await findRow(store, 'sale', id)).covers);
-
 /** What each line of a sale cost the shop in so'm, or null where that is not known. */
 export const readSaleCosts = async ({ store, id }) => {
   const { number } = await findRow(store, 'sale', id);
@@ -133,16 +131,15 @@ export const readSaleCosts = async ({ store, id }) => {
 };
 
 /** Stores a finished sale, after its contract. It also becomes findable, and joins the totals. */
-export const saveSale = async (context, sale, covers) => {
+export const saveSale = async (context, sale) => {
   const { store } = context;
   const { number } = sale;
   const numbered = rows => rows.map((row, position) => ({ saleNumber: number, position, ...row }));
   const lines = [];
   for (const line of sale.lines) lines.push(await toLineRow(store, sale, line));
 
-  const unsent = { covers: toListColumn(covers), debtReduction: 0 };
   const resent = context.isResent ? 1 : null;
-  await store.insert('sales', { number, resent, ...unsent, ...toSaleRow(sale) });
+  await store.insert('sales', { number, resent, debtReduction: 0, ...toSaleRow(sale) });
   await store.insertAll('saleLines', numbered(lines));
   await store.insertAll('saleTenders', numbered(accountEntries(sale)));
   await indexSale(store, sale);
@@ -157,10 +154,10 @@ const keepFirstAnswer = async (store, sale) => {
 };
 
 /**
- * Changes some fields of a stored sale, or its `covers` or `debtReduction`, and gives its new
+ * Changes some fields of a stored sale, or its `debtReduction`, and gives its new
  * record. Its lines stay as many as they were, and its tenders never change.
  */
-export const changeSale = async (context, sale, { covers, debtReduction, ...fields }) => {
+export const changeSale = async (context, sale, { debtReduction, ...fields }) => {
   const { store } = context;
   const { number } = sale;
   const changed = { ...sale, ...fields };
@@ -171,7 +168,6 @@ export const changeSale = async (context, sale, { covers, debtReduction, ...fiel
     { number },
     {
       ...toSaleRow(changed),
-      ...(covers && { covers: toListColumn(covers) }),
       ...(debtReduction !== undefined && { debtReduction }),
     }
   );

@@ -2,20 +2,22 @@ import { businessDay } from '../../domain/businessDay.js';
 import { stockedLines } from '../../domain/commands/saleGoods.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { convert } from '../../domain/money.js';
+import { canVoidOn } from '../../domain/saleRules.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { moveCash } from '../cash/cashLedger.js';
 import { rateInForce } from '../companies/rates.js';
 import { cancelContract } from '../contracts/contracts.js';
+import { countAfter } from '../counts/counts.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
 import { closeReviewOfSale } from '../reviews/reviews.js';
-import { setSerial } from '../serials/serials.js';
-import { moveStock } from '../stock/stockLedger.js';
+import { returnGoods } from '../stock/moveGoods.js';
+import { momentOfTaking, shelfId } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
-import { changeSale, coversOf, findSale } from './saleRows.js';
+import { changeSale, findSale } from './saleRows.js';
 
 const netByAccount = entries => {
   const nets = new Map();
@@ -45,16 +47,23 @@ const planVoid = async (store, sale) => {
   return { handBack, ...(await planCreditReversal(store, sale)) };
 };
 
-const returnGoods = async (context, sale, covers) => {
-  const place = { warehouseId: sale.warehouseId, refId: sale.id };
-  for (const { productId, serialId, qty } of stockedLines(sale.lines)) {
-    await moveStock(context, { ...place, productId, type: 'void', qtyDelta: qty });
-    if (serialId) await setSerial(context, serialId, { status: 'in_stock' });
+const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft) => {
+  for (const { productId, serialId, qty } of stockedLines(lines)) {
+    const movement = { productId, warehouseId, refId, type: 'void', qtyDelta: qty };
+    await returnGoods(context, movement, serialId ? [serialId] : [], { neverLeft });
   }
-  for (const { productId, qty } of covers) {
-    const note = 'Takes back the cover of a voided sale';
-    await moveStock(context, { ...place, productId, type: 'adjust', qtyDelta: -qty, note });
+};
+
+/** The goods of a sale that have been counted since, for which it matters whether they ever left. */
+const countedSince = async (store, { id, warehouseId, lines }) => {
+  const counted = [];
+  const names = new Map(stockedLines(lines).map(({ productId, name }) => [productId, name]));
+  for (const [productId, name] of names) {
+    const shelf = { productId, warehouseId };
+    const count = await countAfter(store, shelfId(shelf), await momentOfTaking(store, shelf, id));
+    if (count) counted.push({ productId, name, at: toInstant(count.at) });
   }
+  return counted;
 };
 
 const refundEntries = async (context, sale, { refund, refundAccountId }, pickedId) => {
@@ -67,12 +76,13 @@ const refundEntries = async (context, sale, { refund, refundAccountId }, pickedI
 };
 
 /** Reverses all that a sale did, and gives its new record. */
-export const reverseSale = async (context, sale, { reason, accountId: pickedId }) => {
+export const reverseSale = async (context, sale, request) => {
+  const { reason, accountId: pickedId, nothingChangedHands } = request;
   const plan = await planVoid(context.store, sale);
   const { debtReduction } = plan;
   const handedBack = [...plan.handBack, ...(await refundEntries(context, sale, plan, pickedId))];
 
-  await returnGoods(context, sale, await coversOf(context.store, sale.id));
+  await returnLines(context, sale, nothingChangedHands);
   for (const { accountId, amount } of handedBack) {
     const operation = { accountId, delta: -amount, category: 'void', refId: sale.id };
     await moveCash(context, { ...operation, note: reason });
@@ -88,13 +98,17 @@ export const reverseSale = async (context, sale, { reason, accountId: pickedId }
 
 export const previewVoid = async ({ store, id }) => {
   const sale = await findSale(store, id);
-  return { ...(await planVoid(store, sale)), contract: sale.contract };
+  const plan = await planVoid(store, sale);
+  return { ...plan, contract: sale.contract, countedSince: await countedSince(store, sale) };
 };
 
 export const voidSale = async (context, body) => {
   const sale = await findSale(context.store, context.id);
-  if (sale.status === 'done' && !sale.resent && businessDay(sale.at) !== context.today) {
-    throw new RuleError('void_too_late', 'A sale can be voided only on the day it was made');
+  if (sale.status === 'done' && !canVoidOn(sale, businessDay(context.at))) {
+    throw new RuleError(
+      'void_too_late',
+      'A sale can be voided only on the day it was made, or arrived'
+    );
   }
   const voided = await reverseSale(context, sale, body);
   await closeReviewOfSale(context, sale.id, body.reason);

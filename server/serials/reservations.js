@@ -1,7 +1,8 @@
 import { RESERVATION_MS } from '../../domain/limits.js';
 import { boundWarehouseId } from '../../domain/roles.js';
 import { findRow } from '../records/findRecord.js';
-import { obstacleFor, obstacleProblem, setSerial, toSerial } from './serials.js';
+import { setSerial } from './placeUnits.js';
+import { obstacleFor, obstacleProblem, toSerial } from './serials.js';
 
 const readSerial = async ({ store, id, now }) => toSerial(await findRow(store, 'serial', id), now);
 

@@ -3,6 +3,9 @@ import { invalidField } from '../../domain/errors.js';
 import { serialObstacle, serialStatusAt, serialUnavailable } from '../../domain/serialRules.js';
 import { duplicate, findRow, notFound } from '../records/findRecord.js';
 import { toInstant } from '../storage/columns.js';
+import { placeColumns, placeUnits } from './placeUnits.js';
+
+const keyOf = code => serialKey(code);
 
 const NO_RESERVATION = { reservedBy: null, reservedFor: null, reservedUntil: null };
 
@@ -15,7 +18,8 @@ export const toSerial = (row, now) => {
     status === 'reserved'
       ? { reservedBy, reservedFor, reservedUntil: toInstant(row.reservedUntil) }
       : NO_RESERVATION;
-  return { id, productId, warehouseId, code: codes[0], codes, status, batchId, ...reservation };
+  const unit = { id, productId, warehouseId, code: codes[0], codes, status, batchId };
+  return { ...unit, ...reservation, ...(row.removed && { removed: true }) };
 };
 
 /** The id of the unit that a scanned or typed code finds, or null. */
@@ -36,72 +40,94 @@ export const checkSerialCount = (product, qty, units, field) => {
   throw invalidField(field, message, { productId: product.id, reason: 'serialCount' });
 };
 
-const claimCodesOfUnits = async (store, productId, units, field) => {
-  const claims = units.flatMap(({ id, codes }) =>
-    codes.map(code => ({ code, row: { key: serialKey(code), serialId: id } }))
-  );
-  const rows = claims.map(claim => claim.row);
-  const recorded = await store.findAll(
-    'serialCodes',
-    'key',
-    rows.map(row => row.key)
-  );
-  const taken = new Set(recorded.map(row => row.key));
-  for (const { code, row } of claims) {
-    if (!row.key) throw invalidField(field, 'has a code with nothing to read');
-    if (taken.has(row.key)) {
-      throw duplicate(field, `Serial ${code} is already recorded`, { productId, code });
-    }
-    taken.add(row.key);
-  }
-  await store.insertAll('serialCodes', rows);
+/** The row of the unit that has each of these codes, by the code's key. It may be written off. */
+export const holdersOf = async (store, codes) => {
+  const claims = await store.findAll('serialCodes', 'key', codes.map(keyOf));
+  const ids = claims.map(claim => claim.serialId);
+  const units = new Map((await store.findAll('serials', 'id', ids)).map(row => [row.id, row]));
+  return new Map(claims.map(({ key, serialId }) => [key, units.get(serialId)]));
 };
 
-/** Makes each code find its unit. Throws, naming `field`, for one that is empty or taken. */
+/** Makes each code find its unit. One that a written-off unit had passes to the new one. */
+const claimCodesOfUnits = async (store, productId, units, field) => {
+  const claims = units.flatMap(({ id, codes }) => codes.map(code => ({ code, serialId: id })));
+  const holders = await holdersOf(
+    store,
+    claims.map(claim => claim.code)
+  );
+  const rows = new Map();
+  for (const { code, serialId } of claims) {
+    const key = keyOf(code);
+    const holder = holders.get(key);
+    if (!key) throw invalidField(field, 'has a code with nothing to read');
+    if (rows.has(key) || (holder && !holder.removed && holder.id !== serialId)) {
+      throw duplicate(field, `Serial ${code} is already recorded`, { productId, code });
+    }
+    rows.set(key, { key, serialId });
+  }
+  await store.removeAll('serialCodes', 'key', [...holders.keys()]);
+  await store.insertAll('serialCodes', [...rows.values()]);
+};
+
+/** Gives a unit its codes. Throws, naming `field`, for one that is empty or taken. */
 export const claimCodes = (store, { serialId, productId, codes }, field) =>
   claimCodesOfUnits(store, productId, [{ id: serialId, codes }], field);
 
-export const freeCodes = (store, codes) =>
-  store.removeAll(
-    'serialCodes',
-    'key',
-    codes.map(code => serialKey(code))
-  );
+export const freeCodes = (store, codes) => store.removeAll('serialCodes', 'key', codes.map(keyOf));
 
-/** Records new units, each given as its code or codes, and gives their ids. */
-export const addSerials = async (context, { productId, warehouseId, batchId }, given) => {
-  const units = given.map(unit => ({ id: context.newId('serial'), codes: [unit].flat() }));
-  await claimCodesOfUnits(context.store, productId, units, 'serials');
-  const place = { productId, warehouseId, batchId, status: 'in_stock', removed: 0 };
-  const rows = units.map(({ id, codes }) => ({ id, codes: JSON.stringify(codes), ...place }));
-  await context.store.insertAll('serials', rows);
-  for (const { id } of units) context.touch('serial', id);
-  return units.map(unit => unit.id);
+/** Each unit as `{ id, codes, row }`. It has a `row` if it is one on record that `isBack`. */
+const recognise = async ({ store, newId }, productId, given, isBack) => {
+  const holders = await holdersOf(store, given.flat());
+  const seen = new Set();
+  return given.map(unit => {
+    // Taken for each, so that a write which is sent again gives its new units the same ids.
+    const id = newId('serial');
+    const codes = [unit].flat();
+    const row = codes
+      .map(code => holders.get(keyOf(code)))
+      .find(each => each?.productId === productId && !seen.has(each.id) && isBack(each));
+    if (!row) return { id, codes };
+    seen.add(row.id);
+    return { id: row.id, codes, row };
+  });
 };
 
-/** Sets a unit's status, and any other columns. That ends the reservation it had. */
-export const setSerial = (context, id, columns) => {
+// A unit with two IMEIs may be found by either.
+const addCodes = async (context, { id, codes, row }) => {
+  const known = JSON.parse(row.codes);
+  const added = codes.filter(code => !known.map(keyOf).includes(keyOf(code)));
+  if (added.length === 0) return;
+  await context.store.update('serials', { id }, { codes: JSON.stringify([...known, ...added]) });
   context.touch('serial', id);
-  return context.store.update('serials', { id }, { ...NO_RESERVATION, ...columns });
 };
 
-/** `setSerial` for many units, in one statement. */
-export const setSerials = (context, ids, columns) => {
-  for (const id of ids) context.touch('serial', id);
-  return context.store.updateAll('serials', 'id', ids, { ...NO_RESERVATION, ...columns });
-};
+/**
+ * Puts units on a shelf, each given as its code or codes. A code that is on record is refused, unless
+ * `isBack(row)` says that its unit has turned up. Gives their `ids`, and the warehouses that they `left`.
+ */
+export const addSerials = async (context, { productId, warehouseId, batchId }, given, isBack) => {
+  if (given.length === 0) return { ids: [], left: [] };
+  const { store, moment } = context;
+  const units = await recognise(context, productId, given, isBack);
+  await claimCodesOfUnits(store, productId, units, 'serials');
 
-/** Leaves tombstones of units that are lost, and frees their codes in case they turn up. */
-export const writeOffSerials = async (context, serials) => {
-  await freeCodes(
-    context.store,
-    serials.flatMap(serial => serial.codes)
-  );
-  await setSerials(
-    context,
-    serials.map(serial => serial.id),
-    { removed: 1 }
-  );
+  const shelf = { status: 'in_stock', warehouseId };
+  const columns = {
+    productId,
+    batchId,
+    ...(await placeColumns(context, productId, shelf, moment)),
+  };
+  const fresh = units.filter(unit => !unit.row);
+  const rows = fresh.map(({ id, codes }) => ({ id, codes: JSON.stringify(codes), ...columns }));
+  await store.insertAll('serials', rows);
+  for (const { id } of fresh) context.touch('serial', id);
+
+  const known = units.filter(unit => unit.row);
+  const knownIds = known.map(unit => unit.id);
+  for (const unit of known) await addCodes(context, unit);
+  if (batchId) await store.updateAll('serials', 'id', knownIds, { batchId });
+  const left = await placeUnits(context, knownIds, shelf, moment);
+  return { ids: units.map(unit => unit.id), left };
 };
 
 /** The refusal for a serial with this obstacle, which says where the unit is. */
@@ -113,7 +139,7 @@ export const obstacleFor = ({ actor, now }, serial, warehouseId) =>
   serialObstacle(serial, { warehouseId, employeeId: actor.id, now });
 
 const toUnitOf = (productId, row, now, field) => {
-  if (!row || row.removed) throw notFound('serial', { field, productId });
+  if (!row) throw notFound('serial', { field, productId });
   const serial = toSerial(row, now);
   if (serial.productId !== productId) {
     throw invalidField(field, `${serial.code} is a serial of another product`, { productId });
@@ -121,30 +147,27 @@ const toUnitOf = (productId, row, now, field) => {
   return serial;
 };
 
-/** The record of a unit that must be one of this product's. */
-export const findUnit = async ({ store, now }, productId, id, field) =>
-  toUnitOf(productId, await store.find('serials', { id }), now, field);
-
-/** The record of the unit that a line names, by its id or else by its code. */
-export const findNamedUnit = async (context, productId, { serialId, serialCode }) => {
-  const details = { field: 'serialId', productId };
-  if (!serialId && !serialCode) throw invalidField('serialId', 'say which unit is sold', details);
-  const id = serialId ?? (await findSerialId(context.store, serialCode));
-  if (!id) throw notFound('serial', details);
-  return findUnit(context, productId, id, 'serialId');
+/** The record of the unit that a line names, by its id or else by its code. It may be written off. */
+export const findNamedUnit = async ({ store, now }, productId, { serialId, serialCode }) => {
+  if (!serialId && !serialCode) {
+    throw invalidField('serialId', 'say which unit is sold', { productId });
+  }
+  const id = serialId ?? (await findSerialId(store, serialCode));
+  return toUnitOf(productId, id && (await store.find('serials', { id })), now, 'serialId');
 };
 
-/** The records of units that are free to leave a warehouse. Throws for any that is not. */
-export const takeSerials = async (context, product, warehouseId, ids) => {
+/** The records of these units of a product, wherever they are. */
+export const findUnits = async ({ store, now }, productId, ids) => {
   if (new Set(ids).size < ids.length) throw invalidField('serialIds', 'names a unit twice');
-  const rows = await context.store.findAll('serials', 'id', ids);
-  const rowsById = new Map(rows.map(row => [row.id, row]));
-  const serials = [];
-  for (const id of ids) {
-    const serial = toUnitOf(product.id, rowsById.get(id), context.now, 'serialIds');
+  const rows = new Map((await store.findAll('serials', 'id', ids)).map(row => [row.id, row]));
+  return ids.map(id => toUnitOf(productId, rows.get(id), now, 'serialIds'));
+};
+
+/** Throws unless each of these units is free to leave a warehouse. */
+export const requireFree = async (context, serials, warehouseId, field = 'serialIds') => {
+  for (const serial of serials) {
+    if (serial.removed) throw notFound('serial', { field, productId: serial.productId });
     const obstacle = obstacleFor(context, serial, warehouseId);
     if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
-    serials.push(serial);
   }
-  return serials;
 };

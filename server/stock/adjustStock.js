@@ -1,33 +1,100 @@
-import { invalidField } from '../../domain/errors.js';
-import { addQty } from '../../domain/quantity.js';
+import { serialKey } from '../../domain/codes.js';
+import { invalidField, notFound } from '../../domain/errors.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
 import { markUsed, referTo } from '../records/referTo.js';
-import { addSerials, checkSerialCount, takeSerials, writeOffSerials } from '../serials/serials.js';
-import { moveStock, stockOf } from './stockLedger.js';
+import { isOnShelf, placeUnits, unitsOn, writeOffUnits } from '../serials/placeUnits.js';
+import {
+  addSerials,
+  checkSerialCount,
+  findUnits,
+  holdersOf,
+  requireFree,
+} from '../serials/serials.js';
+import { toInstant } from '../storage/columns.js';
+import { matchUnits } from './moveGoods.js';
+import { shelfId } from './shelfHistory.js';
+import { countStock } from './stockLedger.js';
 
-/** Writes off the lost units and records the found ones. Each side is a movement of its own. */
-const adjustSerials = async (context, product, qtyDelta, body) => {
-  const { warehouseId } = body;
-  const [lost, found] = [body.serialIds ?? [], body.serials ?? []];
-  if (found.length - lost.length !== qtyDelta) {
-    const [field, what] = qtyDelta < 0 ? ['serialIds', 'missing'] : ['serials', 'found'];
-    throw invalidField(field, `name the ${Math.abs(qtyDelta)} units that were ${what}`, {
-      reason: 'serialCount',
-    });
-  }
-  const taken = await takeSerials(context, product, warehouseId, lost);
-  await writeOffSerials(context, taken);
-  await addSerials(context, { productId: product.id, warehouseId, batchId: null }, found);
-  return [
-    { qtyDelta: -lost.length, serials: { serialsOut: taken.map(({ codes }) => codes) } },
-    { qtyDelta: found.length, serials: { serialsIn: found.map(unit => [unit].flat()) } },
-  ];
+const codesOf = row => JSON.parse(row.codes);
+
+const isOn = (shelf, row) => isOnShelf(row) && shelfId(row) === shelfId(shelf);
+
+const countUntracked = (context, product, count, { serialIds, serials }) => {
+  checkSerialCount(product, 0, [...(serialIds ?? []), ...(serials ?? [])], 'serials');
+  return countStock(context, count, qtyDelta => [{ qtyDelta }]);
 };
 
-const adjustUntracked = (product, qtyDelta, { serialIds, serials }) => {
-  checkSerialCount(product, 0, [...(serialIds ?? []), ...(serials ?? [])], 'serials');
-  return [{ qtyDelta }];
+const checkUnitsAddUp = (qtyDelta, lost, found) => {
+  if (found.length - lost.length === qtyDelta) return;
+  const [field, what] = qtyDelta < 0 ? ['serialIds', 'missing'] : ['serials', 'found'];
+  throw invalidField(field, `name the ${Math.abs(qtyDelta)} units that were ${what}`, {
+    reason: 'serialCount',
+  });
+};
+
+/** The rows of the units with these codes. */
+const findCountedUnits = async (store, productId, codes) => {
+  const holders = await holdersOf(store, codes);
+  return codes.map(code => {
+    const row = holders.get(serialKey(code));
+    if (row?.productId !== productId) throw notFound('serial', { field: 'countedCodes', code });
+    return row;
+  });
+};
+
+/** The shelf's units that a count did not see: those that it names, or all but its `countedCodes`. */
+const findLostUnits = async (store, body, countedCodes) => {
+  if (!countedCodes) return store.findAll('serials', 'id', body.serialIds ?? []);
+  const seen = new Set(countedCodes.map(code => serialKey(code)));
+  const isLost = row => !codesOf(row).some(code => seen.has(serialKey(code)));
+  return (await unitsOn(store, body)).filter(isLost);
+};
+
+/** Puts the units that a count saw on its shelf. Gives the warehouses that had some of them. */
+const shelveUnits = async (context, body, found, countedCodes) => {
+  const { productId, warehouseId } = body;
+  const { store, moment } = context;
+  const isAway = row => !isOn(body, row);
+  const place = { productId, warehouseId, batchId: null };
+  const { left } = await addSerials(context, place, found, row => moment || isAway(row));
+  const counted = await findCountedUnits(store, productId, countedCodes ?? []);
+  const awayIds = counted.filter(isAway).map(row => row.id);
+  const shelf = { status: 'in_stock', warehouseId };
+  return [...left, ...(await placeUnits(context, awayIds, shelf, moment))];
+};
+
+/** Writes off the lost units and records the found ones. Each side is a movement of its own. */
+const countUnits = async (context, product, count, body) => {
+  const { store, moment } = context;
+  const [lostIds, found] = [body.serialIds ?? [], body.serials ?? []];
+  const countedCodes = moment && body.countedCodes;
+  const lost = await findLostUnits(store, body, countedCodes);
+  const serialsOut = lost.map(codesOf);
+  const serialsIn = found.map(unit => [unit].flat());
+  const result = await countStock(context, count, qtyDelta => {
+    // A late count was made on other books than these, so its units need not add up to its difference.
+    if (!moment) checkUnitsAddUp(qtyDelta, lostIds, found);
+    return [
+      { qtyDelta: qtyDelta - found.length, serials: { serialsOut } },
+      { qtyDelta: found.length, serials: { serialsIn } },
+    ];
+  });
+  if (!moment) {
+    await requireFree(context, await findUnits(context, product.id, lostIds), body.warehouseId);
+  }
+  await writeOffUnits(
+    context,
+    lost.filter(row => isOn(body, row))
+  );
+  const left = await shelveUnits(context, body, found, countedCodes);
+  await matchUnits(context, { productId: product.id, refId: count.id }, [
+    body.warehouseId,
+    ...left,
+  ]);
+
+  const shelved = async () => (await unitsOn(store, body)).map(row => codesOf(row)[0]);
+  return { ...result, countedCodes: countedCodes ?? (await shelved()) };
 };
 
 /** Sets a product's stock to what the owner counted. An archived product can still be written off. */
@@ -38,14 +105,8 @@ export const adjustStock = async (context, body) => {
   checkQuantity(product, qty);
   await markUsed(context, 'product', product);
 
-  const id = context.newId('count');
-  const qtyDelta = addQty(qty, -(await stockOf(context.store, productId, warehouseId)));
-  const changes = product.serialTracked
-    ? await adjustSerials(context, product, qtyDelta, body)
-    : adjustUntracked(product, qtyDelta, body);
-  const movement = { productId, warehouseId, type: 'adjust', refId: id, note: reason };
-  for (const change of changes) {
-    if (change.qtyDelta !== 0) await moveStock(context, { ...movement, ...change });
-  }
-  return { id, productId, warehouseId, qty, qtyDelta, reason };
+  const head = { id: context.newId('count'), productId, warehouseId, qty };
+  const count = product.serialTracked ? countUnits : countUntracked;
+  const { at, ...result } = await count(context, product, { ...head, note: reason }, body);
+  return { ...head, ...result, reason, at: toInstant(at) };
 };

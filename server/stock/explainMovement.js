@@ -65,8 +65,9 @@ const explainTransfer = (store, row, { status, lines, fromName, toWh, toName }) 
   };
 };
 
-const explainAdjustment = (store, { qtyDelta, note }, coveredSale) => {
-  if (coveredSale) return { cause: qtyDelta > 0 ? 'cover' : 'cover_taken_back' };
+const explainAdjustment = (store, { cause, qtyDelta, note }) => {
+  if (cause === 'cover') return { cause: qtyDelta > 0 ? 'cover' : 'cover_taken_back' };
+  if (cause) return { cause: cause === 'count' ? 'adjustment' : cause };
   if (qtyDelta === 0) return { cause: 'codes_corrected' };
   return { cause: note === OPENING_NOTE ? 'opening_stock' : 'adjustment' };
 };

@@ -22,6 +22,7 @@ export const STOCK_ROUTES = [
     roles: OWNER,
     schema: adjustmentSchema,
     run: adjustStock,
+    againWith: ({ countedCodes }) => ({ countedCodes }),
   }),
   lookup('GET /movements', {
     summary: 'List stock movements, newest first',

@@ -1,7 +1,22 @@
 import { fromThousandths, toThousandths } from '../../domain/quantity.js';
-import { insufficientStock } from '../../domain/saleRules.js';
+import { correctCount, countAfter, countBefore, saveCount } from '../counts/counts.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
 import { precompiled } from '../storage/store.js';
+import { coversToTakeBack } from './covers.js';
+import {
+  between,
+  closingBalance,
+  movementsSince,
+  readShelf,
+  seqBefore,
+  shelfId,
+  shelfOf,
+} from './shelfHistory.js';
+
+const COVER = { type: 'adjust', cause: 'cover', note: 'Covers a sale made offline' };
+const COVER_TAKEN_BACK = { ...COVER, note: 'Takes back a cover that is no longer needed' };
+
+const COUNTED_STOCK = { about: shelfOf, toAmount: fromThousandths, toStored: toThousandths };
 
 const keyOf = $ => ({ tenant: $.tenant, productId: $.productId, warehouseId: $.warehouseId });
 
@@ -25,46 +40,139 @@ const takeStock = precompiled((db, $) =>
     .returning('qty')
 );
 
-export const stockOf = async (store, productId, warehouseId) =>
-  fromThousandths((await store.find('stock', { productId, warehouseId }))?.qty ?? 0);
+const toRow = (context, { productId, warehouseId, type, qtyDelta, refId, moment, ...more }) => ({
+  id: orderedUuid(),
+  productId,
+  warehouseId,
+  type,
+  qtyDelta,
+  refId,
+  note: more.note ?? null,
+  serials: more.serials ? JSON.stringify(more.serials) : null,
+  cause: more.cause ?? null,
+  ...context.nextLedgerRow(),
+  datedAt: moment?.at ?? null,
+  datedSeq: moment?.seq ?? null,
+});
 
-/** Whether a warehouse has any goods in it. */
-export const holdsStock = async (store, warehouseId) => {
-  const rows = store.from('stock').select('qty').where('warehouseId', '=', warehouseId);
-  return Boolean(await rows.where('qty', '>', 0).limit(1).executeTakeFirst());
+/** Takes goods off a shelf. Gives the cover that this needed, if any, and then the movement. */
+const take = async (store, movement) => {
+  if ((await store.run(takeStock, movement)).length > 0) return [movement];
+  const { productId, warehouseId, refId, moment } = movement;
+  const { qty } = await readShelf(store, movement);
+  await store.run(takeStock, { productId, warehouseId, qtyDelta: -qty });
+  const qtyDelta = -movement.qtyDelta - qty;
+  return [{ ...COVER, productId, warehouseId, refId, moment, qtyDelta }, movement];
 };
 
-const take = async (store, row) => {
-  if ((await store.run(takeStock, row)).length > 0) return;
-  throw insufficientStock(row.productId, await stockOf(store, row.productId, row.warehouseId));
+/** A movement from before a count leaves the stock as it is. Gives the one that makes up for it. */
+const makeUpFor = async (context, count, { productId, warehouseId, type, refId, qtyDelta }) => {
+  await correctCount(context, count, { type, refId, delta: qtyDelta }, COUNTED_STOCK);
+  const correction = { type: 'adjust', cause: 'count_corrected', refId: count.id, moment: count };
+  return { ...correction, productId, warehouseId, qtyDelta: -qtyDelta };
+};
+
+const post = async (context, movements) => {
+  const { store } = context;
+  const written = [];
+  // Additions share a statement, as an import brings thousands. One may not name a shelf twice.
+  const additions = new Map();
+  const addAll = async () => {
+    await store.runForRows(addStock, [...additions.values()]);
+    additions.clear();
+  };
+  for (const movement of movements) {
+    const id = shelfId(movement);
+    if (additions.has(id)) await addAll();
+    const count = movement.qtyDelta !== 0 && (await countAfter(store, id, movement.moment));
+    if (count) {
+      written.push(movement, await makeUpFor(context, count, movement));
+    } else if (movement.qtyDelta < 0) {
+      written.push(...(await take(store, movement)));
+    } else {
+      written.push(movement);
+      additions.set(id, movement);
+    }
+    context.touch('stock', id);
+  }
+  await addAll();
+  await store.insertAll(
+    'movements',
+    written.map(movement => toRow(context, movement))
+  );
+};
+
+const takeBackCovers = async (context, { productId, warehouseId }, moment) => {
+  const shelf = { productId, warehouseId };
+  for (const { qty, ...cover } of await coversToTakeBack(context.store, shelf, moment)) {
+    await post(context, [{ ...COVER_TAKEN_BACK, ...shelf, ...cover, qtyDelta: -qty }]);
+  }
 };
 
 /**
- * The only way that stock changes: by a signed `qtyDelta`, with its Movement, and never below 0.
- * Movements that are given together must each be of a different product or warehouse.
- * One with no document to name its units brings `serials: { serialsIn, serialsOut }`.
+ * The only way that stock changes: by a signed `qtyDelta`, with its Movement. What a shelf lacks is
+ * covered, so a caller that must refuse a shortage looks first. A movement may bring:
+ * - `moment`, if it is not its command's
+ * - `cause: 'reversal'`, if it brings back what its document took
+ * - `serials: { serialsIn, serialsOut }`, if it has no document to name its units
  */
-export const moveStock = async (context, ...movements) => {
-  const { store } = context;
-  const rows = movements.map(
-    ({ productId, warehouseId, type, qtyDelta, refId, note, serials }) => ({
-      id: orderedUuid(),
-      productId,
-      warehouseId,
-      type,
-      qtyDelta: toThousandths(qtyDelta),
-      refId,
-      note: note ?? null,
-      serials: serials ? JSON.stringify(serials) : null,
-      ...context.nextLedgerRow(),
-    })
-  );
-  const additions = [];
-  for (const row of rows) {
-    if (row.qtyDelta < 0) await take(store, row);
-    else additions.push(row);
+export const moveStock = async (context, ...given) => {
+  const movements = given.map(({ moment = context.moment, qtyDelta, ...movement }) => ({
+    ...movement,
+    moment,
+    qtyDelta: toThousandths(qtyDelta),
+  }));
+  await post(context, movements);
+  for (const movement of movements) {
+    const mayExplainCover = movement.moment || movement.cause === 'reversal';
+    if (movement.qtyDelta > 0 && mayExplainCover) {
+      await takeBackCovers(context, movement, movement.moment);
+    }
   }
-  await store.runForRows(addStock, additions);
-  await store.insertAll('movements', rows);
-  for (const row of rows) context.touch('stock', `${row.productId}:${row.warehouseId}`);
+};
+
+/** Where a count made now, or at the command's moment, stands, and what the books had there. */
+const placeCount = async ({ store, moment, seq, now }, shelf) => {
+  if (!moment) {
+    const { qty, countedAt } = await readShelf(store, shelf);
+    // Counts stay in order even if the server's clock is set back.
+    return { at: Math.max(now, countedAt), sinceSeq: seq - 1, expected: qty };
+  }
+  const next = await countAfter(store, shelfId(shelf), moment);
+  const previous = await countBefore(store, shelfId(shelf), moment);
+  const sinceSeq = Math.max(await seqBefore(store, shelf, moment.at), previous?.sinceSeq ?? 0);
+  const since = between(
+    await movementsSince(store, shelf, sinceSeq),
+    { ...moment, sinceSeq },
+    next
+  );
+  const movedSince = since.reduce((sum, { qtyDelta }) => sum + qtyDelta, 0);
+  const expected = (await closingBalance(store, shelf, next)) - movedSince;
+  return { at: moment.at, sinceSeq, expected };
+};
+
+/**
+ * Records that a shelf held `qty`, and gives the count's `{ at, qtyDelta }`. `split(qtyDelta)` gives
+ * the `{ qtyDelta, serials }` of each movement that this difference is written as.
+ */
+export const countStock = async (context, { id, productId, warehouseId, qty, note }, split) => {
+  const { store, moment } = context;
+  const shelf = { productId, warehouseId };
+  const { expected, ...place } = await placeCount(context, shelf);
+  const fields = { id, subject: shelfId(shelf), counted: toThousandths(qty), note };
+  const { at, difference } = await saveCount(context, { ...fields, ...place }, expected);
+
+  await store.run(addStock, { ...shelf, qtyDelta: 0 });
+  const latest = await countBefore(store, fields.subject, null);
+  await store.update('stock', shelf, { countedAt: latest.at });
+  context.touch('stock', fields.subject);
+
+  const qtyDelta = fromThousandths(difference);
+  const movement = { ...shelf, type: 'adjust', cause: 'count', refId: id, note };
+  for (const part of split(qtyDelta)) {
+    if (part.qtyDelta !== 0) await moveStock(context, { ...movement, ...part });
+  }
+  // Shortages from after a late count no longer hold on to the covers from before it.
+  if (moment) await takeBackCovers(context, shelf, { at, seq: moment.seq - 1 });
+  return { at, qtyDelta };
 };

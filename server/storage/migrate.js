@@ -8,6 +8,7 @@ import { addCostWarnings } from './migrations/5-costWarnings.js';
 import { storeSalesAsRows } from './migrations/6-saleRows.js';
 import { addEarlierPrices } from './migrations/7-earlierPrices.js';
 import { addRestores } from './migrations/8-restores.js';
+import { addCounts } from './migrations/9-counts.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -20,6 +21,7 @@ const MIGRATIONS = [
   storeSalesAsRows,
   addEarlierPrices,
   addRestores,
+  addCounts,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -3,8 +3,8 @@ import { addQty } from '../../domain/quantity.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
-import { checkSerialCount, setSerials } from '../serials/serials.js';
-import { moveStock } from '../stock/stockLedger.js';
+import { checkSerialCount } from '../serials/serials.js';
+import { moveGoods, returnGoods } from '../stock/moveGoods.js';
 import { storedRecord, toInstant } from '../storage/columns.js';
 import { mergeByProduct } from './transferLines.js';
 
@@ -52,28 +52,27 @@ const arrivalsOf = (transfer, lines) => {
 };
 
 /** Puts what arrived into the receiving warehouse, and the rest back where it came from. */
-const landLine = async (context, transfer, line, arrived, note) => {
+const landLine = async (context, transfer, line, arrived, { note, neverLeft }) => {
   const movement = { productId: line.productId, type: 'transfer_in', refId: transfer.id };
-  const shortage = addQty(line.qty, -arrived.qty);
   if (arrived.qty > 0) {
-    await moveStock(context, { ...movement, warehouseId: transfer.toWh, qtyDelta: arrived.qty });
+    const inward = { ...movement, warehouseId: transfer.toWh, qtyDelta: arrived.qty };
+    await moveGoods(context, inward, arrived.serialIds, 'in_stock');
   }
+  const shortage = addQty(line.qty, -arrived.qty);
   if (shortage > 0) {
-    const back = { warehouseId: transfer.fromWh, qtyDelta: shortage, note };
-    await moveStock(context, { ...movement, ...back });
+    const arrivedIds = new Set(arrived.serialIds);
+    const missingIds = line.serialIds.filter(id => !arrivedIds.has(id));
+    const back = { ...movement, warehouseId: transfer.fromWh, qtyDelta: shortage, note };
+    await returnGoods(context, back, missingIds, { neverLeft });
   }
-  const arrivedIds = new Set(arrived.serialIds);
-  const missingIds = line.serialIds.filter(id => !arrivedIds.has(id));
-  await setSerials(context, arrived.serialIds, { status: 'in_stock', warehouseId: transfer.toWh });
-  await setSerials(context, missingIds, { status: 'in_stock', warehouseId: transfer.fromWh });
   return { ...line, acceptedQty: arrived.qty, acceptedSerialIds: arrived.serialIds };
 };
 
-const close = async (context, transfer, arrivals, { note, ...outcome }) => {
+const close = async (context, transfer, arrivals, { note, neverLeft, ...outcome }) => {
   const lines = [];
   for (const line of transfer.lines) {
     const arrived = arrivals.get(line.productId) ?? NOTHING;
-    lines.push(await landLine(context, transfer, line, arrived, note));
+    lines.push(await landLine(context, transfer, line, arrived, { note, neverLeft }));
   }
   const closedByName = context.actor.name;
   const closed = { ...transfer, ...outcome, lines, note: note ?? transfer.note, closedByName };
@@ -90,11 +89,13 @@ export const acceptTransfer = async (context, { lines, note }) => {
     throw invalidField('note', 'is required for a shortage', { reason: 'required' });
   }
   const status = isShort ? 'partial' : 'accepted';
-  return close(context, transfer, arrivals, { status, note, acceptedAt: toInstant(context.at) });
+  const acceptedAt = toInstant(context.at);
+  return close(context, transfer, arrivals, { status, note, acceptedAt, neverLeft: true });
 };
 
-export const cancelTransfer = async (context, { note }) =>
+export const cancelTransfer = async (context, { note, nothingChangedHands }) =>
   close(context, await findOpenTransfer(context, 'fromWh'), new Map(), {
     status: 'cancelled',
     note,
+    neverLeft: nothingChangedHands,
   });

@@ -1,19 +1,28 @@
 import { onLine } from '../../domain/errors.js';
+import { insufficientStock } from '../../domain/saleRules.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { referToProducts } from '../products/productLines.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
-import { checkSerialCount, setSerials, takeSerials } from '../serials/serials.js';
-import { moveStock } from '../stock/stockLedger.js';
+import { checkSerialCount, findUnits, requireFree } from '../serials/serials.js';
+import { moveGoods } from '../stock/moveGoods.js';
+import { stockOf } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 import { mergeByProduct } from './transferLines.js';
 
+const requireOnShelf = async (context, { productId, warehouseId, qtyDelta }, serials) => {
+  await requireFree(context, serials, warehouseId);
+  const stock = await stockOf(context.store, productId, warehouseId);
+  if (stock < -qtyDelta) throw insufficientStock(productId, stock);
+};
+
 const sendLine = async (context, product, { productId, qty, serialIds }, { id, fromWh }) => {
   checkSerialCount(product, qty, serialIds, 'serialIds');
-  const serials = await takeSerials(context, product, fromWh, serialIds);
-  await setSerials(context, serialIds, { status: 'in_transit' });
+  const serials = await findUnits(context, productId, serialIds);
   const movement = { productId, warehouseId: fromWh, qtyDelta: -qty, refId: id };
-  await moveStock(context, { ...movement, type: 'transfer_out' });
+  // One that is sent again after a restore has already left.
+  if (!context.queued) await requireOnShelf(context, movement, serials);
+  await moveGoods(context, { ...movement, type: 'transfer_out' }, serialIds, 'in_transit');
   return {
     productId,
     productName: product.name,

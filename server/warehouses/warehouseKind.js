@@ -1,6 +1,6 @@
 import { RuleError } from '../../domain/errors.js';
 import { inUse } from '../records/findRecord.js';
-import { holdsStock } from '../stock/stockLedger.js';
+import { holdsStock } from '../stock/shelfHistory.js';
 
 /** The tables whose active records are kept to a warehouse, with the reason that each gives. */
 const DEPENDENTS = { employees: 'hasEmployees', accounts: 'hasAccounts' };

@@ -4,6 +4,7 @@ import {
   PROOF_HEADER,
   PROTOCOL,
   PROTOCOL_HEADER,
+  TIME_HEADER,
   protocolIn,
 } from '../../domain/protocol.js';
 import { createListeners } from '../utilities/listeners.js';
@@ -45,11 +46,13 @@ const errorOf = (status, error = {}) => {
   return new RuleError(error.code ?? 'invalid', error.message ?? `HTTP ${status}`, error.details);
 };
 
-const readAnswer = async (response, onProof) => {
+const readAnswer = async (response, { onTime, onProof }) => {
   // A Wi-Fi login page or a proxy can answer with any status, 200 and 401 included.
   if (response.headers.get('x-store-warehouse') !== '1') throw noAnswer('foreign');
   const protocol = protocolIn(response.headers.get(PROTOCOL_HEADER));
   if (protocol < OLDEST_SERVER) throw troubled('server_outdated');
+  const time = Date.parse(response.headers.get(TIME_HEADER));
+  if (time) onTime(time);
   const json = response.status === 204 ? null : await response.json();
   if (response.status >= 300) {
     throw Object.assign(errorOf(response.status, json?.error), { status: response.status });
@@ -63,8 +66,9 @@ const readAnswer = async (response, onProof) => {
  * `RuleError`: `offline` when it is unknown whether the server acted, `signed_out` for a 401, and
  * otherwise the server's own refusal. An `offline` from a server that is in reach says what is wrong
  * with it in `details.trouble`. A write's `onProof` is given the proof that came with its answer.
+ * `onTime(time, sentAt)` hears the server's time from each answer.
  */
-export const createClient = ({ fetch, clock }) => {
+export const createClient = ({ fetch, clock, onTime = () => {} }) => {
   const reachability = createListeners();
   const expiry = createListeners();
   const inFlight = new Set();
@@ -85,8 +89,10 @@ export const createClient = ({ fetch, clock }) => {
       };
       const timer = clock.setTimeout(() => giveUp('timeout'), TIMEOUT_MS);
       inFlight.add(giveUp);
-      fetch(url, { ...init, signal: controller.signal })
-        .then(response => readAnswer(response, onProof))
+      const sentAt = clock.now();
+      const headers = { ...init.headers, [TIME_HEADER]: new Date(sentAt).toISOString() };
+      fetch(url, { ...init, headers, signal: controller.signal })
+        .then(response => readAnswer(response, { onTime: time => onTime(time, sentAt), onProof }))
         .finally(finish)
         .then(resolve, error => reject(error instanceof RuleError ? error : noAnswer('network')));
     });

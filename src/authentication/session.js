@@ -39,7 +39,7 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
   };
 
   const resume = async () => {
-    await Promise.all([outbox.load(), state.load()]);
+    await Promise.all([outbox.load(), state.load(), device.clock.load()]);
     const isEnrolled = await device.biometrics.isEnrolled().catch(() => false);
     const { employee, isSignedIn } = state.get();
     const serverUrl = state.get().serverUrl ?? device.defaultServerUrl;

@@ -60,7 +60,7 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
       companyId: employee.companyId,
       makerId: employee.id,
       makerName: employee.name,
-      at: new Date(clock.now()).toISOString(),
+      at: new Date(clock.stamp()).toISOString(),
       kind,
       body,
       preview,

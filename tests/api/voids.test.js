@@ -39,6 +39,7 @@ describe('a credit of 300,000 with 100,000 repaid', () => {
   test('hands 100,000 back from the account that took it', async () => {
     expect(await shop.owner.get(`/sales/${sale.id}/void-preview`)).toEqual({
       contract: null,
+      countedSince: [],
       handBack: [],
       debtReduction: 200_000,
       refund: 100_000,

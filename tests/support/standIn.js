@@ -47,7 +47,7 @@ export const createStandIn = async ({
     return answer;
   };
 
-  const owner = createClient({ fetch: direct, clock: NO_TIMEOUT });
+  const owner = createClient({ fetch: direct, clock: { now: () => clock.now(), ...NO_TIMEOUT } });
   if (!isEmpty) {
     const credentials = { login: 'owner', password };
     if (!backup) await createCompany(server.services(), { name: 'Baraka', ...credentials });

@@ -1,5 +1,5 @@
 import { answerOf } from '../../server/commands/commandLog.js';
-import { coversOf, findSale } from '../../server/sales/saleRows.js';
+import { findSale } from '../../server/sales/saleRows.js';
 import { connectPostgres } from '../../server/storage/postgres.js';
 import { connectSqliteMemory } from '../../server/storage/sqlite.js';
 
@@ -23,11 +23,19 @@ export const storeTables = async ({ databaseUrl }, steps, tables) => {
 /** Made afresh from the other tables. */
 const DERIVED = /^(schemaVersion|sale(Totals|Sums|Keys)|customerWords|(customer|contract)Terms)$/;
 
+const coversOf = async (store, refId) => {
+  const rows = await store.findAll('movements', 'refId', [refId]);
+  const lent = rows.filter(({ cause, qtyDelta }) => cause === 'cover' && qtyDelta > 0);
+  return JSON.stringify(
+    lent.map(({ productId, qtyDelta }) => ({ productId, qty: qtyDelta / 1000 }))
+  );
+};
+
 /** A row as an older release stored it, from what has become of it. */
 const AS_STORED = {
   sales: async (store, row) => ({
     ...row,
-    covers: JSON.stringify(await coversOf(store, row.id)),
+    covers: await coversOf(store, row.id),
     record: await findSale(store, row.id),
   }),
   commands: async (store, row) => ({ ...row, answer: JSON.parse(await answerOf(store, row)) }),

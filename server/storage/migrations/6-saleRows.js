@@ -12,7 +12,7 @@ const TABLES = {
     text: [
       'id', 'clientId', 'reference', 'day', 'sellerId', 'sellerName', 'warehouseId', 'customerId?',
       'customerName?', 'customerPhone?', 'currency', 'payType', 'contractId?', 'status',
-      'overrides?', 'flags?', 'covers?', 'void?',
+      'overrides?', 'flags?', 'void?',
     ],
     integer: [
       'tenant', 'number', 'at', 'lineCount', 'rate?', 'total', 'totalUzs', 'credit', 'debtReduction',
@@ -80,7 +80,7 @@ const INDEXES = {
 
 const listOrNull = list => (list.length > 0 ? JSON.stringify(list) : null);
 
-const toSaleRow = ({ tenant, at, covers, debtReduction }, sale) => {
+const toSaleRow = ({ tenant, at, debtReduction }, sale) => {
   const { lines, accountId, tenders, change, contract, ...fields } = sale;
   return {
     ...fields,
@@ -88,7 +88,6 @@ const toSaleRow = ({ tenant, at, covers, debtReduction }, sale) => {
     rate: sale.rate ? Math.round(sale.rate * 100) : null,
     overrides: listOrNull(sale.overrides),
     flags: listOrNull(sale.flags),
-    covers: listOrNull(JSON.parse(covers)),
     void: sale.void && JSON.stringify(sale.void),
   };
 };

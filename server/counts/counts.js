@@ -1,0 +1,102 @@
+import { sql } from 'kysely';
+
+import { openReview } from '../reviews/reviews.js';
+import { toInstant } from '../storage/columns.js';
+import { atMost, precompiled } from '../storage/store.js';
+
+// A count is the truth at its moment: a balance is its latest count plus everything dated after it.
+// Nothing here knows what is counted. A count's `subject` is the id of a balance, and its figures
+// are in the whole units of that balance's ledger.
+//
+// A moment is `{ at, seq }`, where the place in the log settles a tie. A ledger row that was made
+// as it arrived is dated by that place alone. Any other has its moment in `datedAt` and `datedSeq`.
+
+/** Sorts moments, earliest first. */
+export const byMoment = (a, b) => a.at - b.at || a.seq - b.seq;
+
+/** When a ledger row happened, as far as counts go. */
+export const momentOf = row => ({ at: row.datedAt ?? row.at, seq: row.datedSeq ?? row.seq });
+
+/** Whether a ledger row comes after a count. No row up to the count's `sinceSeq` does. */
+export const isAfter = (row, count) =>
+  row.seq > count.sinceSeq && (row.datedAt === null || byMoment(momentOf(row), count) >= 0);
+
+/** What the books had just before a count, by all that has arrived so far. */
+export const expectedBy = count => count.counted - count.difference;
+
+const selectNearest = (operator, direction) =>
+  precompiled((db, $) =>
+    db
+      .selectFrom('counts')
+      .selectAll()
+      .where(eb => eb.and({ tenant: $.tenant, subject: $.subject }))
+      .where(sql`(at, seq)`, operator, sql`(${$.at}, ${$.seq})`)
+      .orderBy('at', direction)
+      .orderBy('seq', direction)
+      .$call(atMost(1))
+  );
+
+const selectNext = selectNearest('>', 'asc');
+const selectPrevious = selectNearest('<=', 'desc');
+
+const END_OF_TIME = { at: Number.MAX_SAFE_INTEGER, seq: 0 };
+
+/** The first count after a moment, if any. A null moment is the present. */
+export const countAfter = async (store, subject, moment) =>
+  moment ? (await store.run(selectNext, { ...moment, subject }))[0] : undefined;
+
+/** The last count up to a moment, if any. */
+export const countBefore = async (store, subject, moment) =>
+  (await store.run(selectPrevious, { ...(moment ?? END_OF_TIME), subject }))[0];
+
+/** Stores `{ id, subject, at, sinceSeq, counted, note }`, and its difference from what was `expected`. */
+export const saveCount = async ({ store, seq, actor }, fields, expected) => {
+  const difference = fields.counted - expected;
+  const count = { ...fields, seq, by: actor.id, difference, firstDifference: difference };
+  await store.insert('counts', count);
+  return count;
+};
+
+const withEntry = (problems, { actor, at }, { type, refId, delta }, { toAmount, toStored }) => {
+  const isSame = ({ details }) => details.refId === refId && details.type === type;
+  const earlier = toStored(problems.find(isSame)?.details.delta ?? 0);
+  const message = `An entry by ${actor.name} is dated before this count`;
+  const made = { at: toInstant(at), by: actor.id, byName: actor.name };
+  const details = { type, refId, delta: toAmount(earlier + delta), ...made };
+  return [...problems.filter(each => !isSame(each)), { code: 'count_corrected', message, details }];
+};
+
+const describeCount = async (store, count, { about, toAmount }) => ({
+  id: count.id,
+  ...about(count.subject),
+  at: toInstant(count.at),
+  by: count.by,
+  byName: (await store.find('employees', { id: count.by })).name,
+  reason: count.note,
+  counted: toAmount(count.counted),
+  firstDifference: toAmount(count.firstDifference),
+  difference: toAmount(count.difference),
+});
+
+/**
+ * Takes a late `{ type, refId, delta }` out of the difference of the count after it, and puts that
+ * count before the owner, once for all such entries. The `ledger` says what a subject is `about`,
+ * and converts figures `toAmount` and `toStored`.
+ */
+export const correctCount = async (context, count, entry, ledger) => {
+  const { store } = context;
+  const { subject, at, seq } = count;
+  const difference = count.difference - entry.delta;
+  await store.update('counts', { subject, at, seq }, { difference });
+
+  const body = await describeCount(store, { ...count, difference }, ledger);
+  const open = (await store.findAll('reviews', 'refId', [count.id])).find(row => !row.resolution);
+  const problems = withEntry(JSON.parse(open?.details ?? '[]'), context, entry, ledger);
+  if (!open) {
+    await openReview(context, { kind: 'count', refId: count.id, state: 'flagged', problems, body });
+    return;
+  }
+  const content = { details: JSON.stringify(problems), body: JSON.stringify(body) };
+  await store.update('reviews', { id: open.id }, content);
+  context.touch('review', open.id);
+};
