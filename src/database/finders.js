@@ -1,20 +1,27 @@
-import { serialKey } from '../../domain/codes.js';
+import { createCustomerNameIndex } from '../../domain/search/records.js';
+import { createWordIndex } from '../../domain/search/wordIndex.js';
 import { searchKey } from '../../domain/searchKey.js';
-import { createCustomerIndex } from './search/customerIndex.js';
+import { namesWithBacklog, withBacklog } from './search/backlog.js';
 import { createTailIndex } from './search/tailIndex.js';
-import { createWordIndex } from './search/wordIndex.js';
 
 // The first screen draws, and the first scan is taken, before any of this work begins.
 const WARM_UP_AFTER_MS = 1500;
 const SLICE_MS = 10;
 
+const customerNames = options => namesWithBacklog(createCustomerNameIndex(), options);
+
 const INDEXED = {
-  product: { create: createWordIndex, entryOf: product => [product.searchKey] },
-  serial: {
-    create: options => createTailIndex({ ...options, codesOf: codes => codes.map(serialKey) }),
-    entryOf: serial => [serial.codes],
+  product: {
+    create: options => namesWithBacklog(createWordIndex(), options),
+    entryOf: product => product.searchKey,
   },
-  customer: { create: createCustomerIndex, entryOf: each => [each.searchKey, each.phone] },
+  serial: {
+    create: options => withBacklog(createTailIndex(), options),
+    entryOf: unit => unit.codes,
+  },
+  customer: { create: customerNames, entryOf: customer => customer.searchKey },
+  // Apart from the customers, as a collector's phone has none and a buyer may be archived.
+  contract: { create: customerNames, entryOf: ({ customer }) => searchKey(customer?.name ?? '') },
 };
 
 // Parsed ahead in this order, or every scan and keystroke in a large shop would parse a chunk.
@@ -33,7 +40,7 @@ export const createFinders = (copy, { clock, onReady }) => {
 
   const put = (type, id, record) => {
     if (!record || record.deleted) indexes.get(type).remove(id);
-    else indexes.get(type).put(id, ...INDEXED[type].entryOf(record));
+    else indexes.get(type).put(id, INDEXED[type].entryOf(record));
   };
 
   const indexOf = type => {

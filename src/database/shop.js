@@ -1,6 +1,7 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { stockId } from '../../domain/commands/entries.js';
 import { daysOverdue } from '../../domain/contracts.js';
+import { findContracts, findCustomers } from '../../domain/search/records.js';
 import { createListeners } from '../utilities/listeners.js';
 import { createTables } from './copyStorage.js';
 import { createFinders } from './finders.js';
@@ -95,6 +96,14 @@ export const createShop = ({ clock, countedCommands }) => {
       .map(id => get(type, id))
       .filter(Boolean);
 
+  const searchable = (type, limit) => ({
+    all: () => all(type).filter(record => !record.deleted),
+    byName: text => searchIn(type)(text, limit),
+  });
+
+  // A phone number that is changed here reaches the customer's record before their contracts'.
+  const buyerOf = contract => get('customer', contract.customerId) ?? contract.customer;
+
   const ownerOf = (table, keys) => keys.map(key => get(table, key)?.owner).find(Boolean);
 
   const findCode = ({ serialKeys, barcodeKeys }) => {
@@ -123,7 +132,9 @@ export const createShop = ({ clock, countedCommands }) => {
     /** Longest overdue first. */
     overdueContracts: () => overdueOn(all('contract'), today()),
     searchProducts: searchIn('product'),
-    searchCustomers: searchIn('customer'),
+    searchCustomers: (text, limit) =>
+      findCustomers(text, searchable('customer', limit)).slice(0, limit),
+    searchContracts: text => findContracts(text, { ...searchable('contract', Infinity), buyerOf }),
     searchSerials: searchIn('serial'),
     findCode,
     customerByPhone: phone =>

@@ -1,8 +1,9 @@
 import { searchKey } from '../../domain/searchKey.js';
-import { createWordIndex } from '../../src/database/search/wordIndex.js';
+import { createWordIndex } from '../../domain/search/wordIndex.js';
+import { namesWithBacklog } from '../../src/database/search/backlog.js';
 
 const indexOf = (names, options) => {
-  const index = createWordIndex(options);
+  const index = namesWithBacklog(createWordIndex(), options);
   names.forEach(name => index.put(name, searchKey(name)));
   return index;
 };

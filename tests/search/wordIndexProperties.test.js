@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { searchKey } from '../../domain/searchKey.js';
-import { createWordIndex } from '../../src/database/search/wordIndex.js';
+import { createWordIndex } from '../../domain/search/wordIndex.js';
 
 const check = property => fc.assert(property, { seed: 478, numRuns: 400 });
 

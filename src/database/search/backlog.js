@@ -1,10 +1,12 @@
+import { weightOf } from '../../../domain/search/ranking.js';
+
 const SLICE = 500;
 
 /**
- * Holds an index's entries and has it `list` them a slice at a time, so that a large catalogue never
- * stalls a scan. Lighter entries go first. A backlog of one slice waits for the next search.
+ * An index that is filled a slice at a time, so that a large catalogue never stalls a scan. Lighter
+ * entries go first. `onReady` is called when a backlog of more than one slice is through.
  */
-export const createBacklog = ({ list, unlist, weigh = () => 0, onReady }) => {
+export const withBacklog = (index, { weigh = () => 0, onReady } = {}) => {
   const waiting = new Map();
   const idsByWeight = [];
   let isScheduled = false;
@@ -16,9 +18,7 @@ export const createBacklog = ({ list, unlist, weigh = () => 0, onReady }) => {
       for (const id of ids.splice(-room)) {
         const entry = waiting.get(id);
         room -= 1;
-        if (!waiting.delete(id)) continue;
-        unlist(id);
-        list(id, entry);
+        if (waiting.delete(id)) index.put(id, entry);
       }
     }
   };
@@ -42,14 +42,19 @@ export const createBacklog = ({ list, unlist, weigh = () => 0, onReady }) => {
 
     remove(id) {
       waiting.delete(id);
-      unlist(id);
+      index.remove(id);
     },
 
-    /** Applies a short backlog now. A long one stays with its timer. */
-    settle() {
+    /** Applies a short backlog first. A long one stays with its timer. */
+    search(query, limit) {
       while (waiting.size > 0 && waiting.size <= SLICE) applySlice();
+      return index.search(query, limit);
     },
 
-    isShort: () => waiting.size <= SLICE,
+    isReady: () => waiting.size <= SLICE,
   };
 };
+
+/** `withBacklog` for an index of names, which is quickest to fill with the shortest first. */
+export const namesWithBacklog = (index, options) =>
+  withBacklog(index, { ...options, weigh: weightOf });

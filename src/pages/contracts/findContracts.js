@@ -9,11 +9,9 @@ const longestOverdueFirst = (one, other) =>
   Date.parse(one.nextDueDate) - Date.parse(other.nextDueDate) || placeOf(one) - placeOf(other);
 
 const matcher = (shop, { text, status, today }) => {
-  const customers = text ? shop.searchCustomers(text, Infinity) : [];
-  const customerIds = new Set(customers.map(customer => customer.id));
+  const found = new Set(shop.searchContracts(text ?? '').map(({ id }) => id));
   return contract =>
-    (!text || String(contract.number) === text || customerIds.has(contract.customerId)) &&
-    (!status || contractStatus(contract, today) === status);
+    (!text || found.has(contract.id)) && (!status || contractStatus(contract, today) === status);
 };
 
 /** The contract that a command opens or pays, if it is about one. */

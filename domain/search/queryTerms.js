@@ -1,4 +1,4 @@
-import { foldWords, latinWords } from '../../../domain/searchKey.js';
+import { foldWords, latinWords } from '../searchKey.js';
 import { pairsMended, spellingsNear } from './typos.js';
 
 /** What it costs a name to match a typed word in each way. The cheapest names come first. */
@@ -12,7 +12,7 @@ const SHORTEST_PREFIX_WITH_TYPO = 5;
 // A word cut short may end in half of a pair that folds differently: "oc" on the way to "ochoq".
 const PAIRED_WITH = { c: 'h', k: 'h', z: 'h', t: 's', d: 'j', y: 'e' };
 
-const createTerm = (typed, { words, byText, byPrefix }) => {
+const createTerm = (typed, { words, byText, byPrefix }, triesEveryTypo) => {
   const text = foldWords([typed]);
   const term = { text, costs: new Uint8Array(words.length), sources: [], size: 0 };
 
@@ -51,8 +51,10 @@ const createTerm = (typed, { words, byText, byPrefix }) => {
 
   // A wrong digit is another model or size, not a typo.
   if (typed.length >= SHORTEST_WITH_TYPO && !/^\d/.test(typed)) {
-    addTypos(spellingsNear(text, byPrefix));
-    if (term.size === 0) addTypos(foldWords(pairsMended(typed)).split(' '));
+    const near = spellingsNear(text, byPrefix);
+    const mended = () => foldWords(pairsMended(typed)).split(' ');
+    addTypos(triesEveryTypo ? near.concat(mended()) : near);
+    if (term.size === 0 && !triesEveryTypo) addTypos(mended());
   }
   return term;
 };
@@ -61,7 +63,7 @@ const createTerm = (typed, { words, byText, byPrefix }) => {
  * A term for each typed word. `costs` gives its cost by word number (0 for no match), `sources`
  * are the lists of names that match it, cheapest first, and `size` is their total length.
  */
-export const readTerms = (query, vocabulary) =>
+export const readTerms = (query, vocabulary, triesEveryTypo) =>
   latinWords(query.slice(0, MAX_QUERY_LENGTH))
     .slice(0, MAX_TERMS)
-    .map(typed => createTerm(typed, vocabulary));
+    .map(typed => createTerm(typed, vocabulary, triesEveryTypo));
