@@ -3,8 +3,8 @@ import { sendWrite } from './commands.js';
 /** The record that the employee's write saved, once the copy shows it, or null if it saved none. */
 export const findWrite =
   clientId =>
-  async (dispatch, getState, { client, engine }) => {
-    const { answer } = await client.request('GET', '/writes', { query: { clientId } });
+  async (dispatch, getState, { engine }) => {
+    const answer = await engine.findWrite(clientId);
     if (answer) await engine.syncNow();
     return answer;
   };

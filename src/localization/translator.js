@@ -9,6 +9,7 @@ import forms from './forms.json';
 import history from './history.json';
 import home from './home.json';
 import money from './money.json';
+import restore from './restore.json';
 import reviews from './reviews.json';
 import sale from './sale.json';
 import server from './server.json';
@@ -25,6 +26,7 @@ const TOPICS = {
   history,
   home,
   money,
+  restore,
   reviews,
   sale,
   server,

@@ -147,6 +147,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
       await outbox.revise(record).catch(() => {});
       return record;
     },
+    findWrite: clientId => keptWrites.find(current(), clientId),
     syncNow: () => {
       if (active) status.set({ isBusy: true });
       round.retrySoon();

@@ -35,23 +35,34 @@ export const createKeptWrites = ({ outbox }) => {
     }
   };
 
-  const fetchProofs = async ({ employee, request }, isOnServer) => {
-    for (const clientId of outbox.unproven()) {
-      const write = await outbox.find(clientId);
-      const isWorthAsking =
-        write?.makerId === employee.id && (isOnServer(clientId) || !asked.has(clientId));
-      if (!write?.proof && !isWorthAsking) continue;
-      const { answer, proof } = write.proof
-        ? write
-        : await request('GET', '/writes', { query: { clientId } });
-      if (proof) await outbox.keep({ ...write, answer, proof }).catch(doWithout);
+  const find = async ({ request }, clientId) => {
+    const { answer, proof } = await request('GET', '/writes', { query: { clientId } });
+    const write = proof && (await outbox.find(clientId).catch(doWithout));
+    if (write?.bodies) await outbox.keep({ ...write, answer, proof }).catch(doWithout);
+    return answer;
+  };
+
+  const unseenOf = async ({ companyId }) => {
+    const writes = await Promise.all(outbox.unseen().map(outbox.find));
+    return writes.filter(write => write?.companyId === companyId);
+  };
+
+  const fetchProofs = async actor => {
+    for (const { clientId, makerId, proof } of await unseenOf(actor.employee)) {
+      if (proof || makerId !== actor.employee.id || asked.has(clientId)) continue;
+      await find(actor, clientId);
       asked.add(clientId);
     }
   };
 
   return {
     send,
-    /** Gets the proofs whose answers were lost: once after each start, and when the feed names one. */
+    /** Asks the server for the answer to an own write, or null if it saved none. */
+    find,
+    /** Gets the proofs whose answers were lost. It asks for each once a start, and after `askAgain`. */
     fetchProofs,
+    /** The writes that have their proof, and that the copy does not show yet. */
+    provenOf: async employee => (await unseenOf(employee)).filter(({ proof }) => proof),
+    askAgain: clientId => asked.delete(clientId),
   };
 };

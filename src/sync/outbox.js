@@ -8,7 +8,7 @@ import {
   parseSettledKey,
   readOutbox,
   settledKey,
-  unprovenKey,
+  unseenKey,
 } from './outboxStorage.js';
 
 const COMMANDS_PER_CALL = 100;
@@ -29,7 +29,7 @@ export const createOutbox = ({ storage, clock }) => {
   const live = new Set();
   let open = new Map();
   let settled = new Map();
-  let unproven = new Set();
+  let unseen = new Set();
   let lastOrder = 0;
 
   const write = commands => storage.write(entriesOf(commands, ownOpenKey));
@@ -38,7 +38,7 @@ export const createOutbox = ({ storage, clock }) => {
     const stored = await readOutbox(storage);
     open = new Map(stored.open.map(command => [command.clientId, command]));
     settled = new Map(stored.settled.map(entry => [entry.clientId, entry]));
-    unproven = new Set(stored.unproven);
+    unseen = new Set(stored.unseen);
     lastOrder = Math.max(stored.open.at(-1)?.order ?? 0, stored.settled.at(-1)?.order ?? 0);
   };
 
@@ -70,9 +70,9 @@ export const createOutbox = ({ storage, clock }) => {
 
   const forget = async entries => {
     if (entries.length === 0) return;
-    const marks = entries.map(({ clientId }) => clientId).filter(id => unproven.has(id));
-    await storage.remove([...entries.map(({ key }) => key), ...marks.map(unprovenKey)]);
-    for (const { clientId } of entries) [settled, unproven].forEach(ids => ids.delete(clientId));
+    const marks = entries.map(({ clientId }) => clientId).filter(id => unseen.has(id));
+    await storage.remove([...entries.map(({ key }) => key), ...marks.map(unseenKey)]);
+    for (const { clientId } of entries) [settled, unseen].forEach(ids => ids.delete(clientId));
   };
 
   const forgetExpired = () => forget(expiredAmong([...settled.values()]));
@@ -91,14 +91,15 @@ export const createOutbox = ({ storage, clock }) => {
     };
     const key = settled.get(clientId)?.key ?? settledKey(kept, clock.now());
     settled.set(clientId, { ...kept, ...parseSettledKey(key) });
-    unproven.add(clientId);
-    await storage.write({
-      [key]: JSON.stringify(kept),
-      ...(!proof && { [unprovenKey(clientId)]: '' }),
-    });
-    if (!proof) return;
-    await storage.remove([unprovenKey(clientId)]);
-    unproven.delete(clientId);
+    unseen.add(clientId);
+    await storage.write({ [key]: JSON.stringify(kept), [unseenKey(clientId)]: '' });
+  };
+
+  // Stored once more first, in case that failed when its proof came.
+  const markSeen = async write => {
+    await keep(write);
+    await storage.remove([unseenKey(write.clientId)]);
+    unseen.delete(write.clientId);
     await forgetExpired();
   };
 
@@ -194,8 +195,9 @@ export const createOutbox = ({ storage, clock }) => {
     keep,
     /** Erases such a write. */
     drop: clientId => forget([settled.get(clientId)].filter(Boolean)),
-    /** The clientIds of such writes whose proofs are not stored. */
-    unproven: () => [...unproven],
+    /** The clientIds of such writes that the copy does not show, until `markSeen`. */
+    unseen: () => [...unseen],
+    markSeen,
     /** If `record` is a settled command's, as a sale that was just voided, it becomes its answer. */
     revise,
     /** Returns answered commands to the queue, in their first order and at the server's time.

@@ -8,8 +8,8 @@ const DAYS_KEPT = 8;
 
 export const openKey = clientId => `open/${clientId}`;
 
-/** An empty value under this key says that a kept write's proof is not stored yet. */
-export const unprovenKey = clientId => `unproven/${clientId}`;
+/** An empty value under this key says that the copy does not show a kept write yet. */
+export const unseenKey = clientId => `unseen/${clientId}`;
 
 /** A settled command's key says all that is needed of it, so a start reads none of their values. */
 export const settledKey = ({ order, companyId, clientId }, now) =>
@@ -23,7 +23,7 @@ export const parseSettledKey = key => {
 
 export const byOrder = (one, other) => one.order - other.order;
 
-/** The `open` commands, whole, and the keys of the `settled` ones, each oldest first, and the `unproven` ids. */
+/** The `open` commands, whole, and the keys of the `settled` ones, each oldest first, and the `unseen` ids. */
 export const readOutbox = async storage => {
   const keys = await storage.keys();
   const texts = await storage.read(keys.filter(key => key.startsWith('open/')));
@@ -34,7 +34,7 @@ export const readOutbox = async storage => {
       .filter(key => key.startsWith('settled/'))
       .map(parseSettledKey)
       .sort(byOrder),
-    unproven: keys.filter(key => key.startsWith('unproven/')).map(key => key.split('/')[1]),
+    unseen: keys.filter(key => key.startsWith('unseen/')).map(key => key.split('/')[1]),
   };
 };
 

@@ -17,7 +17,9 @@ export const pullChanges = async context => {
   const { copy, outbox, keptWrites, clock, request, employee, onPage } = context;
   const { companyId } = employee;
   const answered = () => outbox.openOf(companyId).filter(command => command.answer);
-  const answeredBefore = new Set(answered().map(command => command.clientId));
+  const answeredBefore = new Set(
+    [...answered(), ...(await keptWrites.provenOf(employee))].map(({ clientId }) => clientId)
+  );
   const asked = new Set();
   const onServer = new Set();
   const notTaken = new Set();
@@ -47,7 +49,10 @@ export const pullChanges = async context => {
     const page = await request('GET', '/changes', { query });
     if (page.reset) [asked, onServer].forEach(ids => ids.clear());
     ask.forEach(id => asked.add(id));
-    page.items.forEach(({ type, id }) => type === 'command' && onServer.add(id));
+    for (const { id } of page.items.filter(({ type }) => type === 'command')) {
+      onServer.add(id);
+      keptWrites.askAgain(id);
+    }
     onPage(page);
     const items = page.items.filter(({ type, id }) => type !== 'command' || outbox.has(id));
     return { ...page, items: items.map(withSearchKey) };
@@ -62,7 +67,7 @@ export const pullChanges = async context => {
     page = await readPage(ask.slice(0, IDS_PER_ASK));
   }
 
-  await keptWrites.fetchProofs(context, id => onServer.has(id));
+  await keptWrites.fetchProofs(context);
   const lost = lostBy(page).filter(id => notTaken.has(id));
   if (lost.length > 0) {
     await copy.markIncluded(lost.filter(isSettled));
@@ -70,5 +75,8 @@ export const pullChanges = async context => {
   }
   await copy.commit(page, { syncedAt: clock.now(), isWatched: outbox.isOpen });
   await outbox.settle(answered().filter(command => copy.includes(command.clientId)));
+  for (const write of await keptWrites.provenOf(employee)) {
+    if (onServer.has(write.clientId) || notTaken.has(write.clientId)) await outbox.markSeen(write);
+  }
   return page.cursor !== startCursor;
 };

@@ -35,6 +35,18 @@ test('it keeps every row, and gives the answers that it gave', async () => {
   expect(await (await server.signIn(sent.login)).post(sent.path, sent.body)).toEqual(sent.answer);
 });
 
+test('updated twice, as a restored backup is, it signs its proofs with the same key', async () => {
+  const again = await scratchPlace();
+  const place = await storeTables(again.place, [createFirstTables, speedUpSearches], tables);
+  const other = await startTestServer({ place });
+  const keyOn = async ({ database }) =>
+    (await database.read(1, store => store.find('companies', {}))).proofKey;
+  const keys = [await keyOn(server), await keyOn(other)];
+  await other.close();
+  await again.drop();
+  expect(keys).toEqual([expect.stringMatching(/^[\w-]{43}$/), keys[0]]);
+});
+
 test('whatever its accounts are named, they are unsorted drawers of no warehouse', async () => {
   const unsorted = { kind: 'drawer', warehouseId: null, holderId: null, sorted: false };
   expect((await owner.get('/accounts')).items).toMatchObject(

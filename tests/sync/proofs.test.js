@@ -83,7 +83,7 @@ describe('a proof', () => {
     const stored = () => Object.fromEntries(owner.controls.stored('outbox'));
     floor.standIn.set({ offline: true });
     await write(owner, 'PUT', '/company/rate', body).catch(() => {});
-    expect(stored()).toEqual({ [key]: JSON.stringify(kept), [`unproven/${clientId}`]: '' });
+    expect(stored()).toEqual({ [key]: JSON.stringify(kept), [`unseen/${clientId}`]: '' });
 
     floor.standIn.set({ offline: false });
     const answer = await write(owner, 'PUT', '/company/rate', body);

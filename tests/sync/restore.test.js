@@ -52,12 +52,26 @@ describe('stock after a restore', () => {
 
   it('has a receipt whose answer was lost, across a restart', async () => {
     const { owner, restore } = await openShop();
-    floor.standIn.set({ loseAnswers: true });
+    floor.standIn.set({ loseAnswers: true, offline: ({ path }) => path === '/changes' });
     await owner.dispatch(
       sendOrFind('POST', '/batches', { clientId: randomUUID(), ...receipt(10) })
     );
     floor.standIn.set({ loseAnswers: false });
     await owner.restart();
+    await restore();
+    floor.standIn.set({ offline: false });
+
+    await owner.sync();
+
+    expect(floor.kettlesOn(owner)).toBe(15);
+  });
+
+  it('has a receipt that the phone never heard of again, until the feed named it', async () => {
+    const { owner, restore } = await openShop();
+    floor.standIn.set({ loseAnswers: true });
+    await expect(write(owner, 'POST', '/batches', receipt(10))).rejects.toThrow();
+    floor.standIn.set({ loseAnswers: false });
+    await owner.sync();
     await restore();
 
     await owner.sync();

@@ -1,4 +1,5 @@
 import { HomePage } from '../../pages/home/HomePage.js';
+import { RestorePage } from '../../pages/restore/RestorePage.js';
 import { ReviewsPage } from '../../pages/reviews/ReviewsPage.js';
 import { ArchivePage } from '../../pages/setup/ArchivePage.js';
 import { SetupPage } from '../../pages/setup/SetupPage.js';
@@ -10,5 +11,6 @@ export const ADMIN_SCREENS = [
   { name: 'Pending', component: PendingPage, sections: ['home'], title: 'sync:pendingTitle' },
   { name: 'Setup', component: SetupPage, sections: ['setup'] },
   { name: 'Archive', component: ArchivePage, sections: ['setup'], title: 'setup:archive.title' },
+  { name: 'Restore', component: RestorePage, sections: ['setup'], title: 'restore:title' },
   { name: 'Reviews', component: ReviewsPage, sections: ['reviews'] },
 ];

@@ -6,10 +6,11 @@ import { selectIsOwner } from '../../selectors/session.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ServerNotice } from '../parts/ServerNotice.js';
 import { useNeedsSetup } from '../parts/useNeedsSetup.js';
+import { RestoreNotice } from '../restore/RestoreNotice.js';
 import { useSyncSummary } from '../sync/useSyncSummary.js';
 import { CostWarnings } from './CostWarnings.js';
 
-/** Banners for the server's problems, unsent work, reviews, low prices, and a shop that cannot sell yet. */
+/** Banners for the server's problems, a restore, unsent work, reviews, low prices, and a shop that cannot sell yet. */
 export const HomeNotices = ({ reviewCount }) => {
   const { t } = useTranslation('home');
   const { canOpen, openScreen } = useScreens();
@@ -26,6 +27,7 @@ export const HomeNotices = ({ reviewCount }) => {
   return (
     <>
       <ServerNotice />
+      {isOwner && <RestoreNotice />}
       {notices.filter(Boolean).map(({ route, ...notice }) => (
         <NoticeBanner key={route} tone="accent" {...notice} onPress={() => openScreen(route)} />
       ))}
