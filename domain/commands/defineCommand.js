@@ -48,6 +48,7 @@ const namedKeys = keys => keys.filter(key => key && key[1] != null);
  *   third word, as `['customer', id, 'balance']`, is one part of a record that exists.
  * - `post(books, body, { at, actor, newId })` is pure, and gives `{ record, entries }`. The server
  *   also gives it `now`.
+ * - `stamp(body, shop, syncedAt)`, if there is one, gives fields that say what its phone knew.
  * - `describe(body, get)` gives its `{ title, named, party, amount, currency }` for lists. The title
  *   is a key under `command` in the sync strings, whose blanks `named` fills.
  */

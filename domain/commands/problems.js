@@ -31,6 +31,8 @@ const MEANINGS = {
   sent_by_owner:      [REFUSE, FLAG,  HOLD,  ACCEPT],
   changedMeanwhile:   [REFUSE, HOLD,  HOLD,  ACCEPT],
   change_shortfall:   [FLAG,   FLAG,  FLAG,  REFUSE],
+  excess_payment:     [REFUSE, FLAG,  FLAG,  REFUSE],
+  payment_crossed:    [ACCEPT, FLAG,  FLAG,  ACCEPT],
   anyOther:           [REFUSE, HOLD,  HOLD,  REFUSE],
 };
 

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 
-import { note, optionalText, positiveAmount, rate, uuid } from './fields.js';
+import { instant, listOf, note, optionalText, positiveAmount, rate, uuid } from './fields.js';
 
 export const paymentKind = z.enum(['contract', 'debt', 'supplier']);
+
+export const MAX_SEEN_PAYMENTS = 50;
+
+/** What a payment's maker knew: all that the server had `until` then, and these payments too. */
+const seenPayments = z.object({
+  until: instant,
+  paymentIds: listOf(uuid, 0, MAX_SEEN_PAYMENTS).optional(),
+});
 
 export const paymentSchema = z.object({
   kind: paymentKind,
@@ -12,6 +20,7 @@ export const paymentSchema = z.object({
   rate: rate.nullish(),
   note,
   location: optionalText(200),
+  seen: seenPayments.nullish(),
   allowOverdraft: z.boolean().nullish(),
 });
 

@@ -122,6 +122,21 @@ export const checkContracts = async store => {
   );
 };
 
+/** What was paid above a debt must either wait in Review or have been handed back. */
+export const checkExcesses = async store => {
+  const payments = await store.from('payments').selectAll().where('excess', '>', 0).execute();
+  if (payments.length === 0) return [];
+  const waiting = await sumsBy(store.from('reviews').where('resolution', 'is', null), ['refId']);
+  const handBacks = store.from('cashOps').where('category', '=', 'handBack');
+  const handedBack = await sumsBy(handBacks, ['refId'], 'delta');
+  return payments.map(({ id, excess }) => ({
+    kind: 'excess',
+    name: `payment ${id}`,
+    kept: excess,
+    recomputed: waiting.has(id) ? excess : Math.min(excess, Math.abs(handedBack.get(id) ?? 0)),
+  }));
+};
+
 /** Sales and contracts are numbered from 1 on, so the last number is their count plus the gaps that restores left. */
 export const checkNumbering = async (store, table) => {
   const { count } = await store

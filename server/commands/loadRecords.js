@@ -2,6 +2,7 @@ import { ACCOUNT_KIND } from '../cash/accountKind.js';
 import { readRate } from '../companies/rates.js';
 import { termsOf } from '../contracts/contracts.js';
 import { CUSTOMER_KIND } from '../customers/customerKind.js';
+import { findCrossedPayments } from '../payments/paymentRecords.js';
 import { pricedAt } from '../products/earlierPrices.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { duplicate, tableOf } from '../records/findRecord.js';
@@ -17,7 +18,7 @@ const SEES_ALL = { role: 'owner' };
 
 const named =
   (kind, asOf = row => row) =>
-  async (context, id, namedRows) => {
+  async (context, id, { namedRows }) => {
     const row = await context.store.find(tableOf(kind.type), { id });
     if (!row) return undefined;
     namedRows.push([kind.type, row]);
@@ -48,6 +49,7 @@ const LOADERS = {
     const row = await store.find('contracts', { id });
     return row && termsOf(row);
   },
+  crossedPayments: (context, id, { body }) => findCrossedPayments(context, body),
   rate: readRate,
   nextNumber: (context, type) => takeNumber(context, tableOf(type)),
 };
@@ -68,7 +70,8 @@ export const loadRecords = async (context, definition, body) => {
     missed = [];
     for (const [type, id] of definition.reads(body, peek)) {
       loaded[type] ??= new Map();
-      if (!has(type, id)) loaded[type].set(id, await LOADERS[type](context, id, namedRows));
+      if (!has(type, id))
+        loaded[type].set(id, await LOADERS[type](context, id, { namedRows, body }));
     }
   } while (missed.some(([type, id]) => has(type, id)));
 

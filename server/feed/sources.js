@@ -14,7 +14,8 @@ import { CUSTOMER_KIND } from '../customers/customerKind.js';
 import { EMPLOYEE_KIND } from '../employees/employeeKind.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { tableOf } from '../records/findRecord.js';
-import { openReviewRows, toReview } from '../reviews/reviews.js';
+import { noticeRows, toNotice } from '../reviews/notices.js';
+import { openReviewRows, toPaymentInReview, toReview } from '../reviews/reviews.js';
 import { dayTotalRows } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
@@ -94,6 +95,24 @@ const SOURCES = [
     rows: openReviewRows,
     mostInPage: 20,
     toRecord: toReview,
+  },
+  {
+    type: 'paymentInReview',
+    roles: MONEY_TAKERS,
+    key: ['reviews.id'],
+    rows: store => openReviewRows(store).where('reviews.kind', '=', 'payment'),
+    toRecord: toPaymentInReview,
+  },
+  {
+    type: 'notice',
+    roles: EVERYONE,
+    key: ['notices.id'],
+    rows: noticeRows,
+    // People of one role and warehouse share a phone's copy, so it holds the notices of them all.
+    atFirstLoad: (rows, { actor: { role, warehouseId } }) =>
+      rows.where(eb => eb.and({ role, warehouseId })),
+    toRecord: (row, { actor }) =>
+      row.role === actor.role && row.warehouseId === actor.warehouseId ? toNotice(row) : null,
   },
 ];
 

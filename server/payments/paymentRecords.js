@@ -1,3 +1,4 @@
+import { businessDay, dayStart } from '../../domain/businessDay.js';
 import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
 import { joinById } from '../storage/store.js';
 
@@ -17,6 +18,7 @@ export const toPayment = row => ({
   refId: row.refId,
   amount: row.amount,
   amountUzs: row.amountUzs,
+  excess: row.excess,
   rate: fromRateColumn(row.rate),
   accountId: row.accountId,
   accountName: row.accountName,
@@ -35,8 +37,37 @@ export const paymentsOf = async (store, kind, refId) => {
   return (await rows.orderBy('seq', 'desc').execute()).map(toPayment);
 };
 
+const MOST_CROSSED = 10;
+
+/**
+ * The standing payments on a record that reached the server without the knowledge of this one's
+ * maker. If the body does not say what they had `seen`, those are other people's since that morning.
+ */
+export const findCrossedPayments = async ({ store, actor, at }, { refId, seen }) => {
+  const since = seen ? Date.parse(seen.until) : dayStart(businessDay(at));
+  const rows = await paymentRows(store)
+    .innerJoin('commands', join =>
+      join
+        .onRef('commands.tenant', '=', 'payments.tenant')
+        .onRef('commands.seq', '=', 'payments.seq')
+    )
+    .where(eb => eb.and({ 'payments.refId': refId, voided: 0 }))
+    .where('commands.loggedAt', '>', since)
+    .orderBy('payments.seq', 'desc')
+    .execute();
+  const isKnown = ({ id, by }) => (seen ? seen.paymentIds?.includes(id) : by === actor.id);
+  return rows
+    .filter(row => !isKnown(row))
+    .slice(0, MOST_CROSSED)
+    .map(toPayment);
+};
+
+/** The record of one payment. */
+export const findPayment = async (store, id) =>
+  toPayment(await paymentRows(store).where('payments.id', '=', id).executeTakeFirstOrThrow());
+
 /** Stores the record of a new payment. */
-export const savePayment = (context, { accountName, currency, byName, ...payment }) =>
+export const savePayment = (context, { accountName, currency, byName, flags, ...payment }) =>
   context.store.insert('payments', {
     ...payment,
     rate: toRateColumn(payment.rate),

@@ -2,6 +2,7 @@ import { invalidField } from '../../domain/errors.js';
 import { parseInput } from '../commands/parseInput.js';
 import { QUEUEABLE_ROUTES } from '../commands/queueableRoutes.js';
 import { findRow } from '../records/findRecord.js';
+import { describeWork } from './describeWork.js';
 
 /** A sale's request with other accounts in place of some. Each keeps its currency, as amounts stay. */
 const swapAccounts = async (store, body, swaps) => {
@@ -17,6 +18,24 @@ const swapAccounts = async (store, body, swaps) => {
     return swap ? { ...entry, accountId: swap.toId } : entry;
   };
   return { ...swapped(body), tenders: body.tenders?.map?.(swapped), change: swapped(body.change) };
+};
+
+const accountIdsIn = ({ accountId, toAccountId, tenders, change }) =>
+  [accountId, toAccountId, ...[tenders, change].flat().map(entry => entry?.accountId)].filter(
+    Boolean
+  );
+
+/** What the owner changed in a command, for its maker: its amount, and the accounts that are new. */
+const changesIn = async (store, { kind, body: first }, body) => {
+  const before = await describeWork(store, { kind, body: first });
+  const { amount, currency } = await describeWork(store, { kind, body });
+  const newIds = accountIdsIn(body).filter(id => !accountIdsIn(first).includes(id));
+  const accountNames = (await store.findAll('accounts', 'id', newIds)).map(({ name }) => name);
+  const changes = {
+    ...((amount !== before.amount || currency !== before.currency) && { amount, currency }),
+    ...(accountNames.length > 0 && { accountNames }),
+  };
+  return Object.keys(changes).length > 0 ? changes : null;
 };
 
 /** Posts a held command, as corrected: in its maker's name and time, on the owner's authority. */
@@ -35,5 +54,6 @@ export const postHeldCommand = async (context, review, { correction, allowOverdr
     clientId: body.clientId,
     at: Date.parse(review.at),
   });
-  return route.run(heldContext, body);
+  const record = await route.run(heldContext, body);
+  return { record, corrected: await changesIn(context.store, review, body) };
 };

@@ -1,44 +1,86 @@
+import { readableBody } from '../../domain/commands/index.js';
+import { notFound } from '../../domain/errors.js';
 import { toInstant } from '../storage/columns.js';
 import { joinById } from '../storage/store.js';
+import { describeWork } from './describeWork.js';
+import { tellMakers } from './notices.js';
 
-/** A query for the reviews that wait, as the rows that `toReview` reads. */
-export const openReviewRows = store =>
+/** A query for the rows that `toReview` reads. */
+export const reviewRows = store =>
   store
     .from('reviews')
     .$call(joinById('employees', 'reviews.by'))
     .selectAll('reviews')
-    .select('employees.name as byName')
-    .where('resolution', 'is', null);
+    .select('employees.name as byName');
+
+export const openReviewRows = store => reviewRows(store).where('resolution', 'is', null);
 
 export const toReview = ({ id, kind, refId, state, by, byName, ...row }) => {
   const details = JSON.parse(row.details);
-  const reasons = [...new Set(details.map(({ code }) => code))];
-  const body = JSON.parse(row.body);
-  return { id, kind, refId, state, reasons, details, body, at: toInstant(row.at), by, byName };
+  return {
+    id,
+    kind,
+    refId,
+    state,
+    reasons: [...new Set(details.map(({ code }) => code))],
+    details,
+    body: JSON.parse(row.body),
+    about: JSON.parse(row.about ?? null),
+    at: toInstant(row.at),
+    by,
+    byName,
+    resolution: JSON.parse(row.resolution ?? null),
+  };
 };
 
-/** Puts a `flagged` sale, or a `held` command, before the owner with its `problems`. */
+/** What anyone who takes money may know of a contract's payment that waits in Review, or null. */
+export const toPaymentInReview = row => {
+  const review = toReview(row);
+  const { kind, refId, amount, accountId } = readableBody(review);
+  if (kind !== 'contract' || !refId) return null;
+  const { id, state, at, byName } = review;
+  return { id, state, contractId: refId, amount, accountId, at, byName };
+};
+
+export const findReview = async (store, id) => {
+  const row = await reviewRows(store).where('reviews.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('review');
+  return toReview(row);
+};
+
+const announce = async (context, review) => {
+  context.touch('review', review.id);
+  if (review.kind === 'payment') context.touch('paymentInReview', review.id);
+  await tellMakers(context, review);
+  return review;
+};
+
+/** Puts work that is `flagged` or `held` before the owner, with its `problems`. */
 export const openReview = async (context, { kind, refId, state, problems, body }) => {
-  const { actor, seq, at } = context;
+  const { store, actor, seq, at } = context;
   const refusals = problems.map(({ code, message, details }) => ({ code, message, details }));
-  const content = { details: JSON.stringify(refusals), body: JSON.stringify(body) };
+  const content = {
+    details: JSON.stringify(refusals),
+    body: JSON.stringify(body),
+    about: JSON.stringify(await describeWork(store, { kind, body })),
+  };
   const id = context.newId(`${state} review of ${refId}`);
   const row = { id, kind, refId, state, ...content, seq, at, by: actor.id };
-  await context.store.insert('reviews', row);
-  context.touch('review', row.id);
-  return toReview({ ...row, byName: actor.name });
+  await store.insert('reviews', row);
+  return announce(context, toReview({ ...row, byName: actor.name }));
 };
 
-/** Closes a review, and gives the resolution that is logged with it. */
-export const closeReview = async (context, id, action, note) => {
-  const resolution = { action, note, by: context.actor.id, at: toInstant(context.now) };
-  await context.store.update('reviews', { id }, { resolution: JSON.stringify(resolution) });
-  context.touch('review', id);
-  return resolution;
+/** Closes a review with its `{ action, note, ... }`, and gives it with that resolution. */
+export const closeReview = async (context, review, outcome) => {
+  const { store, actor, now } = context;
+  const resolution = { ...outcome, by: actor.id, byName: actor.name, at: toInstant(now) };
+  await store.update('reviews', { id: review.id }, { resolution: JSON.stringify(resolution) });
+  return announce(context, { ...review, resolution });
 };
 
 /** Closes the review of a sale that was voided while it was flagged. */
 export const closeReviewOfSale = async (context, refId, note) => {
-  const review = await context.store.find('reviews', { refId, state: 'flagged' });
-  if (review && !review.resolution) await closeReview(context, review.id, 'reject', note);
+  const rows = openReviewRows(context.store).where(eb => eb.and({ refId, state: 'flagged' }));
+  const row = await rows.executeTakeFirst();
+  if (row) await closeReview(context, toReview(row), { action: 'reject', note });
 };

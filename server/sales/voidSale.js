@@ -43,7 +43,11 @@ const planCreditReversal = async (store, { credit, customerId }) => {
 const planVoid = async (store, sale) => {
   if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
   const payments = sale.contractId ? await paymentsOf(store, 'contract', sale.contractId) : [];
-  const handBack = netByAccount([...accountEntries(sale), ...payments]);
+  // An excess is handed back from Review, whatever becomes of the sale.
+  const applied = payments
+    .filter(({ voided }) => !voided)
+    .map(each => ({ ...each, amount: each.amount - each.excess }));
+  const handBack = netByAccount([...accountEntries(sale), ...applied]);
   return { handBack, ...(await planCreditReversal(store, sale)) };
 };
 

@@ -9,6 +9,7 @@ import { storeSalesAsRows } from './migrations/6-saleRows.js';
 import { addEarlierPrices } from './migrations/7-earlierPrices.js';
 import { addRestores } from './migrations/8-restores.js';
 import { addCounts } from './migrations/9-counts.js';
+import { addReviewOutcomes } from './migrations/10-reviewOutcomes.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -22,6 +23,7 @@ const MIGRATIONS = [
   addEarlierPrices,
   addRestores,
   addCounts,
+  addReviewOutcomes,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,11 +1,18 @@
+import { COMMANDS } from '../../domain/commands/index.js';
+import { selectLastSyncAt } from '../selectors/sync.js';
+
 /**
  * Stores and sends `{ kind, body, preview }`, a write that also works offline. Resolves with
  * `{ status: 'posted', record }` or `{ status: 'queued' }`. A rejection means that nothing was kept.
  */
 export const submitCommand =
   command =>
-  (dispatch, getState, { engine }) =>
-    engine.submit(command);
+  (dispatch, getState, { engine }) => {
+    const { kind, body } = command;
+    const syncedAt = new Date(selectLastSyncAt(getState())).toISOString();
+    const stamp = COMMANDS[kind].stamp?.(body, engine.shop, syncedAt);
+    return engine.submit({ ...command, body: { ...body, ...stamp } });
+  };
 
 /** A write that needs the server. Resolves with its record once the copy shows it. */
 export const sendWrite =

@@ -16,6 +16,8 @@ export const TABLE_KINDS = {
   supplier: byId(256),
   day: byId(64),
   review: byId(4),
+  paymentInReview: byId(64),
+  notice: byId(64),
   product: byId(512),
   customer: byId(512),
   serial: byId(512),

@@ -44,7 +44,7 @@ test.each([
     'owner',
     'account company contract customer day employee product review serial stock supplier warehouse',
   ],
-  ['cashier', 'account company contract customer day employee product serial stock warehouse'],
+  ['cashier', 'account company contract customer day employee notice product serial stock warehouse'],
   ['storekeeper', 'company contract day employee product serial stock supplier warehouse'],
   ['collector', 'account company contract day employee warehouse'],
 ])('a %s who follows the changes has what a first load gives', async (role, types) => {

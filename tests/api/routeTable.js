@@ -136,6 +136,8 @@ export const ROUTE_TABLE = [
   ],
   ['GET /cash-ops', SELLERS, s => ({ input: { accountId: s.cashUzs.id } })],
   ['GET /reviews', OWNER],
+  ['GET /reviews/:id', OWNER, s => ({ id: s.reviewId })],
+  ['POST /notices/close', ALL, s => ({ input: { ids: [s.reviewId] } })],
   ['POST /reviews/:id/resolve', OWNER, s => ({ id: s.reviewId, input: { action: 'reject' } })],
 ].map(([name, roles, callIn = () => ({})]) => ({ name, roles: roles.split(' '), callIn }));
 
