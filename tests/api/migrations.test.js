@@ -34,6 +34,19 @@ test('a shop of the first release gives the answers that it gave', () =>
     }
   }));
 
+test('its sales gain the cost that their receipts had', () =>
+  withServer(async server => {
+    const owner = await server.signIn('owner');
+    const unitCosts = { Kettle: 80_000, Phone: 2_000_000, Cable: 2400 };
+    const sales = (await owner.get('/sales')).items;
+    expect(sales.length).toBeGreaterThan(1);
+    for (const { id, lines } of sales) {
+      expect((await owner.get(`/sales/${id}/costs`)).lines).toEqual(
+        lines.map(({ productId, name, qty }) => ({ productId, cost: unitCosts[name] * qty }))
+      );
+    }
+  }));
+
 test('its customers can be renamed and its sales voided', () =>
   withServer(async server => {
     const owner = await server.signIn('owner');

@@ -1,6 +1,10 @@
 import { cpSync, readFileSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { createFirstTables } from '../../server/storage/migrations/1-firstTables.js';
+import { openDatabase } from '../../server/storage/openDatabase.js';
+import { tables } from '../api/storedShop.json';
 import { wipeLeafOf } from '../support/damage.js';
+import { expectNothingLost, storeTables } from '../support/storeTables.js';
 import { runBin, scratchFolder, startBin } from './runBin.js';
 import { createCompany } from './shopClient.js';
 
@@ -68,6 +72,23 @@ test('an update that is cut short again and again keeps one copy', async () => {
   }
   expect(await runBin(['check', ...data], { command: nextVersion() })).toMatchObject({ code: 0 });
   expect(readdirSync(join(dataDir, 'backups'))).toHaveLength(1);
+});
+
+test('a shop of the first release is whole after an update that was killed', async () => {
+  const dataDir = scratchFolder();
+  const { memory } = await storeTables({}, [createFirstTables], tables);
+  writeFileSync(join(dataDir, 'shop.sqlite'), memory);
+  // With no cache, every page that the migrations changed is on disk when the process dies.
+  const command = nextVersion(`async db => {
+    await sql\`pragma cache_size = 0\`.execute(db);
+    await sql\`delete from "saleLines"\`.execute(db);
+    process.kill(process.pid, 'SIGKILL');
+  }`);
+  const check = options => runBin(['check', '--data', dataDir], options);
+  expect(await check({ command })).toMatchObject({ signal: 'SIGKILL' });
+  expect(await check()).toMatchObject({ code: 0 });
+  const database = await openDatabase({ dataDir });
+  await expectNothingLost(database, tables).finally(database.close);
 });
 
 test('a damaged database is not updated, and no copy of it passes for a backup', async () => {
