@@ -2,10 +2,10 @@ import { checkCounts } from './recheckCounts.js';
 import {
   checkAccounts,
   checkContracts,
-  checkCosts,
   checkCustomers,
   checkExcesses,
   checkNumbering,
+  checkProducts,
   checkStock,
   checkSuppliers,
 } from './recompute.js';
@@ -23,7 +23,7 @@ const compareFigures = async store => [
   ...(await checkNumbering(store, 'contracts')),
   ...(await checkSaleLines(store)),
   ...(await checkSaleSums(store)),
-  ...(await checkCosts(store)),
+  ...(await checkProducts(store)),
 ];
 
 /**

@@ -1,8 +1,6 @@
-import { countUnusedNumbers } from '../restore/numbers.js';
-import { sql } from 'kysely';
-
 import { fromThousandths } from '../../domain/quantity.js';
 import { standingOf, termsOf } from '../contracts/contracts.js';
+import { countUnusedNumbers } from '../restore/numbers.js';
 
 // Each check gives `{ kind, name, kept, recomputed }` for every figure that it compares.
 
@@ -95,17 +93,29 @@ export const checkCustomers = async store => {
   ]);
 };
 
-/** The quantities behind each product's average cost, against what its goods receipts brought in. */
-export const checkCosts = async store => {
-  const receipts = store.from('movements').where('type', '<>', sql.lit('sale'));
-  const received = await sumsBy(receipts.where('type', '=', 'receipt'), ['productId'], 'qtyDelta');
+/** What the sold lines and the average costs count of each product, against its movements. */
+export const checkProducts = async store => {
+  const moved = await sumMovements(store, ['productId', 'type']);
+  const movedBy = (id, type) => moved.get(`${id}:${type}`) ?? 0;
+  const voided = store.from('sales').select('number').where('status', '=', 'voided');
+  const taken = store.from('saleLines').where('serialMissing', '=', 0);
+  const sold = await sumsBy(taken.where('saleNumber', 'not in', voided), ['productId'], 'qty');
   const costed = await sumsBy(store.from('productCosts'), ['productId'], 'qty');
-  return [...(await namesIn(store, 'products'))].map(([id, name]) => ({
-    kind: 'cost',
-    name: `${name} received`,
-    kept: fromThousandths(costed.get(id) ?? 0),
-    recomputed: fromThousandths(received.get(id) ?? 0),
-  }));
+  const figure = (kind, name, kept, recomputed) => ({
+    kind,
+    name,
+    kept: fromThousandths(kept ?? 0),
+    recomputed: fromThousandths(recomputed),
+  });
+  return [...(await namesIn(store, 'products'))].flatMap(([id, name]) => [
+    figure(
+      'sale lines',
+      `${name} sold`,
+      sold.get(id),
+      0 - movedBy(id, 'sale') - movedBy(id, 'void')
+    ),
+    figure('cost', `${name} received`, costed.get(id), movedBy(id, 'receipt')),
+  ]);
 };
 
 export const checkContracts = async store => {

@@ -62,6 +62,15 @@ const connect = sqlite => {
     dialect: 'sqlite',
     sqlite,
     db,
+    // Calls SQLite directly, as Kysely's async path adds 8% to a sale's CPU time (14% with 16 tills).
+    runInTransaction: (text, parameters) => {
+      // SQLite rolls back by itself on a full disk, and would then commit each statement alone.
+      if (!sqlite.inTransaction) throw new Error('The transaction has ended');
+      const statement = config.database.prepare(text);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    },
     configure: () => {
       // A sale changes a little of some thirty pages, and each goes to the WAL whole.
       sqlite.pragma(`page_size = ${PAGE_BYTES}`);

@@ -37,6 +37,11 @@ const slotsFor = (row, $) => Object.fromEntries(Object.keys(row).map(name => [na
 
 const matching = (key, $) => eb => eb.and({ tenant: $.tenant, ...slotsFor(key, $) });
 
+const insertQuery = (table, row) =>
+  memoized(`insert ${table} ${Object.keys(row)}`, (db, ...rows) =>
+    db.insertInto(table).values(rows.map($ => ({ ...slotsFor(row, $), tenant: $.tenant })))
+  );
+
 const statement = text => precompiled(db => ({ compile: () => sql.raw(text).compile(db) }));
 
 const SAVEPOINT = statement('savepoint attempt');
@@ -83,16 +88,13 @@ export class TenantStore {
   async runForRows(query, rows) {
     const results = [];
     for (let done = 0; done < rows.length; done += MOST_ROWS_A_STATEMENT) {
-      results.push(await this.#execute(query, rows.slice(done, done + MOST_ROWS_A_STATEMENT)));
+      const some = rows.slice(done, done + MOST_ROWS_A_STATEMENT);
+      results.push(...(await this.#execute(query, some)));
     }
-    return results.flat();
+    return results;
   }
 
   async #execute({ build, compiled }, rows) {
-    // SQLite rolls back by itself when the disk is full. A later statement would be committed alone.
-    if (this.db.isTransaction && this.#connection.sqlite?.inTransaction === false) {
-      throw new Error('The transaction has ended');
-    }
     const bySize = compiled[this.dialect];
     bySize[rows.length] ??= build(this.db, ...rows.map((_, row) => slotsOfRow(row))).compile();
     const query = bySize[rows.length];
@@ -100,6 +102,8 @@ export class TenantStore {
       if (!(slot instanceof Slot)) return slot;
       return slot.name === 'tenant' ? this.tenant : valueIn(rows[slot.row], slot.name);
     });
+    const { runInTransaction } = this.#connection;
+    if (runInTransaction && this.db.isTransaction) return runInTransaction(query.sql, parameters);
     return (await this.db.executeQuery({ ...query, parameters })).rows;
   }
 
@@ -143,17 +147,14 @@ export class TenantStore {
   }
 
   insert(table, row) {
-    return this.insertAll(table, [row]);
+    return this.run(insertQuery(table, row), row);
   }
 
   /** Inserts rows, each of which has every column that any of them has. */
   insertAll(table, rows) {
     const columns = {};
     for (const row of rows) Object.assign(columns, row);
-    const query = memoized(`insert ${table} ${Object.keys(columns)}`, (db, ...slots) =>
-      db.insertInto(table).values(slots.map($ => ({ ...slotsFor(columns, $), tenant: $.tenant })))
-    );
-    return this.runForRows(query, rows);
+    return this.runForRows(insertQuery(table, columns), rows);
   }
 
   /** Sets `changes`, which name none of the columns in `key`. */

@@ -21,6 +21,7 @@ test.each([
   [`update contracts set number = 2`, 'numbering', 'contracts', 2, 1],
   [`update "saleLines" set total = 7`, 'sale', 'No. 1 total', 120_000, 7],
   [`update sales set "lineCount" = 7`, 'sale', 'No. 1 lineCount', 7, 1],
+  [`update "saleLines" set qty = 7000`, 'sale lines', 'Kettle sold', 7, 1],
   [`delete from "productCosts" where qty = 10000`, 'cost', 'Cable received', 0, 10],
   [
     `update "saleSums" set sold = 7 where span = 'month' and "customerId" = ''`,

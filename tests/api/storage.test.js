@@ -86,6 +86,16 @@ describe('the embedded database', () => {
     expect(['.', ...readdirSync(place.dataDir)].map(modeOf)).toEqual(['700', '600', '600', '600']);
   });
 
+  test('stores nothing more of a transaction that SQLite has rolled back by itself', async () => {
+    const { database } = shop.server;
+    const writing = database.write(1, store => {
+      database.sqlite.exec('rollback');
+      return store.update('companies', {}, { name: 'Late' });
+    });
+    await expect(writing).rejects.toThrow('The transaction has ended');
+    expect((await shop.owner.get('/company')).name).toBe('Baraka');
+  });
+
   test('keeps sales, sessions and clientIds over a restart', async () => {
     const body = shop.sale({ clientId: randomUUID() });
     const sale = await shop.cashier.post('/sales', body);

@@ -41,7 +41,8 @@ const createIndex = (db, table, name, { on, unique, where }) =>
     on ${sql.id(table)} (${columnList(on)}) ${sql.raw(where ? `where ${where}` : '')}`.execute(db);
 
 // SQLite would otherwise take `tenant = ?` for a narrow filter and walk a whole company's rows.
-// Fixed statistics also give a new shop the very plans that a large one has.
+// With no statistics, or with those of a sampled ANALYZE, finding one of 500,000 sales by its number
+// takes 0.6 s or more, and not 1 ms. Fixed ones also give a new shop the plans that a large one has.
 const describeToPlanner = async (db, table, index, columns) => {
   let rows = LARGE_TABLE_ROWS;
   const rowsPerPrefix = columns.map(column => {
