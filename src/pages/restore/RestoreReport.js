@@ -42,10 +42,12 @@ const Phone = ({ name, latestAt, writes }) => {
 };
 
 const Unposted = ({ title, hint, count, items }) => {
+  const { t } = useTranslation('restore');
   const format = useFormat();
   const errorText = useErrorText();
   const workName = useWorkName();
   if (count === 0) return null;
+  const why = problem => (problem.code === 'not_found' ? t('lacks') : errorText(problem));
 
   return (
     <DetailSection title={`${title}: ${count}`}>
@@ -55,7 +57,7 @@ const Unposted = ({ title, hint, count, items }) => {
           key={clientId}
           label={workName(route)}
           value={format.dateTime(at)}
-          note={[byName, problem && errorText(problem)].filter(Boolean).join(' · ')}
+          note={[byName, problem && why(problem)].filter(Boolean).join(' · ')}
         />
       ))}
     </DetailSection>
