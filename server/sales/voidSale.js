@@ -2,6 +2,7 @@ import { businessDay } from '../../domain/businessDay.js';
 import { stockedLines } from '../../domain/commands/saleGoods.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { convert } from '../../domain/money.js';
+import { addQty, qtyByProduct } from '../../domain/quantity.js';
 import { canVoidOn } from '../../domain/saleRules.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { moveCash } from '../cash/cashLedger.js';
@@ -13,6 +14,7 @@ import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
 import { closeReviewOfSale } from '../reviews/reviews.js';
+import { loanOf } from '../stock/covers.js';
 import { returnGoods } from '../stock/moveGoods.js';
 import { momentOfTaking, shelfId } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
@@ -58,16 +60,22 @@ const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft
   }
 };
 
-/** The goods of a sale that have been counted since, for which it matters whether they ever left. */
-const countedSince = async (store, { id, warehouseId, lines }) => {
-  const counted = [];
-  const names = new Map(stockedLines(lines).map(({ productId, name }) => [productId, name]));
-  for (const [productId, name] of names) {
+/**
+ * The `goods` that a void puts back in stock, less what was only lent to cover the sale. For those
+ * that were `countedSince`, it depends on whether they ever left.
+ */
+const planGoods = async (store, { id, warehouseId, lines }) => {
+  const plan = { goods: [], countedSince: [] };
+  const stocked = stockedLines(lines);
+  for (const [productId, sold] of qtyByProduct(stocked)) {
+    const { name, unit } = stocked.find(line => line.productId === productId);
     const shelf = { productId, warehouseId };
     const count = await countAfter(store, shelfId(shelf), await momentOfTaking(store, shelf, id));
-    if (count) counted.push({ productId, name, at: toInstant(count.at) });
+    const qty = addQty(sold, -(await loanOf(store, shelf, id)));
+    if (count) plan.countedSince.push({ productId, name, at: toInstant(count.at) });
+    else if (qty > 0) plan.goods.push({ productId, name, unit, qty });
   }
-  return counted;
+  return plan;
 };
 
 const refundEntries = async (context, sale, { refund, refundAccountId }, pickedId) => {
@@ -103,7 +111,7 @@ export const reverseSale = async (context, sale, request) => {
 export const previewVoid = async ({ store, id }) => {
   const sale = await findSale(store, id);
   const plan = await planVoid(store, sale);
-  return { ...plan, contract: sale.contract, countedSince: await countedSince(store, sale) };
+  return { ...plan, contract: sale.contract, ...(await planGoods(store, sale)) };
 };
 
 export const voidSale = async (context, body) => {

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { code, pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { codeCorrectionSchema, reservationSchema } from '../../domain/schemas/stock.js';
 import { GOODS_HANDLERS, OWNER, SELLERS } from '../access/permissions.js';
@@ -12,13 +14,14 @@ const listSerials = async ({ store, now }, query) => {
   const id = query.code && (await findSerialId(store, query.code));
   if (id === null) return { items: [], next: null };
   const { productId, warehouseId } = query;
+  const removed = Number(query.writtenOff === 'true');
   const rows = store
     .from('serials')
     .$call(joinById('products', 'serials.productId'))
     .$call(joinById('warehouses', 'serials.warehouseId'))
     .selectAll('serials')
     .select(['products.name as productName', 'warehouses.name as warehouseName'])
-    .$call(whereGiven({ 'serials.id': id, 'serials.removed': 0, productId, warehouseId }));
+    .$call(whereGiven({ 'serials.id': id, 'serials.removed': removed, productId, warehouseId }));
   return readPage(rows, query, {
     order: ['serials.id'],
     toRecord: ({ productName, warehouseName, ...row }) => ({
@@ -37,6 +40,7 @@ export const SERIAL_ROUTES = [
       code: code.optional(),
       productId: uuid.optional(),
       warehouseId: uuid.optional(),
+      writtenOff: z.enum(['true', 'false']).optional(),
     }),
     run: listSerials,
   }),

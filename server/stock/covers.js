@@ -1,3 +1,4 @@
+import { fromThousandths } from '../../domain/quantity.js';
 import { byMoment, countAfter, countBefore, momentOf } from '../counts/counts.js';
 import {
   between,
@@ -42,6 +43,12 @@ const repayments = (documents, closing) => {
     balance -= net;
   }
   return repaid;
+};
+
+/** The quantity that a document still has on loan from a shelf. */
+export const loanOf = async (store, shelf, refId) => {
+  const documents = byDocument(await coverMovements(store, shelf));
+  return fromThousandths(documents.find(each => each.refId === refId)?.loan ?? 0);
 };
 
 /** The `{ refId, moment, qty }` of each cover that is no longer needed, in the period of a moment. */

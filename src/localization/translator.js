@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 
 import access from './access.json';
 import common from './common.json';
+import counts from './counts.json';
 import errors from './errors.json';
 import forms from './forms.json';
 import history from './history.json';
@@ -21,6 +22,7 @@ import sync from './sync.json';
 const TOPICS = {
   access,
   common,
+  counts,
   errors,
   forms,
   history,

@@ -40,6 +40,7 @@ describe('a credit of 300,000 with 100,000 repaid', () => {
     expect(await shop.owner.get(`/sales/${sale.id}/void-preview`)).toEqual({
       contract: null,
       countedSince: [],
+      goods: [{ productId: shop.kettle.id, name: 'Kettle', unit: 'pcs', qty: 3 }],
       handBack: [],
       debtReduction: 200_000,
       refund: 100_000,

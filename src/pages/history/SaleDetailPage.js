@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { businessDay } from '../../../domain/businessDay.js';
+import { canVoidOn } from '../../../domain/saleRules.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { selectIsOwner } from '../../selectors/session.js';
@@ -24,7 +24,7 @@ const SaleDetail = ({ sale, isPending }) => {
   const today = useToday();
   const isOwner = useSelector(selectIsOwner);
   const [isVoiding, setIsVoiding] = useState(false);
-  const canVoid = isOwner && !isPending && sale.status === 'done' && businessDay(sale.at) === today;
+  const canVoid = isOwner && !isPending && sale.status === 'done' && canVoidOn(sale, today);
 
   const footer = (
     <ButtonRow>
@@ -54,6 +54,9 @@ const SaleDetail = ({ sale, isPending }) => {
       {sale.flags.length > 0 && (
         <NoticeBanner tone="accent" icon="flag-outline" text={t('waitsForOwner')} />
       )}
+      {sale.arrivedAt ? (
+        <NoticeBanner tone="accent" icon="clock-outline" text={t('counts:arrivedLate', { time: format.dateTime(sale.arrivedAt) })} />
+      ) : null}
       <SaleSections sale={sale} />
       {isVoiding && <VoidSheet saleId={sale.id} onClose={() => setIsVoiding(false)} />}
     </PageFrame>

@@ -4,6 +4,7 @@ import { voidSchema } from '../../../domain/schemas/sales.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
+import { useCountedQuestion } from '../counts/useCountedQuestion.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { QueryView } from '../parts/QueryView.js';
 import { ReversalSummary } from '../parts/ReversalSummary.js';
@@ -15,10 +16,11 @@ export const VoidSheet = ({ saleId, onClose }) => {
   const { t } = useTranslation('history');
   const write = useWrite();
   const toast = useToast();
+  const countedQuestion = useCountedQuestion();
   const previewQuery = useQuery(`/sales/${saleId}/void-preview`);
 
-  const save = async ({ reason, accountId }) => {
-    await write('POST', `/sales/${saleId}/void`, { reason, accountId });
+  const save = async ({ reason, accountId, nothingChangedHands }) => {
+    await write('POST', `/sales/${saleId}/void`, { reason, accountId, nothingChangedHands });
     onClose();
     toast(t('void.done'));
   };
@@ -36,6 +38,7 @@ export const VoidSheet = ({ saleId, onClose }) => {
                 component: AccountPicker,
                 required: true,
               },
+              countedQuestion(preview.countedSince),
               { name: 'reason', label: t('void.reason'), required: true },
             ]}
             initialValues={{ accountId: preview.refundAccountId }}

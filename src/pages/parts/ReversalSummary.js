@@ -5,7 +5,8 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { useFormat } from './useFormat.js';
 
 /** What reversing a sale hands back, and from where, from its void `preview`. */
-export const ReversalSummary = ({ preview: { handBack, refund, debtReduction, contract } }) => {
+export const ReversalSummary = ({ preview }) => {
+  const { handBack, refund, debtReduction, contract, goods = [], countedSince = [] } = preview;
   const { t } = useTranslation('history');
   const format = useFormat();
 
@@ -30,7 +31,10 @@ export const ReversalSummary = ({ preview: { handBack, refund, debtReduction, co
         <DetailLine label={t('reversal.debt')} value={format.money(debtReduction)} />
       )}
       {contract ? <DetailLine label={t('reversal.contract', contract)} /> : null}
-      <DetailLine label={t('reversal.goods')} />
+      {goods.map(({ productId, name, qty, unit }) => (
+        <DetailLine key={productId} label={t('counts:returns', { name })} value={format.qty(qty, unit)} />
+      ))}
+      {goods.length + countedSince.length === 0 && <DetailLine label={t('counts:returnsNothing')} />}
     </DetailSection>
   );
 };

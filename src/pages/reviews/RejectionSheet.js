@@ -4,14 +4,16 @@ import { resolutionSchema } from '../../../domain/schemas/reviews.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
+import { useCountedQuestion } from '../counts/useCountedQuestion.js';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { QueryView } from '../parts/QueryView.js';
 import { ReversalSummary } from '../parts/ReversalSummary.js';
 import { ShopForm } from '../parts/ShopForm.js';
 
-const toResolution = ({ note, accountId }) => ({
+const toResolution = ({ note, accountId, nothingChangedHands }) => ({
   action: 'reject',
   note,
+  nothingChangedHands,
   correction: accountId ? { accountId } : null,
 });
 
@@ -20,6 +22,7 @@ export const RejectionSheet = ({ review, onResolve, onClose }) => {
   const { t } = useTranslation('reviews');
   const isPosted = review.state === 'flagged';
   const previewQuery = useQuery(isPosted ? `/sales/${review.refId}/void-preview` : null);
+  const countedQuestion = useCountedQuestion();
   const title = t(`reject.${review.state}`);
 
   const renderForm = preview => (
@@ -34,6 +37,7 @@ export const RejectionSheet = ({ review, onResolve, onClose }) => {
           component: AccountPicker,
           required: true,
         },
+        countedQuestion(preview?.countedSince),
         { name: 'note', label: t('reason'), required: true },
       ]}
       initialValues={{ accountId: preview?.refundAccountId }}

@@ -20,13 +20,15 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const toast = useToast();
-  const newSerialsField = useNewSerialsField();
+  // The books have it sold or on its way, and yet it is here: that entry was a mistake.
+  const isAway = ({ productId: id, status }) => id === product.id && ['sold', 'in_transit'].includes(status);
+  const newSerialsField = useNewSerialsField([], isAway);
   const refusalText = useRefusalText();
   const { id: productId, unit, serialTracked } = product;
   const qtyIn = useShop(shop => id => shop.stock(productId, id), [productId]);
   const serialsIn = useShop(shop => id => shelvedSerials(shop, productId, id), [productId]);
 
-  const countField = values => ({
+  const countField = {
     name: 'qty',
     label: t('adjust.counted'),
     type: 'quantity',
@@ -34,8 +36,7 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
     suffix: format.unit(unit),
     allowZero: true,
     required: true,
-    validate: qty => qty === qtyIn(values.warehouseId) && t('adjust.noChange'),
-  });
+  };
 
   const unitFields = values => [
     {
@@ -50,7 +51,7 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
 
   const fields = values => [
     { name: 'warehouseId', component: WarehousePicker, required: true },
-    ...(serialTracked ? unitFields(values) : [countField(values)]),
+    ...(serialTracked ? unitFields(values) : [countField]),
     { name: 'reason', label: t('adjust.reason'), required: true },
   ];
 

@@ -9,14 +9,17 @@ import { NewSerialsField } from './NewSerialsField.js';
 /**
  * The declaration of a form's field for new serials, less its name and label. It holds a
  * `serialEntry` and saves its units. `otherLines` are the same receipt's other `{ name, serials }`.
+ * A unit that is on record is refused, unless it `mayBeKnown`.
  */
-export const useNewSerialsField = (otherLines = []) => {
+export const useNewSerialsField = (otherLines = [], mayBeKnown = () => false) => {
   const { t } = useTranslation('stock');
   const { shop } = useServices();
 
   const refusalOf = (scan, units) => {
     const code = scan.serial;
-    const problem = newCodeProblem(scan, units, shop.findCode(scan));
+    const found = shop.findCode(scan);
+    const isAllowed = found?.serial && mayBeKnown(found.serial);
+    const problem = newCodeProblem(scan, units, isAllowed ? null : found);
     if (problem) return { problem, text: t(`serials.${problem}`, { code }) };
     const other = otherLines.find(({ serials }) => holdsCode(serials, code));
     return other && { text: t('forms:serials.onOtherLine', { code, name: other.name }) };

@@ -1,13 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isCountedAfter, stockId } from '../../../domain/commands/entries.js';
+import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { useErrorText } from '../parts/useErrorText.js';
 import { useWrite } from '../parts/useWrite.js';
+import { CancellationSheet } from './CancellationSheet.js';
 import { ShortageSheet } from './ShortageSheet.js';
+
+const countedSinceSent = (shop, { lines, fromWh, sentAt }) =>
+  lines.flatMap(({ productId, productName }) => {
+    const stock = shop.get('stock', stockId(productId, fromWh));
+    return isCountedAfter(stock, Date.parse(sentAt)) ? [{ name: productName, at: stock.countedAt }] : [];
+  });
 
 /** The three ways in which a transfer on its way can end. */
 export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) => {
@@ -17,6 +26,8 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
   const write = useWrite();
   const errorText = useErrorText();
   const [isCounting, setIsCounting] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const counted = useShop(shop => countedSinceSent(shop, transfer), [transfer]);
 
   const settle = async (action, body) => {
     await write('POST', `/transfers/${transfer.id}/${action}`, body);
@@ -46,7 +57,7 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
     <>
       <ButtonRow>
         {mayCancel && (
-          <ActionButton variant="danger" label={t('transfers.cancel')} onPress={cancel} />
+          <ActionButton variant="danger" label={t('transfers.cancel')} onPress={counted.length > 0 ? () => setIsCancelling(true) : cancel} />
         )}
         {mayAccept && (
           <ActionButton
@@ -57,6 +68,9 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
         )}
       </ButtonRow>
       {mayAccept && <ActionButton label={t('transfers.acceptAll')} onPress={acceptAll} />}
+      {isCancelling && (
+        <CancellationSheet counted={counted} onCancel={body => settle('cancel', body)} onClose={() => setIsCancelling(false)} />
+      )}
       {isCounting && (
         <ShortageSheet
           transfer={transfer}
