@@ -6,7 +6,7 @@ import { addQty } from '../quantity.js';
 // server/commands/writeEntries.js in the database. These are all the kinds:
 //
 // { kind: 'stock', productId, warehouseId, type, qtyDelta, refId }   a movement
-// { kind: 'serial', id, changes }                                    a unit's status or place
+// { kind: 'serial', id, changes, wasWrittenOff }                     a unit's status or place
 // { kind: 'cash', operation }                                        from `cashEntry`
 // { kind: 'balance', type, id, delta }                               of a customer or a supplier
 // { kind: 'contract', contract, isNew }                              opened, or as now paid

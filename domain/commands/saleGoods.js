@@ -78,6 +78,13 @@ const sellUnit = (books, line, index, { taker, soldIds, isCounted }) => {
   return { serialId: id, serialCode: unit.code };
 };
 
+const soldEntry = ({ id, removed }) => ({
+  kind: 'serial',
+  id,
+  changes: { status: 'sold' },
+  wasWrittenOff: Boolean(removed),
+});
+
 /** The lines of a sale that took something out of stock. */
 export const stockedLines = lines => lines.filter(line => !line.serialMissing);
 
@@ -105,7 +112,7 @@ export const takeGoods = (books, body, products, { id: refId, at, actor }) => {
 
   const entries = stockedLines(lines).flatMap(({ productId, serialId, qty }) => [
     { kind: 'stock', productId, warehouseId, type: 'sale', qtyDelta: -qty, refId },
-    ...(serialId ? [{ kind: 'serial', id: serialId, changes: { status: 'sold' } }] : []),
+    ...(serialId ? [soldEntry(books.get('serial', serialId))] : []),
   ]);
   return { lines, entries };
 };

@@ -7,6 +7,7 @@ import { findRow } from '../records/findRecord.js';
 import { changeNamed, createNamed } from '../records/namedRecords.js';
 import { saveSale } from '../sales/saleRows.js';
 import { setSerial } from '../serials/placeUnits.js';
+import { reviveUnit } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 
 const saveCustomer = async (context, { record, before }) => {
@@ -16,6 +17,11 @@ const saveCustomer = async (context, { record, before }) => {
   return changeNamed(context, CUSTOMER_KIND, row, Object.fromEntries(changes));
 };
 
+const writeUnit = async (context, { id, changes, wasWrittenOff }) => {
+  if (wasWrittenOff) await reviveUnit(context, id);
+  await setSerial(context, id, { ...changes, placedAt: context.at });
+};
+
 const RECORD_WRITERS = {
   sale: (context, { record }) => saveSale(context, record),
   payment: (context, { record }) => savePayment(context, record),
@@ -23,8 +29,7 @@ const RECORD_WRITERS = {
 };
 
 const WRITERS = {
-  serial: (context, { id, changes }) =>
-    setSerial(context, id, { ...changes, placedAt: context.at, removed: 0 }),
+  serial: writeUnit,
   cash: (context, { operation }) => moveCash(context, operation),
   balance: (context, { type, id, delta }) => addToBalance(context, type, id, delta),
   contract: (context, { contract, isNew }) =>

@@ -7,7 +7,7 @@ import { reopenHolders } from '../sales/reopenHolders.js';
 import { changeSale, findSale } from '../sales/saleRows.js';
 import { reverseSale } from '../sales/voidSale.js';
 import { setSerial } from '../serials/placeUnits.js';
-import { findNamedUnit, requireFree } from '../serials/serials.js';
+import { findNamedUnit, requireFree, reviveUnit } from '../serials/serials.js';
 import { adjustStock } from '../stock/adjustStock.js';
 import { matchUnits } from '../stock/moveGoods.js';
 import { momentAfterCounts, shelfId } from '../stock/shelfHistory.js';
@@ -42,12 +42,8 @@ const sellRealSerial = async (context, { id, warehouseId }, soldMoment, line, gi
   const isKept =
     !serial.removed && (await countAfter(context.store, shelfId(movement), soldMoment));
   const moment = isKept ? await momentAfterCounts(context, movement) : soldMoment;
-  await setSerial(context, serial.id, {
-    status: 'sold',
-    warehouseId,
-    placedAt: moment.at,
-    removed: 0,
-  });
+  if (serial.removed) await reviveUnit(context, serial.id);
+  await setSerial(context, serial.id, { status: 'sold', warehouseId, placedAt: moment.at });
   await moveStock(context, { ...movement, moment });
   await matchUnits(context, movement, [warehouseId]);
   return { ...line, serialId: serial.id, serialCode: serial.code, serialMissing: undefined };

@@ -75,6 +75,18 @@ export const claimCodes = (store, { serialId, productId, codes }, field) =>
 
 export const freeCodes = (store, codes) => store.removeAll('serialCodes', 'key', codes.map(keyOf));
 
+/** Undoes a unit's write-off. Releases up to 0.2.0 freed its codes, so it takes back those that are free. */
+export const reviveUnit = async ({ store }, id) => {
+  const codes = JSON.parse((await store.find('serials', { id })).codes);
+  const holders = await holdersOf(store, codes);
+  const keys = codes.map(keyOf).filter(key => !holders.has(key));
+  await store.insertAll(
+    'serialCodes',
+    keys.map(key => ({ key, serialId: id }))
+  );
+  await store.update('serials', { id }, { removed: 0 });
+};
+
 /** Each unit as `{ id, codes, row }`. It has a `row` if it is one on record that `isBack`. */
 const recognise = async ({ store, newId }, productId, given, isBack) => {
   const holders = await holdersOf(store, given.flat());

@@ -54,7 +54,7 @@ test.each([
 ])('a void with a count between must be told which it is: %s', async (answer, left) => {
   await oversellKettles(shop, { qty: 2 });
   await count(shop.kettle, 3);
-  await renderApp(shop.standIn, 'owner', 'History');
+  await renderApp(shop.standIn, 'owner', 'SalesHistory');
   await press(/№\s1/);
   await press('Void');
   await type('Reason', 'A slip');
@@ -71,6 +71,9 @@ test('so must the cancelling of a transfer', async () => {
   await shop.owner.post('/transfers', { fromWh: shop.warehouse.id, toWh: shop.branch.id, lines });
   await count(shop.kettle, 5);
   await renderApp(shop.standIn, 'owner', 'Transfers');
+  await press(/^Warehouse/);
+  await press('Main');
+  await press(/^Outgoing/, 'radio');
   await press(/Branch/);
   await press('Cancel transfer');
   await press('No, the count stays as it is', 'radio');

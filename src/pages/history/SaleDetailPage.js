@@ -55,7 +55,11 @@ const SaleDetail = ({ sale, isPending }) => {
         <NoticeBanner tone="accent" icon="flag-outline" text={t('waitsForOwner')} />
       )}
       {sale.arrivedAt ? (
-        <NoticeBanner tone="accent" icon="clock-outline" text={t('counts:arrivedLate', { time: format.dateTime(sale.arrivedAt) })} />
+        <NoticeBanner
+          tone="accent"
+          icon="clock-outline"
+          text={t('counts:arrivedLate', { time: format.dateTime(sale.arrivedAt) })}
+        />
       ) : null}
       <SaleSections sale={sale} />
       {isVoiding && <VoidSheet saleId={sale.id} onClose={() => setIsVoiding(false)} />}

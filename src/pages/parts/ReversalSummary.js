@@ -32,9 +32,15 @@ export const ReversalSummary = ({ preview }) => {
       )}
       {contract ? <DetailLine label={t('reversal.contract', contract)} /> : null}
       {goods.map(({ productId, name, qty, unit }) => (
-        <DetailLine key={productId} label={t('counts:returns', { name })} value={format.qty(qty, unit)} />
+        <DetailLine
+          key={productId}
+          label={t('counts:returns', { name })}
+          value={format.qty(qty, unit)}
+        />
       ))}
-      {goods.length + countedSince.length === 0 && <DetailLine label={t('counts:returnsNothing')} />}
+      {goods.length + countedSince.length === 0 && (
+        <DetailLine label={t('counts:returnsNothing')} />
+      )}
     </DetailSection>
   );
 };

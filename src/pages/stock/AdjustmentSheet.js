@@ -21,7 +21,8 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
   const format = useFormat();
   const toast = useToast();
   // The books have it sold or on its way, and yet it is here: that entry was a mistake.
-  const isAway = ({ productId: id, status }) => id === product.id && ['sold', 'in_transit'].includes(status);
+  const isAway = ({ productId: id, status }) =>
+    id === product.id && ['sold', 'in_transit'].includes(status);
   const newSerialsField = useNewSerialsField([], isAway);
   const refusalText = useRefusalText();
   const { id: productId, unit, serialTracked } = product;

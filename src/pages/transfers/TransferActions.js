@@ -15,7 +15,9 @@ import { ShortageSheet } from './ShortageSheet.js';
 const countedSinceSent = (shop, { lines, fromWh, sentAt }) =>
   lines.flatMap(({ productId, productName }) => {
     const stock = shop.get('stock', stockId(productId, fromWh));
-    return isCountedAfter(stock, Date.parse(sentAt)) ? [{ name: productName, at: stock.countedAt }] : [];
+    return isCountedAfter(stock, Date.parse(sentAt))
+      ? [{ name: productName, at: stock.countedAt }]
+      : [];
   });
 
 /** The three ways in which a transfer on its way can end. */
@@ -57,7 +59,11 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
     <>
       <ButtonRow>
         {mayCancel && (
-          <ActionButton variant="danger" label={t('transfers.cancel')} onPress={counted.length > 0 ? () => setIsCancelling(true) : cancel} />
+          <ActionButton
+            variant="danger"
+            label={t('transfers.cancel')}
+            onPress={counted.length > 0 ? () => setIsCancelling(true) : cancel}
+          />
         )}
         {mayAccept && (
           <ActionButton
@@ -69,7 +75,11 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
       </ButtonRow>
       {mayAccept && <ActionButton label={t('transfers.acceptAll')} onPress={acceptAll} />}
       {isCancelling && (
-        <CancellationSheet counted={counted} onCancel={body => settle('cancel', body)} onClose={() => setIsCancelling(false)} />
+        <CancellationSheet
+          counted={counted}
+          onCancel={body => settle('cancel', body)}
+          onClose={() => setIsCancelling(false)}
+        />
       )}
       {isCounting && (
         <ShortageSheet
