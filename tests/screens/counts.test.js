@@ -71,10 +71,7 @@ test('so must the cancelling of a transfer', async () => {
   await shop.owner.post('/transfers', { fromWh: shop.warehouse.id, toWh: shop.branch.id, lines });
   await count(shop.kettle, 5);
   await renderApp(shop.standIn, 'owner', 'Transfers');
-  await press(/^Warehouse/);
-  await press('Main');
-  await press(/^Outgoing/, 'radio');
-  await press(/Branch/);
+  await press(/^From Main/);
   await press('Cancel transfer');
   await press('No, the count stays as it is', 'radio');
   await press('Cancel transfer');
