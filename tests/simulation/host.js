@@ -6,6 +6,7 @@ export const createHost = ({ timeline, random, faults, note }, server, firstBack
   let backup = firstBackup;
   let isUp = true;
   let opening = 0;
+  const restoring = { isUnfinished: false, haveAllSynced: false };
 
   const startOn = async image => {
     opening += 1;
@@ -25,6 +26,8 @@ export const createHost = ({ timeline, random, faults, note }, server, firstBack
     url: server.url,
     handle: server.handle,
     isUp: () => isUp,
+    /** How far the owner has got with a restore. */
+    restoring,
     /** Changes at each start of the server, and each morning. */
     opening: () => opening,
     /** `read(route, query, id)`: what the API tells an employee, with no network between. */
@@ -39,6 +42,7 @@ export const createHost = ({ timeline, random, faults, note }, server, firstBack
         await startOn(await server.backUp());
       } else if (faults.strikes('restore', 'server')) {
         timeline.skip(10 * MINUTE_MS);
+        restoring.isUnfinished = true;
         await startOn(backup);
       } else if (random.chance(0.15)) {
         await backUp();

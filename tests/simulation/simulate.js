@@ -62,7 +62,7 @@ const storm = async (run, staff, watch) => {
 
 /** With the faults gone, everyone sends and decides what is left, until a round finds nothing. */
 const calm = async (run, staff, watch) => {
-  const { timeline, network, world, note, fail } = run;
+  const { timeline, network, host, world, note, fail } = run;
   note('the calm begins');
   run.isCalm = true;
   for (const { phone } of staff) {
@@ -76,7 +76,10 @@ const calm = async (run, staff, watch) => {
     busy = [];
     for (const each of staff) if (!(await each.windDown())) busy.push(each.post.name);
     if (busy.length > 0) continue;
-    if (writesBefore === network.writeCount()) return true;
+    if (writesBefore === network.writeCount()) {
+      if (!host.restoring.isUnfinished) return true;
+      host.restoring.haveAllSynced = true;
+    }
     writesBefore = network.writeCount();
     staff.forEach(each => each.syncAgain());
   }
@@ -130,8 +133,9 @@ export const openSimulation = async () => {
 
     const books = await readBooks(run.host.readerFor('owner'));
     await judgeBooks(run, books, server.services().database);
-    judgeLateWork(run, books);
-    if (isAtRest) for (const each of staff) await judgePhone(run, each);
+    const atRest = isAtRest ? staff : [];
+    judgeLateWork(run, books, atRest);
+    for (const each of atRest) await judgePhone(run, each);
     return { failures: [...failures.values()], counts: countsOf(run) };
   };
 

@@ -52,7 +52,7 @@ export const createStaff = (run, post) => {
 
   const submit = async () => {
     const { command, clientId } = inHand;
-    const action = submitCommand({ ...command, body: { ...command.body, clientId } });
+    const action = submitCommand({ ...command, body: { id: services().newId(), ...command.body, clientId } });
     const store = phone.store();
     // The second tap of a double tap.
     if (random.chance(0.1)) queueMicrotask(() => store.dispatch(action).catch(() => {}));
@@ -107,7 +107,6 @@ export const createStaff = (run, post) => {
     note(`${name}: ${employee.name} signs in`);
     const { reason } = await waitFor(signIn({ login: employee.name, password: PASSWORD }));
     isSynced = false;
-    if (reason?.code === 'wrong_password' && employee.isNew) employee.isLockedOut = true;
     if (reason) turn += 1;
   };
 
@@ -167,7 +166,7 @@ export const createStaff = (run, post) => {
   const windDown = async () => {
     if (!getReady()) return false;
     if (!isSynced) sync();
-    else if (await beginOneOf(random.shuffled(choresOf(post.role)))) return false;
+    else if (await beginOneOf(random.shuffled(choresOf(post.role, host.restoring)))) return false;
     else if (select(selectPendingCount) > 0) passOnWaitingWork();
     return !isWaiting;
   };

@@ -4,9 +4,9 @@
 /**
  * Somewhere that holds an amount: a shelf, one unit's spot on it, a drawer, or a tab (what someone
  * owes, which is below 0 when it is owed back). Nobody has yet noticed what `vanished` from it, or
- * what is there `unrecorded`.
+ * what is there `unrecorded`. A tab may be off by its `leeway`, after dollars were handed back.
  */
-const newPlace = fields => ({ amount: 0, vanished: 0, unrecorded: 0, ...fields });
+const newPlace = fields => ({ amount: 0, vanished: 0, unrecorded: 0, leeway: 0, ...fields });
 
 export const createWorld = () => {
   const things = new Map();

@@ -65,10 +65,11 @@ const unload = ({ world, random }, shipment) => {
   if (!shipment) return null;
   const { id, name, from, to, typed, packed } = shipment;
   const onDone = () => Object.assign(shipment, { isUnloaded: true });
-  if (packed === typed && random.chance(0.2)) {
+  const nothingChangedHands = packed.qty === 0;
+  if ((packed === typed || nothingChangedHands) && random.chance(0.25)) {
     return {
-      says: `cancels ${name}, and the van comes back`,
-      write: ['POST', `/transfers/${id}/cancel`, {}],
+      says: `cancels ${name}, which ${nothingChangedHands ? 'never left' : 'comes back'}`,
+      write: ['POST', `/transfers/${id}/cancel`, { nothingChangedHands }],
       moves: world.goodsMoves(from, packed),
       onDone,
     };
@@ -105,10 +106,20 @@ const unitsToCorrect = async ({ world, read }, shelf) => {
   };
 };
 
-/** The owner counts a shelf. Nobody takes from it until the count is saved. */
+/** Nobody takes from a shelf until its count is saved, and then nothing about it is unnoticed. */
+export const counting = ({ world, timeline }, shelf) => ({
+  holds: [shelf],
+  takesMinutes: true,
+  counted: shelf,
+  onDone: () => {
+    for (const place of [shelf, ...world.spotsOn(shelf)]) {
+      Object.assign(place, { vanished: 0, unrecorded: 0, countedAt: timeline.now() });
+    }
+  },
+});
+
 export const countShelf = async scene => {
-  const { world, read, timeline } = scene;
-  if (!read) return null;
+  if (!scene.read) return null;
   const shelf = anyShelf(scene);
   const { product, branch, amount: qty } = shelf;
   const units = product.serialTracked ? await unitsToCorrect(scene, shelf) : {};
@@ -116,13 +127,7 @@ export const countShelf = async scene => {
   return {
     says: `counts ${qty} ${shelf.name}`,
     write: ['POST', '/stock-adjustments', body],
-    holds: [shelf],
-    takesMinutes: true,
-    onDone: () => {
-      for (const place of [shelf, ...world.spotsOn(shelf)]) {
-        Object.assign(place, { vanished: 0, unrecorded: 0, countedAt: timeline.now() });
-      }
-    },
+    ...counting(scene, shelf),
   };
 };
 

@@ -9,6 +9,7 @@
 //   onDone        anything else that it changes in the world, given the server's record
 //   takesMinutes  for a deed whose place in time matters, as no phone knows the time to the second
 //   breach        the rule that it breaks, which the owner must then get to see
+import { finishRestore, setPassword } from './afterRestore.js';
 import {
   addProduct,
   countShelf,
@@ -18,7 +19,7 @@ import {
   unloadShortShipment,
 } from './goods.js';
 import { garbleExpense, handInTakings, paySupplier, spend, takePayment } from './money.js';
-import { changePrice, changeRate, dismiss, hire, moveCashier, setPassword } from './office.js';
+import { changePrice, changeRate, dismiss, hire, moveCashier } from './office.js';
 import { decideReview } from './reviews.js';
 import {
   addBuyer,
@@ -69,10 +70,12 @@ const DEEDS = {
 /** What is still done in the calm, until there is none of it left. */
 const CHORES = {
   storekeeper: [unloadShortShipment],
-  owner: [setPassword, decideReview, voidMistake],
+  owner: [decideReview, voidMistake],
 };
+const CHORES_AFTER_RESTORE = { owner: [setPassword, finishRestore] };
 
 export const deedsOf = role => DEEDS[role];
-export const choresOf = role => CHORES[role] ?? [];
+export const choresOf = (role, { isUnfinished }) =>
+  (isUnfinished ? CHORES_AFTER_RESTORE : CHORES)[role] ?? [];
 
 export const DEED_NAMES = [...new Set(Object.values(DEEDS).flat())].map(deed => deed.name);

@@ -52,6 +52,7 @@ export const paySupplier = ({ world, shop }) => {
       [safe, -amount],
       [supplier, -amount],
     ],
+    payment: { tab: supplier, account: safe, amount, worth: amount, handedBack: 0 },
   };
 };
 

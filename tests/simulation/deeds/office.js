@@ -47,7 +47,7 @@ export const hire = ({ world }) => {
   return {
     says: `hires ${name}`,
     write: ['POST', '/employees', { ...body, warehouseId: world.named('A').id }],
-    onDone: ({ id }) => world.add('employee', { id, name, post: SHARED_TILL, isNew: true }),
+    onDone: ({ id }) => world.add('employee', { id, name, post: SHARED_TILL }),
   };
 };
 
@@ -60,16 +60,5 @@ export const dismiss = ({ world, random }) => {
     write: ['PATCH', `/employees/${cashier.id}`, { active: false }],
     holds: [cashier],
     onDone: () => Object.assign(cashier, { isDismissed: true }),
-  };
-};
-
-/** No password is sent again after a restore, so the owner sets it for whoever cannot sign in. */
-export const setPassword = ({ world }) => {
-  const cashier = cashiers(world).find(({ isLockedOut }) => isLockedOut);
-  if (!cashier) return null;
-  return {
-    says: `sets the password of ${cashier.name}`,
-    write: ['PATCH', `/employees/${cashier.id}`, { password: PASSWORD }],
-    onDone: () => Object.assign(cashier, { isLockedOut: false }),
   };
 };

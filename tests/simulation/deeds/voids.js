@@ -23,7 +23,7 @@ const handBackRepayments = (world, sale, handedBack) => {
       [account, -amount],
       [sale.tab, isDollars ? amount * least : amount],
     ]);
-    if (isDollars) sale.tab.leeway = (sale.tab.leeway ?? 0) + amount * (most - least) + most;
+    if (isDollars) sale.tab.leeway += amount * (most - least) + most;
   }
 };
 
@@ -49,7 +49,11 @@ export const undoing = (world, deed) => {
 const voidOf = (world, deed, reason) =>
   deed && {
     says: `voids the sale ${deed.clientId}: ${reason}`,
-    write: ['POST', `/sales/${deed.sale.id}/void`, { reason }],
+    write: [
+      'POST',
+      `/sales/${deed.sale.id}/void`,
+      { reason, nothingChangedHands: deed.sale.isMistake },
+    ],
     ...undoing(world, deed),
   };
 

@@ -30,7 +30,7 @@ export const readAll = async (read, path, query) => {
 export const readBooks = async read => {
   const books = { company: await read('GET /company') };
   for (const [name, path] of Object.entries(LISTS)) books[name] = await readAll(read, path);
-  return books;
+  return { ...books, resolvedReviews: await readAll(read, '/reviews', { resolved: true }) };
 };
 
 const byId = (records, id) => records.find(record => record.id === id);
@@ -91,7 +91,7 @@ const checkMoney = ({ world, fail }, books) => {
     const { balance } = byId(books.accounts, id);
     if (balance !== amount) fail('cash', `${name}: the books have ${balance}, it holds ${amount}`);
   }
-  for (const { id, name, of, amount, leeway = 0 } of world.all('tab')) {
+  for (const { id, name, of, amount, leeway } of world.all('tab')) {
     const owed = OWED_ON_BOOKS[of](books, id);
     const isRight = owed >= 0 && Math.abs(owed - amount) <= leeway;
     if (!isRight) fail('debt', `${name}: the books say ${owed} is owed, and ${amount} is`);
