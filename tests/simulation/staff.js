@@ -52,7 +52,7 @@ export const createStaff = (run, post) => {
 
   const submit = async () => {
     const { command, clientId } = inHand;
-    const action = submitCommand({ ...command, body: { id: services().newId(), ...command.body, clientId } });
+    const action = submitCommand({ ...command, body: { id: clientId, ...command.body, clientId } });
     const store = phone.store();
     // The second tap of a double tap.
     if (random.chance(0.1)) queueMicrotask(() => store.dispatch(action).catch(() => {}));

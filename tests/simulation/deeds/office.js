@@ -37,6 +37,7 @@ export const moveCashier = ({ world, random }) => {
   return {
     says: `moves ${cashier.name} to ${branch?.name ?? 'anywhere'}`,
     write: ['PATCH', `/employees/${cashier.id}`, { warehouseId: branch?.id ?? null }],
+    moved: cashier,
   };
 };
 

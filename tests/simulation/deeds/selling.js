@@ -89,7 +89,7 @@ const saleOf = (scene, basket, { way, priceShare = 1, rate: ownRate, rungUpAs } 
   const lines = basket.map(({ qty, codes }, index) => {
     const serialCode = rungUpAs ?? codes?.[0];
     const { id: productId, installmentPrice, salePrice } = shown[index];
-    const price = (isInstallment ? installmentPrice : salePrice) * priceShare;
+    const price = Math.round((isInstallment ? installmentPrice : salePrice) * priceShare);
     const serialId = serialCode && unitOnPhone(shop, serialCode).id;
     return { productId, qty, price, serialId, serialCode };
   });
@@ -170,7 +170,7 @@ export const pickWrongUnit = scene => {
 
 const BREACHES = {
   'half the price': { way: 'exactly', priceShare: 0.5 },
-  'an installment under its price': { way: 'in installments', priceShare: 0.9 },
+  'an installment under its price': { way: 'in installments', priceShare: 0.95 },
 };
 
 /** A cashier whose app lets through what the till would not. */

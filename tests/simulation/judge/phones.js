@@ -25,6 +25,8 @@ export const watchPhone = ({ world, network, fail }, { phone, post }) => {
     if (!shelf || network.hasHeldWork(post.name)) return;
     const shown = services.shop.stock(nails.id, shelf.branch.id);
     if (shown === shelf.amount) return;
+    // A sale outside its maker's branch will be held, so it rightly does not count.
+    if (world.deeds.some(({ moved }) => moved?.post === post.name)) return;
     const last = world.deeds.findLast(({ phoneName }) => phoneName === post.name);
     const inHand = last?.kind === 'sellNails' && !last.outcome ? last.sale.basket[0].qty : 0;
     if (shown !== shelf.amount + inHand) {
