@@ -4,29 +4,32 @@ import { createWordIndex } from './wordIndex.js';
 
 // What text finds a customer, a contract and a sale, on the phone and on the server. The first two
 // take a source: `all()` gives its records, and `byName(text)` those that its index of names finds.
+// One with a quick way to the records whose phone has some digits offers it as `withDigits(digits)`.
+
+const joined = (first, rest) => (first.length > 0 ? [...new Set([...first, ...rest])] : rest);
 
 /** It tries every typo, so that whether text finds a name does not depend on the other names. */
 export const createCustomerNameIndex = () => createWordIndex({ triesEveryTypo: true });
 
 /** The customers whose phone text finds. Last digits are what people say, so those come first. */
-export const findCustomersByPhone = (text, { all, buyerOf = customer => customer }) => {
+export const findCustomersByPhone = (text, source) => {
+  const { withDigits = source.all, buyerOf = customer => customer } = source;
   const search = phoneSearch(text);
   if (!search) return [];
-  const found = all().filter(record => search.matches(buyerOf(record)?.phone));
+  const found = withDigits(search.digits).filter(record => search.matches(buyerOf(record)?.phone));
   const byEnd = found.filter(record => buyerOf(record).phone.endsWith(search.digits));
-  return [...new Set([...byEnd, ...found])];
+  return joined(byEnd, found);
 };
 
 /** The customers that text finds by phone or by name, best first. */
-export const findCustomers = (text, source) => [
-  ...new Set([...findCustomersByPhone(text, source), ...source.byName(text)]),
-];
+export const findCustomers = (text, source) =>
+  joined(findCustomersByPhone(text, source), source.byName(text));
 
 /** The contracts that text finds by number, or as it finds `source.buyerOf(contract)`. */
 export const findContracts = (text, source) => {
   const number = numberIn(text);
   const numbered = number === null ? [] : source.all().filter(each => each.number === number);
-  return [...new Set([...numbered, ...findCustomers(text, source)])];
+  return joined(numbered, findCustomers(text, source));
 };
 
 /** The keys of the reference and the serials that are printed on a sale's receipt. */

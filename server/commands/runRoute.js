@@ -3,13 +3,17 @@ import { requireRole } from '../access/permissions.js';
 import { parseInput, parsePathId } from './parseInput.js';
 import { runCommand } from './runCommand.js';
 
-const runLookup = async ({ database, clock, readStatus }, route, actor, request) => {
+const runLookup = async (services, route, actor, request) => {
+  const { database, clock, readStatus, customerIndexes } = services;
   requireRole(actor, route.roles);
   const id = parsePathId(route, request.id);
   const query = parseInput(route.input, request.input);
   const now = clock.now();
   const answer = await database.read(actor.tenant, store =>
-    route.run({ store, actor, id, now, today: businessDay(now), readStatus }, query)
+    route.run(
+      { store, actor, id, now, today: businessDay(now), readStatus, customerIndexes },
+      query
+    )
   );
   return { status: route.status, json: JSON.stringify(answer) };
 };

@@ -1,5 +1,4 @@
 import { contractStatus, nextDueDate } from '../../domain/contracts.js';
-import { CONTRACT_TERMS, addTerms } from '../customers/customerSearch.js';
 import { joinById } from '../storage/store.js';
 
 /** A contract's row in the form that the rules take. */
@@ -47,7 +46,6 @@ export const toContract = (row, today) => {
 export const openContract = async (context, { customer, paid, cancelled, ...columns }) => {
   const { store } = context;
   await store.insert('contracts', { ...columns, ...standingOf({ ...columns, paid }) });
-  await addTerms(store, CONTRACT_TERMS, columns, customer);
   context.touch('contract', columns.id);
 };
 

@@ -4,16 +4,15 @@ import { amountDue, contractRemaining, daysOverdue, scheduleOn } from '../../dom
 import { pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
 import { MONEY_TAKERS } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
-import { CONTRACT_TERMS, recordsFound } from '../customers/customerSearch.js';
+import { contractsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { notFound } from '../records/findRecord.js';
-import { numberIn } from '../records/numberIn.js';
 import { findSale } from '../sales/saleRows.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { contractRows, toContract } from './contracts.js';
 
-const newestFirstIn = table => ({ order: [`${table}.number`], direction: 'desc' });
+const NEWEST_FIRST = { order: ['contracts.number'], direction: 'desc' };
 const LONGEST_OVERDUE_FIRST = { order: ['nextDueDate', 'contracts.number'] };
 
 const NARROW_BY_STATUS = {
@@ -32,27 +31,17 @@ const toListedContract = (row, today) => {
   });
 };
 
-const numbersFound = (store, text) => {
-  const number = numberIn(text);
-  return recordsFound(store, CONTRACT_TERMS, text).$if(number !== null, found =>
-    found.union(store.from('contracts').select('number').where('number', '=', number))
-  );
+const listContracts = async (context, { status, q, customerId, ...page }) => {
+  const { store, today } = context;
+  const rows = contractRows(store)
+    .$call(whereGiven({ customerId }))
+    .$if(Boolean(status), all => NARROW_BY_STATUS[status](all, today));
+  const listed = q ? rows.where('contracts.number', 'in', await contractsFound(context, q)) : rows;
+  return readPage(listed, page, {
+    ...(status === 'overdue' ? LONGEST_OVERDUE_FIRST : NEWEST_FIRST),
+    toRecord: row => toListedContract(row, today),
+  });
 };
-
-const listContracts = ({ store, today }, { status, q, customerId, ...page }) =>
-  readPage(
-    contractRows(store)
-      .$call(whereGiven({ customerId }))
-      .$if(Boolean(status), rows => NARROW_BY_STATUS[status](rows, today))
-      .$if(Boolean(q), rows =>
-        rows.innerJoin(numbersFound(store, q).as('found'), 'found.number', 'contracts.number')
-      ),
-    page,
-    {
-      ...(status === 'overdue' ? LONGEST_OVERDUE_FIRST : newestFirstIn(q ? 'found' : 'contracts')),
-      toRecord: row => toListedContract(row, today),
-    }
-  );
 
 const readContract = async ({ store, id, today }) => {
   const row = await contractRows(store).where('contracts.id', '=', id).executeTakeFirst();

@@ -1,14 +1,8 @@
 import { invalidField } from '../../domain/errors.js';
-import { CUSTOMER_TERMS, addTerms, reindexCustomer } from './customerSearch.js';
 
-const followChange = async (context, customer, before) => {
-  const contracts = await context.store
-    .from('contracts')
-    .select(['id', 'number', 'state'])
-    .where('customerId', '=', customer.id)
-    .execute();
-  await reindexCustomer(context.store, customer, before, contracts);
-  // A contract's record carries its customer's name, phone and address.
+// A contract's record carries its customer's name, phone and address.
+const touchContracts = async (context, customer) => {
+  const contracts = await context.store.findAll('contracts', 'customerId', [customer.id]);
   for (const { id, state } of contracts) if (state === 'open') context.touch('contract', id);
 };
 
@@ -39,6 +33,5 @@ export const CUSTOMER_KIND = {
     deleted: Boolean(archived),
   }),
   toColumns,
-  afterSave: (context, row, before) =>
-    before ? followChange(context, row, before) : addTerms(context.store, CUSTOMER_TERMS, row, row),
+  afterSave: (context, row, before) => before && touchContracts(context, row),
 };

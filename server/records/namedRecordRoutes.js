@@ -9,9 +9,8 @@ const archivedBy = ({ active, deleted }) => toFlag(active === undefined ? delete
 
 /**
  * The five routes of a kind of named record. `readers` and `editors` are roles; only the owner
- * deletes. `narrow(rows, query, store)` applies the list's `filters`. If it joins a table that
- * has the rows in order, `sortedIn(query)` names that one. A kind that is added by a queueable
- * command has no `schema`.
+ * deletes. `narrow(rows, query, context)` applies the list's `filters`. A kind that is added by a
+ * queueable command has no `schema`.
  */
 export const namedRecordRoutes = (kind, options) => {
   const { readers, editors, schema, changesSchema, filters = {}, narrow, prepare } = options;
@@ -22,10 +21,11 @@ export const namedRecordRoutes = (kind, options) => {
       summary: `List ${table} by name`,
       roles: readers,
       schema: pageSchema.extend(filters),
-      run: ({ store, actor }, query) => {
+      run: async (context, query) => {
+        const { store, actor } = context;
         const rows = store.from(table).selectAll(table).where('removed', '=', 0);
-        return readPage(narrow ? narrow(rows, query, store) : rows, query, {
-          order: ['nameKey', 'id'].map(column => `${options.sortedIn?.(query) ?? table}.${column}`),
+        return readPage(narrow ? await narrow(rows, query, context) : rows, query, {
+          order: ['nameKey', 'id'],
           toRecord: row => toRecord(row, actor),
         });
       },

@@ -28,7 +28,7 @@ export const filteredSales = (store, { from, to, warehouseId, sellerId, customer
 const numbersFound = async (context, sales, query) => {
   const { store } = context;
   const named = await numbersNamedBy(context, query.q);
-  const customers = customersByPhone(store, query.q);
+  const customers = await customersByPhone(context, query.q);
   if (!customers) return named;
   const bought = sales.select('number').where('customerId', 'in', customers);
   const latest = withinPage(bought, query, NEWEST_FIRST).as('latest');

@@ -1,49 +1,93 @@
-import { serialKey } from '../../domain/codes.js';
-import { numberIn } from '../records/numberIn.js';
-import { findSerialId, toSerial } from '../serials/serials.js';
-import { precompiled } from '../storage/store.js';
+import { sql } from 'kysely';
 
-const addKey = precompiled((db, $) =>
+import { serialKey } from '../../domain/codes.js';
+import { TAIL_LENGTH, codeSearch, numberIn, tailOf } from '../../domain/search/numbers.js';
+import { printedKeysOf } from '../../domain/search/records.js';
+import { listOf, precompiled } from '../storage/store.js';
+
+// `saleCodes` has a row for each code on a sale's receipt. The code is split into its last characters,
+// `tail`, and the rest, `head`, so that one row serves a search for the whole and for its end.
+
+const addRow = precompiled((db, $) =>
   db
-    .insertInto('saleKeys')
-    .values({ tenant: $.tenant, key: $.key, number: $.number })
+    .insertInto('saleCodes')
+    .values({ tenant: $.tenant, tail: $.tail, head: $.head, number: $.number })
     .onConflict(conflict => conflict.doNothing())
 );
 
-const referenceKey = text => text.replace(/[\s#-]/g, '').toUpperCase();
+const split = key => ({ tail: tailOf(key), head: key.slice(0, -tailOf(key).length) });
 
-/** Makes a sale findable by its reference, and by each of its serials. */
-export const indexSale = async (store, { number, reference, lines }) => {
-  const codes = lines.map(line => line.serialCode).filter(Boolean);
-  for (const key of [referenceKey(reference), ...codes.map(serialKey)]) {
-    await store.run(addKey, { key, number });
-  }
+/** Makes a sale findable by its reference and serials, in place of those that it had `before`. */
+export const indexSale = async (store, sale, before) => {
+  const rowsOf = record =>
+    printedKeysOf(record).map(key => ({ ...split(key), number: sale.number }));
+  for (const row of before ? rowsOf(before) : []) await store.remove('saleCodes', row);
+  for (const row of rowsOf(sale)) await store.run(addRow, row);
 };
 
-/** Makes a unit's sales findable by its new first code. The one on their receipts still finds them. */
-export const reindexSalesOfUnit = async (store, { id, code }, newCode) => {
-  const numbers = store.from('saleKeys').select('number').where('key', '=', serialKey(code));
-  const lines = store.from('saleLines').select('saleNumber').where('saleNumber', 'in', numbers);
-  for (const { saleNumber } of await lines.where('serialId', '=', id).execute()) {
-    await store.run(addKey, { key: serialKey(newCode), number: saleNumber });
-  }
-};
+const lastOf = (store, text, length) =>
+  store.dialect === 'sqlite'
+    ? sql`substr(${text}, ${sql.lit(-length)})`
+    : sql`right(${text}, ${sql.lit(length)})`;
 
-/** The keys under which `text` may have been indexed. Any of a unit's codes finds its sales. */
-const saleKeysFor = async ({ store, now }, text) => {
-  const id = await findSerialId(store, text);
-  const code = id ? toSerial(await store.find('serials', { id }), now).code : text;
-  return [referenceKey(text), serialKey(code)];
-};
+/** `codeSearch`'s rule as a condition on a `key`, which seeks the index of its `tail`. */
+const matching =
+  (store, { wholes, endings }, key, tail) =>
+  eb =>
+    eb.and([
+      eb(tail, 'in', wholes.map(tailOf)),
+      eb.or([
+        eb(key, 'in', wholes),
+        ...endings.map(ending => eb(lastOf(store, key, Array.from(ending).length), '=', ending)),
+      ]),
+    ]);
 
-/** A subquery of the numbers of the sales that `text` names by number, reference or serial. */
-export const numbersNamedBy = async (context, text) => {
-  const { store } = context;
-  const number = numberIn(text);
-  return store
-    .from('saleKeys')
+/** The key that a unit's sales get when the code on their receipts stops being its first. */
+const unitKey = id => `unit ${id}`;
+
+/** A subquery of the numbers of the sales of some units, given as `{ id, code }`. */
+const salesOfUnits = (store, units) => {
+  const keys = units.flatMap(({ id, code }) => [serialKey(code), unitKey(id)]);
+  const candidates = store
+    .from('saleCodes')
     .select('number')
-    .where('key', 'in', await saleKeysFor(context, text))
+    .where('tail', 'in', listOf(store, keys.map(tailOf)))
+    .where(sql`head || tail`, 'in', listOf(store, keys));
+  const ids = units.map(({ id }) => id);
+  return store
+    .from('saleLines')
+    .select('saleNumber as number')
+    .where('saleNumber', 'in', candidates)
+    .where('serialId', 'in', listOf(store, ids));
+};
+
+/** Keeps a unit's sales findable by its codes. Call it with the unit as it was before they changed. */
+export const reindexSalesOfUnit = async (store, unit) => {
+  for (const { number } of await salesOfUnits(store, [unit]).execute()) {
+    await store.run(addRow, { ...split(unitKey(unit.id)), number });
+  }
+};
+
+const unitsFound = async (store, search) => {
+  const key = sql.ref('key');
+  const ids = store
+    .from('serialCodes')
+    .select('serialId')
+    .where(matching(store, search, key, lastOf(store, key, TAIL_LENGTH)));
+  const units = store.from('serials').select(['id', 'codes']).where('removed', '=', 0);
+  const rows = await units.where('id', 'in', ids).execute();
+  return rows.map(({ id, codes }) => ({ id, code: JSON.parse(codes)[0] }));
+};
+
+/** A subquery of the numbers of the sales that `saleMatcher` finds other than by a phone. */
+export const numbersNamedBy = async ({ store }, text) => {
+  const [number, search] = [numberIn(text), codeSearch(text)];
+  const units = await unitsFound(store, search);
+  return store
+    .from('saleCodes')
+    .select('number')
+    .where(matching(store, search, sql`head || tail`, sql.ref('tail')))
+    .$if(units.length > 0, found => found.unionAll(salesOfUnits(store, units)))
     .$if(number !== null, found =>
       found.unionAll(store.from('sales').select('number').where('number', '=', number))
     );

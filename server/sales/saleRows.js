@@ -176,7 +176,7 @@ export const changeSale = async (context, sale, { debtReduction, ...fields }) =>
     const row = await toLineRow(store, changed, line);
     await store.update('saleLines', { saleNumber: number, position }, row);
   }
-  await indexSale(store, changed);
+  await indexSale(store, changed, sale);
   await countSale(context, number, 1);
   context.touch('sale', sale.id);
   return changed;

@@ -43,7 +43,7 @@ const keptFigures = async (store, customers, query) => {
 // The few sales that a search names are read, less those that a customer's sums already count.
 const searchedFigures = async (context, query) => {
   const { store } = context;
-  const customers = customersByPhone(store, query.q);
+  const customers = await customersByPhone(context, query.q);
   const named = await filteredSales(store, query)
     .where('sales.number', 'in', await numbersNamedBy(context, query.q))
     .$if(customers !== null, sales =>

@@ -17,7 +17,7 @@ export const correctCodes = async (context, { codes, note }) => {
   await claimCodes(store, { serialId: id, productId, codes }, 'codes');
   await store.update('serials', { id }, { codes: stored });
   context.touch('serial', id);
-  await reindexSalesOfUnit(store, before, codes[0]);
+  await reindexSalesOfUnit(store, before);
 
   const serials = { serialsOut: [before.codes], serialsIn: [codes] };
   const movement = { productId, warehouseId, refId: id, note, serials };

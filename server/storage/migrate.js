@@ -10,6 +10,7 @@ import { addEarlierPrices } from './migrations/7-earlierPrices.js';
 import { addRestores } from './migrations/8-restores.js';
 import { addCounts } from './migrations/9-counts.js';
 import { addReviewOutcomes } from './migrations/10-reviewOutcomes.js';
+import { searchByTails } from './migrations/11-oneSearch.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -24,6 +25,7 @@ const MIGRATIONS = [
   addRestores,
   addCounts,
   addReviewOutcomes,
+  searchByTails,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

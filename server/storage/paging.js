@@ -34,7 +34,8 @@ export const isPosition = (position, columns) =>
   position.length === columns.length &&
   columns.every((column, index) => fits(column, position[index]));
 
-const readPosition = (cursor, columns) => {
+/** The values of `columns` at which a cursor stands. Throws if it is another list's. */
+export const readPosition = (cursor, columns) => {
   const position = decodeCursor(cursor);
   if (!isPosition(position, columns)) throw invalidField('cursor', 'is not a cursor of this list');
   return position;

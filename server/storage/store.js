@@ -218,3 +218,9 @@ export const whereGiven = values => query =>
   Object.entries(values)
     .filter(([, value]) => value !== undefined)
     .reduce((narrowed, [column, value]) => narrowed.where(column, '=', value), query);
+
+/** A list of values for `in`. It is bound as one value, so it may be empty or of any length. */
+export const listOf = ({ dialect }, values, type = 'text') =>
+  dialect === 'sqlite'
+    ? sql`(select value from json_each(${JSON.stringify(values)}) as listed)`
+    : sql`(select unnest(${values}::${sql.raw(type)}[]))`;

@@ -90,13 +90,13 @@ test('the OpenAPI document has the limits of the schemas that validate', async (
 
 test('a failure is a 500 that is logged, with no password, token or passport', async () => {
   const { db } = shop.server.database.committed;
-  await sql`drop table "customerTerms"`.execute(db);
+  await sql`alter table customers rename column passport to "lostColumn"`.execute(db);
   const answer = await shop.owner.try.post('/customers?q=901234567', {
     name: 'Ali',
     passport: 'AB1234567',
   });
   expect(answer).toMatchObject(refusal(500, 'internal'));
-  expect(JSON.stringify(answer.body)).not.toContain('customerTerms');
+  expect(JSON.stringify(answer.body)).not.toContain('passport');
   expect(await shop.list('/customers')).toEqual([]);
   expect(logged.join()).toContain('POST /api/v1/customers');
   for (const secret of [PASSWORD, shop.owner.token, 'AB1234567', '901234567']) {

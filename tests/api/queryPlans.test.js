@@ -5,7 +5,7 @@ import { line, startShop } from './shopFixture.js';
 
 /** Tables, and subqueries, that hold a handful of rows in any shop. */
 const SMALL_TABLES =
-  /^\w+ (companies|warehouses|accounts|employees|sessions|recent|latest|buyers|CONSTANT)\b/;
+  /^\w+ (companies|warehouses|accounts|employees|sessions|recent|latest|buyers|listed|CONSTANT)\b/;
 
 let shop;
 let statements;
@@ -67,6 +67,7 @@ test('each filter and search seeks its own index, on the first page and the next
   await shop.cashier.post('/sales', shop.sale({ customerId: shop.customer.id }));
   const [productId, warehouseId] = [shop.kettle.id, shop.warehouse.id];
   const [sellerId, customerId] = [shop.cashier.employee.id, shop.customer.id];
+  await shop.owner.get('/customers', { q: 'builds the index' });
   const from = '2027-03-01';
   const expected = [
     ['/sales', {}, /sales_tenant_at/],
@@ -82,6 +83,8 @@ test('each filter and search seeks its own index, on the first page and the next
     ],
     ['/sales', { q: '901234567' }, /^SEARCH sales .*number=\?\)/],
     ['/sales', { q: 'K7M2QXA', from }, /^SEARCH sales .*number=\?\)/],
+    ['/sales', { q: '643809' }, /^SEARCH serialCodes .*<expr>=\?\)/],
+    ['/sales', { q: 'S1' }, /^SEARCH saleCodes .*tail=\?\)/],
     ['/sales/totals', { from, sellerId }, /period>/],
     ['/sales/totals', {}, /period>/],
     ['/sales/totals', { customerId }, /period>/],
@@ -120,15 +123,11 @@ test('each filter and search seeks its own index, on the first page and the next
   }
 });
 
-test.each([
-  ['/customers', { q: 'a' }],
-  ['/customers', { q: 'a k' }],
-  ['/contracts', { q: 'a' }],
-  ['/contracts', { q: 'a k', status: 'active' }],
-])('%s %j reads its matches in order, so that a page ends the search', async (path, query) => {
-  const { steps } = (await plansOf(() => shop.owner.get(path, query))).at(-1);
-  expect(steps[0]).toMatch(/Terms USING PRIMARY KEY \(tenant=\? AND term=\?/);
-  expect(steps).not.toContainEqual(expect.stringContaining('TEMP B-TREE'));
+test('a search reads every customer only the first time', async () => {
+  const search = () => plansOf(() => shop.owner.get('/customers', { q: 'anvar' }));
+  expect(scansIn(await search())).toHaveLength(1);
+  await shop.addCustomer({ name: 'Anvar Soliyev' });
+  expect(scansIn(await search())).toEqual([]);
 });
 
 test('a pull reads only what changed, and with nothing new only the head of the log', async () => {

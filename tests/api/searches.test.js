@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { businessDay, shiftDay } from '../../domain/businessDay.js';
+import { actAs } from '../../server/commands/actAs.js';
+import { readLogHead } from '../../server/commands/commandLog.js';
 import { DAY, freshShop, line } from './shopFixture.js';
 
 const FIRST_DAY = '2026-12-29';
@@ -47,6 +49,35 @@ test('a new name or phone finds a customer and all their contracts, and the old 
   for (const q of ['kar', '4567']) {
     expect([await namesFound(q), await numbersFound('/contracts', q)]).toEqual([[], []]);
   }
+});
+
+test("a search follows another server's writes", async () => {
+  const other = await actAs(shop.server.services, 'owner');
+  expect(await namesFound('botir')).toEqual([]);
+  const { id } = await other.call('POST /customers', { name: 'Botir' });
+  expect(await namesFound('botir')).toEqual(['Botir']);
+  await other.call('PATCH /customers/:id', { name: 'Zuhra', deleted: true }, id);
+  expect([await namesFound('botir'), await namesFound('zuhra')]).toEqual([[], []]);
+  expect(await shop.list('/customers', { q: 'zuhra', archived: true })).toMatchObject([{ id }]);
+});
+
+test('a search forgets what a restore undid under a running server', async () => {
+  const customer = await shop.addCustomer({ name: 'Anvar' });
+  await shop.owner.patch(`/customers/${customer.id}`, { name: 'Botir' });
+  expect(await namesFound('botir')).toEqual(['Botir']);
+  await shop.server.database.write(1, async store => {
+    await store.remove('commands', await readLogHead(store));
+    await store.update('customers', { id: customer.id }, { name: 'Anvar', nameKey: 'anvar' });
+  });
+  await shop.addCustomer({ name: 'Zuhra' });
+  expect([await namesFound('botir'), await namesFound('anvar')]).toEqual([[], ['Anvar']]);
+});
+
+test('pages of a search keep the order of the list, whatever the characters', async () => {
+  for (const end of ['😀', '～', 'я', 'z', '', ' a']) await shop.addCustomer({ name: `Ali${end}` });
+  expect(await shop.list('/customers', { q: 'ali', limit: 1 })).toEqual(
+    await shop.list('/customers')
+  );
 });
 
 test("a phone is found by four digits that are not the country's", async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { firstInOrder } from '../../src/utilities/firstInOrder.js';
+import { firstInOrder } from '../../domain/search/firstInOrder.js';
 
 test('a page is the start of a full stable sort, so a longer page keeps its rows in place', () => {
   const names = fc.array(fc.stringMatching(/^[ab]{0,3}$/), { size: 'large' });

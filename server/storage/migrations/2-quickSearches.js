@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
-import { termsOfCustomer } from './2-searchTerms.js';
 import { createIndexes, createTables } from './createTables.js';
 import { businessDay, insertRows, readInBatches } from './rows.js';
 
 const TABLES = {
+  // The two tables of terms stay empty, as a later migration drops them.
   customerTerms: {
     text: ['term', 'nameKey', 'id'],
     integer: ['tenant'],
@@ -33,24 +33,6 @@ const INDEXES = {
     },
     { on: ['tenant', 'sellerId', 'payType', 'at', 'number'], where: `"payType" <> 'cash'` },
   ],
-};
-
-const fillTerms = async (db, tenant) => {
-  const rowsOf = table => db.selectFrom(table).selectAll().where('tenant', '=', tenant);
-  const addTerms = (table, customer, place) =>
-    insertRows(
-      db,
-      table,
-      [...termsOfCustomer(customer)].map(term => ({ tenant, term, ...place }))
-    );
-  const customers = await rowsOf('customers').orderBy('nameKey').execute();
-  for (const customer of customers) {
-    await addTerms('customerTerms', customer, { nameKey: customer.nameKey, id: customer.id });
-  }
-  const byId = new Map(customers.map(customer => [customer.id, customer]));
-  for (const { number, customerId } of await rowsOf('contracts').execute()) {
-    await addTerms('contractTerms', byId.get(customerId), { number });
-  }
 };
 
 const moveSums = async db => {
@@ -115,7 +97,6 @@ export const speedUpSearches = async (db, dialect) => {
   await moveSums(db);
   await createIndexes(db, dialect, INDEXES);
   for (const { tenant } of await db.selectFrom('companies').select('tenant').execute()) {
-    await fillTerms(db, tenant);
     await fillSums(db, tenant);
   }
 };

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { readScan } from '../../../domain/codes.js';
 import { useShop } from '../../hooks/useShop.js';
-import { firstInOrder } from '../../utilities/firstInOrder.js';
+import { firstInOrder } from '../../../domain/search/firstInOrder.js';
 import { archivedAmong, archivedWithCode, namedLike } from '../parts/archivedRecords.js';
 
 const PAGE_SIZE = 100;

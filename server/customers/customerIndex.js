@@ -1,0 +1,109 @@
+import { weightOf } from '../../domain/search/ranking.js';
+import { createCustomerNameIndex } from '../../domain/search/records.js';
+import { searchKey } from '../../domain/searchKey.js';
+import { readLogHead, touchKey, touchedBy } from '../commands/commandLog.js';
+
+// The server searches customers as a phone does: with an index in memory, built at the first search
+// and brought up to date from the command log before each one. So it sees other servers' writes too.
+
+const MOST_COMPANIES_KEPT = 100;
+const PHONE_WIDTH = 20;
+const COLUMNS = ['id', 'name', 'nameKey', 'phone', 'archived', 'removed'];
+
+/** Text whose order in JavaScript is the database's order of `nameKey` and then `id`. */
+export const sortKeyOf = (nameKey, id) => Buffer.from(`${nameKey}\0${id}`).toString('latin1');
+
+const createIndex = () => {
+  const names = createCustomerNameIndex();
+  const byId = new Map();
+  const customers = [];
+  const contracts = [];
+  let phones = null;
+
+  const putCustomer = ({ row: { id, nameKey, phone, archived, removed }, key }) => {
+    const fields = { id, phone, archived, removed, sortKey: sortKeyOf(nameKey, id) };
+    if (byId.get(id)?.phone !== phone) phones = null;
+    if (!byId.has(id)) {
+      byId.set(id, { id, phone, archived, removed, sortKey: '', contracts: [] });
+      customers.push(byId.get(id));
+    }
+    names.put(Object.assign(byId.get(id), fields), key);
+  };
+
+  // Searching one text of every phone is ten times quicker than visiting every customer.
+  const withDigits = digits => {
+    phones ??= customers.map(({ phone }) => (phone ?? '').padEnd(PHONE_WIDTH)).join('');
+    const places = [...phones.matchAll(digits)].map(({ index }) => Math.floor(index / PHONE_WIDTH));
+    return [...new Set(places)].map(place => customers[place]);
+  };
+
+  const byName = text => names.search(text, Infinity);
+  const contractsOf = buyers => buyers.flatMap(buyer => buyer.contracts);
+
+  const index = {
+    /** The last row of the log that it has followed. */
+    head: null,
+    lastContractNumber: () => contracts.at(-1)?.number ?? 0,
+    follow(head, customerRows, contractRows) {
+      index.head = head;
+      const named = customerRows.map(row => ({ row, key: searchKey(row.name) }));
+      // The index of names fills quickest with the shortest first.
+      named.sort((one, other) => weightOf(one.key) - weightOf(other.key)).forEach(putCustomer);
+      for (const { number, customerId } of contractRows) {
+        if (number <= index.lastContractNumber()) continue;
+        contracts.push({ number, buyer: byId.get(customerId) });
+        byId.get(customerId).contracts.push(contracts.at(-1));
+      }
+    },
+    customers: { byName, withDigits },
+    contracts: {
+      all: () => contracts,
+      byName: text => contractsOf(byName(text)),
+      withDigits: digits => contractsOf(withDigits(digits)),
+      buyerOf: contract => contract.buyer,
+    },
+  };
+  return index;
+};
+
+const customersChangedSince = async (store, { seq }) => {
+  const rows = await store
+    .from('commands')
+    .select('touched')
+    .where('seq', '>', seq)
+    .where('touched', 'like', `%"${touchKey('customer', '%')}`)
+    .execute();
+  const changed = rows.flatMap(touchedBy).filter(({ type }) => type === 'customer');
+  const ids = changed.map(({ id }) => id);
+  return store.findAll('customers', 'id', ids);
+};
+
+const catchUp = async (store, index, head) => {
+  const contractsAdded = store
+    .from('contracts')
+    .select(['number', 'customerId'])
+    .where('number', '>', index.lastContractNumber())
+    .orderBy('number');
+  const customers = index.head
+    ? await customersChangedSince(store, index.head)
+    : await store.from('customers').select(COLUMNS).execute();
+  const contracts = await contractsAdded.execute();
+  // On PostgreSQL, a search that began later may have brought newer rows meanwhile.
+  if (!index.head || index.head.seq < head.seq) index.follow(head, customers, contracts);
+};
+
+/** The company's `customers` and `contracts`, as the sources that the domain's searches take. */
+export const readCustomerIndex = async ({ store, customerIndexes }) => {
+  const kept = customerIndexes.get(store.tenant);
+  const followed = kept?.head;
+  const head = await readLogHead(store);
+  // After a restore, the log no longer has the row that the index followed last.
+  const index = followed && (await store.find('commands', followed)) ? kept : createIndex();
+  if (index.head?.seq !== head.seq) await catchUp(store, index, head);
+
+  customerIndexes.delete(store.tenant);
+  customerIndexes.set(store.tenant, index);
+  const [longestUnused] = customerIndexes.keys();
+  if (customerIndexes.size > MOST_COMPANIES_KEPT) customerIndexes.delete(longestUnused);
+  return index;
+};
