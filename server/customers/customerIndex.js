@@ -17,7 +17,7 @@ const createIndex = () => {
   const names = createCustomerNameIndex();
   const byId = new Map();
   const customers = [];
-  const contracts = [];
+  const contracts = new Map();
   let phones = null;
 
   const putCustomer = ({ row: { id, nameKey, phone, archived, removed }, key }) => {
@@ -43,21 +43,20 @@ const createIndex = () => {
   const index = {
     /** The last row of the log that it has followed. */
     head: null,
-    lastContractNumber: () => contracts.at(-1)?.number ?? 0,
-    follow(head, customerRows, contractRows) {
+    follow(head, { customerRows, contractRows }) {
       index.head = head;
       const named = customerRows.map(row => ({ row, key: searchKey(row.name) }));
       // The index of names fills quickest with the shortest first.
       named.sort((one, other) => weightOf(one.key) - weightOf(other.key)).forEach(putCustomer);
       for (const { number, customerId } of contractRows) {
-        if (number <= index.lastContractNumber()) continue;
-        contracts.push({ number, buyer: byId.get(customerId) });
-        byId.get(customerId).contracts.push(contracts.at(-1));
+        if (contracts.has(number)) continue;
+        contracts.set(number, { number, buyer: byId.get(customerId) });
+        byId.get(customerId).contracts.push(contracts.get(number));
       }
     },
     customers: { byName, withDigits },
     contracts: {
-      all: () => contracts,
+      all: () => [...contracts.values()],
       byName: text => contractsOf(byName(text)),
       withDigits: digits => contractsOf(withDigits(digits)),
       buyerOf: contract => contract.buyer,
@@ -66,30 +65,25 @@ const createIndex = () => {
   return index;
 };
 
-const customersChangedSince = async (store, { seq }) => {
-  const rows = await store
+const readAll = async store => ({
+  customerRows: await store.from('customers').select(COLUMNS).execute(),
+  contractRows: await store.from('contracts').select(['number', 'customerId']).execute(),
+});
+
+const readChangedSince = async (store, { seq }) => {
+  const touches = (eb, type) => eb('touched', 'like', `%"${touchKey(type, '%')}`);
+  const commands = await store
     .from('commands')
     .select('touched')
     .where('seq', '>', seq)
-    .where('touched', 'like', `%"${touchKey('customer', '%')}`)
+    .where(eb => touches(eb, 'customer').or(touches(eb, 'contract')))
     .execute();
-  const changed = rows.flatMap(touchedBy).filter(({ type }) => type === 'customer');
-  const ids = changed.map(({ id }) => id);
-  return store.findAll('customers', 'id', ids);
-};
-
-const catchUp = async (store, index, head) => {
-  const contractsAdded = store
-    .from('contracts')
-    .select(['number', 'customerId'])
-    .where('number', '>', index.lastContractNumber())
-    .orderBy('number');
-  const customers = index.head
-    ? await customersChangedSince(store, index.head)
-    : await store.from('customers').select(COLUMNS).execute();
-  const contracts = await contractsAdded.execute();
-  // On PostgreSQL, a search that began later may have brought newer rows meanwhile.
-  if (!index.head || index.head.seq < head.seq) index.follow(head, customers, contracts);
+  const changed = commands.flatMap(touchedBy);
+  const idsOf = wanted => changed.filter(({ type }) => type === wanted).map(({ id }) => id);
+  return {
+    customerRows: await store.findAll('customers', 'id', idsOf('customer')),
+    contractRows: await store.findAll('contracts', 'id', idsOf('contract')),
+  };
 };
 
 /** The company's `customers` and `contracts`, as the sources that the domain's searches take. */
@@ -99,7 +93,12 @@ export const readCustomerIndex = async ({ store, customerIndexes }) => {
   const head = await readLogHead(store);
   // After a restore, the log no longer has the row that the index followed last.
   const index = followed && (await store.find('commands', followed)) ? kept : createIndex();
-  if (index.head?.seq !== head.seq) await catchUp(store, index, head);
+  const isBehind = () => !index.head || index.head.seq < head.seq;
+  if (isBehind()) {
+    const rows = await (index.head ? readChangedSince(store, index.head) : readAll(store));
+    // On PostgreSQL, a search that began later may have brought newer rows meanwhile.
+    if (isBehind()) index.follow(head, rows);
+  }
 
   customerIndexes.delete(store.tenant);
   customerIndexes.set(store.tenant, index);
