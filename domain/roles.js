@@ -31,7 +31,10 @@ export const requireRole = (employee, roles) => {
 /** Throws when an employee who is kept to one warehouse acts in another. */
 export const requireWarehouse = (employee, warehouseId) => {
   if ((boundWarehouseId(employee) ?? warehouseId) !== warehouseId) {
-    throw forbidden('You may work only in your own warehouse', { warehouseId });
+    throw forbidden('You may work only in your own warehouse', {
+      reason: 'otherWarehouse',
+      warehouseId,
+    });
   }
 };
 

@@ -1,4 +1,5 @@
-import { COMMANDS, describeCommand } from '../../domain/commands/index.js';
+import { COMMANDS } from '../../domain/commands/index.js';
+import { describeCommand } from '../../domain/commands/storedCommands.js';
 import { contractRows } from '../contracts/contracts.js';
 import { tableOf } from '../records/findRecord.js';
 

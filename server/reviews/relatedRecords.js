@@ -1,5 +1,6 @@
 import { serialKey } from '../../domain/codes.js';
-import { COMMANDS, readableBody } from '../../domain/commands/index.js';
+import { COMMANDS } from '../../domain/commands/index.js';
+import { readableBody } from '../../domain/commands/storedCommands.js';
 import { PAYMENT_KINDS } from '../../domain/commands/payment.js';
 import { contractRemaining } from '../../domain/contracts.js';
 import { termsOf } from '../contracts/contracts.js';

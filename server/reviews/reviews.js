@@ -1,4 +1,4 @@
-import { readableBody } from '../../domain/commands/index.js';
+import { readableBody } from '../../domain/commands/storedCommands.js';
 import { notFound } from '../../domain/errors.js';
 import { toInstant } from '../storage/columns.js';
 import { joinById } from '../storage/store.js';

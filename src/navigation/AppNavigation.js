@@ -6,7 +6,6 @@ import { NewCompanyPage } from '../pages/access/NewCompanyPage.js';
 import { ServerAddressPage } from '../pages/access/ServerAddressPage.js';
 import { SignInPage } from '../pages/access/SignInPage.js';
 import { StartingPage } from '../pages/access/StartingPage.js';
-import { HeldCommandsProvider } from '../pages/home/HeldCommandsProvider.js';
 import {
   selectBiometricOffer,
   selectEmployee,
@@ -27,7 +26,8 @@ const PAGE_OF_PHASE = {
 
 const selectRole = state => selectEmployee(state)?.role;
 
-const SessionPages = () => {
+/** Shows the one page that the session needs next, until there is nothing in the way of the shop. */
+export const AppNavigation = () => {
   const phase = useSelector(selectSessionPhase);
   const isOfferingBiometrics = useSelector(selectBiometricOffer);
   const sessionKey = useSelector(selectSessionKey);
@@ -44,10 +44,3 @@ const SessionPages = () => {
     </PageStack>
   );
 };
-
-/** Shows the one page that the session needs next, until there is nothing in the way of the shop. */
-export const AppNavigation = () => (
-  <HeldCommandsProvider>
-    <SessionPages />
-  </HeldCommandsProvider>
-);

@@ -105,10 +105,10 @@ describe.each(PHONES)('in $language, $size.width wide', phone => {
     await tour.field(t('reviews:reason')).waitFor();
     await look('review-reject');
     await tap('common:close');
-    await tap('common:close');
+    await tap('common:back');
     await tapRow('errors:codes.insufficient_balance');
     await look('review-held');
-    await tap('common:close');
+    await tap('common:back');
     await tap('common:back');
 
     await tour.context.setOffline(true);

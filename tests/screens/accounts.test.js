@@ -190,7 +190,7 @@ describe('Review', () => {
       kettleSale(shop, { id: randomUUID(), accountId, queued: true })
     );
     await renderApp(shop.standIn, 'owner', 'Reviews');
-    await press(/This account is the owner's/);
+    await press(/Not the employee’s account/);
     await press(/^The money booked to Safe is in/);
     await press(/^Cash-UZS/);
     await press('Post');

@@ -5,7 +5,6 @@ import { answerOf } from '../support/answers.js';
 import { setConnected } from '../support/native/phone.js';
 import { overspend } from '../support/offlineWork.js';
 import {
-  launchApp,
   openSection,
   press,
   renderApp,
@@ -14,7 +13,6 @@ import {
   type,
   waitForHome,
 } from '../support/renderApp.js';
-import { KARIM, lateBy, stockFridges } from '../support/sampleDebts.js';
 
 const routesOf = kind =>
   screen.getAllByTestId(new RegExp(`^${kind}-`)).map(({ props }) => props.testID.split('-')[1]);
@@ -142,34 +140,4 @@ test('a refused entry is set aside, and is sent when it is tried again', async (
   await press('Try again');
   expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
   expect(await owner.get(`/accounts/${cashUzs.id}`)).toMatchObject({ balance: 70_000 });
-});
-
-test('a collector is told of a held payment, across restarts, until they close the notice', async () => {
-  const shop = await startSampleShop();
-  const { standIn, owner, cashUzs } = shop;
-  const { contractId } = await (
-    await stockFridges(shop)
-  ).inInstallments(KARIM, lateBy(1).startDate);
-  await renderApp(standIn, 'collector', 'Collection');
-  standIn.set({ offline: true });
-  await setConnected(false);
-  await press(/^Karim Aliyev/);
-  await press(/^Due: /);
-  await press('Save payment');
-  await screen.findByText(/^Saved on this phone/);
-  const inFull = { kind: 'contract', refId: contractId, accountId: cashUzs.id, amount: 1_000_000 };
-  await owner.post('/payments', inFull);
-
-  const notice = /^Contract payment, Karim Aliyev, 333.000.so'm: not posted/;
-  await launchApp(standIn);
-  standIn.set({ offline: false });
-  await setConnected(true);
-  await screen.findByText(notice);
-  await launchApp(standIn);
-  expect(await screen.findByText(notice)).toBeOnTheScreen();
-
-  await press('Close');
-  await launchApp(standIn);
-  await waitForHome();
-  expect(screen.queryByText(notice)).toBeNull();
 });

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_AMOUNT } from '../../domain/limits.js';
-import { overspend, oversellKettles, sellSerialTwice } from '../support/offlineWork.js';
+import {
+  openOverdueContract,
+  overpayContract,
+  overspend,
+  oversellKettles,
+  sellBeforeCount,
+  sellSerialTwice,
+} from '../support/offlineWork.js';
 import { press, renderApp, startSampleShop, type } from '../support/renderApp.js';
 
 const openReview = async (prepare, reason) => {
@@ -96,4 +103,64 @@ test('a held sale that could not be read can still be opened and dismissed', asy
   await type('Reason', 'Nonsense');
   await press('Dismiss');
   expect(await untilResolved()).toBeOnTheScreen();
+});
+
+test("a sale's entry lists its money, and links to the sale that took its unit", async () => {
+  await openReview(sellSerialTwice, /serial is not available/);
+  expect(screen.getByText('Cash-UZS')).toBeOnTheScreen();
+  await press(/^Sale № 1, /);
+  expect(await screen.findByRole('button', { name: /^Void/ })).toBeOnTheScreen();
+});
+
+test('a changed warehouse is named as the reason, and not the role', async () => {
+  const sellAfterMoving = async shop => {
+    const { owner, cashier, branch } = shop;
+    await owner.patch(`/employees/${cashier.employee.id}`, { warehouseId: branch.id });
+    return oversellKettles(shop, { qty: 1 });
+  };
+  await openReview(sellAfterMoving, /Another warehouse/);
+  expect(screen.getByText(/but the employee now belongs to another warehouse$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/role/)).toBeNull();
+});
+
+test('on a new phone, an excess names its customer and closed contract, and is handed back', async () => {
+  const { owner, cashUzs } = await openReview(overpayContract, /^Karim Aliyev.*More than was owed/);
+  expect(screen.getByText(/^200.000.so'm of it is more than was owed/)).toBeOnTheScreen();
+  await screen.findByRole('button', { name: /^Contract № 1, Left to pay: 0/ });
+  expect(screen.getByRole('button', { name: /^Payment, 700.000.so'm.*Dilnoza/ })).toBeOnTheScreen();
+  await type('Note for the employee', 'He came in');
+  await press('Hand back the excess');
+  await untilResolved();
+  expect(await owner.get(`/accounts/${cashUzs.id}`)).toMatchObject({ balance: 1_000_000 });
+
+  await press('Decided', 'radio');
+  await press(/^Karim Aliyev/);
+  const ending = /^Payment confirmed. 200.000.so'm went back. Owner’s note: He came in/;
+  expect(await screen.findByText(ending)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Hand back/ })).toBeNull();
+});
+
+test('one of two payments for the same month is handed back', async () => {
+  const payTwice = async shop => {
+    const contract = await openOverdueContract(shop);
+    await contract.payAtDesk(333_000);
+    await contract.payOffline(333_000);
+    return contract;
+  };
+  const { owner, record } = await openReview(payTwice, /Crossed another payment/);
+  await press('Hand back all');
+  expect(screen.getByText(/^333.000.so'm leaves the account for Karim Aliyev/)).toBeOnTheScreen();
+  await press('Hand back all');
+  await untilResolved();
+  expect(await owner.get(`/contracts/${record.contractId}`)).toMatchObject({ paid: 333_000 });
+});
+
+test('a count that a late sale corrected shows both differences, and is only confirmed', async () => {
+  await openReview(sellBeforeCount, /^Count: Kettle/);
+  expect(screen.getByText(/^An entry of .1 by Dilnoza/)).toBeOnTheScreen();
+  expect(screen.getByText('Difference at first')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: /^Sale № 1/ });
+  expect(screen.queryByRole('button', { name: 'Reject' })).toBeNull();
+  await press('Confirm');
+  await untilResolved();
 });

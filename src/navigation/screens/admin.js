@@ -1,5 +1,6 @@
 import { HomePage } from '../../pages/home/HomePage.js';
 import { RestorePage } from '../../pages/restore/RestorePage.js';
+import { ReviewPage } from '../../pages/reviews/ReviewPage.js';
 import { ReviewsPage } from '../../pages/reviews/ReviewsPage.js';
 import { ArchivePage } from '../../pages/setup/ArchivePage.js';
 import { SetupPage } from '../../pages/setup/SetupPage.js';
@@ -13,4 +14,10 @@ export const ADMIN_SCREENS = [
   { name: 'Archive', component: ArchivePage, sections: ['setup'], title: 'setup:archive.title' },
   { name: 'Restore', component: RestorePage, sections: ['setup'], title: 'restore:title' },
   { name: 'Reviews', component: ReviewsPage, sections: ['reviews'] },
+  {
+    name: 'Review',
+    component: ReviewPage,
+    sections: ['reviews'],
+    title: 'common:sections.reviews',
+  },
 ];

@@ -24,6 +24,7 @@ export const CollectionPage = ({ navigation }) => {
   const today = useToday();
   const waiting = usePendingCommands('payment');
   const contracts = useShop(shop => collectionRound(shop, waiting, today), [waiting, today]);
+  const inReview = useShop(shop => shop.all('paymentInReview'), []);
 
   // One column: beside an amount and a button, an address would have no room.
   const columns = useMemo(
@@ -34,13 +35,18 @@ export const CollectionPage = ({ navigation }) => {
         subtext: contract => contract.customer.address,
         tag: contract => {
           const count = daysOverdue(contract, today);
-          if (count === 0) return { label: t('collection.upToDate'), tone: 'good' };
           const amount = format.money(amountDue(contract, today));
-          return { label: `${amount} · ${t('collection.daysOverdue', { count })}`, tone: 'bad' };
+          const label =
+            count === 0
+              ? t('collection.upToDate')
+              : `${amount} · ${t('collection.daysOverdue', { count })}`;
+          return inReview.some(({ contractId }) => contractId === contract.id)
+            ? { label: `${t('reviews:inReview.tag')} · ${label}`, tone: 'accent' }
+            : { label, tone: count === 0 ? 'good' : 'bad' };
         },
       },
     ],
-    [t, format, today]
+    [t, format, today, inReview]
   );
 
   const open = useCallback(

@@ -14,6 +14,7 @@ import { PaymentForm } from '../parts/PaymentForm.js';
 import { QueryView } from '../parts/QueryView.js';
 import { ScheduleTable } from '../parts/ScheduleTable.js';
 import { useToday } from '../parts/useToday.js';
+import { PaymentsInReview } from '../reviews/PaymentsInReview.js';
 import { ContractGoods } from './ContractGoods.js';
 import { ContractPayments } from './ContractPayments.js';
 import { ContractSummary } from './ContractSummary.js';
@@ -55,6 +56,7 @@ export const ContractDetailPage = ({ navigation, route }) => {
         {hasUnsentWork && (
           <NoticeBanner tone="accent" icon="clock-outline" text={t('contract.pending')} />
         )}
+        <PaymentsInReview contractId={contractId} />
         <ContractSummary contract={contract} />
         <DetailSection title={t('contract.schedule')}>
           <ScheduleTable schedule={shownSchedule(contract, today)} />

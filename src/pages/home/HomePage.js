@@ -4,8 +4,8 @@ import { useShop } from '../../hooks/useShop.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { UnsortedAccounts } from '../setup/UnsortedAccounts.js';
 import { EmployeeSection } from './EmployeeSection.js';
-import { HeldNotices } from './HeldNotices.js';
 import { HomeNotices } from './HomeNotices.js';
+import { ReviewNotices } from './ReviewNotices.js';
 import { SectionTiles } from './SectionTiles.js';
 import { TodayPanel } from './TodayPanel.js';
 
@@ -21,7 +21,7 @@ export const HomePage = ({ navigation }) => {
 
   return (
     <PageFrame scroll>
-      <HeldNotices />
+      <ReviewNotices />
       <HomeNotices reviewCount={reviewCount} />
       <UnsortedAccounts />
       <TodayPanel overdueCount={overdueCount} />

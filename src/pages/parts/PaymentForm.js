@@ -9,6 +9,7 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { PaymentWayField } from '../accounts/PaymentWayField.js';
 import { useDrawers } from '../accounts/useDrawers.js';
+import { PaymentsInReview } from '../reviews/PaymentsInReview.js';
 import { ShopForm } from './ShopForm.js';
 import { useAccounts } from './useAccounts.js';
 import { useConversionNote } from './useConversionNote.js';
@@ -108,10 +109,13 @@ export const PaymentForm = ({ kind, refId, onDone, below }) => {
       onSubmit={submit}
       submitLabel={t('payment.save')}
       above={
-        <DetailSection title={name}>
-          {due < owed && <DetailLine label={t('amountDue')} value={format.money(due)} strong />}
-          <DetailLine label={t('leftToPay')} value={format.money(owed)} strong={due === owed} />
-        </DetailSection>
+        <>
+          <PaymentsInReview contractId={refId} />
+          <DetailSection title={name}>
+            {due < owed && <DetailLine label={t('amountDue')} value={format.money(due)} strong />}
+            <DetailLine label={t('leftToPay')} value={format.money(owed)} strong={due === owed} />
+          </DetailSection>
+        </>
       }
       below={below}
     />

@@ -19,8 +19,11 @@ export const usePaymentColumns = () => {
         key: 'amount',
         align: 'right',
         text: payment => format.money(payment.amount, payment.currency),
-        subtext: ({ currency, amountUzs }) =>
-          currency === 'USD' && amountUzs ? format.money(amountUzs) : undefined,
+        subtext: ({ currency, amountUzs, excess }) => {
+          if (excess)
+            return t('reviews:payment.ofWhichExcess', { amount: format.money(excess, currency) });
+          return currency === 'USD' && amountUzs ? format.money(amountUzs) : undefined;
+        },
         tag: payment => (payment.voided ? { label: t('voided'), tone: 'bad' } : undefined),
       },
     ],

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AccountPicker } from '../parts/AccountPicker.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useAccounts } from '../parts/useAccounts.js';
-import { useOverdraftQuestion } from '../parts/useOverdraftQuestion.js';
+import { useResolveOverdrawing } from './useResolveOverdrawing.js';
 
-const ERROR_FIELDS = { overpayment: 'amount', insufficient_balance: 'amount' };
+const ERROR_FIELDS = { insufficient_balance: 'amount' };
 
 /** A payment or cash operation: its amount and its accounts. */
-const moneyCorrection = ({ amount, accountId, toAccountId, rate }, accounts, t) => ({
+const moneyCorrection = ({ kind, amount, accountId, toAccountId, rate }, accounts, t) => ({
   initialValues: { amount, accountId, toAccountId: toAccountId ?? undefined },
   fields: values => [
     { name: 'accountId', component: AccountPicker, required: true },
@@ -25,11 +25,12 @@ const moneyCorrection = ({ amount, accountId, toAccountId, rate }, accounts, t) 
       currency: accounts.currencyOf(values.accountId),
       rate: rate ?? accounts.rate,
       required: true,
+      hint: kind && t('payment.realAmount'),
       validate: typed => typed === 0 && t('common:numberProblem.zero'),
     },
   ],
   // A corrected account may need a rate that the entry never had.
-  toBody: values => ({ ...values, rate: rate ?? accounts.rate ?? undefined }),
+  toCorrection: values => ({ ...values, rate: rate ?? accounts.rate ?? undefined }),
 });
 
 /** A sale: for each account that it names, the one of that currency where the money really is. */
@@ -38,13 +39,16 @@ const saleCorrection = ({ accountId, tenders, change }, { accountOf }, t) => {
   const named = [...new Set(entries.map(entry => accountOf(entry?.accountId)))].filter(Boolean);
   return {
     initialValues: Object.fromEntries(named.map(({ id }) => [id, id])),
-    fields: named.map(({ id, name, currency }) => ({
-      name: id,
-      component: AccountPicker,
-      label: t('realAccount', { name }),
-      filter: account => account.currency === currency,
-    })),
-    toBody: values => ({ accounts: named.map(({ id }) => ({ fromId: id, toId: values[id] })) }),
+    fields: () =>
+      named.map(({ id, name, currency }) => ({
+        name: id,
+        component: AccountPicker,
+        label: t('realAccount', { name }),
+        filter: account => account.currency === currency,
+      })),
+    toCorrection: values => ({
+      accounts: named.map(({ id }) => ({ fromId: id, toId: values[id] })),
+    }),
   };
 };
 
@@ -58,23 +62,22 @@ const CORRECTIONS = {
 export const PostHeldForm = ({ review, onResolve, ...formProps }) => {
   const { t } = useTranslation('reviews');
   const accounts = useAccounts();
-  const mayOverdraw = useOverdraftQuestion();
-
-  const post = async correction => {
-    try {
-      return await onResolve({ action: 'confirm', correction });
-    } catch (error) {
-      const allowed = { action: 'confirm', correction: { ...correction, allowOverdraft: true } };
-      return (await mayOverdraw(error)) && onResolve(allowed);
-    }
-  };
+  const resolve = useResolveOverdrawing(onResolve);
+  const {
+    fields = () => [],
+    toCorrection = () => null,
+    initialValues,
+  } = CORRECTIONS[review.kind]?.(review.body, accounts, t) ?? {};
 
   return (
     <ShopForm
-      {...(CORRECTIONS[review.kind]?.(review.body, accounts, t) ?? { fields: [] })}
+      fields={values => [...fields(values), { name: 'note', label: t('noteToMaker') }]}
+      initialValues={initialValues}
       errorFields={ERROR_FIELDS}
       submitLabel={t('post')}
-      onSubmit={post}
+      onSubmit={({ note, ...values }) =>
+        resolve({ action: 'confirm', note, correction: toCorrection(values) })
+      }
       {...formProps}
     />
   );

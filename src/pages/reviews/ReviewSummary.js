@@ -1,62 +1,73 @@
 import { useTranslation } from 'react-i18next';
 
-import { lineFigures } from '../../../domain/money.js';
-import { useServices } from '../../hooks/useServices.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { lineSum } from '../parts/receiptText.js';
-import { useCommandWords } from '../parts/useCommandWords.js';
-import { useErrorText } from '../parts/useErrorText.js';
 import { useFormat } from '../parts/useFormat.js';
+import { useQueryWords } from '../parts/useQueryWords.js';
+import { FactLines } from './KindFacts.js';
+import { RelatedRecords } from './RelatedRecords.js';
+import { factsOf } from './reviewKinds.js';
+import { useProblemWords } from './useProblemWords.js';
+import { useReviewWords } from './useReviewWords.js';
 
-/** Why a command waits, and what it was. */
-export const ReviewSummary = ({ review }) => {
+/** Why work came before the owner, what it was, what it clashed with, and how it ended. */
+export const ReviewSummary = ({ review, query }) => {
   const { t } = useTranslation('reviews');
-  const { shop } = useServices();
   const format = useFormat();
-  const errorText = useErrorText();
-  const { party, amount } = useCommandWords()(review);
-  const { body } = review;
-  const productName = productId => shop.get('product', productId)?.name;
-
-  const reasonText = refusal =>
-    [productName(refusal.details.productId), errorText(refusal)].filter(Boolean).join(' — ');
-
-  const facts = [
-    [t('madeBy'), review.byName],
-    [t('madeAt'), format.dateTime(review.at)],
-    [t('party'), party],
-    [t('category'), body.category],
-    [t('common:note'), body.note],
-  ];
+  const words = useReviewWords();
+  const problemWords = useProblemWords();
+  const { errorText } = useQueryWords(query);
+  const { kind, state, body, resolution, subjects = [], clashes = [] } = review;
+  const { party, amount, at, byName } = words.name(review);
+  const Facts = factsOf(review);
 
   return (
     <>
-      {review.details.map((reason, index) => (
-        <NoticeBanner key={index} tone="bad" text={reasonText(reason)} />
+      {resolution && <NoticeBanner tone="good" text={words.ending(review)} />}
+      {review.details.map((problem, index) => (
+        <NoticeBanner
+          key={index}
+          tone={resolution ? 'plain' : 'bad'}
+          text={problemWords.inFull(problem)}
+        />
       ))}
-      <AppText size="small">{t(`meaning.${review.state}`)}</AppText>
+      {!resolution && (
+        <AppText size="small">
+          {state === 'held' ? t('meaning.held') : t([`meaning.${kind}`, 'meaning.other'])}
+        </AppText>
+      )}
       <DetailSection>
-        {facts.map(
-          ([label, value]) => value && <DetailLine key={label} label={label} value={value} />
-        )}
-        {/* With no amount, a line's own total may be past the limit. */}
-        {body.lines?.map((line, index) => (
-          <DetailLine
-            key={index}
-            label={productName(line.productId) ?? t('deletedProduct')}
-            value={
-              amount
-                ? lineSum({ qty: line.qty, ...lineFigures(line) }, body.currency, format)
-                : format.qty(line.qty)
-            }
-            note={line.serialCode}
-          />
-        ))}
+        <FactLines
+          facts={[
+            [t('party'), party],
+            [t('madeBy'), byName],
+            [t('madeAt'), format.dateTime(at)],
+            [t('common:note'), body.note],
+          ]}
+        />
+        {Facts && <Facts body={body} total={amount} />}
         {amount && <DetailLine strong label={t('common:total')} value={amount} />}
+        {resolution && (
+          <DetailLine
+            label={t('decided')}
+            value={format.dateTime(resolution.at)}
+            note={resolution.byName}
+          />
+        )}
       </DetailSection>
+      <RelatedRecords title={t('related.clashes')} records={clashes} />
+      <RelatedRecords
+        title={t('related.subjects')}
+        records={subjects.filter(({ type }) => type !== 'payment')}
+      />
+      {errorText ? (
+        <NoticeBanner
+          text={errorText}
+          action={{ label: t('common:retry'), onPress: query.reload }}
+        />
+      ) : null}
     </>
   );
 };

@@ -3,62 +3,94 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { syncNow } from '../../actions/sync.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useShop } from '../../hooks/useShop.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useCommandWords } from '../parts/useCommandWords.js';
-import { useErrorText } from '../parts/useErrorText.js';
+import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
+import { QueryList } from '../parts/QueryList.js';
 import { useFormat } from '../parts/useFormat.js';
-import { ReviewSheet } from './ReviewSheet.js';
+import { useProblemWords } from './useProblemWords.js';
+import { useReviewWords } from './useReviewWords.js';
+
+const ICON = 'clipboard-check-outline';
 
 const oldestFirst = (one, other) => Date.parse(one.at) - Date.parse(other.at);
 
 const useColumns = () => {
   const { t } = useTranslation('reviews');
   const format = useFormat();
-  const errorText = useErrorText();
-  const wordsOf = useCommandWords();
+  const { inBrief } = useProblemWords();
+  const { name, outcome } = useReviewWords();
 
-  return useMemo(() => {
-    const briefly = ({ code, details }) => errorText({ code, details: { reason: details.reason } });
-    return [
+  return useMemo(
+    () => [
       {
         key: 'what',
-        text: review => wordsOf(review).title,
-        subtext: ({ at, byName }) => `${format.dateTime(at)} · ${byName}`,
-        tag: ({ details }) => ({
-          label: [...new Set(details.map(briefly))].join('; '),
-          tone: 'bad',
+        text: review => name(review).party ?? name(review).title,
+        subtext: review => {
+          const { title, party, at, byName } = name(review);
+          return [party && title, format.dateTime(at), byName].filter(Boolean).join(' · ');
+        },
+        tag: ({ details, resolution }) => ({
+          label: [...new Set(details.map(inBrief))].join('; '),
+          tone: resolution ? 'plain' : 'bad',
         }),
       },
       {
         key: 'amount',
         align: 'right',
-        text: review => wordsOf(review).amount,
-        subtext: ({ state }) => t(`state.${state}`),
+        text: review => name(review).amount,
+        subtext: review => (review.resolution ? outcome(review) : t(`state.${review.state}`)),
       },
-    ];
-  }, [t, format, errorText, wordsOf]);
+    ],
+    [t, format, inBrief, name, outcome]
+  );
 };
 
-/** Work that broke a rule by the time it reached the server, and waits for the owner. */
-export const ReviewsPage = () => {
+const WaitingList = listProps => {
   const { t } = useTranslation('reviews');
   const dispatch = useDispatch();
   const reviews = useShop(shop => [...shop.all('review')].sort(oldestFirst), []);
+  return (
+    <RecordList
+      items={reviews}
+      onRefresh={() => dispatch(syncNow())}
+      empty={{ icon: ICON, text: t('empty'), hint: t('emptyHint') }}
+      {...listProps}
+    />
+  );
+};
+
+const ResolvedList = listProps => {
+  const { t } = useTranslation('reviews');
+  const query = usePagedQuery('/reviews', { resolved: true });
+  return <QueryList query={query} empty={{ icon: ICON, text: t('noneResolved') }} {...listProps} />;
+};
+
+const LISTS = { waiting: WaitingList, resolved: ResolvedList };
+
+/** Work that broke a rule by the time it reached the server: what waits, and what was decided. */
+export const ReviewsPage = ({ navigation }) => {
+  const { t } = useTranslation('reviews');
   const columns = useColumns();
-  const [opened, setOpened] = useState(null);
+  const [shown, setShown] = useState('waiting');
+  const List = LISTS[shown];
 
   return (
     <PageFrame>
-      <RecordList
-        items={reviews}
+      <List
         columns={columns}
-        onPressItem={setOpened}
-        onRefresh={() => dispatch(syncNow())}
-        empty={{ icon: 'clipboard-check-outline', text: t('empty'), hint: t('emptyHint') }}
+        onPressItem={review => navigation.navigate('Review', { review })}
+        header={
+          <SegmentedToggle
+            label={t('common:sections.reviews')}
+            options={Object.keys(LISTS).map(value => ({ value, label: t(`lists.${value}`) }))}
+            value={shown}
+            onChange={setShown}
+          />
+        }
       />
-      {opened && <ReviewSheet review={opened} onClose={() => setOpened(null)} />}
     </PageFrame>
   );
 };
