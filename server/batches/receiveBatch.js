@@ -103,6 +103,13 @@ export const receiveBatch = async (context, body) => {
     createdBy: actor.id,
     byName: actor.name,
   };
-  await store.insert('batches', { id, seq, supplierId, totalUzs, record: JSON.stringify(batch) });
+  await store.insert('batches', {
+    id,
+    seq,
+    supplierId,
+    warehouseId: batch.warehouseId,
+    totalUzs,
+    record: JSON.stringify(batch),
+  });
   return batch;
 };

@@ -1,6 +1,6 @@
+import { STOCK_KEEPERS, boundWarehouseId, requireWarehouse } from '../../domain/roles.js';
 import { pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { batchSchema } from '../../domain/schemas/stock.js';
-import { STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
@@ -8,8 +8,16 @@ import { readStoredPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { receiveBatch } from './receiveBatch.js';
 
-const listBatches = ({ store }, { supplierId, ...page }) =>
-  readStoredPage(store.from('batches').$call(whereGiven({ supplierId })), page);
+const listBatches = ({ store, actor }, { supplierId, ...page }) => {
+  const warehouseId = boundWarehouseId(actor) ?? undefined;
+  return readStoredPage(store.from('batches').$call(whereGiven({ supplierId, warehouseId })), page);
+};
+
+const readBatch = async ({ store, actor, id }) => {
+  const row = await findRow(store, 'batch', id);
+  requireWarehouse(actor, row.warehouseId);
+  return storedRecord(row);
+};
 
 export const BATCH_ROUTES = [
   command('POST /batches', {
@@ -28,6 +36,6 @@ export const BATCH_ROUTES = [
   lookup('GET /batches/:id', {
     summary: 'Read one goods receipt',
     roles: STOCK_KEEPERS,
-    run: async ({ store, id }) => storedRecord(await findRow(store, 'batch', id)),
+    run: readBatch,
   }),
 ];

@@ -1,8 +1,15 @@
 import { mayUseAccount } from '../../domain/accounts.js';
+import { HISTORY } from '../../domain/history.js';
 
 /** The ids of the accounts whose history is kept from the reader. */
 export const hiddenAccountIds = async ({ store, actor }) => {
   if (actor.role === 'owner') return [];
   const accounts = store.from('accounts').select(['id', 'kind', 'warehouseId', 'holderId']);
   return (await accounts.execute()).filter(row => !mayUseAccount(actor, row)).map(({ id }) => id);
+};
+
+/** A function that gives what the reader may see of a record of history, or null. */
+export const showingHistory = async (context, type) => {
+  const hidden = await hiddenAccountIds(context);
+  return record => HISTORY[type].shownTo(context.actor, record, id => !hidden.includes(id));
 };

@@ -24,5 +24,6 @@ export const moveCash = async (context, operation) => {
   await context.store.insert('cashOps', row);
   const { money } = context.effects;
   money.set(accountId, (money.get(accountId) ?? 0) + delta);
+  context.touch('cashOp', `${row.seq}:${row.n}`);
   return row;
 };

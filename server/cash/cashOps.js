@@ -1,10 +1,19 @@
 import { accountForbidden } from '../../domain/accounts.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
-import { readPage } from '../storage/paging.js';
+import { madeBefore, readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/store.js';
-import { hiddenAccountIds } from './accountAccess.js';
+import { hiddenAccountIds, showingHistory } from './accountAccess.js';
 
-const toCashOp = row => ({
+/** A query for the rows that `toCashOp` reads. */
+export const cashOpRows = store =>
+  store
+    .from('cashOps')
+    .$call(joinById('accounts', 'cashOps.accountId'))
+    .$call(joinById('employees', 'cashOps.by'))
+    .selectAll('cashOps')
+    .select(['accounts.name as accountName', 'accounts.currency', 'employees.name as byName']);
+
+export const toCashOp = row => ({
   id: row.id,
   clientId: row.clientId,
   accountId: row.accountId,
@@ -25,21 +34,18 @@ const toCashOp = row => ({
   byName: row.byName,
 });
 
-/** The operations of one account, or of all that the reader may use. */
-export const listCashOps = async (context, query) => {
-  const { accountId } = query;
+/** The operations of one account by time, or of all that the reader may use as they arrived. */
+export const listCashOps = async (context, { accountId, before, ...page }) => {
   const hidden = await hiddenAccountIds(context);
   if (hidden.includes(accountId)) throw accountForbidden(accountId);
-  return readPage(
-    context.store
-      .from('cashOps')
-      .$call(joinById('accounts', 'cashOps.accountId'))
-      .$call(joinById('employees', 'cashOps.by'))
-      .selectAll('cashOps')
-      .select(['accounts.name as accountName', 'accounts.currency', 'employees.name as byName'])
-      .$call(whereGiven({ accountId }))
-      .$if(hidden.length > 0, rows => rows.where('accountId', 'not in', hidden)),
-    query,
-    { order: ['seq', 'n'], direction: 'desc', toRecord: toCashOp }
-  );
+  const shown = await showingHistory(context, 'cashOp');
+  const rows = cashOpRows(context.store)
+    .$call(whereGiven({ accountId }))
+    .$call(madeBefore(before))
+    .$if(hidden.length > 0, each => each.where('accountId', 'not in', hidden));
+  return readPage(rows, page, {
+    order: accountId ? ['at', 'seq', 'n'] : ['seq', 'n'],
+    direction: 'desc',
+    toRecord: row => shown(toCashOp(row)),
+  });
 };

@@ -1,4 +1,4 @@
-import { pageSchema, uuid } from '../../domain/schemas/fields.js';
+import { instant, pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { accountChangesSchema, accountSchema } from '../../domain/schemas/setup.js';
 import { MONEY_TAKERS, OWNER, SELLERS } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
@@ -16,7 +16,7 @@ export const CASH_ROUTES = [
   lookup('GET /cash-ops', {
     summary: 'List cash operations, newest first',
     roles: SELLERS,
-    schema: pageSchema.extend({ accountId: uuid.optional() }),
+    schema: pageSchema.extend({ accountId: uuid.optional(), before: instant.optional() }),
     run: listCashOps,
   }),
 ];

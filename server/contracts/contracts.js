@@ -1,4 +1,5 @@
 import { contractStatus, nextDueDate } from '../../domain/contracts.js';
+import { paymentsOf } from '../payments/paymentRecords.js';
 import { joinById } from '../storage/store.js';
 
 /** A contract's row in the form that the rules take. */
@@ -57,6 +58,8 @@ export const payContract = (context, terms) => {
 
 /** Cancels the contract of a voided sale, whose payments have been handed back. */
 export const cancelContract = async (context, id) => {
+  const payments = await paymentsOf(context.store, 'contract', id);
+  for (const payment of payments) context.touch('payment', payment.id);
   await context.store.update('payments', { refId: id, kind: 'contract' }, { voided: 1 });
   await context.store.update('contracts', { id }, standingOf({ paid: 0, cancelled: true }));
   context.touch('contract', id);

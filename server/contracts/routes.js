@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { amountDue, contractRemaining, daysOverdue, scheduleOn } from '../../domain/contracts.js';
 import { pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
 import { MONEY_TAKERS } from '../access/permissions.js';
+import { showingHistory } from '../cash/accountAccess.js';
 import { lookup } from '../commands/defineRoute.js';
 import { contractsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
@@ -43,14 +44,17 @@ const listContracts = async (context, { status, q, customerId, ...page }) => {
   });
 };
 
-const readContract = async ({ store, id, today }) => {
+const readContract = async context => {
+  const { store, id, today } = context;
   const row = await contractRows(store).where('contracts.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('contract');
   const contract = toListedContract(row, today);
   return {
     ...contract,
     schedule: scheduleOn(contract, today),
-    payments: await paymentsOf(store, 'contract', id),
+    payments: (await paymentsOf(store, 'contract', id)).map(
+      await showingHistory(context, 'payment')
+    ),
     lines: (await findSale(store, row.saleId)).lines,
   };
 };

@@ -1,19 +1,26 @@
 import { z } from 'zod';
 
+import { withoutPassport } from '../../domain/passports.js';
 import { readLogHead } from '../commands/commandLog.js';
 import { decodeCursor, encodeCursor, isPosition } from '../storage/paging.js';
+import { accountsKeyOf, historySourcesFor, readWindows } from './history.js';
 import { commandItem, readLog } from './readLog.js';
 import { sourcesFor } from './sources.js';
 import { startWalk, walkTables } from './walkTables.js';
 
+// A reader who is further behind gets new windows of history, and not all that passed through them.
+const MOST_COMMANDS_BEHIND = 1000;
+
 const count = z.int().min(0);
 
 // `head` is the log's last row when the page was read: the records in it were as new as that.
+// `history` is there once the reader has been sent windows of history, and says of which accounts.
 const cursorSchema = z.object({
   reader: z.string(),
   head: z.object({ seq: count, mark: count }),
   seq: count,
   skip: count,
+  history: z.string().optional(),
   walk: z.object({ source: count, after: z.unknown(), done: count, total: count }).nullable(),
 });
 
@@ -33,6 +40,8 @@ const resume = async ({ store, actor }, sources, cursor, head) => {
   return logged?.mark === mark ? place : null;
 };
 
+const hasMore = (place, head) => Boolean(place.walk) || place.seq < head.seq;
+
 const readItems = async (context, sources, place, head, limit) => {
   if (place.walk) {
     const { items, walk } = await walkTables(context, sources, place.walk, limit);
@@ -44,6 +53,27 @@ const readItems = async (context, sources, place, head, limit) => {
   const { items, seq, skip } = await readLog(context, sources, place, limit);
   return { items, progress: null, place: { ...place, seq, skip } };
 };
+
+/** `readItems`, with history for a reader who wants it: as it changes, or whole on the last page. */
+const readWithHistory = async (context, sources, start, head, { limit, history }) => {
+  const isBehind = start.seq < head.seq;
+  const accountsKey = history && ((!isBehind && start.history) || (await accountsKeyOf(context)));
+  if (start.history === accountsKey && head.seq - start.seq <= MOST_COMMANDS_BEHIND) {
+    const all = [...sources, ...historySourcesFor(context.actor.role)];
+    return readItems(context, all, start, head, limit);
+  }
+  // `skip` counted the history in its log row too, so that row is read again from its start.
+  const plain = { ...start, history: undefined, skip: start.history ? 0 : start.skip };
+  const page = await readItems(context, sources, plain, head, limit);
+  if (!history || hasMore(page.place, head)) return page;
+  const items = [...page.items, ...(await readWindows(context))];
+  return { ...page, items, place: { ...page.place, history: accountsKey } };
+};
+
+const hidePassport = item =>
+  item.record && ['customer', 'review'].includes(item.type)
+    ? { ...item, record: withoutPassport(item.record) }
+    : item;
 
 const answerAsked = async (store, clientIds) => {
   if (clientIds.length === 0) return [];
@@ -57,18 +87,22 @@ const answerAsked = async (store, clientIds) => {
  * One page of the feed. With no cursor, or one that cannot be resumed, it walks the live tables,
  * and then reads the log from where the walk began. `next` is null once nothing more is waiting.
  */
-export const readChanges = async (context, { cursor, limit, ask }) => {
+export const readChanges = async (context, query) => {
+  const { cursor, ask, passports } = query;
   const { store, actor } = context;
   const sources = sourcesFor(actor.role);
   const head = await readLogHead(store);
   const resumed = cursor ? await resume(context, sources, cursor, head) : null;
   const start = resumed ?? { seq: head.seq, skip: 0, walk: await startWalk(context, sources) };
 
-  const { items, progress, place } = await readItems(context, sources, start, head, limit);
+  const { items, progress, place } = await readWithHistory(context, sources, start, head, query);
   const after = encodeCursor({ ...place, head, reader: readerOf(actor) });
   return {
-    items: [...items, ...(await answerAsked(store, ask ?? []))],
-    next: place.walk || place.seq < head.seq ? after : null,
+    items: [
+      ...(passports ? items : items.map(hidePassport)),
+      ...(await answerAsked(store, ask ?? [])),
+    ],
+    next: hasMore(place, head) ? after : null,
     cursor: after,
     reset: Boolean(cursor) && !resumed,
     progress,

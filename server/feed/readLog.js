@@ -1,3 +1,4 @@
+import { HISTORY } from '../../domain/history.js';
 import { touchedBy } from '../commands/commandLog.js';
 import { atMost, precompiled } from '../storage/store.js';
 import { keyOf } from './sources.js';
@@ -51,11 +52,13 @@ const collectEntries = async (store, sources, start, limit) => {
 const fillRecords = async (context, source, entries) => {
   if (entries.length === 0) return;
   const firstKeys = [...new Set(entries.map(({ id }) => id.split(':')[0]))];
-  const rows = await source.rows(context.store).where(source.key[0], 'in', firstKeys).execute();
-  const rowsById = new Map(rows.map(row => [keyOf(source, row).join(':'), row]));
-  for (const entry of entries) {
-    if (rowsById.has(entry.id)) entry.record = source.toRecord(rowsById.get(entry.id), context);
-  }
+  const query = source.rows(context.store, context).where(source.key[0], 'in', firstKeys);
+  const rows = await query.execute();
+  const records = source.toRecords
+    ? await source.toRecords(rows, context)
+    : rows.map(row => source.toRecord(row, context));
+  const byKey = new Map(rows.map((row, index) => [keyOf(source, row).join(':'), records[index]]));
+  for (const entry of entries) entry.record = byKey.get(entry.id) ?? null;
 };
 
 /** The records that changed past `{ seq, skip }`, as they are now, and the place after them. */
@@ -68,5 +71,9 @@ export const readLog = async (context, sources, start, limit) => {
       entries.filter(({ type }) => type === source.type)
     );
   }
-  return { items: entries, seq, skip };
+  // History is never deleted, so an entry with no record is one that the reader may not see.
+  const items = entries
+    .filter(({ type, record }) => record || !HISTORY[type])
+    .map(entry => (HISTORY[entry.type] ? { ...entry, id: entry.record.id } : entry));
+  return { items, seq, skip };
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { listOf, pageSchema, uuid } from '../../domain/schemas/fields.js';
+import { listOf, pageSchema, queryFlag, uuid } from '../../domain/schemas/fields.js';
 import { EVERYONE } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
 import { readChanges } from './readChanges.js';
@@ -20,6 +20,8 @@ export const FEED_ROUTES = [
         .transform(ids => ids.split(',').filter(Boolean))
         .pipe(listOf(uuid, 0, MAX_ASKED))
         .optional(),
+      history: queryFlag.default(false),
+      passports: queryFlag.default(true),
     }),
     run: readChanges,
   }),

@@ -1,4 +1,5 @@
 import { shiftDay } from '../../domain/businessDay.js';
+import { boundWarehouseId } from '../../domain/roles.js';
 import {
   EVERYONE,
   GOODS_HANDLERS,
@@ -20,6 +21,7 @@ import { dayTotalRows } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
 import { toStock } from '../stock/shelfHistory.js';
+import { whereGiven } from '../storage/store.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
@@ -34,8 +36,8 @@ const namedSource = (kind, roles) => ({
 });
 
 /**
- * What a phone keeps a copy of, in the order of a first load. `rows(store)` is a query for those
- * that exist, `key` the columns of their ids, and `atFirstLoad` narrows them for a new phone.
+ * What a phone keeps a copy of, in the order of a first load. `rows(store, context)` is a query for
+ * those that exist, `key` the columns of their ids, and `atFirstLoad` narrows them for a new phone.
  * `mostInPage` is for records that can be very large.
  */
 const SOURCES = [
@@ -53,7 +55,8 @@ const SOURCES = [
     type: 'day',
     roles: EVERYONE,
     key: ['period'],
-    rows: dayTotalRows,
+    rows: (store, { actor }) =>
+      dayTotalRows(store).$call(whereGiven({ warehouseId: boundWarehouseId(actor) ?? undefined })),
     atFirstLoad: (rows, { today }) => rows.where('period', '>=', shiftDay(today, -1)),
     toRecord: ({ period, total, count }) => ({ id: period, total, count }),
   },

@@ -2,7 +2,7 @@ import { orderedFrom } from '../storage/paging.js';
 import { keyOf } from './sources.js';
 
 const rowsToLoad = (context, { rows, atFirstLoad }) =>
-  atFirstLoad ? atFirstLoad(rows(context.store), context) : rows(context.store);
+  atFirstLoad ? atFirstLoad(rows(context.store, context), context) : rows(context.store, context);
 
 /** The start of a first load, which knows how many records it has to go. */
 export const startWalk = async (context, sources) => {

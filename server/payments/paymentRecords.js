@@ -1,4 +1,5 @@
 import { businessDay, dayStart } from '../../domain/businessDay.js';
+import { PAYMENT_READERS } from '../../domain/history.js';
 import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
 import { joinById } from '../storage/store.js';
 
@@ -31,10 +32,14 @@ export const toPayment = row => ({
   byName: row.byName,
 });
 
+/** The kinds of payment that an employee may read. */
+export const paymentKindsOf = ({ role }) =>
+  Object.keys(PAYMENT_READERS).filter(kind => PAYMENT_READERS[kind].includes(role));
+
 /** Every payment on one contract, debt or supplier, newest first. */
 export const paymentsOf = async (store, kind, refId) => {
   const rows = paymentRows(store).where(eb => eb.and({ 'payments.kind': kind, refId }));
-  return (await rows.orderBy('seq', 'desc').execute()).map(toPayment);
+  return (await rows.orderBy('at', 'desc').orderBy('seq', 'desc').execute()).map(toPayment);
 };
 
 const MOST_CROSSED = 10;
@@ -67,11 +72,13 @@ export const findPayment = async (store, id) =>
   toPayment(await paymentRows(store).where('payments.id', '=', id).executeTakeFirstOrThrow());
 
 /** Stores the record of a new payment. */
-export const savePayment = (context, { accountName, currency, byName, flags, ...payment }) =>
-  context.store.insert('payments', {
+export const savePayment = (context, { accountName, currency, byName, flags, ...payment }) => {
+  context.touch('payment', payment.id);
+  return context.store.insert('payments', {
     ...payment,
     rate: toRateColumn(payment.rate),
     voided: 0,
     at: context.at,
     seq: context.seq,
   });
+};

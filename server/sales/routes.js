@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { calendarDate, pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
+import {
+  calendarDate,
+  instant,
+  pageSchema,
+  searchText,
+  uuid,
+} from '../../domain/schemas/fields.js';
 import { payType, voidSchema } from '../../domain/schemas/sales.js';
 import { OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
@@ -12,6 +18,7 @@ import { previewVoid, voidSale } from './voidSale.js';
 const FILTERS = {
   from: calendarDate.optional(),
   to: calendarDate.optional(),
+  before: instant.optional(),
   sellerId: uuid.optional(),
   customerId: uuid.optional(),
   payType: payType.optional(),

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
 import { dayStart, shiftDay } from '../../domain/businessDay.js';
+import { boundWarehouseId } from '../../domain/roles.js';
 import { customersByPhone } from '../customers/customerSearch.js';
-import { limitBySize, readPage, withinPage } from '../storage/paging.js';
+import { limitBySize, madeBefore, readPage, withinPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { toSales } from './saleRows.js';
@@ -13,16 +14,26 @@ const NEWEST_FIRST = { order: ['at', 'number'], direction: 'desc' };
 const SALE_SIZE = sql`"lineCount" * 1000`;
 
 /** A query for the sales that every filter but the search keeps. */
-export const filteredSales = (store, { from, to, warehouseId, sellerId, customerId, payType }) =>
+export const filteredSales = (
+  store,
+  { from, to, before, warehouseId, sellerId, customerId, payType }
+) =>
   store
     .from('sales')
     .$call(whereGiven({ warehouseId, sellerId, 'sales.customerId': customerId, payType }))
+    .$call(madeBefore(before))
     .$if(Boolean(from), sales => sales.where('at', '>=', dayStart(from)))
     .$if(Boolean(to), sales => sales.where('at', '<', dayStart(shiftDay(to, 1))))
     .$if(Boolean(payType) && payType !== 'cash', sales =>
       // The indexes on payType leave cash out, and serve only a query that says so too.
       sales.where('payType', '<>', sql.lit('cash'))
     );
+
+/** A query's filters, kept to the reader's own warehouse if they have one. */
+export const inOwnWarehouse = ({ actor }, query) => ({
+  ...query,
+  warehouseId: boundWarehouseId(actor) ?? undefined,
+});
 
 // A phone may find thousands of sales, so only those that could be on this page are collected.
 const numbersFound = async (context, sales, query) => {
@@ -35,11 +46,15 @@ const numbersFound = async (context, sales, query) => {
   return named.unionAll(store.db.selectFrom(latest).select('number'));
 };
 
-/** A page of the sales that the filters keep, newest first. */
+/** A page of the sales that the filters keep, newest first. A number or serial finds any warehouse's. */
 export const listSales = async (context, query) => {
-  const sales = filteredSales(context.store, query);
+  const sales = filteredSales(context.store, inOwnWarehouse(context, query));
   const listed = query.q
-    ? sales.where('number', 'in', await numbersFound(context, sales, query))
+    ? filteredSales(context.store, query).where(
+        'number',
+        'in',
+        await numbersFound(context, sales, query)
+      )
     : sales;
   const page = await limitBySize(listed, query, { ...NEWEST_FIRST, bytes: SALE_SIZE });
   const { items, next } = await readPage(listed.selectAll(), page, NEWEST_FIRST);

@@ -1,8 +1,8 @@
-import { shiftDay } from '../../domain/businessDay.js';
+import { businessDay, shiftDay } from '../../domain/businessDay.js';
 import { hiddenAccountIds } from '../cash/accountAccess.js';
 import { customersByPhone } from '../customers/customerSearch.js';
 import { whereGiven } from '../storage/store.js';
-import { filteredSales } from './saleHistory.js';
+import { filteredSales, inOwnWarehouse } from './saleHistory.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { SUM_FIGURES, WHOLE_COMPANY, selectFigures } from './saleTotals.js';
 
@@ -23,7 +23,7 @@ const runsOf = ({ from, to }) => {
 };
 
 /** The kept sums of `customers`, a list or subquery of ids, for each account and run of periods. */
-const keptFigures = async (store, customers, query) => {
+const wholeDaysFigures = async (store, customers, query) => {
   const { warehouseId, sellerId, payType, customerId } = query;
   const sums = store
     .from('saleSums')
@@ -38,6 +38,19 @@ const keptFigures = async (store, customers, query) => {
     figures.push(...(await run.execute()));
   }
   return figures;
+};
+
+// The sums are of whole days, so the sales of the day that `before` cuts short are read.
+const keptFigures = async (store, customers, query) => {
+  if (!query.before) return wholeDaysFigures(store, customers, query);
+  const cutDay = businessDay(query.before);
+  const to = query.to < cutDay ? query.to : shiftDay(cutDay, -1);
+  const from = query.from > cutDay ? query.from : cutDay;
+  const ofCutDay = await filteredSales(store, { ...query, from })
+    .$if(Boolean(query.q), sales => sales.where('sales.customerId', 'in', customers))
+    .$call(selectFigures)
+    .execute();
+  return [...(await wholeDaysFigures(store, customers, { ...query, to })), ...ofCutDay];
 };
 
 // The few sales that a search names are read, less those that a customer's sums already count.
@@ -65,7 +78,7 @@ const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 
 /** The totals of the unvoided sales that a filter keeps: sold, and collected in the reader's accounts. */
 export const totalSales = async (context, query) => {
-  const rows = await figuresFor(context, query);
+  const rows = await figuresFor(context, inOwnWarehouse(context, query));
   const accounts = await context.store
     .from('accounts')
     .select(['id as accountId', 'name as accountName', 'currency'])

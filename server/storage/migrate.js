@@ -11,6 +11,7 @@ import { addRestores } from './migrations/8-restores.js';
 import { addCounts } from './migrations/9-counts.js';
 import { addReviewOutcomes } from './migrations/10-reviewOutcomes.js';
 import { searchByTails } from './migrations/11-oneSearch.js';
+import { listHistoryByTime } from './migrations/12-historyByTime.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -26,6 +27,7 @@ const MIGRATIONS = [
   addCounts,
   addReviewOutcomes,
   searchByTails,
+  listHistoryByTime,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -52,6 +52,10 @@ export const orderedFrom = (query, columns, position, direction = 'asc') => {
     .where(eb => eb(eb.refTuple(...columns), beyond, eb.tuple(...position)));
 };
 
+/** Narrows a query to what was made before an instant, if one is given, for `query.$call`. */
+export const madeBefore = instant => query =>
+  instant ? query.where('at', '<', Date.parse(instant)) : query;
+
 /** Narrows a query to the rows of one page, and one more that shows whether another follows. */
 export const withinPage = (query, { limit, cursor }, { order, direction }) =>
   orderedFrom(query, order, cursor ? readPosition(cursor, order) : null, direction).$call(

@@ -2,7 +2,7 @@ import { COMMANDS } from '../../domain/commands/index.js';
 import { selectLastSyncAt } from '../selectors/sync.js';
 
 /**
- * Stores and sends `{ kind, body, preview }`, a write that also works offline. Resolves with
+ * Stores and sends `{ kind, body }`, a write that also works offline. Resolves with
  * `{ status: 'posted', record }` or `{ status: 'queued' }`. A rejection means that nothing was kept.
  */
 export const submitCommand =

@@ -39,6 +39,7 @@ export const emptyHead = scope => ({
   cursor: null,
   syncedAt: null,
   shapes: {},
+  windows: {},
   applied: [],
   draft: null,
 });

@@ -1,3 +1,4 @@
+import { businessDay } from '../../domain/businessDay.js';
 import { createListeners } from '../utilities/listeners.js';
 import {
   COPY_FORMAT,
@@ -11,6 +12,7 @@ import {
   readParts,
   removeLeftovers,
 } from './copyStorage.js';
+import { createHistory } from './historyTable.js';
 import { leaseStorage } from './leaseStorage.js';
 import { createReadCache } from './readCache.js';
 import { changesByTable } from './tableKinds.js';
@@ -25,6 +27,7 @@ export const openCopy = async (sharedStorage, scope) => {
   const storage = await leaseStorage(sharedStorage, { isForeign: !stored });
   const reads = createReadCache(storage);
   const listeners = createListeners();
+  const history = createHistory(storage, () => listeners.notify({ changes: new Map() }));
   let head = stored?.head ?? emptyHead(scope);
   let tables = stored?.tables ?? createTables();
   let applied = new Set(head.applied);
@@ -68,24 +71,38 @@ export const openCopy = async (sharedStorage, scope) => {
       plans.push({ name, ...plan });
     }
     const entries = await entriesOf(storage, plans, { isFresh });
+    const isNewDay = businessDay(syncedAt) !== businessDay(head.syncedAt ?? syncedAt);
+    const recent = await history.plan(items, head.windows, { isNewDay, now: syncedAt });
     const commandIds = items.filter(({ type }) => type === 'command').map(({ id }) => id);
     const included = [...new Set(isFresh ? commandIds : head.applied.concat(commandIds))];
     const next = await writeHead(
-      { cursor: page.cursor, syncedAt, shapes, applied: included.filter(isWatched), draft: null },
-      entries
+      {
+        cursor: page.cursor,
+        syncedAt,
+        shapes,
+        windows: recent.starts,
+        applied: included.filter(isWatched),
+        draft: null,
+      },
+      { ...entries, ...recent.entries }
     );
 
     plans.forEach(plan => plan.apply());
+    recent.apply();
     tables = target;
     adopt(next);
-    if (isFresh || items.length > 0) listeners.notify({ isFresh, changes });
+    if (isFresh || isNewDay || items.length > 0) listeners.notify({ isFresh, changes });
     if (isFresh || parts > 0) await removeLeftovers(storage, head);
+    const emptied = Object.keys(recent.entries).filter(key => !recent.entries[key]);
+    if (emptied.length > 0) await storage.remove(emptied);
   };
 
   return {
     scope,
     reads,
-    table: name => tables[name],
+    table: name => tables[name] ?? history.tables[name],
+    /** The time from which the copy has all of a type of history, or null if it has none yet. */
+    since: type => head.windows[type] ?? null,
     isLoaded: () => head.cursor !== null,
     syncedAt: () => head.syncedAt,
     /** Whether the records already show what this command did. */

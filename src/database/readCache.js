@@ -4,9 +4,11 @@ const INDEX_KEY = 'reads';
 const MAX_ENTRIES = 100;
 const MAX_ENTRY_LENGTH = 200_000;
 
+const withoutPassports = (field, value) => (field === 'passport' ? undefined : value);
+
 const entryKey = name => `read/${name}`;
 
-/** The last answers to the most recent reads, for when the server is out of reach. */
+/** The last answers to the most recent reads, for when the server is out of reach. No passport. */
 export const createReadCache = storage => {
   const inTurn = createTurns();
   const storedNames = async () => (await storage.readJson(INDEX_KEY)) ?? [];
@@ -29,7 +31,7 @@ export const createReadCache = storage => {
     /** The `{ data, cachedAt }` kept under a name, or null. */
     get: name => inTurn(() => storage.readJson(entryKey(name))),
     set: async (name, entry) => {
-      const text = JSON.stringify(entry);
+      const text = JSON.stringify(entry, withoutPassports);
       if (text.length <= MAX_ENTRY_LENGTH) await inTurn(() => keep(name, text));
     },
     clear: () =>

@@ -5,11 +5,13 @@ import { findContracts, findCustomers } from '../../domain/search/records.js';
 import { createListeners } from '../utilities/listeners.js';
 import { createTables } from './copyStorage.js';
 import { createFinders } from './finders.js';
+import { byTime } from './historyLists.js';
 import { createOverlay } from './overlay.js';
 
 const NO_TABLES = createTables();
 const NO_COPY = {
   table: name => NO_TABLES[name],
+  since: () => null,
   isLoaded: () => false,
   subscribe: () => () => {},
 };
@@ -41,6 +43,9 @@ const overdueOn = perList((contracts, today) =>
     .sort((one, other) => Date.parse(one.nextDueDate) - Date.parse(other.nextDueDate))
 );
 
+// Records of the same time stay in the order of their arrival, as on the server.
+const newestFirst = perList(records => [...records].reverse().sort(byTime));
+
 /**
  * What the screens read: the copy with this phone's own commands already counted. A record that a
  * command touched has `pending: true`. `countedCommands()` gives those that the copy does not show.
@@ -48,6 +53,7 @@ const overdueOn = perList((contracts, today) =>
 export const createShop = ({ clock, countedCommands }) => {
   const listeners = createListeners();
   let copy = NO_COPY;
+  let reader = null;
   let finders = createFinders(copy, { clock });
   let unsubscribe = () => {};
   let overlay = null;
@@ -78,7 +84,7 @@ export const createShop = ({ clock, countedCommands }) => {
     if (!isCurrent) {
       const commands = countedCommands();
       if (!overlay?.extendTo(commands)) {
-        overlay = createOverlay(copy);
+        overlay = createOverlay(copy, reader);
         overlay.extendTo(commands);
       }
       isCurrent = true;
@@ -128,6 +134,12 @@ export const createShop = ({ clock, countedCommands }) => {
     now: () => clock.now(),
     serialsOf: productId => groupedBy(all('serial'), 'productId').get(productId) ?? NONE,
     contractsOf: customerId => groupedBy(all('contract'), 'customerId').get(customerId) ?? NONE,
+    /** The sales, payments or cash operations that the phone has, newest first. */
+    recent: type => newestFirst(all(type)),
+    /** The time from which `recent` lacks nothing, or null if it is only this phone's waiting work. */
+    recentSince: type => copy.since(type),
+    /** False for the moment that it takes to read `recent` from storage. */
+    hasRead: type => copy.table(type)?.isRead() ?? false,
     todayTotal: () => get('day', today())?.total ?? 0,
     /** Longest overdue first. */
     overdueContracts: () => overdueOn(all('contract'), today()),
@@ -144,8 +156,9 @@ export const createShop = ({ clock, countedCommands }) => {
     version: () => version,
   };
 
-  const showCopy = next => {
+  const showCopy = (next, employee) => {
     unsubscribe();
+    reader = employee;
     copy = next ?? NO_COPY;
     unsubscribe = copy.subscribe(onPulled);
     reset();

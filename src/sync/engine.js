@@ -1,11 +1,11 @@
 import { signedOutError } from '../api/client.js';
 import { openCopy } from '../database/localCopy.js';
+import { removePassports } from '../database/passports.js';
 import { createShop } from '../database/shop.js';
 import { createListeners } from '../utilities/listeners.js';
 import { oneAtATime } from '../utilities/turns.js';
 import { createKeptWrites } from './keptWrites.js';
 import { pullChanges } from './pull.js';
-import { createReadMarks } from './readMarks.js';
 import { createScheduler } from './scheduler.js';
 import { createSender } from './sender.js';
 import { createServerReads } from './serverReads.js';
@@ -22,6 +22,9 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
   const pulled = createListeners();
   const ownRecord = createListeners();
   let active = null;
+  // Begun at once, as a dismissed employee's phone never signs in again. `enter` repeats a failed try.
+  const firstCleaning = removePassports(copyStorage);
+  firstCleaning.catch(() => {});
 
   const current = () => {
     if (!active) throw signedOutError();
@@ -31,7 +34,6 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
   const isIncluded = clientId => Boolean(active?.copy.includes(clientId));
   const sender = createSender({ outbox, clock, isOnline, isIncluded });
   const keptWrites = createKeptWrites({ outbox });
-  const marks = createReadMarks({ outbox, isIncluded });
 
   const countedCommands = () =>
     outbox
@@ -66,7 +68,9 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
       if (scopeOf(actor.serverUrl, own.record) !== actor.copy.scope) actor.copy.close();
       ownRecord.notify(own.record);
     };
-    const hasNews = await pullChanges({ ...actor, outbox, keptWrites, clock, newId, onPage });
+    const pullOnce = () => pullChanges({ ...actor, outbox, keptWrites, clock, newId, onPage });
+    if (!actor.copy.isLoaded()) await pullOnce();
+    const hasNews = await pullOnce();
     if (actor !== active) return;
     showCopyStatus(actor.copy);
     pulled.notify(hasNews);
@@ -106,10 +110,11 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
 
   const enter = async ({ serverUrl, token, employee }) => {
     leave();
+    await firstCleaning.catch(() => removePassports(copyStorage));
     const copy = await openCopy(copyStorage, scopeOf(serverUrl, employee));
     client.setSession({ serverUrl, token });
     active = { serverUrl, employee, copy, request: client.pinned() };
-    showCopy(copy);
+    showCopy(copy, employee);
     // The till opens as soon as the records are in, even if the tidying after them fails.
     copy.subscribe(() => showCopyStatus(copy));
     showCopyStatus(copy);
@@ -129,9 +134,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
     enter,
     leave,
     pending,
-    read: createServerReads({ clock, marks, pull, isOnline, current }),
-    takeMark: () => marks.take(active?.employee.companyId),
-    commandsAfter: mark => marks.commandsAfter(active?.employee.companyId, mark),
+    read: createServerReads({ clock, isOnline, current }),
     // A round would compete with the drawing of a sale's receipt.
     submit: draft =>
       thenSync(
@@ -144,7 +147,6 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
       const record = await keptWrites.send(current(), method, path, content);
       // The write stands even if the copy can only show it later.
       await pull().catch(() => {});
-      await outbox.revise(record).catch(() => {});
       return record;
     },
     findWrite: clientId => keptWrites.find(current(), clientId),
@@ -153,6 +155,8 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
       round.retrySoon();
       return scheduler.wake();
     },
+    /** Pulls now, with no spinner. */
+    refresh: scheduler.wake,
     setConnected: isConnected => {
       if (isConnected) {
         scheduler.wake();

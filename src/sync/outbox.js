@@ -1,3 +1,4 @@
+import { withoutPassport } from '../../domain/passports.js';
 import { inBatches } from '../utilities/inBatches.js';
 import { createListeners } from '../utilities/listeners.js';
 import {
@@ -13,8 +14,12 @@ import {
 
 const COMMANDS_PER_CALL = 100;
 
+// A passport that was typed here stays in its body, which may have to be sent again.
+const toText = command =>
+  JSON.stringify({ ...command, answer: command.answer && withoutPassport(command.answer) });
+
 const entriesOf = (commands, keyOf) =>
-  Object.fromEntries(commands.map(command => [keyOf(command), JSON.stringify(command)]));
+  Object.fromEntries(commands.map(command => [keyOf(command), toText(command)]));
 
 const ownOpenKey = ({ clientId }) => openKey(clientId);
 
@@ -92,7 +97,7 @@ export const createOutbox = ({ storage, clock }) => {
     const key = settled.get(clientId)?.key ?? settledKey(kept, clock.now());
     settled.set(clientId, { ...kept, ...parseSettledKey(key) });
     unseen.add(clientId);
-    await storage.write({ [key]: JSON.stringify(kept), [unseenKey(clientId)]: '' });
+    await storage.write({ [key]: toText(kept), [unseenKey(clientId)]: '' });
   };
 
   // Stored once more first, in case that failed when its proof came.
@@ -124,22 +129,6 @@ export const createOutbox = ({ storage, clock }) => {
     return entry.bodies ? entry : storage.readJson(entry.key);
   };
 
-  const revise = async record => {
-    const entry = settled.get(record?.clientId);
-    if (!entry || open.has(entry.clientId)) return;
-    const command = { ...(await storage.readJson(entry.key)), answer: record };
-    Object.assign(entry, command);
-    await storage.write({ [entry.key]: JSON.stringify(command) });
-  };
-
-  const recall = async entries => {
-    const unread = entries.filter(({ kind }) => !kind);
-    for (const batch of inBatches(unread, COMMANDS_PER_CALL)) {
-      const texts = await storage.read(batch.map(({ key }) => key));
-      for (const entry of batch) Object.assign(entry, JSON.parse(texts[entry.key]));
-    }
-  };
-
   // All in one write, so that the sender never meets a sale before the customer made for it.
   const reopen = async clientIds => {
     const found = (await Promise.all(clientIds.map(find))).filter(command => command?.kind);
@@ -147,7 +136,6 @@ export const createOutbox = ({ storage, clock }) => {
     const commands = found.map(({ answer, proof, ...command }) => ({
       ...command,
       at: answer?.at ?? command.at,
-      preview: command.preview ?? { ...answer, number: null },
     }));
     await write(commands);
     const all = [...open.values(), ...commands].sort(byOrder);
@@ -175,8 +163,6 @@ export const createOutbox = ({ storage, clock }) => {
     openOf: companyId => ofCompany(open, companyId).filter(({ clientId }) => !live.has(clientId)),
     /** All that is kept for a company, oldest first. One settled before this start is only its key. */
     keptOf,
-    /** Makes whole those entries of `keptOf` that are only keys. */
-    recall,
     /** Stores a command. A live one is not pending until `release`, as it may yet be refused. */
     add,
     release: clientId => {
@@ -185,9 +171,8 @@ export const createOutbox = ({ storage, clock }) => {
     },
     /** Erases a live command. */
     discard,
-    /** Notes the server's answer and its proof. The record takes the place of the preview. */
-    answer: (clientId, answer, proof) =>
-      update(clientId, { answer, proof, problem: null, ...(!answer.held && { preview: null }) }),
+    /** Notes the server's answer and its proof. */
+    answer: (clientId, answer, proof) => update(clientId, { answer, proof, problem: null }),
     setAside: (clientId, { code, message, details }) =>
       update(clientId, { problem: { code, message, details } }),
     settle,
@@ -198,8 +183,6 @@ export const createOutbox = ({ storage, clock }) => {
     /** The clientIds of such writes that the copy does not show, until `markSeen`. */
     unseen: () => [...unseen],
     markSeen,
-    /** If `record` is a settled command's, as a sale that was just voided, it becomes its answer. */
-    revise,
     /** Returns answered commands to the queue, in their first order and at the server's time.
      * It is for those that have no proof, as from release 0.2.0. */
     reopen,

@@ -3,7 +3,7 @@ import { createTurns, oneAtATime } from '../utilities/turns.js';
 
 /**
  * The pages read so far of one query, as an external store. `readPage(cursor)` resolves with
- * `{ data, cachedAt, mark }`. A reload keeps the old pages in view and reads as many again.
+ * `{ data, cachedAt }`. A reload keeps the old pages in view and reads as many again.
  */
 export const createPagedRead = readPage => {
   const listeners = createListeners();
@@ -16,19 +16,18 @@ export const createPagedRead = readPage => {
   };
 
   const readOn = async (start, count) => {
-    let { pages, cachedAt, mark } = start;
+    let { pages, cachedAt } = start;
     try {
       do {
         const page = await readPage(pages.at(-1)?.next);
         pages = [...pages, page.data];
         cachedAt ??= page.cachedAt;
-        mark ??= page.mark;
       } while (pages.length < count && pages.at(-1).next);
-      return { pages, cachedAt, mark, error: null };
+      return { pages, cachedAt, error: null };
     } catch (error) {
       if (error.code !== 'offline') return { error };
-      if (pages.length > 0) return { pages, cachedAt, mark, error: null };
-      return state.pages.length > 0 ? { error: null } : { error, mark: error.mark };
+      if (pages.length > 0) return { pages, cachedAt, error: null };
+      return state.pages.length > 0 ? { error: null } : { error };
     }
   };
 

@@ -44,8 +44,17 @@ export const pullChanges = async context => {
     return [...taken];
   };
 
+  // A new phone takes its history in a second pull, so that the till opens first.
+  const history = copy.isLoaded();
+
   const readPage = async ask => {
-    const query = { cursor: copy.cursor(), limit: PAGE_SIZE, ask: ask.join(',') };
+    const query = {
+      cursor: copy.cursor(),
+      limit: PAGE_SIZE,
+      ask: ask.join(','),
+      history,
+      passports: false,
+    };
     const page = await request('GET', '/changes', { query });
     if (page.reset) [asked, onServer].forEach(ids => ids.clear());
     ask.forEach(id => asked.add(id));

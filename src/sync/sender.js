@@ -52,7 +52,7 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
     }
   };
 
-  const storeAndSend = async ({ employee, request }, { kind, body, preview = null }) => {
+  const storeAndSend = async ({ employee, request }, { kind, body }) => {
     const known = await outbox.find(body.clientId);
     if (known) return outcomeOf(known);
     const fields = {
@@ -63,7 +63,6 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
       at: new Date(clock.stamp()).toISOString(),
       kind,
       body,
-      preview,
     };
     const states = statesFor(employee, [fields]);
     const isFirstInLine = states.find(({ state }) => state === 'waiting')?.command === fields;

@@ -135,7 +135,7 @@ test('contracts are searched and filtered offline, from the copy', async () => {
   await waitUntilGone(KARIM.name);
   await press(/^Nodira Yusupova, Contract № 2/);
   expect(await screen.findByText("334 000 so'm")).toBeOnTheScreen();
-  expect(await screen.findByText(/^Earlier payments will show/)).toBeOnTheScreen();
+  expect(await screen.findByText('No payments yet')).toBeOnTheScreen();
 });
 
 test('offline, contracts keep the server’s order and are found among any number of namesakes', async () => {

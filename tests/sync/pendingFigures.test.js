@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { HISTORY_PATHS } from '../../src/database/historyLists.js';
 import { withShopFloor } from './shopFloor.js';
 
 const floor = withShopFloor();
@@ -81,13 +82,12 @@ const deedsOn = ({ shop }) => {
 };
 
 const TYPES = ['account', 'customer', 'supplier', 'contract', 'stock', 'serial', 'day'];
-const HISTORY_PATHS = { sale: '/sales', payment: '/payments', cashOp: '/cash-ops' };
 
 /** Records in a fixed order, less what the phone adds and what only the server can give. */
 const comparable = (type, records) => {
   const sortKey = record => JSON.stringify(record, Object.keys(record).sort());
   return records
-    .map(({ pending, searchKey, number, flags, ...record }) => ({
+    .map(({ pending, searchKey, passport, number, flags, ...record }) => ({
       ...record,
       ...(type === 'sale' && { contract: { ...record.contract, number: null } }),
       ...(type === 'cashOp' && { id: null }),
@@ -119,6 +119,7 @@ test.each(Array.from({ length: SEEDS }, (_, seed) => [seed, seed % 2 ? 'ali' : '
     for (const [type, records] of history) {
       const posted = await floor.list(HISTORY_PATHS[type], { limit: 1000 });
       expect(comparable(type, records)).toEqual(comparable(type, posted));
+      expect(comparable(type, phone.shop.all(type))).toEqual(comparable(type, posted));
     }
   }
 );

@@ -3,7 +3,7 @@
 import { readScan } from '../../domain/codes.js';
 import { signOut } from '../../src/actions/session.js';
 import { chunkOf } from '../../src/database/chunkFormat.js';
-import { withShopFloor } from './shopFloor.js';
+import { until, withShopFloor } from './shopFloor.js';
 import PATCHED from './storedPatches.json';
 import STORED from './storedPhone.json';
 
@@ -55,8 +55,10 @@ describe('what is stored on a phone', () => {
     for (const command of [floor.make.customer(), floor.make.sale()]) await phone.submit(command);
     const written = name => outline([...phone.controls.stored(name)]);
     const pinned = name => outline(Object.entries(STORED[name]));
-    // A command that lacks a proof is queued again after a restore.
-    expect(written('outbox').map(line => line.replace(' proof', ''))).toEqual(pinned('outbox'));
+    // A command that lacks a proof is queued again after a restore. Nothing reads a preview.
+    expect(written('outbox').map(line => line.replace(' proof', ''))).toEqual(
+      pinned('outbox').map(line => line.replace(' preview', ''))
+    );
     // A session that lacks this field reads it as false.
     expect([written('session')[0].replace(' isUnconfirmed', '')]).toEqual(pinned('session'));
   });
@@ -78,7 +80,9 @@ describe('what is stored on a phone', () => {
     // The first release would take the chunks without their patches for the whole copy.
     expect(JSON.parse(copy.get('head')).format).toBe(PATCHED.format);
     expect(outline([...copy].filter(([key]) => key === 'head'))).toEqual(
-      outline([['head', withFormat(STORED.copy.head, PATCHED.format)]])
+      outline([['head', withFormat(STORED.copy.head, PATCHED.format)]]).map(line =>
+        line.replace('shapes', 'shapes windows')
+      )
     );
   });
 
@@ -91,6 +95,36 @@ describe('what is stored on a phone', () => {
     expect(phone.shop.all('stock').map(({ qty }) => qty)).toEqual([1, 3, 10]);
     expect(phone.shop.all('warehouse').map(({ name }) => name)).toEqual(['Main']);
     expect(phone.shop.all('account')).toHaveLength(3);
+  });
+
+  it('loses its passports at the first start, with nobody signed in and no network', async () => {
+    const fields = ['id', 'name', 'phone', 'passport', 'creditBalance', 'searchKey'];
+    const packed = (id, passport) => [[fields, [id, id, null, passport, 0, id]]];
+    const head = JSON.parse(STORED.copy.head);
+    const older = {
+      head: { ...head, shapes: { ...head.shapes, customer: { size: 2, chunks: 1 } } },
+      'table/customer/0': packed('anvar', 'AA1111111'),
+      'table/customer/0/patch': [[], packed('bobur', 'AA2222222')],
+      'part/0': [{ type: 'customer', record: { passport: 'AA3333333' } }],
+      reads: ['customer'],
+      'read/customer': { data: { passport: 'AA4444444' } },
+    };
+    const phone = await startOnStored(({ stored }) => {
+      stored('session').clear();
+      for (const [key, value] of Object.entries(older))
+        stored('copy').set(key, JSON.stringify(value));
+    });
+    const copy = phone.controls.stored('copy');
+    await until(() => JSON.parse(copy.get('head')).windows);
+    expect([...copy.values()].join()).not.toMatch(/AA\d{7}/);
+
+    phone.controls.stored('session').set('session', STORED.session.session);
+    await phone.restart();
+    expect(phone.shop.all('customer').map(({ name }) => name)).toEqual([
+      'anvar',
+      'bobur',
+      expect.any(String),
+    ]);
   });
 
   it('keeps each id in its chunk', () => {

@@ -2,9 +2,8 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { useHistory } from '../../hooks/useHistory.js';
 import { useShop } from '../../hooks/useShop.js';
-import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
@@ -14,7 +13,6 @@ import { RestoreButton } from '../parts/RestoreButton.js';
 import { useAccounts } from '../parts/useAccounts.js';
 import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
-import { ownCashOps } from './ownCashOps.js';
 
 const useHistoryColumns = currency => {
   const { t } = useTranslation('money');
@@ -58,17 +56,10 @@ export const AccountHistoryPage = ({ navigation, route }) => {
   const isOwner = useSelector(selectIsOwner);
   const { accountOf, mayUse } = useAccounts();
   const account = accountOf(accountId);
-  const query = usePagedQuery('/cash-ops', { accountId }, { adds: 'rows' });
-  const commands = useUnlistedCommands(query);
+  const query = useHistory('cashOp', { accountId });
   const columns = useHistoryColumns(account?.currency);
   const dayOf = useCallback(row => format.date(row.at), [format]);
-  const posted = query.items;
   const title = account?.name;
-
-  const rows = useShop(
-    shop => [...ownCashOps(shop, commands, accountId, posted), ...posted],
-    [commands, accountId, posted]
-  );
 
   useEffect(() => {
     if (title) navigation.setOptions({ title });
@@ -95,7 +86,6 @@ export const AccountHistoryPage = ({ navigation, route }) => {
     <PageFrame header={balance} footer={footer}>
       <QueryList
         query={query}
-        items={rows}
         columns={columns}
         sectionOf={dayOf}
         empty={{ icon: 'history', text: t('cash.noHistory'), hint: t('cash.noHistoryHint') }}

@@ -7,6 +7,7 @@ import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -20,8 +21,17 @@ import { useReceipt } from '../parts/useReceipt.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 
 /** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */
-export const SaleReceipt = ({ sale }) => {
+export const SaleReceipt = ({ sale: completed }) => {
   const { t } = useTranslation('sale');
+  // A sale that was queued gains its number here once the server has it.
+  const numbered = useShop(
+    shop => {
+      const known = !completed.number && shop.get('sale', completed.id);
+      return known?.number ? known : null;
+    },
+    [completed]
+  );
+  const sale = numbered ?? completed;
   const navigation = useNavigation();
   const format = useFormat();
   const { openScreen } = useScreens();

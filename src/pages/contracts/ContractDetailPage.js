@@ -33,10 +33,12 @@ export const ContractDetailPage = ({ navigation, route }) => {
   const today = useToday();
   const copied = useShop(shop => shop.get('contract', contractId), [contractId]);
   const isUnsent = copied?.number === null;
-  const query = useQuery(isUnsent ? null : `/contracts/${contractId}`, {}, { adds: 'rows' });
+  const query = useQuery(isUnsent ? null : `/contracts/${contractId}`);
   const hasUnsentWork = usePendingCommands().some(command => contractIdOf(command) === contractId);
   const [isPaying, setIsPaying] = useState(false);
   const contract = copied ?? query.data;
+  const sale = useShop(shop => shop.get('sale', contract?.saleId), [contract?.saleId]);
+  const lines = (sale ?? query.data)?.lines;
   const title = contract && words.title(contract);
 
   useEffect(() => {
@@ -61,8 +63,8 @@ export const ContractDetailPage = ({ navigation, route }) => {
         <DetailSection title={t('contract.schedule')}>
           <ScheduleTable schedule={shownSchedule(contract, today)} />
         </DetailSection>
-        <ContractPayments contractId={contractId} query={query} />
-        {query.data && <ContractGoods lines={query.data.lines} saleId={contract.saleId} />}
+        <ContractPayments contractId={contractId} />
+        {lines && <ContractGoods lines={lines} saleId={contract.saleId} />}
       </PageFrame>
       {isPaying && (
         <FullSheet title={t('payment.accept')} onClose={stopPaying}>

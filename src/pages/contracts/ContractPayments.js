@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useHistory } from '../../hooks/useHistory.js';
 import { AppText } from '../../widgets/AppText.js';
 import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
@@ -8,16 +9,21 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PendingTag } from '../../widgets/PendingTag.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
 import { usePaymentColumns } from '../parts/usePaymentColumns.js';
-import { usePayments } from '../parts/usePayments.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 
-/** A contract's payments: those of the server's `query`, and this phone's that it lacks. */
-export const ContractPayments = ({ contractId, query }) => {
+const ALL_IN_ONE_PAGE = 1000;
+
+/** A contract's payments, newest first. */
+export const ContractPayments = ({ contractId }) => {
   const { t } = useTranslation('money');
-  const payments = usePayments('contract', contractId, query, query.data?.payments);
+  const query = useHistory('payment', {
+    kind: 'contract',
+    refId: contractId,
+    limit: ALL_IN_ONE_PAGE,
+  });
+  const { items: payments, loading: isLoading } = query;
   const [when, amount] = usePaymentColumns();
   const { errorText, staleText } = useQueryWords(query);
-  const isLoading = query.loading && !query.data;
 
   return (
     <DetailSection title={t('contract.payments')}>
@@ -35,7 +41,7 @@ export const ContractPayments = ({ contractId, query }) => {
         );
       })}
       {isLoading && <BusyIndicator />}
-      {payments.length === 0 && !isLoading && !errorText && (
+      {payments.length === 0 && !isLoading && !errorText && !query.onlySince && (
         <AppText tone="secondary">{t('payment.none')}</AppText>
       )}
       {staleText ? <NoticeBanner icon="history" text={staleText} /> : null}

@@ -18,16 +18,17 @@ const matcher = (shop, { text, status, today }) => {
 export const contractIdOf = ({ body }) => body.refId ?? body.contract?.id;
 
 /**
- * The contracts with a `status` and a number or customer that `text` names: those that the server
- * has `listed`, under those that `unlisted` commands changed, or else those of the phone's copy.
+ * The contracts with a `status` and a number or customer that `text` names: the copy's, and those
+ * that only the server has `listed`. While it `hasMore` pages, the list ends where they have got to.
  */
-export const findContracts = (shop, filter, listed, unlisted) => {
-  const changedIds = new Set(unlisted.map(contractIdOf));
-  const isChanged = ({ id }) => changedIds.has(id) && Boolean(shop.get('contract', id));
-  const candidates = shop.all('contract').filter(contract => !listed || isChanged(contract));
-  if (listed && candidates.length === 0) return listed;
-  const own = candidates
-    .filter(matcher(shop, filter))
-    .sort(filter.status === 'overdue' ? longestOverdueFirst : newestFirst);
-  return listed ? [...own, ...listed.filter(contract => !isChanged(contract))] : own;
+export const findContracts = (shop, filter, listed, hasMore) => {
+  const order = filter.status === 'overdue' ? longestOverdueFirst : newestFirst;
+  const isReached = contract => !hasMore || order(contract, listed.at(-1)) <= 0;
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const isFound = matcher(shop, filter);
+  const hasStatus = matcher(shop, { ...filter, text: '' });
+  const own = shop
+    .all('contract')
+    .filter(each => (listedIds.has(each.id) ? hasStatus(each) : isReached(each) && isFound(each)));
+  return [...own, ...listed.filter(({ id }) => !shop.get('contract', id))].sort(order);
 };

@@ -2,28 +2,26 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useShop } from '../../hooks/useShop.js';
-import { useUnlistedCommands } from '../../hooks/useUnlistedCommands.js';
 import { useQueryWords } from '../parts/useQueryWords.js';
 import { useToday } from '../parts/useToday.js';
 import { findContracts } from './findContracts.js';
 
 /**
  * A `RecordList`'s props for the contracts that match. The phone's copy, which holds the open ones,
- * answers at once and offline; the server's list, which has the finished ones too, takes over.
+ * answers at once and offline; the server's list adds the finished ones.
  */
 export const useContractList = (text, status) => {
   const { t } = useTranslation('money');
   const today = useToday();
   const params = { q: text || undefined, status: status ?? undefined };
-  const query = usePagedQuery('/contracts', params, { adds: 'rows' });
-  const commands = useUnlistedCommands(query);
+  const query = usePagedQuery('/contracts', params);
   const { errorText } = useQueryWords(query);
   const isOffline = Boolean(query.cachedAt) || query.error?.code === 'offline';
-  const listed = isOffline || query.items.length === 0 ? null : query.items;
+  const { items: listed, hasMore } = query;
 
   const items = useShop(
-    shop => findContracts(shop, { text, status, today }, listed, commands),
-    [listed, commands, text, status, today]
+    shop => findContracts(shop, { text, status, today }, listed, hasMore && !isOffline),
+    [listed, hasMore, isOffline, text, status, today]
   );
 
   return {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
@@ -27,6 +28,8 @@ export const DebtorCard = ({ customer, onDeleted }) => {
   const stopEditing = () => setIsEditing(false);
   const { id, name } = customer;
   const path = `/customers/${id}`;
+  // The copy has no passports, but for that of a customer who was made here and still waits.
+  const { passport } = useQuery(path).data ?? customer;
 
   const standingOf = useCustomerStanding();
   const owed = useShop(shop => standingOf(shop, customer).owed, [standingOf, customer]);
@@ -35,9 +38,7 @@ export const DebtorCard = ({ customer, onDeleted }) => {
   return (
     <DetailSection title={name} aside={customer.pending && <PendingTag />}>
       <CustomerContacts customer={customer} />
-      {customer.passport ? (
-        <DetailLine label={t('debts.passport')} value={customer.passport} />
-      ) : null}
+      {passport ? <DetailLine label={t('debts.passport')} value={passport} /> : null}
       <DetailLine label={t('debts.debt')} value={format.money(customer.creditBalance)} strong />
       {customer.deleted ? (
         <>
@@ -58,7 +59,7 @@ export const DebtorCard = ({ customer, onDeleted }) => {
       )}
       {isEditing && (
         <FullSheet title={t('common:customer')} onClose={stopEditing}>
-          <CustomerForm customer={customer} onDone={stopEditing} />
+          <CustomerForm customer={{ ...customer, passport }} onDone={stopEditing} />
         </FullSheet>
       )}
     </DetailSection>

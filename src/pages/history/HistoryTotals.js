@@ -1,20 +1,58 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { totalOfSales } from '../../../domain/salesTotals.js';
+import { useQuery } from '../../hooks/useQuery.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
+import { useAccounts } from '../parts/useAccounts.js';
+import { useAllRecords } from '../parts/useAllRecords.js';
 import { useFormat } from '../parts/useFormat.js';
 
-/** What was sold under the filter, apart from what each account took for it. */
-export const HistoryTotals = ({ totals: { count, sold, credit, financed, accounts }, note }) => {
+/** What the totals of a `useHistory` list add up: the phone's sales and the server's sums for the rest. */
+const useTotals = (list, isSearching) => {
+  const { mayUse } = useAccounts();
+  const accounts = useAllRecords('account');
+  // What a search finds on the two sides overlaps, so its rows are added up instead.
+  const path = list.olderFilter && !isSearching ? '/sales/totals' : null;
+  const older = useQuery(path, list.olderFilter ?? {});
+  const sales = path ? list.recent : list.items;
+  const totals = useMemo(
+    () => totalOfSales(sales, accounts.filter(mayUse), older.data),
+    [sales, accounts, mayUse, older.data]
+  );
+  return {
+    ...totals,
+    isReady: list.hasRead && !(path ? older : list).loading,
+    isPartial: path ? !older.data : Boolean(list.hasMore || list.error || list.onlySince),
+    pendingCount: sales.filter(sale => sale.pending).length,
+  };
+};
+
+/** What was sold under a list's filter, apart from what each account took for it. */
+export const HistoryTotals = ({ list, isSearching }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
+  const totals = useTotals(list, isSearching);
+  const { count, sold, credit, financed, accounts, pendingCount } = totals;
+  if (!totals.isReady || count === 0) return null;
+
+  const partialNote = () => {
+    if (isSearching) return t('totals.onlyListed');
+    if (list.since === null) return t('totals.onlyPending');
+    return t('totals.onlySince', { time: format.dateTime(list.since) });
+  };
+  const notes = [
+    totals.isPartial && partialNote(),
+    pendingCount > 0 && t('totals.withPending', { sales: pendingCount }),
+  ];
 
   return (
     <DetailSection>
       <DetailLine
         label={t('totals.sold', { sales: count })}
         value={format.money(sold)}
-        note={note}
+        note={notes.filter(Boolean).join(' · ')}
         strong
       />
       {accounts.map(({ accountId, accountName, amount, currency }) => (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { canVoidOn } from '../../../domain/saleRules.js';
-import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useShop } from '../../hooks/useShop.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -71,9 +71,9 @@ const SaleDetail = ({ sale, isPending }) => {
 export const SaleDetailPage = ({ navigation, route }) => {
   const { t } = useTranslation('sale');
   const { saleId, sale: listed } = route.params;
-  const waiting = usePendingCommands('sale').find(command => command.body.id === saleId)?.preview;
-  const query = useQuery(waiting ? null : `/sales/${saleId}`);
-  const sale = waiting ?? query.data ?? listed;
+  const recent = useShop(shop => shop.get('sale', saleId), [saleId]);
+  const query = useQuery(recent ? null : `/sales/${saleId}`);
+  const sale = recent ?? query.data ?? listed;
   const number = sale?.number;
 
   useEffect(() => {
@@ -82,7 +82,7 @@ export const SaleDetailPage = ({ navigation, route }) => {
 
   return (
     <QueryView query={{ ...query, data: sale }}>
-      {shown => <SaleDetail sale={shown} isPending={Boolean(waiting)} />}
+      {shown => <SaleDetail sale={shown} isPending={!number} />}
     </QueryView>
   );
 };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -45,12 +46,20 @@ export const CustomerForm = ({ customer, initialValues, needsContacts, onDone })
   );
   const contact = name => ({ name, required: needsContacts || (owes && Boolean(customer[name])) });
 
+  // A passport that the server has not given is not offered, as a blank would seem to be none.
+  const [asksPassport] = useState(!customer || customer.passport !== undefined);
+
   const fields = [
     { name: 'name', label: t('customer.name'), required: true, autoCapitalize: 'words' },
     { ...contact('phone'), label: t('common:phone'), type: 'phone' },
     { ...contact('address'), label: t('customer.address') },
-    { name: 'passport', label: t('customer.passport'), type: 'code', autoCapitalize: 'characters' },
-  ];
+    asksPassport && {
+      name: 'passport',
+      label: t('customer.passport'),
+      type: 'code',
+      autoCapitalize: 'characters',
+    },
+  ].filter(Boolean);
   const ownValues = source =>
     Object.fromEntries(fields.map(({ name }) => [name, source?.[name] ?? '']));
 
