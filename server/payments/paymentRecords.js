@@ -47,9 +47,13 @@ const MOST_CROSSED = 10;
 /**
  * The standing payments on a record that reached the server without the knowledge of this one's
  * maker. If the body does not say what they had `seen`, those are other people's since that morning.
+ * One that crossed none before a restore can only cross those entered since, perhaps in its place.
  */
-export const findCrossedPayments = async ({ store, actor, at }, { refId, seen }) => {
+export const findCrossedPayments = async (context, { refId, seen }) => {
+  const { store, actor, at, now, firstRun } = context;
   const since = seen ? Date.parse(seen.until) : dayStart(businessDay(at));
+  const wasClear = Boolean(firstRun) && !firstRun.reasons?.includes('payment_crossed');
+  const resent = store.from('resentWrites').select('clientId');
   const rows = await paymentRows(store)
     .innerJoin('commands', join =>
       join
@@ -57,7 +61,8 @@ export const findCrossedPayments = async ({ store, actor, at }, { refId, seen })
         .onRef('commands.seq', '=', 'payments.seq')
     )
     .where(eb => eb.and({ 'payments.refId': refId, voided: 0 }))
-    .where('commands.loggedAt', '>', since)
+    .where('commands.loggedAt', '>', wasClear ? now : since)
+    .$if(wasClear, payments => payments.where('commands.clientId', 'not in', resent))
     .orderBy('payments.seq', 'desc')
     .execute();
   const isKnown = ({ id, by }) => (seen ? seen.paymentIds?.includes(id) : by === actor.id);

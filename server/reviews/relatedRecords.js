@@ -6,6 +6,7 @@ import { contractRemaining } from '../../domain/contracts.js';
 import { termsOf } from '../contracts/contracts.js';
 import { findPayment, paymentsOf } from '../payments/paymentRecords.js';
 import { tableOf } from '../records/findRecord.js';
+import { salesOfUnits } from '../sales/saleKeys.js';
 import { storedRecord, toInstant } from '../storage/columns.js';
 
 // Records are named by keys, `[type, id]`, until `summarise` reads them.
@@ -54,12 +55,10 @@ const lastTaker = async (store, review, { productId }, { warehouseId }) => {
 };
 
 const salesOfUnit = async (store, review, { code }) => {
-  const keys = code ? await store.findAll('saleKeys', 'key', [serialKey(code)]) : [];
-  const sales = await store.findAll(
-    'sales',
-    'number',
-    keys.map(({ number }) => number)
-  );
+  const unit = code && (await store.find('serialCodes', { key: serialKey(code) }));
+  if (!unit) return [];
+  const numbers = salesOfUnits(store, [{ id: unit.serialId, code }]);
+  const sales = await store.from('sales').select('id').where('number', 'in', numbers).execute();
   return sales.map(({ id }) => ['sale', id]);
 };
 

@@ -46,7 +46,7 @@ const matching =
 const unitKey = id => `unit ${id}`;
 
 /** A subquery of the numbers of the sales of some units, given as `{ id, code }`. */
-const salesOfUnits = (store, units) => {
+export const salesOfUnits = (store, units) => {
   const keys = units.flatMap(({ id, code }) => [serialKey(code), unitKey(id)]);
   const candidates = store
     .from('saleCodes')
