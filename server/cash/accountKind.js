@@ -13,6 +13,7 @@ const toAccount = (row, viewer) => ({
   warehouseId: row.warehouseId,
   holderId: row.holderId,
   sorted: Boolean(row.sorted),
+  createdOrder: row.createdOrder,
   ...(seesBalance(viewer, row) && { balance: row.balance }),
   active: !row.archived,
 });
@@ -38,7 +39,8 @@ const toColumns = async (context, body, before) => {
     await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   }
   const holderId = await holderIdOf(context, body, before);
-  return { currency, kind, warehouseId, holderId, ...(kind && { sorted: 1 }) };
+  const createdOrder = before?.createdOrder ?? context.seq;
+  return { currency, kind, warehouseId, holderId, createdOrder, ...(kind && { sorted: 1 }) };
 };
 
 export const ACCOUNT_KIND = {

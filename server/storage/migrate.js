@@ -12,6 +12,7 @@ import { addCounts } from './migrations/9-counts.js';
 import { addReviewOutcomes } from './migrations/10-reviewOutcomes.js';
 import { searchByTails } from './migrations/11-oneSearch.js';
 import { listHistoryByTime } from './migrations/12-historyByTime.js';
+import { addCreatedOrder } from './migrations/13-createdOrder.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -28,6 +29,7 @@ const MIGRATIONS = [
   addReviewOutcomes,
   searchByTails,
   listHistoryByTime,
+  addCreatedOrder,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -40,6 +40,12 @@ export const checkRestoredWarehouse = async (store, { archived, warehouseId }, b
 
 export const WAREHOUSE_KIND = {
   type: 'warehouse',
-  toRecord: ({ id, name, archived }) => ({ id, name, active: !archived }),
+  toRecord: ({ id, name, createdOrder, archived }) => ({
+    id,
+    name,
+    createdOrder,
+    active: !archived,
+  }),
+  toColumns: ({ seq }, body, before) => ({ createdOrder: before?.createdOrder ?? seq }),
   checkArchivable,
 };

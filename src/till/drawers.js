@@ -1,12 +1,16 @@
 import { isTillAccount, kindOf, takesMoneyFor } from '../../domain/accounts.js';
 import { CURRENCIES } from '../../domain/money.js';
 
-/** A type's records that are not archived, oldest first: the server's ids rise with time. */
+// Records from before `createdOrder` have none or 0, and ids that rise with time.
+const byAge = (one, other) =>
+  (one.createdOrder ?? 0) - (other.createdOrder ?? 0) || (one.id < other.id ? -1 : 1);
+
+/** The warehouses or accounts that are not archived, oldest first. */
 export const activeOldestFirst = (shop, type) =>
   shop
     .all(type)
     .filter(record => record.active)
-    .sort((one, other) => (one.id < other.id ? -1 : 1));
+    .sort(byAge);
 
 /** The accounts into which an employee takes money at a warehouse, or at any, oldest first. */
 export const tillAccounts = ({ shop, employee }, warehouseId) =>
