@@ -85,7 +85,8 @@ export const pullChanges = async context => {
   await copy.commit(page, { syncedAt: clock.now(), isWatched: outbox.isOpen });
   await outbox.settle(answered().filter(command => copy.includes(command.clientId)));
   for (const write of await keptWrites.provenOf(employee)) {
-    if (onServer.has(write.clientId) || notTaken.has(write.clientId)) await outbox.markSeen(write);
+    const isRefused = answeredBefore.has(write.clientId) && notTaken.has(write.clientId);
+    if (onServer.has(write.clientId) || isRefused) await outbox.markSeen(write);
   }
   return page.cursor !== startCursor;
 };

@@ -226,10 +226,15 @@ describe('employees after a restore', () => {
   it('cannot use a password that was changed, unless they are an owner', async () => {
     const { owner, ali, restore } = await openShop();
     await write(owner, 'PATCH', `/employees/${floor.ali.id}`, { password: 'changed-password' });
+    const { id } = await write(owner, 'PATCH', '/employees/me', { biometricEnabled: false });
+    await write(owner, 'PATCH', `/employees/${id}`, { password: 'changed-password' });
     await restore();
 
-    await syncInTurn(owner, ali);
+    await owner.signIn('owner');
+    await ali.sync();
 
+    expect((await report()).needPasswords.map(({ name }) => name)).toEqual(['ali', 'Aziz']);
+    expect((await floor.openPhone('owner')).phase()).toBe('ready');
     expect(ali.phase()).toBe('signedOut');
     await expect(ali.signIn('ali')).rejects.toMatchObject({ code: 'wrong_password' });
   });
