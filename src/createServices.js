@@ -25,7 +25,7 @@ export const createServices = (adapters, { onSession, onStatus }) => {
     clock,
   };
 
-  const client = createClient({ ...device, onTime: clock.learn });
+  const client = createClient({ ...device, onTime: clock.learn, knowsTime: clock.isSure });
   const outbox = createOutbox({ storage: storage('outbox'), clock });
   const engine = createEngine({
     client,

@@ -66,9 +66,10 @@ const readAnswer = async (response, { onTime, onProof }) => {
  * `RuleError`: `offline` when it is unknown whether the server acted, `signed_out` for a 401, and
  * otherwise the server's own refusal. An `offline` from a server that is in reach says what is wrong
  * with it in `details.trouble`. A write's `onProof` is given the proof that came with its answer.
- * `onTime(time, sentAt)` hears the server's time from each answer.
+ * `onTime(time, sentAt)` hears the server's time from each answer. A request says when it was sent,
+ * if the phone `knowsTime()`.
  */
-export const createClient = ({ fetch, clock, onTime = () => {} }) => {
+export const createClient = ({ fetch, clock, onTime = () => {}, knowsTime = () => true }) => {
   const reachability = createListeners();
   const expiry = createListeners();
   const inFlight = new Set();
@@ -90,7 +91,8 @@ export const createClient = ({ fetch, clock, onTime = () => {} }) => {
       const timer = clock.setTimeout(() => giveUp('timeout'), TIMEOUT_MS);
       inFlight.add(giveUp);
       const sentAt = clock.now();
-      const headers = { ...init.headers, [TIME_HEADER]: new Date(sentAt).toISOString() };
+      const dated = knowsTime() && { [TIME_HEADER]: new Date(sentAt).toISOString() };
+      const headers = { ...init.headers, ...dated };
       fetch(url, { ...init, headers, signal: controller.signal })
         .then(response => readAnswer(response, { onTime: time => onTime(time, sentAt), onProof }))
         .finally(finish)

@@ -26,7 +26,7 @@ export const createServerClock = ({ clock, storage }) => {
   const now = () => {
     const time = clock.now() + known.offset;
     if (time >= known.earliest) return time;
-    setTo(known.earliest);
+    known = { ...setTo(known.earliest), wasSetBack: true };
     save();
     return known.earliest;
   };
@@ -37,6 +37,8 @@ export const createServerClock = ({ clock, storage }) => {
     load: async () => {
       known = saved = (await storage.readJson(KEY)) ?? known;
     },
+    /** False from when the phone's clock is found set back until the next answer: some time went uncounted. */
+    isSure: () => !known.wasSetBack,
     /** The time of a new command. */
     stamp: () => {
       const earliest = now();
@@ -48,10 +50,11 @@ export const createServerClock = ({ clock, storage }) => {
     learn: (time, sentAt) => {
       const own = now();
       // The answer was some while on its way, so a clock that is ahead by less may well be right.
-      const isRight = own >= time && sentAt <= time + TOLERANCE_MS;
+      const isRight = !known.wasSetBack && own >= time && sentAt <= time + TOLERANCE_MS;
       if (isRight) known = { ...known, earliest: Math.max(known.earliest, time) };
       else setTo(time);
       const isNews =
+        saved.wasSetBack ||
         Math.abs(known.offset - saved.offset) > TOLERANCE_MS ||
         Math.abs(known.earliest - saved.earliest) > SYNC_SAVED_EVERY_MS;
       if (isNews) save();

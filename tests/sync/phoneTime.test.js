@@ -54,6 +54,14 @@ test('setting the clock back dates nothing before the previous command, and time
   expect(times).toEqual([first, first, first + 10 * MINUTE]);
 });
 
+test('a live sale from a phone whose clock was just set back is dated by its arrival', async () => {
+  const phone = await openPhone(0);
+  floor.time += 30 * MINUTE;
+  phone.setClock(-3 * DAY);
+  const { record } = await phone.submit(floor.make.sale());
+  expect(Date.parse(record.at)).toBe(floor.time);
+});
+
 test('a clock that was set ahead is put right by the next answer', async () => {
   const phone = await openPhone(0);
   phone.disconnect();
