@@ -164,3 +164,20 @@ test('a count that a late sale corrected shows both differences, and is only con
   await press('Confirm');
   await untilResolved();
 });
+
+test("a sale's entry lists each tender and the change with their accounts", async () => {
+  const sellForDollars = ({ cashier, warehouse, kettle, cashUzs, cashUsd }) =>
+    cashier.post('/sales', {
+      warehouseId: warehouse.id,
+      currency: 'UZS',
+      rate: 12_500,
+      payType: 'cash',
+      lines: [{ productId: kettle.id, qty: 1, price: 100_000 }],
+      tenders: [{ accountId: cashUsd.id, amount: 1000 }],
+      change: { accountId: cashUzs.id, amount: 25_000 },
+    });
+  await openReview(sellForDollars, /More change than the drawer held/);
+  for (const text of ['Paid into: Cash-USD', '$10.00', 'Change from: Cash-UZS', /^25.000.so'm$/]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
