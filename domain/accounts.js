@@ -40,6 +40,12 @@ export const takesMoneyFor = (employee, account) =>
 export const isTillAccount = (employee, account, warehouseId) =>
   takesMoneyFor(employee, account) && servesWarehouse(account, warehouseId);
 
+/** The refusal for a cashless payment above what is due. */
+export const cashlessOverDue = () =>
+  invalidField('tenders', 'a cashless account takes no more than is due', {
+    reason: 'cashlessOverDue',
+  });
+
 /**
  * The refusal for a settled sale whose change comes from a cashless account, or is more than the
  * notes that were handed over, which would turn a card payment into cash. Otherwise null.
@@ -56,11 +62,7 @@ export const changeProblem = ({ entries, change, rate }, accountOf) => {
   const kept = sumAmounts(
     notes.map(({ amount, currency }) => convert(amount, currency, 'UZS', rate))
   );
-  return kept < 0
-    ? invalidField('tenders', 'a cashless account takes no more than is due', {
-        reason: 'cashlessOverDue',
-      })
-    : null;
+  return kept < 0 ? cashlessOverDue() : null;
 };
 
 /**

@@ -1,4 +1,4 @@
-import { changeProblem } from '../../domain/accounts.js';
+import { cashlessOverDue, changeProblem } from '../../domain/accounts.js';
 import { downPaymentProblem } from '../../domain/contracts.js';
 import { convert, sumAmounts } from '../../domain/money.js';
 import { accountEntries, unpaidUzs } from '../../domain/settlement.js';
@@ -73,7 +73,11 @@ const problemWith = (change, tenders, ways, rate) => {
     tenders: tenders.filter(({ amount }) => amount > 0).map(toEntry),
     change: toEntry(change),
   };
-  const accountOf = id => ways.find(way => way.id === id).account;
+  // An account that is not sorted yet may be the card terminal, unless it is this phone's drawer.
+  const accountOf = id => {
+    const { isOwnDrawer, kind } = ways.find(way => way.id === id);
+    return { kind: isOwnDrawer || kind === 'safe' ? kind : 'cashless' };
+  };
   return changeProblem({ ...money, entries: accountEntries(money), rate }, accountOf);
 };
 
@@ -108,15 +112,18 @@ export const planPayment = (cart, priced, { ways, today, restBy }) => {
       .filter(({ amount }) => amount > 0);
   const rest = restsAfter(known).find(({ way }) => way.id === restBy);
   const tenders = rest ? [...known.filter(({ way }) => way !== rest.way), rest] : known;
-  const unpaid = Math.max(0, unpaidUzs(owed, entriesOf(tenders)));
+  const left = unpaidUzs(owed, entriesOf(tenders));
+  const unpaid = Math.max(0, left);
   const isOnCredit = cart.payType === 'credit' || restBy === ON_CREDIT;
   const change = unpaid === 0 && !rest ? planChange(cart, owed, tenders, ways) : null;
+  // With nothing to give change from, all that was paid is cashless.
+  const excessProblem = left < 0 && !rest ? cashlessOverDue() : null;
 
   return {
     tenders,
     hasLostTender,
     change,
-    refusal: change && problemWith(change, tenders, ways, cart.rate),
+    refusal: change ? problemWith(change, tenders, ways, cart.rate) : excessProblem,
     credit: isOnCredit ? unpaid : 0,
     unpaid: isOnCredit ? 0 : unpaid,
     rests: isOnCredit || unpaid === 0 ? [] : restsAfter(tenders),

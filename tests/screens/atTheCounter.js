@@ -58,3 +58,12 @@ export const nextSale = async () => {
 /** Each account's balance at the server, by its name. */
 export const balances = async ({ owner }) =>
   Object.fromEntries((await owner.get('/accounts')).items.map(each => [each.name, each.balance]));
+
+/** Adds a customer who can buy by installment. */
+export const addOlim = ({ owner }) =>
+  owner.post('/customers', { name: 'Olim', phone: '901234567', address: 'Chilonzor' });
+
+export const sales = async ({ owner }) => (await owner.get('/sales')).items;
+
+/** A field's text, with plain spaces. */
+export const typedIn = label => screen.getByLabelText(label).props.value.replace(/\s/g, ' ');

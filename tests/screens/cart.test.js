@@ -147,3 +147,22 @@ describe('a scan that missed', () => {
     expect(quantityOf('Kettle')).toBe('2');
   });
 });
+
+test('a double tap closes one missed scan, and removes no line', async () => {
+  await openTill();
+  for (const code of [KETTLE, '111222', UNKNOWN]) await scan(code);
+  await press(`Dismiss: ${MISS}`);
+  fireEvent.press(screen.getByRole('button', { name: /^Dismiss/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Remove Kettle' }));
+  expect(screen.getByText('No product has the code 111222')).toBeTruthy();
+  expect(quantityOf('Kettle')).toBe('1');
+});
+
+test('a scan counts while the discount is being chosen', async () => {
+  await openTill();
+  await scan(KETTLE);
+  await press('Discount');
+  await scan(KETTLE);
+  await press('Close');
+  expect(quantityOf('Kettle')).toBe('2');
+});

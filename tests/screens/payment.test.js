@@ -5,23 +5,22 @@ import { setConnected } from '../support/native/phone.js';
 import { launchApp, openSection, press, type } from '../support/renderApp.js';
 import {
   addGoods,
+  addOlim,
   balances,
   chooseCustomer,
   KETTLE,
   nextSale,
   openTill,
+  sales,
   scan,
   showsTotal,
   submit,
+  typedIn,
   words,
 } from './atTheCounter.js';
 
-const addOlim = ({ owner }) =>
-  owner.post('/customers', { name: 'Olim', phone: '901234567', address: 'Chilonzor' });
 const fillDrawer = ({ owner, cashUzs }, amount) =>
   owner.post('/cash-ops', { type: 'income', accountId: cashUzs.id, amount, category: 'Float' });
-const sales = async ({ owner }) => (await owner.get('/sales')).items;
-const typedIn = label => screen.getByLabelText(label).props.value.replace(/\s/g, ' ');
 
 test('cash and card are two taps each, and a card sale leaves nothing for the next buyer', async () => {
   const shop = await openTill();

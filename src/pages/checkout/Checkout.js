@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { readAmount } from '../../../domain/typedNumbers.js';
 import { SPACE } from '../../globalStyles/metrics.js';
-import { useScreens } from '../../hooks/useScreens.js';
 import { paymentEdited, payTypeSet, tendersSet } from '../../reducers/cart.js';
 import { drawerChosen } from '../../reducers/drawers.js';
 import { splitOffScan } from '../../till/scannedAmount.js';
@@ -33,6 +32,7 @@ import { PayButtons } from './PayButtons.js';
 import { PaymentOutcome } from './PaymentOutcome.js';
 import { TenderRows } from './TenderRows.js';
 import { useCompletion } from './useCompletion.js';
+import { usePaymentScan } from './usePaymentScan.js';
 
 const PAY_TYPES = ['cash', 'credit', 'installment'];
 
@@ -45,7 +45,7 @@ const TENDER_TITLES = {
 const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) => {
   const { t } = useTranslation('sale');
   const navigation = useNavigation();
-  const { openScreen } = useScreens();
+  const takeScan = usePaymentScan();
   const { edit } = useCartActions();
   const standingOf = useCustomerStanding();
   const { complete, failure, setFailure, sheet, setSheet } = useCompletion(till, onComplete);
@@ -61,15 +61,15 @@ const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) =
     setFailure(null);
     edit(action);
   };
-  const noteProblem = (field, text) => setUnreadable(known => ({ ...known, [field]: text }));
+  const noteProblem = useCallback(
+    (field, text) => setUnreadable(known => ({ ...known, [field]: text })),
+    []
+  );
   const completeIfReadable = restBy => {
-    const fields = [...plan.tenders.map(({ way }) => way.id), plan.terms && 'months'];
-    const text = fields.map(field => unreadable[field]).find(Boolean);
+    const text = Object.values(unreadable).find(Boolean);
     return text ? setFailure({ text }) : complete(restBy);
   };
 
-  // One more item was scanned, so the cart shows it and the new total.
-  const takeScan = scanned => scanned.trim() && openScreen('Sale', { scanned });
   const takeScanFromAmount = (text, { currency }, restoreAmount) => {
     const scan = splitOffScan(shop, text.replace(/\s/g, ''));
     if (!scan) return;
@@ -131,17 +131,19 @@ const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) =
       {ways.length === 0 ? (
         <NoticeBanner tone={isInFull ? 'bad' : 'plain'} text={t('common:noAccounts')} />
       ) : (
-        <TenderRows
-          title={t(TENDER_TITLES[cart.payType])}
-          ways={ways}
-          tenders={plan.tenders}
-          dueBy={isInFull && plan.dueBy}
-          onChange={tenders => change(tendersSet(tenders))}
-          onProblem={noteProblem}
-          onEnter={takeScanFromAmount}
-        >
-          {children}
-        </TenderRows>
+        <DoubleTapGuard changedBy={cart.misses.length}>
+          <TenderRows
+            title={t(TENDER_TITLES[cart.payType])}
+            ways={ways}
+            tenders={plan.tenders}
+            dueBy={isInFull && plan.dueBy}
+            onChange={tenders => change(tendersSet(tenders))}
+            onProblem={noteProblem}
+            onEnter={takeScanFromAmount}
+          >
+            {children}
+          </TenderRows>
+        </DoubleTapGuard>
       )}
       {plan.terms && (
         <InstallmentFields
@@ -169,6 +171,7 @@ const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) =
 export const Checkout = ({ till, onComplete }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
+  const takeScan = usePaymentScan();
   const [currenciesToAsk, setCurrenciesToAsk] = useState([]);
   const payment = viewPayment(till, till.context);
   const optional = Object.values(payment.drawers).filter(({ choices }) => choices.length > 1);
@@ -183,6 +186,7 @@ export const Checkout = ({ till, onComplete }) => {
     };
     return (
       <PageFrame scroll>
+        <KeyboardScanner onScan={takeScan} />
         <DrawerQuestion {...asked} onChoose={choose} />
       </PageFrame>
     );

@@ -11,6 +11,7 @@ import { NumberField } from '../../widgets/fields/NumberField.js';
 import { lineSum } from '../parts/receiptText.js';
 import { ScheduleTable } from '../parts/ScheduleTable.js';
 import { useFormat } from '../parts/useFormat.js';
+import { useProblemReset } from './useProblemReset.js';
 
 const USUAL_TERMS = [3, 6, 9, 12].map(value => ({ value, label: String(value) }));
 
@@ -23,6 +24,7 @@ const readMonths = text => {
 export const InstallmentFields = ({ till: { cart, review }, terms, onEdit, onProblem }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
+  useProblemReset('months', onProblem);
   const { downPayment } = terms;
   const isFinanced = downPayment < review.total;
   const setMonths = (months, problem) => {

@@ -9,14 +9,17 @@ import { PALETTE } from '../../globalStyles/palette.js';
 import { quickAmounts } from '../../till/paymentPlan.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
+import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { AmountField } from '../../widgets/fields/AmountField.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { useWayWords } from '../accounts/useWayWords.js';
 import { useFormat } from '../parts/useFormat.js';
+import { useProblemReset } from './useProblemReset.js';
 
-const TenderRow = ({ tender: { way, amount }, onRemove, ...fieldProps }) => {
+const TenderRow = ({ tender: { way, amount }, onRemove, onProblem, ...fieldProps }) => {
   const { t } = useTranslation('sale');
   const { name } = useWayWords()(way);
+  useProblemReset(way.id, onProblem);
 
   return (
     <View style={styles.row}>
@@ -78,6 +81,7 @@ export const TenderRows = ({
 }) => {
   const wordsOf = useWayWords();
   const [addedWayId, setAddedWayId] = useState(null);
+  const [removals, setRemovals] = useState(0);
   const cash = ways.find(way => way.isOwnDrawer);
   const rows = tenders.length === 0 && cash ? [{ way: cash, amount: null }] : tenders;
   const unused = ways.filter(way => !rows.some(row => row.way === way));
@@ -92,9 +96,13 @@ export const TenderRows = ({
     setAddedWayId(way.id);
     keep([...tenders, { way, amount: null }]);
   };
+  const remove = tender => {
+    setRemovals(removals + 1);
+    keep(rows.filter(row => row !== tender));
+  };
 
   return (
-    <View>
+    <DoubleTapGuard changedBy={removals}>
       <AppText role="heading" tone="heading" bold>
         {title}
       </AppText>
@@ -105,10 +113,8 @@ export const TenderRows = ({
           autoFocus={tender.way.id === addedWayId}
           onChange={(amount, problem) => setAmount(tender, amount, problem)}
           onSubmit={text => onEnter(text, tender.way, amount => setAmount(tender, amount))}
-          onRemove={
-            (rows.length > 1 || tender.way !== cash) &&
-            (() => keep(rows.filter(row => row !== tender)))
-          }
+          onProblem={onProblem}
+          onRemove={(rows.length > 1 || tender.way !== cash) && (() => remove(tender))}
         />
       ))}
       {notes && (
@@ -126,7 +132,7 @@ export const TenderRows = ({
           {children}
         </View>
       )}
-    </View>
+    </DoubleTapGuard>
   );
 };
 

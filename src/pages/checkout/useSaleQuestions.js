@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { useCancelQuestion, useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useFormat } from '../parts/useFormat.js';
 import { useMissText } from '../sale/useTillErrorText.js';
 
@@ -34,6 +36,10 @@ export const useSaleQuestions = () => {
   const { money, day } = useFormat();
   const missText = useMissText();
   const confirm = useConfirm();
+  const cancelQuestion = useCancelQuestion();
+
+  // A scan leaves this page and changes the cart, so a yes would complete another sale.
+  useFocusEffect(useCallback(() => cancelQuestion, [cancelQuestion]));
 
   return async (doubts, sale, cart) => {
     for (const { name, ...facts } of doubts) {

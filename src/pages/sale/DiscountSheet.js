@@ -10,6 +10,7 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { ShopForm } from '../parts/ShopForm.js';
 import { useFormat } from '../parts/useFormat.js';
+import { KeyboardScanner } from './KeyboardScanner.js';
 
 const COMMON_PERCENTS = [0, 3, 5, 10, 15];
 
@@ -40,7 +41,7 @@ const DiscountPreview = ({ cart, percent }) => {
 };
 
 /** Takes a percent off the whole cart, showing each line's total before it is applied. */
-export const DiscountSheet = ({ cart, onClose }) => {
+export const DiscountSheet = ({ cart, onScan, onClose }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
   const options = COMMON_PERCENTS.map(value => ({ value, label: `${value}%` }));
@@ -52,6 +53,7 @@ export const DiscountSheet = ({ cart, onClose }) => {
 
   return (
     <FullSheet title={t('discount.title')} onClose={onClose}>
+      <KeyboardScanner onScan={onScan} />
       <ShopForm
         fields={[{ name: 'percent', type: 'percent', max: 100, label: t('discount.percent') }]}
         initialValues={{ percent: cart.discountPct || null }}

@@ -6,6 +6,7 @@ import { TOUCH_SIZE } from '../../globalStyles/metrics.js';
 import { TONES } from '../../globalStyles/palette.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { missDismissed } from '../../reducers/cart.js';
+import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useCartActions } from './useCartActions.js';
@@ -51,9 +52,11 @@ const MissNotice = ({ miss, onChooseSerial }) => {
 const Notices = ({ misses, onChooseSerial }) =>
   misses.length > 0 && (
     <ScrollView keyboardShouldPersistTaps="handled" nestedScrollEnabled style={styles.list}>
-      {[...misses].reverse().map(miss => (
-        <MissNotice key={miss.key} miss={miss} onChooseSerial={onChooseSerial} />
-      ))}
+      <DoubleTapGuard changedBy={misses.length}>
+        {[...misses].reverse().map(miss => (
+          <MissNotice key={miss.key} miss={miss} onChooseSerial={onChooseSerial} />
+        ))}
+      </DoubleTapGuard>
     </ScrollView>
   );
 

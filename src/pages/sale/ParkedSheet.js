@@ -11,13 +11,14 @@ import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useFormat } from '../parts/useFormat.js';
+import { KeyboardScanner } from './KeyboardScanner.js';
 import { useCartActions } from './useCartActions.js';
 
 const keyOfCart = cart => cart.clientId;
 const goodsOf = cart => cart.lines.map(line => line.name).join(', ');
 
 /** The carts that were set aside. A tap takes one in hand. */
-export const ParkedSheet = ({ shop, onClose }) => {
+export const ParkedSheet = ({ shop, onScan, onClose }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const confirm = useConfirm();
@@ -55,6 +56,7 @@ export const ParkedSheet = ({ shop, onClose }) => {
 
   return (
     <FullSheet title={t('parked.title')} onClose={onClose}>
+      <KeyboardScanner onScan={onScan} />
       <RecordList
         items={parked}
         columns={columns}

@@ -149,7 +149,13 @@ export const Till = ({ till, request }) => {
         />
       </TillLists>
       {sheet && !isSheetStale && (
-        <TillSheet name={sheet.name} row={editedRow} till={till} onClose={() => setSheet(null)} />
+        <TillSheet
+          name={sheet.name}
+          row={editedRow}
+          till={till}
+          onScan={takeText}
+          onClose={() => setSheet(null)}
+        />
       )}
       {serialProduct && (
         <SerialSheet

@@ -9,7 +9,7 @@ import { FoundGoods } from './FoundGoods.js';
 /**
  * The cart (`children`), or the goods to pick from while it is empty or search is open. The cart
  * and the best sellers stay mounted, as each sale goes back and forth between them. Each of the
- * `removals` brings another row under the finger.
+ * `removals`, like a missed scan that is closed, brings another row under the finger.
  */
 export const TillLists = ({ cart, search: { isOpen, query, pick }, removals, children }) => {
   const { warehouseId, currency, payType, rate } = cart;
@@ -21,7 +21,7 @@ export const TillLists = ({ cart, search: { isOpen, query, pick }, removals, chi
   const isIdle = isOffering && !query;
 
   return (
-    <DoubleTapGuard changedBy={removals} style={styles.fill}>
+    <DoubleTapGuard changedBy={`${removals}/${cart.misses.length}`} style={styles.fill}>
       {/* Covered and not hidden, as a list with no layout takes its rows for 0 high. */}
       <View
         aria-hidden={isOffering}

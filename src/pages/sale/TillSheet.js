@@ -10,14 +10,15 @@ import { ParkedSheet } from './ParkedSheet.js';
 import { PriceSheet } from './PriceSheet.js';
 
 /** The sheet of this `name` over the till. The price sheet edits `row`. */
-export const TillSheet = ({ name, row, till, onClose }) => {
+export const TillSheet = ({ name, row, till, onScan, onClose }) => {
   const { t } = useTranslation('common');
   const dispatch = useDispatch();
   const { cart, context } = till;
 
   if (name === 'customer') return <CartCustomerSheet cart={cart} onClose={onClose} />;
-  if (name === 'discount') return <DiscountSheet cart={cart} onClose={onClose} />;
-  if (name === 'parked') return <ParkedSheet shop={context.shop} onClose={onClose} />;
+  if (name === 'discount') return <DiscountSheet cart={cart} onScan={onScan} onClose={onClose} />;
+  if (name === 'parked')
+    return <ParkedSheet shop={context.shop} onScan={onScan} onClose={onClose} />;
   if (name === 'price') return <PriceSheet row={row} till={till} onClose={onClose} />;
 
   return (

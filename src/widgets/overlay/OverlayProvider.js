@@ -36,6 +36,7 @@ export const OverlayProvider = ({ children }) => {
           };
           setQuestion({ ...wording, answer: answerOpenQuestion });
         }),
+      cancelQuestion: () => answerOpenQuestion?.(false),
       showToast: (text, options) => setToast({ text, ...options }),
       hideToast: () => setToast(null),
       addLayer: layer => {

@@ -7,3 +7,6 @@ import { OverlayActionsContext } from './OverlayProvider.js';
  * is nothing to decide, and so one button.
  */
 export const useConfirm = () => useContext(OverlayActionsContext).confirm;
+
+/** `cancelQuestion()` closes the open question, if any, with a no. */
+export const useCancelQuestion = () => useContext(OverlayActionsContext).cancelQuestion;
