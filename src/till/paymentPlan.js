@@ -2,6 +2,7 @@ import { cashlessOverDue, changeProblem } from '../../domain/accounts.js';
 import { downPaymentProblem } from '../../domain/contracts.js';
 import { convert, sumAmounts } from '../../domain/money.js';
 import { accountEntries, unpaidUzs } from '../../domain/settlement.js';
+import { rereadAmount } from '../../domain/typedNumbers.js';
 
 const DEFAULT_MONTHS = 6;
 const QUICK_AMOUNT_COUNT = 3;
@@ -22,6 +23,19 @@ export const quickAmounts = (due, currency) => {
     .filter(amount => amount > due)
     .sort((one, other) => one - other)
     .slice(0, QUICK_AMOUNT_COUNT);
+};
+
+/**
+ * `tenders` and a blank one for `way`. A number too small for so'm that was typed just before
+ * dollars were chosen meant dollars, and moves to their row.
+ */
+export const withTenderFor = (way, tenders) => {
+  const last = tenders.at(-1);
+  const isSwitch = last?.amount && last.way.currency === 'UZS' && way.currency === 'USD';
+  const dollars = isSwitch && rereadAmount(String(last.amount), 'UZS', 'USD').value;
+  return dollars
+    ? [...tenders.slice(0, -1), { way, amount: dollars }]
+    : [...tenders, { way, amount: null }];
 };
 
 const entriesOf = tenders =>

@@ -158,10 +158,10 @@ test('a double tap closes one missed scan, and removes no line', async () => {
   expect(quantityOf('Kettle')).toBe('1');
 });
 
-test('a scan counts while the discount is being chosen', async () => {
+test.each(['Discount', 'Customer'])('a scan counts while the %s sheet is open', async sheet => {
   await openTill();
   await scan(KETTLE);
-  await press('Discount');
+  await press(sheet);
   await scan(KETTLE);
   await press('Close');
   expect(quantityOf('Kettle')).toBe('2');

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { press, type } from '../support/renderApp.js';
 import {
   addOlim,
+  balances,
   chooseCustomer,
   KETTLE,
   nextSale,
@@ -32,6 +33,20 @@ test('an unreadable amount stops the sale for as long as it is in sight, and no 
   await press('Complete');
   await nextSale();
   expect(await sales(shop)).toMatchObject([{ contract: { downPayment: 50_000 } }]);
+});
+
+test('a small number that is typed before dollars are chosen is dollars', async () => {
+  const shop = await openTill(addOlim);
+  await chooseCustomer('Olim');
+  await scan('S1');
+  await press('Pay');
+  await press('Credit', 'radio');
+  await type('Cash', '50');
+  await press('+ Dollars');
+  expect(typedIn('Dollars')).toBe('50.00');
+  await press('Complete');
+  await nextSale();
+  expect(await balances(shop)).toMatchObject({ 'Cash-USD': 5000, 'Cash-UZS': 0 });
 });
 
 test('a double tap removes one tender', async () => {

@@ -154,7 +154,9 @@ const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, children }) =
         />
       )}
       {isInFull && customer && customerField}
-      {sheet === 'customer' && <CartCustomerSheet cart={cart} onClose={closeSheet} />}
+      {sheet === 'customer' && (
+        <CartCustomerSheet cart={cart} onScan={takeScan} onClose={closeSheet} />
+      )}
       {sheet === 'contacts' && (
         <FullSheet title={t('refusal.contacts_needed')} onClose={closeSheet}>
           <ContactsForm customer={customer} onDone={closeSheet} />

@@ -6,7 +6,7 @@ import { formatAmount } from '../../../domain/format.js';
 import { MAX_TENDERS } from '../../../domain/limits.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
-import { quickAmounts } from '../../till/paymentPlan.js';
+import { quickAmounts, withTenderFor } from '../../till/paymentPlan.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
@@ -94,7 +94,7 @@ export const TenderRows = ({
   };
   const add = way => {
     setAddedWayId(way.id);
-    keep([...tenders, { way, amount: null }]);
+    keep(withTenderFor(way, tenders));
   };
   const remove = tender => {
     setRemovals(removals + 1);

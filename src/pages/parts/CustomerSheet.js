@@ -24,9 +24,16 @@ const firstCustomers = shop => {
 
 /**
  * Picks a customer by name or phone, showing what each owes. With `canCreate`, a new one can be made
- * here. `clearLabel` adds a button that picks nobody.
+ * here. `clearLabel` adds a button that picks nobody. `children` stand above the list.
  */
-export const CustomerSheet = ({ onPick, onClose, canCreate, needsContacts, clearLabel }) => {
+export const CustomerSheet = ({
+  onPick,
+  onClose,
+  canCreate,
+  needsContacts,
+  clearLabel,
+  children,
+}) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const standingOf = useCustomerStanding();
@@ -87,6 +94,7 @@ export const CustomerSheet = ({ onPick, onClose, canCreate, needsContacts, clear
       header={<SearchField label={t('customer.search')} value={query} onChange={setQuery} />}
       footer={footer}
     >
+      {children}
       <RecordList
         items={customers}
         columns={columns}

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { customerSet } from '../../reducers/cart.js';
 import { CustomerSheet } from '../parts/CustomerSheet.js';
+import { KeyboardScanner } from './KeyboardScanner.js';
 import { useCartActions } from './useCartActions.js';
 
 /** Picks or makes the cart's customer. */
-export const CartCustomerSheet = ({ cart, onClose }) => {
+export const CartCustomerSheet = ({ cart, onScan, onClose }) => {
   const { t } = useTranslation('sale');
   const { edit } = useCartActions();
 
@@ -21,6 +22,8 @@ export const CartCustomerSheet = ({ cart, onClose }) => {
       clearLabel={cart.customerId && t('customer.clear')}
       onPick={pick}
       onClose={onClose}
-    />
+    >
+      <KeyboardScanner onScan={onScan} />
+    </CustomerSheet>
   );
 };

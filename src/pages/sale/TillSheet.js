@@ -15,7 +15,8 @@ export const TillSheet = ({ name, row, till, onScan, onClose }) => {
   const dispatch = useDispatch();
   const { cart, context } = till;
 
-  if (name === 'customer') return <CartCustomerSheet cart={cart} onClose={onClose} />;
+  if (name === 'customer')
+    return <CartCustomerSheet cart={cart} onScan={onScan} onClose={onClose} />;
   if (name === 'discount') return <DiscountSheet cart={cart} onScan={onScan} onClose={onClose} />;
   if (name === 'parked')
     return <ParkedSheet shop={context.shop} onScan={onScan} onClose={onClose} />;
