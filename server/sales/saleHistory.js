@@ -48,14 +48,9 @@ const numbersFound = async (context, sales, query) => {
 
 /** A page of the sales that the filters keep, newest first. A number or serial finds any warehouse's. */
 export const listSales = async (context, query) => {
-  const sales = filteredSales(context.store, inOwnWarehouse(context, query));
-  const listed = query.q
-    ? filteredSales(context.store, query).where(
-        'number',
-        'in',
-        await numbersFound(context, sales, query)
-      )
-    : sales;
+  const own = filteredSales(context.store, inOwnWarehouse(context, query));
+  const found = query.q && (await numbersFound(context, own, query));
+  const listed = found ? filteredSales(context.store, query).where('number', 'in', found) : own;
   const page = await limitBySize(listed, query, { ...NEWEST_FIRST, bytes: SALE_SIZE });
   const { items, next } = await readPage(listed.selectAll(), page, NEWEST_FIRST);
   return { items: await toSales(context.store, items), next };

@@ -27,7 +27,8 @@ const ownOpenKey = ({ clientId }) => openKey(clientId);
  * Every command made on this phone, under a key of its own. A command is open until the server has
  * answered it and the copy shows its result. It is then settled, and kept for a week in case the
  * server is restored from a backup. A write that needs the server is never open: it is kept
- * among the settled from the start. A move writes the new key before it removes the old one.
+ * among the settled from the start. An answer is written under the settled key at once, so settling
+ * only removes the open one.
  */
 export const createOutbox = ({ storage, clock }) => {
   const listeners = createListeners();
@@ -58,12 +59,23 @@ export const createOutbox = ({ storage, clock }) => {
     return command;
   };
 
-  const update = (clientId, changes) => {
+  const keptKeyOf = command =>
+    settled.get(command.clientId)?.key ?? settledKey(command, clock.now());
+
+  const writeAnswered = async commands => {
+    const keys = new Map(commands.map(command => [command, keptKeyOf(command)]));
+    await storage.write(entriesOf(commands, command => keys.get(command)));
+    keys.forEach((key, command) =>
+      settled.set(command.clientId, { ...command, ...parseSettledKey(key) })
+    );
+  };
+
+  const update = (clientId, changes, save) => {
     const command = { ...open.get(clientId), ...changes };
     open.set(clientId, command);
     live.delete(clientId);
     // If this note is lost, the command is sent once more after a restart, which does no harm.
-    write([command]).catch(() => {});
+    save([command]).catch(() => {});
     listeners.notify();
   };
 
@@ -94,7 +106,7 @@ export const createOutbox = ({ storage, clock }) => {
       answer,
       proof,
     };
-    const key = settled.get(clientId)?.key ?? settledKey(kept, clock.now());
+    const key = keptKeyOf(kept);
     settled.set(clientId, { ...kept, ...parseSettledKey(key) });
     unseen.add(clientId);
     await storage.write({ [key]: toText(kept), [unseenKey(clientId)]: '' });
@@ -109,13 +121,9 @@ export const createOutbox = ({ storage, clock }) => {
   };
 
   const settle = async commands => {
-    const now = clock.now();
-    const keyOf = command => settled.get(command.clientId)?.key ?? settledKey(command, now);
     for (const batch of inBatches(commands, COMMANDS_PER_CALL)) {
-      await storage.write(entriesOf(batch, keyOf));
-      for (const command of batch) {
-        settled.set(command.clientId, { ...command, ...parseSettledKey(keyOf(command)) });
-      }
+      const unwritten = batch.filter(each => settled.get(each.clientId)?.answer !== each.answer);
+      if (unwritten.length > 0) await writeAnswered(unwritten);
       await storage.remove(batch.map(ownOpenKey));
       for (const { clientId } of batch) open.delete(clientId);
     }
@@ -136,6 +144,8 @@ export const createOutbox = ({ storage, clock }) => {
     const commands = found.map(({ answer, proof, ...command }) => ({
       ...command,
       at: answer?.at ?? command.at,
+      // Null, so that a start does not take up the lost answer that is still under its settled key.
+      answer: null,
     }));
     await write(commands);
     const all = [...open.values(), ...commands].sort(byOrder);
@@ -172,9 +182,10 @@ export const createOutbox = ({ storage, clock }) => {
     /** Erases a live command. */
     discard,
     /** Notes the server's answer and its proof. */
-    answer: (clientId, answer, proof) => update(clientId, { answer, proof, problem: null }),
+    answer: (clientId, answer, proof) =>
+      update(clientId, { answer, proof, problem: null }, writeAnswered),
     setAside: (clientId, { code, message, details }) =>
-      update(clientId, { problem: { code, message, details } }),
+      update(clientId, { problem: { code, message, details } }, write),
     settle,
     /** Stores a write that needs the server, with the `bodies` sent and, once known, its `answer` and `proof`. */
     keep,

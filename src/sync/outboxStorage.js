@@ -26,14 +26,18 @@ export const byOrder = (one, other) => one.order - other.order;
 /** The `open` commands, whole, and the keys of the `settled` ones, each oldest first, and the `unseen` ids. */
 export const readOutbox = async storage => {
   const keys = await storage.keys();
-  const texts = await storage.read(keys.filter(key => key.startsWith('open/')));
-  const commands = Object.values(texts).map(text => JSON.parse(text));
+  const read = async wanted =>
+    Object.values(await storage.read(wanted)).map(text => JSON.parse(text));
+  const settled = keys.filter(key => key.startsWith('settled/')).map(parseSettledKey);
+  const stored = await read(keys.filter(key => key.startsWith('open/')));
+  const open = new Map(stored.map(command => [command.clientId, command]));
+  const isAnswer = ({ clientId }) => open.has(clientId) && open.get(clientId).answer === undefined;
+  for (const answered of await read(settled.filter(isAnswer).map(({ key }) => key))) {
+    open.set(answered.clientId, answered);
+  }
   return {
-    open: commands.filter(command => command.format === COMMAND_FORMAT).sort(byOrder),
-    settled: keys
-      .filter(key => key.startsWith('settled/'))
-      .map(parseSettledKey)
-      .sort(byOrder),
+    open: [...open.values()].filter(command => command.format === COMMAND_FORMAT).sort(byOrder),
+    settled: settled.sort(byOrder),
     unseen: keys.filter(key => key.startsWith('unseen/')).map(key => key.split('/')[1]),
   };
 };
