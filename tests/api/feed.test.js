@@ -44,7 +44,10 @@ test.each([
     'owner',
     'account company contract customer day employee product review serial stock supplier warehouse',
   ],
-  ['cashier', 'account company contract customer day employee notice product serial stock warehouse'],
+  [
+    'cashier',
+    'account company contract customer day employee notice product serial stock warehouse',
+  ],
   ['storekeeper', 'company contract day employee product serial stock supplier warehouse'],
   ['collector', 'account company contract day employee warehouse'],
 ])('a %s who follows the changes has what a first load gives', async (role, types) => {
@@ -81,6 +84,57 @@ test('changes name their clientId and carry current values; then nothing is new'
   ]);
   expect(await copy.pull()).toEqual([]);
   expect(copy.pages).toMatchObject([{ next: null, reset: false }]);
+});
+
+describe('a reader who asks for history', () => {
+  const pull = async (cursor, limit = 500) => {
+    const items = [];
+    let page = { cursor };
+    do {
+      page = await shop.owner.get('/changes', {
+        limit,
+        history: true,
+        ...(page.cursor && { cursor: page.cursor }),
+      });
+      items.push(...page.items);
+    } while (page.next);
+    return { items, cursor: page.cursor };
+  };
+  const recordsOf = (items, type) =>
+    items
+      .filter(item => item.type === type)
+      .map(item => item.record)
+      .reverse();
+  const PATHS = { sale: '/sales', payment: '/payments', cashOp: '/cash-ops' };
+
+  it('gets each record as it is made, or whole windows on a first load', async () => {
+    const { cursor } = await pull();
+    await doSomeBusiness();
+    const [changes, load] = [await pull(cursor, 2), await pull()];
+    for (const [type, path] of Object.entries(PATHS)) {
+      const listed = (await shop.owner.get(path)).items;
+      expect(recordsOf(changes.items, type)).toEqual(listed);
+      expect(recordsOf(load.items, type)).toEqual(listed);
+    }
+    expect(recordsOf(changes.items, 'window')).toEqual([]);
+    expect(recordsOf(load.items, 'window')).toEqual(
+      Array(3).fill({ since: new Date(0).toISOString() })
+    );
+  });
+
+  it('gets new windows after more than 1,000 commands, and not what has passed through them', async () => {
+    const { cursor } = await pull();
+    await shop.cashier.post('/sales', shop.queued(shop.sale(), 20 * DAY));
+    const recent = await shop.cashier.post('/sales', shop.sale());
+    for (let round = 0; round < 20; round += 1) {
+      const rename = nth =>
+        shop.owner.patch(`/warehouses/${shop.warehouse.id}`, { name: `Main ${nth}` });
+      await Promise.all(Array.from({ length: 50 }, (_, nth) => rename(nth)));
+    }
+    const { items } = await pull(cursor);
+    expect(recordsOf(items, 'window')).toHaveLength(3);
+    expect(recordsOf(items, 'sale')).toEqual([recent]);
+  });
 });
 
 test('a first load skips history, but says which asked commands the server has', async () => {
