@@ -3,7 +3,8 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { readingFile } from '../check/findFault.js';
-import { newRestore } from '../restore/restoreState.js';
+import { NUMBERED_TABLES, ROOM_FOR_LOST_NUMBERS } from '../restore/numbers.js';
+import { newRestore, restoreOf } from '../restore/restoreState.js';
 import { statusFileOf } from '../status/statusFile.js';
 import { databaseFileIn } from '../storage/openDatabase.js';
 import { backupFolder, fileStamp } from './backupFolder.js';
@@ -19,27 +20,44 @@ const setAside = async (live, dataDir) => {
   return kept;
 };
 
-// A database that is gone or damaged vouches for no session.
-const tokenHashesIn = live => {
+/** By each company's id, the last number in each numbered table of a database, plus some `room`. */
+const lastNumbersIn = (shop, room) => {
+  const lastOf = (company, table) => {
+    const query = shop.prepare(`SELECT max(number) FROM "${table}" WHERE tenant = ?`).pluck();
+    const stillLost = restoreOf(company)?.lastNumbers?.[table] ?? 0;
+    return Math.max(query.get(company.tenant) + room, stillLost);
+  };
+  const numbersOf = company =>
+    Object.fromEntries(NUMBERED_TABLES.map(table => [table, lastOf(company, table)]));
+  const companies = shop.prepare('SELECT * FROM companies').all();
+  return new Map(companies.map(company => [company.id, numbersOf(company)]));
+};
+
+// A database that is gone or damaged vouches for no session, and tells no numbers.
+const readReplaced = live => {
   try {
-    return readingFile(live, shop =>
-      shop.prepare('SELECT "tokenHash" FROM sessions').pluck().all()
-    );
+    return readingFile(live, shop => ({
+      tokenHashes: shop.prepare('SELECT "tokenHash" FROM sessions').pluck().all(),
+      lastNumbers: lastNumbersIn(shop, 0),
+    }));
   } catch {
-    return [];
+    return { tokenHashes: [], lastNumbers: new Map() };
   }
 };
 
-/** Ends the sessions that were ended after the backup, and has the owner's Home say what happened. */
+/** Ends the sessions that were ended after the backup, and opens each company's restore. */
 const markRestored = (incoming, live) => {
+  const { tokenHashes, lastNumbers } = readReplaced(live);
   const shop = new Sqlite(incoming);
   try {
     shop
       .prepare('DELETE FROM sessions WHERE "tokenHash" NOT IN (SELECT value FROM json_each(?))')
-      .run(JSON.stringify(tokenHashesIn(live)));
+      .run(JSON.stringify(tokenHashes));
     // An older version's backup has no place for this. Its restore opens when a phone finds it out.
-    if (shop.pragma('table_info(companies)').some(({ name }) => name === 'restore')) {
-      shop.prepare('UPDATE companies SET restore = ?').run(JSON.stringify(newRestore(Date.now())));
+    if (!shop.pragma('table_info(companies)').some(({ name }) => name === 'restore')) return;
+    for (const [id, guessed] of lastNumbersIn(shop, ROOM_FOR_LOST_NUMBERS)) {
+      const restore = JSON.stringify(newRestore(Date.now(), lastNumbers.get(id) ?? guessed));
+      shop.prepare('UPDATE companies SET restore = ? WHERE id = ?').run(restore, id);
     }
   } finally {
     shop.close();

@@ -1,27 +1,37 @@
 import { restoreOf } from './restoreState.js';
 
-// The numbers after the backup's last are printed on lost receipts, and nobody knows how many.
-const ROOM_FOR_LOST_NUMBERS = 10_000;
+/** The tables whose rows are numbered from 1. */
+export const NUMBERED_TABLES = ['sales', 'contracts'];
 
-const gapOf = async (store, name) =>
-  (await store.find('numberGaps', { name })) ?? { name, unused: 0, jumpedFor: null };
+/** How many numbers are left free for lost receipts, when nobody knows how many there were. */
+export const ROOM_FOR_LOST_NUMBERS = 10_000;
 
-const saveGap = async (store, { name, unused, jumpedFor }) => {
-  await store.remove('numberGaps', { name });
-  await store.insert('numberGaps', { name, unused, jumpedFor });
+/** A restore's `lastNumbers`, when the database that was lost cannot be asked. */
+export const guessLastNumbers = async store => {
+  const lastNumbers = {};
+  for (const table of NUMBERED_TABLES) {
+    lastNumbers[table] = (await store.nextNumber(table)) - 1 + ROOM_FOR_LOST_NUMBERS;
+  }
+  return lastNumbers;
 };
 
-const numberAfterRestore = async ({ store, firstRun }, restore, table, next) => {
-  const gap = await gapOf(store, table);
+/** How many numbers below a table's last were left unused after restores. */
+export const countUnusedNumbers = async (store, name) =>
+  (await store.find('numberGaps', { name }))?.unused ?? 0;
+
+const addUnusedNumbers = async (store, name, count) => {
+  const unused = (await countUnusedNumbers(store, name)) + count;
+  await store.remove('numberGaps', { name });
+  await store.insert('numberGaps', { name, unused });
+};
+
+const numberAfterRestore = async ({ store, firstRun }, { lastNumbers }, table, next) => {
   const first = firstRun?.numbers?.[table];
-  if (first && !(await store.find(table, { number: first }))) {
-    await saveGap(store, { ...gap, unused: gap.unused + Math.max(first - next, -1) });
-    return first;
-  }
-  if (!restore.mayLackNumbers || gap.jumpedFor === restore.noticedAt) return next;
-  const unused = gap.unused + ROOM_FOR_LOST_NUMBERS;
-  await saveGap(store, { ...gap, unused, jumpedFor: restore.noticedAt });
-  return next + ROOM_FOR_LOST_NUMBERS;
+  const isFree = first && !(await store.find(table, { number: first }));
+  const number = isFree ? first : Math.max(next, (lastNumbers?.[table] ?? 0) + 1);
+  // A number past the next one opens a gap, and an earlier one fills a place in it.
+  if (number !== next) await addUnusedNumbers(store, table, Math.max(number - next, -1));
+  return number;
 };
 
 /**
@@ -35,6 +45,3 @@ export const takeNumber = async (context, table) => {
   context.effects.numbers[table] = number;
   return number;
 };
-
-/** How many numbers below a table's last were left unused after restores. */
-export const countUnusedNumbers = async (store, table) => (await gapOf(store, table)).unused;

@@ -2,6 +2,7 @@ import { RuleError } from '../../domain/errors.js';
 import { fingerprintOf } from '../commands/commandLog.js';
 import { parseInput } from '../commands/parseInput.js';
 import { parseQueued } from '../commands/queuedCommands.js';
+import { guessLastNumbers } from './numbers.js';
 import { digestOf, isSigned, keptFingerprintOf, readProof, sign } from './proofs.js';
 import { newRestore, restoreOf, saveRestore } from './restoreState.js';
 
@@ -40,10 +41,11 @@ export const proveWrites = async (services, routes, { tenant }, writes) => {
 };
 
 /** Opens the restore that lost these rows. A phone that is late opens the last one again. */
-const noticeRestore = ({ store, company, now }, rows) => {
+const noticeRestore = async ({ store, company, now }, rows) => {
   const known = restoreOf(company);
   const isKnown = known && rows.every(({ madeAt }) => madeAt <= known.noticedAt);
-  return saveRestore(store, isKnown ? { ...known, isOpen: true } : newRestore(now));
+  const restore = isKnown ? known : newRestore(now, await guessLastNumbers(store));
+  await saveRestore(store, { ...restore, isOpen: true });
 };
 
 /** Keeps the proven writes that the server lacks, to be posted. Gives the clientIds that it now has. */

@@ -29,7 +29,7 @@ const finishRestore = async ({ store, company }) => {
     await store.update('resentWrites', { clientId }, { state: 'dropped', body: null });
   }
   const restore = restoreOf(company);
-  if (restore) await saveRestore(store, { ...restore, isOpen: false, mayLackNumbers: false });
+  if (restore) await saveRestore(store, { ...restore, isOpen: false, lastNumbers: null });
   return { restore: null };
 };
 

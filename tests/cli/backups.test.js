@@ -97,10 +97,26 @@ describe('a shop with one sale in its backup and another since', () => {
     expect(await salesIn(shop.data)).toHaveLength(2);
   });
 
-  test('restore replaces a database that no longer opens', async () => {
+  const numbersAfterASale = async () => {
+    const server = await startBin(['serve', ...shop.data]);
+    const owner = await signIn(server.url);
+    await owner.post('/sales', shop.sale);
+    const sales = await owner.all('/sales');
+    await server.stop();
+    return sales.map(({ number }) => number);
+  };
+
+  test('new sales leave free just the numbers that were lost, even after two restores', async () => {
+    await restore(file, '--force');
+    await restore(file, '--force');
+    expect(await numbersAfterASale()).toEqual([3, 1]);
+    expect(await runBin(['check', ...shop.data])).toMatchObject({ code: 0 });
+  });
+
+  test('restore replaces a database that no longer opens, and guesses what numbers it had', async () => {
     writeFileSync(shop.file, 'ruined '.repeat(1000));
     expect(await restore(file, '--force')).toMatchObject({ code: 0 });
-    expect(await salesIn(shop.data)).toHaveLength(1);
+    expect(await numbersAfterASale()).toEqual([10_002, 1]);
   });
 });
 

@@ -27,10 +27,10 @@ const TABLES = {
     integer: ['tenant', 'at'],
     key: ['tenant', 'recordId', 'field'],
   },
-  // How many of a table's numbers are unused, and for which restore it last jumped ahead.
+  // How many of a table's numbers are unused.
   numberGaps: {
     text: ['name'],
-    integer: ['tenant', 'unused', 'jumpedFor?'],
+    integer: ['tenant', 'unused'],
     key: ['tenant', 'name'],
   },
 };
