@@ -36,13 +36,13 @@ export const digestOf = answer => hash('sha256', JSON.stringify(answer), 'base64
 
 /** What the log must keep of a write, besides its own columns, to give its proof. Defaults are left out. */
 export const firstRunOf = (context, route, { keptFingerprint, record }) => {
-  const { id, actor, sender, at, now, effects } = context;
+  const { id, actor, sender, statedAt, now, effects } = context;
   return {
     route: route.name,
     id,
     role: actor.role,
     makerId: actor.id === sender.id ? undefined : actor.id,
-    at: at === now ? undefined : at,
+    at: statedAt === now ? undefined : statedAt,
     numbers: unlessEmpty(effects.numbers),
     keptFingerprint,
     answer: route.againWith && digestOf(record),
