@@ -41,8 +41,12 @@ export const rateProblem = (rate, inForce) => {
   return rate === inForce ? null : rateChanged(inForce);
 };
 
-/** The rate of a command that converts, which should be the one in force. */
+/**
+ * The rate of a command that converts, which should be the one in force. If it posts all the same,
+ * it keeps a rate that the company once had, as from a phone that had not heard of the new one.
+ */
 export const checkedRate = (books, body) => {
-  books.note(rateProblem(body.rate, books.get(...rateKey(body)).inForce));
-  return body.rate;
+  const { inForce, wasEverInForce } = books.get(...rateKey(body));
+  books.note(rateProblem(body.rate, inForce));
+  return wasEverInForce || !inForce ? body.rate : inForce;
 };

@@ -33,13 +33,10 @@ const shortfallProblem = (money, accounts) => {
   return new RuleError('change_shortfall', message, details);
 };
 
-/**
- * A sale's totals and where its money goes. It is valued at the rate in force, unless it converted
- * at another that the company once had, as a phone does that has not heard of the new one.
- */
+/** A sale's totals and where its money goes. One that converts nothing keeps the rate in force. */
 export const settleMoney = (books, body, products, actor) => {
   const accounts = new Map(accountIdsOf(body).map(id => [id, accountFor(books, id, actor)]));
-  const { inForce, wasEverInForce } = books.get(...rateKey(body));
+  const { inForce } = books.get(...rateKey(body));
   const hasDollars = [body, ...accounts.values()].some(({ currency }) => currency === 'USD');
   const rate = body.rate ?? inForce;
   if (hasDollars && !rate) throw rateChanged(null);
@@ -50,9 +47,7 @@ export const settleMoney = (books, body, products, actor) => {
     ...settleSale({ ...body, rate }, id => accounts.get(id).currency),
   };
   const needsRate = saleConverts(body.currency, products, sent) || (hasDollars && !inForce);
-  if (needsRate) checkedRate(books, body);
+  const keptRate = needsRate ? checkedRate(books, body) : inForce;
   books.note(changeProblem(sent, id => accounts.get(id)) ?? shortfallProblem(sent, accounts));
-
-  const keepsRate = rate === inForce || (needsRate && (wasEverInForce || !inForce));
-  return keepsRate ? sent : revalued(sent, body.currency, inForce);
+  return keptRate === rate ? sent : revalued(sent, body.currency, keptRate);
 };

@@ -66,14 +66,19 @@ test('a held expense is dismissed with a note, or posted as an overdraft', async
   ]);
 });
 
-test('a payment at a rate that was not in force is held, and confirming accepts the rate', async () => {
+test.each([
+  ['that had been replaced keeps it', 12_500, 12_500],
+  ['that was never in force takes the one that was', 30_000, 13_000],
+])('a held payment at a rate %s, once confirmed', async (_, rate, keptRate) => {
   const customer = await shop.addCustomer();
   await shop.cashier.post('/sales', shop.creditSale(customer));
-  const fields = { accountId: shop.cashUsd.id, rate: 13_000 };
+  await shop.owner.put('/company/rate', { usdRate: 13_000 });
+  shop.clock.advance(2 * MINUTE);
+  const fields = { accountId: shop.cashUsd.id, rate };
   const answer = await replay('/payments', shop.payment('debt', customer.id, 1000, fields));
   expect(answer).toMatchObject(held('rate_changed'));
-  await resolve(answer, 'confirm');
-  expect(await shop.debtOf(customer)).toBe(170_000);
+  expect((await resolve(answer, 'confirm')).body.record.rate).toBe(keptRate);
+  expect(await shop.debtOf(customer)).toBe(300_000 - 10 * keptRate);
 });
 
 test('a command for a deleted or unknown record is held, never refused', async () => {
