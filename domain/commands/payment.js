@@ -111,11 +111,12 @@ export const PAYMENT = defineCommand({
     crossedKey(body),
   ],
   writes: ({ id }) => [['payment', id]],
-  stamp: ({ refId }, { all }, syncedAt) => {
+  // It gets an id of its own, by which the next payment can say that it knew of this one.
+  stamp: ({ clientId, id = clientId, refId }, { all }, syncedAt) => {
     const known = all('payment').filter(payment => payment.refId === refId);
     const newest = known.sort((one, other) => other.at.localeCompare(one.at));
-    const paymentIds = newest.slice(0, MAX_SEEN_PAYMENTS).map(({ id }) => id);
-    return { seen: { until: syncedAt, paymentIds } };
+    const paymentIds = newest.slice(0, MAX_SEEN_PAYMENTS).map(payment => payment.id);
+    return { id, seen: { until: syncedAt, paymentIds } };
   },
   post,
   describe: ({ kind, refId, accountId, amount }, get) => {

@@ -70,3 +70,13 @@ test('a payment that was entered again after a restore is crossed by the lost on
   await call('POST', '/restore/stop-waiting', {});
   expect([await balance(), await reasons()]).toEqual([2000, [['payment_crossed']]]);
 });
+
+test('payments that bring no id of their own still know of each other', async () => {
+  const { bek, pay } = await openDebt();
+  bek.disconnect();
+  for (const { kind, body } of [pay(2000), pay(3000)]) {
+    await bek.submit({ kind, body: { ...body, id: undefined } });
+  }
+  await bek.reconnect();
+  expect([await balance(), await reasons()]).toEqual([5000, []]);
+});
