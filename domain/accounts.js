@@ -28,10 +28,6 @@ export const accountForbidden = accountId =>
     accountId,
   });
 
-/** Whether change can come from an account, in a sale that this employee makes. */
-export const givesChange = (employee, account) =>
-  kindOf(account) !== 'cashless' && mayUseAccount(employee, account);
-
 /** Whether money that is handed to this employee can go into an account: not another's pocket. */
 export const takesMoneyFor = (employee, account) =>
   mayUseAccount(employee, account) && (!account.holderId || account.holderId === employee.id);

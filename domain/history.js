@@ -38,8 +38,11 @@ export const HISTORY = {
     mostRows: 1000,
     shownTo: (reader, operation, mayUse) => {
       if (!SELLERS.includes(reader.role) || !mayUse(operation.accountId)) return null;
-      const isToSupplier = operation.refId && operation.category === 'supplier';
-      return isToSupplier && reader.role !== 'owner' ? { ...operation, note: null } : operation;
+      const { refId, category, delta } = operation;
+      // Only a supplier hands money back into an account.
+      const isSuppliers =
+        refId && (category === 'supplier' || (category === 'handBack' && delta > 0));
+      return isSuppliers && reader.role !== 'owner' ? { ...operation, note: null } : operation;
     },
   },
 };

@@ -31,10 +31,10 @@ const deliveryProblems = ({ statedAt, now, actor, sender, delivery }) =>
 const post = async (context, definition, body) => {
   const { at, now, actor, delivery } = context;
   const hasHistory = definition.moves !== 'nothing';
-  await checkNewIds(context.store, definition, body);
   const records = await loadRecords(context, definition, body);
   const newId = () => context.newId('record');
   const decision = definition.decide(records, body, { at, now, actor, newId });
+  if (decision.record) await checkNewIds(context.store, definition, body);
   if (hasHistory) decision.problems.unshift(...deliveryProblems(context));
   const { flags, stops } =
     context.isResent && delivery === 'queued'

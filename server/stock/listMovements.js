@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { fromThousandths } from '../../domain/quantity.js';
+import { boundWarehouseId, requireWarehouse } from '../../domain/roles.js';
 import { toInstant } from '../storage/columns.js';
 import { encodeCursor, readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';
@@ -57,9 +58,14 @@ const readRows = (store, { productId, warehouseId, type, ...page }) =>
     { order: ['seq', 'n'], direction: 'desc', toRecord: row => row }
   );
 
-/** A page of movements, each with what it was. It ends early when their documents are large. */
-export const listMovements = async ({ store }, query) => {
-  const { items: rows, next } = await readRows(store, query);
+/**
+ * A page of movements, each with what it was. It ends early when their documents are large. They
+ * tell of receipts and sales, so staff with a warehouse read only its own.
+ */
+export const listMovements = async ({ store, actor }, query) => {
+  const warehouseId = query.warehouseId ?? boundWarehouseId(actor) ?? undefined;
+  if (warehouseId) requireWarehouse(actor, warehouseId);
+  const { items: rows, next } = await readRows(store, { ...query, warehouseId });
   const documents = createDocumentReader(store);
   const items = [];
   for (const row of rows) {

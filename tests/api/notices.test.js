@@ -64,6 +64,17 @@ test('a notice holds no name or balance that the role may not see', async () => 
   expect(notices[0]).not.toHaveProperty('details');
 });
 
+test('nor does it when the forbidden command also brings an id that is taken', async () => {
+  const { contractId } = await shop.cashier.post(
+    '/sales',
+    shop.installmentSale(await shop.addCustomer())
+  );
+  const payment = shop.payment('contract', contractId, 1000);
+  const { id } = await shop.cashier.post('/payments', payment);
+  await queue(shop.storekeeper, '/payments', { ...payment, id });
+  expect(JSON.stringify(await noticesOf(shop.storekeeper))).not.toContain('Anvar');
+});
+
 test.each([
   ['/sales', { lines: 'x', tenders: 5, change: [null], customerId: {} }],
   ['/payments', { kind: 'constructor', refId: ['x'], amount: {} }],

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
+import { readsWarehouse } from '../../../domain/history.js';
 import { MOVEMENT_TYPES } from '../../../domain/schemas/stock.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { useShop } from '../../hooks/useShop.js';
+import { selectEmployee } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
@@ -15,7 +18,10 @@ import { ProductChoiceSheet } from '../stock/ProductChoiceSheet.js';
 export const MovementFilters = ({ filters, onChange }) => {
   const { t } = useTranslation('stock');
   const [openName, setOpenName] = useState(null);
-  const warehouses = useAllRecords('warehouse');
+  const employee = useSelector(selectEmployee);
+  const warehouses = useAllRecords('warehouse').filter(
+    ({ id }) => employee && readsWarehouse(employee, id)
+  );
   const { productId } = filters;
   const product = useShop(shop => productId && shop.get('product', productId), [productId]);
 
