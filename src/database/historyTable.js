@@ -12,7 +12,7 @@ const NONE = [];
  * arrival, so a sale writes only itself. Nothing is read at a start: the first `get` or `all` finds
  * the table empty and reads it, and `onRead` is then called.
  */
-export const createHistoryTable = (storage, type, onRead) => {
+const createHistoryTable = (storage, type, onRead) => {
   const prefix = `history/${type}/`;
   /** A map of id to `{ key, record }`, in the order of arrival. */
   let stored = null;
@@ -82,12 +82,11 @@ export const createHistoryTable = (storage, type, onRead) => {
     const rows = all.reduce((sum, { record }) => sum + rowsIn(record), 0);
     const isDue = isNewDay || rows > HISTORY[type].mostRows * SLACK;
     const start = isDue ? startOf(all, now) : 0;
-    for (const { record } of start ? all : []) {
-      if (Date.parse(record.at) < start) next.delete(record.id);
-    }
+    const leaving = isDue ? all.filter(({ record }) => Date.parse(record.at) < start) : NONE;
+    for (const { record } of leaving) next.delete(record.id);
 
     const entries = {};
-    stored.forEach(({ key }, id) => next.get(id)?.key === key || (entries[key] = ''));
+    for (const [id, { key }] of stored) if (next.get(id)?.key !== key) entries[key] = '';
     const changed = Array.from(next.values()).filter(each => each !== stored.get(each.record.id));
     await inSlices(changed, ({ key, record }) => (entries[key] = JSON.stringify(record)), WEIGHT);
     return { since: Math.max(since, start), entries, apply: () => show(next) };
