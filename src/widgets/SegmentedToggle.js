@@ -32,8 +32,8 @@ const Segments = ({ label, options, value, onChange, style }) => (
 /** A bar of two to four segments, one of them chosen. Options are `{ value, label, disabled? }`. */
 export const SegmentedToggle = memo(Segments);
 
-// Segments are equal while their labels fit these. A longer one widens, or takes a row of its own,
-// so that no word is broken in large text.
+// The least width of a segment, by how many there are. A long label makes its own segment wider than
+// the rest, or takes a row of its own, so that no word is broken in large text.
 const segmentWidths = StyleSheet.create({
   2: { minWidth: '40%' },
   3: { minWidth: '26%' },
