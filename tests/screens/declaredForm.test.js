@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { RuleError } from '../../domain/errors.js';
+import { SavedDraft } from '../../src/pages/parts/drafts/SavedDraft.js';
 import { ShopForm } from '../../src/pages/parts/ShopForm.js';
 import { FullSheet } from '../../src/widgets/FullSheet.js';
 import { renderWidget } from '../support/renderWidget.js';
@@ -11,9 +12,20 @@ const FIELDS = [
   { name: 'phone', type: 'phone', label: 'Phone' },
   { name: 'amount', type: 'amount', label: 'Amount' },
 ];
+const TOWN = {
+  name: 'town',
+  type: 'picker',
+  label: 'Town',
+  options: [{ value: 1, label: 'Nukus' }],
+};
 const SCHEMA = z.object({ name: z.string().max(10) });
 
-const press = name => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const pressAtOnce = name =>
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const press = async name => {
+  await act(async () => jest.advanceTimersByTime(1000));
+  await pressAtOnce(name);
+};
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 const renderForm = (onSubmit = jest.fn()) => {
@@ -81,6 +93,37 @@ test.each([
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aziz');
 });
 
+test('a double tap that opens a form, or closes a sheet or question above it, does not save it', async () => {
+  const onSubmit = jest.fn();
+  renderWidget(
+    <FullSheet title="Form" onClose={jest.fn()}>
+      <ShopForm fields={[TOWN]} onSubmit={onSubmit} />
+    </FullSheet>
+  );
+  await pressAtOnce('Save');
+  await press('Town: Choose');
+  await press('Nukus');
+  await pressAtOnce('Save');
+  await press('Close');
+  await press('Stay');
+  await pressAtOnce('Save');
+  expect(onSubmit).not.toHaveBeenCalled();
+
+  await press('Save');
+  expect(onSubmit.mock.calls).toEqual([[{ town: 1 }, { town: 1 }]]);
+});
+
+test('a double tap on Save does not dismiss what was saved', async () => {
+  const onAnother = jest.fn();
+  renderWidget(
+    <SavedDraft record={{}} text="Received" another="New receipt" onAnother={onAnother} />
+  );
+  await pressAtOnce('New receipt');
+  expect(onAnother).not.toHaveBeenCalled();
+  await press('New receipt');
+  expect(onAnother).toHaveBeenCalledTimes(1);
+});
+
 test('an untouched form closes at once', async () => {
   const { onClose } = renderForm();
   await press('Close');
@@ -99,7 +142,6 @@ test("closing over typed text asks inside the sheet's own window", async () => {
   expect(onClose).not.toHaveBeenCalled();
 
   await press('Close');
-  await act(async () => jest.advanceTimersByTime(1000));
   await press('Leave');
   expect(onClose).toHaveBeenCalledTimes(1);
 });

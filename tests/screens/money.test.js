@@ -1,7 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { phone, setConnected } from '../support/native/phone.js';
-import { press, renderApp, startSampleShop, type, waitUntilGone } from '../support/renderApp.js';
+import {
+  findControl,
+  press,
+  renderApp,
+  startSampleShop,
+  type,
+  waitUntilGone,
+} from '../support/renderApp.js';
 import { KARIM, lateBy, NODIRA, stockFridges } from '../support/sampleDebts.js';
 
 const pick = async (label, option) => {
@@ -79,7 +86,7 @@ describe('collection', () => {
 
   test('two taps in one frame make one payment', async () => {
     await openPaymentEntry();
-    const save = screen.getByRole('button', { name: 'Save payment' });
+    const save = await findControl('Save payment');
     await act(async () => [1, 2].forEach(() => fireEvent.press(save)));
     await screen.findByText('Schedule');
     expect((await shop.owner.get('/payments')).items).toHaveLength(1);

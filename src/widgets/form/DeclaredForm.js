@@ -5,6 +5,7 @@ import { ButtonRow } from '../ButtonRow.js';
 import { NoticeBanner } from '../NoticeBanner.js';
 import { PageFrame } from '../PageFrame.js';
 import { FormFields } from './FormFields.js';
+import { SubmitGuard } from './SubmitGuard.js';
 import { useDeclaredForm } from './useDeclaredForm.js';
 
 const resolve = (slot, form) =>
@@ -24,10 +25,16 @@ export const DeclaredForm = ({ submitLabel, otherAction, above, below, notice, .
     <>
       {noticeText ? <NoticeBanner tone="accent" text={noticeText} /> : null}
       {form.failureText ? <NoticeBanner tone="bad" text={form.failureText} /> : null}
-      <ButtonRow>
-        {otherAction}
-        <ActionButton label={submitLabel ?? t('save')} busy={form.isSaving} onPress={form.submit} />
-      </ButtonRow>
+      <SubmitGuard>
+        <ButtonRow>
+          {otherAction}
+          <ActionButton
+            label={submitLabel ?? t('save')}
+            busy={form.isSaving}
+            onPress={form.submit}
+          />
+        </ButtonRow>
+      </SubmitGuard>
     </>
   );
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../widgets/ActionButton.js';
 import { DetailLine } from '../../../widgets/DetailLine.js';
+import { DoubleTapGuard } from '../../../widgets/DoubleTapGuard.js';
 import { NoticeBanner } from '../../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../../widgets/PageFrame.js';
 import { StateMessage } from '../../../widgets/StateMessage.js';
@@ -25,12 +26,14 @@ export const SavedDraft = ({
     hasLeftOver && t('earlier.leftOver'),
   ];
 
+  const footer = (
+    <DoubleTapGuard>
+      <ActionButton variant="outlined" icon="plus" label={another} onPress={onAnother} />
+    </DoubleTapGuard>
+  );
+
   return (
-    <PageFrame
-      scroll
-      white
-      footer={<ActionButton variant="outlined" icon="plus" label={another} onPress={onAnother} />}
-    >
+    <PageFrame scroll white footer={footer}>
       {isFound && (
         <NoticeBanner
           tone={isEarlier ? 'accent' : 'plain'}
