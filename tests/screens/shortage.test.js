@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { adapters } from '../../src/device/adapters.js';
 import { showFrame } from '../support/native/phone.js';
 import { press, renderApp, startSampleShop, type } from '../support/renderApp.js';
+import { relaunchInto } from '../support/stockForms.js';
 
 const CODE = 'Barcode, serial or IMEI';
 
@@ -47,6 +49,39 @@ test('a count starts from nothing, and takes each serial once and each barcode a
   await screen.findByText('Goes back to Main: Phone 1 pcs, Cable 2.5 m');
 
   expect(await accept()).toEqual([1, 2, 0]);
+});
+
+const killAndReopen = async ({ standIn }) => {
+  await relaunchInto(standIn, 'Transfers');
+  await press(/^From Main/);
+  await press('Shortage');
+  await screen.findByText(/^Draft from \d/);
+};
+
+test('a count outlives a kill, and is gone once the transfer is accepted', async () => {
+  const shop = await startCounting();
+  for (const code of ['S1', shop.kettle.barcode]) await enter(CODE, code);
+  await type('Cable', '1.5');
+  await killAndReopen(shop);
+  await enter(CODE, 'S1');
+  await screen.findByText('S1 is counted already');
+  await enter(CODE, shop.kettle.barcode);
+
+  expect(await shop.accept()).toEqual([1, 2, 1.5]);
+  await waitFor(async () => expect(await adapters.openStorage('drafts').getAllKeys()).toEqual([]));
+});
+
+test('a kept count can be discarded, and then starts from nothing', async () => {
+  const shop = await startCounting();
+  await enter(CODE, 'S1');
+  await killAndReopen(shop);
+  await press('Discard');
+  await screen.findByText('Discard this draft?');
+  await press('Discard');
+  await screen.findByRole('button', { name: 'Phone: 0 of 2' });
+  await enter(CODE, shop.kettle.barcode);
+
+  expect(await shop.accept()).toEqual([0, 1, 0]);
 });
 
 test('a code that was not sent stays in sight after the next scan', async () => {

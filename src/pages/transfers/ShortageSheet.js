@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -7,11 +7,13 @@ import { acceptanceSchema } from '../../../domain/schemas/stock.js';
 import { useShop } from '../../hooks/useShop.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { FormFields } from '../../widgets/form/FormFields.js';
+import { SubmitGuard } from '../../widgets/form/SubmitGuard.js';
 import { useDeclaredForm } from '../../widgets/form/useDeclaredForm.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
+import { useResumedDraft } from '../parts/drafts/useResumedDraft.js';
 import { useFormat } from '../parts/useFormat.js';
 import { ScannableField } from '../stock/ScannableField.js';
 import { SerialChoiceField } from '../stock/SerialChoiceField.js';
@@ -26,7 +28,7 @@ const shortagesOf = (lines, values) =>
     .map(line => ({ ...line, qty: addQty(line.qty, -arrivalOf(line, values).qty) }))
     .filter(({ qty }) => qty > 0);
 
-const useCountForm = ({ lines, fromName }, onSubmit) => {
+const useCountForm = ({ lines, fromName }, { kept, formOptions }, onSubmit) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const refusalText = useRefusalText();
@@ -55,8 +57,10 @@ const useCountForm = ({ lines, fromName }, onSubmit) => {
   };
 
   return useDeclaredForm({
+    ...formOptions,
     fields: values => [...lines.map(lineField), noteField(shortagesOf(lines, values))],
-    initialValues: Object.fromEntries(lines.map(line => [line.productId, noneOf(line)])),
+    initialValues:
+      kept.form ?? Object.fromEntries(lines.map(line => [line.productId, noneOf(line)])),
     schema: acceptanceSchema,
     toBody: values => ({ lines: lines.map(line => arrivalOf(line, values)), note: values.note }),
     onSubmit,
@@ -69,9 +73,10 @@ const OnOpening = ({ run }) => {
   return null;
 };
 
-const ArrivalCount = ({ transfer, onAccept }) => {
+const ArrivalCount = ({ transfer, draft, onAccept, onDiscarded }) => {
   const { t } = useTranslation('shelves');
-  const form = useCountForm(transfer, onAccept);
+  const resumed = useResumedDraft(draft, onDiscarded);
+  const form = useCountForm(transfer, resumed, onAccept);
   const { notices, takeText, takeFrame, forgetFrames } = useArrivalScanning(transfer.lines, form);
 
   /** Counts the code in the field, and says whether nothing was left uncounted. */
@@ -111,12 +116,15 @@ const ArrivalCount = ({ transfer, onAccept }) => {
   const footer = (
     <>
       {form.failureText ? <NoticeBanner tone="bad" text={form.failureText} /> : null}
-      <ActionButton label={t('stock:transfers.accept')} busy={form.isSaving} onPress={accept} />
+      <SubmitGuard>
+        <ActionButton label={t('stock:transfers.accept')} busy={form.isSaving} onPress={accept} />
+      </SubmitGuard>
     </>
   );
 
   return (
     <PageFrame scroll white footer={footer}>
+      {resumed.renderBanners(resumed.discard)}
       {scanner}
       {noticesOr(t('arrival.howTo'))}
       {/* A scan that lands in the note ends with Enter, which must not accept the transfer. */}
@@ -125,9 +133,10 @@ const ArrivalCount = ({ transfer, onAccept }) => {
   );
 };
 
-/** Counts what arrived, from nothing: by scanning, or by hand. What did not needs a note. */
-export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
+/** Counts what arrived into a `draft`, from nothing, by scanning or by hand. What did not needs a note. */
+export const ShortageSheet = ({ transfer, draft, onAccept, onClose }) => {
   const { t } = useTranslation('stock');
+  const [restarts, setRestarts] = useState(0);
 
   const accept = async body => {
     await onAccept(body);
@@ -136,7 +145,13 @@ export const ShortageSheet = ({ transfer, onAccept, onClose }) => {
 
   return (
     <FullSheet title={t('transfers.shortage')} onClose={onClose}>
-      <ArrivalCount transfer={transfer} onAccept={accept} />
+      <ArrivalCount
+        key={restarts}
+        transfer={transfer}
+        draft={draft}
+        onAccept={accept}
+        onDiscarded={() => setRestarts(restarts + 1)}
+      />
     </FullSheet>
   );
 };

@@ -21,7 +21,7 @@ const countedSinceSent = (shop, { lines, fromWh, sentAt }) =>
   });
 
 /** The three ways in which a transfer on its way can end. */
-export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) => {
+export const TransferActions = ({ transfer, arrivalDraft, mayAccept, mayCancel, onSettled }) => {
   const { t } = useTranslation('stock');
   const confirm = useConfirm();
   const toast = useToast();
@@ -81,9 +81,10 @@ export const TransferActions = ({ transfer, mayAccept, mayCancel, onSettled }) =
           onClose={() => setIsCancelling(false)}
         />
       )}
-      {isCounting && (
+      {isCounting && arrivalDraft && (
         <ShortageSheet
           transfer={transfer}
+          draft={arrivalDraft}
           onAccept={body => settle('accept', body)}
           onClose={() => setIsCounting(false)}
         />

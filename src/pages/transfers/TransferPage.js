@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { useDraft } from '../../hooks/useDraft.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { QueryView } from '../parts/QueryView.js';
@@ -7,15 +10,24 @@ import { TransferDetails } from './TransferDetails.js';
 
 /** One transfer, which is accepted or cancelled here while it is on its way. */
 export const TransferPage = ({ route }) => {
-  const query = useQuery(`/transfers/${route.params.transferId}`);
+  const { transferId } = route.params;
+  const query = useQuery(`/transfers/${transferId}`);
   const { worksIn } = useWorkplace();
+  const arrivalDraft = useDraft(`arrival/${transferId}`);
+  const hasEnded = Boolean(query.data) && query.data.status !== 'sent';
+
+  // However the transfer ended, and on whichever phone, a count of it is no longer needed.
+  useEffect(() => {
+    if (hasEnded && arrivalDraft?.get().form) arrivalDraft.restart();
+  }, [hasEnded, arrivalDraft]);
 
   const actionsFor = transfer => {
     const [mayCancel, mayAccept] = [transfer.fromWh, transfer.toWh].map(worksIn);
-    if (transfer.status !== 'sent' || !(mayAccept || mayCancel)) return null;
+    if (hasEnded || !(mayAccept || mayCancel)) return null;
     return (
       <TransferActions
         transfer={transfer}
+        arrivalDraft={arrivalDraft}
         mayAccept={mayAccept}
         mayCancel={mayCancel}
         onSettled={query.reload}
