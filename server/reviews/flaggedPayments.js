@@ -5,8 +5,9 @@ import { moveCash } from '../cash/cashLedger.js';
 import { payContract, termsOf } from '../contracts/contracts.js';
 import { findPayment } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
-import { findRow } from '../records/findRecord.js';
+import { findRow, inUse } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
+import { reopenIf } from '../sales/reopenHolders.js';
 
 const field = 'correction.accountId';
 
@@ -28,11 +29,32 @@ const handBack = async (context, payment, amount, { note, correction, allowOverd
   return { amount, currency };
 };
 
-const owedAgain = async (context, { kind, refId, amountUzs }) => {
-  const { type } = PAYMENT_KINDS[kind];
-  if (type !== 'contract') return addToBalance(context, type, refId, amountUzs);
-  const terms = termsOf(await findRow(context.store, type, refId));
-  return payContract(context, { ...terms, paid: terms.paid - amountUzs });
+/** The so'm of a customer's repayments that no void has handed back. */
+const repaidBy = async (store, customerId) => {
+  const { credit } = await store
+    .from('sales')
+    .select(({ fn }) => fn.sum('credit').as('credit'))
+    .where(eb => eb.and({ customerId, status: 'done' }))
+    .executeTakeFirst();
+  return credit - (await findRow(store, 'customer', customerId)).balance;
+};
+
+/** For each kind of payment, makes what it paid off owed again. */
+const OWE_AGAIN = {
+  contract: async (context, id, amountUzs) => {
+    const terms = termsOf(await findRow(context.store, 'contract', id));
+    await payContract(context, { ...terms, paid: terms.paid - amountUzs });
+  },
+  debt: async (context, id, amountUzs) => {
+    if (amountUzs > (await repaidBy(context.store, id))) {
+      throw inUse('A void has handed this money back', { reason: 'handedBackByVoid' });
+    }
+    await addToBalance(context, 'customer', id, amountUzs);
+  },
+  supplier: async (context, id, amountUzs) => {
+    await addToBalance(context, 'supplier', id, amountUzs);
+    await reopenIf(context, 'supplier', id, ({ balance }) => balance !== 0);
+  },
 };
 
 /** Keeps a flagged payment, as far as it was owed, and hands back its excess. */
@@ -47,7 +69,7 @@ export const returnPayment = async (context, review, body) => {
   const { id, voided, amount, excess } = payment;
   const handedBack = await handBack(context, payment, voided ? excess : amount, body);
   if (!voided) {
-    await owedAgain(context, payment);
+    await OWE_AGAIN[payment.kind](context, payment.refId, payment.amountUzs);
     await context.store.update('payments', { id }, { voided: 1 });
     context.touch('payment', id);
   }

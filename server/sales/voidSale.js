@@ -35,7 +35,8 @@ const planCreditReversal = async (store, { credit, customerId }) => {
   const debtReduction = Math.min(credit, (await findRow(store, 'customer', customerId)).balance);
   const refund = credit - debtReduction;
   const repayments = refund > 0 ? await paymentsOf(store, 'debt', customerId) : [];
-  return { debtReduction, refund, refundAccountId: repayments[0]?.accountId ?? null };
+  const last = repayments.find(({ voided, amountUzs }) => !voided && amountUzs > 0);
+  return { debtReduction, refund, refundAccountId: last?.accountId ?? null };
 };
 
 /**

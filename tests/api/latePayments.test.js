@@ -183,3 +183,43 @@ test('what a supplier was paid too much comes back into an account', async () =>
   await resolve('confirm', fromDrawer());
   expect(await drawer()).toBe(-balance);
 });
+
+test('an archived supplier comes back when a payment to them is owed again', async () => {
+  const path = `/suppliers/${shop.supplier.id}`;
+  const { balance } = await shop.owner.get(path);
+  const body = shop.payment('supplier', shop.supplier.id, balance + 5000, { allowOverdraft: true });
+  await shop.owner.post('/payments', shop.queued(body));
+  await shop.owner.delete(path);
+  await resolve('reject', fromDrawer());
+  expect(await shop.owner.get(path)).toMatchObject({ balance, active: true });
+});
+
+describe('when a credit sale of 100,000 is voided', () => {
+  const repay = (amount, fields) => shop.payment('debt', customer.id, amount, fields);
+  let voidIt;
+  beforeEach(async () => {
+    const { id } = await shop.cashier.post('/sales', shop.creditSale(customer, 1));
+    voidIt = () => shop.owner.post(`/sales/${id}/void`, { reason: 'Faulty' });
+  });
+
+  test('a repayment that it handed back is not handed back again from Review', async () => {
+    await shop.owner.post('/payments', repay(40_000));
+    await shop.cashier.post('/payments', shop.queued(repay(40_000)));
+    await voidIt();
+    expect(await resolve('reject', fromDrawer())).toMatchObject(refusal(409, 'in_use'));
+    await resolve('confirm');
+    expect([await drawer(), await shop.debtOf(customer)]).toEqual([0, 0]);
+  });
+
+  test.each(['confirm', 'reject'])(
+    'the money leaves the account that was paid, not that of an excess (%s)',
+    async action => {
+      const accountId = shop.cardUzs.id;
+      await shop.owner.post('/payments', repay(100_000));
+      await shop.cashier.post('/payments', shop.queued(repay(5000, { accountId })));
+      await resolve(action, { correction: { accountId } });
+      await voidIt();
+      expect([await drawer(), await shop.balanceOf(shop.cardUzs)]).toEqual([0, 0]);
+    }
+  );
+});
