@@ -24,6 +24,7 @@ const INTERFACE = inSrc([
   'localization',
   'navigation',
   'pages',
+  'parts',
   'widgets',
 ]);
 
@@ -45,9 +46,10 @@ const ONE_WAY_IMPORTS = [
   { target: LOGIC, from: INTERFACE, message: 'Logic is handed what it needs by the store.' },
   {
     target: inSrc(['device', 'widgets']),
-    from: [...LOGIC, ...inSrc(['navigation', 'pages'])],
+    from: [...LOGIC, ...inSrc(['navigation', 'pages', 'parts'])],
     message: 'Widgets know nothing about shops.',
   },
+  { target: 'src/parts', from: 'src/pages', message: 'A shared part belongs to no page.' },
 ];
 
 const NOT_IN_HERMES = ['toSorted', 'groupBy'].map(property => ({

@@ -1,14 +1,14 @@
 import { RuleError } from '../../domain/errors.js';
 import { findServer } from '../api/findServer.js';
 import { scopeOf } from '../sync/engine.js';
-import { createTurns } from '../utilities/turns.js';
+import { createMutex } from '../utilities/mutex.js';
 import { askServer, checkCredentials, explained } from './credentials.js';
 
 const entryStage = ({ needsCompany }) => (needsCompany ? 'needsCompany' : 'signedOut');
 
 /** Who is signed in, and every way in and out. Its steps run one at a time. */
 export const createSession = ({ state, keeper, client, engine, outbox, device }) => {
-  const inTurn = createTurns();
+  const inTurn = createMutex();
   const isAt = (...stages) => stages.includes(state.get().stage);
   const usesBiometrics = employee => state.get().biometricChoices[employee.id] === true;
   let token = null;

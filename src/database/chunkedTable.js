@@ -1,4 +1,4 @@
-import { inSlices } from '../utilities/inSlices.js';
+import { inSlices } from '../utilities/batches.js';
 import { chunkOf, packPatch, packRecords, unpackPatch, unpackRecords } from './chunkFormat.js';
 
 const NO_PATCH = new Map();

@@ -1,5 +1,5 @@
 import { createListeners } from '../utilities/listeners.js';
-import { oneAtATime } from '../utilities/turns.js';
+import { oneAtATime } from '../utilities/mutex.js';
 
 const DRAFT_FORMAT = 1;
 

@@ -1,4 +1,4 @@
-import { createTurns } from '../utilities/turns.js';
+import { createMutex } from '../utilities/mutex.js';
 
 const INDEX_KEY = 'reads';
 const MAX_ENTRIES = 100;
@@ -10,7 +10,7 @@ const entryKey = name => `read/${name}`;
 
 /** The last answers to the most recent reads, for when the server is out of reach. No passport. */
 export const createReadCache = storage => {
-  const inTurn = createTurns();
+  const inTurn = createMutex();
   const storedNames = async () => (await storage.readJson(INDEX_KEY)) ?? [];
 
   const keep = async (name, text) => {

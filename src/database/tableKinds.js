@@ -1,6 +1,6 @@
 import { barcodeKey, serialKey } from '../../domain/codes.js';
 import { stockId } from '../../domain/commands/entries.js';
-import { inSlices } from '../utilities/inSlices.js';
+import { inSlices } from '../utilities/batches.js';
 
 const byId = perChunk => ({ idOf: record => record.id, perChunk });
 

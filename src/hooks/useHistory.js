@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
 import { HISTORY_PATHS, joinLists, splitList } from '../database/historyLists.js';
-import { usePagedQuery } from './usePagedQuery.js';
+import { usePagedQuery } from './useQuery.js';
 import { useServices } from './useServices.js';
 import { useShop } from './useShop.js';
 

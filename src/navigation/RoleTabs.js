@@ -7,11 +7,11 @@ import { HEADER_BAR_HEIGHT } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { TYPEFACE } from '../globalStyles/typography.js';
 import { useKeyboardShown } from '../hooks/useKeyboardShown.js';
-import { SECTIONS } from '../pages/parts/sections.js';
 import { useIncomingTransfers } from '../pages/transfers/useIncomingTransfers.js';
 import { AppText } from '../widgets/AppText.js';
 import { Glyph } from '../widgets/Glyph.js';
 import { AppHeader } from './AppHeader.js';
+import { SECTIONS } from './sections.js';
 
 const Tab = createBottomTabNavigator();
 

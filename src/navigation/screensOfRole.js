@@ -1,10 +1,10 @@
 import { sectionsOf } from '../../domain/roles.js';
-import { SECTIONS } from '../pages/parts/sections.js';
 import { ADMIN_SCREENS } from './screens/admin.js';
 import { HISTORY_SCREENS } from './screens/history.js';
 import { MONEY_SCREENS } from './screens/money.js';
 import { STOCK_SCREENS } from './screens/stock.js';
 import { TILL_SCREENS } from './screens/till.js';
+import { SECTIONS } from './sections.js';
 
 const ALL_SCREENS = [
   ...ADMIN_SCREENS,

@@ -3,7 +3,7 @@ import { openCopy } from '../database/localCopy.js';
 import { removePassports } from '../database/passports.js';
 import { createShop } from '../database/shop.js';
 import { createListeners } from '../utilities/listeners.js';
-import { oneAtATime } from '../utilities/turns.js';
+import { oneAtATime } from '../utilities/mutex.js';
 import { createKeptWrites } from './keptWrites.js';
 import { pullChanges } from './pull.js';
 import { createScheduler } from './scheduler.js';

@@ -1,5 +1,5 @@
 import { createListeners } from '../utilities/listeners.js';
-import { createTurns, oneAtATime } from '../utilities/turns.js';
+import { createMutex, oneAtATime } from '../utilities/mutex.js';
 
 /**
  * The pages read so far of one query, as an external store. `readPage(cursor)` resolves with
@@ -7,7 +7,7 @@ import { createTurns, oneAtATime } from '../utilities/turns.js';
  */
 export const createPagedRead = readPage => {
   const listeners = createListeners();
-  const inTurn = createTurns();
+  const inTurn = createMutex();
   let state = { pages: [], loading: true, loadingMore: false, error: null, cachedAt: null };
 
   const show = changes => {

@@ -1,4 +1,4 @@
-import { oneAtATime } from '../utilities/turns.js';
+import { oneAtATime } from '../utilities/mutex.js';
 
 const PULL_EVERY_MS = 10_000;
 const SOON_MS = 500;

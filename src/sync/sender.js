@@ -1,5 +1,5 @@
 import { COMMANDS } from '../../domain/commands/index.js';
-import { createTurns } from '../utilities/turns.js';
+import { createMutex } from '../utilities/mutex.js';
 import { commandStates } from './commandStates.js';
 
 const COMMANDS_PER_ROUND = 100;
@@ -11,8 +11,8 @@ const outcomeOf = ({ answer }) =>
 
 /** The one sender of the outbox. Each call takes the `{ employee, request }` that it acts as. */
 export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
-  const submitInTurn = createTurns();
-  const replayInTurn = createTurns();
+  const submitInTurn = createMutex();
+  const replayInTurn = createMutex();
   const submitting = new Map();
   const failures = new Map();
 

@@ -1,6 +1,6 @@
 import { RuleError } from '../../domain/errors.js';
-import { inBatches } from './inBatches.js';
-import { createTurns } from './turns.js';
+import { inBatches } from './batches.js';
+import { createMutex } from './mutex.js';
 
 // Android's SQLite takes at most 999 values in one query.
 const KEYS_PER_CALL = 500;
@@ -18,7 +18,7 @@ export const orStorageFailure = async call => {
 
 /** A key-value storage whose calls run in the order made. One `write` is stored whole or not at all. */
 export const orderedStorage = storage => {
-  const inTurn = createTurns();
+  const inTurn = createMutex();
   const run = call => inTurn(() => orStorageFailure(call));
   const forKeys = (keys, call) => run(() => Promise.all(inBatches(keys, KEYS_PER_CALL).map(call)));
   return {

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { RuleError } from '../../domain/errors.js';
-import { SavedDraft } from '../../src/pages/parts/drafts/SavedDraft.js';
-import { ShopForm } from '../../src/pages/parts/ShopForm.js';
+import { SavedDraft } from '../../src/parts/drafts/SavedDraft.js';
+import { ShopForm } from '../../src/parts/forms/ShopForm.js';
 import { FullSheet } from '../../src/widgets/FullSheet.js';
 import { renderWidget } from '../support/renderWidget.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { declineBiometrics, enableBiometrics } from '../../actions/session.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
-import { useAttempt } from '../parts/useAttempt.js';
 import { EntryCard } from './EntryCard.js';
 
 /** Offered once, after an employee's first sign-in on a phone that has a face or fingerprint. */

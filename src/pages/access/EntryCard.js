@@ -5,10 +5,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { version } from '../../../package.json';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { LanguageToggle } from '../../parts/wording/LanguageToggle.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { LanguageToggle } from '../parts/LanguageToggle.js';
 import { BrandMark } from './BrandMark.js';
 
 /** The white card of every page before Home, with the language and version in the footer. */

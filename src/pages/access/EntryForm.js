@@ -1,8 +1,8 @@
+import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { FormFields } from '../../widgets/form/FormFields.js';
 import { useDeclaredForm } from '../../widgets/form/useDeclaredForm.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useErrorText } from '../parts/useErrorText.js';
 
 /** A declared form inside an `EntryCard`, with its button right under the fields. */
 export const EntryForm = ({ submitLabel, ...options }) => {

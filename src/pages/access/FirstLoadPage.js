@@ -3,15 +3,15 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { signOut } from '../../actions/session.js';
 import { syncNow } from '../../actions/sync.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectFirstLoad, selectSyncProblem } from '../../selectors/sync.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ProgressTrack } from '../../widgets/ProgressTrack.js';
-import { ServerNotice } from '../parts/ServerNotice.js';
-import { useAttempt } from '../parts/useAttempt.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useFormat } from '../parts/useFormat.js';
+import { ServerNotice } from '../home/ServerNotice.js';
 import { EntryCard } from './EntryCard.js';
 
 /** The progress of the phone's first copy of the shop. */

@@ -3,9 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { changeServer } from '../../actions/session.js';
 import { defaultServerUrl } from '../../device/serverAddress.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
 import { selectServerUrl } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
-import { useAttempt } from '../parts/useAttempt.js';
 
 /** Names the server and leads back to choosing one. A browser has only the server it came from. */
 export const ServerLink = () => {

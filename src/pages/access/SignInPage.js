@@ -3,11 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { signInSchema } from '../../../domain/schemas/access.js';
 import { signIn } from '../../actions/session.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { selectLastLogin, selectSessionExpired } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useErrorText } from '../parts/useErrorText.js';
 import { useWaitingWork } from '../sync/useWaitingWork.js';
 import { EntryCard } from './EntryCard.js';
 import { EntryForm } from './EntryForm.js';

@@ -4,14 +4,14 @@ import { useSelector } from 'react-redux';
 
 import { useHistory } from '../../hooks/useHistory.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useAccounts } from '../../parts/accounts/useAccounts.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
+import { MissingRecord } from '../../parts/records/MissingRecord.js';
+import { RestoreButton } from '../../parts/records/RestoreButton.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { MissingRecord } from '../parts/MissingRecord.js';
-import { QueryList } from '../parts/QueryList.js';
-import { RestoreButton } from '../parts/RestoreButton.js';
-import { useAccounts } from '../parts/useAccounts.js';
-import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
 
 const useHistoryColumns = currency => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveRecords } from '../../parts/records/useRecords.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
 import { CashOpForm } from './CashOpForm.js';
 
 /** Income, expense and transfer, each opening its form, on `accountId` if one is given. */

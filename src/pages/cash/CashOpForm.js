@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { transferredAmount } from '../../../domain/payments.js';
 import { cashOpSchema } from '../../../domain/schemas/money.js';
-import { useDrawers } from '../accounts/useDrawers.js';
-import { AccountPicker } from '../parts/AccountPicker.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useAccounts } from '../parts/useAccounts.js';
-import { useConversionNote } from '../parts/useConversionNote.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useMoneyCommand } from '../parts/useMoneyCommand.js';
+import { AccountPicker } from '../../parts/accounts/AccountPicker.js';
+import { useAccounts } from '../../parts/accounts/useAccounts.js';
+import { useDrawers } from '../../parts/accounts/useDrawers.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useConversionNote } from '../../parts/payments/useConversionNote.js';
+import { useMoneyCommand } from '../../parts/payments/useMoneyCommand.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 const ERROR_FIELDS = { insufficient_balance: 'amount' };
 

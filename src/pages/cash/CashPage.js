@@ -4,10 +4,10 @@ import { useDispatch } from 'react-redux';
 
 import { syncNow } from '../../actions/sync.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { useAccountNote, useAccounts } from '../../parts/accounts/useAccounts.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useAccountNote, useAccounts } from '../parts/useAccounts.js';
-import { useFormat } from '../parts/useFormat.js';
 import { CashOpButtons } from './CashOpButtons.js';
 
 /** The accounts that the employee may use, with their balances. */

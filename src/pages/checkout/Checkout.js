@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 
 import { readAmount } from '../../../domain/typedNumbers.js';
 import { SPACE } from '../../globalStyles/metrics.js';
+import { useCustomerStanding } from '../../parts/customers/useCustomerStanding.js';
 import { paymentEdited, payTypeSet, tendersSet } from '../../reducers/cart.js';
 import { drawerChosen } from '../../reducers/drawers.js';
 import { splitOffScan } from '../../till/scannedAmount.js';
@@ -17,7 +18,6 @@ import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { useCustomerStanding } from '../parts/useCustomerStanding.js';
 import { CartCustomerSheet } from '../sale/CartCustomerSheet.js';
 import { CartTotal } from '../sale/CartTotal.js';
 import { ChangeNotices } from '../sale/ChangeNotices.js';

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { contactsSchema } from '../../../domain/schemas/catalogue.js';
 import { submitCommand } from '../../actions/commands.js';
 import { useClientId } from '../../hooks/useClientId.js';
-import { ShopForm } from '../parts/ShopForm.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
 
 const FORM_SCHEMA = contactsSchema.pick({ phone: true, address: true });
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { OpenerField } from '../../widgets/fields/OpenerField.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** The sale's customer, with their standing: what they already owe. */
 export const CustomerField = ({ customer, required, onPress }) => {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { plannedSchedule } from '../../../domain/contracts.js';
 import { MAX_MONTHS } from '../../../domain/limits.js';
 import { readQuantity } from '../../../domain/typedNumbers.js';
+import { ScheduleTable } from '../../parts/payments/ScheduleTable.js';
+import { lineSum } from '../../parts/sales/receiptText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { DateField } from '../../widgets/fields/DateField.js';
 import { NumberField } from '../../widgets/fields/NumberField.js';
-import { lineSum } from '../parts/receiptText.js';
-import { ScheduleTable } from '../parts/ScheduleTable.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useProblemReset } from './useProblemReset.js';
 
 const USUAL_TERMS = [3, 6, 9, 12].map(value => ({ value, label: String(value) }));

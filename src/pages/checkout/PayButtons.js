@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE, TONES } from '../../globalStyles/palette.js';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown.js';
+import { useWayWords } from '../../parts/accounts/useWayWords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ON_CREDIT } from '../../till/paymentPlan.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -11,8 +13,6 @@ import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { Tappable } from '../../widgets/Tappable.js';
 import { useSingleFlight } from '../../widgets/useSingleFlight.js';
-import { useWayWords } from '../accounts/useWayWords.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** Any more ways are added as rows. Above a keyboard there is room for one line of buttons. */
 const MOST_WAYS = 6;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { plannedSchedule } from '../../../domain/contracts.js';
 import { SPACE } from '../../globalStyles/metrics.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useTillErrorText } from '../sale/useTillErrorText.js';
 
 const MonthlyLine = ({ terms }) => {

@@ -8,6 +8,8 @@ import { PALETTE } from '../../globalStyles/palette.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useReceipt } from '../../parts/sales/useReceipt.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -16,8 +18,6 @@ import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useReceipt } from '../parts/useReceipt.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 
 /** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */

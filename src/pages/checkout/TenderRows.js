@@ -6,14 +6,14 @@ import { formatAmount } from '../../../domain/format.js';
 import { MAX_TENDERS } from '../../../domain/limits.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { useWayWords } from '../../parts/accounts/useWayWords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { quickAmounts, withTenderFor } from '../../till/paymentPlan.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { AmountField } from '../../widgets/fields/AmountField.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
-import { useWayWords } from '../accounts/useWayWords.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useProblemReset } from './useProblemReset.js';
 
 const TenderRow = ({ tender: { way, amount }, onRemove, onProblem, ...fieldProps }) => {

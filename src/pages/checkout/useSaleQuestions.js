@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { useCancelQuestion, useConfirm } from '../../widgets/overlay/useConfirm.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useMissText } from '../sale/useTillErrorText.js';
 
 /** For each doubt of `saleDoubts`, the figures that its question names. */

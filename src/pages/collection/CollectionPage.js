@@ -6,11 +6,11 @@ import { amountDue, daysOverdue } from '../../../domain/contracts.js';
 import { syncNow } from '../../actions/sync.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useToday } from '../../hooks/useToday.js';
+import { CallButton } from '../../parts/customers/CallButton.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { CallButton } from '../parts/CallButton.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useToday } from '../parts/useToday.js';
 import { collectionRound } from './collectionRound.js';
 
 const renderCall = ({ customer: { name, phone } }) =>

@@ -1,9 +1,9 @@
 import { useShop } from '../../hooks/useShop.js';
+import { CustomerContacts } from '../../parts/customers/CustomerContacts.js';
+import { PaymentForm } from '../../parts/payments/PaymentForm.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { useContractWords } from '../contracts/useContractWords.js';
-import { CustomerContacts } from '../parts/CustomerContacts.js';
-import { PaymentForm } from '../parts/PaymentForm.js';
 
 /** A payment taken on the spot. It leads to the contract, where the customer sees it counted. */
 export const PaymentEntryPage = ({ navigation, route }) => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useScreens } from '../../hooks/useScreens.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** What was sold under the contract, and the way to its sale for those who may see sales. */
 export const ContractGoods = ({ lines, saleId }) => {

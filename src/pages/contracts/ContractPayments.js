@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '../../hooks/useHistory.js';
+import { usePaymentColumns } from '../../parts/payments/usePaymentColumns.js';
+import { useQueryWords } from '../../parts/queries/useQueryWords.js';
 import { AppText } from '../../widgets/AppText.js';
 import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
@@ -8,8 +10,6 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PendingTag } from '../../widgets/PendingTag.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
-import { usePaymentColumns } from '../parts/usePaymentColumns.js';
-import { useQueryWords } from '../parts/useQueryWords.js';
 
 const ALL_IN_ONE_PAGE = 1000;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { contractRemaining } from '../../../domain/contracts.js';
+import { CustomerContacts } from '../../parts/customers/CustomerContacts.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
-import { CustomerContacts } from '../parts/CustomerContacts.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useContractWords } from './useContractWords.js';
 
 /** Who owes, and the contract's terms. */

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { contractRemaining } from '../../../domain/contracts.js';
 import { usePacedText } from '../../hooks/usePacedText.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useContractList } from './useContractList.js';
 import { useContractWords } from './useContractWords.js';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { usePagedQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
-import { useQueryWords } from '../parts/useQueryWords.js';
-import { useToday } from '../parts/useToday.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useQueryWords } from '../../parts/queries/useQueryWords.js';
 import { findContracts } from './findContracts.js';
 
 /**

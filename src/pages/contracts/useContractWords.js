@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { contractStatus } from '../../../domain/contracts.js';
-import { useToday } from '../parts/useToday.js';
+import { useToday } from '../../hooks/useToday.js';
 
 const STATUS_TONES = { active: 'good', overdue: 'bad', closed: 'plain', cancelled: 'plain' };
 

@@ -5,11 +5,11 @@ import { useDispatch } from 'react-redux';
 import { syncNow } from '../../actions/sync.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const MOST_FOUND = 100;
 

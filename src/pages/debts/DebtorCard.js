@@ -4,6 +4,12 @@ import { useSelector } from 'react-redux';
 
 import { useQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
+import { CustomerContacts } from '../../parts/customers/CustomerContacts.js';
+import { CustomerForm } from '../../parts/customers/CustomerForm.js';
+import { useCustomerStanding } from '../../parts/customers/useCustomerStanding.js';
+import { DeleteButton } from '../../parts/records/DeleteButton.js';
+import { RestoreButton } from '../../parts/records/RestoreButton.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -12,12 +18,6 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { PendingTag } from '../../widgets/PendingTag.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
-import { CustomerContacts } from '../parts/CustomerContacts.js';
-import { CustomerForm } from '../parts/CustomerForm.js';
-import { DeleteButton } from '../parts/DeleteButton.js';
-import { RestoreButton } from '../parts/RestoreButton.js';
-import { useCustomerStanding } from '../parts/useCustomerStanding.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** A customer and their debt, with editing and, for the owner, deleting or restoring. */
 export const DebtorCard = ({ customer, onDeleted }) => {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
+import { PaymentForm } from '../../parts/payments/PaymentForm.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
+import { MissingRecord } from '../../parts/records/MissingRecord.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { MissingRecord } from '../parts/MissingRecord.js';
-import { PaymentForm } from '../parts/PaymentForm.js';
-import { QueryList } from '../parts/QueryList.js';
 import { DebtorCard } from './DebtorCard.js';
 import { useCreditSales, useRepayments } from './useDebtHistory.js';
 

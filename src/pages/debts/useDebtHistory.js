@@ -3,8 +3,8 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '../../hooks/useHistory.js';
-import { useFormat } from '../parts/useFormat.js';
-import { usePaymentColumns } from '../parts/usePaymentColumns.js';
+import { usePaymentColumns } from '../../parts/payments/usePaymentColumns.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 /** A `QueryList`'s props for a customer's credit sales. */
 export const useCreditSales = customerId => {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { sellsUnderCost } from '../../../domain/costWarning.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** A receipt sets only the sale price, so a product's other two can fall behind a `line`. */
 export const PriceWarnings = ({ product, line, currency, rate }) => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices.js';
-import { useFormat } from '../parts/useFormat.js';
-import { LinesField } from '../stock/LinesField.js';
-import { knownFromSearch } from '../stock/productFields.js';
+import { LinesField } from '../../parts/products/LinesField.js';
+import { knownFromSearch } from '../../parts/products/productFields.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { costOfLines, lineFor, lineForNew } from './receiptLines.js';
 import { ReceiptLineSheet } from './ReceiptLineSheet.js';
 

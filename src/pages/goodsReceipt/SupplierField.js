@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveRecords } from '../../parts/records/useRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { PickerField } from '../../widgets/fields/PickerField.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
-import { useFormat } from '../parts/useFormat.js';
 import { SupplierSheet } from '../suppliers/SupplierSheet.js';
 
 /** Picks a supplier by id, or adds one without leaving the form. */

@@ -1,7 +1,7 @@
 import { RuleError } from '../../../domain/errors.js';
 import { linesTotal } from '../../../domain/money.js';
 import { suggestedPrice } from '../../../domain/pricing.js';
-import { productBody, productValues } from '../stock/productFields.js';
+import { productBody, productValues } from '../../parts/products/productFields.js';
 
 // A line has its product's `name`, `unit` and `serialTracked`, and the `priceCurrency` and `rate` at
 // which it was priced. One that `isNew` has the rest of a product too, and saving the receipt adds it.

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { barcodeKey, readScan } from '../../../domain/codes.js';
 import { productSchema } from '../../../domain/schemas/catalogue.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useArchivedBarcodeQuestion } from '../parts/useDuplicateQuestions.js';
-import { useFormat } from '../parts/useFormat.js';
-import { currencyField, describingFields, priceFields } from '../stock/productFields.js';
+import {
+  currencyField,
+  describingFields,
+  priceFields,
+} from '../../parts/products/productFields.js';
+import { useArchivedBarcodeQuestion } from '../../parts/records/useDuplicateQuestions.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 const withProps = (fields, propsByName) =>
   fields.map(field => ({ ...field, ...propsByName[field.name] }));

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles/metrics.js';
 import { useShop } from '../../hooks/useShop.js';
+import { CustomerSheet } from '../../parts/customers/CustomerSheet.js';
+import { useAllRecords } from '../../parts/records/useRecords.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { DateField } from '../../widgets/fields/DateField.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { CustomerSheet } from '../parts/CustomerSheet.js';
-import { useAllRecords } from '../parts/useAllRecords.js';
 import { PERIODS } from './salesFilter.js';
 
 /** Narrows the history by dates, seller and customer. Dates are put away during a search. */

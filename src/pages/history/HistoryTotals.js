@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { totalOfSales } from '../../../domain/salesTotals.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useAccounts } from '../../parts/accounts/useAccounts.js';
+import { useAllRecords } from '../../parts/records/useRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { useAccounts } from '../parts/useAccounts.js';
-import { useAllRecords } from '../parts/useAllRecords.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** What the totals of a `useHistory` list add up: the phone's sales and the server's sums for the rest. */
 const useTotals = (list, isSearching) => {

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { financedAmount } from '../../../domain/contracts.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { lineSum } from '../../parts/sales/receiptText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { lineSum } from '../parts/receiptText.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** A sale's goods, its payments, who made it, and any prices that the owner allowed. */
 export const SaleSections = ({ sale }) => {

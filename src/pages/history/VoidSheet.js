@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { voidSchema } from '../../../domain/schemas/sales.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { AccountPicker } from '../../parts/accounts/AccountPicker.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { QueryView } from '../../parts/queries/QueryView.js';
+import { ReversalSummary } from '../../parts/sales/ReversalSummary.js';
+import { useCountedQuestion } from '../../parts/sales/useCountedQuestion.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { useCountedQuestion } from '../counts/useCountedQuestion.js';
-import { AccountPicker } from '../parts/AccountPicker.js';
-import { QueryView } from '../parts/QueryView.js';
-import { ReversalSummary } from '../parts/ReversalSummary.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useWrite } from '../parts/useWrite.js';
 
 /** Voids a sale, after saying what is handed back and from where. */
 export const VoidSheet = ({ saleId, onClose }) => {

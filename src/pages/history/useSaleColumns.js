@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../parts/useFormat.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 /** The columns of a list of sales. */
 export const useSaleColumns = () => {

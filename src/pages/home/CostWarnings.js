@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { sendWrite } from '../../actions/commands.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useAttempt } from '../parts/useAttempt.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const Warning = ({ warning, onKeep, onEdit }) => {
   const { t } = useTranslation('forms');

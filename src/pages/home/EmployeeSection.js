@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { disableBiometrics, enableBiometrics, signOut } from '../../actions/session.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
+import { LanguageToggle } from '../../parts/wording/LanguageToggle.js';
 import {
   selectBiometricsEnrolled,
   selectBiometricsOn,
@@ -13,8 +15,6 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { SwitchField } from '../../widgets/fields/SwitchField.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
-import { LanguageToggle } from '../parts/LanguageToggle.js';
-import { useAttempt } from '../parts/useAttempt.js';
 
 /** Who is signed in, with their language, biometric unlock and sign-out. */
 export const EmployeeSection = () => {

@@ -4,11 +4,11 @@ import { useSelector } from 'react-redux';
 import { useScreens } from '../../hooks/useScreens.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { ServerNotice } from '../parts/ServerNotice.js';
-import { useNeedsSetup } from '../parts/useNeedsSetup.js';
 import { RestoreNotice } from '../restore/RestoreNotice.js';
+import { useNeedsSetup } from '../setup/useNeedsSetup.js';
 import { useSyncSummary } from '../sync/useSyncSummary.js';
 import { CostWarnings } from './CostWarnings.js';
+import { ServerNotice } from './ServerNotice.js';
 
 /** Banners for the server's problems, a restore, unsent work, reviews, low prices, and a shop that cannot sell yet. */
 export const HomeNotices = ({ reviewCount }) => {

@@ -4,11 +4,11 @@ import { useSelector } from 'react-redux';
 import { MAX_PAGE_SIZE } from '../../../domain/schemas/fields.js';
 import { sendWrite } from '../../actions/commands.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectEmployee } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useAttempt } from '../parts/useAttempt.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useReviewWords } from '../reviews/useReviewWords.js';
 import { useStoredNotices } from './useStoredNotices.js';
 

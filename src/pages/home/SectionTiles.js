@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { SECTIONS } from '../../navigation/sections.js';
 import { AppText } from '../../widgets/AppText.js';
 import { CountMark } from '../../widgets/CountMark.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { Tappable } from '../../widgets/Tappable.js';
-import { SECTIONS } from '../parts/sections.js';
 import { useIncomingTransfers } from '../transfers/useIncomingTransfers.js';
 
 const GROUPS = {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const Figure = ({ label, value, size = 'body', style }) => (
   <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>

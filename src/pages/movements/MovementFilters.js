@@ -7,12 +7,12 @@ import { readsWarehouse } from '../../../domain/history.js';
 import { MOVEMENT_TYPES } from '../../../domain/schemas/stock.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { useShop } from '../../hooks/useShop.js';
+import { ProductChoiceSheet } from '../../parts/products/ProductChoiceSheet.js';
+import { useAllRecords } from '../../parts/records/useRecords.js';
 import { selectEmployee } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
-import { useAllRecords } from '../parts/useAllRecords.js';
-import { ProductChoiceSheet } from '../stock/ProductChoiceSheet.js';
 
 /** Three chips that narrow the log to a product, a warehouse and a type. Archived ones count. */
 export const MovementFilters = ({ filters, onChange }) => {

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { usePagedQuery } from '../../hooks/useQuery.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { QueryList } from '../parts/QueryList.js';
-import { useFormat } from '../parts/useFormat.js';
 import { MovementFilters } from './MovementFilters.js';
 import { causeText, detailsText, serialsText } from './movementWords.js';
 

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { sendWrite } from '../../actions/commands.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { BusyIndicator } from '../../widgets/BusyIndicator.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { StateMessage } from '../../widgets/StateMessage.js';
-import { useAttempt } from '../parts/useAttempt.js';
-import { useErrorText } from '../parts/useErrorText.js';
 import { RestoreReport } from './RestoreReport.js';
 
 /** What has come back since the server was restored. The owner ends the wait for phones here. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useScreens } from '../../hooks/useScreens.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const namesOf = people => people.map(({ name }) => name).join(', ');
 

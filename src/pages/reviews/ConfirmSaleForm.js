@@ -6,10 +6,10 @@ import { serialObstacle } from '../../../domain/serialRules.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useShop } from '../../hooks/useShop.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectEmployee } from '../../selectors/session.js';
 import { PickerField } from '../../widgets/fields/PickerField.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const serialName = line => `serial${line}`;
 const countName = productId => `count${productId}`;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { AccountPicker } from '../../parts/accounts/AccountPicker.js';
+import { useAccounts } from '../../parts/accounts/useAccounts.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { AccountPicker } from '../parts/AccountPicker.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useAccounts } from '../parts/useAccounts.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useResolveOverdrawing } from './useResolveOverdrawing.js';
 
 /** False once the void of its sale has handed a review's payment back, all but its excess. */

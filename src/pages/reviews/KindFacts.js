@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { lineFigures } from '../../../domain/money.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useAccounts } from '../../parts/accounts/useAccounts.js';
+import { lineSum } from '../../parts/sales/receiptText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
-import { lineSum } from '../parts/receiptText.js';
-import { useAccounts } from '../parts/useAccounts.js';
-import { useFormat } from '../parts/useFormat.js';
 
 // The lines that only one kind of review has. Any field of a held command's body may be missing.
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AccountPicker } from '../parts/AccountPicker.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useAccounts } from '../parts/useAccounts.js';
+import { AccountPicker } from '../../parts/accounts/AccountPicker.js';
+import { useAccounts } from '../../parts/accounts/useAccounts.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
 import { useResolveOverdrawing } from './useResolveOverdrawing.js';
 
 const ERROR_FIELDS = { insufficient_balance: 'amount' };

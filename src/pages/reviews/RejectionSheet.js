@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { resolutionSchema } from '../../../domain/schemas/reviews.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { AccountPicker } from '../../parts/accounts/AccountPicker.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { QueryView } from '../../parts/queries/QueryView.js';
+import { ReversalSummary } from '../../parts/sales/ReversalSummary.js';
+import { useCountedQuestion } from '../../parts/sales/useCountedQuestion.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { useCountedQuestion } from '../counts/useCountedQuestion.js';
-import { AccountPicker } from '../parts/AccountPicker.js';
-import { QueryView } from '../parts/QueryView.js';
-import { ReversalSummary } from '../parts/ReversalSummary.js';
-import { ShopForm } from '../parts/ShopForm.js';
 
 const toResolution = ({ note, accountId, nothingChangedHands }) => ({
   action: 'reject',

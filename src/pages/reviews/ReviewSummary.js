@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useQueryWords } from '../../parts/queries/useQueryWords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useQueryWords } from '../parts/useQueryWords.js';
 import { FactLines } from './KindFacts.js';
 import { RelatedRecords } from './RelatedRecords.js';
 import { factsOf } from './reviewKinds.js';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { syncNow } from '../../actions/sync.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { usePagedQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { QueryList } from '../parts/QueryList.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useProblemWords } from './useProblemWords.js';
 import { useReviewWords } from './useReviewWords.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShopForm } from '../parts/ShopForm.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
 
 /** Closes the review of work that stands whatever the owner says. */
 export const SeenForm = ({ review, onResolve, ...formProps }) => {

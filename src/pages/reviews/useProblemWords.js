@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useFormat } from '../parts/useFormat.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 // A review from before that refusal had a reason has only its warehouseId.
 const keyOf = ({ code, details }) => {

@@ -1,4 +1,4 @@
-import { useOverdraftQuestion } from '../parts/useOverdraftQuestion.js';
+import { useOverdraftQuestion } from '../../parts/accounts/useOverdraftQuestion.js';
 
 /** `onResolve`, which asks the owner and tries again if an account holds too little. */
 export const useResolveOverdrawing = onResolve => {

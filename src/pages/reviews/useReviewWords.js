@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { COMMANDS } from '../../../domain/commands/index.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useCommandWords } from '../parts/useCommandWords.js';
-import { useFormat } from '../parts/useFormat.js';
+import { useCommandWords } from '../../parts/wording/useCommandWords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 /**
  * Words for a review, or for a notice of one: its `name` as `{ title, party, amount, at, byName }`,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { CustomerSheet } from '../../parts/customers/CustomerSheet.js';
 import { customerSet } from '../../reducers/cart.js';
-import { CustomerSheet } from '../parts/CustomerSheet.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
 import { useCartActions } from './useCartActions.js';
 

@@ -6,11 +6,11 @@ import useLatestCallback from 'use-latest-callback';
 import { lineTotal } from '../../../domain/money.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { QuantityStepper } from '../../widgets/QuantityStepper.js';
-import { useFormat } from '../parts/useFormat.js';
 import { LinePrice } from './LinePrice.js';
 
 const Remark = ({ icon, tone, color, text }) => (

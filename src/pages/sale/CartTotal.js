@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { convert } from '../../../domain/money.js';
 import { SPACE } from '../../globalStyles/metrics.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const LONGEST_LARGE_TOTAL = 14;
 

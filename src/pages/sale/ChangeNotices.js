@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { RuleError } from '../../../domain/errors.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { cartReducer, pricesApplied, rateApplied } from '../../reducers/cart.js';
 import { selectCartsUnsaved } from '../../selectors/carts.js';
 import { priceCart } from '../../till/cartPricing.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useCartActions } from './useCartActions.js';
 
 const MOST_NAMED = 2;

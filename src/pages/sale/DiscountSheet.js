@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { editCart } from '../../actions/cart.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { cartReducer, discountSet } from '../../reducers/cart.js';
 import { priceCart } from '../../till/cartPricing.js';
 import { ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useFormat } from '../parts/useFormat.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
 
 const COMMON_PERCENTS = [0, 3, 5, 10, 15];

@@ -6,9 +6,9 @@ import { formatAmount } from '../../../domain/format.js';
 import { standardUnit } from '../../../domain/quantity.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Tappable } from '../../widgets/Tappable.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const UnitPrice = ({ name, unit, price, isRounded, struckPrice, currency, onPress }) => {
   const { t } = useTranslation('sale');

@@ -2,10 +2,10 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ColumnHeader } from '../../widgets/list/ColumnHeader.js';
 import { RecordRow } from '../../widgets/list/RecordRow.js';
 import { StateMessage } from '../../widgets/StateMessage.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const offerColumns = (title, t, format) => {
   const describeStock = ({ product, serial, stock, elsewhere }) => {

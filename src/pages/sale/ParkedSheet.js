@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { resumeCart } from '../../actions/cart.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { parkedCartDropped } from '../../reducers/carts.js';
 import { selectParkedCarts } from '../../selectors/carts.js';
 import { priceCart } from '../../till/cartPricing.js';
@@ -10,7 +11,6 @@ import { FullSheet } from '../../widgets/FullSheet.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
-import { useFormat } from '../parts/useFormat.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
 import { useCartActions } from './useCartActions.js';
 

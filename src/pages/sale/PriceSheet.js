@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { editCart, setLinePrice } from '../../actions/cart.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { priceTyped } from '../../reducers/cart.js';
 import { isScannedAmount } from '../../till/scannedAmount.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
@@ -9,7 +10,6 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { DeclaredForm } from '../../widgets/form/DeclaredForm.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
 /** Edits one line's price, with the minimum in view. */

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from '../parts/useErrorText.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
 
 /** `useErrorText`, with the refusals that only the till makes. */
 export const useTillErrorText = () => {

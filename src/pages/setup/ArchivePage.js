@@ -2,12 +2,12 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
+import { archivedAmong, namedLike } from '../../parts/records/archivedRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { archivedAmong, namedLike } from '../parts/archivedRecords.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const PAGE_OF_TYPE = {
   product: id => ['Product', { productId: id }],

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { CURRENCIES } from '../../../domain/money.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { useActiveRecords } from '../../parts/records/useRecords.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useWrite } from '../parts/useWrite.js';
 
 const PocketOffer = ({ collector, currencies }) => {
   const { t } = useTranslation('setup');

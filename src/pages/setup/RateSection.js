@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { isRateJump } from '../../../domain/money.js';
 import { rateSchema } from '../../../domain/schemas/setup.js';
 import { useShop } from '../../hooks/useShop.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
@@ -11,9 +14,6 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useWrite } from '../parts/useWrite.js';
 
 const RateSheet = ({ lastRate, onClose }) => {
   const { t } = useTranslation('setup');

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAccountNote } from '../../parts/accounts/useAccounts.js';
+import { useAllRecords } from '../../parts/records/useRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
-import { useAccountNote } from '../parts/useAccounts.js';
-import { useAllRecords } from '../parts/useAllRecords.js';
-import { useFormat } from '../parts/useFormat.js';
 import { RECORD_KINDS } from './recordKinds.js';
 import { RecordSheet } from './RecordSheet.js';
 

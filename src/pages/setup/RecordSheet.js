@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../globalStyles/metrics.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { DeleteButton } from '../../parts/records/DeleteButton.js';
+import { RestoreButton } from '../../parts/records/RestoreButton.js';
+import { useSameNameQuestion } from '../../parts/records/useDuplicateQuestions.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { DeleteButton } from '../parts/DeleteButton.js';
-import { RestoreButton } from '../parts/RestoreButton.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useSameNameQuestion } from '../parts/useDuplicateQuestions.js';
-import { useWrite } from '../parts/useWrite.js';
 import { RECORD_KINDS } from './recordKinds.js';
 
 /** Creates a warehouse, account or employee, or edits, deletes or restores the given `record`. */

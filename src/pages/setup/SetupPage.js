@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useNeedsSetup } from '../parts/useNeedsSetup.js';
 import { FirstGoodsNotice } from './FirstGoodsNotice.js';
 import { PocketOffers } from './PocketOffers.js';
 import { RateSection } from './RateSection.js';
 import { RecordSection } from './RecordSection.js';
+import { useNeedsSetup } from './useNeedsSetup.js';
 
 /** The owner's warehouses, accounts, employees and rate, and the way to the archive. */
 export const SetupPage = ({ navigation }) => {

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ACCOUNT_KINDS } from '../../../domain/accounts.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { useActiveRecords } from '../../parts/records/useRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useWrite } from '../parts/useWrite.js';
 import { branchField, kindField } from './accountFields.js';
 
 const kindName = ({ id }) => `kind ${id}`;

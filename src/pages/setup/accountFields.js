@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ACCOUNT_KINDS } from '../../../domain/accounts.js';
+import { useActiveRecords } from '../../parts/records/useRecords.js';
+import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
 import { PickerField } from '../../widgets/fields/PickerField.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
-import { WarehousePicker } from '../parts/WarehousePicker.js';
 
 /** The field that asks what an account is. It has no default, since a wrong kind misbooks money. */
 export const kindField = t => ({

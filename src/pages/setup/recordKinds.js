@@ -10,7 +10,7 @@ import {
   warehouseChangesSchema,
   warehouseSchema,
 } from '../../../domain/schemas/setup.js';
-import { WarehousePicker } from '../parts/WarehousePicker.js';
+import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
 import { branchField, HolderPicker, kindField } from './accountFields.js';
 
 const ROLES_WITH_WAREHOUSE = ['cashier', 'storekeeper'];

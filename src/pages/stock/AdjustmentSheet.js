@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { adjustmentSchema } from '../../../domain/schemas/stock.js';
 import { useShop } from '../../hooks/useShop.js';
+import { DraftForm } from '../../parts/drafts/DraftForm.js';
+import { serialEntry } from '../../parts/serials/newSerials.js';
+import { SerialChoiceField } from '../../parts/serials/SerialChoiceField.js';
+import { shelvedSerials, stillAmong } from '../../parts/serials/shelvedSerials.js';
+import { useNewSerialsField } from '../../parts/serials/useNewSerialsField.js';
+import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
+import { useRefusalText } from '../../parts/wording/useRefusalText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { DraftForm } from '../parts/drafts/DraftForm.js';
-import { useFormat } from '../parts/useFormat.js';
-import { WarehousePicker } from '../parts/WarehousePicker.js';
-import { serialEntry } from './newSerials.js';
-import { SerialChoiceField } from './SerialChoiceField.js';
-import { shelvedSerials } from './shelvedSerials.js';
-import { stillAmong } from './stillAmong.js';
-import { useNewSerialsField } from './useNewSerialsField.js';
-import { useRefusalText } from './useRefusalText.js';
 
 /** The owner's correction of a balance: what was counted, or which units were lost and found. */
 export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {

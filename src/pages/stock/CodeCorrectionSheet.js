@@ -4,15 +4,15 @@ import { readScan, serialKey } from '../../../domain/codes.js';
 import { hasImeiForm } from '../../../domain/imei.js';
 import { codeCorrectionSchema } from '../../../domain/schemas/stock.js';
 import { useServices } from '../../hooks/useServices.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { ScannableField } from '../../parts/scanning/ScannableField.js';
+import { newCodeProblem, unitScans } from '../../parts/serials/newSerials.js';
+import { useNewSerialsField } from '../../parts/serials/useNewSerialsField.js';
+import { useRefusalText } from '../../parts/wording/useRefusalText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useWrite } from '../parts/useWrite.js';
-import { newCodeProblem, unitScans } from './newSerials.js';
-import { ScannableField } from './ScannableField.js';
-import { useNewSerialsField } from './useNewSerialsField.js';
-import { useRefusalText } from './useRefusalText.js';
 
 // A field for each code, and always one for a second IMEI that was never entered.
 const FEWEST_FIELDS = 2;

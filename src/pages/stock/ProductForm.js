@@ -3,12 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { productChangesSchema } from '../../../domain/schemas/catalogue.js';
 import { useShop } from '../../hooks/useShop.js';
-import { selectIsOwner } from '../../selectors/session.js';
-import { useConfirm } from '../../widgets/overlay/useConfirm.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useArchivedBarcodeQuestion } from '../parts/useDuplicateQuestions.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useWrite } from '../parts/useWrite.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
 import {
   currencyField,
   describingFields,
@@ -16,8 +12,12 @@ import {
   productBody,
   productValues,
   withTheirCurrency,
-} from './productFields.js';
-import { useRefusalText } from './useRefusalText.js';
+} from '../../parts/products/productFields.js';
+import { useArchivedBarcodeQuestion } from '../../parts/records/useDuplicateQuestions.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
+import { useRefusalText } from '../../parts/wording/useRefusalText.js';
+import { selectIsOwner } from '../../selectors/session.js';
+import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 
 /**
  * Adds a product, from what is `known` of it, or edits `product`. Only the owner changes the prices

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShop } from '../../hooks/useShop.js';
+import { knownFromSearch } from '../../parts/products/productFields.js';
+import { MissingRecord } from '../../parts/records/MissingRecord.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { MissingRecord } from '../parts/MissingRecord.js';
-import { knownFromSearch } from './productFields.js';
 import { ProductForm } from './ProductForm.js';
 
 /** Edits the product `productId`, or adds one from a scanned `barcode` or `searched` text. */

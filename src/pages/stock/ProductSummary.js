@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { PRICE_FIELDS } from '../../../domain/pricing.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useActiveRecords } from '../../parts/records/useRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
-import { useFormat } from '../parts/useFormat.js';
 
 /** A product's name, barcode, balance in each warehouse and three prices. */
 export const ProductSummary = ({ product }) => {

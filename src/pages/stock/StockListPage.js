@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProductList } from '../../parts/products/ProductList.js';
+import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
+import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
-import { WarehousePicker } from '../parts/WarehousePicker.js';
-import { ProductList } from './ProductList.js';
-import { useWorkplace } from './useWorkplace.js';
 
 /** Every product with its balance in one warehouse, from the phone's own copy. */
 export const StockListPage = ({ navigation }) => {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useQuery } from '../../hooks/useQuery.js';
+import { QueryView } from '../../parts/queries/QueryView.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { QueryView } from '../parts/QueryView.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const BatchDetails = ({ batch }) => {
   const { t } = useTranslation('stock');

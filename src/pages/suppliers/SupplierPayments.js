@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '../../hooks/useHistory.js';
-import { QueryList } from '../parts/QueryList.js';
-import { usePaymentColumns } from '../parts/usePaymentColumns.js';
+import { usePaymentColumns } from '../../parts/payments/usePaymentColumns.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
 
 /** What was paid to a supplier, newest first. */
 export const SupplierPayments = ({ supplierId, header }) => {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { QueryList } from '../parts/QueryList.js';
-import { useFormat } from '../parts/useFormat.js';
+import { usePagedQuery } from '../../hooks/useQuery.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 /** What a supplier delivered, newest first. A row opens its lines. */
 export const SupplierReceipts = ({ supplierId, header }) => {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { supplierSchema } from '../../../domain/schemas/setup.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { useSameNameQuestion } from '../../parts/records/useDuplicateQuestions.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useSameNameQuestion } from '../parts/useDuplicateQuestions.js';
-import { useFormat } from '../parts/useFormat.js';
-import { useWrite } from '../parts/useWrite.js';
 
 /** Adds a supplier, or edits `supplier`. `below` stands under the fields. */
 export const SupplierSheet = ({ supplier, below, onSaved, onClose }) => {

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveRecords } from '../../parts/records/useRecords.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useActiveRecords } from '../parts/useActiveRecords.js';
-import { useFormat } from '../parts/useFormat.js';
 import { SupplierSheet } from './SupplierSheet.js';
 
 /** The suppliers, with what the shop owes each. */

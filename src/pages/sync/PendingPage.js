@@ -5,16 +5,16 @@ import { useDispatch, useSelector } from 'react-redux';
 import { retryCommand, sendForMaker } from '../../actions/commands.js';
 import { syncNow } from '../../actions/sync.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
+import { useAttempt } from '../../parts/forms/useAttempt.js';
+import { useCommandWords } from '../../parts/wording/useCommandWords.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { useAttempt } from '../parts/useAttempt.js';
-import { useCommandWords } from '../parts/useCommandWords.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useFormat } from '../parts/useFormat.js';
 
 const STATE_TAGS = {
   waiting: { tone: 'accent', icon: 'clock-outline' },

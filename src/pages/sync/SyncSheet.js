@@ -6,13 +6,13 @@ import { syncNow } from '../../actions/sync.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectSyncBusy, selectLastSyncAt } from '../../selectors/sync.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { Glyph } from '../../widgets/Glyph.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useFormat } from '../parts/useFormat.js';
 import { useSyncSummary } from './useSyncSummary.js';
 
 const Figure = ({ label, value }) => (

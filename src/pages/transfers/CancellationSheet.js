@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useCountedQuestion } from '../../parts/sales/useCountedQuestion.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { useCountedQuestion } from '../counts/useCountedQuestion.js';
-import { ShopForm } from '../parts/ShopForm.js';
 
 /** Cancels a transfer whose goods were `counted` at their source since, after asking where they were. */
 export const CancellationSheet = ({ counted, onCancel, onClose }) => {

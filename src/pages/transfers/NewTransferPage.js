@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { transferSchema } from '../../../domain/schemas/stock.js';
 import { useScreens } from '../../hooks/useScreens.js';
+import { DraftForm } from '../../parts/drafts/DraftForm.js';
+import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
+import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
+import { useLineRefusalText } from '../../parts/wording/useRefusalText.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { DraftForm } from '../parts/drafts/DraftForm.js';
-import { WarehousePicker } from '../parts/WarehousePicker.js';
-import { useLineRefusalText } from '../stock/useLineRefusalText.js';
-import { useWorkplace } from '../stock/useWorkplace.js';
 import { TransferLinesField } from './TransferLinesField.js';
 
 const toBody = ({ lines, ...values }) => ({

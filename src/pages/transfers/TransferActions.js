@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { isCountedAfter, stockId } from '../../../domain/commands/entries.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useWrite } from '../../parts/forms/useWrite.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useWrite } from '../parts/useWrite.js';
 import { CancellationSheet } from './CancellationSheet.js';
 import { ShortageSheet } from './ShortageSheet.js';
 

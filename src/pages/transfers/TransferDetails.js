@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
-import { useFormat } from '../parts/useFormat.js';
 import { transferTag } from './transferTag.js';
 
 const signed = (name, note) => (note ? `${name}: ${note}` : name);

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { stockProblems } from '../../../domain/saleRules.js';
 import { useShop } from '../../hooks/useShop.js';
+import { ShopForm } from '../../parts/forms/ShopForm.js';
+import { useLineDraft } from '../../parts/products/useLineDraft.js';
+import { SerialChoiceField } from '../../parts/serials/SerialChoiceField.js';
+import { shelvedSerials, stillAmong } from '../../parts/serials/shelvedSerials.js';
+import { useErrorText } from '../../parts/wording/useErrorText.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { ShopForm } from '../parts/ShopForm.js';
-import { useErrorText } from '../parts/useErrorText.js';
-import { useFormat } from '../parts/useFormat.js';
-import { SerialChoiceField } from '../stock/SerialChoiceField.js';
-import { shelvedSerials } from '../stock/shelvedSerials.js';
-import { stillAmong } from '../stock/stillAmong.js';
-import { useLineDraft } from '../stock/useLineDraft.js';
 
 /** How much of a product is sent, or which of its units. */
 export const TransferLineSheet = ({ line, warehouseId, onDone, onClose }) => {

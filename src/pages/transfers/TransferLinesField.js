@@ -1,6 +1,6 @@
 import { useShop } from '../../hooks/useShop.js';
-import { useFormat } from '../parts/useFormat.js';
-import { LinesField } from '../stock/LinesField.js';
+import { LinesField } from '../../parts/products/LinesField.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { TransferLineSheet } from './TransferLineSheet.js';
 
 const lineFor = ({ id, name, unit, serialTracked }) => ({

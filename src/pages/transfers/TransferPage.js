@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { useDraft } from '../../hooks/useDraft.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { QueryView } from '../../parts/queries/QueryView.js';
+import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { QueryView } from '../parts/QueryView.js';
-import { useWorkplace } from '../stock/useWorkplace.js';
 import { TransferActions } from './TransferActions.js';
 import { TransferDetails } from './TransferDetails.js';
 

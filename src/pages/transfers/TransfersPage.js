@@ -1,14 +1,14 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { usePagedQuery } from '../../hooks/useQuery.js';
+import { QueryList } from '../../parts/queries/QueryList.js';
+import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
+import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
-import { QueryList } from '../parts/QueryList.js';
-import { useFormat } from '../parts/useFormat.js';
-import { WarehousePicker } from '../parts/WarehousePicker.js';
-import { useWorkplace } from '../stock/useWorkplace.js';
 import { transferTag } from './transferTag.js';
 
 const DIRECTIONS = ['incoming', 'outgoing'];

@@ -1,5 +1,5 @@
 import { useQuery } from '../../hooks/useQuery.js';
-import { useWorkplace } from '../stock/useWorkplace.js';
+import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
 
 const ON_THEIR_WAY = { direction: 'incoming', status: 'sent' };
 const NONE = [];

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../wording/useFormat.js';
+
+/** The columns of a list of payments. */
+export const usePaymentColumns = () => {
+  const { t } = useTranslation('money');
+  const format = useFormat();
+  return useMemo(
+    () => [
+      {
+        key: 'when',
+        text: payment => format.dateTime(payment.at),
+        subtext: ({ accountName, byName, note }) =>
+          [accountName, byName, note].filter(Boolean).join(' · '),
+      },
+      {
+        key: 'amount',
+        align: 'right',
+        text: payment => format.money(payment.amount, payment.currency),
+        subtext: ({ currency, amountUzs, excess }) => {
+          if (excess)
+            return t('reviews:payment.ofWhichExcess', { amount: format.money(excess, currency) });
+          return currency === 'USD' && amountUzs ? format.money(amountUzs) : undefined;
+        },
+        tag: payment => (payment.voided ? { label: t('voided'), tone: 'bad' } : undefined),
+      },
+    ],
+    [t, format]
+  );
+};
