@@ -13,7 +13,7 @@ export const accountIdsOf = ({ accountId, tenders, change }) =>
   );
 
 /** A settled sale at another rate. What was handed over stays, and only its worth in so'm changes. */
-const revalued = (money, currency, rate) => {
+export const revalued = (money, currency, rate) => {
   const { total, entries, credit } = money;
   return {
     ...money,

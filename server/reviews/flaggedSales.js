@@ -1,8 +1,12 @@
 import { overrideOf } from '../../domain/commands/sale.js';
+import { revalued } from '../../domain/commands/saleMoney.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { accountEntries } from '../../domain/settlement.js';
+import { readRate } from '../companies/rates.js';
 import { countAfter } from '../counts/counts.js';
 import { forEachLine } from '../products/productLines.js';
+import { addToBalance } from '../records/balances.js';
+import { findRow } from '../records/findRecord.js';
 import { reopenHolders } from '../sales/reopenHolders.js';
 import { changeSale, findSale } from '../sales/saleRows.js';
 import { reverseSale } from '../sales/voidSale.js';
@@ -60,6 +64,24 @@ const countGoods = async (context, { warehouseId, lines }, counts) => {
   }
 };
 
+/**
+ * After a restore, a sale can arrive before its rate has come back, and is then valued at the one
+ * before. Gives its figures at its own rate, if the company has turned out to have had it.
+ */
+const valueAtOwnRate = async (context, sale, { reasons, body }) => {
+  const isAtOtherRate = reasons.includes('rate_changed') && body.rate && body.rate !== sale.rate;
+  if (!isAtOtherRate || !(await readRate(context, body.rate)).wasEverInForce) return {};
+  const money = { total: sale.total, credit: sale.credit, entries: accountEntries(sale) };
+  const { rate, totalUzs, credit } = revalued(money, sale.currency, body.rate);
+  if (credit !== sale.credit) {
+    const { balance } = await findRow(context.store, 'customer', sale.customerId);
+    // It is already repaid as it stands.
+    if (balance + credit < sale.credit) return {};
+    await addToBalance(context, 'customer', sale.customerId, credit - sale.credit);
+  }
+  return { rate, totalUzs, credit };
+};
+
 /** Accepts a flagged sale. Each line whose serial was gone gets its real one, and goods may be counted. */
 export const confirmFlaggedSale = async (context, review, { correction }) => {
   const sale = await findSale(context.store, review.refId);
@@ -75,7 +97,8 @@ export const confirmFlaggedSale = async (context, review, { correction }) => {
       overrideOf(context, lines[details.line], details.minPrice, details.currency)
     );
   const overrides = [...sale.overrides, ...allowed];
-  const confirmed = await changeSale(context, sale, { lines, overrides, flags: [] });
+  const worth = await valueAtOwnRate(context, sale, review);
+  const confirmed = await changeSale(context, sale, { ...worth, lines, overrides, flags: [] });
   await reopenHolders(context, { entries: accountEntries(sale), warehouseId: sale.warehouseId });
   return confirmed;
 };

@@ -138,6 +138,7 @@ export const addSerials = async (context, { productId, warehouseId, batchId }, g
   const knownIds = known.map(unit => unit.id);
   for (const unit of known) await addCodes(context, unit);
   if (batchId) await store.updateAll('serials', 'id', knownIds, { batchId });
+  for (const id of knownIds) context.touch('serial', id);
   const left = await placeUnits(context, knownIds, shelf, moment);
   return { ids: units.map(unit => unit.id), left };
 };

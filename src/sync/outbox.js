@@ -112,9 +112,7 @@ export const createOutbox = ({ storage, clock }) => {
     await storage.write({ [key]: toText(kept), [unseenKey(clientId)]: '' });
   };
 
-  // Stored once more first, in case that failed when its proof came.
   const markSeen = async write => {
-    await keep(write);
     await storage.remove([unseenKey(write.clientId)]);
     unseen.delete(write.clientId);
     await forgetExpired();

@@ -16,6 +16,7 @@ const IDS_PER_ASK = 50;
 export const pullChanges = async context => {
   const { copy, outbox, keptWrites, clock, request, employee, onPage } = context;
   const { companyId } = employee;
+  await keptWrites.storeProofs();
   const answered = () => outbox.openOf(companyId).filter(command => command.answer);
   const answeredBefore = new Set(
     [...answered(), ...(await keptWrites.provenOf(employee))].map(({ clientId }) => clientId)
@@ -23,6 +24,7 @@ export const pullChanges = async context => {
   const asked = new Set();
   const onServer = new Set();
   const notTaken = new Set();
+  let syncedAt;
 
   const unaccountedFor = page => {
     const ids = copy.isFresh(page)
@@ -55,7 +57,10 @@ export const pullChanges = async context => {
       history,
       passports: false,
     };
+    const askedAt = clock.now();
     const page = await request('GET', '/changes', { query });
+    // An answer may be slow, and the copy lacks what happened meanwhile. It may also mend the clock.
+    syncedAt = Math.min(askedAt, clock.now());
     if (page.reset) [asked, onServer].forEach(ids => ids.clear());
     ask.forEach(id => asked.add(id));
     for (const { id } of page.items.filter(({ type }) => type === 'command')) {
@@ -82,7 +87,7 @@ export const pullChanges = async context => {
     await copy.markIncluded(lost.filter(isSettled));
     await outbox.reopen(lost);
   }
-  await copy.commit(page, { syncedAt: clock.now(), isWatched: outbox.isOpen });
+  await copy.commit(page, { syncedAt, isWatched: outbox.isOpen });
   await outbox.settle(answered().filter(command => copy.includes(command.clientId)));
   for (const write of await keptWrites.provenOf(employee)) {
     const isRefused = answeredBefore.has(write.clientId) && notTaken.has(write.clientId);

@@ -99,7 +99,9 @@ test('a late receipt takes over the one that a count found first', async () => {
   const at = shop.clock.now();
   shop.clock.advance(MINUTE);
   await count(shop.phone, 4, { serials: ['N1'] });
+  const { cursor } = await shop.owner.get('/changes');
   const { body } = await deliver(at, '/batches', receiptOf(shop.phone, 2, ['N1', 'N2']));
-  expect(await shop.serial('N1')).toMatchObject({ batchId: body.id });
+  const { items } = await shop.owner.get('/changes', { cursor });
+  expect(items.find(({ record }) => record?.code === 'N1').record.batchId).toBe(body.id);
   expect([await shelved(), await differences()]).toEqual([['N1', 'S1', 'S2', 'S3'], [-1]]);
 });

@@ -36,6 +36,21 @@ test('a payment crosses one that was taken before it, but after its phone last s
   expect(await reasons()).toEqual([['payment_crossed']]);
 });
 
+test("a payment crosses one that was taken while its phone's last sync was on its way", async () => {
+  const { ali, bek, pay } = await openDebt();
+  const { fetch } = floor.standIn;
+  floor.standIn.fetch = async (...request) => {
+    floor.standIn.fetch = fetch;
+    const answer = await fetch(...request);
+    await submit(ali, pay(1000));
+    floor.time += 1000;
+    return answer;
+  };
+  await bek.sync();
+  await submitOffline(bek, pay(1000));
+  expect(await reasons()).toEqual([['payment_crossed']]);
+});
+
 test('after a restore, payments that had not crossed come back in any order', async () => {
   const { ali, bek, pay, restore } = await openDebt();
   await submit(bek, pay(1000));
