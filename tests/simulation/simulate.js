@@ -13,7 +13,7 @@ import { DAY_MS, HOUR_MS, createTimeline, dayOf } from './timeline.js';
 import { createTrace } from './trace.js';
 
 const OPENED_AT = Date.parse('2027-03-09T04:00:00Z');
-const STORM_MS = 36_000;
+const STORM_MS = [15_000, 40_000];
 const STEP_MS = 1000;
 const MAX_CALM_STEPS = 120;
 
@@ -33,8 +33,17 @@ const CLOSURES = [
   { name: 'five weeks', duration: 35 * DAY_MS, isLong: true },
 ];
 
+/** The owner, one till and two other phones. Few phones meet each other more, and cost less. */
+const postsInUse = random => {
+  const others = random.shuffled(POSTS.filter(({ role }) => role !== 'owner'));
+  const till = others.find(({ role }) => role === 'cashier');
+  const inUse = [till, ...others.filter(post => post !== till).slice(0, 2)];
+  return POSTS.filter(post => post.role === 'owner' || inUse.includes(post));
+};
+
 const storm = async (run, staff, watch) => {
   const { timeline, random, faults, host, note } = run;
+  const duration = random.between(...STORM_MS);
   const keepDoing = (act, [least, most]) =>
     timeline.after(random.between(least, most), async () => {
       if (run.isCalm) return;
@@ -43,12 +52,12 @@ const storm = async (run, staff, watch) => {
     });
   for (const { act, post } of staff) keepDoing(act, PAUSES[post.role]);
   keepDoing(host.act, [500, 7000]);
-  keepDoing(() => slip(run, -1), [0, STORM_MS]);
+  keepDoing(() => slip(run, -1), [0, duration]);
   for (let extra = random.between(0, 2); extra > 0; extra -= 1) slip(run, 1);
 
   run.isLastDay = random.chance(0.7);
   if (!run.isLastDay) {
-    timeline.after(random.between(5000, STORM_MS - 10_000), async () => {
+    timeline.after(random.between(5000, duration - 5000), async () => {
       const closure = random.pick(CLOSURES);
       note(`the shop closes for ${closure.name}`);
       await host.closeFor(closure);
@@ -56,7 +65,7 @@ const storm = async (run, staff, watch) => {
     });
   }
   faults.setStorm(true);
-  await timeline.run(STORM_MS, watch);
+  await timeline.run(duration, watch);
   faults.setStorm(false);
 };
 
@@ -66,8 +75,9 @@ const calm = async (run, staff, watch) => {
   note('the calm begins');
   run.isCalm = true;
   for (const { phone } of staff) {
-    phone.controls.setConnected(true);
-    phone.controls.setForeground(true);
+    if (!phone.controls.isConnected) phone.controls.setConnected(true);
+    // From here on a phone syncs when it has work to send, or when it is told to.
+    phone.controls.setForeground(false);
   }
   let busy = [];
   let writesBefore = network.writeCount();
@@ -124,7 +134,7 @@ export const openSimulation = async () => {
     run.host = createHost(run, server, opening);
     run.network = createNetwork(run);
 
-    const staff = POSTS.map(post => createStaff(run, post));
+    const staff = postsInUse(run.random).map(post => createStaff(run, post));
     const watchers = staff.flatMap(each => [each.phone.noticeSync, watchPhone(run, each)]);
     const watch = () => watchers.forEach(watcher => watcher());
     while (staff.map(each => each.getReady()).includes(false)) await timeline.run(STEP_MS, watch);

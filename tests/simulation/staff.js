@@ -164,6 +164,7 @@ export const createStaff = (run, post) => {
 
   /** One step towards a phone with nothing to send and nothing left to do. True once it is there. */
   const windDown = async () => {
+    if (phone.phase() === 'loading' && !isWaiting) sync();
     if (!getReady()) return false;
     if (!isSynced) sync();
     else if (await beginOneOf(random.shuffled(choresOf(post.role, host.restoring)))) return false;

@@ -14,7 +14,9 @@ const findOnServer = async ({ random, read }, deeds) => {
 const handBackRepayments = (world, sale, handedBack) => {
   const { rates } = world.named('board');
   for (const account of world.all('account')) {
-    const said = handedBack.filter(({ accountId }) => accountId === account.id).reduce((sum, each) => sum + each.amount, 0);
+    const said = handedBack
+      .filter(({ accountId }) => accountId === account.id)
+      .reduce((sum, each) => sum + each.amount, 0);
     const amount = said - (sale.money.find(([place]) => place === account)?.[1] ?? 0);
     if (amount === 0 || !sale.tab) continue;
     const [least, most] = [rates[0], rates.at(-1)].map(rate => rate / 100);
