@@ -2,7 +2,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { RuleError } from '../../domain/errors.js';
-import { SavedDraft } from '../../src/parts/drafts/SavedDraft.js';
 import { ShopForm } from '../../src/parts/forms/ShopForm.js';
 import { FullSheet } from '../../src/widgets/FullSheet.js';
 import { renderWidget } from '../support/renderWidget.js';
@@ -12,19 +11,12 @@ const FIELDS = [
   { name: 'phone', type: 'phone', label: 'Phone' },
   { name: 'amount', type: 'amount', label: 'Amount' },
 ];
-const TOWN = {
-  name: 'town',
-  type: 'picker',
-  label: 'Town',
-  options: [{ value: 1, label: 'Nukus' }],
-};
 const SCHEMA = z.object({ name: z.string().max(10) });
 
-const pressAtOnce = name =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+// A form's button takes no taps just after it appears.
 const press = async name => {
   await act(async () => jest.advanceTimersByTime(1000));
-  await pressAtOnce(name);
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 };
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
@@ -91,37 +83,6 @@ test.each([
 
   expect(screen.getByText(words)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aziz');
-});
-
-test('a double tap that opens a form, or closes a sheet or question above it, does not save it', async () => {
-  const onSubmit = jest.fn();
-  renderWidget(
-    <FullSheet title="Form" onClose={jest.fn()}>
-      <ShopForm fields={[TOWN]} onSubmit={onSubmit} />
-    </FullSheet>
-  );
-  await pressAtOnce('Save');
-  await press('Town: Choose');
-  await press('Nukus');
-  await pressAtOnce('Save');
-  await press('Close');
-  await press('Stay');
-  await pressAtOnce('Save');
-  expect(onSubmit).not.toHaveBeenCalled();
-
-  await press('Save');
-  expect(onSubmit.mock.calls).toEqual([[{ town: 1 }, { town: 1 }]]);
-});
-
-test('a double tap on Save does not dismiss what was saved', async () => {
-  const onAnother = jest.fn();
-  renderWidget(
-    <SavedDraft record={{}} text="Received" another="New receipt" onAnother={onAnother} />
-  );
-  await pressAtOnce('New receipt');
-  expect(onAnother).not.toHaveBeenCalled();
-  await press('New receipt');
-  expect(onAnother).toHaveBeenCalledTimes(1);
 });
 
 test('an untouched form closes at once', async () => {

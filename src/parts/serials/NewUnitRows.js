@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { AppText } from '../../widgets/AppText.js';
+import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 
 /** The entered units, the latest first, each with its codes, any doubt of them and a way to remove it. */
 export const NewUnitRows = ({ units, doubtOf, onRemove }) => {
   const { t } = useTranslation('stock');
-  return [...units].reverse().map(unit => (
+  const rows = [...units].reverse().map(unit => (
     <View key={unit[0]} style={styles.unit}>
       <View style={styles.codes}>
         <AppText tone="heading">{unit.join('\n')}</AppText>
@@ -28,6 +29,7 @@ export const NewUnitRows = ({ units, doubtOf, onRemove }) => {
       />
     </View>
   ));
+  return <DoubleTapGuard changedBy={units.length}>{rows}</DoubleTapGuard>;
 };
 
 const styles = StyleSheet.create({
