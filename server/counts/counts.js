@@ -78,6 +78,13 @@ const describeCount = async (store, count, { about, toAmount }) => ({
   difference: toAmount(count.difference),
 });
 
+/** Whether a re-sent entry had reached the server before a count, and is late only by a restore. */
+const firstCameBefore = async ({ store, isResent, now }, count) => {
+  const logged = isResent && (await store.find('commands', { seq: count.seq }));
+  if (!logged || logged.loggedAt < now) return false;
+  return Boolean(await store.find('resentWrites', { clientId: logged.clientId }));
+};
+
 /**
  * Takes a late `{ type, refId, delta }` out of the difference of the count after it, and puts that
  * count before the owner, once for all such entries. The `ledger` says what a subject is `about`,
@@ -89,9 +96,17 @@ export const correctCount = async (context, count, entry, ledger) => {
   const difference = count.difference - entry.delta;
   await store.update('counts', { subject, at, seq }, { difference });
 
-  const body = await describeCount(store, { ...count, difference }, ledger);
-  const open = (await store.findAll('reviews', 'refId', [count.id])).find(row => !row.resolution);
-  const problems = withEntry(JSON.parse(open?.details ?? '[]'), context, entry, ledger);
+  const reviews = await store.findAll('reviews', 'refId', [count.id]);
+  const open = reviews.find(row => !row.resolution);
+  const wasOnTime = await firstCameBefore(context, count);
+  if (wasOnTime && !open) return;
+  // The owner is shown the difference as it was first found, which had the work that was on time.
+  const last = open ?? reviews[0];
+  const found = last ? ledger.toStored(JSON.parse(last.body).firstDifference) : count.difference;
+  const firstDifference = found - (wasOnTime ? entry.delta : 0);
+  const body = await describeCount(store, { ...count, difference, firstDifference }, ledger);
+  const earlier = JSON.parse(open?.details ?? '[]');
+  const problems = wasOnTime ? earlier : withEntry(earlier, context, entry, ledger);
   if (!open) {
     await openReview(context, { kind: 'count', refId: count.id, state: 'flagged', problems, body });
     return;

@@ -31,6 +31,26 @@ describe('stock after a restore', () => {
     });
   });
 
+  it('puts a count in Review only for the work that was late the first time', async () => {
+    const { owner, ali, bek, restore } = await openShop();
+    await submit(ali, floor.make.sale());
+    bek.disconnect();
+    await bek.submit(floor.make.sale({ qty: 2 }));
+    const shelf = { productId: floor.kettle.id, warehouseId: floor.warehouse.id };
+    await write(owner, 'POST', '/stock-adjustments', { ...shelf, qty: 2, reason: 'Count' });
+    floor.time += 1000;
+    await bek.reconnect();
+    const [{ id, body, details }] = await floor.list('/reviews');
+    await restore();
+
+    await syncInTurn(owner, ali);
+    expect(await floor.list('/reviews')).toEqual([]);
+    await bek.sync();
+
+    expect(await floor.list('/reviews')).toMatchObject([{ id, body, details }]);
+    expect([body.firstDifference, body.difference, await mismatches()]).toEqual([-2, 0, []]);
+  });
+
   it('keeps the ids that the server made, which other phones named', async () => {
     const { owner, ali, restore } = await openShop();
     const phone = { name: 'Redmi', salePrice: 100_000, serialTracked: true };
