@@ -33,15 +33,20 @@ const readEverything = async owner => {
   return answers.map(({ body }) => body);
 };
 
+const NOTHING_FOUND = {
+  'GET /sales/totals': { count: 0 },
+  'GET /writes': { answer: null },
+  'POST /notices/close': { closed: 0 },
+};
+
 test("another company's id is 404 in any place, and finds nothing as a filter", async () => {
   const before = [await readEverything(shop.owner), await readEverything(other.owner)];
   let tried = 0;
   for (const row of ROUTE_TABLE) {
     for (const call of trespassesOf(row)) {
       const answer = await callRoute(shop.owner, row.name, call);
-      const isFilter = row.name.startsWith('GET') && !call.id;
-      const nothings = { 'GET /sales/totals': { count: 0 }, 'GET /writes': { answer: null } };
-      const nothing = nothings[row.name] ?? { items: [] };
+      const isFilter = row.name in NOTHING_FOUND || (row.name.startsWith('GET') && !call.id);
+      const nothing = NOTHING_FOUND[row.name] ?? { items: [] };
       const expected = isFilter ? { status: 200, body: nothing } : refusal(404, 'not_found');
       expect({ route: row.name, call, ...answer }).toMatchObject({ route: row.name, ...expected });
       tried += 1;

@@ -123,9 +123,9 @@ test('each filter and search seeks its own index, on the first page and the next
   }
 });
 
-test('a search reads every customer only the first time', async () => {
+test('a search reads every customer and contract only the first time', async () => {
   const search = () => plansOf(() => shop.owner.get('/customers', { q: 'anvar' }));
-  expect(scansIn(await search())).toHaveLength(1);
+  expect(scansIn(await search())).toHaveLength(2);
   await shop.addCustomer({ name: 'Anvar Soliyev' });
   expect(scansIn(await search())).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { oddText } from './oddValues.js';
+import { oddText, oddValue } from './oddValues.js';
 
 const mostly = (usual, rare) => fc.oneof({ weight: 6, arbitrary: usual }, rare);
 
@@ -28,6 +28,7 @@ export const fromSchema = (schema, known, name) => {
   const choices = schema.anyOf ?? schema.oneOf;
   if (choices) return fc.oneof(...choices.map(choice => fromSchema(choice, known, name)));
   if (schema.enum) return fc.constantFrom(...schema.enum);
+  if (!schema.type) return oddValue;
   const { type, properties = {}, required = [], items } = schema;
   const byType = {
     null: () => fc.constant(null),
