@@ -30,7 +30,8 @@ const trespassesOf = ({ callIn }) => {
 const readEverything = async owner => {
   const lists = ROUTE_TABLE.filter(({ name }) => name.startsWith('GET') && !name.includes(':id'));
   const answers = await Promise.all(lists.map(({ name }) => callRoute(owner, name, {})));
-  return answers.map(({ body }) => body);
+  // A write that finds nothing to change still moves the feed's cursor.
+  return answers.map(({ body }) => ({ ...body, cursor: undefined }));
 };
 
 const NOTHING_FOUND = {

@@ -16,8 +16,9 @@ beforeAll(async () => {
   original = await makeShop();
   await serveOn(0, original, async ({ owner }) => {
     for (let count = 0; count < 20; count += 1) await owner.post('/sales', original.sale);
-    // Rows too long for one page.
-    await owner.post('/sales', { ...original.sale, lines: Array(30).fill(original.sale.lines[0]) });
+    // A held command is kept whole, in a row too long for one page.
+    const lines = Array(100).fill(original.sale.lines[0]);
+    await owner.post('/sales', { ...original.sale, lines, payType: 'credit', queued: true });
   });
   pages = pagesOf(original.file);
 });
