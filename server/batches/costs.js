@@ -1,71 +1,80 @@
 import { sql } from 'kysely';
 
-import { convert } from '../../domain/money.js';
 import { toThousandths } from '../../domain/quantity.js';
-import { atMost, precompiled } from '../storage/store.js';
+import { atMost, precompiledForList } from '../storage/store.js';
 
 // `productCosts` has a row for each line of a goods receipt. Its `knownCost / knownQty` is the
 // company's moving average from then on: selling changes no average, so a sale only reads.
 
-const latestCost = (db, $) =>
+const rowsOfProduct = (db, table) =>
   db
-    .selectFrom('productCosts')
-    .select(['knownQty', 'knownCost'])
-    .where(eb => eb.and({ tenant: $.tenant, productId: $.productId }))
-    .orderBy('seq', 'desc')
-    .orderBy('position', 'desc')
-    .$call(atMost(1));
+    .selectFrom(table)
+    .whereRef('tenant', '=', 'products.tenant')
+    .whereRef('productId', '=', 'products.id');
 
-const selectAverage = precompiled(latestCost);
-const selectAverageAt = precompiled((db, $) => latestCost(db, $).where('at', '<=', $.at));
+/** A query for the average of each of some products, from the `costs` that count. Null with none. */
+const averages = (db, $, productIds, costs) => {
+  const latest = costs.orderBy('seq', 'desc').orderBy('position', 'desc').$call(atMost(1));
+  return db
+    .selectFrom('products')
+    .select(['id', ...['knownQty', 'knownCost'].map(name => latest.select(name).as(name))])
+    .where('tenant', '=', $.tenant)
+    .where('id', 'in', productIds);
+};
+
+const selectAveragesAt = precompiledForList((db, $, productIds) =>
+  averages(db, $, productIds, rowsOfProduct(db, 'productCosts').where('at', '<=', $.at))
+);
 
 // Goods on their way are in no warehouse's stock: they are what went out and has not come in.
-const selectOwnedQty = precompiled((db, $) => {
+const selectOwned = precompiledForList((db, $, productIds) => {
   const sumOf = (table, column) =>
-    db
-      .selectFrom(table)
-      .select(sql`coalesce(sum(${sql.ref(column)}), 0)`.as('sum'))
-      .where(eb => eb.and({ tenant: $.tenant, productId: $.productId }));
+    rowsOfProduct(db, table).select(sql`coalesce(sum(${sql.ref(column)}), 0)`.as('sum'));
   const transferred = sumOf('movements', 'qtyDelta')
     .where('type', '<>', sql.lit('sale'))
     .where('type', 'in', ['transfer_out', 'transfer_in']);
-  return db.selectNoFrom(sql`${sumOf('stock', 'qty')} - ${transferred}`.as('ownedQty'));
+  return averages(db, $, productIds, rowsOfProduct(db, 'productCosts')).select(
+    sql`${sumOf('stock', 'qty')} - ${transferred}`.as('ownedQty')
+  );
 });
+
+const byProduct = async (store, query, lines, values) => {
+  const productIds = lines.map(line => line.productId);
+  return new Map((await store.runForList(query, productIds, values)).map(row => [row.id, row]));
+};
 
 /** The cost of `qty` thousandths at an average, rounded half up. */
 const costAt = ({ knownQty, knownCost }, qty) =>
   Number((BigInt(knownCost) * BigInt(qty) + BigInt(knownQty) / 2n) / BigInt(knownQty));
 
-/** Takes a line of a goods receipt into the average. Call it before the line's stock is added. */
-export const addToAverageCost = async (context, batch, position, { productId, ...line }) => {
-  const { store, seq, at } = context;
-  const qty = toThousandths(line.qty);
-  const cost = convert(line.total, batch.currency, 'UZS', batch.rate);
-  const [before] = await store.run(selectAverage, { productId });
-  const [{ ownedQty }] = await store.run(selectOwnedQty, { productId });
-  // Whatever is owned beyond the last known quantity has no known cost, and stays outside.
-  const leftQty = Math.min(before?.knownQty ?? 0, ownedQty);
-  const known = {
-    knownQty: leftQty + qty,
-    knownCost: cost + (before ? costAt(before, leftQty) : 0),
-  };
-  const place = { productId, seq, position, batchId: batch.id, at };
-  await store.insert('productCosts', { ...place, qty, cost, ...known });
+/** Takes a goods receipt's movements, each with its `totalUzs`, into the averages before they post. */
+export const addToAverageCosts = async ({ store, seq, at }, batchId, movements) => {
+  const owned = await byProduct(store, selectOwned, movements);
+  const rows = movements.map(({ productId, qtyDelta, totalUzs: cost }, position) => {
+    const qty = toThousandths(qtyDelta);
+    const before = owned.get(productId);
+    // Whatever is owned beyond the last known quantity has no known cost, and stays outside.
+    const leftQty = Math.min(before.knownQty ?? 0, before.ownedQty);
+    const known = {
+      knownQty: leftQty + qty,
+      knownCost: cost + (before.knownQty ? costAt(before, leftQty) : 0),
+    };
+    owned.set(productId, { ...known, ownedQty: before.ownedQty + qty });
+    return { productId, seq, position, batchId, at, qty, cost, ...known };
+  });
+  await store.insertAll('productCosts', rows);
 };
 
-/** Gives each unit of a goods receipt's line its own cost. */
-export const setSerialCosts = async (store, batch, { serialIds, cost }) => {
-  if (serialIds.length === 0) return;
-  const changes = { cost: convert(cost, batch.currency, 'UZS', batch.rate) };
-  await store.updateAll('serials', 'id', serialIds, changes);
-};
-
-/** A line's cost in so'm: its serial's own, or else the average at the time `at`, or else null. */
-export const costOfSoldLine = async (store, { productId, serialId, qty }, at) => {
-  const ownCost = serialId ? (await store.find('serials', { id: serialId })).cost : null;
-  if (ownCost !== null) return ownCost;
-  const [average] = await store.run(selectAverageAt, { productId, at });
-  const cost = average && costAt(average, toThousandths(qty));
-  // An absurd quantity at an absurd cost must not stop the sale.
-  return Number.isSafeInteger(cost) ? cost : null;
+/** Each line's cost in so'm: its serial's own, or else the average at the time `at`, or else null. */
+export const costsOfSoldLines = async (store, lines, at) => {
+  const serialIds = lines.map(line => line.serialId).filter(Boolean);
+  const units = await store.findByKey('serials', 'id', serialIds);
+  const averageOf = await byProduct(store, selectAveragesAt, lines, { at });
+  return lines.map(({ productId, serialId, qty }) => {
+    const average = averageOf.get(productId);
+    const cost =
+      units.get(serialId)?.cost ?? (average.knownQty && costAt(average, toThousandths(qty)));
+    // An absurd quantity at an absurd cost must not stop the sale.
+    return Number.isSafeInteger(cost) ? cost : null;
+  });
 };

@@ -1,22 +1,20 @@
 import { convert, lineTotal, sumAmounts } from '../../domain/money.js';
-import { suggestedPrice } from '../../domain/pricing.js';
-import { priceProblem } from '../../domain/saleRules.js';
 import { businessDay } from '../../domain/businessDay.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { checkRate, rateInForce } from '../companies/rates.js';
-import { noteCost } from '../products/costWarnings.js';
-import { checkPriceCurrency } from '../products/productKind.js';
+import { openCostWarnings } from '../products/costWarnings.js';
 import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
-import { withoutLaterEdits } from '../restore/laterEdits.js';
-import { addSerials, checkSerialCount } from '../serials/serials.js';
+import { checkSerialCount } from '../serials/serials.js';
+import { openIntake } from '../serials/unitIntake.js';
 import { matchUnits } from '../stock/moveGoods.js';
 import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
-import { addToAverageCost, setSerialCosts } from './costs.js';
+import { addToAverageCosts } from './costs.js';
 import { addNewProducts } from './newProducts.js';
+import { openSalePrices } from './salePrices.js';
 
 const isPricedByMarkup = line => (line.salePrice ?? null) === null;
 
@@ -34,39 +32,45 @@ const rateOfBatch = async (context, { currency, rate: sent, lines }, products) =
   return rate;
 };
 
-const setSalePrice = async (context, product, line, { currency, rate }) => {
-  const { priceCurrency } = product;
-  checkPriceCurrency(product, line.priceCurrency);
-  const salePrice =
-    line.salePrice ?? suggestedPrice({ ...line, costCurrency: currency, priceCurrency, rate });
-  const edit = await withoutLaterEdits(context, product, { salePrice });
-  if (edit.salePrice === undefined) return salePrice;
-  const problem = priceProblem(product, salePrice, { currency: priceCurrency });
-  if (problem) throw problem;
-  await context.store.update('products', { id: product.id }, { salePrice });
-  context.touch('product', product.id);
-  return salePrice;
-};
-
-const receiveLine = async (context, product, line, position, batch) => {
-  const { productId, qty, cost, markupPct } = line;
-  const { id: batchId, warehouseId } = batch;
-  const serials = line.serials ?? [];
-  checkSerialCount(product, qty, serials, 'serials');
-  const salePrice = await setSalePrice(context, product, line, batch);
+/** Checks each line in turn, and then writes them all together. Gives them as the record has them. */
+const receiveLines = async (context, batch, products, given) => {
+  const { id: batchId, warehouseId, currency } = batch;
+  const inUzs = amount => convert(amount, currency, 'UZS', batch.rate);
+  const costRate = batch.rate ?? (await rateInForce(context));
+  const productIds = products.map(product => product.id);
+  const warnings = await openCostWarnings(context.store, productIds);
+  const salePrices = await openSalePrices(context, batch, productIds);
   // A count that came after this receipt may have found its units first.
   const isBack = row => row.removed || (!row.batchId && row.placedAt > context.at);
-  const place = { productId, warehouseId, batchId };
-  const { ids: serialIds } = await addSerials(context, place, serials, isBack);
-  const total = lineTotal(qty, cost);
-  await setSerialCosts(context.store, batch, { serialIds, cost });
-  await addToAverageCost(context, batch, position, { productId, qty, total });
-  const movement = { productId, warehouseId, type: 'receipt', qtyDelta: qty, refId: batchId };
-  await moveStock(context, movement);
-  if (serials.length > 0) await matchUnits(context, movement, [warehouseId]);
-  const { name: productName, unit, priceCurrency } = product;
-  const prices = { cost, markupPct, salePrice, priceCurrency, total };
-  return { productId, productName, unit, qty, ...prices, serials, serialIds };
+  const allSerials = given.flatMap(line => line.serials ?? []);
+  const intake = await openIntake(context, allSerials, isBack);
+  const movements = [];
+
+  const lines = await forEachLine(given, (line, index) => {
+    const { productId, qty, cost, markupPct } = line;
+    const product = products[index];
+    const serials = line.serials ?? [];
+    warnings.note(product, { amount: cost, currency }, costRate);
+    checkSerialCount(product, qty, serials, 'serials');
+    const salePrice = salePrices.set(product, line);
+    const movement = { productId, warehouseId, type: 'receipt', qtyDelta: qty, refId: batchId };
+    const origin = serials.length > 0 && { batchId, cost: inUzs(cost) };
+    const serialIds = intake.add(movement, serials, origin);
+    const total = lineTotal(qty, cost);
+    movements.push({ ...movement, totalUzs: inUzs(total) });
+    const { name: productName, unit, priceCurrency } = product;
+    const prices = { cost, markupPct, salePrice, priceCurrency, total };
+    return { productId, productName, unit, qty, ...prices, serials, serialIds };
+  });
+
+  await warnings.save();
+  await salePrices.save();
+  await intake.save();
+  await addToAverageCosts(context, batchId, movements);
+  await moveStock(context, ...movements);
+  const ofUnits = movements.filter((_, index) => products[index].serialTracked);
+  await matchUnits(context, batchId, ofUnits);
+  return lines;
 };
 
 /** Receives goods: adds their stock and serials, sets their sale price, and owes the supplier. */
@@ -82,11 +86,7 @@ export const receiveBatch = async (context, body) => {
 
   const id = await claimId(context, 'batch', body.id);
   const head = { id, supplierId, warehouseId, currency, rate };
-  const costRate = rate ?? (await rateInForce(context));
-  const lines = await forEachLine(body.lines, async (line, index) => {
-    await noteCost(context, products[index], { amount: line.cost, currency }, costRate);
-    return receiveLine(context, products[index], line, index, head);
-  });
+  const lines = await receiveLines(context, head, products, body.lines);
   const total = sumAmounts(lines.map(line => line.total));
   const totalUzs = convert(total, currency, 'UZS', head.rate);
   await addToBalance(context, 'supplier', supplierId, totalUzs);

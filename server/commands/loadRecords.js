@@ -5,53 +5,67 @@ import { CUSTOMER_KIND } from '../customers/customerKind.js';
 import { findCrossedPayments } from '../payments/paymentRecords.js';
 import { pricedAt } from '../products/earlierPrices.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
-import { duplicate, tableOf } from '../records/findRecord.js';
+import { idTaken, tableOf } from '../records/findRecord.js';
 import { markUsed } from '../records/referTo.js';
 import { takeNumber } from '../restore/numbers.js';
 import { toSerial } from '../serials/serials.js';
-import { readShelf, shelfOf, toStock } from '../stock/shelfHistory.js';
+import { readShelves, shelfOf, toStock } from '../stock/shelfHistory.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
 // The rules see all of a record, whatever its maker may.
 const SEES_ALL = { role: 'owner' };
 
-const named =
-  (kind, asOf = row => row) =>
-  async (context, id, { namedRows }) => {
-    const row = await context.store.find(tableOf(kind.type), { id });
-    if (!row) return undefined;
-    namedRows.push([kind.type, row]);
-    const record = kind.toRecord(asOf(row, context.at), SEES_ALL);
-    return row.removed ? { ...record, removed: true } : record;
+const fromTable =
+  (table, toRecord, column = 'id') =>
+  async (context, ids) => {
+    const rows = await context.store.findByKey(table, column, ids);
+    return ids.map(id => toRecord(rows.get(id), context));
   };
 
-/** For each type that a command may read, its record in the shape that a phone's copy has. */
+const named =
+  (kind, asOf = row => row) =>
+  async (context, ids, { namedRows }) => {
+    const rows = await context.store.findByKey(tableOf(kind.type), 'id', ids);
+    namedRows.push([kind.type, rows]);
+    return ids.map(id => {
+      const row = rows.get(id);
+      const record = row && kind.toRecord(asOf(row, context.at), SEES_ALL);
+      return row?.removed ? { ...record, removed: true } : record;
+    });
+  };
+
+const oneByOne = load => async (context, ids, request) => {
+  const records = [];
+  for (const id of ids) records.push(await load(context, id, request));
+  return records;
+};
+
+/** For each type that a command may read, the records with some ids, as a phone's copy has them. */
 const LOADERS = {
   warehouse: named(WAREHOUSE_KIND),
   account: named(ACCOUNT_KIND),
   customer: named(CUSTOMER_KIND),
   supplier: named(SUPPLIER_KIND),
   product: named(PRODUCT_KIND, pricedAt),
-  stock: async ({ store, moment }, id) => {
-    const { qty, countedAt } = await readShelf(store, shelfOf(id));
-    return toStock({ qty, countedAt: moment && countedAt });
+  stock: async ({ store, moment }, ids) => {
+    const shelves = ids.map(shelfOf);
+    return shelves
+      .map(await readShelves(store, shelves))
+      .map(({ qty, countedAt }) => toStock({ qty, countedAt: moment && countedAt }));
   },
-  serial: async ({ store, now }, id) => {
-    const row = await store.find('serials', { id });
-    return row ? toSerial(row, now) : null;
-  },
-  serialCode: async ({ store }, key) => {
-    const row = await store.find('serialCodes', { key });
-    return row && { owner: row.serialId };
-  },
-  contract: async ({ store }, id) => {
-    const row = await store.find('contracts', { id });
-    return row && termsOf(row);
-  },
-  crossedPayments: (context, id, { body }) => findCrossedPayments(context, body),
-  rate: readRate,
-  nextNumber: (context, type) => takeNumber(context, tableOf(type)),
+  serial: fromTable('serials', (row, { now }) => (row ? toSerial(row, now) : null)),
+  serialCode: fromTable('serialCodes', row => row && { owner: row.serialId }, 'key'),
+  contract: fromTable('contracts', row => row && termsOf(row)),
+  crossedPayments: oneByOne((context, id, { body }) => findCrossedPayments(context, body)),
+  rate: oneByOne(readRate),
+  nextNumber: oneByOne((context, type) => takeNumber(context, tableOf(type))),
+};
+
+const idsByType = keys => {
+  const ids = new Map();
+  for (const [type, id] of keys) ids.set(type, (ids.get(type) ?? new Set()).add(id));
+  return ids;
 };
 
 /** The records that a command `reads`, to `get`. `markUsed` notes that the named ones have history. */
@@ -68,10 +82,11 @@ export const loadRecords = async (context, definition, body) => {
   };
   do {
     missed = [];
-    for (const [type, id] of definition.reads(body, peek)) {
+    const lacking = definition.reads(body, peek).filter(([type, id]) => !has(type, id));
+    for (const [type, [...ids]] of idsByType(lacking)) {
+      const records = await LOADERS[type](context, ids, { namedRows, body });
       loaded[type] ??= new Map();
-      if (!has(type, id))
-        loaded[type].set(id, await LOADERS[type](context, id, { namedRows, body }));
+      ids.forEach((id, index) => loaded[type].set(id, records[index]));
     }
   } while (missed.some(([type, id]) => has(type, id)));
 
@@ -81,7 +96,7 @@ export const loadRecords = async (context, definition, body) => {
       throw new Error(`A ${definition.kind} does not say that it reads a ${type}`);
     },
     markUsed: async () => {
-      for (const [type, row] of namedRows) await markUsed(context, type, row);
+      for (const [type, rows] of namedRows) await markUsed(context, type, ...rows.values());
     },
   };
 };
@@ -100,9 +115,6 @@ export const checkNewIds = async (store, definition, body) => {
   for (const [type, id] of definition.writes(body).filter(([, , part]) => !part)) {
     const found =
       type === 'cashOp' ? findEnteredCashOp(store, id) : store.find(tableOf(type), { id });
-    if (await found) {
-      const field = id === body.id ? 'id' : `${type}.id`;
-      throw duplicate(field, `There is already a ${type} with this id`);
-    }
+    if (await found) throw idTaken(type, id === body.id ? 'id' : `${type}.id`);
   }
 };

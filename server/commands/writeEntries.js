@@ -6,7 +6,7 @@ import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { changeNamed, createNamed } from '../records/namedRecords.js';
 import { saveSale } from '../sales/saleRows.js';
-import { setSerial } from '../serials/placeUnits.js';
+import { setSerials } from '../serials/placeUnits.js';
 import { reviveUnit } from '../serials/serials.js';
 import { moveStock } from '../stock/stockLedger.js';
 
@@ -17,9 +17,12 @@ const saveCustomer = async (context, { record, before }) => {
   return changeNamed(context, CUSTOMER_KIND, row, Object.fromEntries(changes));
 };
 
-const writeUnit = async (context, { id, changes, wasWrittenOff }) => {
-  if (wasWrittenOff) await reviveUnit(context, id);
-  await setSerial(context, id, { ...changes, placedAt: context.at });
+const writeUnits = async (context, entries) => {
+  for (const { id, wasWrittenOff } of entries) if (wasWrittenOff) await reviveUnit(context, id);
+  await setSerials(
+    context,
+    entries.map(({ id, changes }) => [id, { ...changes, placedAt: context.at }])
+  );
 };
 
 const RECORD_WRITERS = {
@@ -29,7 +32,6 @@ const RECORD_WRITERS = {
 };
 
 const WRITERS = {
-  serial: writeUnit,
   cash: (context, { operation }) => moveCash(context, operation),
   balance: (context, { type, id, delta }) => addToBalance(context, type, id, delta),
   contract: (context, { contract, isNew }) =>
@@ -37,11 +39,12 @@ const WRITERS = {
   record: (context, entry) => RECORD_WRITERS[entry.type](context, entry),
 };
 
-/** Writes a command's entries through the ledgers: its stock together, and then the rest in order. */
+/** Writes a command's entries through the ledgers: its stock, its units, and the rest in order. */
 export const writeEntries = async (context, entries) => {
-  const isStock = ({ kind }) => kind === 'stock';
-  await moveStock(context, ...entries.filter(isStock));
-  for (const entry of entries) {
-    if (!isStock(entry)) await WRITERS[entry.kind](context, entry);
+  const ofKind = kind => entries.filter(entry => entry.kind === kind);
+  await moveStock(context, ...ofKind('stock'));
+  await writeUnits(context, ofKind('serial'));
+  for (const entry of entries.filter(({ kind }) => kind !== 'stock' && kind !== 'serial')) {
+    await WRITERS[entry.kind](context, entry);
   }
 };

@@ -33,8 +33,8 @@ export const setRate = async (context, { usdRate }) => {
 };
 
 /** The company's rate when a command was made, or null when it has set none. */
-export const rateInForce = async ({ store, queued, at }) =>
-  queued ? rateAt(store, at) : (await readCompany(store)).usdRate;
+export const rateInForce = async ({ store, company, queued, at }) =>
+  queued ? rateAt(store, at) : fromRateColumn(company.rate);
 
 /** What a command that was sent with this rate reads under its `rateKey`. */
 export const readRate = async (context, sent) => {

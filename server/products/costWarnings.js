@@ -4,18 +4,30 @@ import { findRow } from '../records/findRecord.js';
 import { readPage } from '../storage/paging.js';
 import { joinById } from '../storage/store.js';
 
-/** Warns the owner if a product's latest `cost` is above its minimum, and else ends its warning. */
-export const noteCost = async ({ store }, product, cost, rate) => {
-  const { id: productId, priceCurrency: currency } = product;
-  const before = await store.find('costWarnings', { productId });
-  if (before) await store.remove('costWarnings', { productId });
-  if (!sellsUnderCost(product, cost, rate)) return;
-  const amount = convert(cost.amount, cost.currency, currency, rate, 'up');
-  // Prices that the owner chose to keep are not questioned again until the cost rises.
-  const isAccepted =
-    before?.accepted === 1 && before.currency === currency && amount <= before.cost;
-  const warning = { productId, cost: amount, currency, accepted: Number(isAccepted) };
-  await store.insert('costWarnings', warning);
+/**
+ * Reads the warnings of some products. `note(product, cost, rate)` then warns the owner if that latest
+ * cost is above the product's minimum, and else ends its warning, once `save()` is called.
+ */
+export const openCostWarnings = async (store, productIds) => {
+  const warnings = await store.findByKey('costWarnings', 'productId', productIds);
+  const storedIds = [...warnings.keys()];
+  return {
+    note: (product, cost, rate) => {
+      const { id: productId, priceCurrency: currency } = product;
+      const before = warnings.get(productId);
+      warnings.delete(productId);
+      if (!sellsUnderCost(product, cost, rate)) return;
+      const amount = convert(cost.amount, cost.currency, currency, rate, 'up');
+      // Prices that the owner chose to keep are not questioned again until the cost rises.
+      const isAccepted =
+        before?.accepted === 1 && before.currency === currency && amount <= before.cost;
+      warnings.set(productId, { productId, cost: amount, currency, accepted: Number(isAccepted) });
+    },
+    save: async () => {
+      await store.removeAll('costWarnings', 'productId', storedIds);
+      await store.insertAll('costWarnings', [...warnings.values()]);
+    },
+  };
 };
 
 /** The products that may sell under their latest cost. Mending the prices takes one off the list. */

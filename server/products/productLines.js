@@ -1,6 +1,6 @@
 import { onLine } from '../../domain/errors.js';
 import { quantityProblem } from '../../domain/saleRules.js';
-import { referTo } from '../records/referTo.js';
+import { markUsed, requireActive } from '../records/referTo.js';
 
 /** The results of `work(line, index)` for each line in turn. A refusal names its line. */
 export const forEachLine = async (lines, work) => {
@@ -22,14 +22,15 @@ export const checkQuantity = (product, qty) => {
 };
 
 /** The product row of each `{ productId, qty }` line, in order. */
-export const referToProducts = (context, lines) => {
-  const seen = new Map();
-  return forEachLine(lines, async ({ productId, qty }, line) => {
-    if (!seen.has(productId)) {
-      const details = { field: 'productId', line, productId };
-      seen.set(productId, await referTo(context, 'product', productId, details));
-    }
-    checkQuantity(seen.get(productId), qty);
-    return seen.get(productId);
+export const referToProducts = async (context, lines) => {
+  const ids = lines.map(line => line.productId);
+  const rows = await context.store.findByKey('products', 'id', ids);
+  const products = await forEachLine(lines, ({ productId, qty }, line) => {
+    const product = rows.get(productId);
+    requireActive(context, 'product', product, { field: 'productId', line, productId });
+    checkQuantity(product, qty);
+    return product;
   });
+  await markUsed(context, 'product', ...rows.values());
+  return products;
 };

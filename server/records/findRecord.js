@@ -9,6 +9,9 @@ export { notFound };
 export const duplicate = (field, message, details) =>
   new RuleError('duplicate', message, { field, ...details });
 
+export const idTaken = (type, field = 'id') =>
+  duplicate(field, `There is already a ${type} with this id`);
+
 export const inUse = (message, details) => new RuleError('in_use', message, details);
 
 /** The company's row with this id. Throws `not_found` when there is none, or only a tombstone. */
@@ -21,8 +24,6 @@ export const findRow = async (store, type, id, details) => {
 /** The id for a new record: the one that the request brought, if it is free, or else a new one. */
 export const claimId = async ({ store, newId }, type, id, field = 'id') => {
   if (!id) return newId(type);
-  if (await store.find(tableOf(type), { id })) {
-    throw duplicate(field, `There is already a ${type} with this id`);
-  }
+  if (await store.find(tableOf(type), { id })) throw idTaken(type, field);
   return id;
 };

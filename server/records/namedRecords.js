@@ -35,12 +35,6 @@ const announce = async (context, kind, row, before) => {
   return kind.toRecord(row, context.actor);
 };
 
-/** Checks a request for a new record, and gives the row for `saveDrafts`. */
-export const draftNamed = async (context, kind, body) => {
-  const id = await claimId(context, kind.type, body.id);
-  return newNamedRow(kind, id, body.name, (await kind.toColumns?.(context, body)) ?? {});
-};
-
 /** Stores new rows of a kind, and gives their records. */
 export const saveDrafts = async (context, kind, rows) => {
   await context.store.insertAll(tableOf(kind.type), rows);
@@ -49,8 +43,11 @@ export const saveDrafts = async (context, kind, rows) => {
   return records;
 };
 
-export const createNamed = async (context, kind, body) =>
-  (await saveDrafts(context, kind, [await draftNamed(context, kind, body)]))[0];
+export const createNamed = async (context, kind, body) => {
+  const id = await claimId(context, kind.type, body.id);
+  const row = newNamedRow(kind, id, body.name, (await kind.toColumns?.(context, body)) ?? {});
+  return (await saveDrafts(context, kind, [row]))[0];
+};
 
 /** Applies a request to a record. Besides its kind's fields, it may set `archived` and `removed`. */
 export const changeNamed = async (context, kind, before, given) => {

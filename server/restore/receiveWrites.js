@@ -51,11 +51,13 @@ const noticeRestore = async ({ store, company, now }, rows) => {
 /** Keeps the proven writes that the server lacks, to be posted. Gives the clientIds that it now has. */
 export const receiveWrites = async (context, { writes }) => {
   const { store, actor, now } = context;
+  const received = writes.map(({ body }) => body.clientId);
+  const logged = await store.findByKey('commands', 'clientId', received);
+  const kept = await store.findByKey('resentWrites', 'clientId', received);
   const lost = new Map();
   for (const { proof, fingerprint, body } of writes) {
     const { clientId } = body;
-    if (await store.find('commands', { clientId })) continue;
-    if (await store.find('resentWrites', { clientId })) continue;
+    if (logged.has(clientId) || kept.has(clientId)) continue;
     const first = readProof(proof);
     lost.set(clientId, {
       clientId,
@@ -74,5 +76,5 @@ export const receiveWrites = async (context, { writes }) => {
   const rows = [...lost.values()];
   await store.insertAll('resentWrites', rows);
   if (rows.length > 0) await noticeRestore(context, rows);
-  return { received: writes.map(({ body }) => body.clientId) };
+  return { received };
 };

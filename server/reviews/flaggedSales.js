@@ -14,7 +14,7 @@ import { setSerial } from '../serials/placeUnits.js';
 import { findNamedUnit, requireFree, reviveUnit } from '../serials/serials.js';
 import { adjustStock } from '../stock/adjustStock.js';
 import { matchUnits } from '../stock/moveGoods.js';
-import { momentAfterCounts, shelfId } from '../stock/shelfHistory.js';
+import { momentAfterCounts, readShelf, shelfId } from '../stock/shelfHistory.js';
 import { moveStock } from '../stock/stockLedger.js';
 
 const COUNT_REASON = 'Counted in review';
@@ -45,11 +45,13 @@ const sellRealSerial = async (context, { id, warehouseId }, soldMoment, line, gi
   // The owner's word that a unit left outweighs a later count that kept it on the books.
   const isKept =
     !serial.removed && (await countAfter(context.store, shelfId(movement), soldMoment));
-  const moment = isKept ? await momentAfterCounts(context, movement) : soldMoment;
+  const moment = isKept
+    ? momentAfterCounts(context, await readShelf(context.store, movement))
+    : soldMoment;
   if (serial.removed) await reviveUnit(context, serial.id);
   await setSerial(context, serial.id, { status: 'sold', warehouseId, placedAt: moment.at });
   await moveStock(context, { ...movement, moment });
-  await matchUnits(context, movement, [warehouseId]);
+  await matchUnits(context, id, [movement]);
   return { ...line, serialId: serial.id, serialCode: serial.code, serialMissing: undefined };
 };
 

@@ -8,10 +8,10 @@ import { listOf, precompiled } from '../storage/store.js';
 // `saleCodes` has a row for each code on a sale's receipt. The code is split into its last characters,
 // `tail`, and the rest, `head`, so that one row serves a search for the whole and for its end.
 
-const addRow = precompiled((db, $) =>
+const addRows = precompiled((db, ...rows) =>
   db
     .insertInto('saleCodes')
-    .values({ tenant: $.tenant, tail: $.tail, head: $.head, number: $.number })
+    .values(rows.map(({ tenant, tail, head, number }) => ({ tenant, tail, head, number })))
     .onConflict(conflict => conflict.doNothing())
 );
 
@@ -19,10 +19,12 @@ const split = key => ({ tail: tailOf(key), head: key.slice(0, -tailOf(key).lengt
 
 /** Makes a sale findable by its reference and serials, in place of those that it had `before`. */
 export const indexSale = async (store, sale, before) => {
-  const rowsOf = record =>
-    printedKeysOf(record).map(key => ({ ...split(key), number: sale.number }));
-  for (const row of before ? rowsOf(before) : []) await store.remove('saleCodes', row);
-  for (const row of rowsOf(sale)) await store.run(addRow, row);
+  const toRow = key => ({ ...split(key), number: sale.number });
+  const keys = printedKeysOf(sale);
+  for (const key of before ? printedKeysOf(before) : []) {
+    if (!keys.includes(key)) await store.remove('saleCodes', toRow(key));
+  }
+  await store.runForRows(addRows, keys.map(toRow));
 };
 
 const lastOf = (store, text, length) =>
@@ -64,7 +66,7 @@ export const salesOfUnits = (store, units) => {
 /** Keeps a unit's sales findable by its codes. Call it with the unit as it was before they changed. */
 export const reindexSalesOfUnit = async (store, unit) => {
   for (const { number } of await salesOfUnits(store, [unit]).execute()) {
-    await store.run(addRow, { ...split(unitKey(unit.id)), number });
+    await store.run(addRows, { ...split(unitKey(unit.id)), number });
   }
 };
 

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { businessDay } from '../../domain/businessDay.js';
 import { fromThousandths, toThousandths } from '../../domain/quantity.js';
 import { accountEntries } from '../../domain/settlement.js';
-import { costOfSoldLine } from '../batches/costs.js';
+import { costsOfSoldLines } from '../batches/costs.js';
 import { findRow } from '../records/findRecord.js';
 import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
 import { indexSale } from './saleKeys.js';
@@ -87,12 +87,15 @@ const toSaleRow = ({ number, lines, accountId, tenders, change, contract, resent
   flags: toListColumn(fields.flags),
 });
 
-const toLineRow = async (store, sale, line) => ({
-  ...line,
-  serialMissing: line.serialMissing ? 1 : 0,
-  qty: toThousandths(line.qty),
-  cost: await costOfSoldLine(store, line, Date.parse(sale.at)),
-});
+const toLineRows = async (store, { lines, at }) => {
+  const costs = await costsOfSoldLines(store, lines, Date.parse(at));
+  return lines.map((line, position) => ({
+    ...line,
+    serialMissing: line.serialMissing ? 1 : 0,
+    qty: toThousandths(line.qty),
+    cost: costs[position],
+  }));
+};
 
 /** A query for the rows that `toSales` reads. */
 export const saleRows = store => store.from('sales').selectAll('sales');
@@ -111,9 +114,7 @@ export const toSales = async (store, rows) => {
   const contractIds = rows.map(row => row.contractId).filter(Boolean);
   const lines = await partsBySale(store, 'saleLines', numbers);
   const money = await partsBySale(store, 'saleTenders', numbers);
-  const contracts = new Map(
-    (await store.findAll('contracts', 'id', contractIds)).map(row => [row.id, row])
-  );
+  const contracts = await store.findByKey('contracts', 'id', contractIds);
   return rows.map(row =>
     toSale(row, lines.get(row.number), money.get(row.number), contracts.get(row.contractId))
   );
@@ -135,8 +136,7 @@ export const saveSale = async (context, sale) => {
   const { store } = context;
   const { number } = sale;
   const numbered = rows => rows.map((row, position) => ({ saleNumber: number, position, ...row }));
-  const lines = [];
-  for (const line of sale.lines) lines.push(await toLineRow(store, sale, line));
+  const lines = await toLineRows(store, sale);
 
   const resent = context.isResent ? 1 : null;
   await store.insert('sales', { number, resent, debtReduction: 0, ...toSaleRow(sale) });
@@ -171,9 +171,9 @@ export const changeSale = async (context, sale, { debtReduction, ...fields }) =>
       ...(debtReduction !== undefined && { debtReduction }),
     }
   );
-  for (const [position, line] of changed.lines.entries()) {
-    if (isDeepStrictEqual(line, sale.lines[position])) continue;
-    const row = await toLineRow(store, changed, line);
+  const lineRows = fields.lines ? await toLineRows(store, changed) : [];
+  for (const [position, row] of lineRows.entries()) {
+    if (isDeepStrictEqual(changed.lines[position], sale.lines[position])) continue;
     await store.update('saleLines', { saleNumber: number, position }, row);
   }
   await indexSale(store, changed, sale);

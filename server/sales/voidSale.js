@@ -15,8 +15,8 @@ import { findRow } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
 import { closeReviewOfSale } from '../reviews/reviews.js';
 import { loanOf } from '../stock/covers.js';
-import { returnGoods } from '../stock/moveGoods.js';
-import { momentOfTaking, shelfId } from '../stock/shelfHistory.js';
+import { moveGoods, prepareReturn } from '../stock/moveGoods.js';
+import { momentsOfTaking, shelfId } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
 import { changeSale, findSale } from './saleRows.js';
@@ -55,10 +55,13 @@ const planVoid = async (store, sale) => {
 };
 
 const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft) => {
-  for (const { productId, serialId, qty } of stockedLines(lines)) {
-    const movement = { productId, warehouseId, refId, type: 'void', qtyDelta: qty };
-    await returnGoods(context, movement, serialId ? [serialId] : [], { neverLeft });
-  }
+  const stocked = stockedLines(lines);
+  const productIds = stocked.map(line => line.productId);
+  const returning = await prepareReturn(context, { refId, warehouseId, neverLeft }, productIds);
+  const movements = stocked.map(({ productId, serialId, qty }) =>
+    returning({ productId, type: 'void', qtyDelta: qty, serialIds: serialId ? [serialId] : [] })
+  );
+  await moveGoods(context, movements, 'in_stock');
 };
 
 /**
@@ -68,10 +71,12 @@ const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft
 const planGoods = async (store, { id, warehouseId, lines }) => {
   const plan = { goods: [], countedSince: [] };
   const stocked = stockedLines(lines);
-  for (const [productId, sold] of qtyByProduct(stocked)) {
+  const soldQty = qtyByProduct(stocked);
+  const moments = await momentsOfTaking(store, { refId: id, warehouseId }, soldQty.keys());
+  for (const [productId, sold] of soldQty) {
     const { name, unit } = stocked.find(line => line.productId === productId);
     const shelf = { productId, warehouseId };
-    const count = await countAfter(store, shelfId(shelf), await momentOfTaking(store, shelf, id));
+    const count = await countAfter(store, shelfId(shelf), moments.get(productId));
     const qty = addQty(sold, -(await loanOf(store, shelf, id)));
     if (count) plan.countedSince.push({ productId, name, at: toInstant(count.at) });
     else if (qty > 0) plan.goods.push({ productId, name, unit, qty });

@@ -1,5 +1,5 @@
-import { countAfter } from '../counts/counts.js';
-import { shelfId } from '../stock/shelfHistory.js';
+import { isCountedSince, readShelves, shelfId } from '../stock/shelfHistory.js';
+import { precompiledForList } from '../storage/store.js';
 
 // A unit is where the latest word on it says, whatever the order of arrival. That is the entry which
 // last moved it, made at its `placedAt`, or a later count that saw it on its shelf. A unit that was
@@ -20,47 +20,90 @@ export const unitsOn = (store, { productId, warehouseId }) =>
     .where('status', 'in', ON_SHELF)
     .execute();
 
+const selectUnitCounts = precompiledForList((db, $, productIds) =>
+  db
+    .selectFrom('serials')
+    .select(['productId', 'warehouseId', db.fn.countAll().as('units')])
+    .where(eb => eb.and({ tenant: $.tenant, removed: 0 }))
+    .where('productId', 'in', productIds)
+    .where('status', 'in', ON_SHELF)
+    .groupBy(['productId', 'warehouseId'])
+);
+
+/** Counts the units on some shelves together, and gives `unitsOn(shelf)`. */
+export const countUnitsOn = async (store, shelves) => {
+  const productIds = shelves.map(shelf => shelf.productId);
+  const rows = await store.runForList(selectUnitCounts, productIds);
+  const counts = new Map(rows.map(row => [shelfId(row), row.units]));
+  return shelf => counts.get(shelfId(shelf)) ?? 0;
+};
+
 /** Sets a unit's status, and any other columns. That ends the reservation it had. */
 export const setSerial = (context, id, columns) => {
   context.touch('serial', id);
   return context.store.update('serials', { id }, { ...NO_RESERVATION, ...columns });
 };
 
-const setSerials = (context, rows, columns) => {
-  const ids = rows.map(row => row.id);
-  for (const id of ids) context.touch('serial', id);
-  return context.store.updateAll('serials', 'id', ids, { ...NO_RESERVATION, ...columns });
+/** `setSerial` for each `[id, columns]`. Those with the same columns share a statement. */
+export const setSerials = async (context, changes) => {
+  const groups = new Map();
+  for (const [id, columns] of changes) {
+    const key = JSON.stringify(columns);
+    if (!groups.has(key)) groups.set(key, { columns, ids: [] });
+    groups.get(key).ids.push(id);
+    context.touch('serial', id);
+  }
+  for (const { columns, ids } of groups.values()) {
+    await context.store.updateAll('serials', 'id', ids, { ...NO_RESERVATION, ...columns });
+  }
 };
 
-/** The units of which nothing later than a moment is known. */
-const withNoLaterWord = async (store, rows, moment) => {
-  if (!moment) return rows;
-  const kept = [];
-  for (const row of rows.filter(({ placedAt }) => placedAt <= moment.at)) {
-    if (!(isOnShelf(row) && (await countAfter(store, shelfId(row), moment)))) kept.push(row);
-  }
-  return kept;
-};
+/** Whether something later than a moment is known of a unit. `shelfRow` is its shelf's `stock`. */
+const hasLaterWord = async (store, row, shelfRow, moment) =>
+  Boolean(moment) &&
+  (row.placedAt > moment.at || (isOnShelf(row) && (await isCountedSince(store, shelfRow, moment))));
 
 /**
  * The columns of a unit that comes to a `place` at a moment. If that is a shelf which has been
  * counted since, the count did not see the unit, and so it is written off.
  */
-export const placeColumns = async ({ store, now }, productId, place, moment) => {
-  const isMissed =
-    isOnShelf(place) && (await countAfter(store, shelfId({ productId, ...place }), moment));
+export const placeColumns = async ({ store, now }, place, shelfRow, moment) => {
+  const isMissed = isOnShelf(place) && (await isCountedSince(store, shelfRow, moment));
   return { ...place, placedAt: moment?.at ?? now, removed: isMissed ? 1 : 0 };
 };
 
-/** Gives units of one product a `{ status, warehouseId }`. Gives the warehouses whose shelves they left. */
-export const placeUnits = async (context, ids, place, moment) => {
+/**
+ * Gives the units of each `{ productId, warehouseId, serialIds }` this `status` in that warehouse, at
+ * its `moment` or else the command's. Gives the shelves that they left.
+ */
+export const placeUnits = async (context, placings, status) => {
   const { store } = context;
-  const rows = await withNoLaterWord(store, await store.findAll('serials', 'id', ids), moment);
-  if (rows.length === 0) return [];
-  await setSerials(context, rows, await placeColumns(context, rows[0].productId, place, moment));
-  return rows.filter(isOnShelf).map(row => row.warehouseId);
+  const ids = placings.flatMap(placing => placing.serialIds);
+  if (ids.length === 0) return [];
+  const units = await store.findByKey('serials', 'id', ids);
+  const rowOf = await readShelves(store, placings);
+  const [changes, left] = [[], []];
+  for (const placing of placings) {
+    const { warehouseId, serialIds, moment = context.moment } = placing;
+    const columns = await placeColumns(context, { status, warehouseId }, rowOf(placing), moment);
+    for (const row of serialIds.map(id => units.get(id))) {
+      if (await hasLaterWord(store, row, rowOf(row), moment)) continue;
+      changes.push([row.id, columns]);
+      if (isOnShelf(row)) left.push({ productId: row.productId, warehouseId: row.warehouseId });
+    }
+  }
+  await setSerials(context, changes);
+  return left;
 };
 
 /** Writes off units that the command's count did not see. */
-export const writeOffUnits = async (context, rows) =>
-  setSerials(context, await withNoLaterWord(context.store, rows, context.moment), { removed: 1 });
+export const writeOffUnits = async (context, rows) => {
+  const { store, moment } = context;
+  const rowOf = await readShelves(store, rows);
+  const changes = [];
+  for (const row of rows) {
+    if (!(await hasLaterWord(store, row, rowOf(row), moment)))
+      changes.push([row.id, { removed: 1 }]);
+  }
+  await setSerials(context, changes);
+};

@@ -4,13 +4,8 @@ import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
 import { markUsed, referTo } from '../records/referTo.js';
 import { isOnShelf, placeUnits, unitsOn, writeOffUnits } from '../serials/placeUnits.js';
-import {
-  addSerials,
-  checkSerialCount,
-  findUnits,
-  holdersOf,
-  requireFree,
-} from '../serials/serials.js';
+import { checkSerialCount, holdersOf, readUnits, requireFree } from '../serials/serials.js';
+import { openIntake } from '../serials/unitIntake.js';
 import { toInstant } from '../storage/columns.js';
 import { matchUnits } from './moveGoods.js';
 import { shelfId } from './shelfHistory.js';
@@ -51,17 +46,18 @@ const findLostUnits = async (store, body, countedCodes) => {
   return (await unitsOn(store, body)).filter(isLost);
 };
 
-/** Puts the units that a count saw on its shelf. Gives the warehouses that had some of them. */
+/** Puts the units that a count saw on its shelf. Gives the shelves that had some of them. */
 const shelveUnits = async (context, body, found, countedCodes) => {
   const { productId, warehouseId } = body;
   const { store, moment } = context;
   const isAway = row => !isOn(body, row);
-  const place = { productId, warehouseId, batchId: null };
-  const { left } = await addSerials(context, place, found, row => moment || isAway(row));
+  const intake = await openIntake(context, found, row => moment || isAway(row));
+  intake.add(body, found);
+  const left = await intake.save();
   const counted = await findCountedUnits(store, productId, countedCodes ?? []);
-  const awayIds = counted.filter(isAway).map(row => row.id);
-  const shelf = { status: 'in_stock', warehouseId };
-  return [...left, ...(await placeUnits(context, awayIds, shelf, moment))];
+  const serialIds = counted.filter(isAway).map(row => row.id);
+  const away = { productId, warehouseId, serialIds };
+  return [...left, ...(await placeUnits(context, [away], 'in_stock'))];
 };
 
 /** Writes off the lost units and records the found ones. Each side is a movement of its own. */
@@ -81,17 +77,15 @@ const countUnits = async (context, product, count, body) => {
     ];
   });
   if (!moment) {
-    await requireFree(context, await findUnits(context, product.id, lostIds), body.warehouseId);
+    const unitsOf = await readUnits(context, lostIds);
+    await requireFree(context, unitsOf(product.id, lostIds), body.warehouseId);
   }
   await writeOffUnits(
     context,
     lost.filter(row => isOn(body, row))
   );
   const left = await shelveUnits(context, body, found, countedCodes);
-  await matchUnits(context, { productId: product.id, refId: count.id }, [
-    body.warehouseId,
-    ...left,
-  ]);
+  await matchUnits(context, count.id, [body, ...left]);
 
   const shelved = async () => (await unitsOn(store, body)).map(row => codesOf(row)[0]);
   return { ...result, countedCodes: countedCodes ?? (await shelved()) };

@@ -1,40 +1,50 @@
-import { addQty } from '../../domain/quantity.js';
-import { placeUnits, unitsOn } from '../serials/placeUnits.js';
-import { momentAfterCounts, momentOfTaking, stockOf } from './shelfHistory.js';
+import { fromThousandths, toThousandths } from '../../domain/quantity.js';
+import { countUnitsOn, placeUnits } from '../serials/placeUnits.js';
+import { momentAfterCounts, momentsOfTaking, readShelves, shelfId } from './shelfHistory.js';
 import { moveStock } from './stockLedger.js';
 
 /**
- * Makes each shelf's stock equal its units. They differ when two entries disagree on where a unit
- * is, as when a count finds one that the books have in another warehouse.
+ * Makes the stock of these shelves equal their units, for the document `refId`. They differ when two
+ * entries disagree on where a unit is, as when a count finds one that the books have elsewhere.
  */
-export const matchUnits = async (context, { productId, refId }, warehouseIds) => {
-  const { store } = context;
-  for (const warehouseId of new Set(warehouseIds)) {
+export const matchUnits = async (context, refId, shelves) => {
+  const unitsOn = await countUnitsOn(context.store, shelves);
+  const rowOf = await readShelves(context.store, shelves);
+  const corrections = new Map();
+  for (const { productId, warehouseId } of shelves) {
     const shelf = { productId, warehouseId };
-    const units = await unitsOn(store, shelf);
-    const qtyDelta = addQty(units.length, -(await stockOf(store, productId, warehouseId)));
+    const qtyDelta = fromThousandths(toThousandths(unitsOn(shelf)) - rowOf(shelf).qty);
     if (qtyDelta === 0) continue;
     const movement = { ...shelf, type: 'adjust', cause: 'units_matched', refId, qtyDelta };
-    await moveStock(context, { ...movement, moment: await momentAfterCounts(context, shelf) });
+    const moment = momentAfterCounts(context, rowOf(shelf));
+    corrections.set(shelfId(shelf), { ...movement, moment });
   }
-};
-
-/** `moveStock` for goods that may be units, which get this `status` in the movement's warehouse. */
-export const moveGoods = async (context, movement, serialIds, status) => {
-  const { warehouseId, moment = context.moment } = movement;
-  await moveStock(context, movement);
-  if (serialIds.length === 0) return;
-  const left = await placeUnits(context, serialIds, { status, warehouseId }, moment);
-  await matchUnits(context, movement, [warehouseId, ...left]);
+  await moveStock(context, ...corrections.values());
 };
 
 /**
- * Puts back goods that the movement's document took. If they `neverLeft`, a count since has seen
- * them, so this takes the time of the taking.
+ * `moveStock` for one document's goods, which may be units: the `serialIds` of a movement get this
+ * `status` in its warehouse.
  */
-export const returnGoods = async (context, movement, serialIds, { neverLeft }) => {
-  const moment = neverLeft
-    ? await momentOfTaking(context.store, movement, movement.refId)
-    : context.moment;
-  await moveGoods(context, { ...movement, cause: 'reversal', moment }, serialIds, 'in_stock');
+export const moveGoods = async (context, movements, status) => {
+  await moveStock(context, ...movements);
+  const ofUnits = movements.filter(({ serialIds }) => serialIds.length > 0);
+  if (ofUnits.length === 0) return;
+  const left = await placeUnits(context, ofUnits, status);
+  await matchUnits(context, ofUnits[0].refId, [...ofUnits, ...left]);
+};
+
+/**
+ * Gives `returning(movement)`, which makes a movement put back what a document took of one of these
+ * products. If the goods `neverLeft`, a count since has seen them, so it has the time of the taking.
+ */
+export const prepareReturn = async (context, { refId, warehouseId, neverLeft }, productIds) => {
+  const taking = { refId, warehouseId };
+  const moments = neverLeft && (await momentsOfTaking(context.store, taking, productIds));
+  return movement => ({
+    ...movement,
+    ...taking,
+    cause: 'reversal',
+    moment: neverLeft ? moments.get(movement.productId) : context.moment,
+  });
 };

@@ -2,12 +2,19 @@ import { sql } from 'kysely';
 
 import { stockId } from '../../domain/commands/entries.js';
 import { fromThousandths } from '../../domain/quantity.js';
-import { byMoment, countBefore, expectedBy, isAfter, momentOf } from '../counts/counts.js';
+import {
+  byMoment,
+  countAfter,
+  countBefore,
+  expectedBy,
+  isAfter,
+  momentOf,
+} from '../counts/counts.js';
 import { toInstant } from '../storage/columns.js';
-import { atMost } from '../storage/store.js';
+import { atMost, precompiledForList } from '../storage/store.js';
 
 // A shelf is one product in one warehouse, as `{ productId, warehouseId }`. Its counts cut its
-// movements into periods. Quantities here are in thousandths, but for `stockOf`.
+// movements into periods. Quantities here are in thousandths.
 
 /** A shelf's id, which is also the subject of its counts. */
 export const shelfId = ({ productId, warehouseId }) => stockId(productId, warehouseId);
@@ -18,9 +25,27 @@ export const shelfOf = id => {
   return { productId, warehouseId };
 };
 
+const productIdsOf = shelves => shelves.map(shelf => shelf.productId);
+
+/** Reads some shelves together, and gives `rowOf(shelf)` for their rows of `stock`. */
+export const readShelves = async (store, shelves) => {
+  const rows = await store.findAll('stock', 'productId', productIdsOf(shelves));
+  const byId = new Map(rows.map(row => [shelfId(row), row]));
+  return shelf => byId.get(shelfId(shelf)) ?? { qty: 0, countedAt: null };
+};
+
 /** A shelf's row of `stock`. */
-export const readShelf = async (store, { productId, warehouseId }) =>
-  (await store.find('stock', { productId, warehouseId })) ?? { qty: 0, countedAt: null };
+export const readShelf = async (store, shelf) => (await readShelves(store, [shelf]))(shelf);
+
+/** The first count after a moment, if any, of the shelf with this `row` of `stock`. */
+export const nextCountOf = (store, row, moment) =>
+  moment && row.countedAt !== null && row.countedAt >= moment.at
+    ? countAfter(store, shelfId(row), moment)
+    : undefined;
+
+/** Whether the shelf with this `row` of `stock` has been counted since a moment. */
+export const isCountedSince = async (store, row, moment) =>
+  Boolean(moment && (row.countedAt > moment.at || (await nextCountOf(store, row, moment))));
 
 /** The record of a row of `stock`. One that was ever counted says when it last was. */
 export const toStock = ({ qty, countedAt, ...shelf }) => ({
@@ -28,9 +53,6 @@ export const toStock = ({ qty, countedAt, ...shelf }) => ({
   qty: fromThousandths(qty),
   ...(countedAt && { countedAt: toInstant(countedAt) }),
 });
-
-export const stockOf = async (store, productId, warehouseId) =>
-  fromThousandths((await readShelf(store, { productId, warehouseId })).qty);
 
 /** Whether a warehouse has any goods in it. */
 export const holdsStock = async (store, warehouseId) => {
@@ -58,6 +80,22 @@ export const movementsSince = (store, shelf, seq) =>
 export const coverMovements = (store, shelf) =>
   movementsOn(store, shelf).where('cause', '=', sql.lit('cover')).execute();
 
+const selectCovered = precompiledForList((db, $, productIds) =>
+  db
+    .selectFrom('movements')
+    .select(['productId', 'warehouseId'])
+    .distinct()
+    .where('tenant', '=', $.tenant)
+    .where('productId', 'in', productIds)
+    .where('cause', '=', sql.lit('cover'))
+);
+
+/** Those of some shelves that have ever had a cover. */
+export const everCovered = async (store, shelves) => {
+  const ids = new Set((await store.runForList(selectCovered, productIdsOf(shelves))).map(shelfId));
+  return shelves.filter(shelf => ids.has(shelfId(shelf)));
+};
+
 /** Keeps the movements that lie between two counts, either of which may be missing. */
 export const between = (rows, previous, next) =>
   rows.filter(
@@ -75,18 +113,48 @@ export const seqBefore = async (store, shelf, at) => {
 export const closingBalance = async (store, shelf, next) =>
   next ? expectedBy(next) : (await readShelf(store, shelf)).qty;
 
-/** The moment of a movement that must change the stock as it stands, and so follows every count. */
-export const momentAfterCounts = async ({ store, now, seq }, shelf) => ({
-  at: Math.max(now, (await readShelf(store, shelf)).countedAt),
-  seq,
+/** The moment of a movement that must change a `row` of `stock` as it stands, after every count. */
+export const momentAfterCounts = ({ now, seq }, row) => ({ at: Math.max(now, row.countedAt), seq });
+
+// No index finds a document's movements, so each shelf's are read from the latest back.
+const selectTakings = precompiledForList((db, $, productIds) => {
+  const takings = db
+    .selectFrom('movements')
+    .where(eb => eb.and({ tenant: $.tenant, warehouseId: $.warehouseId, refId: $.refId }))
+    .where('type', '<>', 'adjust')
+    .where('qtyDelta', '<', 0);
+  const lastSeq = takings
+    .select('seq')
+    .whereRef('productId', '=', 'products.id')
+    .orderBy('seq', 'desc')
+    .$call(atMost(1));
+  const lastSeqs = db
+    .selectFrom('products')
+    .select(lastSeq.as('seq'))
+    .where('tenant', '=', $.tenant)
+    .where('id', 'in', productIds);
+  return takings.selectAll().where('seq', 'in', lastSeqs);
 });
 
-/** The moment at which a sale or a transfer took goods from a shelf. Its correction takes the same. */
-export const momentOfTaking = async (store, shelf, refId) => {
-  const taken = movementsOn(store, shelf).where('refId', '=', refId).where('type', '<>', 'adjust');
-  const row = await latestOf(taken.where('qtyDelta', '<', 0));
+const momentOfTaking = async (store, row, { countedAt }) => {
   // Releases up to 0.2.0 took a late sale off the stock as it arrived, after any count by then.
-  const count = row.datedAt === null && (await countBefore(store, shelfId(shelf), null));
+  const mayPrecedeCount = row.datedAt === null && countedAt >= row.at;
+  const count = mayPrecedeCount && (await countBefore(store, shelfId(row), null));
   const isAfterCount = count && isAfter(row, count) && byMoment(momentOf(row), count) < 0;
   return isAfterCount ? { at: count.at, seq: row.seq } : momentOf(row);
+};
+
+/**
+ * By product, the moment at which a sale or a transfer took it from a warehouse. Its correction
+ * takes the same.
+ */
+export const momentsOfTaking = async (store, { refId, warehouseId }, productIds) => {
+  const rows = await store.runForList(selectTakings, productIds, { refId, warehouseId });
+  rows.sort((a, b) => a.seq - b.seq || a.n - b.n);
+  const rowOf = await readShelves(store, rows);
+  const moments = new Map();
+  for (const [productId, row] of new Map(rows.map(each => [each.productId, each]))) {
+    moments.set(productId, await momentOfTaking(store, row, rowOf(row)));
+  }
+  return moments;
 };

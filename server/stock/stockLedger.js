@@ -6,8 +6,11 @@ import { coversToTakeBack } from './covers.js';
 import {
   between,
   closingBalance,
+  everCovered,
   movementsSince,
+  nextCountOf,
   readShelf,
+  readShelves,
   seqBefore,
   shelfId,
   shelfOf,
@@ -18,26 +21,22 @@ const COVER_TAKEN_BACK = { ...COVER, note: 'Takes back a cover that is no longer
 
 const COUNTED_STOCK = { about: shelfOf, toAmount: fromThousandths, toStored: toThousandths };
 
-const keyOf = $ => ({ tenant: $.tenant, productId: $.productId, warehouseId: $.warehouseId });
-
-const addStock = precompiled((db, ...rows) =>
+const setStock = precompiled((db, ...rows) =>
   db
     .insertInto('stock')
-    .values(rows.map($ => ({ ...keyOf($), qty: $.qtyDelta })))
+    .values(
+      rows.map(({ tenant, productId, warehouseId, qty }) => ({
+        tenant,
+        productId,
+        warehouseId,
+        qty,
+      }))
+    )
     .onConflict(conflict =>
       conflict
         .columns(['tenant', 'productId', 'warehouseId'])
-        .doUpdateSet(eb => ({ qty: eb('stock.qty', '+', eb.ref('excluded.qty')) }))
+        .doUpdateSet(eb => ({ qty: eb.ref('excluded.qty') }))
     )
-);
-
-const takeStock = precompiled((db, $) =>
-  db
-    .updateTable('stock')
-    .set(eb => ({ qty: eb('qty', '+', $.qtyDelta) }))
-    .where(eb => eb.and(keyOf($)))
-    .where(eb => eb(eb('qty', '+', $.qtyDelta), '>=', 0))
-    .returning('qty')
 );
 
 const toRow = (context, { productId, warehouseId, type, qtyDelta, refId, moment, ...more }) => ({
@@ -55,16 +54,6 @@ const toRow = (context, { productId, warehouseId, type, qtyDelta, refId, moment,
   datedSeq: moment?.seq ?? null,
 });
 
-/** Takes goods off a shelf. Gives the cover that this needed, if any, and then the movement. */
-const take = async (store, movement) => {
-  if ((await store.run(takeStock, movement)).length > 0) return [movement];
-  const { productId, warehouseId, refId, moment } = movement;
-  const { qty } = await readShelf(store, movement);
-  await store.run(takeStock, { productId, warehouseId, qtyDelta: -qty });
-  const qtyDelta = -movement.qtyDelta - qty;
-  return [{ ...COVER, productId, warehouseId, refId, moment, qtyDelta }, movement];
-};
-
 /** A movement from before a count leaves the stock as it is. Gives the one that makes up for it. */
 const makeUpFor = async (context, count, { productId, warehouseId, type, refId, qtyDelta }) => {
   await correctCount(context, count, { type, refId, delta: qtyDelta }, COUNTED_STOCK);
@@ -75,27 +64,29 @@ const makeUpFor = async (context, count, { productId, warehouseId, type, refId, 
 const post = async (context, movements) => {
   const { store } = context;
   const written = [];
-  // Additions share a statement, as an import brings thousands. One may not name a shelf twice.
-  const additions = new Map();
-  const addAll = async () => {
-    await store.runForRows(addStock, [...additions.values()]);
-    additions.clear();
-  };
+  const rowOf = await readShelves(store, movements);
+  const changed = new Map();
   for (const movement of movements) {
+    const { productId, warehouseId, qtyDelta, refId, moment } = movement;
     const id = shelfId(movement);
-    if (additions.has(id)) await addAll();
-    const count = movement.qtyDelta !== 0 && (await countAfter(store, id, movement.moment));
+    context.touch('stock', id);
+    const count = qtyDelta !== 0 && (await nextCountOf(store, rowOf(movement), moment));
     if (count) {
       written.push(movement, await makeUpFor(context, count, movement));
-    } else if (movement.qtyDelta < 0) {
-      written.push(...(await take(store, movement)));
-    } else {
-      written.push(movement);
-      additions.set(id, movement);
+      continue;
     }
-    context.touch('stock', id);
+    const { qty } = changed.get(id) ?? rowOf(movement);
+    const lacking = Math.max(-qtyDelta - qty, 0);
+    if (lacking > 0) {
+      written.push({ ...COVER, productId, warehouseId, refId, moment, qtyDelta: lacking });
+    }
+    written.push(movement);
+    // Taking from an empty shelf leaves it as it was, perhaps with no row.
+    if (qty > 0 || qtyDelta >= 0) {
+      changed.set(id, { productId, warehouseId, qty: qty + lacking + qtyDelta });
+    }
   }
-  await addAll();
+  await store.runForRows(setStock, [...changed.values()]);
   await store.insertAll(
     'movements',
     written.map(movement => toRow(context, movement))
@@ -123,11 +114,10 @@ export const moveStock = async (context, ...given) => {
     qtyDelta: toThousandths(qtyDelta),
   }));
   await post(context, movements);
-  for (const movement of movements) {
-    const mayExplainCover = movement.moment || movement.cause === 'reversal';
-    if (movement.qtyDelta > 0 && mayExplainCover) {
-      await takeBackCovers(context, movement, movement.moment);
-    }
+  const mayExplainCover = ({ qtyDelta, moment, cause }) =>
+    qtyDelta > 0 && (moment || cause === 'reversal');
+  for (const movement of await everCovered(context.store, movements.filter(mayExplainCover))) {
+    await takeBackCovers(context, movement, movement.moment);
   }
 };
 
@@ -162,7 +152,7 @@ export const countStock = async (context, { id, productId, warehouseId, qty, not
   const fields = { id, subject: shelfId(shelf), counted: toThousandths(qty), note };
   const { at, difference } = await saveCount(context, { ...fields, ...place }, expected);
 
-  await store.run(addStock, { ...shelf, qtyDelta: 0 });
+  await store.run(setStock, { ...shelf, qty: (await readShelf(store, shelf)).qty });
   const latest = await countBefore(store, fields.subject, null);
   await store.update('stock', shelf, { countedAt: latest.at });
   context.touch('stock', fields.subject);

@@ -12,9 +12,10 @@ class Slot {
 
 const slotsOfRow = row => new Proxy({}, { get: (_, name) => sql.val(new Slot(name, row)) });
 
-// With a statement for each row, receiving 2,000 serials takes twice as long on SQLite and four
-// times as long on PostgreSQL, while every till waits.
-const MOST_ROWS_A_STATEMENT = 32;
+// A statement is a round trip to PostgreSQL, while every till waits. SQLite gains nothing from
+// longer ones. Only the short ones stay compiled, as each length is a statement of its own.
+const MOST_ROWS_A_STATEMENT = { sqlite: 32, postgres: 2000 };
+const MOST_ROWS_KEPT_COMPILED = 32;
 
 /**
  * A query that is compiled once for each dialect. `build(db, $)` writes `$.name` where a value
@@ -22,6 +23,18 @@ const MOST_ROWS_A_STATEMENT = 32;
  * For `store.runForRows`, `build(db, ...rows)` gets a `$` for each row of the statement.
  */
 export const precompiled = build => ({ build, compiled: { sqlite: [], postgres: [] } });
+
+const withList =
+  build =>
+  (db, ...rows) =>
+    build(
+      db,
+      rows[0],
+      rows.map($ => $.listed)
+    );
+
+/** A `precompiled` query for `store.runForList`. `build(db, $, list)` gets the list for an `in`. */
+export const precompiledForList = build => precompiled(withList(build));
 
 /** A `limit` for `query.$call`, written into the SQL: SQLite plans again whenever one is bound. */
 export const atMost = count => query => query.limit(sql.lit(count));
@@ -86,18 +99,28 @@ export class TenantStore {
 
   /** Runs a `precompiled` query over any number of rows, many to a statement. Gives what it read. */
   async runForRows(query, rows) {
+    const most = MOST_ROWS_A_STATEMENT[this.dialect];
+    if (rows.length <= most) return rows.length > 0 ? this.#execute(query, rows) : [];
     const results = [];
-    for (let done = 0; done < rows.length; done += MOST_ROWS_A_STATEMENT) {
-      const some = rows.slice(done, done + MOST_ROWS_A_STATEMENT);
-      results.push(...(await this.#execute(query, some)));
+    for (let done = 0; done < rows.length; done += most) {
+      results.push(...(await this.#execute(query, rows.slice(done, done + most))));
     }
     return results;
   }
 
+  /** Runs a `precompiledForList` query, with any other `values`. Gives what it read. */
+  runForList(query, list, values) {
+    return this.runForRows(
+      query,
+      [...new Set(list)].map(listed => ({ listed, ...values }))
+    );
+  }
+
   async #execute({ build, compiled }, rows) {
     const bySize = compiled[this.dialect];
-    bySize[rows.length] ??= build(this.db, ...rows.map((_, row) => slotsOfRow(row))).compile();
-    const query = bySize[rows.length];
+    const query =
+      bySize[rows.length] ?? build(this.db, ...rows.map((_, row) => slotsOfRow(row))).compile();
+    if (rows.length <= MOST_ROWS_KEPT_COMPILED) bySize[rows.length] = query;
     const parameters = query.parameters.map(slot => {
       if (!(slot instanceof Slot)) return slot;
       return slot.name === 'tenant' ? this.tenant : valueIn(rows[slot.row], slot.name);
@@ -121,21 +144,18 @@ export class TenantStore {
 
   /** The rows whose `column` has one of these values. */
   findAll(table, column, values) {
-    const query = memoized(`findAll ${table} ${column}`, (db, ...slots) =>
-      db
-        .selectFrom(table)
-        .selectAll()
-        .where(matching({}, slots[0]))
-        .where(
-          column,
-          'in',
-          slots.map($ => $.value)
-        )
+    const query = memoized(
+      `findAll ${table} ${column}`,
+      withList((db, $, list) =>
+        db.selectFrom(table).selectAll().where(matching({}, $)).where(column, 'in', list)
+      )
     );
-    return this.runForRows(
-      query,
-      [...new Set(values)].map(value => ({ value }))
-    );
+    return this.runForList(query, values);
+  }
+
+  /** The rows that `findAll` gives, by a `column` that is unique. */
+  async findByKey(table, column, values) {
+    return new Map((await this.findAll(table, column, values)).map(row => [row[column], row]));
   }
 
   /** The next of a table's gapless numbers. The company's lock makes it safe. */

@@ -4,7 +4,7 @@ import { requireWarehouse } from '../access/permissions.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
 import { checkSerialCount } from '../serials/serials.js';
-import { moveGoods, returnGoods } from '../stock/moveGoods.js';
+import { moveGoods, prepareReturn } from '../stock/moveGoods.js';
 import { storedRecord, toInstant } from '../storage/columns.js';
 import { mergeByProduct } from './transferLines.js';
 
@@ -52,28 +52,35 @@ const arrivalsOf = (transfer, lines) => {
 };
 
 /** Puts what arrived into the receiving warehouse, and the rest back where it came from. */
-const landLine = async (context, transfer, line, arrived, { note, neverLeft }) => {
-  const movement = { productId: line.productId, type: 'transfer_in', refId: transfer.id };
-  if (arrived.qty > 0) {
-    const inward = { ...movement, warehouseId: transfer.toWh, qtyDelta: arrived.qty };
-    await moveGoods(context, inward, arrived.serialIds, 'in_stock');
-  }
-  const shortage = addQty(line.qty, -arrived.qty);
-  if (shortage > 0) {
-    const arrivedIds = new Set(arrived.serialIds);
-    const missingIds = line.serialIds.filter(id => !arrivedIds.has(id));
-    const back = { ...movement, warehouseId: transfer.fromWh, qtyDelta: shortage, note };
-    await returnGoods(context, back, missingIds, { neverLeft });
-  }
-  return { ...line, acceptedQty: arrived.qty, acceptedSerialIds: arrived.serialIds };
+const landLines = async (context, { id: refId, fromWh, toWh }, lines, { note, neverLeft }) => {
+  const shortIds = lines.filter(line => line.acceptedQty < line.qty).map(line => line.productId);
+  const sending = { refId, warehouseId: fromWh, neverLeft };
+  const returning = await prepareReturn(context, sending, shortIds);
+  const movements = lines.flatMap(
+    ({ productId, qty, serialIds, acceptedQty, acceptedSerialIds }) => {
+      const movement = { productId, type: 'transfer_in', refId };
+      const arrivedIds = new Set(acceptedSerialIds);
+      const missingIds = serialIds.filter(id => !arrivedIds.has(id));
+      return [
+        { ...movement, warehouseId: toWh, qtyDelta: acceptedQty, serialIds: acceptedSerialIds },
+        returning({
+          ...movement,
+          qtyDelta: addQty(qty, -acceptedQty),
+          serialIds: missingIds,
+          note,
+        }),
+      ].filter(({ qtyDelta }) => qtyDelta > 0);
+    }
+  );
+  await moveGoods(context, movements, 'in_stock');
 };
 
 const close = async (context, transfer, arrivals, { note, neverLeft, ...outcome }) => {
-  const lines = [];
-  for (const line of transfer.lines) {
+  const lines = transfer.lines.map(line => {
     const arrived = arrivals.get(line.productId) ?? NOTHING;
-    lines.push(await landLine(context, transfer, line, arrived, { note, neverLeft }));
-  }
+    return { ...line, acceptedQty: arrived.qty, acceptedSerialIds: arrived.serialIds };
+  });
+  await landLines(context, transfer, lines, { note, neverLeft });
   const closedByName = context.actor.name;
   const closed = { ...transfer, ...outcome, lines, note: note ?? transfer.note, closedByName };
   const changes = { status: closed.status, record: JSON.stringify(closed) };

@@ -1,28 +1,27 @@
 import { onLine } from '../../domain/errors.js';
+import { fromThousandths } from '../../domain/quantity.js';
 import { insufficientStock } from '../../domain/saleRules.js';
 import { requireWarehouse } from '../access/permissions.js';
 import { referToProducts } from '../products/productLines.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
-import { checkSerialCount, findUnits, requireFree } from '../serials/serials.js';
+import { checkSerialCount, readUnits, requireFree } from '../serials/serials.js';
 import { moveGoods } from '../stock/moveGoods.js';
-import { stockOf } from '../stock/shelfHistory.js';
+import { readShelves } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 import { mergeByProduct } from './transferLines.js';
 
-const requireOnShelf = async (context, { productId, warehouseId, qtyDelta }, serials) => {
-  await requireFree(context, serials, warehouseId);
-  const stock = await stockOf(context.store, productId, warehouseId);
-  if (stock < -qtyDelta) throw insufficientStock(productId, stock);
-};
-
-const sendLine = async (context, product, { productId, qty, serialIds }, { id, fromWh }) => {
+/** A line of the transfer's record. Throws if its goods are not there to send. */
+const checkLine = async (context, product, { qty, serialIds }, { fromWh, unitsOf, rowOf }) => {
+  const productId = product.id;
   checkSerialCount(product, qty, serialIds, 'serialIds');
-  const serials = await findUnits(context, productId, serialIds);
-  const movement = { productId, warehouseId: fromWh, qtyDelta: -qty, refId: id };
+  const serials = unitsOf(productId, serialIds);
   // One that is sent again after a restore has already left.
-  if (!context.queued) await requireOnShelf(context, movement, serials);
-  await moveGoods(context, { ...movement, type: 'transfer_out' }, serialIds, 'in_transit');
+  if (!context.queued) {
+    await requireFree(context, serials, fromWh);
+    const stock = fromThousandths(rowOf({ productId, warehouseId: fromWh }).qty);
+    if (stock < qty) throw insufficientStock(productId, stock);
+  }
   return {
     productId,
     productName: product.name,
@@ -35,6 +34,27 @@ const sendLine = async (context, product, { productId, qty, serialIds }, { id, f
   };
 };
 
+const sendLines = async (context, { id: refId, fromWh }, products, merged) => {
+  const movements = merged.map(({ productId, qty, serialIds }) => ({
+    productId,
+    warehouseId: fromWh,
+    type: 'transfer_out',
+    qtyDelta: -qty,
+    serialIds,
+    refId,
+  }));
+  const serialIds = merged.flatMap(line => line.serialIds);
+  const unitsOf = await readUnits(context, serialIds);
+  const rowOf = await readShelves(context.store, movements);
+  const lines = [];
+  for (const each of merged) {
+    const checking = checkLine(context, products[each.line], each, { fromWh, unitsOf, rowOf });
+    lines.push(await checking.catch(error => Promise.reject(onLine(error, each.line))));
+  }
+  await moveGoods(context, movements, 'in_transit');
+  return lines;
+};
+
 /** Takes goods out of one warehouse, on their way to another. */
 export const sendTransfer = async (context, body) => {
   const { store, actor, seq, at } = context;
@@ -44,12 +64,7 @@ export const sendTransfer = async (context, body) => {
   requireWarehouse(actor, fromWh);
   const products = await referToProducts(context, body.lines);
   const head = { id: await claimId(context, 'transfer', body.id), fromWh, toWh, status: 'sent' };
-
-  const lines = [];
-  for (const merged of mergeByProduct(body.lines).values()) {
-    const sending = sendLine(context, products[merged.line], merged, head);
-    lines.push(await sending.catch(error => Promise.reject(onLine(error, merged.line))));
-  }
+  const lines = await sendLines(context, head, products, [...mergeByProduct(body.lines).values()]);
 
   const transfer = {
     ...head,

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+
+import { suggestedPrice } from '../../domain/pricing.js';
+import { priceProblem } from '../../domain/saleRules.js';
+import { checkPriceCurrency } from '../products/productKind.js';
+import { noteEdits, readLaterEdits } from '../restore/laterEdits.js';
+import { precompiled } from '../storage/store.js';
+
+const updatePrices = precompiled((db, ...rows) => {
+  const cases = rows.map($ => sql`when ${$.id} then cast(${$.salePrice} as bigint)`);
+  const ids = rows.map($ => $.id);
+  return db
+    .updateTable('products')
+    .set({ salePrice: sql`case id ${sql.join(cases, sql` `)} end` })
+    .where('tenant', '=', rows[0].tenant)
+    .where('id', 'in', ids);
+});
+
+/**
+ * The sale prices that a goods receipt sets. `set(product, line)` checks a line's and gives it, and
+ * `save()` stores the last of each product, unless a later edit has replaced it.
+ */
+export const openSalePrices = async (context, { currency: costCurrency, rate }, productIds) => {
+  const isEditedLater = await readLaterEdits(context, productIds);
+  const prices = new Map();
+  return {
+    set: (product, line) => {
+      const { id, priceCurrency } = product;
+      checkPriceCurrency(product, line.priceCurrency);
+      const salePrice =
+        line.salePrice ?? suggestedPrice({ ...line, costCurrency, priceCurrency, rate });
+      if (isEditedLater(id, 'salePrice')) return salePrice;
+      const problem = priceProblem(product, salePrice, { currency: priceCurrency });
+      if (problem) throw problem;
+      prices.set(id, { id, salePrice });
+      context.touch('product', id);
+      return salePrice;
+    },
+    save: async () => {
+      const edits = [...prices.keys()].map(recordId => ({ recordId, field: 'salePrice' }));
+      await noteEdits(context, edits);
+      await context.store.runForRows(updatePrices, [...prices.values()]);
+    },
+  };
+};

@@ -1,0 +1,25 @@
+import { barcodeKey } from '../../domain/codes.js';
+import { idTaken } from '../records/findRecord.js';
+import { newNamedRow } from '../records/namedRecords.js';
+import { productKindWith } from './productKind.js';
+
+/**
+ * Reads which ids and barcodes of some new products are taken. Gives `draft(product)`, which checks
+ * one against those and the drafts before it, and gives its row for `saveDrafts`.
+ */
+export const prepareDrafts = async (context, products) => {
+  const { store } = context;
+  const ids = products.map(each => each.id).filter(Boolean);
+  const keys = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
+  const byId = await store.findByKey('products', 'id', ids);
+  const byBarcode = await store.findByKey('products', 'barcodeKey', keys);
+  const kind = productKindWith(key => byBarcode.get(key));
+  return async product => {
+    if (byId.has(product.id)) throw idTaken('product');
+    const id = product.id ?? context.newId('product');
+    const row = newNamedRow(kind, id, product.name, await kind.toColumns(context, product));
+    byId.set(id, row);
+    if (row.barcodeKey) byBarcode.set(row.barcodeKey, row);
+    return row;
+  };
+};
