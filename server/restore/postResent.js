@@ -7,8 +7,9 @@ import { HELD_STATUS, parseQueued, postOrHold } from '../commands/queuedCommands
 import { markUsed } from '../records/referTo.js';
 import { outcomeOf, readProof } from './proofs.js';
 
-// Tills get their turn between transactions.
+// Tills get their turn between transactions, so a large document has one to itself.
 const WRITES_A_TRANSACTION = 20;
+const CHARACTERS_A_TRANSACTION = 20_000;
 
 const contextFor = async (store, row, { by, now, status, run }, maker) =>
   new CommandContext({
@@ -102,17 +103,31 @@ const tryToPost = async (store, routes, clientId, isForced) => {
 export const resentRows = (store, states) =>
   store.from('resentWrites').where('state', 'in', states).orderBy('madeAt').orderBy('firstSeq');
 
+const inTransactions = writes => {
+  const groups = [];
+  let size = Infinity;
+  for (const write of writes) {
+    size += write.size;
+    if (size > CHARACTERS_A_TRANSACTION || groups.at(-1).length === WRITES_A_TRANSACTION) {
+      groups.push([]);
+      size = write.size;
+    }
+    groups.at(-1).push(write);
+  }
+  return groups;
+};
+
 /** Tries each in turn, and again while that gets any further. Gives those that are left. */
-const postInRounds = async (write, routes, clientIds, isForced) => {
+const postInRounds = async (write, routes, rows, isForced) => {
   const left = [];
-  for (let start = 0; start < clientIds.length; start += WRITES_A_TRANSACTION) {
+  for (const group of inTransactions(rows)) {
     await write(async store => {
-      for (const clientId of clientIds.slice(start, start + WRITES_A_TRANSACTION)) {
-        if (!(await tryToPost(store, routes, clientId, isForced))) left.push(clientId);
+      for (const row of group) {
+        if (!(await tryToPost(store, routes, row.clientId, isForced))) left.push(row);
       }
     });
   }
-  return left.length < clientIds.length ? postInRounds(write, routes, left, isForced) : left;
+  return left.length < rows.length ? postInRounds(write, routes, left, isForced) : left;
 };
 
 /**
@@ -122,14 +137,13 @@ const postInRounds = async (write, routes, clientIds, isForced) => {
 export const postResent = async ({ database }, routes, { tenant }, { isForced }) => {
   const write = work => database.write(tenant, work);
   const rows = await database.read(tenant, store =>
-    resentRows(store, ['waiting']).select('clientId').execute()
+    resentRows(store, ['waiting'])
+      .select(['clientId', store.db.fn('length', ['body']).as('size')])
+      .execute()
   );
-  const clientIds = rows.map(row => row.clientId);
-  const waiting = await postInRounds(write, routes, clientIds, false);
+  const waiting = await postInRounds(write, routes, rows, false);
   if (!isForced) return;
   const failed = await postInRounds(write, routes, waiting, true);
-  await write(async store => {
-    for (const clientId of failed)
-      await store.update('resentWrites', { clientId }, { state: 'failed' });
-  });
+  const clientIds = failed.map(row => row.clientId);
+  await write(store => store.updateAll('resentWrites', 'clientId', clientIds, { state: 'failed' }));
 };
