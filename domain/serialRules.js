@@ -8,6 +8,9 @@ const SERIAL_MESSAGES = {
   elsewhere: warehouseName => `is in ${warehouseName}`,
 };
 
+/** The fields of a serial that is in no cart. */
+export const NO_RESERVATION = { reservedBy: null, reservedFor: null, reservedUntil: null };
+
 /** A serial's status at an instant: a reservation that nobody renewed has ended. */
 export const serialStatusAt = (serial, now) =>
   serial.status === 'reserved' && new Date(serial.reservedUntil).getTime() <= now

@@ -1,6 +1,7 @@
 import { businessDay } from '../businessDay.js';
 import { contractStatus, nextDueDate } from '../contracts.js';
 import { addQty } from '../quantity.js';
+import { NO_RESERVATION } from '../serialRules.js';
 
 // An entry is one change that a command makes. `foldEntries` makes it in a phone's copy, and
 // server/commands/writeEntries.js in the database. These are all the kinds:
@@ -80,8 +81,7 @@ const FOLDS = {
     view.put('stock', id, { ...stock, qty: Math.max(0, addQty(stock.qty, qtyDelta)) });
   },
   serial: (view, { id, changes }) => {
-    const unreserved = { reservedBy: null, reservedFor: null, reservedUntil: null };
-    view.put('serial', id, { ...view.get('serial', id), ...unreserved, ...changes });
+    view.put('serial', id, { ...view.get('serial', id), ...NO_RESERVATION, ...changes });
   },
   cash: (view, { operation }) => {
     addTo(view, 'account', operation.accountId, operation.delta);

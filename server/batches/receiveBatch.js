@@ -1,6 +1,6 @@
 import { convert, lineTotal, sumAmounts } from '../../domain/money.js';
 import { businessDay } from '../../domain/businessDay.js';
-import { requireWarehouse } from '../access/permissions.js';
+import { requireWarehouse } from '../../domain/roles.js';
 import { checkRate, rateInForce } from '../companies/rates.js';
 import { openCostWarnings } from '../products/costWarnings.js';
 import { forEachLine, referToProducts } from '../products/productLines.js';

@@ -1,6 +1,6 @@
+import { MONEY_TAKERS, OWNER, SELLERS } from '../../domain/roles.js';
 import { instant, pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { accountChangesSchema, accountSchema } from '../../domain/schemas/setup.js';
-import { MONEY_TAKERS, OWNER, SELLERS } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { ACCOUNT_KIND } from './accountKind.js';

@@ -1,6 +1,5 @@
-import { invalidField } from '../../domain/errors.js';
+import { invalidField, notFound } from '../../domain/errors.js';
 import { uuid } from '../../domain/schemas/fields.js';
-import { notFound } from '../records/findRecord.js';
 
 const describe = issue =>
   issue.code === 'invalid_type' && issue.input === undefined ? 'is required' : undefined;

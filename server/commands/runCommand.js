@@ -1,5 +1,5 @@
 import { RuleError } from '../../domain/errors.js';
-import { requireOverridesAllowed, requireRole } from '../access/permissions.js';
+import { requireOverridesAllowed, requireRole } from '../../domain/roles.js';
 import { markUsed } from '../records/referTo.js';
 import { firstRunOf, keptFingerprintOf, proofOf } from '../restore/proofs.js';
 import { CommandContext } from './CommandContext.js';

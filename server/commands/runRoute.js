@@ -1,5 +1,5 @@
 import { businessDay } from '../../domain/businessDay.js';
-import { requireRole } from '../access/permissions.js';
+import { requireRole } from '../../domain/roles.js';
 import { parseInput, parsePathId } from './parseInput.js';
 import { runCommand } from './runCommand.js';
 

@@ -1,5 +1,5 @@
+import { EVERYONE, OWNER } from '../../domain/roles.js';
 import { rateSchema } from '../../domain/schemas/setup.js';
-import { EVERYONE, OWNER } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { readCompany } from './companies.js';
 import { setRate } from './rates.js';

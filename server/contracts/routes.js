@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { amountDue, contractRemaining, daysOverdue, scheduleOn } from '../../domain/contracts.js';
+import { notFound } from '../../domain/errors.js';
+import { MONEY_TAKERS } from '../../domain/roles.js';
 import { pageSchema, searchText, uuid } from '../../domain/schemas/fields.js';
-import { MONEY_TAKERS } from '../access/permissions.js';
 import { showingHistory } from '../cash/accountAccess.js';
 import { lookup } from '../commands/defineRoute.js';
 import { contractsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
-import { notFound } from '../records/findRecord.js';
 import { findSale } from '../sales/saleRows.js';
 import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/store.js';

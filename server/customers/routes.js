@@ -1,6 +1,6 @@
+import { SELLERS } from '../../domain/roles.js';
 import { customerChangesSchema } from '../../domain/schemas/catalogue.js';
 import { queryFlag, searchText } from '../../domain/schemas/fields.js';
-import { SELLERS } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { CUSTOMER_KIND } from './customerKind.js';
 import { customersFound } from './customerSearch.js';

@@ -1,10 +1,10 @@
+import { EVERYONE, OWNER } from '../../domain/roles.js';
 import {
   employeeChangesSchema,
   employeeSchema,
   ownSettingsSchema,
 } from '../../domain/schemas/setup.js';
 import { toSlowHash } from '../access/passwords.js';
-import { EVERYONE, OWNER } from '../access/permissions.js';
 import { command } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { EVERYONE } from '../../domain/roles.js';
 import { listOf, pageSchema, queryFlag, uuid } from '../../domain/schemas/fields.js';
-import { EVERYONE } from '../access/permissions.js';
 import { lookup } from '../commands/defineRoute.js';
 import { readChanges } from './readChanges.js';
 

@@ -1,5 +1,4 @@
 import { shiftDay } from '../../domain/businessDay.js';
-import { boundWarehouseId } from '../../domain/roles.js';
 import {
   EVERYONE,
   GOODS_HANDLERS,
@@ -7,7 +6,8 @@ import {
   OWNER,
   SELLERS,
   STOCK_KEEPERS,
-} from '../access/permissions.js';
+  boundWarehouseId,
+} from '../../domain/roles.js';
 import { ACCOUNT_KIND } from '../cash/accountKind.js';
 import { toCompany } from '../companies/companies.js';
 import { contractRows, toContract } from '../contracts/contracts.js';

@@ -7,9 +7,9 @@ import {
   TIME_HEADER,
   protocolIn,
 } from '../../domain/protocol.js';
+import { EVERYONE } from '../../domain/roles.js';
 import { newCompanySchema, signInSchema } from '../../domain/schemas/access.js';
 import { createAttemptLimiter } from '../access/attemptLimiter.js';
-import { EVERYONE } from '../access/permissions.js';
 import { employeeOfToken, signIn, signOut } from '../access/sessions.js';
 import { parseInput } from '../commands/parseInput.js';
 import { runRoute } from '../commands/runRoute.js';

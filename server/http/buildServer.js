@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 
-import { notFound } from '../records/findRecord.js';
+import { notFound } from '../../domain/errors.js';
 import { withDefaults } from '../services.js';
 import { apiRoutes } from './apiRoutes.js';
 import { sendError } from './errors.js';

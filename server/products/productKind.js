@@ -1,8 +1,7 @@
 import { barcodeKey } from '../../domain/codes.js';
-import { RuleError } from '../../domain/errors.js';
+import { RuleError, forbidden } from '../../domain/errors.js';
 import { checkPriceOrder, PRICING_FIELDS } from '../../domain/pricing.js';
 import { isMeasured, standardUnit } from '../../domain/quantity.js';
-import { forbidden } from '../access/permissions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
 import { earlierPricesColumn } from './earlierPrices.js';

@@ -1,11 +1,11 @@
 import { barcodeKey } from '../../domain/codes.js';
+import { GOODS_HANDLERS, OWNER, STOCK_KEEPERS } from '../../domain/roles.js';
 import {
   productChangesSchema,
   productImportSchema,
   productSchema,
 } from '../../domain/schemas/catalogue.js';
 import { code, name, pageSchema, queryFlag } from '../../domain/schemas/fields.js';
-import { GOODS_HANDLERS, OWNER, STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { nameKeyOf } from '../records/namedRecords.js';

@@ -3,8 +3,6 @@ import { RuleError, notFound } from '../../domain/errors.js';
 /** The table of a type of record: `products` for `product`. */
 export const tableOf = type => (type === 'batch' ? 'batches' : `${type}s`);
 
-export { notFound };
-
 /** A value that must be unique and is taken. */
 export const duplicate = (field, message, details) =>
   new RuleError('duplicate', message, { field, ...details });

@@ -1,5 +1,5 @@
+import { OWNER, requireRole } from '../../domain/roles.js';
 import { pageSchema } from '../../domain/schemas/fields.js';
-import { OWNER, requireRole } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { readPage } from '../storage/paging.js';
 import { findRow, tableOf } from './findRecord.js';

@@ -1,5 +1,5 @@
-import { RuleError } from '../../domain/errors.js';
-import { notFound, tableOf } from './findRecord.js';
+import { RuleError, notFound } from '../../domain/errors.js';
+import { tableOf } from './findRecord.js';
 
 /** Notes that records of a type have history, so that they are archived and never removed. */
 export const markUsed = async (context, type, ...rows) => {

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { RuleError, invalidField } from '../../domain/errors.js';
+import { EVERYONE, OWNER } from '../../domain/roles.js';
 import { MAX_PAGE_SIZE, listOf, pageSchema, queryFlag, uuid } from '../../domain/schemas/fields.js';
 import { resolutionSchema } from '../../domain/schemas/reviews.js';
-import { EVERYONE, OWNER } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { limitBySize, readPage } from '../storage/paging.js';
 import { keepPayment, returnPayment } from './flaggedPayments.js';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { OWNER, SELLERS } from '../../domain/roles.js';
 import {
   calendarDate,
   instant,
@@ -8,7 +9,6 @@ import {
   uuid,
 } from '../../domain/schemas/fields.js';
 import { payType, voidSchema } from '../../domain/schemas/sales.js';
-import { OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { listSales } from './saleHistory.js';
 import { findSale, readSaleCosts } from './saleRows.js';

@@ -1,3 +1,4 @@
+import { NO_RESERVATION } from '../../domain/serialRules.js';
 import { isCountedSince, readShelves, shelfId } from '../stock/shelfHistory.js';
 import { precompiledForList } from '../storage/store.js';
 
@@ -5,7 +6,6 @@ import { precompiledForList } from '../storage/store.js';
 // last moved it, made at its `placedAt`, or a later count that saw it on its shelf. A unit that was
 // written off is `removed`, and keeps its codes in case it turns up.
 
-const NO_RESERVATION = { reservedBy: null, reservedFor: null, reservedUntil: null };
 const ON_SHELF = ['in_stock', 'reserved'];
 
 /** Whether a unit's row has it on a shelf. */

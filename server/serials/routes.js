@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { GOODS_HANDLERS, OWNER, SELLERS } from '../../domain/roles.js';
 import { code, pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { codeCorrectionSchema, reservationSchema } from '../../domain/schemas/stock.js';
-import { GOODS_HANDLERS, OWNER, SELLERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/store.js';

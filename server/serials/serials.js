@@ -1,12 +1,15 @@
 import { readScan, serialKey } from '../../domain/codes.js';
-import { invalidField } from '../../domain/errors.js';
-import { serialObstacle, serialStatusAt, serialUnavailable } from '../../domain/serialRules.js';
-import { duplicate, findRow, notFound } from '../records/findRecord.js';
+import { invalidField, notFound } from '../../domain/errors.js';
+import {
+  NO_RESERVATION,
+  serialObstacle,
+  serialStatusAt,
+  serialUnavailable,
+} from '../../domain/serialRules.js';
+import { duplicate, findRow } from '../records/findRecord.js';
 import { toInstant } from '../storage/columns.js';
 
 const keyOf = code => serialKey(code);
-
-const NO_RESERVATION = { reservedBy: null, reservedFor: null, reservedUntil: null };
 
 /** A serial's record at an instant, by which its reservation may have ended. */
 export const toSerial = (row, now) => {

@@ -1,4 +1,4 @@
-import { OWNER } from '../access/permissions.js';
+import { OWNER } from '../../domain/roles.js';
 import { lookup } from '../commands/defineRoute.js';
 
 const toInstant = at => (at ? new Date(at).toISOString() : null);

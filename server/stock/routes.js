@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { GOODS_HANDLERS, OWNER, SELLERS, STOCK_KEEPERS } from '../../domain/roles.js';
 import { pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { MOVEMENT_TYPES, adjustmentSchema } from '../../domain/schemas/stock.js';
-import { GOODS_HANDLERS, OWNER, SELLERS, STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { adjustStock } from './adjustStock.js';
 import { listMovements } from './listMovements.js';

@@ -1,5 +1,5 @@
+import { STOCK_KEEPERS } from '../../domain/roles.js';
 import { supplierChangesSchema, supplierSchema } from '../../domain/schemas/setup.js';
-import { STOCK_KEEPERS } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { SUPPLIER_KIND } from './supplierKind.js';
 

@@ -1,6 +1,6 @@
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { addQty } from '../../domain/quantity.js';
-import { requireWarehouse } from '../access/permissions.js';
+import { requireWarehouse } from '../../domain/roles.js';
 import { checkQuantity } from '../products/productLines.js';
 import { findRow } from '../records/findRecord.js';
 import { checkSerialCount } from '../serials/serials.js';

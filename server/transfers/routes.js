@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { STOCK_KEEPERS } from '../../domain/roles.js';
 import { pageSchema, uuid } from '../../domain/schemas/fields.js';
 import {
   acceptanceSchema,
   cancellationSchema,
   transferSchema,
 } from '../../domain/schemas/stock.js';
-import { STOCK_KEEPERS } from '../access/permissions.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';

@@ -1,7 +1,7 @@
 import { onLine } from '../../domain/errors.js';
 import { fromThousandths } from '../../domain/quantity.js';
+import { requireWarehouse } from '../../domain/roles.js';
 import { insufficientStock } from '../../domain/saleRules.js';
-import { requireWarehouse } from '../access/permissions.js';
 import { referToProducts } from '../products/productLines.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';

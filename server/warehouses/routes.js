@@ -1,5 +1,5 @@
+import { EVERYONE, OWNER } from '../../domain/roles.js';
 import { warehouseChangesSchema, warehouseSchema } from '../../domain/schemas/setup.js';
-import { EVERYONE, OWNER } from '../access/permissions.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { WAREHOUSE_KIND } from './warehouseKind.js';
 

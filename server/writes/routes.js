@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { EVERYONE } from '../../domain/roles.js';
 import { uuid } from '../../domain/schemas/fields.js';
-import { EVERYONE } from '../access/permissions.js';
 import { answerOf } from '../commands/commandLog.js';
 import { lookup } from '../commands/defineRoute.js';
 import { proofOf } from '../restore/proofs.js';

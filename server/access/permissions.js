@@ -1,2 +1,0 @@
-export { forbidden } from '../../domain/errors.js';
-export * from '../../domain/roles.js';
