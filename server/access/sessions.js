@@ -4,7 +4,7 @@ import { RuleError } from '../../domain/errors.js';
 import { wrongPassword } from '../../domain/logins.js';
 import { readCompany } from '../companies/companies.js';
 import { findByLogin, toEmployee } from '../employees/employees.js';
-import { precompiled } from '../storage/store.js';
+import { precompiled } from '../storage/companyTables.js';
 import { toSlowHash, isRightPassword } from './passwords.js';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -38,14 +38,14 @@ export const signIn = async ({ database, clock, passwordCost }, { login, passwor
   if (!found || !(await isRightPassword(password, found.passwordHash))) throw wrongPassword();
 
   const token = randomBytes(32).toString('base64url');
-  return database.write(found.tenant, async store => {
+  return database.write(found.tenant, async tables => {
     // Read again under the lock: the password may have changed while it was being checked.
-    const employee = await store.find('employees', { id: found.id });
+    const employee = await tables.find('employees', { id: found.id });
     if (employee.archived || employee.passwordHash !== found.passwordHash) throw wrongPassword();
     const usedAt = clock.now();
-    await store.run(deleteIdleSessions, { before: usedAt - IDLE_LIMIT_MS });
-    await store.insert('sessions', { tokenHash: hashToken(token), employeeId: found.id, usedAt });
-    return { token, employee: toEmployee(employee), company: await readCompany(store) };
+    await tables.run(deleteIdleSessions, { before: usedAt - IDLE_LIMIT_MS });
+    await tables.insert('sessions', { tokenHash: hashToken(token), employeeId: found.id, usedAt });
+    return { token, employee: toEmployee(employee), company: await readCompany(tables) };
   });
 };
 
@@ -60,13 +60,13 @@ export const employeeOfToken = async ({ database, clock }, token, onRenewalFailu
   if (now - actor.usedAt > HOUR_MS) {
     // Not a reason to refuse the call: a shop with a full disk can still be read.
     await database
-      .write(actor.tenant, store => store.update('sessions', { tokenHash }, { usedAt: now }))
+      .write(actor.tenant, tables => tables.update('sessions', { tokenHash }, { usedAt: now }))
       .catch(onRenewalFailure);
   }
   return actor;
 };
 
 export const signOut = ({ database }, { tenant, tokenHash }) =>
-  database.write(tenant, store => store.remove('sessions', { tokenHash }));
+  database.write(tenant, tables => tables.remove('sessions', { tokenHash }));
 
-export const endSessionsOf = (store, employeeId) => store.remove('sessions', { employeeId });
+export const endSessionsOf = (tables, employeeId) => tables.remove('sessions', { employeeId });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { toThousandths } from '../../domain/quantity.js';
-import { atMost, precompiledForList } from '../storage/store.js';
+import { atMost, precompiledForList } from '../storage/companyTables.js';
 
 // `productCosts` has a row for each line of a goods receipt. Its `knownCost / knownQty` is the
 // company's moving average from then on: selling changes no average, so a sale only reads.
@@ -38,9 +38,9 @@ const selectOwned = precompiledForList((db, $, productIds) => {
   );
 });
 
-const byProduct = async (store, query, lines, values) => {
+const byProduct = async (tables, query, lines, values) => {
   const productIds = lines.map(line => line.productId);
-  return new Map((await store.runForList(query, productIds, values)).map(row => [row.id, row]));
+  return new Map((await tables.runForList(query, productIds, values)).map(row => [row.id, row]));
 };
 
 /** The cost of `qty` thousandths at an average, rounded half up. */
@@ -48,8 +48,8 @@ const costAt = ({ knownQty, knownCost }, qty) =>
   Number((BigInt(knownCost) * BigInt(qty) + BigInt(knownQty) / 2n) / BigInt(knownQty));
 
 /** Takes a goods receipt's movements, each with its `totalUzs`, into the averages before they post. */
-export const addToAverageCosts = async ({ store, seq, at }, batchId, movements) => {
-  const owned = await byProduct(store, selectOwned, movements);
+export const addToAverageCosts = async ({ tables, seq, at }, batchId, movements) => {
+  const owned = await byProduct(tables, selectOwned, movements);
   const rows = movements.map(({ productId, qtyDelta, totalUzs: cost }, position) => {
     const qty = toThousandths(qtyDelta);
     const before = owned.get(productId);
@@ -62,14 +62,14 @@ export const addToAverageCosts = async ({ store, seq, at }, batchId, movements) 
     owned.set(productId, { ...known, ownedQty: before.ownedQty + qty });
     return { productId, seq, position, batchId, at, qty, cost, ...known };
   });
-  await store.insertAll('productCosts', rows);
+  await tables.insertAll('productCosts', rows);
 };
 
 /** Each line's cost in so'm: its serial's own, or else the average at the time `at`, or else null. */
-export const costsOfSoldLines = async (store, lines, at) => {
+export const costsOfSoldLines = async (tables, lines, at) => {
   const serialIds = lines.map(line => line.serialId).filter(Boolean);
-  const units = await store.findByKey('serials', 'id', serialIds);
-  const averageOf = await byProduct(store, selectAveragesAt, lines, { at });
+  const units = await tables.findByKey('serials', 'id', serialIds);
+  const averageOf = await byProduct(tables, selectAveragesAt, lines, { at });
   return lines.map(({ productId, serialId, qty }) => {
     const average = averageOf.get(productId);
     const cost =

@@ -38,7 +38,7 @@ const receiveLines = async (context, batch, products, given) => {
   const inUzs = amount => convert(amount, currency, 'UZS', batch.rate);
   const costRate = batch.rate ?? (await rateInForce(context));
   const productIds = products.map(product => product.id);
-  const warnings = await openCostWarnings(context.store, productIds);
+  const warnings = await openCostWarnings(context.tables, productIds);
   const salePrices = await openSalePrices(context, batch, productIds);
   // A count that came after this receipt may have found its units first.
   const isBack = row => row.removed || (!row.batchId && row.placedAt > context.at);
@@ -75,7 +75,7 @@ const receiveLines = async (context, batch, products, given) => {
 
 /** Receives goods: adds their stock and serials, sets their sale price, and owes the supplier. */
 export const receiveBatch = async (context, body) => {
-  const { store, actor, seq, at } = context;
+  const { tables, actor, seq, at } = context;
   const { supplierId, warehouseId, currency } = body;
   const warehouse = await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   requireWarehouse(actor, warehouseId);
@@ -103,7 +103,7 @@ export const receiveBatch = async (context, body) => {
     createdBy: actor.id,
     byName: actor.name,
   };
-  await store.insert('batches', {
+  await tables.insert('batches', {
     id,
     seq,
     supplierId,

@@ -5,16 +5,19 @@ import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
 import { readStoredPage } from '../storage/paging.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { receiveBatch } from './receiveBatch.js';
 
-const listBatches = ({ store, actor }, { supplierId, ...page }) => {
+const listBatches = ({ tables, actor }, { supplierId, ...page }) => {
   const warehouseId = boundWarehouseId(actor) ?? undefined;
-  return readStoredPage(store.from('batches').$call(whereGiven({ supplierId, warehouseId })), page);
+  return readStoredPage(
+    tables.from('batches').$call(whereGiven({ supplierId, warehouseId })),
+    page
+  );
 };
 
-const readBatch = async ({ store, actor, id }) => {
-  const row = await findRow(store, 'batch', id);
+const readBatch = async ({ tables, actor, id }) => {
+  const row = await findRow(tables, 'batch', id);
   requireWarehouse(actor, row.warehouseId);
   return storedRecord(row);
 };

@@ -4,7 +4,7 @@ import { suggestedPrice } from '../../domain/pricing.js';
 import { priceProblem } from '../../domain/saleRules.js';
 import { checkPriceCurrency } from '../products/productKind.js';
 import { noteEdits, readLaterEdits } from '../restore/laterEdits.js';
-import { precompiled } from '../storage/store.js';
+import { precompiled } from '../storage/companyTables.js';
 
 const updatePrices = precompiled((db, ...rows) => {
   const cases = rows.map($ => sql`when ${$.id} then cast(${$.salePrice} as bigint)`);
@@ -39,7 +39,7 @@ export const openSalePrices = async (context, { currency: costCurrency, rate }, 
     save: async () => {
       const edits = [...prices.keys()].map(recordId => ({ recordId, field: 'salePrice' }));
       await noteEdits(context, edits);
-      await context.store.runForRows(updatePrices, [...prices.values()]);
+      await context.tables.runForRows(updatePrices, [...prices.values()]);
     },
   };
 };

@@ -21,7 +21,7 @@ export const moveCash = async (context, operation) => {
     ...context.nextLedgerRow(),
   };
   await addToBalance(context, 'account', accountId, delta);
-  await context.store.insert('cashOps', row);
+  await context.tables.insert('cashOps', row);
   const { money } = context.effects;
   money.set(accountId, (money.get(accountId) ?? 0) + delta);
   context.touch('cashOp', `${row.seq}:${row.n}`);

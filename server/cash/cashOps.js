@@ -1,12 +1,12 @@
 import { accountForbidden } from '../../domain/accounts.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
 import { madeBefore, readPage } from '../storage/paging.js';
-import { joinById, whereGiven } from '../storage/store.js';
+import { joinById, whereGiven } from '../storage/companyTables.js';
 import { hiddenAccountIds, showingHistory } from './accountAccess.js';
 
 /** A query for the rows that `toCashOp` reads. */
-export const cashOpRows = store =>
-  store
+export const cashOpRows = tables =>
+  tables
     .from('cashOps')
     .$call(joinById('accounts', 'cashOps.accountId'))
     .$call(joinById('employees', 'cashOps.by'))
@@ -39,7 +39,7 @@ export const listCashOps = async (context, { accountId, before, ...page }) => {
   const hidden = await hiddenAccountIds(context);
   if (hidden.includes(accountId)) throw accountForbidden(accountId);
   const shown = await showingHistory(context, 'cashOp');
-  const rows = cashOpRows(context.store)
+  const rows = cashOpRows(context.tables)
     .$call(whereGiven({ accountId }))
     .$call(madeBefore(before))
     .$if(hidden.length > 0, each => each.where('accountId', 'not in', hidden));

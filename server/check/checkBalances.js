@@ -11,19 +11,19 @@ import {
 } from './recompute.js';
 import { checkSaleLines, checkSaleSums } from './recountSales.js';
 
-const compareFigures = async store => [
-  ...(await checkStock(store)),
-  ...(await checkCounts(store)),
-  ...(await checkAccounts(store)),
-  ...(await checkSuppliers(store)),
-  ...(await checkCustomers(store)),
-  ...(await checkContracts(store)),
-  ...(await checkExcesses(store)),
-  ...(await checkNumbering(store, 'sales')),
-  ...(await checkNumbering(store, 'contracts')),
-  ...(await checkSaleLines(store)),
-  ...(await checkSaleSums(store)),
-  ...(await checkProducts(store)),
+const compareFigures = async tables => [
+  ...(await checkStock(tables)),
+  ...(await checkCounts(tables)),
+  ...(await checkAccounts(tables)),
+  ...(await checkSuppliers(tables)),
+  ...(await checkCustomers(tables)),
+  ...(await checkContracts(tables)),
+  ...(await checkExcesses(tables)),
+  ...(await checkNumbering(tables, 'sales')),
+  ...(await checkNumbering(tables, 'contracts')),
+  ...(await checkSaleLines(tables)),
+  ...(await checkSaleSums(tables)),
+  ...(await checkProducts(tables)),
 ];
 
 /**

@@ -15,12 +15,12 @@ const sumsByCount = (rows, counts) => {
   return sums;
 };
 
-const checkShelf = async (store, subject, counts) => {
+const checkShelf = async (tables, subject, counts) => {
   const shelf = shelfOf(subject);
-  const product = await store.find('products', { id: shelf.productId });
-  const warehouse = await store.find('warehouses', { id: shelf.warehouseId });
-  const { qty, countedAt } = await readShelf(store, shelf);
-  const sums = sumsByCount(await movementsSince(store, shelf, counts[0].sinceSeq), counts);
+  const product = await tables.find('products', { id: shelf.productId });
+  const warehouse = await tables.find('warehouses', { id: shelf.warehouseId });
+  const { qty, countedAt } = await readShelf(tables, shelf);
+  const sums = sumsByCount(await movementsSince(tables, shelf, counts[0].sinceSeq), counts);
   const named = what => ({ kind: 'count', name: `${product.name} in ${warehouse.name}, ${what}` });
 
   const figures = counts.flatMap((count, index) => {
@@ -41,15 +41,15 @@ const checkShelf = async (store, subject, counts) => {
 };
 
 /** Each count's differences against its movements, and the stock from that count to the next. */
-export const checkCounts = async store => {
-  const rows = store.from('counts').selectAll().orderBy('at').orderBy('seq');
+export const checkCounts = async tables => {
+  const rows = tables.from('counts').selectAll().orderBy('at').orderBy('seq');
   const bySubject = new Map();
   for (const count of await rows.execute()) {
     bySubject.set(count.subject, [...(bySubject.get(count.subject) ?? []), count]);
   }
   const figures = [];
   for (const [subject, counts] of bySubject) {
-    figures.push(...(await checkShelf(store, subject, counts)));
+    figures.push(...(await checkShelf(tables, subject, counts)));
   }
   return figures;
 };

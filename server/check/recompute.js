@@ -16,8 +16,8 @@ const sumsBy = async (rows, keys, column) => {
 };
 
 // In stretches of the log, as the rows lie. Product by product, each would be a separate read.
-const sumMovements = async (store, keys) => {
-  const movements = store.from('movements');
+const sumMovements = async (tables, keys) => {
+  const movements = tables.from('movements');
   const { last } = await movements.select(({ fn }) => fn.max('seq').as('last')).executeTakeFirst();
   const sums = new Map();
   for (let first = 0; first <= last; first += COMMANDS_AT_ONCE) {
@@ -29,20 +29,20 @@ const sumMovements = async (store, keys) => {
   return sums;
 };
 
-const namesIn = async (store, table) => {
-  const rows = await store.from(table).select(['id', 'name']).execute();
+const namesIn = async (tables, table) => {
+  const rows = await tables.from(table).select(['id', 'name']).execute();
   return new Map(rows.map(({ id, name }) => [id, name]));
 };
 
-const paidBy = (store, kind) =>
+const paidBy = (tables, kind) =>
   sumsBy(
-    store.from('payments').where(eb => eb.and({ kind, voided: 0 })),
+    tables.from('payments').where(eb => eb.and({ kind, voided: 0 })),
     ['refId'],
     'amountUzs'
   );
 
-const compareBalances = async (store, kind, added, subtracted = []) => {
-  const rows = await store.from(`${kind}s`).select(['id', 'name', 'balance']).execute();
+const compareBalances = async (tables, kind, added, subtracted = []) => {
+  const rows = await tables.from(`${kind}s`).select(['id', 'name', 'balance']).execute();
   return rows.map(({ id, name, balance }) => ({
     kind,
     name,
@@ -52,15 +52,15 @@ const compareBalances = async (store, kind, added, subtracted = []) => {
 };
 
 /** Stock against its movements, and against the serials that are on the shelf. */
-export const checkStock = async store => {
+export const checkStock = async tables => {
   const place = ['productId', 'warehouseId'];
-  const kept = await sumsBy(store.from('stock'), place, 'qty');
-  const moved = await sumMovements(store, place);
-  const onShelf = store.from('serials').where('status', 'in', ['in_stock', 'reserved']);
+  const kept = await sumsBy(tables.from('stock'), place, 'qty');
+  const moved = await sumMovements(tables, place);
+  const onShelf = tables.from('serials').where('status', 'in', ['in_stock', 'reserved']);
   const units = await sumsBy(onShelf.where('removed', '=', 0), place);
-  const tracked = await sumsBy(store.from('products').where('serialTracked', '=', 1), ['id']);
-  const products = await namesIn(store, 'products');
-  const warehouses = await namesIn(store, 'warehouses');
+  const tracked = await sumsBy(tables.from('products').where('serialTracked', '=', 1), ['id']);
+  const products = await namesIn(tables, 'products');
+  const warehouses = await namesIn(tables, 'warehouses');
 
   return [...new Set([...kept.keys(), ...moved.keys(), ...units.keys()])].flatMap(key => {
     const [productId, warehouseId] = key.split(':');
@@ -76,38 +76,38 @@ export const checkStock = async store => {
   });
 };
 
-export const checkAccounts = async store =>
-  compareBalances(store, 'account', await sumsBy(store.from('cashOps'), ['accountId'], 'delta'));
+export const checkAccounts = async tables =>
+  compareBalances(tables, 'account', await sumsBy(tables.from('cashOps'), ['accountId'], 'delta'));
 
-export const checkSuppliers = async store => {
-  const received = await sumsBy(store.from('batches'), ['supplierId'], 'totalUzs');
-  return compareBalances(store, 'supplier', received, [await paidBy(store, 'supplier')]);
+export const checkSuppliers = async tables => {
+  const received = await sumsBy(tables.from('batches'), ['supplierId'], 'totalUzs');
+  return compareBalances(tables, 'supplier', received, [await paidBy(tables, 'supplier')]);
 };
 
 /** A debt is what a customer's sales put on credit, less what voids and payments took off. */
-export const checkCustomers = async store => {
-  const onCredit = store.from('sales').where('credit', '>', 0);
-  return compareBalances(store, 'customer', await sumsBy(onCredit, ['customerId'], 'credit'), [
+export const checkCustomers = async tables => {
+  const onCredit = tables.from('sales').where('credit', '>', 0);
+  return compareBalances(tables, 'customer', await sumsBy(onCredit, ['customerId'], 'credit'), [
     await sumsBy(onCredit, ['customerId'], 'debtReduction'),
-    await paidBy(store, 'debt'),
+    await paidBy(tables, 'debt'),
   ]);
 };
 
 /** What the sold lines and the average costs count of each product, against its movements. */
-export const checkProducts = async store => {
-  const moved = await sumMovements(store, ['productId', 'type']);
+export const checkProducts = async tables => {
+  const moved = await sumMovements(tables, ['productId', 'type']);
   const movedBy = (id, type) => moved.get(`${id}:${type}`) ?? 0;
-  const voided = store.from('sales').select('number').where('status', '=', 'voided');
-  const taken = store.from('saleLines').where('serialMissing', '=', 0);
+  const voided = tables.from('sales').select('number').where('status', '=', 'voided');
+  const taken = tables.from('saleLines').where('serialMissing', '=', 0);
   const sold = await sumsBy(taken.where('saleNumber', 'not in', voided), ['productId'], 'qty');
-  const costed = await sumsBy(store.from('productCosts'), ['productId'], 'qty');
+  const costed = await sumsBy(tables.from('productCosts'), ['productId'], 'qty');
   const figure = (kind, name, kept, recomputed) => ({
     kind,
     name,
     kept: fromThousandths(kept ?? 0),
     recomputed: fromThousandths(recomputed),
   });
-  return [...(await namesIn(store, 'products'))].flatMap(([id, name]) => [
+  return [...(await namesIn(tables, 'products'))].flatMap(([id, name]) => [
     figure(
       'sale lines',
       `${name} sold`,
@@ -118,9 +118,9 @@ export const checkProducts = async store => {
   ]);
 };
 
-export const checkContracts = async store => {
-  const paid = await paidBy(store, 'contract');
-  return (await store.from('contracts').selectAll().execute()).flatMap(row =>
+export const checkContracts = async tables => {
+  const paid = await paidBy(tables, 'contract');
+  return (await tables.from('contracts').selectAll().execute()).flatMap(row =>
     Object.entries(standingOf({ ...termsOf(row), paid: paid.get(row.id) ?? 0 })).map(
       ([column, recomputed]) => ({
         kind: 'contract',
@@ -133,11 +133,11 @@ export const checkContracts = async store => {
 };
 
 /** What was paid above a debt must either wait in Review or have been handed back. */
-export const checkExcesses = async store => {
-  const payments = await store.from('payments').selectAll().where('excess', '>', 0).execute();
+export const checkExcesses = async tables => {
+  const payments = await tables.from('payments').selectAll().where('excess', '>', 0).execute();
   if (payments.length === 0) return [];
-  const waiting = await sumsBy(store.from('reviews').where('resolution', 'is', null), ['refId']);
-  const handBacks = store.from('cashOps').where('category', '=', 'handBack');
+  const waiting = await sumsBy(tables.from('reviews').where('resolution', 'is', null), ['refId']);
+  const handBacks = tables.from('cashOps').where('category', '=', 'handBack');
   const handedBack = await sumsBy(handBacks, ['refId'], 'delta');
   return payments.map(({ id, excess }) => ({
     kind: 'excess',
@@ -148,12 +148,12 @@ export const checkExcesses = async store => {
 };
 
 /** Sales and contracts are numbered from 1 on, so the last number is their count plus the gaps that restores left. */
-export const checkNumbering = async (store, table) => {
-  const { count } = await store
+export const checkNumbering = async (tables, table) => {
+  const { count } = await tables
     .from(table)
     .select(({ fn }) => fn.countAll().as('count'))
     .executeTakeFirst();
-  const last = (await store.nextNumber(table)) - 1;
-  const recomputed = count + (await countUnusedNumbers(store, table));
+  const last = (await tables.nextNumber(table)) - 1;
+  const recomputed = count + (await countUnusedNumbers(tables, table));
   return [{ kind: 'numbering', name: table, kept: last, recomputed }];
 };

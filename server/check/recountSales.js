@@ -8,16 +8,16 @@ const SALES_AT_ONCE = 20_000;
 
 const keyOf = row => SUM_KEY.map(column => row[column]).join(' ');
 
-const recountSums = async store => {
+const recountSums = async tables => {
   const groups = ['customerId', 'day', ...SUM_GROUPS];
-  const end = await store.nextNumber('sales');
+  const end = await tables.nextNumber('sales');
   const sums = new Map();
   for (let first = 1; first < end; first += SALES_AT_ONCE) {
-    const figures = store
+    const figures = tables
       .from('sales')
       .where(eb => eb.between('sales.number', first, first + SALES_AT_ONCE - 1))
       .$call(selectFigures);
-    const days = await store.db
+    const days = await tables.db
       .selectFrom(figures.as('figures'))
       .select(({ fn }) => [...groups, ...SUM_FIGURES.map(name => fn.sum(name).as(name))])
       .groupBy(groups)
@@ -42,10 +42,10 @@ const differences = (key, kept, recomputed) =>
   );
 
 /** The kept totals against the sales. */
-export const checkSaleSums = async store => {
-  const sums = await recountSums(store);
+export const checkSaleSums = async tables => {
+  const sums = await recountSums(tables);
   const figures = [];
-  for (const kept of await store.from('saleSums').selectAll().execute()) {
+  for (const kept of await tables.from('saleSums').selectAll().execute()) {
     figures.push(...differences(keyOf(kept), kept, sums.get(keyOf(kept))));
     sums.delete(keyOf(kept));
   }
@@ -62,10 +62,10 @@ const LINE_FIGURES = {
 };
 
 /** Each sale's total and number of lines against the lines themselves. */
-export const checkSaleLines = async store => {
+export const checkSaleLines = async tables => {
   const figures = [];
   for (const [column, recomputed] of Object.entries(LINE_FIGURES)) {
-    const wrong = await store
+    const wrong = await tables
       .from('sales')
       .select(['number', `${column} as kept`, recomputed.as('recomputed')])
       .where(column, '<>', recomputed)

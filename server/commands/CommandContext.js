@@ -21,7 +21,7 @@ export class CommandContext {
    */
   constructor(facts) {
     this.facts = facts;
-    this.store = facts.store;
+    this.tables = facts.tables;
     this.sender = facts.sender;
     this.actor = facts.actor;
     this.id = facts.id;

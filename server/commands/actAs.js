@@ -13,10 +13,10 @@ const callerFor = (services, actor) => async (name, input, id) => {
   return JSON.parse((await runRoute(services, route, actor, request)).json);
 };
 
-const insideTransaction = store => ({
-  read: (tenant, work) => work(store),
+const insideTransaction = tables => ({
+  read: (tenant, work) => work(tables),
   write: async (tenant, work) => {
-    const { value, error } = await store.attempt(() => work(store));
+    const { value, error } = await tables.attempt(() => work(tables));
     if (error) throw error;
     return value;
   },
@@ -24,7 +24,7 @@ const insideTransaction = store => ({
 
 /**
  * Calls routes as an employee, with no HTTP: `call('POST /sales/:id/void', body, id)`. The calls
- * that `atomically((call, store) => ...)` makes, one after another, are one transaction.
+ * that `atomically((call, tables) => ...)` makes, one after another, are one transaction.
  */
 export const actAs = async (given, login) => {
   const services = withDefaults(given);
@@ -36,8 +36,8 @@ export const actAs = async (given, login) => {
     employee: toEmployee(actor),
     call: callerFor(services, actor),
     atomically: work =>
-      services.database.write(actor.tenant, store =>
-        work(callerFor({ ...services, database: insideTransaction(store) }, actor), store)
+      services.database.write(actor.tenant, tables =>
+        work(callerFor({ ...services, database: insideTransaction(tables) }, actor), tables)
       ),
   };
 };

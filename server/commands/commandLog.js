@@ -1,7 +1,7 @@
 import { hash, randomInt } from 'node:crypto';
 
 import { saleRows, toSales } from '../sales/saleRows.js';
-import { atMost, precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/companyTables.js';
 
 const MARK_RANGE = 2 ** 47;
 
@@ -30,7 +30,7 @@ export const fingerprintOf = (route, id, body) =>
   hash('sha256', JSON.stringify([route.name, id, canonical(body)]), 'base64url');
 
 /** The company's latest log row, as `{ seq, mark }`. Creating a company writes its first. */
-export const readLogHead = async store => (await store.run(selectHead))[0];
+export const readLogHead = async tables => (await tables.run(selectHead))[0];
 
 /** How the log names a record that a command changed. */
 export const touchKey = (type, id) => `${type}/${id}`;
@@ -40,9 +40,9 @@ export const touchKey = (type, id) => `${type}/${id}`;
  * feed which records changed. `mark` is random, so that a row written after a restore is not taken
  * for the lost one in its place. A new sale is named and not copied, until it changes.
  */
-export const appendToLog = (store, { touched, record, ...entry }) => {
+export const appendToLog = (tables, { touched, record, ...entry }) => {
   const isOwnSale = record?.clientId === entry.clientId && touched.has(touchKey('sale', record.id));
-  return store.insert('commands', {
+  return tables.insert('commands', {
     mark: randomInt(MARK_RANGE),
     touched: JSON.stringify([...touched]),
     answer: isOwnSale ? null : JSON.stringify(record),
@@ -52,10 +52,10 @@ export const appendToLog = (store, { touched, record, ...entry }) => {
 };
 
 /** The JSON that a logged command was first answered with. */
-export const answerOf = async (store, { answer, saleNumber }) => {
+export const answerOf = async (tables, { answer, saleNumber }) => {
   if (answer !== null) return answer;
-  const rows = await saleRows(store).where('number', '=', saleNumber).execute();
-  return JSON.stringify((await toSales(store, rows))[0]);
+  const rows = await saleRows(tables).where('number', '=', saleNumber).execute();
+  return JSON.stringify((await toSales(tables, rows))[0]);
 };
 
 /** The `{ type, id }` of each record that a log row changed. */

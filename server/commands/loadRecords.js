@@ -19,14 +19,14 @@ const SEES_ALL = { role: 'owner' };
 const fromTable =
   (table, toRecord, column = 'id') =>
   async (context, ids) => {
-    const rows = await context.store.findByKey(table, column, ids);
+    const rows = await context.tables.findByKey(table, column, ids);
     return ids.map(id => toRecord(rows.get(id), context));
   };
 
 const named =
   (kind, asOf = row => row) =>
   async (context, ids, { namedRows }) => {
-    const rows = await context.store.findByKey(tableOf(kind.type), 'id', ids);
+    const rows = await context.tables.findByKey(tableOf(kind.type), 'id', ids);
     namedRows.push([kind.type, rows]);
     return ids.map(id => {
       const row = rows.get(id);
@@ -48,10 +48,10 @@ const LOADERS = {
   customer: named(CUSTOMER_KIND),
   supplier: named(SUPPLIER_KIND),
   product: named(PRODUCT_KIND, pricedAt),
-  stock: async ({ store, moment }, ids) => {
+  stock: async ({ tables, moment }, ids) => {
     const shelves = ids.map(shelfOf);
     return shelves
-      .map(await readShelves(store, shelves))
+      .map(await readShelves(tables, shelves))
       .map(({ qty, countedAt }) => toStock({ qty, countedAt: moment && countedAt }));
   },
   serial: fromTable('serials', (row, { now }) => (row ? toSerial(row, now) : null)),
@@ -102,8 +102,8 @@ export const loadRecords = async (context, definition, body) => {
 };
 
 // Only operations that people entered are indexed by id, and only those bring their own.
-const findEnteredCashOp = (store, id) =>
-  store
+const findEnteredCashOp = (tables, id) =>
+  tables
     .from('cashOps')
     .select('seq')
     .where('clientId', 'is not', null)
@@ -111,10 +111,10 @@ const findEnteredCashOp = (store, id) =>
     .executeTakeFirst();
 
 /** Throws if a record that a command creates brings an id that is taken. */
-export const checkNewIds = async (store, definition, body) => {
+export const checkNewIds = async (tables, definition, body) => {
   for (const [type, id] of definition.writes(body).filter(([, , part]) => !part)) {
     const found =
-      type === 'cashOp' ? findEnteredCashOp(store, id) : store.find(tableOf(type), { id });
+      type === 'cashOp' ? findEnteredCashOp(tables, id) : tables.find(tableOf(type), { id });
     if (await found) throw idTaken(type, id === body.id ? 'id' : `${type}.id`);
   }
 };

@@ -34,7 +34,7 @@ const post = async (context, definition, body) => {
   const records = await loadRecords(context, definition, body);
   const newId = () => context.newId('record');
   const decision = definition.decide(records, body, { at, now, actor, newId });
-  if (decision.record) await checkNewIds(context.store, definition, body);
+  if (decision.record) await checkNewIds(context.tables, definition, body);
   if (hasHistory) decision.problems.unshift(...deliveryProblems(context));
   const { flags, stops } =
     context.isResent && delivery === 'queued'

@@ -31,10 +31,10 @@ export const parseQueued = (route, input) => {
  * The `actor` who made a command. Only the owner sends another's, once that one cannot sign in.
  * With an `unknownMaker`, which is a problem, the sender stands in.
  */
-export const findMaker = async (store, sender, madeBy) => {
+export const findMaker = async (tables, sender, madeBy) => {
   if (!madeBy || madeBy === sender.id) return { actor: sender };
   requireRole(sender, OWNER);
-  const actor = await store.find('employees', { id: madeBy });
+  const actor = await tables.find('employees', { id: madeBy });
   if (!actor) {
     const details = { field: 'madeBy', reason: 'unknownMaker' };
     return { actor: sender, unknownMaker: notFound('employee', details) };
@@ -47,7 +47,7 @@ export const findMaker = async (store, sender, madeBy) => {
 export const postOrHold = async (context, route, body, problem) => {
   const { value, error } = problem
     ? { error: problem }
-    : await context.store.attempt(() => route.run(context, body));
+    : await context.tables.attempt(() => route.run(context, body));
   if (!error) return { status: route.status, record: value };
   if (!(error instanceof RuleError)) throw error;
 

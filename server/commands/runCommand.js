@@ -14,27 +14,27 @@ const DELAYS_MS = { least: 30_000, most: 24 * 60 * 60 * 1000 };
 const timeOfLive = (sentAt, now) =>
   now - sentAt > DELAYS_MS.least && now - sentAt < DELAYS_MS.most ? sentAt : now;
 
-const repeatOf = async (store, company, logged, fingerprint) => {
+const repeatOf = async (tables, company, logged, fingerprint) => {
   if (logged.fingerprint !== fingerprint) {
     throw new RuleError('client_id_reused', 'This clientId was already used for something else');
   }
-  const json = await answerOf(store, logged);
+  const json = await answerOf(tables, logged);
   return { status: logged.status, json, proof: proofOf(company, logged), isRepeat: true };
 };
 
-const runOnce = async (store, request) => {
+const runOnce = async (tables, request) => {
   const { route, sender, id, body, unreadable, fingerprint, keptFingerprint, now } = request;
   const { clientId } = body;
   const queued = Boolean(body.queued);
-  const company = await store.find('companies', {});
-  const logged = await store.find('commands', { clientId });
-  if (logged) return repeatOf(store, company, logged, fingerprint);
+  const company = await tables.find('companies', {});
+  const logged = await tables.find('commands', { clientId });
+  if (logged) return repeatOf(tables, company, logged, fingerprint);
 
-  const seq = (await readLogHead(store)).seq + 1;
-  const { actor, unknownMaker } = await findMaker(store, sender, queued && body.madeBy);
+  const seq = (await readLogHead(tables)).seq + 1;
+  const { actor, unknownMaker } = await findMaker(tables, sender, queued && body.madeBy);
   const at = queued && body.at ? Date.parse(body.at) : timeOfLive(request.sentAt, now);
   const delivery = queued ? 'queued' : 'live';
-  const facts = { store, company, sender, actor, id, clientId, seq, now, at, delivery };
+  const facts = { tables, company, sender, actor, id, clientId, seq, now, at, delivery };
   const context = new CommandContext(facts);
   await markUsed(context, 'employee', actor);
 
@@ -46,7 +46,7 @@ const runOnce = async (store, request) => {
     ? null
     : JSON.stringify(firstRunOf(context, route, { keptFingerprint, record }));
   const entry = { seq, clientId, fingerprint, by: sender.id, loggedAt: now, status, firstRun };
-  await appendToLog(store, { touched: context.touched, record, ...entry });
+  await appendToLog(tables, { touched: context.touched, record, ...entry });
   return { status, json: JSON.stringify(record), proof: proofOf(company, entry) };
 };
 
@@ -69,8 +69,8 @@ export const runCommand = async (services, route, sender, request) => {
   const fingerprint = fingerprintOf(route, id, body);
   const keptFingerprint = route.prepare && keptFingerprintOf(route, id, parsed);
   const times = { now: services.clock.now(), sentAt: request.sentAt };
-  const answer = await services.database.write(sender.tenant, store =>
-    runOnce(store, { route, sender, id, body, unreadable, fingerprint, keptFingerprint, ...times })
+  const answer = await services.database.write(sender.tenant, tables =>
+    runOnce(tables, { route, sender, id, body, unreadable, fingerprint, keptFingerprint, ...times })
   );
   if (!answer.isRepeat) await route.afterwards?.(services, body, sender);
   return answer;

@@ -9,9 +9,9 @@ const runLookup = async (services, route, actor, request) => {
   const id = parsePathId(route, request.id);
   const query = parseInput(route.input, request.input);
   const now = clock.now();
-  const answer = await database.read(actor.tenant, store =>
+  const answer = await database.read(actor.tenant, tables =>
     route.run(
-      { store, actor, id, now, today: businessDay(now), readStatus, customerIndexes },
+      { tables, actor, id, now, today: businessDay(now), readStatus, customerIndexes },
       query
     )
   );

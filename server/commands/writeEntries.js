@@ -12,7 +12,7 @@ import { moveStock } from '../stock/stockLedger.js';
 
 const saveCustomer = async (context, { record, before }) => {
   if (!before) return createNamed(context, CUSTOMER_KIND, record);
-  const row = await findRow(context.store, 'customer', record.id);
+  const row = await findRow(context.tables, 'customer', record.id);
   const changes = Object.entries(record).filter(([field, value]) => value !== before[field]);
   return changeNamed(context, CUSTOMER_KIND, row, Object.fromEntries(changes));
 };

@@ -7,7 +7,7 @@ export const toCompany = ({ id, name, rate, rateDate }) => ({
   rateDate,
 });
 
-export const readCompany = async store => toCompany(await store.find('companies', {}));
+export const readCompany = async tables => toCompany(await tables.find('companies', {}));
 
 /** Whether this server has a company yet. */
 export const hasCompany = async ({ db }) =>

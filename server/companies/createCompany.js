@@ -16,8 +16,8 @@ const nextTenant = async ({ db }) => {
 };
 
 // The feed's cursors rest on a log row, so a company has one from its first moment.
-const startLog = (store, ownerId, loggedAt) =>
-  appendToLog(store, {
+const startLog = (tables, ownerId, loggedAt) =>
+  appendToLog(tables, {
     seq: 1,
     clientId: orderedUuid(),
     fingerprint: '',
@@ -28,27 +28,27 @@ const startLog = (store, ownerId, loggedAt) =>
     touched: new Set(),
   });
 
-/** Adds a company and its owner. `checkAllowed(store)` runs first, under the server's lock. */
+/** Adds a company and its owner. `checkAllowed(tables)` runs first, under the server's lock. */
 export const createCompany = async (given, fields, checkAllowed) => {
   const { database, clock, passwordCost } = withDefaults(given);
   const { name, ownerName, login, password } = parseInput(companySchema, fields);
   const passwordHash = await toSlowHash(password, passwordCost);
 
-  return database.write(null, async serverStore => {
-    await checkAllowed?.(serverStore);
-    const store = serverStore.of(await nextTenant(serverStore));
+  return database.write(null, async serverTables => {
+    await checkAllowed?.(serverTables);
+    const tables = serverTables.of(await nextTenant(serverTables));
     const companyId = orderedUuid();
     const owner = newNamedRow(EMPLOYEE_KIND, orderedUuid(), ownerName ?? login, {
       companyId,
       role: 'owner',
       login,
-      loginKey: await claimLogin(store, login),
+      loginKey: await claimLogin(tables, login),
       passwordHash,
     });
-    await store.insert('companies', { id: companyId, name, proofKey: newProofKey() });
-    await store.insert('employees', owner);
-    await startLog(store, owner.id, clock.now());
-    await store.db.deleteFrom('firstUseCodes').execute();
-    return { company: await readCompany(store), employee: toEmployee(owner) };
+    await tables.insert('companies', { id: companyId, name, proofKey: newProofKey() });
+    await tables.insert('employees', owner);
+    await startLog(tables, owner.id, clock.now());
+    await tables.db.deleteFrom('firstUseCodes').execute();
+    return { company: await readCompany(tables), employee: toEmployee(owner) };
   });
 };

@@ -15,22 +15,22 @@ const hashCode = code => hash('sha256', code.toUpperCase().replace(/[\s-]/g, '')
 
 /** A one-time code for creating the first company, or null when there is one already. */
 export const issueFirstUseCode = database =>
-  database.write(null, async store => {
-    if (await hasCompany(store)) return null;
+  database.write(null, async tables => {
+    if (await hasCompany(tables)) return null;
     const code = `${randomGroup()}-${randomGroup()}`;
     // Stored, so that every server on this database knows the code that any of them printed.
-    await store.db
+    await tables.db
       .insertInto('firstUseCodes')
       .values({ codeHash: hashCode(code) })
       .execute();
     return code;
   });
 
-const checkCode = async (store, code) => {
-  if (await hasCompany(store)) {
+const checkCode = async (tables, code) => {
+  if (await hasCompany(tables)) {
     throw new RuleError('already_done', 'This server already has a company: sign in');
   }
-  const codes = store.db.selectFrom('firstUseCodes').select('codeHash');
+  const codes = tables.db.selectFrom('firstUseCodes').select('codeHash');
   if (!(await codes.where('codeHash', '=', hashCode(code)).executeTakeFirst())) {
     throw new RuleError('wrong_code', 'This is not the code that the server printed', {
       field: 'code',
@@ -42,6 +42,6 @@ const checkCode = async (store, code) => {
 export const createFirstCompany = async (services, { code, ...fields }) => {
   // Once before the slow hash, which a stranger must not be able to set off, and once under the lock.
   await checkCode(services.database.committed, code);
-  await createCompany(services, fields, store => checkCode(store, code));
+  await createCompany(services, fields, tables => checkCode(tables, code));
   return signIn(services, fields);
 };

@@ -1,6 +1,6 @@
 import { rateProblem } from '../../domain/commands/moneyChecks.js';
 import { fromRateColumn, toRateColumn } from '../storage/columns.js';
-import { atMost, precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/companyTables.js';
 import { readCompany } from './companies.js';
 
 const ratesInOrder = (db, $, direction) =>
@@ -16,37 +16,37 @@ const selectFirstRate = precompiled((db, $) => ratesInOrder(db, $, 'asc'));
 const selectRateBy = precompiled((db, $) => ratesInOrder(db, $, 'desc').where('at', '<=', $.at));
 
 // A phone whose clock is behind the company's first rate can only have seen that one.
-const rateAt = async (store, at) => {
-  const [row] = await store.run(selectRateBy, { at });
-  return fromRateColumn((row ?? (await store.run(selectFirstRate))[0])?.rate);
+const rateAt = async (tables, at) => {
+  const [row] = await tables.run(selectRateBy, { at });
+  return fromRateColumn((row ?? (await tables.run(selectFirstRate))[0])?.rate);
 };
 
 export const setRate = async (context, { usdRate }) => {
-  const { store, now, seq, today } = context;
+  const { tables, now, seq, today } = context;
   const rate = toRateColumn(usdRate);
-  const later = store.from('rates').select('at').where('at', '>', now).limit(1);
+  const later = tables.from('rates').select('at').where('at', '>', now).limit(1);
   const isReplaced = context.isResent && (await later.executeTakeFirst());
-  if (!isReplaced) await store.update('companies', {}, { rate, rateDate: today });
-  await store.insert('rates', { at: now, seq, rate });
+  if (!isReplaced) await tables.update('companies', {}, { rate, rateDate: today });
+  await tables.insert('rates', { at: now, seq, rate });
   context.touch('company', context.actor.companyId);
-  return readCompany(store);
+  return readCompany(tables);
 };
 
 /** The company's rate when a command was made, or null when it has set none. */
-export const rateInForce = async ({ store, company, queued, at }) =>
-  queued ? rateAt(store, at) : fromRateColumn(company.rate);
+export const rateInForce = async ({ tables, company, queued, at }) =>
+  queued ? rateAt(tables, at) : fromRateColumn(company.rate);
 
 /** What a command that was sent with this rate reads under its `rateKey`. */
 export const readRate = async (context, sent) => {
-  const { store, queued, at } = context;
+  const { tables, queued, at } = context;
   const inForce = await rateInForce(context);
   if (!sent || sent === inForce) return { inForce, wasEverInForce: true };
   // A change in the very same instant leaves both rates valid.
-  if (queued && sent === (await rateAt(store, at - 1)))
+  if (queued && sent === (await rateAt(tables, at - 1)))
     return { inForce: sent, wasEverInForce: true };
   return {
     inForce,
-    wasEverInForce: Boolean(await store.find('rates', { rate: toRateColumn(sent) })),
+    wasEverInForce: Boolean(await tables.find('rates', { rate: toRateColumn(sent) })),
   };
 };
 

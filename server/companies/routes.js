@@ -8,7 +8,7 @@ export const COMPANY_ROUTES = [
   lookup('GET /company', {
     summary: 'Read the company and its USD rate',
     roles: EVERYONE,
-    run: ({ store }) => readCompany(store),
+    run: ({ tables }) => readCompany(tables),
   }),
   command('PUT /company/rate', {
     summary: "Set the USD rate, in so'm a dollar",

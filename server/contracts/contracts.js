@@ -1,6 +1,6 @@
 import { contractStatus, nextDueDate } from '../../domain/contracts.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
-import { joinById } from '../storage/store.js';
+import { joinById } from '../storage/companyTables.js';
 
 /** A contract's row in the form that the rules take. */
 export const termsOf = ({ id, total, downPayment, months, startDate, paid, state }) => ({
@@ -21,8 +21,8 @@ export const standingOf = terms => {
 };
 
 /** A query for the rows that `toContract` reads. */
-export const contractRows = store =>
-  store
+export const contractRows = tables =>
+  tables
     .from('contracts')
     .$call(joinById('customers', 'contracts.customerId'))
     .selectAll('contracts')
@@ -45,22 +45,22 @@ export const toContract = (row, today) => {
 
 /** Stores the contract that an installment sale opens. */
 export const openContract = async (context, { customer, paid, cancelled, ...columns }) => {
-  const { store } = context;
-  await store.insert('contracts', { ...columns, ...standingOf({ ...columns, paid }) });
+  const { tables } = context;
+  await tables.insert('contracts', { ...columns, ...standingOf({ ...columns, paid }) });
   context.touch('contract', columns.id);
 };
 
 /** Stores what is now `paid` on a contract. */
 export const payContract = (context, terms) => {
   context.touch('contract', terms.id);
-  return context.store.update('contracts', { id: terms.id }, standingOf(terms));
+  return context.tables.update('contracts', { id: terms.id }, standingOf(terms));
 };
 
 /** Cancels the contract of a voided sale, whose payments have been handed back. */
 export const cancelContract = async (context, id) => {
-  const payments = await paymentsOf(context.store, 'contract', id);
+  const payments = await paymentsOf(context.tables, 'contract', id);
   for (const payment of payments) context.touch('payment', payment.id);
-  await context.store.update('payments', { refId: id, kind: 'contract' }, { voided: 1 });
-  await context.store.update('contracts', { id }, standingOf({ paid: 0, cancelled: true }));
+  await context.tables.update('payments', { refId: id, kind: 'contract' }, { voided: 1 });
+  await context.tables.update('contracts', { id }, standingOf({ paid: 0, cancelled: true }));
   context.touch('contract', id);
 };

@@ -10,7 +10,7 @@ import { contractsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { findSale } from '../sales/saleRows.js';
 import { readPage } from '../storage/paging.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { contractRows, toContract } from './contracts.js';
 
 const NEWEST_FIRST = { order: ['contracts.number'], direction: 'desc' };
@@ -33,8 +33,8 @@ const toListedContract = (row, today) => {
 };
 
 const listContracts = async (context, { status, q, customerId, ...page }) => {
-  const { store, today } = context;
-  const rows = contractRows(store)
+  const { tables, today } = context;
+  const rows = contractRows(tables)
     .$call(whereGiven({ customerId }))
     .$if(Boolean(status), all => NARROW_BY_STATUS[status](all, today));
   const listed = q ? rows.where('contracts.number', 'in', await contractsFound(context, q)) : rows;
@@ -45,17 +45,17 @@ const listContracts = async (context, { status, q, customerId, ...page }) => {
 };
 
 const readContract = async context => {
-  const { store, id, today } = context;
-  const row = await contractRows(store).where('contracts.id', '=', id).executeTakeFirst();
+  const { tables, id, today } = context;
+  const row = await contractRows(tables).where('contracts.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('contract');
   const contract = toListedContract(row, today);
   return {
     ...contract,
     schedule: scheduleOn(contract, today),
-    payments: (await paymentsOf(store, 'contract', id)).map(
+    payments: (await paymentsOf(tables, 'contract', id)).map(
       await showingHistory(context, 'payment')
     ),
-    lines: (await findSale(store, row.saleId)).lines,
+    lines: (await findSale(tables, row.saleId)).lines,
   };
 };
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { openReview } from '../reviews/reviews.js';
 import { toInstant } from '../storage/columns.js';
-import { atMost, precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/companyTables.js';
 
 // A count is the truth at its moment: a balance is its latest count plus everything dated after it.
 // Nothing here knows what is counted. A count's `subject` is the id of a balance, and its figures
@@ -42,18 +42,18 @@ const selectPrevious = selectNearest('<=', 'desc');
 const END_OF_TIME = { at: Number.MAX_SAFE_INTEGER, seq: 0 };
 
 /** The first count after a moment, if any. A null moment is the present. */
-export const countAfter = async (store, subject, moment) =>
-  moment ? (await store.run(selectNext, { ...moment, subject }))[0] : undefined;
+export const countAfter = async (tables, subject, moment) =>
+  moment ? (await tables.run(selectNext, { ...moment, subject }))[0] : undefined;
 
 /** The last count up to a moment, if any. */
-export const countBefore = async (store, subject, moment) =>
-  (await store.run(selectPrevious, { ...(moment ?? END_OF_TIME), subject }))[0];
+export const countBefore = async (tables, subject, moment) =>
+  (await tables.run(selectPrevious, { ...(moment ?? END_OF_TIME), subject }))[0];
 
 /** Stores `{ id, subject, at, sinceSeq, counted, note }`, and its difference from what was `expected`. */
-export const saveCount = async ({ store, seq, actor }, fields, expected) => {
+export const saveCount = async ({ tables, seq, actor }, fields, expected) => {
   const difference = fields.counted - expected;
   const count = { ...fields, seq, by: actor.id, difference, firstDifference: difference };
-  await store.insert('counts', count);
+  await tables.insert('counts', count);
   return count;
 };
 
@@ -66,12 +66,12 @@ const withEntry = (problems, { actor, at }, { type, refId, delta }, { toAmount, 
   return [...problems.filter(each => !isSame(each)), { code: 'count_corrected', message, details }];
 };
 
-const describeCount = async (store, count, { about, toAmount }) => ({
+const describeCount = async (tables, count, { about, toAmount }) => ({
   id: count.id,
   ...about(count.subject),
   at: toInstant(count.at),
   by: count.by,
-  byName: (await store.find('employees', { id: count.by })).name,
+  byName: (await tables.find('employees', { id: count.by })).name,
   reason: count.note,
   counted: toAmount(count.counted),
   firstDifference: toAmount(count.firstDifference),
@@ -79,10 +79,10 @@ const describeCount = async (store, count, { about, toAmount }) => ({
 });
 
 /** Whether a re-sent entry had reached the server before a count, and is late only by a restore. */
-const firstCameBefore = async ({ store, isResent, now }, count) => {
-  const logged = isResent && (await store.find('commands', { seq: count.seq }));
+const firstCameBefore = async ({ tables, isResent, now }, count) => {
+  const logged = isResent && (await tables.find('commands', { seq: count.seq }));
   if (!logged || logged.loggedAt < now) return false;
-  return Boolean(await store.find('resentWrites', { clientId: logged.clientId }));
+  return Boolean(await tables.find('resentWrites', { clientId: logged.clientId }));
 };
 
 /**
@@ -91,12 +91,12 @@ const firstCameBefore = async ({ store, isResent, now }, count) => {
  * and converts figures `toAmount` and `toStored`.
  */
 export const correctCount = async (context, count, entry, ledger) => {
-  const { store } = context;
+  const { tables } = context;
   const { subject, at, seq } = count;
   const difference = count.difference - entry.delta;
-  await store.update('counts', { subject, at, seq }, { difference });
+  await tables.update('counts', { subject, at, seq }, { difference });
 
-  const reviews = await store.findAll('reviews', 'refId', [count.id]);
+  const reviews = await tables.findAll('reviews', 'refId', [count.id]);
   const open = reviews.find(row => !row.resolution);
   const wasOnTime = await firstCameBefore(context, count);
   if (wasOnTime && !open) return;
@@ -104,7 +104,7 @@ export const correctCount = async (context, count, entry, ledger) => {
   const last = open ?? reviews[0];
   const found = last ? ledger.toStored(JSON.parse(last.body).firstDifference) : count.difference;
   const firstDifference = found - (wasOnTime ? entry.delta : 0);
-  const body = await describeCount(store, { ...count, difference, firstDifference }, ledger);
+  const body = await describeCount(tables, { ...count, difference, firstDifference }, ledger);
   const earlier = JSON.parse(open?.details ?? '[]');
   const problems = wasOnTime ? earlier : withEntry(earlier, context, entry, ledger);
   if (!open) {
@@ -112,6 +112,6 @@ export const correctCount = async (context, count, entry, ledger) => {
     return;
   }
   const content = { details: JSON.stringify(problems), body: JSON.stringify(body) };
-  await store.update('reviews', { id: open.id }, content);
+  await tables.update('reviews', { id: open.id }, content);
   context.touch('review', open.id);
 };

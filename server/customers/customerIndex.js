@@ -65,14 +65,14 @@ const createIndex = () => {
   return index;
 };
 
-const readAll = async store => ({
-  customerRows: await store.from('customers').select(COLUMNS).execute(),
-  contractRows: await store.from('contracts').select(['number', 'customerId']).execute(),
+const readAll = async tables => ({
+  customerRows: await tables.from('customers').select(COLUMNS).execute(),
+  contractRows: await tables.from('contracts').select(['number', 'customerId']).execute(),
 });
 
-const readChangedSince = async (store, { seq }) => {
+const readChangedSince = async (tables, { seq }) => {
   const touches = (eb, type) => eb('touched', 'like', `%"${touchKey(type, '%')}`);
-  const commands = await store
+  const commands = await tables
     .from('commands')
     .select('touched')
     .where('seq', '>', seq)
@@ -81,27 +81,27 @@ const readChangedSince = async (store, { seq }) => {
   const changed = commands.flatMap(touchedBy);
   const idsOf = wanted => changed.filter(({ type }) => type === wanted).map(({ id }) => id);
   return {
-    customerRows: await store.findAll('customers', 'id', idsOf('customer')),
-    contractRows: await store.findAll('contracts', 'id', idsOf('contract')),
+    customerRows: await tables.findAll('customers', 'id', idsOf('customer')),
+    contractRows: await tables.findAll('contracts', 'id', idsOf('contract')),
   };
 };
 
 /** The company's `customers` and `contracts`, as the sources that the domain's searches take. */
-export const readCustomerIndex = async ({ store, customerIndexes }) => {
-  const kept = customerIndexes.get(store.tenant);
+export const readCustomerIndex = async ({ tables, customerIndexes }) => {
+  const kept = customerIndexes.get(tables.tenant);
   const followed = kept?.head;
-  const head = await readLogHead(store);
+  const head = await readLogHead(tables);
   // After a restore, the log no longer has the row that the index followed last.
-  const index = followed && (await store.find('commands', followed)) ? kept : createIndex();
+  const index = followed && (await tables.find('commands', followed)) ? kept : createIndex();
   const isBehind = () => !index.head || index.head.seq < head.seq;
   if (isBehind()) {
-    const rows = await (index.head ? readChangedSince(store, index.head) : readAll(store));
+    const rows = await (index.head ? readChangedSince(tables, index.head) : readAll(tables));
     // On PostgreSQL, a search that began later may have brought newer rows meanwhile.
     if (isBehind()) index.follow(head, rows);
   }
 
-  customerIndexes.delete(store.tenant);
-  customerIndexes.set(store.tenant, index);
+  customerIndexes.delete(tables.tenant);
+  customerIndexes.set(tables.tenant, index);
   const [longestUnused] = customerIndexes.keys();
   if (customerIndexes.size > MOST_COMPANIES_KEPT) customerIndexes.delete(longestUnused);
   return index;

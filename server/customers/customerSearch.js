@@ -2,7 +2,7 @@ import { firstInOrder } from '../../domain/search/firstInOrder.js';
 import { phoneSearch } from '../../domain/search/numbers.js';
 import { findContracts, findCustomers, findCustomersByPhone } from '../../domain/search/records.js';
 import { readPosition } from '../storage/paging.js';
-import { listOf } from '../storage/store.js';
+import { listOf } from '../storage/companyTables.js';
 import { readCustomerIndex, sortKeyOf } from './customerIndex.js';
 
 const idsOf = customers => customers.map(({ id }) => id);
@@ -14,19 +14,19 @@ export const customersFound = async (context, { q, archived, cursor, limit }) =>
     each => !each.removed && (archived || !each.archived) && each.sortKey > after
   );
   // One letter finds thousands, which take the database 10 ms to look up and sort.
-  return listOf(context.store, idsOf(firstInOrder(found, limit + 1, each => each.sortKey)));
+  return listOf(context.tables, idsOf(firstInOrder(found, limit + 1, each => each.sortKey)));
 };
 
 /** The numbers of the contracts that text finds. */
 export const contractsFound = async (context, text) => {
   const found = findContracts(text, (await readCustomerIndex(context)).contracts);
   const numbers = found.map(({ number }) => number);
-  return listOf(context.store, numbers, 'bigint');
+  return listOf(context.tables, numbers, 'bigint');
 };
 
 /** The ids of the customers whose phone text finds, or null if it is no phone. */
 export const customersByPhone = async (context, text) => {
   if (!phoneSearch(text)) return null;
   const { customers } = await readCustomerIndex(context);
-  return listOf(context.store, idsOf(findCustomersByPhone(text, customers)));
+  return listOf(context.tables, idsOf(findCustomersByPhone(text, customers)));
 };

@@ -7,8 +7,8 @@ import { checkRestoredWarehouse } from '../warehouses/warehouseKind.js';
 import { findByLogin, toEmployee } from './employees.js';
 
 /** The key of a login that no other employee on this server has. */
-export const claimLogin = async (store, login, employee) => {
-  const holder = await findByLogin(store, login);
+export const claimLogin = async (tables, login, employee) => {
+  const holder = await findByLogin(tables, login);
   if (holder && !(holder.tenant === employee?.tenant && holder.id === employee.id)) {
     throw duplicate('login', `The login ${login} is taken`);
   }
@@ -17,9 +17,9 @@ export const claimLogin = async (store, login, employee) => {
 
 const isActiveOwner = ({ role, archived }) => role === 'owner' && !archived;
 
-const checkAnOwnerStays = async (store, before, { role = before.role, archived }) => {
+const checkAnOwnerStays = async (tables, before, { role = before.role, archived }) => {
   if (!isActiveOwner(before) || isActiveOwner({ role, archived })) return;
-  const other = await store
+  const other = await tables
     .from('employees')
     .select('id')
     .where(eb => eb.and({ role: 'owner', archived: 0 }))
@@ -35,16 +35,16 @@ const passwordColumns = ({ isResent }, { passwordHash }, before) => ({
 });
 
 const toColumns = async (context, body, before) => {
-  const { store, actor } = context;
+  const { tables, actor } = context;
   const { phone, role, warehouseId, login } = body;
-  if (before) await checkAnOwnerStays(store, before, body);
-  await checkRestoredWarehouse(store, body, before);
+  if (before) await checkAnOwnerStays(tables, before, body);
+  await checkRestoredWarehouse(tables, body, before);
   if (warehouseId && warehouseId !== before?.warehouseId) {
     await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   }
   // A deleted employee gave up their login, and needs it again if they are ever restored.
   const wanted = login ?? (body.archived || before.loginKey ? undefined : before.login);
-  const loginKey = body.removed ? null : wanted && (await claimLogin(store, wanted, before));
+  const loginKey = body.removed ? null : wanted && (await claimLogin(tables, wanted, before));
   const biometricEnabled = toFlag(body.biometricEnabled);
   const { companyId } = actor;
   const password = passwordColumns(context, body, before);
@@ -56,8 +56,8 @@ export const EMPLOYEE_KIND = {
   defaults: { phone: null, warehouseId: null, biometricEnabled: 0 },
   toRecord: toEmployee,
   toColumns,
-  afterSave: ({ store }, row, before) =>
+  afterSave: ({ tables }, row, before) =>
     before && (row.archived || row.passwordHash !== before.passwordHash)
-      ? endSessionsOf(store, row.id)
+      ? endSessionsOf(tables, row.id)
       : null,
 };

@@ -14,12 +14,12 @@ export const resetPassword = async (given, fields) => {
   const employee = await findByLogin(database.committed, login);
   if (!employee) throw new RuleError('not_found', `No employee has the login ${login}`);
   const passwordHash = await toSlowHash(password, passwordCost);
-  await database.write(employee.tenant, async store => {
-    const changes = await withoutLaterEdits({ store, now: clock.now() }, employee, {
+  await database.write(employee.tenant, async tables => {
+    const changes = await withoutLaterEdits({ tables, now: clock.now() }, employee, {
       passwordHash,
     });
-    await store.update('employees', { id: employee.id }, { ...changes, needsPassword: 0 });
-    await endSessionsOf(store, employee.id);
+    await tables.update('employees', { id: employee.id }, { ...changes, needsPassword: 0 });
+    await endSessionsOf(tables, employee.id);
   });
   return toEmployee(employee);
 };

@@ -32,7 +32,7 @@ export const EMPLOYEE_ROUTES = [
     // Part of the content, or another's repeat of this clientId would be given this one's record.
     prepare: (services, body, sender) => ({ ...body, employeeId: sender.id }),
     run: async (context, body) => {
-      const before = await findRow(context.store, 'employee', body.employeeId);
+      const before = await findRow(context.tables, 'employee', body.employeeId);
       return changeNamed(context, EMPLOYEE_KIND, before, body);
     },
   }),

@@ -10,11 +10,11 @@ import { paymentKindsOf, paymentRows, toPayment } from '../payments/paymentRecor
 import { saleRows, toSales } from '../sales/saleRows.js';
 import { toInstant } from '../storage/columns.js';
 import { orderedFrom } from '../storage/paging.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 
 const usableAccountIds = async context => {
   const hidden = await hiddenAccountIds(context);
-  const accounts = await context.store.from('accounts').select('id').execute();
+  const accounts = await context.tables.from('accounts').select('id').execute();
   return accounts.map(({ id }) => id).filter(id => !hidden.includes(id));
 };
 
@@ -41,7 +41,7 @@ const SOURCES = [
     order: ['seq'],
     rows: paymentRows,
     groups: ({ actor }) => paymentKindsOf(actor).map(kind => ({ 'payments.kind': kind })),
-    build: (store, rows) => rows.map(toPayment),
+    build: (tables, rows) => rows.map(toPayment),
   },
   {
     type: 'cashOp',
@@ -50,12 +50,12 @@ const SOURCES = [
     order: ['seq', 'n'],
     rows: cashOpRows,
     groups: async context => (await usableAccountIds(context)).map(accountId => ({ accountId })),
-    build: (store, rows) => rows.map(toCashOp),
+    build: (tables, rows) => rows.map(toCashOp),
   },
 ].map(source => ({
   ...source,
   toRecords: async (rows, context) =>
-    (await source.build(context.store, rows)).map(await showingHistory(context, source.type)),
+    (await source.build(context.tables, rows)).map(await showingHistory(context, source.type)),
 }));
 
 export const historySourcesFor = role => SOURCES.filter(source => source.roles.includes(role));
@@ -73,7 +73,9 @@ const readWindow = async (context, source) => {
   const fromEachGroup = async narrow => {
     const found = [];
     for (const filter of filters) {
-      found.push(...(await narrow(source.rows(context.store).$call(whereGiven(filter))).execute()));
+      found.push(
+        ...(await narrow(source.rows(context.tables).$call(whereGiven(filter))).execute())
+      );
     }
     return found;
   };

@@ -31,12 +31,12 @@ const isWalkable = ({ source, after }, sources) =>
   source < sources.length && isPosition(after, sources[source].key);
 
 /** Where a cursor stands, or null when it is another's, or this log never had its head. */
-const resume = async ({ store, actor }, sources, cursor, head) => {
+const resume = async ({ tables, actor }, sources, cursor, head) => {
   const place = cursorSchema.safeParse(decodeCursor(cursor)).data;
   if (place?.reader !== readerOf(actor)) return null;
   if (place.walk && !isWalkable(place.walk, sources)) return null;
   const { seq, mark } = place.head;
-  const logged = seq === head.seq ? head : await store.find('commands', { seq });
+  const logged = seq === head.seq ? head : await tables.find('commands', { seq });
   return logged?.mark === mark ? place : null;
 };
 
@@ -75,9 +75,9 @@ const hidePassport = item =>
     ? { ...item, record: withoutPassport(item.record) }
     : item;
 
-const answerAsked = async (store, clientIds) => {
+const answerAsked = async (tables, clientIds) => {
   if (clientIds.length === 0) return [];
-  const among = table => store.from(table).select('clientId').where('clientId', 'in', clientIds);
+  const among = table => tables.from(table).select('clientId').where('clientId', 'in', clientIds);
   return (await among('commands').union(among('resentWrites')).execute()).map(({ clientId }) =>
     commandItem(clientId)
   );
@@ -89,9 +89,9 @@ const answerAsked = async (store, clientIds) => {
  */
 export const readChanges = async (context, query) => {
   const { cursor, ask, passports } = query;
-  const { store, actor } = context;
+  const { tables, actor } = context;
   const sources = sourcesFor(actor.role);
-  const head = await readLogHead(store);
+  const head = await readLogHead(tables);
   const resumed = cursor ? await resume(context, sources, cursor, head) : null;
   const start = resumed ?? { seq: head.seq, skip: 0, walk: await startWalk(context, sources) };
 
@@ -100,7 +100,7 @@ export const readChanges = async (context, query) => {
   return {
     items: [
       ...(passports ? items : items.map(hidePassport)),
-      ...(await answerAsked(store, ask ?? [])),
+      ...(await answerAsked(tables, ask ?? [])),
     ],
     next: hasMore(place, head) ? after : null,
     cursor: after,

@@ -1,6 +1,6 @@
 import { HISTORY } from '../../domain/history.js';
 import { touchedBy } from '../commands/commandLog.js';
-import { atMost, precompiled } from '../storage/store.js';
+import { atMost, precompiled } from '../storage/companyTables.js';
 import { keyOf } from './sources.js';
 
 const ROWS_AT_ONCE = 100;
@@ -26,12 +26,12 @@ const entriesOf = (row, types) => [
 ];
 
 /** Up to `limit` distinct entries after `seq`, less the first `skip` of the row after it. */
-const collectEntries = async (store, sources, start, limit) => {
+const collectEntries = async (tables, sources, start, limit) => {
   const roomByType = new Map(sources.map(source => [source.type, source.mostInPage ?? Infinity]));
   const entries = new Map();
   let { seq, skip } = start;
   for (;;) {
-    const rows = await store.run(selectLogRows, { seq });
+    const rows = await tables.run(selectLogRows, { seq });
     for (const row of rows) {
       for (const entry of entriesOf(row, roomByType).slice(skip)) {
         const room = roomByType.get(entry.type);
@@ -52,7 +52,7 @@ const collectEntries = async (store, sources, start, limit) => {
 const fillRecords = async (context, source, entries) => {
   if (entries.length === 0) return;
   const firstKeys = [...new Set(entries.map(({ id }) => id.split(':')[0]))];
-  const query = source.rows(context.store, context).where(source.key[0], 'in', firstKeys);
+  const query = source.rows(context.tables, context).where(source.key[0], 'in', firstKeys);
   const rows = await query.execute();
   const records = source.toRecords
     ? await source.toRecords(rows, context)
@@ -63,7 +63,7 @@ const fillRecords = async (context, source, entries) => {
 
 /** The records that changed past `{ seq, skip }`, as they are now, and the place after them. */
 export const readLog = async (context, sources, start, limit) => {
-  const { entries, seq, skip } = await collectEntries(context.store, sources, start, limit);
+  const { entries, seq, skip } = await collectEntries(context.tables, sources, start, limit);
   for (const source of sources) {
     await fillRecords(
       context,

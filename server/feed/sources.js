@@ -21,11 +21,11 @@ import { dayTotalRows } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
 import { fieldOf } from '../storage/paging.js';
 import { toStock } from '../stock/shelfHistory.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
-const unremoved = table => store => store.from(table).selectAll().where('removed', '=', 0);
+const unremoved = table => tables => tables.from(table).selectAll().where('removed', '=', 0);
 
 const namedSource = (kind, roles) => ({
   type: kind.type,
@@ -36,7 +36,7 @@ const namedSource = (kind, roles) => ({
 });
 
 /**
- * What a phone keeps a copy of, in the order of a first load. `rows(store, context)` is a query for
+ * What a phone keeps a copy of, in the order of a first load. `rows(tables, context)` is a query for
  * those that exist, `key` the columns of their ids, and `atFirstLoad` narrows them for a new phone.
  * `mostInPage` is for records that can be very large.
  */
@@ -45,7 +45,7 @@ const SOURCES = [
     type: 'company',
     roles: EVERYONE,
     key: ['id'],
-    rows: store => store.from('companies').selectAll(),
+    rows: tables => tables.from('companies').selectAll(),
     toRecord: toCompany,
   },
   namedSource(EMPLOYEE_KIND, EVERYONE),
@@ -55,8 +55,8 @@ const SOURCES = [
     type: 'day',
     roles: EVERYONE,
     key: ['period'],
-    rows: (store, { actor }) =>
-      dayTotalRows(store).$call(whereGiven({ warehouseId: boundWarehouseId(actor) ?? undefined })),
+    rows: (tables, { actor }) =>
+      dayTotalRows(tables).$call(whereGiven({ warehouseId: boundWarehouseId(actor) ?? undefined })),
     atFirstLoad: (rows, { today }) => rows.where('period', '>=', shiftDay(today, -1)),
     toRecord: ({ period, total, count }) => ({ id: period, total, count }),
   },
@@ -65,7 +65,7 @@ const SOURCES = [
     type: 'stock',
     roles: GOODS_HANDLERS,
     key: ['productId', 'warehouseId'],
-    rows: store => store.from('stock').select(['productId', 'warehouseId', 'qty', 'countedAt']),
+    rows: tables => tables.from('stock').select(['productId', 'warehouseId', 'qty', 'countedAt']),
     atFirstLoad: rows =>
       rows.where(eb => eb.or([eb('qty', '>', 0), eb('countedAt', 'is not', null)])),
     toRecord: toStock,
@@ -103,7 +103,7 @@ const SOURCES = [
     type: 'paymentInReview',
     roles: MONEY_TAKERS,
     key: ['reviews.id'],
-    rows: store => openReviewRows(store).where('reviews.kind', '=', 'payment'),
+    rows: tables => openReviewRows(tables).where('reviews.kind', '=', 'payment'),
     toRecord: toPaymentInReview,
   },
   {

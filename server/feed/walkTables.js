@@ -2,13 +2,13 @@ import { orderedFrom } from '../storage/paging.js';
 import { keyOf } from './sources.js';
 
 const rowsToLoad = (context, { rows, atFirstLoad }) =>
-  atFirstLoad ? atFirstLoad(rows(context.store, context), context) : rows(context.store, context);
+  atFirstLoad ? atFirstLoad(rows(context.tables, context), context) : rows(context.tables, context);
 
 /** The start of a first load, which knows how many records it has to go. */
 export const startWalk = async (context, sources) => {
   let total = 0;
   for (const source of sources) {
-    const { count } = await context.store.db
+    const { count } = await context.tables.db
       .selectFrom(rowsToLoad(context, source).as('loaded'))
       .select(({ fn }) => fn.countAll().as('count'))
       .executeTakeFirst();

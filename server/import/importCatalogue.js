@@ -58,8 +58,8 @@ const giveBarcodes = async (call, rows) => {
   }
 };
 
-const addProducts = async (call, store, batch, warehouse) => {
-  await matchAgain(store, batch);
+const addProducts = async (call, tables, batch, warehouse) => {
+  await matchAgain(tables, batch);
   const rows = batch.filter(row => !row.existing);
   if (rows.length === 0) return;
   const products = rows.map(({ product, qty }) => ({ ...product, ...(qty > 0 && { qty }) }));
@@ -82,7 +82,7 @@ const storeRows = async (owner, rows, warehouse, onProgress) => {
   }
   for (let at = 0; at < added.length; at += MAX_IMPORTED_AT_ONCE) {
     const batch = added.slice(at, at + MAX_IMPORTED_AT_ONCE);
-    await owner.atomically((call, store) => addProducts(call, store, batch, warehouse));
+    await owner.atomically((call, tables) => addProducts(call, tables, batch, warehouse));
     onProgress(at + batch.length, added.length);
     await letTillsSell();
   }

@@ -36,13 +36,13 @@ export const matchEntries = (entries, everyProduct) => {
 };
 
 /** Matches new entries again, as another import or a storekeeper may have added them since. */
-export const matchAgain = async (store, entries) => {
+export const matchAgain = async (tables, entries) => {
   const products = entries.map(entry => entry.product);
   const barcodes = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
   const names = products.filter(each => !each.barcode).map(each => nameKeyOf(each.name));
   const rows = [
-    ...(await store.findAll('products', 'barcodeKey', barcodes)),
-    ...(await store.findAll('products', 'nameKey', names)),
+    ...(await tables.findAll('products', 'barcodeKey', barcodes)),
+    ...(await tables.findAll('products', 'nameKey', names)),
   ];
   const known = byIdentity(
     rows.filter(row => !row.archived).map(row => PRODUCT_KIND.toRecord(row))

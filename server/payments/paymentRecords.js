@@ -1,11 +1,11 @@
 import { businessDay, dayStart } from '../../domain/businessDay.js';
 import { PAYMENT_READERS } from '../../domain/history.js';
 import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
-import { joinById } from '../storage/store.js';
+import { joinById } from '../storage/companyTables.js';
 
 /** A query for the rows that `toPayment` reads. */
-export const paymentRows = store =>
-  store
+export const paymentRows = tables =>
+  tables
     .from('payments')
     .$call(joinById('accounts', 'payments.accountId'))
     .$call(joinById('employees', 'payments.by'))
@@ -37,8 +37,8 @@ export const paymentKindsOf = ({ role }) =>
   Object.keys(PAYMENT_READERS).filter(kind => PAYMENT_READERS[kind].includes(role));
 
 /** Every payment on one contract, debt or supplier, newest first. */
-export const paymentsOf = async (store, kind, refId) => {
-  const rows = paymentRows(store).where(eb => eb.and({ 'payments.kind': kind, refId }));
+export const paymentsOf = async (tables, kind, refId) => {
+  const rows = paymentRows(tables).where(eb => eb.and({ 'payments.kind': kind, refId }));
   return (await rows.orderBy('at', 'desc').orderBy('seq', 'desc').execute()).map(toPayment);
 };
 
@@ -50,11 +50,11 @@ const MOST_CROSSED = 10;
  * One that crossed none before a restore can only cross those entered since, perhaps in its place.
  */
 export const findCrossedPayments = async (context, { refId, seen }) => {
-  const { store, actor, at, now, firstRun } = context;
+  const { tables, actor, at, now, firstRun } = context;
   const since = seen ? Date.parse(seen.until) : dayStart(businessDay(at));
   const wasClear = Boolean(firstRun) && !firstRun.reasons?.includes('payment_crossed');
-  const resent = store.from('resentWrites').select('clientId');
-  const rows = await paymentRows(store)
+  const resent = tables.from('resentWrites').select('clientId');
+  const rows = await paymentRows(tables)
     .innerJoin('commands', join =>
       join
         .onRef('commands.tenant', '=', 'payments.tenant')
@@ -73,13 +73,13 @@ export const findCrossedPayments = async (context, { refId, seen }) => {
 };
 
 /** The record of one payment. */
-export const findPayment = async (store, id) =>
-  toPayment(await paymentRows(store).where('payments.id', '=', id).executeTakeFirstOrThrow());
+export const findPayment = async (tables, id) =>
+  toPayment(await paymentRows(tables).where('payments.id', '=', id).executeTakeFirstOrThrow());
 
 /** Stores the record of a new payment. */
 export const savePayment = (context, { accountName, currency, byName, flags, ...payment }) => {
   context.touch('payment', payment.id);
-  return context.store.insert('payments', {
+  return context.tables.insert('payments', {
     ...payment,
     rate: toRateColumn(payment.rate),
     voided: 0,

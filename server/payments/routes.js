@@ -5,14 +5,14 @@ import { paymentKind } from '../../domain/schemas/money.js';
 import { showingHistory } from '../cash/accountAccess.js';
 import { lookup } from '../commands/defineRoute.js';
 import { madeBefore, readPage } from '../storage/paging.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { paymentKindsOf, paymentRows, toPayment } from './paymentRecords.js';
 
 const listPayments = async (context, { kind, refId, before, ...page }) => {
-  const { store, actor } = context;
+  const { tables, actor } = context;
   if (kind) requireRole(actor, PAYMENT_READERS[kind]);
   const shown = await showingHistory(context, 'payment');
-  const rows = paymentRows(store)
+  const rows = paymentRows(tables)
     .where('payments.kind', 'in', kind ? [kind] : paymentKindsOf(actor))
     .$call(whereGiven({ refId }))
     .$call(madeBefore(before));

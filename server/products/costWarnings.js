@@ -2,14 +2,14 @@ import { sellsUnderCost } from '../../domain/costWarning.js';
 import { convert } from '../../domain/money.js';
 import { findRow } from '../records/findRecord.js';
 import { readPage } from '../storage/paging.js';
-import { joinById } from '../storage/store.js';
+import { joinById } from '../storage/companyTables.js';
 
 /**
  * Reads the warnings of some products. `note(product, cost, rate)` then warns the owner if that latest
  * cost is above the product's minimum, and else ends its warning, once `save()` is called.
  */
-export const openCostWarnings = async (store, productIds) => {
-  const warnings = await store.findByKey('costWarnings', 'productId', productIds);
+export const openCostWarnings = async (tables, productIds) => {
+  const warnings = await tables.findByKey('costWarnings', 'productId', productIds);
   const storedIds = [...warnings.keys()];
   return {
     note: (product, cost, rate) => {
@@ -24,15 +24,15 @@ export const openCostWarnings = async (store, productIds) => {
       warnings.set(productId, { productId, cost: amount, currency, accepted: Number(isAccepted) });
     },
     save: async () => {
-      await store.removeAll('costWarnings', 'productId', storedIds);
-      await store.insertAll('costWarnings', [...warnings.values()]);
+      await tables.removeAll('costWarnings', 'productId', storedIds);
+      await tables.insertAll('costWarnings', [...warnings.values()]);
     },
   };
 };
 
 /** The products that may sell under their latest cost. Mending the prices takes one off the list. */
-export const listCostWarnings = ({ store }, page) => {
-  const rows = store
+export const listCostWarnings = ({ tables }, page) => {
+  const rows = tables
     .from('costWarnings')
     .$call(joinById('products', 'costWarnings.productId'))
     .select(['productId', 'name', 'cost', 'minPrice', 'installmentPrice', 'priceCurrency'])
@@ -44,8 +44,8 @@ export const listCostWarnings = ({ store }, page) => {
 };
 
 /** The owner keeps a product's prices as they are. */
-export const acceptCostWarning = async ({ store, id: productId }) => {
-  await findRow(store, 'product', productId);
-  await store.update('costWarnings', { productId }, { accepted: 1 });
+export const acceptCostWarning = async ({ tables, id: productId }) => {
+  await findRow(tables, 'product', productId);
+  await tables.update('costWarnings', { productId }, { accepted: 1 });
   return { productId };
 };

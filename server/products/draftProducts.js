@@ -8,11 +8,11 @@ import { productKindWith } from './productKind.js';
  * one against those and the drafts before it, and gives its row for `saveDrafts`.
  */
 export const prepareDrafts = async (context, products) => {
-  const { store } = context;
+  const { tables } = context;
   const ids = products.map(each => each.id).filter(Boolean);
   const keys = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
-  const byId = await store.findByKey('products', 'id', ids);
-  const byBarcode = await store.findByKey('products', 'barcodeKey', keys);
+  const byId = await tables.findByKey('products', 'id', ids);
+  const byBarcode = await tables.findByKey('products', 'barcodeKey', keys);
   const kind = productKindWith(key => byBarcode.get(key));
   return async product => {
     if (byId.has(product.id)) throw idTaken('product');

@@ -44,11 +44,11 @@ const priceColumns = ({ actor, now }, body, before) => {
 };
 
 // Only an active product holds a key, so an archived one's barcode is free for another.
-const barcodeColumns = async (findHolder, { store }, body, before) => {
+const barcodeColumns = async (findHolder, { tables }, body, before) => {
   const { barcode = before?.barcode ?? null, archived } = body;
   const key = (barcode && !archived && barcodeKey(barcode)) || null;
   if (key && key !== before?.barcodeKey) {
-    const holder = await findHolder(key, store);
+    const holder = await findHolder(key, tables);
     if (holder) {
       const details = { productId: holder.id, name: holder.name };
       throw duplicate('barcode', `The barcode ${barcode} belongs to ${holder.name}`, details);
@@ -57,12 +57,16 @@ const barcodeColumns = async (findHolder, { store }, body, before) => {
   return { barcode, barcodeKey: key };
 };
 
-const holdsAFraction = async (store, productId) => {
-  const rows = await store.from('stock').select('qty').where('productId', '=', productId).execute();
+const holdsAFraction = async (tables, productId) => {
+  const rows = await tables
+    .from('stock')
+    .select('qty')
+    .where('productId', '=', productId)
+    .execute();
   return rows.some(({ qty }) => qty % 1000 !== 0);
 };
 
-const countingColumns = async ({ store, actor }, body, before) => {
+const countingColumns = async ({ tables, actor }, body, before) => {
   const unit = body.unit && standardUnit(body.unit);
   const serialTracked = toFlag(body.serialTracked);
   if (before?.used && (serialTracked ?? before.serialTracked) !== before.serialTracked) {
@@ -71,7 +75,7 @@ const countingColumns = async ({ store, actor }, body, before) => {
       reason: 'hasHistory',
     });
   }
-  if (before && unit && !isMeasured(unit) && (await holdsAFraction(store, before.id))) {
+  if (before && unit && !isMeasured(unit) && (await holdsAFraction(tables, before.id))) {
     throw inUse(`The stock of ${before.name} is not a whole number`, {
       field: 'unit',
       reason: 'holdsAFraction',
@@ -87,7 +91,7 @@ const countingColumns = async ({ store, actor }, body, before) => {
   return { unit, serialTracked };
 };
 
-/** The kind for products, where `findHolder(key, store)` gives the row that has a barcode's key. */
+/** The kind for products, where `findHolder(key, tables)` gives the row that has a barcode's key. */
 export const productKindWith = findHolder => ({
   type: 'product',
   defaults: { unit: 'pcs', serialTracked: 0 },
@@ -99,6 +103,6 @@ export const productKindWith = findHolder => ({
   }),
 });
 
-export const PRODUCT_KIND = productKindWith((key, store) =>
-  store.find('products', { barcodeKey: key })
+export const PRODUCT_KIND = productKindWith((key, tables) =>
+  tables.find('products', { barcodeKey: key })
 );

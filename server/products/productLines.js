@@ -24,7 +24,7 @@ export const checkQuantity = (product, qty) => {
 /** The product row of each `{ productId, qty }` line, in order. */
 export const referToProducts = async (context, lines) => {
   const ids = lines.map(line => line.productId);
-  const rows = await context.store.findByKey('products', 'id', ids);
+  const rows = await context.tables.findByKey('products', 'id', ids);
   const products = await forEachLine(lines, ({ productId, qty }, line) => {
     const product = rows.get(productId);
     requireActive(context, 'product', product, { field: 'productId', line, productId });

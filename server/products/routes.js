@@ -9,7 +9,7 @@ import { code, name, pageSchema, queryFlag } from '../../domain/schemas/fields.j
 import { command, lookup } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { nameKeyOf } from '../records/namedRecords.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { acceptCostWarning, listCostWarnings } from './costWarnings.js';
 import { importProducts } from './importProducts.js';
 import { PRODUCT_KIND } from './productKind.js';

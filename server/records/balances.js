@@ -1,5 +1,5 @@
 import { invalidField } from '../../domain/errors.js';
-import { precompiled } from '../storage/store.js';
+import { precompiled } from '../storage/companyTables.js';
 import { tableOf } from './findRecord.js';
 
 const addTo = type =>
@@ -19,7 +19,7 @@ const ADD_TO = {
 
 /** Adds to the balance of an account, a customer (who owes it) or a supplier (who is owed it). */
 export const addToBalance = async (context, type, id, delta) => {
-  const [{ balance }] = await context.store.run(ADD_TO[type], { id, delta });
+  const [{ balance }] = await context.tables.run(ADD_TO[type], { id, delta });
   if (!Number.isSafeInteger(balance)) {
     throw invalidField('amount', 'would make the balance too large', { reason: 'tooLarge' });
   }

@@ -13,15 +13,15 @@ export const idTaken = (type, field = 'id') =>
 export const inUse = (message, details) => new RuleError('in_use', message, details);
 
 /** The company's row with this id. Throws `not_found` when there is none, or only a tombstone. */
-export const findRow = async (store, type, id, details) => {
-  const row = await store.find(tableOf(type), { id });
+export const findRow = async (tables, type, id, details) => {
+  const row = await tables.find(tableOf(type), { id });
   if (!row || row.removed) throw notFound(type, details);
   return row;
 };
 
 /** The id for a new record: the one that the request brought, if it is free, or else a new one. */
-export const claimId = async ({ store, newId }, type, id, field = 'id') => {
+export const claimId = async ({ tables, newId }, type, id, field = 'id') => {
   if (!id) return newId(type);
-  if (await store.find(tableOf(type), { id })) throw idTaken(type, field);
+  if (await tables.find(tableOf(type), { id })) throw idTaken(type, field);
   return id;
 };

@@ -22,8 +22,8 @@ export const namedRecordRoutes = (kind, options) => {
       roles: readers,
       schema: pageSchema.extend(filters),
       run: async (context, query) => {
-        const { store, actor } = context;
-        const rows = store.from(table).selectAll(table).where('removed', '=', 0);
+        const { tables, actor } = context;
+        const rows = tables.from(table).selectAll(table).where('removed', '=', 0);
         return readPage(narrow ? await narrow(rows, query, context) : rows, query, {
           order: ['nameKey', 'id'],
           toRecord: row => toRecord(row, actor),
@@ -33,7 +33,7 @@ export const namedRecordRoutes = (kind, options) => {
     lookup(`GET /${table}/:id`, {
       summary: `Read one ${type}`,
       roles: readers,
-      run: async ({ store, actor, id }) => toRecord(await findRow(store, type, id), actor),
+      run: async ({ tables, actor, id }) => toRecord(await findRow(tables, type, id), actor),
     }),
     schema &&
       command(`POST /${table}`, {
@@ -50,7 +50,7 @@ export const namedRecordRoutes = (kind, options) => {
       schema: changesSchema,
       prepare,
       run: async (context, body) => {
-        const before = await findRow(context.store, type, context.id);
+        const before = await findRow(context.tables, type, context.id);
         const archived = archivedBy(body);
         if ((archived ?? before.archived) !== before.archived) requireRole(context.actor, OWNER);
         return changeNamed(context, kind, before, { ...body, archived });

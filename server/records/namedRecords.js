@@ -37,7 +37,7 @@ const announce = async (context, kind, row, before) => {
 
 /** Stores new rows of a kind, and gives their records. */
 export const saveDrafts = async (context, kind, rows) => {
-  await context.store.insertAll(tableOf(kind.type), rows);
+  await context.tables.insertAll(tableOf(kind.type), rows);
   const records = [];
   for (const row of rows) records.push(await announce(context, kind, row));
   return records;
@@ -63,13 +63,13 @@ export const changeNamed = async (context, kind, before, given) => {
     ...columns,
     ...(await kind.toColumns?.(context, request, before)),
   });
-  await context.store.update(tableOf(kind.type), { id: before.id }, changes);
+  await context.tables.update(tableOf(kind.type), { id: before.id }, changes);
   return announce(context, kind, { ...before, ...changes }, before);
 };
 
 /** Archives a record that has history, and leaves only a tombstone of one that has none. */
 export const deleteNamed = async (context, kind) => {
-  const before = await findRow(context.store, kind.type, context.id);
+  const before = await findRow(context.tables, kind.type, context.id);
   const columns = { archived: 1, removed: toFlag(!before.used) };
   return { ...(await changeNamed(context, kind, before, columns)), removed: !before.used };
 };

@@ -6,7 +6,7 @@ export const markUsed = async (context, type, ...rows) => {
   const unused = rows.filter(row => !row.used);
   // A tombstone that a queued command names comes back as an archived record.
   const ids = unused.map(row => row.id);
-  await context.store.updateAll(tableOf(type), 'id', ids, { used: 1, removed: 0 });
+  await context.tables.updateAll(tableOf(type), 'id', ids, { used: 1, removed: 0 });
   for (const row of unused) if (row.removed) context.touch(type, row.id);
 };
 
@@ -21,7 +21,7 @@ export const requireActive = (context, type, row, details) => {
 
 /** The row of an active record that a command is about to write history for. */
 export const referTo = async (context, type, id, details) => {
-  const row = await context.store.find(tableOf(type), { id });
+  const row = await context.tables.find(tableOf(type), { id });
   requireActive(context, type, row, details);
   await markUsed(context, type, row);
   return row;

@@ -1,4 +1,4 @@
-import { precompiled } from '../storage/store.js';
+import { precompiled } from '../storage/companyTables.js';
 
 const noteEdit = precompiled((db, ...rows) =>
   db
@@ -12,8 +12,8 @@ const noteEdit = precompiled((db, ...rows) =>
 );
 
 /** Gives `isEditedLater(recordId, field)` for some records. Only a re-sent write has later edits. */
-export const readLaterEdits = async ({ store, now, isResent }, recordIds) => {
-  const rows = isResent ? await store.findAll('edits', 'recordId', recordIds) : [];
+export const readLaterEdits = async ({ tables, now, isResent }, recordIds) => {
+  const rows = isResent ? await tables.findAll('edits', 'recordId', recordIds) : [];
   const later = new Set(
     rows.filter(row => row.at > now).map(row => `${row.recordId} ${row.field}`)
   );
@@ -21,8 +21,8 @@ export const readLaterEdits = async ({ store, now, isResent }, recordIds) => {
 };
 
 /** Notes the time of a command's edits, each a `{ recordId, field }`. */
-export const noteEdits = ({ store, now }, edits) =>
-  store.runForRows(
+export const noteEdits = ({ tables, now }, edits) =>
+  tables.runForRows(
     noteEdit,
     edits.map(edit => ({ ...edit, at: now }))
   );

@@ -7,30 +7,30 @@ export const NUMBERED_TABLES = ['sales', 'contracts'];
 export const ROOM_FOR_LOST_NUMBERS = 10_000;
 
 /** A restore's `lastNumbers`, when the database that was lost cannot be asked. */
-export const guessLastNumbers = async store => {
+export const guessLastNumbers = async tables => {
   const lastNumbers = {};
   for (const table of NUMBERED_TABLES) {
-    lastNumbers[table] = (await store.nextNumber(table)) - 1 + ROOM_FOR_LOST_NUMBERS;
+    lastNumbers[table] = (await tables.nextNumber(table)) - 1 + ROOM_FOR_LOST_NUMBERS;
   }
   return lastNumbers;
 };
 
 /** How many numbers below a table's last were left unused after restores. */
-export const countUnusedNumbers = async (store, name) =>
-  (await store.find('numberGaps', { name }))?.unused ?? 0;
+export const countUnusedNumbers = async (tables, name) =>
+  (await tables.find('numberGaps', { name }))?.unused ?? 0;
 
-const addUnusedNumbers = async (store, name, count) => {
-  const unused = (await countUnusedNumbers(store, name)) + count;
-  await store.remove('numberGaps', { name });
-  await store.insert('numberGaps', { name, unused });
+const addUnusedNumbers = async (tables, name, count) => {
+  const unused = (await countUnusedNumbers(tables, name)) + count;
+  await tables.remove('numberGaps', { name });
+  await tables.insert('numberGaps', { name, unused });
 };
 
-const numberAfterRestore = async ({ store, firstRun }, { lastNumbers }, table, next) => {
+const numberAfterRestore = async ({ tables, firstRun }, { lastNumbers }, table, next) => {
   const first = firstRun?.numbers?.[table];
-  const isFree = first && !(await store.find(table, { number: first }));
+  const isFree = first && !(await tables.find(table, { number: first }));
   const number = isFree ? first : Math.max(next, (lastNumbers?.[table] ?? 0) + 1);
   // A number past the next one opens a gap, and an earlier one fills a place in it.
-  if (number !== next) await addUnusedNumbers(store, table, Math.max(number - next, -1));
+  if (number !== next) await addUnusedNumbers(tables, table, Math.max(number - next, -1));
   return number;
 };
 
@@ -40,7 +40,7 @@ const numberAfterRestore = async ({ store, firstRun }, { lastNumbers }, table, n
  */
 export const takeNumber = async (context, table) => {
   const restore = restoreOf(context.company);
-  const next = await context.store.nextNumber(table);
+  const next = await context.tables.nextNumber(table);
   const number = restore?.isOpen ? await numberAfterRestore(context, restore, table, next) : next;
   context.effects.numbers[table] = number;
   return number;

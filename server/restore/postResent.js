@@ -11,16 +11,16 @@ import { outcomeOf, readProof } from './proofs.js';
 const WRITES_A_TRANSACTION = 20;
 const CHARACTERS_A_TRANSACTION = 20_000;
 
-const contextFor = async (store, row, { by, now, status, run }, maker) =>
+const contextFor = async (tables, row, { by, now, status, run }, maker) =>
   new CommandContext({
-    store,
-    company: await store.find('companies', {}),
+    tables,
+    company: await tables.find('companies', {}),
     sender: { id: by },
     // The role is the one of that time, and the warehouse was allowed then.
     actor: { ...maker, role: run.role, warehouseId: null },
     id: run.id,
     clientId: row.clientId,
-    seq: (await readLogHead(store)).seq + 1,
+    seq: (await readLogHead(tables)).seq + 1,
     now,
     at: run.at ?? now,
     delivery: 'queued',
@@ -38,16 +38,16 @@ const runAsFirstTime = async (context, route, body) => {
 };
 
 /** Runs and logs one write. Unless it `isForced`, it throws if the outcome is not the first one. */
-const post = async (store, route, row, isForced) => {
+const post = async (tables, route, row, isForced) => {
   const first = readProof(row.proof);
   const body = JSON.parse(row.body);
-  const maker = await store.find('employees', { id: row.makerId });
+  const maker = await tables.find('employees', { id: row.makerId });
   const noMaker = maker ? undefined : notFound('employee', { reason: 'unknownMaker' });
   const mayHold = route.queuedAs && (isForced || (maker && first.status === HELD_STATUS));
   if (noMaker && !mayHold) throw noMaker;
 
-  const actor = maker ?? (await store.find('employees', { id: row.sentBy }));
-  const context = await contextFor(store, row, first, actor);
+  const actor = maker ?? (await tables.find('employees', { id: row.sentBy }));
+  const context = await contextFor(tables, row, first, actor);
   await markUsed(context, 'employee', actor);
   let outcome;
   if (mayHold) {
@@ -63,7 +63,7 @@ const post = async (store, route, row, isForced) => {
     outcome = await runAsFirstTime(context, route, body);
   }
 
-  await appendToLog(store, {
+  await appendToLog(tables, {
     ...outcome,
     touched: context.touched,
     seq: context.seq,
@@ -76,15 +76,15 @@ const post = async (store, route, row, isForced) => {
 };
 
 /** Resolves with whether the write no longer waits. */
-const tryToPost = async (store, routes, clientId, isForced) => {
-  const row = await store.find('resentWrites', { clientId });
+const tryToPost = async (tables, routes, clientId, isForced) => {
+  const row = await tables.find('resentWrites', { clientId });
   if (row.state !== 'waiting') return true;
-  const { error } = (await store.find('commands', { clientId }))
+  const { error } = (await tables.find('commands', { clientId }))
     ? {}
-    : await store.attempt(() => post(store, routes.get(row.route), row, isForced));
+    : await tables.attempt(() => post(tables, routes.get(row.route), row, isForced));
   if (error && !(error instanceof RuleError)) throw error;
   if (!error) {
-    await store.update(
+    await tables.update(
       'resentWrites',
       { clientId },
       { state: 'posted', body: null, problem: null }
@@ -95,13 +95,14 @@ const tryToPost = async (store, routes, clientId, isForced) => {
   // Someone has voided, accepted or decided the same thing since the restore, and that stands.
   const state = code === 'already_done' ? 'failed' : 'waiting';
   const problem = JSON.stringify({ code, message, details });
-  if (problem !== row.problem) await store.update('resentWrites', { clientId }, { state, problem });
+  if (problem !== row.problem)
+    await tables.update('resentWrites', { clientId }, { state, problem });
   return state === 'failed';
 };
 
 /** A query for the re-sent writes in some states, in the order in which they first came. */
-export const resentRows = (store, states) =>
-  store.from('resentWrites').where('state', 'in', states).orderBy('madeAt').orderBy('firstSeq');
+export const resentRows = (tables, states) =>
+  tables.from('resentWrites').where('state', 'in', states).orderBy('madeAt').orderBy('firstSeq');
 
 const inTransactions = writes => {
   const groups = [];
@@ -121,9 +122,9 @@ const inTransactions = writes => {
 const postInRounds = async (write, routes, rows, isForced) => {
   const left = [];
   for (const group of inTransactions(rows)) {
-    await write(async store => {
+    await write(async tables => {
       for (const row of group) {
-        if (!(await tryToPost(store, routes, row.clientId, isForced))) left.push(row);
+        if (!(await tryToPost(tables, routes, row.clientId, isForced))) left.push(row);
       }
     });
   }
@@ -136,14 +137,16 @@ const postInRounds = async (write, routes, rows, isForced) => {
  */
 export const postResent = async ({ database }, routes, { tenant }, { isForced }) => {
   const write = work => database.write(tenant, work);
-  const rows = await database.read(tenant, store =>
-    resentRows(store, ['waiting'])
-      .select(['clientId', store.db.fn('length', ['body']).as('size')])
+  const rows = await database.read(tenant, tables =>
+    resentRows(tables, ['waiting'])
+      .select(['clientId', tables.db.fn('length', ['body']).as('size')])
       .execute()
   );
   const waiting = await postInRounds(write, routes, rows, false);
   if (!isForced) return;
   const failed = await postInRounds(write, routes, waiting, true);
   const clientIds = failed.map(row => row.clientId);
-  await write(store => store.updateAll('resentWrites', 'clientId', clientIds, { state: 'failed' }));
+  await write(tables =>
+    tables.updateAll('resentWrites', 'clientId', clientIds, { state: 'failed' })
+  );
 };

@@ -32,7 +32,7 @@ const nullIfRefused = error => (error instanceof RuleError ? null : Promise.reje
 
 /** Of some `{ proof, body, answer }`, those that this company did accept, each with its body ready to run. */
 export const proveWrites = async (services, routes, { tenant }, writes) => {
-  const company = await services.database.read(tenant, store => store.find('companies', {}));
+  const company = await services.database.read(tenant, tables => tables.find('companies', {}));
   const proven = [];
   for (const write of writes) {
     proven.push(await proveWrite(services, routes, company, write).catch(nullIfRefused));
@@ -41,19 +41,19 @@ export const proveWrites = async (services, routes, { tenant }, writes) => {
 };
 
 /** Opens the restore that lost these rows. A phone that is late opens the last one again. */
-const noticeRestore = async ({ store, company, now }, rows) => {
+const noticeRestore = async ({ tables, company, now }, rows) => {
   const known = restoreOf(company);
   const isKnown = known && rows.every(({ madeAt }) => madeAt <= known.noticedAt);
-  const restore = isKnown ? known : newRestore(now, await guessLastNumbers(store));
-  await saveRestore(store, { ...restore, isOpen: true });
+  const restore = isKnown ? known : newRestore(now, await guessLastNumbers(tables));
+  await saveRestore(tables, { ...restore, isOpen: true });
 };
 
 /** Keeps the proven writes that the server lacks, to be posted. Gives the clientIds that it now has. */
 export const receiveWrites = async (context, { writes }) => {
-  const { store, actor, now } = context;
+  const { tables, actor, now } = context;
   const received = writes.map(({ body }) => body.clientId);
-  const logged = await store.findByKey('commands', 'clientId', received);
-  const kept = await store.findByKey('resentWrites', 'clientId', received);
+  const logged = await tables.findByKey('commands', 'clientId', received);
+  const kept = await tables.findByKey('resentWrites', 'clientId', received);
   const lost = new Map();
   for (const { proof, fingerprint, body } of writes) {
     const { clientId } = body;
@@ -74,7 +74,7 @@ export const receiveWrites = async (context, { writes }) => {
     });
   }
   const rows = [...lost.values()];
-  await store.insertAll('resentWrites', rows);
+  await tables.insertAll('resentWrites', rows);
   if (rows.length > 0) await noticeRestore(context, rows);
   return { received };
 };

@@ -1,12 +1,12 @@
 import { toInstant } from '../storage/columns.js';
-import { joinById } from '../storage/store.js';
+import { joinById } from '../storage/companyTables.js';
 import { resentRows } from './postResent.js';
 import { restoreOf } from './restoreState.js';
 
 const MOST_LISTED = 50;
 
-const countByPhone = async (store, { noticedAt }) => {
-  const rows = await store
+const countByPhone = async (tables, { noticedAt }) => {
+  const rows = await tables
     .from('resentWrites')
     .select(({ fn }) => [
       'sentBy',
@@ -21,13 +21,13 @@ const countByPhone = async (store, { noticedAt }) => {
   return employeeId => rows.filter(({ sentBy }) => sentBy === employeeId);
 };
 
-const listUnposted = async (store, state) => {
-  const rows = await resentRows(store, [state])
+const listUnposted = async (tables, state) => {
+  const rows = await resentRows(tables, [state])
     .$call(joinById('employees', 'resentWrites.makerId'))
     .select(['clientId', 'route', 'madeAt', 'problem', 'name'])
     .limit(MOST_LISTED)
     .execute();
-  const { count } = await resentRows(store, [state])
+  const { count } = await resentRows(tables, [state])
     .clearOrderBy()
     .select(({ fn }) => fn.countAll().as('count'))
     .executeTakeFirst();
@@ -42,11 +42,11 @@ const listUnposted = async (store, state) => {
 };
 
 /** What has come back since the restore that is open, from whose phones, and what has not posted. */
-export const readReport = async ({ store }) => {
-  const restore = restoreOf(await store.find('companies', {}));
+export const readReport = async ({ tables }) => {
+  const restore = restoreOf(await tables.find('companies', {}));
   if (!restore?.isOpen) return { restore: null };
-  const sentBy = await countByPhone(store, restore);
-  const employees = await store.from('employees').selectAll().orderBy('nameKey').execute();
+  const sentBy = await countByPhone(tables, restore);
+  const employees = await tables.from('employees').selectAll().orderBy('nameKey').execute();
   const active = employees.filter(({ archived }) => !archived);
   const named = ({ id, name }) => ({ employeeId: id, name });
   const toPhone = employee => ({
@@ -61,8 +61,8 @@ export const readReport = async ({ store }) => {
       phones: employees.filter(hasSent).map(toPhone),
       nothingFrom: active.filter(employee => !hasSent(employee)).map(named),
       needPasswords: active.filter(({ needsPassword }) => needsPassword).map(named),
-      waiting: await listUnposted(store, 'waiting'),
-      failed: await listUnposted(store, 'failed'),
+      waiting: await listUnposted(tables, 'waiting'),
+      failed: await listUnposted(tables, 'failed'),
     },
   };
 };

@@ -7,5 +7,5 @@ export const restoreOf = company => JSON.parse(company.restore ?? 'null');
 /** The state of a restore that has just been made, or found out. */
 export const newRestore = (noticedAt, lastNumbers) => ({ noticedAt, isOpen: true, lastNumbers });
 
-export const saveRestore = (store, restore) =>
-  store.update('companies', {}, { restore: JSON.stringify(restore) });
+export const saveRestore = (tables, restore) =>
+  tables.update('companies', {}, { restore: JSON.stringify(restore) });

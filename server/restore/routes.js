@@ -21,15 +21,15 @@ const resentSchema = z.object({
   more: z.boolean().nullish(),
 });
 
-const finishRestore = async ({ store, company }) => {
-  if (await store.find('resentWrites', { state: 'waiting' })) {
+const finishRestore = async ({ tables, company }) => {
+  if (await tables.find('resentWrites', { state: 'waiting' })) {
     throw new RuleError('in_use', 'Some re-sent writes still wait', { reason: 'writesWait' });
   }
-  for (const { clientId } of await store.findAll('resentWrites', 'state', ['failed'])) {
-    await store.update('resentWrites', { clientId }, { state: 'dropped', body: null });
+  for (const { clientId } of await tables.findAll('resentWrites', 'state', ['failed'])) {
+    await tables.update('resentWrites', { clientId }, { state: 'dropped', body: null });
   }
   const restore = restoreOf(company);
-  if (restore) await saveRestore(store, { ...restore, isOpen: false, lastNumbers: null });
+  if (restore) await saveRestore(tables, { ...restore, isOpen: false, lastNumbers: null });
   return { restore: null };
 };
 

@@ -30,23 +30,23 @@ const handBack = async (context, payment, amount, { note, correction, allowOverd
 };
 
 /** The so'm of a customer's repayments that no void has handed back. */
-const repaidBy = async (store, customerId) => {
-  const { credit } = await store
+const repaidBy = async (tables, customerId) => {
+  const { credit } = await tables
     .from('sales')
     .select(({ fn }) => fn.sum('credit').as('credit'))
     .where(eb => eb.and({ customerId, status: 'done' }))
     .executeTakeFirst();
-  return credit - (await findRow(store, 'customer', customerId)).balance;
+  return credit - (await findRow(tables, 'customer', customerId)).balance;
 };
 
 /** For each kind of payment, makes what it paid off owed again. */
 const OWE_AGAIN = {
   contract: async (context, id, amountUzs) => {
-    const terms = termsOf(await findRow(context.store, 'contract', id));
+    const terms = termsOf(await findRow(context.tables, 'contract', id));
     await payContract(context, { ...terms, paid: terms.paid - amountUzs });
   },
   debt: async (context, id, amountUzs) => {
-    if (amountUzs > (await repaidBy(context.store, id))) {
+    if (amountUzs > (await repaidBy(context.tables, id))) {
       throw inUse('A void has handed this money back', { reason: 'handedBackByVoid' });
     }
     await addToBalance(context, 'customer', id, amountUzs);
@@ -59,18 +59,18 @@ const OWE_AGAIN = {
 
 /** Keeps a flagged payment, as far as it was owed, and hands back its excess. */
 export const keepPayment = async (context, review, body) => {
-  const payment = await findPayment(context.store, review.refId);
+  const payment = await findPayment(context.tables, review.refId);
   return { record: payment, handedBack: await handBack(context, payment, payment.excess, body) };
 };
 
 /** Hands a flagged payment back whole. If its sale was voided, only its excess is still here. */
 export const returnPayment = async (context, review, body) => {
-  const payment = await findPayment(context.store, review.refId);
+  const payment = await findPayment(context.tables, review.refId);
   const { id, voided, amount, excess } = payment;
   const handedBack = await handBack(context, payment, voided ? excess : amount, body);
   if (!voided) {
     await OWE_AGAIN[payment.kind](context, payment.refId, payment.amountUzs);
-    await context.store.update('payments', { id }, { voided: 1 });
+    await context.tables.update('payments', { id }, { voided: 1 });
     context.touch('payment', id);
   }
   return { record: { ...payment, voided: true }, handedBack };

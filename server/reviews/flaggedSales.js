@@ -44,9 +44,9 @@ const sellRealSerial = async (context, { id, warehouseId }, soldMoment, line, gi
   const movement = { productId, warehouseId, type: 'sale', qtyDelta: -1, refId: id };
   // The owner's word that a unit left outweighs a later count that kept it on the books.
   const isKept =
-    !serial.removed && (await countAfter(context.store, shelfId(movement), soldMoment));
+    !serial.removed && (await countAfter(context.tables, shelfId(movement), soldMoment));
   const moment = isKept
-    ? momentAfterCounts(context, await readShelf(context.store, movement))
+    ? momentAfterCounts(context, await readShelf(context.tables, movement))
     : soldMoment;
   if (serial.removed) await reviveUnit(context, serial.id);
   await setSerial(context, serial.id, { status: 'sold', warehouseId, placedAt: moment.at });
@@ -76,7 +76,7 @@ const valueAtOwnRate = async (context, sale, { reasons, body }) => {
   const money = { total: sale.total, credit: sale.credit, entries: accountEntries(sale) };
   const { rate, totalUzs, credit } = revalued(money, sale.currency, body.rate);
   if (credit !== sale.credit) {
-    const { balance } = await findRow(context.store, 'customer', sale.customerId);
+    const { balance } = await findRow(context.tables, 'customer', sale.customerId);
     // It is already repaid as it stands.
     if (balance + credit < sale.credit) return {};
     await addToBalance(context, 'customer', sale.customerId, credit - sale.credit);
@@ -86,7 +86,7 @@ const valueAtOwnRate = async (context, sale, { reasons, body }) => {
 
 /** Accepts a flagged sale. Each line whose serial was gone gets its real one, and goods may be counted. */
 export const confirmFlaggedSale = async (context, review, { correction }) => {
-  const sale = await findSale(context.store, review.refId);
+  const sale = await findSale(context.tables, review.refId);
   await countGoods(context, sale, correction?.counts ?? []);
   const soldMoment = { at: Date.parse(sale.at), seq: context.seq };
   const lines = await forEachLine(sale.lines, (line, index) => {
@@ -111,7 +111,7 @@ export const rejectFlaggedSale = async (
   review,
   { note, correction, nothingChangedHands }
 ) =>
-  reverseSale(context, await findSale(context.store, review.refId), {
+  reverseSale(context, await findSale(context.tables, review.refId), {
     reason: note ?? 'Rejected in review',
     accountId: correction?.accountId,
     nothingChangedHands: nothingChangedHands ?? true,

@@ -5,12 +5,12 @@ import { findRow } from '../records/findRecord.js';
 import { describeWork } from './describeWork.js';
 
 /** A sale's request with other accounts in place of some. Each keeps its currency, as amounts stay. */
-const swapAccounts = async (store, body, swaps) => {
+const swapAccounts = async (tables, body, swaps) => {
   if (swaps.length === 0) return body;
   const field = 'correction.accounts';
   for (const { fromId, toId } of swaps) {
-    const from = await store.find('accounts', { id: fromId });
-    const to = await findRow(store, 'account', toId, { field });
+    const from = await tables.find('accounts', { id: fromId });
+    const to = await findRow(tables, 'account', toId, { field });
     if (from && from.currency !== to.currency) throw invalidField(field, 'must keep the currency');
   }
   const swapped = entry => {
@@ -26,11 +26,11 @@ const accountIdsIn = ({ accountId, toAccountId, tenders, change }) =>
   );
 
 /** What the owner changed in a command, for its maker: its amount, and the accounts that are new. */
-const changesIn = async (store, { kind, body: first }, body) => {
-  const before = await describeWork(store, { kind, body: first });
-  const { amount, currency } = await describeWork(store, { kind, body });
+const changesIn = async (tables, { kind, body: first }, body) => {
+  const before = await describeWork(tables, { kind, body: first });
+  const { amount, currency } = await describeWork(tables, { kind, body });
   const newIds = accountIdsIn(body).filter(id => !accountIdsIn(first).includes(id));
-  const accountNames = (await store.findAll('accounts', 'id', newIds)).map(({ name }) => name);
+  const accountNames = (await tables.findAll('accounts', 'id', newIds)).map(({ name }) => name);
   const changes = {
     ...((amount !== before.amount || currency !== before.currency) && { amount, currency }),
     ...(accountNames.length > 0 && { accountNames }),
@@ -41,9 +41,9 @@ const changesIn = async (store, { kind, body: first }, body) => {
 /** Posts a held command, as corrected: in its maker's name and time, on the owner's authority. */
 export const postHeldCommand = async (context, review, { correction, allowOverdraft }) => {
   const route = QUEUEABLE_ROUTES.find(({ queuedAs }) => queuedAs === review.kind);
-  const maker = await context.store.find('employees', { id: review.by });
+  const maker = await context.tables.find('employees', { id: review.by });
   const body = parseInput(route.input, {
-    ...(await swapAccounts(context.store, review.body, correction?.accounts ?? [])),
+    ...(await swapAccounts(context.tables, review.body, correction?.accounts ?? [])),
     // Only an owner's own override stands. Any other low price is flagged once the sale posts.
     allowBelowMin: maker.role === 'owner' && review.body.allowBelowMin,
     allowOverdraft,
@@ -55,5 +55,5 @@ export const postHeldCommand = async (context, review, { correction, allowOverdr
     at: Date.parse(review.at),
   });
   const record = await route.run(heldContext, body);
-  return { record, corrected: await changesIn(context.store, review, body) };
+  return { record, corrected: await changesIn(context.tables, review, body) };
 };

@@ -1,5 +1,5 @@
 import { COMMANDS } from '../../domain/commands/index.js';
-import { joinById } from '../storage/store.js';
+import { joinById } from '../storage/companyTables.js';
 import { describeWork } from './describeWork.js';
 
 // A notice tells an employee about a review of their work, until they close it.
@@ -11,8 +11,8 @@ const crossingsOf = ({ details }) =>
   details.filter(({ code }) => code === 'payment_crossed').map(problem => problem.details);
 
 /** A query for the rows that `toNotice` reads, with the role and warehouse of whom they are for. */
-export const noticeRows = store =>
-  store
+export const noticeRows = tables =>
+  tables
     .from('notices')
     .$call(joinById('employees', 'notices.employeeId'))
     .selectAll('notices')
@@ -25,7 +25,7 @@ export const toNotice = ({ id, employeeId, content }) => ({
 });
 
 export const closeNotices = async (context, rows) => {
-  await context.store.removeAll(
+  await context.tables.removeAll(
     'notices',
     'id',
     rows.map(({ id }) => id)
@@ -33,9 +33,9 @@ export const closeNotices = async (context, rows) => {
   for (const { id } of rows) context.touch('notice', id);
 };
 
-const contentOf = async (store, review) => {
+const contentOf = async (tables, review) => {
   const { kind, state, reasons, at, by, byName, body, details, resolution } = review;
-  const { party, ...about } = review.about ?? (await describeWork(store, review));
+  const { party, ...about } = review.about ?? (await describeWork(tables, review));
   const isOutOfRole = reasons.includes('forbidden');
   return {
     kind,
@@ -55,19 +55,19 @@ const contentOf = async (store, review) => {
 
 /** Tells the makers of a review's work that it waits, or how it ended, in place of what they were told. */
 export const tellMakers = async (context, review) => {
-  const { store } = context;
+  const { tables } = context;
   const { id: reviewId, kind, state, reasons, resolution } = review;
   const isNews = resolution || state === 'held' || reasons.some(r => URGENT_REASONS.includes(r));
   if (!COMMANDS[kind] || !isNews) return;
-  await closeNotices(context, await store.findAll('notices', 'reviewId', [reviewId]));
+  await closeNotices(context, await tables.findAll('notices', 'reviewId', [reviewId]));
 
-  const content = JSON.stringify(await contentOf(store, review));
+  const content = JSON.stringify(await contentOf(tables, review));
   const makerIds = [review.by, ...crossingsOf(review).map(({ by }) => by)];
-  for (const { id: employeeId, role } of await store.findAll('employees', 'id', makerIds)) {
+  for (const { id: employeeId, role } of await tables.findAll('employees', 'id', makerIds)) {
     const knows = resolution ? employeeId === resolution.by : role === 'owner';
     if (knows) continue;
     const id = context.newId(`notice of ${reviewId} to ${employeeId}`);
-    await store.insert('notices', { id, reviewId, employeeId, content });
+    await tables.insert('notices', { id, reviewId, employeeId, content });
     context.touch('notice', id);
   }
 };

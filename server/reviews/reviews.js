@@ -1,19 +1,19 @@
 import { readableBody } from '../../domain/commands/storedCommands.js';
 import { notFound } from '../../domain/errors.js';
 import { toInstant } from '../storage/columns.js';
-import { joinById } from '../storage/store.js';
+import { joinById } from '../storage/companyTables.js';
 import { describeWork } from './describeWork.js';
 import { tellMakers } from './notices.js';
 
 /** A query for the rows that `toReview` reads. */
-export const reviewRows = store =>
-  store
+export const reviewRows = tables =>
+  tables
     .from('reviews')
     .$call(joinById('employees', 'reviews.by'))
     .selectAll('reviews')
     .select('employees.name as byName');
 
-export const openReviewRows = store => reviewRows(store).where('resolution', 'is', null);
+export const openReviewRows = tables => reviewRows(tables).where('resolution', 'is', null);
 
 export const toReview = ({ id, kind, refId, state, by, byName, ...row }) => {
   const details = JSON.parse(row.details);
@@ -42,8 +42,8 @@ export const toPaymentInReview = row => {
   return { id, state, contractId: refId, amount, accountId, at, byName };
 };
 
-export const findReview = async (store, id) => {
-  const row = await reviewRows(store).where('reviews.id', '=', id).executeTakeFirst();
+export const findReview = async (tables, id) => {
+  const row = await reviewRows(tables).where('reviews.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('review');
   return toReview(row);
 };
@@ -57,30 +57,30 @@ const announce = async (context, review) => {
 
 /** Puts work that is `flagged` or `held` before the owner, with its `problems`. */
 export const openReview = async (context, { kind, refId, state, problems, body }) => {
-  const { store, actor, seq, at } = context;
+  const { tables, actor, seq, at } = context;
   const refusals = problems.map(({ code, message, details }) => ({ code, message, details }));
   const content = {
     details: JSON.stringify(refusals),
     body: JSON.stringify(body),
-    about: JSON.stringify(await describeWork(store, { kind, body })),
+    about: JSON.stringify(await describeWork(tables, { kind, body })),
   };
   const id = context.newId(`${state} review of ${refId}`);
   const row = { id, kind, refId, state, ...content, seq, at, by: actor.id };
-  await store.insert('reviews', row);
+  await tables.insert('reviews', row);
   return announce(context, toReview({ ...row, byName: actor.name }));
 };
 
 /** Closes a review with its `{ action, note, ... }`, and gives it with that resolution. */
 export const closeReview = async (context, review, outcome) => {
-  const { store, actor, now } = context;
+  const { tables, actor, now } = context;
   const resolution = { ...outcome, by: actor.id, byName: actor.name, at: toInstant(now) };
-  await store.update('reviews', { id: review.id }, { resolution: JSON.stringify(resolution) });
+  await tables.update('reviews', { id: review.id }, { resolution: JSON.stringify(resolution) });
   return announce(context, { ...review, resolution });
 };
 
 /** Closes the review of a sale that was voided while it was flagged. */
 export const closeReviewOfSale = async (context, refId, note) => {
-  const rows = openReviewRows(context.store).where(eb => eb.and({ refId, state: 'flagged' }));
+  const rows = openReviewRows(context.tables).where(eb => eb.and({ refId, state: 'flagged' }));
   const row = await rows.executeTakeFirst();
   if (row) await closeReview(context, toReview(row), { action: 'reject', note });
 };

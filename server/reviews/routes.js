@@ -39,20 +39,20 @@ const actionsOf = ({ kind, state }) =>
 
 const REVIEW_SIZE = sql`octet_length(body) + octet_length(details)`;
 
-const listReviews = async ({ store }, { resolved, ...query }) => {
-  const rows = reviewRows(store).where('resolution', resolved ? 'is not' : 'is', null);
+const listReviews = async ({ tables }, { resolved, ...query }) => {
+  const rows = reviewRows(tables).where('resolution', resolved ? 'is not' : 'is', null);
   const sorting = { order: ['seq', 'reviews.id'], direction: resolved ? 'desc' : 'asc' };
   const page = await limitBySize(rows, query, { ...sorting, bytes: REVIEW_SIZE });
   return readPage(rows, page, { ...sorting, toRecord: toReview });
 };
 
-const readReview = async ({ store, id }) => {
-  const review = await findReview(store, id);
-  return { ...review, ...(await findRelated(store, review)) };
+const readReview = async ({ tables, id }) => {
+  const review = await findReview(tables, id);
+  return { ...review, ...(await findRelated(tables, review)) };
 };
 
 const resolveReview = async (context, body) => {
-  const review = await findReview(context.store, context.id);
+  const review = await findReview(context.tables, context.id);
   if (review.resolution) throw new RuleError('already_done', 'This review is already resolved');
   const { action, note = null } = body;
   const { record, ...outcome } = await actionsOf(review)[action](context, review, body);
@@ -60,7 +60,7 @@ const resolveReview = async (context, body) => {
 };
 
 const closeOwnNotices = async (context, { ids }) => {
-  const rows = await context.store.findAll('notices', 'id', ids);
+  const rows = await context.tables.findAll('notices', 'id', ids);
   const own = rows.filter(({ employeeId }) => employeeId === context.actor.id);
   await closeNotices(context, own);
   return { closed: own.length };

@@ -41,7 +41,7 @@ export const SALE_ROUTES = [
   lookup('GET /sales/:id', {
     summary: 'Read one sale',
     roles: SELLERS,
-    run: ({ store, id }) => findSale(store, id),
+    run: ({ tables, id }) => findSale(tables, id),
   }),
   lookup('GET /sales/:id/costs', {
     summary: "Read what each line of a sale cost the shop, in so'm",

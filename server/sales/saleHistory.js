@@ -4,7 +4,7 @@ import { dayStart, shiftDay } from '../../domain/businessDay.js';
 import { boundWarehouseId } from '../../domain/roles.js';
 import { customersByPhone } from '../customers/customerSearch.js';
 import { limitBySize, madeBefore, readPage, withinPage } from '../storage/paging.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { toSales } from './saleRows.js';
 
@@ -15,10 +15,10 @@ const SALE_SIZE = sql`"lineCount" * 1000`;
 
 /** A query for the sales that every filter but the search keeps. */
 export const filteredSales = (
-  store,
+  tables,
   { from, to, before, warehouseId, sellerId, customerId, payType }
 ) =>
-  store
+  tables
     .from('sales')
     .$call(whereGiven({ warehouseId, sellerId, 'sales.customerId': customerId, payType }))
     .$call(madeBefore(before))
@@ -37,21 +37,21 @@ export const inOwnWarehouse = ({ actor }, query) => ({
 
 // A phone may find thousands of sales, so only those that could be on this page are collected.
 const numbersFound = async (context, sales, query) => {
-  const { store } = context;
+  const { tables } = context;
   const named = await numbersNamedBy(context, query.q);
   const customers = await customersByPhone(context, query.q);
   if (!customers) return named;
   const bought = sales.select('number').where('customerId', 'in', customers);
   const latest = withinPage(bought, query, NEWEST_FIRST).as('latest');
-  return named.unionAll(store.db.selectFrom(latest).select('number'));
+  return named.unionAll(tables.db.selectFrom(latest).select('number'));
 };
 
 /** A page of the sales that the filters keep, newest first. A number or serial finds any warehouse's. */
 export const listSales = async (context, query) => {
-  const own = filteredSales(context.store, inOwnWarehouse(context, query));
+  const own = filteredSales(context.tables, inOwnWarehouse(context, query));
   const found = query.q && (await numbersFound(context, own, query));
-  const listed = found ? filteredSales(context.store, query).where('number', 'in', found) : own;
+  const listed = found ? filteredSales(context.tables, query).where('number', 'in', found) : own;
   const page = await limitBySize(listed, query, { ...NEWEST_FIRST, bytes: SALE_SIZE });
   const { items, next } = await readPage(listed.selectAll(), page, NEWEST_FIRST);
-  return { items: await toSales(context.store, items), next };
+  return { items: await toSales(context.tables, items), next };
 };

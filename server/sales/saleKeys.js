@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { serialKey } from '../../domain/codes.js';
 import { TAIL_LENGTH, codeSearch, numberIn, tailOf } from '../../domain/search/numbers.js';
 import { printedKeysOf } from '../../domain/search/records.js';
-import { listOf, precompiled } from '../storage/store.js';
+import { listOf, precompiled } from '../storage/companyTables.js';
 
 // `saleCodes` has a row for each code on a sale's receipt. The code is split into its last characters,
 // `tail`, and the rest, `head`, so that one row serves a search for the whole and for its end.
@@ -18,29 +18,29 @@ const addRows = precompiled((db, ...rows) =>
 const split = key => ({ tail: tailOf(key), head: key.slice(0, -tailOf(key).length) });
 
 /** Makes a sale findable by its reference and serials, in place of those that it had `before`. */
-export const indexSale = async (store, sale, before) => {
+export const indexSale = async (tables, sale, before) => {
   const toRow = key => ({ ...split(key), number: sale.number });
   const keys = printedKeysOf(sale);
   for (const key of before ? printedKeysOf(before) : []) {
-    if (!keys.includes(key)) await store.remove('saleCodes', toRow(key));
+    if (!keys.includes(key)) await tables.remove('saleCodes', toRow(key));
   }
-  await store.runForRows(addRows, keys.map(toRow));
+  await tables.runForRows(addRows, keys.map(toRow));
 };
 
-const lastOf = (store, text, length) =>
-  store.dialect === 'sqlite'
+const lastOf = (tables, text, length) =>
+  tables.dialect === 'sqlite'
     ? sql`substr(${text}, ${sql.lit(-length)})`
     : sql`right(${text}, ${sql.lit(length)})`;
 
 /** `codeSearch`'s rule as a condition on a `key`, which seeks the index of its `tail`. */
 const matching =
-  (store, { wholes, endings }, key, tail) =>
+  (tables, { wholes, endings }, key, tail) =>
   eb =>
     eb.and([
       eb(tail, 'in', wholes.map(tailOf)),
       eb.or([
         eb(key, 'in', wholes),
-        ...endings.map(ending => eb(lastOf(store, key, Array.from(ending).length), '=', ending)),
+        ...endings.map(ending => eb(lastOf(tables, key, Array.from(ending).length), '=', ending)),
       ]),
     ]);
 
@@ -48,49 +48,49 @@ const matching =
 const unitKey = id => `unit ${id}`;
 
 /** A subquery of the numbers of the sales of some units, given as `{ id, code }`. */
-export const salesOfUnits = (store, units) => {
+export const salesOfUnits = (tables, units) => {
   const keys = units.flatMap(({ id, code }) => [serialKey(code), unitKey(id)]);
-  const candidates = store
+  const candidates = tables
     .from('saleCodes')
     .select('number')
-    .where('tail', 'in', listOf(store, keys.map(tailOf)))
-    .where(sql`head || tail`, 'in', listOf(store, keys));
+    .where('tail', 'in', listOf(tables, keys.map(tailOf)))
+    .where(sql`head || tail`, 'in', listOf(tables, keys));
   const ids = units.map(({ id }) => id);
-  return store
+  return tables
     .from('saleLines')
     .select('saleNumber as number')
     .where('saleNumber', 'in', candidates)
-    .where('serialId', 'in', listOf(store, ids));
+    .where('serialId', 'in', listOf(tables, ids));
 };
 
 /** Keeps a unit's sales findable by its codes. Call it with the unit as it was before they changed. */
-export const reindexSalesOfUnit = async (store, unit) => {
-  for (const { number } of await salesOfUnits(store, [unit]).execute()) {
-    await store.run(addRows, { ...split(unitKey(unit.id)), number });
+export const reindexSalesOfUnit = async (tables, unit) => {
+  for (const { number } of await salesOfUnits(tables, [unit]).execute()) {
+    await tables.run(addRows, { ...split(unitKey(unit.id)), number });
   }
 };
 
-const unitsFound = async (store, search) => {
+const unitsFound = async (tables, search) => {
   const key = sql.ref('key');
-  const ids = store
+  const ids = tables
     .from('serialCodes')
     .select('serialId')
-    .where(matching(store, search, key, lastOf(store, key, TAIL_LENGTH)));
-  const units = store.from('serials').select(['id', 'codes']).where('removed', '=', 0);
+    .where(matching(tables, search, key, lastOf(tables, key, TAIL_LENGTH)));
+  const units = tables.from('serials').select(['id', 'codes']).where('removed', '=', 0);
   const rows = await units.where('id', 'in', ids).execute();
   return rows.map(({ id, codes }) => ({ id, code: JSON.parse(codes)[0] }));
 };
 
 /** A subquery of the numbers of the sales that `saleMatcher` finds other than by a phone. */
-export const numbersNamedBy = async ({ store }, text) => {
+export const numbersNamedBy = async ({ tables }, text) => {
   const [number, search] = [numberIn(text), codeSearch(text)];
-  const units = await unitsFound(store, search);
-  return store
+  const units = await unitsFound(tables, search);
+  return tables
     .from('saleCodes')
     .select('number')
-    .where(matching(store, search, sql`head || tail`, sql.ref('tail')))
-    .$if(units.length > 0, found => found.unionAll(salesOfUnits(store, units)))
+    .where(matching(tables, search, sql`head || tail`, sql.ref('tail')))
+    .$if(units.length > 0, found => found.unionAll(salesOfUnits(tables, units)))
     .$if(number !== null, found =>
-      found.unionAll(store.from('sales').select('number').where('number', '=', number))
+      found.unionAll(tables.from('sales').select('number').where('number', '=', number))
     );
 };

@@ -87,8 +87,8 @@ const toSaleRow = ({ number, lines, accountId, tenders, change, contract, resent
   flags: toListColumn(fields.flags),
 });
 
-const toLineRows = async (store, { lines, at }) => {
-  const costs = await costsOfSoldLines(store, lines, Date.parse(at));
+const toLineRows = async (tables, { lines, at }) => {
+  const costs = await costsOfSoldLines(tables, lines, Date.parse(at));
   return lines.map((line, position) => ({
     ...line,
     serialMissing: line.serialMissing ? 1 : 0,
@@ -98,59 +98,59 @@ const toLineRows = async (store, { lines, at }) => {
 };
 
 /** A query for the rows that `toSales` reads. */
-export const saleRows = store => store.from('sales').selectAll('sales');
+export const saleRows = tables => tables.from('sales').selectAll('sales');
 
-const partsBySale = async (store, table, numbers) => {
+const partsBySale = async (tables, table, numbers) => {
   const parts = new Map(numbers.map(number => [number, []]));
-  for (const row of await store.findAll(table, 'saleNumber', numbers)) {
+  for (const row of await tables.findAll(table, 'saleNumber', numbers)) {
     parts.get(row.saleNumber)[row.position] = row;
   }
   return parts;
 };
 
 /** The records of some `saleRows`, in their order. It takes three queries, however many they are. */
-export const toSales = async (store, rows) => {
+export const toSales = async (tables, rows) => {
   const numbers = rows.map(row => row.number);
   const contractIds = rows.map(row => row.contractId).filter(Boolean);
-  const lines = await partsBySale(store, 'saleLines', numbers);
-  const money = await partsBySale(store, 'saleTenders', numbers);
-  const contracts = await store.findByKey('contracts', 'id', contractIds);
+  const lines = await partsBySale(tables, 'saleLines', numbers);
+  const money = await partsBySale(tables, 'saleTenders', numbers);
+  const contracts = await tables.findByKey('contracts', 'id', contractIds);
   return rows.map(row =>
     toSale(row, lines.get(row.number), money.get(row.number), contracts.get(row.contractId))
   );
 };
 
 /** The record of the sale with this id. Throws `not_found` when there is none. */
-export const findSale = async (store, id) =>
-  (await toSales(store, [await findRow(store, 'sale', id)]))[0];
+export const findSale = async (tables, id) =>
+  (await toSales(tables, [await findRow(tables, 'sale', id)]))[0];
 
 /** What each line of a sale cost the shop in so'm, or null where that is not known. */
-export const readSaleCosts = async ({ store, id }) => {
-  const { number } = await findRow(store, 'sale', id);
-  const lines = (await partsBySale(store, 'saleLines', [number])).get(number);
+export const readSaleCosts = async ({ tables, id }) => {
+  const { number } = await findRow(tables, 'sale', id);
+  const lines = (await partsBySale(tables, 'saleLines', [number])).get(number);
   return { lines: lines.map(({ productId, cost }) => ({ productId, cost })) };
 };
 
 /** Stores a finished sale, after its contract. It also becomes findable, and joins the totals. */
 export const saveSale = async (context, sale) => {
-  const { store } = context;
+  const { tables } = context;
   const { number } = sale;
   const numbered = rows => rows.map((row, position) => ({ saleNumber: number, position, ...row }));
-  const lines = await toLineRows(store, sale);
+  const lines = await toLineRows(tables, sale);
 
   const resent = context.isResent ? 1 : null;
-  await store.insert('sales', { number, resent, debtReduction: 0, ...toSaleRow(sale) });
-  await store.insertAll('saleLines', numbered(lines));
-  await store.insertAll('saleTenders', numbered(accountEntries(sale)));
-  await indexSale(store, sale);
+  await tables.insert('sales', { number, resent, debtReduction: 0, ...toSaleRow(sale) });
+  await tables.insertAll('saleLines', numbered(lines));
+  await tables.insertAll('saleTenders', numbered(accountEntries(sale)));
+  await indexSale(tables, sale);
   await countSale(context, number, 1);
   context.touch('sale', sale.id);
 };
 
 /** A repeat gets the first answer, so the log takes its own copy of a sale that is about to change. */
-const keepFirstAnswer = async (store, sale) => {
-  const { seq, answer } = (await store.find('commands', { clientId: sale.clientId })) ?? {};
-  if (answer === null) await store.update('commands', { seq }, { answer: JSON.stringify(sale) });
+const keepFirstAnswer = async (tables, sale) => {
+  const { seq, answer } = (await tables.find('commands', { clientId: sale.clientId })) ?? {};
+  if (answer === null) await tables.update('commands', { seq }, { answer: JSON.stringify(sale) });
 };
 
 /**
@@ -158,12 +158,12 @@ const keepFirstAnswer = async (store, sale) => {
  * record. Its lines stay as many as they were, and its tenders never change.
  */
 export const changeSale = async (context, sale, { debtReduction, ...fields }) => {
-  const { store } = context;
+  const { tables } = context;
   const { number } = sale;
   const changed = { ...sale, ...fields };
-  await keepFirstAnswer(store, sale);
+  await keepFirstAnswer(tables, sale);
   await countSale(context, number, -1);
-  await store.update(
+  await tables.update(
     'sales',
     { number },
     {
@@ -171,12 +171,12 @@ export const changeSale = async (context, sale, { debtReduction, ...fields }) =>
       ...(debtReduction !== undefined && { debtReduction }),
     }
   );
-  const lineRows = fields.lines ? await toLineRows(store, changed) : [];
+  const lineRows = fields.lines ? await toLineRows(tables, changed) : [];
   for (const [position, row] of lineRows.entries()) {
     if (isDeepStrictEqual(changed.lines[position], sale.lines[position])) continue;
-    await store.update('saleLines', { saleNumber: number, position }, row);
+    await tables.update('saleLines', { saleNumber: number, position }, row);
   }
-  await indexSale(store, changed, sale);
+  await indexSale(tables, changed, sale);
   await countSale(context, number, 1);
   context.touch('sale', sale.id);
   return changed;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { joinById, precompiled } from '../storage/store.js';
+import { joinById, precompiled } from '../storage/companyTables.js';
 
 // `saleSums` adds up the unvoided sales of each day and each month, for the whole company and for
 // each customer, as adding up 500,000 sales takes 850 ms and one month of them 30 ms.
@@ -68,16 +68,16 @@ const addToSums = precompiled((db, ...rows) =>
 
 /** Adds a stored sale to the sums, or with a `sign` of -1 takes it out. A voided one adds nothing. */
 export const countSale = async (context, number, sign) => {
-  for (const figures of await context.store.run(selectFiguresOfSale, { number })) {
+  for (const figures of await context.tables.run(selectFiguresOfSale, { number })) {
     for (const name of SUM_FIGURES) figures[name] *= sign;
-    await context.store.runForRows(addToSums, sumRowsOf(figures));
+    await context.tables.runForRows(addToSums, sumRowsOf(figures));
     context.touch('day', figures.day);
   }
 };
 
 /** A query for the `{ period, total, count }` of each of the company's days. */
-export const dayTotalRows = store =>
-  store
+export const dayTotalRows = tables =>
+  tables
     .from('saleSums')
     .select(({ fn }) => ['period', fn.sum('sold').as('total'), fn.sum('count').as('count')])
     .where(eb => eb.and({ customerId: WHOLE_COMPANY, span: 'day' }))

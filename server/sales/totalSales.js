@@ -1,7 +1,7 @@
 import { businessDay, shiftDay } from '../../domain/businessDay.js';
 import { hiddenAccountIds } from '../cash/accountAccess.js';
 import { customersByPhone } from '../customers/customerSearch.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { filteredSales, inOwnWarehouse } from './saleHistory.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { SUM_FIGURES, WHOLE_COMPANY, selectFigures } from './saleTotals.js';
@@ -23,9 +23,9 @@ const runsOf = ({ from, to }) => {
 };
 
 /** The kept sums of `customers`, a list or subquery of ids, for each account and run of periods. */
-const wholeDaysFigures = async (store, customers, query) => {
+const wholeDaysFigures = async (tables, customers, query) => {
   const { warehouseId, sellerId, payType, customerId } = query;
-  const sums = store
+  const sums = tables
     .from('saleSums')
     .where('customerId', 'in', customers)
     .$call(whereGiven({ warehouseId, sellerId, payType, customerId }))
@@ -41,23 +41,23 @@ const wholeDaysFigures = async (store, customers, query) => {
 };
 
 // The sums are of whole days, so the sales of the day that `before` cuts short are read.
-const keptFigures = async (store, customers, query) => {
-  if (!query.before) return wholeDaysFigures(store, customers, query);
+const keptFigures = async (tables, customers, query) => {
+  if (!query.before) return wholeDaysFigures(tables, customers, query);
   const cutDay = businessDay(query.before);
   const to = query.to < cutDay ? query.to : shiftDay(cutDay, -1);
   const from = query.from > cutDay ? query.from : cutDay;
-  const ofCutDay = await filteredSales(store, { ...query, from })
+  const ofCutDay = await filteredSales(tables, { ...query, from })
     .$if(Boolean(query.q), sales => sales.where('sales.customerId', 'in', customers))
     .$call(selectFigures)
     .execute();
-  return [...(await wholeDaysFigures(store, customers, { ...query, to })), ...ofCutDay];
+  return [...(await wholeDaysFigures(tables, customers, { ...query, to })), ...ofCutDay];
 };
 
 // The few sales that a search names are read, less those that a customer's sums already count.
 const searchedFigures = async (context, query) => {
-  const { store } = context;
+  const { tables } = context;
   const customers = await customersByPhone(context, query.q);
-  const named = await filteredSales(store, query)
+  const named = await filteredSales(tables, query)
     .where('sales.number', 'in', await numbersNamedBy(context, query.q))
     .$if(customers !== null, sales =>
       sales.where(eb =>
@@ -66,20 +66,20 @@ const searchedFigures = async (context, query) => {
     )
     .$call(selectFigures)
     .execute();
-  return customers ? [...named, ...(await keptFigures(store, customers, query))] : named;
+  return customers ? [...named, ...(await keptFigures(tables, customers, query))] : named;
 };
 
 const figuresFor = (context, query) =>
   query.q
     ? searchedFigures(context, query)
-    : keptFigures(context.store, [query.customerId ?? WHOLE_COMPANY], query);
+    : keptFigures(context.tables, [query.customerId ?? WHOLE_COMPANY], query);
 
 const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 
 /** The totals of the unvoided sales that a filter keeps: sold, and collected in the reader's accounts. */
 export const totalSales = async (context, query) => {
   const rows = await figuresFor(context, inOwnWarehouse(context, query));
-  const accounts = await context.store
+  const accounts = await context.tables
     .from('accounts')
     .select(['id as accountId', 'name as accountName', 'currency'])
     .orderBy('nameKey')

@@ -30,11 +30,11 @@ const netByAccount = entries => {
   return [...nets.values()].filter(({ amount }) => amount !== 0);
 };
 
-const planCreditReversal = async (store, { credit, customerId }) => {
+const planCreditReversal = async (tables, { credit, customerId }) => {
   if (credit === 0) return { debtReduction: 0, refund: 0, refundAccountId: null };
-  const debtReduction = Math.min(credit, (await findRow(store, 'customer', customerId)).balance);
+  const debtReduction = Math.min(credit, (await findRow(tables, 'customer', customerId)).balance);
   const refund = credit - debtReduction;
-  const repayments = refund > 0 ? await paymentsOf(store, 'debt', customerId) : [];
+  const repayments = refund > 0 ? await paymentsOf(tables, 'debt', customerId) : [];
   const last = repayments.find(({ voided, amountUzs }) => !voided && amountUzs > 0);
   return { debtReduction, refund, refundAccountId: last?.accountId ?? null };
 };
@@ -43,15 +43,15 @@ const planCreditReversal = async (store, { credit, customerId }) => {
  * What voiding a sale does with money. `handBack` leaves the accounts that took it; a negative
  * amount is change that returns. `refund` is the so'm of its credit that were repaid already.
  */
-const planVoid = async (store, sale) => {
+const planVoid = async (tables, sale) => {
   if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
-  const payments = sale.contractId ? await paymentsOf(store, 'contract', sale.contractId) : [];
+  const payments = sale.contractId ? await paymentsOf(tables, 'contract', sale.contractId) : [];
   // An excess is handed back from Review, whatever becomes of the sale.
   const applied = payments
     .filter(({ voided }) => !voided)
     .map(each => ({ ...each, amount: each.amount - each.excess }));
   const handBack = netByAccount([...accountEntries(sale), ...applied]);
-  return { handBack, ...(await planCreditReversal(store, sale)) };
+  return { handBack, ...(await planCreditReversal(tables, sale)) };
 };
 
 const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft) => {
@@ -68,16 +68,16 @@ const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft
  * The `goods` that a void puts back in stock, less what was only lent to cover the sale. For those
  * that were `countedSince`, it depends on whether they ever left.
  */
-const planGoods = async (store, { id, warehouseId, lines }) => {
+const planGoods = async (tables, { id, warehouseId, lines }) => {
   const plan = { goods: [], countedSince: [] };
   const stocked = stockedLines(lines);
   const soldQty = qtyByProduct(stocked);
-  const moments = await momentsOfTaking(store, { refId: id, warehouseId }, soldQty.keys());
+  const moments = await momentsOfTaking(tables, { refId: id, warehouseId }, soldQty.keys());
   for (const [productId, sold] of soldQty) {
     const { name, unit } = stocked.find(line => line.productId === productId);
     const shelf = { productId, warehouseId };
-    const count = await countAfter(store, shelfId(shelf), moments.get(productId));
-    const qty = addQty(sold, -(await loanOf(store, shelf, id)));
+    const count = await countAfter(tables, shelfId(shelf), moments.get(productId));
+    const qty = addQty(sold, -(await loanOf(tables, shelf, id)));
     if (count) plan.countedSince.push({ productId, name, at: toInstant(count.at) });
     else if (qty > 0) plan.goods.push({ productId, name, unit, qty });
   }
@@ -96,7 +96,7 @@ const refundEntries = async (context, sale, { refund, refundAccountId }, pickedI
 /** Reverses all that a sale did, and gives its new record. */
 export const reverseSale = async (context, sale, request) => {
   const { reason, accountId: pickedId, nothingChangedHands } = request;
-  const plan = await planVoid(context.store, sale);
+  const plan = await planVoid(context.tables, sale);
   const { debtReduction } = plan;
   const handedBack = [...plan.handBack, ...(await refundEntries(context, sale, plan, pickedId))];
 
@@ -114,14 +114,14 @@ export const reverseSale = async (context, sale, request) => {
   return changeSale(context, sale, { status: 'voided', void: voiding, flags: [], debtReduction });
 };
 
-export const previewVoid = async ({ store, id }) => {
-  const sale = await findSale(store, id);
-  const plan = await planVoid(store, sale);
-  return { ...plan, contract: sale.contract, ...(await planGoods(store, sale)) };
+export const previewVoid = async ({ tables, id }) => {
+  const sale = await findSale(tables, id);
+  const plan = await planVoid(tables, sale);
+  return { ...plan, contract: sale.contract, ...(await planGoods(tables, sale)) };
 };
 
 export const voidSale = async (context, body) => {
-  const sale = await findSale(context.store, context.id);
+  const sale = await findSale(context.tables, context.id);
   if (sale.status === 'done' && !canVoidOn(sale, businessDay(context.at))) {
     throw new RuleError(
       'void_too_late',

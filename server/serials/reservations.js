@@ -4,7 +4,8 @@ import { findRow } from '../records/findRecord.js';
 import { setSerial } from './placeUnits.js';
 import { obstacleFor, obstacleProblem, toSerial } from './serials.js';
 
-const readSerial = async ({ store, id, now }) => toSerial(await findRow(store, 'serial', id), now);
+const readSerial = async ({ tables, id, now }) =>
+  toSerial(await findRow(tables, 'serial', id), now);
 
 const isInAnotherCart = ({ reservedFor }, cartId) =>
   Boolean(reservedFor && cartId) && reservedFor !== cartId;
@@ -16,7 +17,7 @@ export const reserveSerial = async (context, { cartId }) => {
   const obstacle =
     obstacleFor(context, serial, boundWarehouseId(actor) ?? serial.warehouseId) ??
     (isInAnotherCart(serial, cartId) ? 'reserved' : null);
-  if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
+  if (obstacle) throw await obstacleProblem(context.tables, serial, obstacle);
   await setSerial(context, serial.id, {
     status: 'reserved',
     reservedBy: actor.id,

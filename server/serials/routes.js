@@ -5,17 +5,17 @@ import { code, pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { codeCorrectionSchema, reservationSchema } from '../../domain/schemas/stock.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { readPage } from '../storage/paging.js';
-import { joinById, whereGiven } from '../storage/store.js';
+import { joinById, whereGiven } from '../storage/companyTables.js';
 import { correctCodes } from './correctCodes.js';
 import { releaseSerial, reserveSerial } from './reservations.js';
 import { findSerialId, toSerial } from './serials.js';
 
-const listSerials = async ({ store, now }, query) => {
-  const id = query.code && (await findSerialId(store, query.code));
+const listSerials = async ({ tables, now }, query) => {
+  const id = query.code && (await findSerialId(tables, query.code));
   if (id === null) return { items: [], next: null };
   const { productId, warehouseId } = query;
   const removed = Number(query.writtenOff === 'true');
-  const rows = store
+  const rows = tables
     .from('serials')
     .$call(joinById('products', 'serials.productId'))
     .$call(joinById('warehouses', 'serials.warehouseId'))

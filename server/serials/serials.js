@@ -25,9 +25,9 @@ export const toSerial = (row, now) => {
 };
 
 /** The id of the unit that a scanned or typed code finds, or null. */
-export const findSerialId = async (store, code) => {
+export const findSerialId = async (tables, code) => {
   for (const key of readScan(code).serialKeys) {
-    const found = await store.find('serialCodes', { key });
+    const found = await tables.find('serialCodes', { key });
     if (found) return found.serialId;
   }
   return null;
@@ -43,10 +43,10 @@ export const checkSerialCount = (product, qty, units, field) => {
 };
 
 /** The row of the unit that has each of these codes, by the code's key. It may be written off. */
-export const holdersOf = async (store, codes) => {
-  const claims = await store.findAll('serialCodes', 'key', codes.map(keyOf));
+export const holdersOf = async (tables, codes) => {
+  const claims = await tables.findAll('serialCodes', 'key', codes.map(keyOf));
   const ids = claims.map(claim => claim.serialId);
-  const units = await store.findByKey('serials', 'id', ids);
+  const units = await tables.findByKey('serials', 'id', ids);
   return new Map(claims.map(({ key, serialId }) => [key, units.get(serialId)]));
 };
 
@@ -55,8 +55,8 @@ export const holdersOf = async (store, codes) => {
  * taken, while one that a written-off unit had passes to the new one. Once all are claimed, `save()`
  * makes each find its unit.
  */
-export const openClaims = async (store, allCodes) => {
-  const holders = await holdersOf(store, allCodes);
+export const openClaims = async (tables, allCodes) => {
+  const holders = await holdersOf(tables, allCodes);
   const rows = new Map();
   return {
     holderOf: code => holders.get(keyOf(code)),
@@ -72,36 +72,41 @@ export const openClaims = async (store, allCodes) => {
       }
     },
     save: async () => {
-      await store.removeAll('serialCodes', 'key', [...holders.keys()]);
-      await store.insertAll('serialCodes', [...rows.values()]);
+      await tables.removeAll('serialCodes', 'key', [...holders.keys()]);
+      await tables.insertAll('serialCodes', [...rows.values()]);
     },
   };
 };
 
 /** Gives a unit its codes. Throws, naming `field`, for one that is empty or taken. */
-export const claimCodes = async (store, { serialId, productId, codes }, field) => {
-  const claims = await openClaims(store, codes);
+export const claimCodes = async (tables, { serialId, productId, codes }, field) => {
+  const claims = await openClaims(tables, codes);
   claims.claim({ id: serialId, codes }, productId, field);
   await claims.save();
 };
 
-export const freeCodes = (store, codes) => store.removeAll('serialCodes', 'key', codes.map(keyOf));
+export const freeCodes = (tables, codes) =>
+  tables.removeAll('serialCodes', 'key', codes.map(keyOf));
 
 /** Undoes a unit's write-off. Releases up to 0.2.0 freed its codes, so it takes back those that are free. */
-export const reviveUnit = async ({ store }, id) => {
-  const codes = JSON.parse((await store.find('serials', { id })).codes);
-  const holders = await holdersOf(store, codes);
+export const reviveUnit = async ({ tables }, id) => {
+  const codes = JSON.parse((await tables.find('serials', { id })).codes);
+  const holders = await holdersOf(tables, codes);
   const keys = codes.map(keyOf).filter(key => !holders.has(key));
-  await store.insertAll(
+  await tables.insertAll(
     'serialCodes',
     keys.map(key => ({ key, serialId: id }))
   );
-  await store.update('serials', { id }, { removed: 0 });
+  await tables.update('serials', { id }, { removed: 0 });
 };
 
 /** The refusal for a serial with this obstacle, which says where the unit is. */
-export const obstacleProblem = async (store, serial, obstacle) =>
-  serialUnavailable(serial, obstacle, (await findRow(store, 'warehouse', serial.warehouseId)).name);
+export const obstacleProblem = async (tables, serial, obstacle) =>
+  serialUnavailable(
+    serial,
+    obstacle,
+    (await findRow(tables, 'warehouse', serial.warehouseId)).name
+  );
 
 /** What keeps a command's maker from taking a serial from a warehouse, or null. */
 export const obstacleFor = ({ actor, now }, serial, warehouseId) =>
@@ -117,17 +122,17 @@ const toUnitOf = (productId, row, now, field) => {
 };
 
 /** The record of the unit that a line names, by its id or else by its code. It may be written off. */
-export const findNamedUnit = async ({ store, now }, productId, { serialId, serialCode }) => {
+export const findNamedUnit = async ({ tables, now }, productId, { serialId, serialCode }) => {
   if (!serialId && !serialCode) {
     throw invalidField('serialId', 'say which unit is sold', { productId });
   }
-  const id = serialId ?? (await findSerialId(store, serialCode));
-  return toUnitOf(productId, id && (await store.find('serials', { id })), now, 'serialId');
+  const id = serialId ?? (await findSerialId(tables, serialCode));
+  return toUnitOf(productId, id && (await tables.find('serials', { id })), now, 'serialId');
 };
 
 /** Reads some units together, and gives `unitsOf(productId, ids)` for their records. */
-export const readUnits = async ({ store, now }, allIds) => {
-  const rows = await store.findByKey('serials', 'id', allIds);
+export const readUnits = async ({ tables, now }, allIds) => {
+  const rows = await tables.findByKey('serials', 'id', allIds);
   return (productId, ids) => {
     if (new Set(ids).size < ids.length) throw invalidField('serialIds', 'names a unit twice');
     return ids.map(id => toUnitOf(productId, rows.get(id), now, 'serialIds'));
@@ -139,6 +144,6 @@ export const requireFree = async (context, serials, warehouseId, field = 'serial
   for (const serial of serials) {
     if (serial.removed) throw notFound('serial', { field, productId: serial.productId });
     const obstacle = obstacleFor(context, serial, warehouseId);
-    if (obstacle) throw await obstacleProblem(context.store, serial, obstacle);
+    if (obstacle) throw await obstacleProblem(context.tables, serial, obstacle);
   }
 };

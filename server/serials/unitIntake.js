@@ -4,15 +4,15 @@ import { placeColumns, placeUnits } from './placeUnits.js';
 import { openClaims } from './serials.js';
 
 // A unit with two IMEIs may be found by either.
-const addCodes = async (store, { id, codes, row }) => {
+const addCodes = async (tables, { id, codes, row }) => {
   const known = JSON.parse(row.codes);
   const added = codes.filter(code => !known.some(each => serialKey(each) === serialKey(code)));
   if (added.length === 0) return;
-  await store.update('serials', { id }, { codes: JSON.stringify([...known, ...added]) });
+  await tables.update('serials', { id }, { codes: JSON.stringify([...known, ...added]) });
 };
 
 const insertFresh = async (context, lines) => {
-  const rowOf = await readShelves(context.store, lines);
+  const rowOf = await readShelves(context.tables, lines);
   const rows = [];
   for (const line of lines) {
     const { productId, warehouseId, origin, units } = line;
@@ -23,7 +23,7 @@ const insertFresh = async (context, lines) => {
       context.touch('serial', id);
     }
   }
-  await context.store.insertAll('serials', rows);
+  await context.tables.insertAll('serials', rows);
 };
 
 const shelveKnown = async (context, lines) => {
@@ -31,9 +31,9 @@ const shelveKnown = async (context, lines) => {
   for (const { origin, units, ...shelf } of lines) {
     const known = units.filter(unit => unit.row);
     const serialIds = known.map(unit => unit.id);
-    for (const unit of known) await addCodes(context.store, unit);
+    for (const unit of known) await addCodes(context.tables, unit);
     for (const id of serialIds) context.touch('serial', id);
-    if (origin) await context.store.updateAll('serials', 'id', serialIds, origin);
+    if (origin) await context.tables.updateAll('serials', 'id', serialIds, origin);
     placings.push({ ...shelf, serialIds });
   }
   return placeUnits(context, placings, 'in_stock');
@@ -47,7 +47,7 @@ const shelveKnown = async (context, lines) => {
  * - `save()` stores them all, and gives the shelves that any of them left.
  */
 export const openIntake = async (context, allGiven, isBack) => {
-  const claims = await openClaims(context.store, allGiven.flat());
+  const claims = await openClaims(context.tables, allGiven.flat());
   const lines = [];
   const backIds = new Set();
 

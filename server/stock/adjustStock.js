@@ -29,8 +29,8 @@ const checkUnitsAddUp = (qtyDelta, lost, found) => {
 };
 
 /** The rows of the units with these codes. */
-const findCountedUnits = async (store, productId, codes) => {
-  const holders = await holdersOf(store, codes);
+const findCountedUnits = async (tables, productId, codes) => {
+  const holders = await holdersOf(tables, codes);
   return codes.map(code => {
     const row = holders.get(serialKey(code));
     if (row?.productId !== productId) throw notFound('serial', { field: 'countedCodes', code });
@@ -39,22 +39,22 @@ const findCountedUnits = async (store, productId, codes) => {
 };
 
 /** The shelf's units that a count did not see: those that it names, or all but its `countedCodes`. */
-const findLostUnits = async (store, body, countedCodes) => {
-  if (!countedCodes) return store.findAll('serials', 'id', body.serialIds ?? []);
+const findLostUnits = async (tables, body, countedCodes) => {
+  if (!countedCodes) return tables.findAll('serials', 'id', body.serialIds ?? []);
   const seen = new Set(countedCodes.map(code => serialKey(code)));
   const isLost = row => !codesOf(row).some(code => seen.has(serialKey(code)));
-  return (await unitsOn(store, body)).filter(isLost);
+  return (await unitsOn(tables, body)).filter(isLost);
 };
 
 /** Puts the units that a count saw on its shelf. Gives the shelves that had some of them. */
 const shelveUnits = async (context, body, found, countedCodes) => {
   const { productId, warehouseId } = body;
-  const { store, moment } = context;
+  const { tables, moment } = context;
   const isAway = row => !isOn(body, row);
   const intake = await openIntake(context, found, row => moment || isAway(row));
   intake.add(body, found);
   const left = await intake.save();
-  const counted = await findCountedUnits(store, productId, countedCodes ?? []);
+  const counted = await findCountedUnits(tables, productId, countedCodes ?? []);
   const serialIds = counted.filter(isAway).map(row => row.id);
   const away = { productId, warehouseId, serialIds };
   return [...left, ...(await placeUnits(context, [away], 'in_stock'))];
@@ -62,10 +62,10 @@ const shelveUnits = async (context, body, found, countedCodes) => {
 
 /** Writes off the lost units and records the found ones. Each side is a movement of its own. */
 const countUnits = async (context, product, count, body) => {
-  const { store, moment } = context;
+  const { tables, moment } = context;
   const [lostIds, found] = [body.serialIds ?? [], body.serials ?? []];
   const countedCodes = moment && body.countedCodes;
-  const lost = await findLostUnits(store, body, countedCodes);
+  const lost = await findLostUnits(tables, body, countedCodes);
   const serialsOut = lost.map(codesOf);
   const serialsIn = found.map(unit => [unit].flat());
   const result = await countStock(context, count, qtyDelta => {
@@ -87,14 +87,14 @@ const countUnits = async (context, product, count, body) => {
   const left = await shelveUnits(context, body, found, countedCodes);
   await matchUnits(context, count.id, [body, ...left]);
 
-  const shelved = async () => (await unitsOn(store, body)).map(row => codesOf(row)[0]);
+  const shelved = async () => (await unitsOn(tables, body)).map(row => codesOf(row)[0]);
   return { ...result, countedCodes: countedCodes ?? (await shelved()) };
 };
 
 /** Sets a product's stock to what the owner counted. An archived product can still be written off. */
 export const adjustStock = async (context, body) => {
   const { productId, warehouseId, qty, reason } = body;
-  const product = await findRow(context.store, 'product', productId, { field: 'productId' });
+  const product = await findRow(context.tables, 'product', productId, { field: 'productId' });
   await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   checkQuantity(product, qty);
   await markUsed(context, 'product', product);

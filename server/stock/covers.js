@@ -46,23 +46,23 @@ const repayments = (documents, closing) => {
 };
 
 /** The quantity that a document still has on loan from a shelf. */
-export const loanOf = async (store, shelf, refId) => {
-  const documents = byDocument(await coverMovements(store, shelf));
+export const loanOf = async (tables, shelf, refId) => {
+  const documents = byDocument(await coverMovements(tables, shelf));
   return fromThousandths(documents.find(each => each.refId === refId)?.loan ?? 0);
 };
 
 /** The `{ refId, moment, qty }` of each cover that is no longer needed, in the period of a moment. */
-export const coversToTakeBack = async (store, shelf, moment) => {
-  const covers = await coverMovements(store, shelf);
+export const coversToTakeBack = async (tables, shelf, moment) => {
+  const covers = await coverMovements(tables, shelf);
   if (covers.length === 0) return [];
-  const previous = await countBefore(store, shelfId(shelf), moment);
-  const next = await countAfter(store, shelfId(shelf), moment);
+  const previous = await countBefore(tables, shelfId(shelf), moment);
+  const next = await countAfter(tables, shelfId(shelf), moment);
   const [first] = byDocument(between(covers, previous, next)).filter(({ loan }) => loan > 0);
   if (!first) return [];
 
   const { at, seq } = first.moment;
-  const sinceSeq = Math.min(seq - 1, await seqBefore(store, shelf, at - 1));
-  const rows = await movementsSince(store, shelf, sinceSeq);
+  const sinceSeq = Math.min(seq - 1, await seqBefore(tables, shelf, at - 1));
+  const rows = await movementsSince(tables, shelf, sinceSeq);
   const documents = byDocument(between(rows, previous, next));
-  return repayments(documents, await closingBalance(store, shelf, next));
+  return repayments(documents, await closingBalance(tables, shelf, next));
 };

@@ -9,18 +9,18 @@ const MOST_CHARACTERS = 2_000_000;
 const CHARACTERS_A_LINE = 500;
 
 /** Reads the receipts, sales and transfers behind one page of movements, each once. */
-export const createDocumentReader = store => {
+export const createDocumentReader = tables => {
   const records = new Map();
   let characters = 0;
 
   return {
     /** The record of a type with this id, or null. A sale's lines are read only if needed. */
     read: async (type, id, { needsLines }) => {
-      if (type === 'sale' && !needsLines) return (await store.find('sales', { id })) ?? null;
+      if (type === 'sale' && !needsLines) return (await tables.find('sales', { id })) ?? null;
       if (!records.has(id)) {
-        const row = await store.find(tableOf(type), { id });
+        const row = await tables.find(tableOf(type), { id });
         const record =
-          row && (type === 'sale' ? (await toSales(store, [row]))[0] : storedRecord(row));
+          row && (type === 'sale' ? (await toSales(tables, [row]))[0] : storedRecord(row));
         characters += row ? (row.record?.length ?? record.lines.length * CHARACTERS_A_LINE) : 0;
         records.set(id, record ?? null);
       }

@@ -9,11 +9,11 @@ const OPENING_NOTE = 'Opening stock';
 const ofProduct = (lines, { productId }) => lines.filter(line => line.productId === productId);
 
 /** A command writes a movement for each line, in the order of its `lines`. */
-const lineOf = async (store, row, lines) => {
+const lineOf = async (tables, row, lines) => {
   const own = ofProduct(lines, row);
   if (own.length === 1) return own[0];
   const { productId, warehouseId, seq, type } = row;
-  const { earlier } = await store
+  const { earlier } = await tables
     .from('movements')
     .select(({ fn }) => fn.countAll().as('earlier'))
     .where(eb => eb.and({ productId, warehouseId, seq, type }))
@@ -23,10 +23,10 @@ const lineOf = async (store, row, lines) => {
 };
 
 /** A line whose serial was gone leaves stock later than the rest, when the owner confirms it. */
-const linesSoldWith = async (store, row, { id, lines }) => {
+const linesSoldWith = async (tables, row, { id, lines }) => {
   const review =
     ofProduct(lines, row).length > 1 &&
-    (await store.find('reviews', { refId: id, state: 'flagged' }));
+    (await tables.find('reviews', { refId: id, state: 'flagged' }));
   if (!review) return lines;
   const lateLines = JSON.parse(review.details)
     .filter(({ code }) => code === 'serial_unavailable')
@@ -35,22 +35,22 @@ const linesSoldWith = async (store, row, { id, lines }) => {
   return lines.filter((_, index) => lateLines.includes(index) === isLate);
 };
 
-const explainReceipt = async (store, row, batch) => ({
+const explainReceipt = async (tables, row, batch) => ({
   cause: 'receipt',
   partyName: batch.supplierName,
   units: row.serialTracked
-    ? (await lineOf(store, row, batch.lines)).serials.map(unit => [unit].flat())
+    ? (await lineOf(tables, row, batch.lines)).serials.map(unit => [unit].flat())
     : [],
 });
 
-const explainSale = async (store, row, sale) => {
+const explainSale = async (tables, row, sale) => {
   if (!row.serialTracked) return { cause: row.type };
   const lines =
-    row.type === 'void' ? stockedLines(sale.lines) : await linesSoldWith(store, row, sale);
-  return { cause: row.type, units: [[(await lineOf(store, row, lines)).serialCode]] };
+    row.type === 'void' ? stockedLines(sale.lines) : await linesSoldWith(tables, row, sale);
+  return { cause: row.type, units: [[(await lineOf(tables, row, lines)).serialCode]] };
 };
 
-const explainTransfer = (store, row, { status, lines, fromName, toWh, toName }) => {
+const explainTransfer = (tables, row, { status, lines, fromName, toWh, toName }) => {
   const [{ serialIds, serialCodes, acceptedSerialIds }] = ofProduct(lines, row);
   const units = serialCodes.map(code => [code]);
   if (row.type === 'transfer_out') return { cause: 'transfer_out', partyName: toName, units };
@@ -65,7 +65,7 @@ const explainTransfer = (store, row, { status, lines, fromName, toWh, toName }) 
   };
 };
 
-const explainAdjustment = (store, { cause, qtyDelta, note }) => {
+const explainAdjustment = (tables, { cause, qtyDelta, note }) => {
   if (cause === 'cover') return { cause: qtyDelta > 0 ? 'cover' : 'cover_taken_back' };
   if (cause) return { cause: cause === 'count' ? 'adjustment' : cause };
   if (qtyDelta === 0) return { cause: 'codes_corrected' };
@@ -82,10 +82,10 @@ const BY_MOVEMENT_TYPE = {
 };
 
 /** What a stored movement was: its cause, its document, the other party, and the units' codes. */
-export const explainMovement = async (store, documents, row) => {
+export const explainMovement = async (tables, documents, row) => {
   const [type, explain] = BY_MOVEMENT_TYPE[row.type];
   const record = await documents.read(type, row.refId, { needsLines: row.serialTracked });
-  const { cause, partyName = null, units = [] } = await explain(store, row, record);
+  const { cause, partyName = null, units = [] } = await explain(tables, row, record);
   return {
     cause,
     document: record && { type, id: record.id, number: record.number ?? null },

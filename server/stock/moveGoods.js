@@ -8,8 +8,8 @@ import { moveStock } from './stockLedger.js';
  * entries disagree on where a unit is, as when a count finds one that the books have elsewhere.
  */
 export const matchUnits = async (context, refId, shelves) => {
-  const unitsOn = await countUnitsOn(context.store, shelves);
-  const rowOf = await readShelves(context.store, shelves);
+  const unitsOn = await countUnitsOn(context.tables, shelves);
+  const rowOf = await readShelves(context.tables, shelves);
   const corrections = new Map();
   for (const { productId, warehouseId } of shelves) {
     const shelf = { productId, warehouseId };
@@ -40,7 +40,7 @@ export const moveGoods = async (context, movements, status) => {
  */
 export const prepareReturn = async (context, { refId, warehouseId, neverLeft }, productIds) => {
   const taking = { refId, warehouseId };
-  const moments = neverLeft && (await momentsOfTaking(context.store, taking, productIds));
+  const moments = neverLeft && (await momentsOfTaking(context.tables, taking, productIds));
   return movement => ({
     ...movement,
     ...taking,

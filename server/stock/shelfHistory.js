@@ -11,7 +11,7 @@ import {
   momentOf,
 } from '../counts/counts.js';
 import { toInstant } from '../storage/columns.js';
-import { atMost, precompiledForList } from '../storage/store.js';
+import { atMost, precompiledForList } from '../storage/companyTables.js';
 
 // A shelf is one product in one warehouse, as `{ productId, warehouseId }`. Its counts cut its
 // movements into periods. Quantities here are in thousandths.
@@ -28,24 +28,24 @@ export const shelfOf = id => {
 const productIdsOf = shelves => shelves.map(shelf => shelf.productId);
 
 /** Reads some shelves together, and gives `rowOf(shelf)` for their rows of `stock`. */
-export const readShelves = async (store, shelves) => {
-  const rows = await store.findAll('stock', 'productId', productIdsOf(shelves));
+export const readShelves = async (tables, shelves) => {
+  const rows = await tables.findAll('stock', 'productId', productIdsOf(shelves));
   const byId = new Map(rows.map(row => [shelfId(row), row]));
   return shelf => byId.get(shelfId(shelf)) ?? { qty: 0, countedAt: null };
 };
 
 /** A shelf's row of `stock`. */
-export const readShelf = async (store, shelf) => (await readShelves(store, [shelf]))(shelf);
+export const readShelf = async (tables, shelf) => (await readShelves(tables, [shelf]))(shelf);
 
 /** The first count after a moment, if any, of the shelf with this `row` of `stock`. */
-export const nextCountOf = (store, row, moment) =>
+export const nextCountOf = (tables, row, moment) =>
   moment && row.countedAt !== null && row.countedAt >= moment.at
-    ? countAfter(store, shelfId(row), moment)
+    ? countAfter(tables, shelfId(row), moment)
     : undefined;
 
 /** Whether the shelf with this `row` of `stock` has been counted since a moment. */
-export const isCountedSince = async (store, row, moment) =>
-  Boolean(moment && (row.countedAt > moment.at || (await nextCountOf(store, row, moment))));
+export const isCountedSince = async (tables, row, moment) =>
+  Boolean(moment && (row.countedAt > moment.at || (await nextCountOf(tables, row, moment))));
 
 /** The record of a row of `stock`. One that was ever counted says when it last was. */
 export const toStock = ({ qty, countedAt, ...shelf }) => ({
@@ -55,13 +55,13 @@ export const toStock = ({ qty, countedAt, ...shelf }) => ({
 });
 
 /** Whether a warehouse has any goods in it. */
-export const holdsStock = async (store, warehouseId) => {
-  const rows = store.from('stock').select('qty').where('warehouseId', '=', warehouseId);
+export const holdsStock = async (tables, warehouseId) => {
+  const rows = tables.from('stock').select('qty').where('warehouseId', '=', warehouseId);
   return Boolean(await rows.where('qty', '>', 0).limit(1).executeTakeFirst());
 };
 
-const movementsOn = (store, { productId, warehouseId }) =>
-  store
+const movementsOn = (tables, { productId, warehouseId }) =>
+  tables
     .from('movements')
     .select(['seq', 'n', 'at', 'datedAt', 'datedSeq', 'qtyDelta', 'refId', 'cause'])
     .where(eb => eb.and({ productId, warehouseId }));
@@ -73,12 +73,12 @@ const latestOf = rows =>
 export const isDifference = ({ cause }) => cause === 'count' || cause === 'count_corrected';
 
 /** A shelf's movements that arrived after a place in the log, in that order. */
-export const movementsSince = (store, shelf, seq) =>
-  movementsOn(store, shelf).where('seq', '>', seq).orderBy('seq').orderBy('n').execute();
+export const movementsSince = (tables, shelf, seq) =>
+  movementsOn(tables, shelf).where('seq', '>', seq).orderBy('seq').orderBy('n').execute();
 
 /** A shelf's covers, and the movements that took them back. */
-export const coverMovements = (store, shelf) =>
-  movementsOn(store, shelf).where('cause', '=', sql.lit('cover')).execute();
+export const coverMovements = (tables, shelf) =>
+  movementsOn(tables, shelf).where('cause', '=', sql.lit('cover')).execute();
 
 const selectCovered = precompiledForList((db, $, productIds) =>
   db
@@ -91,8 +91,8 @@ const selectCovered = precompiledForList((db, $, productIds) =>
 );
 
 /** Those of some shelves that have ever had a cover. */
-export const everCovered = async (store, shelves) => {
-  const ids = new Set((await store.runForList(selectCovered, productIdsOf(shelves))).map(shelfId));
+export const everCovered = async (tables, shelves) => {
+  const ids = new Set((await tables.runForList(selectCovered, productIdsOf(shelves))).map(shelfId));
   return shelves.filter(shelf => ids.has(shelfId(shelf)));
 };
 
@@ -104,14 +104,14 @@ export const between = (rows, previous, next) =>
   );
 
 /** A place in the log up to which none of a shelf's movements is dated after the time `at`. */
-export const seqBefore = async (store, shelf, at) => {
-  const onArrival = movementsOn(store, shelf).where('datedAt', 'is', null);
+export const seqBefore = async (tables, shelf, at) => {
+  const onArrival = movementsOn(tables, shelf).where('datedAt', 'is', null);
   return (await latestOf(onArrival.where('at', '<=', at)))?.seq ?? 0;
 };
 
 /** The balance at the end of a period: just before its `next` count, or else now. */
-export const closingBalance = async (store, shelf, next) =>
-  next ? expectedBy(next) : (await readShelf(store, shelf)).qty;
+export const closingBalance = async (tables, shelf, next) =>
+  next ? expectedBy(next) : (await readShelf(tables, shelf)).qty;
 
 /** The moment of a movement that must change a `row` of `stock` as it stands, after every count. */
 export const momentAfterCounts = ({ now, seq }, row) => ({ at: Math.max(now, row.countedAt), seq });
@@ -136,10 +136,10 @@ const selectTakings = precompiledForList((db, $, productIds) => {
   return takings.selectAll().where('seq', 'in', lastSeqs);
 });
 
-const momentOfTaking = async (store, row, { countedAt }) => {
+const momentOfTaking = async (tables, row, { countedAt }) => {
   // Releases up to 0.2.0 took a late sale off the stock as it arrived, after any count by then.
   const mayPrecedeCount = row.datedAt === null && countedAt >= row.at;
-  const count = mayPrecedeCount && (await countBefore(store, shelfId(row), null));
+  const count = mayPrecedeCount && (await countBefore(tables, shelfId(row), null));
   const isAfterCount = count && isAfter(row, count) && byMoment(momentOf(row), count) < 0;
   return isAfterCount ? { at: count.at, seq: row.seq } : momentOf(row);
 };
@@ -148,13 +148,13 @@ const momentOfTaking = async (store, row, { countedAt }) => {
  * By product, the moment at which a sale or a transfer took it from a warehouse. Its correction
  * takes the same.
  */
-export const momentsOfTaking = async (store, { refId, warehouseId }, productIds) => {
-  const rows = await store.runForList(selectTakings, productIds, { refId, warehouseId });
+export const momentsOfTaking = async (tables, { refId, warehouseId }, productIds) => {
+  const rows = await tables.runForList(selectTakings, productIds, { refId, warehouseId });
   rows.sort((a, b) => a.seq - b.seq || a.n - b.n);
-  const rowOf = await readShelves(store, rows);
+  const rowOf = await readShelves(tables, rows);
   const moments = new Map();
   for (const [productId, row] of new Map(rows.map(each => [each.productId, each]))) {
-    moments.set(productId, await momentOfTaking(store, row, rowOf(row)));
+    moments.set(productId, await momentOfTaking(tables, row, rowOf(row)));
   }
   return moments;
 };

@@ -1,7 +1,7 @@
 import { fromThousandths, toThousandths } from '../../domain/quantity.js';
 import { correctCount, countAfter, countBefore, saveCount } from '../counts/counts.js';
 import { orderedUuid } from '../storage/orderedUuid.js';
-import { precompiled } from '../storage/store.js';
+import { precompiled } from '../storage/companyTables.js';
 import { coversToTakeBack } from './covers.js';
 import {
   between,
@@ -62,15 +62,15 @@ const makeUpFor = async (context, count, { productId, warehouseId, type, refId, 
 };
 
 const post = async (context, movements) => {
-  const { store } = context;
+  const { tables } = context;
   const written = [];
-  const rowOf = await readShelves(store, movements);
+  const rowOf = await readShelves(tables, movements);
   const changed = new Map();
   for (const movement of movements) {
     const { productId, warehouseId, qtyDelta, refId, moment } = movement;
     const id = shelfId(movement);
     context.touch('stock', id);
-    const count = qtyDelta !== 0 && (await nextCountOf(store, rowOf(movement), moment));
+    const count = qtyDelta !== 0 && (await nextCountOf(tables, rowOf(movement), moment));
     if (count) {
       written.push(movement, await makeUpFor(context, count, movement));
       continue;
@@ -86,8 +86,8 @@ const post = async (context, movements) => {
       changed.set(id, { productId, warehouseId, qty: qty + lacking + qtyDelta });
     }
   }
-  await store.runForRows(setStock, [...changed.values()]);
-  await store.insertAll(
+  await tables.runForRows(setStock, [...changed.values()]);
+  await tables.insertAll(
     'movements',
     written.map(movement => toRow(context, movement))
   );
@@ -95,7 +95,7 @@ const post = async (context, movements) => {
 
 const takeBackCovers = async (context, { productId, warehouseId }, moment) => {
   const shelf = { productId, warehouseId };
-  for (const { qty, ...cover } of await coversToTakeBack(context.store, shelf, moment)) {
+  for (const { qty, ...cover } of await coversToTakeBack(context.tables, shelf, moment)) {
     await post(context, [{ ...COVER_TAKEN_BACK, ...shelf, ...cover, qtyDelta: -qty }]);
   }
 };
@@ -116,28 +116,28 @@ export const moveStock = async (context, ...given) => {
   await post(context, movements);
   const mayExplainCover = ({ qtyDelta, moment, cause }) =>
     qtyDelta > 0 && (moment || cause === 'reversal');
-  for (const movement of await everCovered(context.store, movements.filter(mayExplainCover))) {
+  for (const movement of await everCovered(context.tables, movements.filter(mayExplainCover))) {
     await takeBackCovers(context, movement, movement.moment);
   }
 };
 
 /** Where a count made now, or at the command's moment, stands, and what the books had there. */
-const placeCount = async ({ store, moment, seq, now }, shelf) => {
+const placeCount = async ({ tables, moment, seq, now }, shelf) => {
   if (!moment) {
-    const { qty, countedAt } = await readShelf(store, shelf);
+    const { qty, countedAt } = await readShelf(tables, shelf);
     // Counts stay in order even if the server's clock is set back.
     return { at: Math.max(now, countedAt), sinceSeq: seq - 1, expected: qty };
   }
-  const next = await countAfter(store, shelfId(shelf), moment);
-  const previous = await countBefore(store, shelfId(shelf), moment);
-  const sinceSeq = Math.max(await seqBefore(store, shelf, moment.at), previous?.sinceSeq ?? 0);
+  const next = await countAfter(tables, shelfId(shelf), moment);
+  const previous = await countBefore(tables, shelfId(shelf), moment);
+  const sinceSeq = Math.max(await seqBefore(tables, shelf, moment.at), previous?.sinceSeq ?? 0);
   const since = between(
-    await movementsSince(store, shelf, sinceSeq),
+    await movementsSince(tables, shelf, sinceSeq),
     { ...moment, sinceSeq },
     next
   );
   const movedSince = since.reduce((sum, { qtyDelta }) => sum + qtyDelta, 0);
-  const expected = (await closingBalance(store, shelf, next)) - movedSince;
+  const expected = (await closingBalance(tables, shelf, next)) - movedSince;
   return { at: moment.at, sinceSeq, expected };
 };
 
@@ -146,15 +146,15 @@ const placeCount = async ({ store, moment, seq, now }, shelf) => {
  * the `{ qtyDelta, serials }` of each movement that this difference is written as.
  */
 export const countStock = async (context, { id, productId, warehouseId, qty, note }, split) => {
-  const { store, moment } = context;
+  const { tables, moment } = context;
   const shelf = { productId, warehouseId };
   const { expected, ...place } = await placeCount(context, shelf);
   const fields = { id, subject: shelfId(shelf), counted: toThousandths(qty), note };
   const { at, difference } = await saveCount(context, { ...fields, ...place }, expected);
 
-  await store.run(setStock, { ...shelf, qty: (await readShelf(store, shelf)).qty });
-  const latest = await countBefore(store, fields.subject, null);
-  await store.update('stock', shelf, { countedAt: latest.at });
+  await tables.run(setStock, { ...shelf, qty: (await readShelf(tables, shelf)).qty });
+  const latest = await countBefore(tables, fields.subject, null);
+  await tables.update('stock', shelf, { countedAt: latest.at });
   context.touch('stock', fields.subject);
 
   const qtyDelta = fromThousandths(difference);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { fromThousandths } from '../../domain/quantity.js';
 import { readPage } from '../storage/paging.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 
 const RECENT_MOVEMENTS = 1000;
 const BEST_SELLER_COUNT = 20;
@@ -21,9 +21,9 @@ const namedOrActive = (table, id) =>
   whereGiven(id ? { [`${table}.id`]: id, [`${table}.removed`]: 0 } : { [`${table}.archived`]: 0 });
 
 /** Every product in every warehouse, by name, with 0 where there has never been any. */
-export const listStock = ({ store }, query) =>
+export const listStock = ({ tables }, query) =>
   readPage(
-    store
+    tables
       .from('products')
       .crossJoin('warehouses')
       .leftJoin('stock', join =>
@@ -34,7 +34,7 @@ export const listStock = ({ store }, query) =>
       )
       .select(['products.id as productId', 'products.name as productName', 'products.nameKey'])
       .select(['warehouses.id as warehouseId', 'warehouses.name as warehouseName', 'unit', 'qty'])
-      .where('warehouses.tenant', '=', store.tenant)
+      .where('warehouses.tenant', '=', tables.tenant)
       .$call(namedOrActive('products', query.productId))
       .$call(namedOrActive('warehouses', query.warehouseId)),
     query,
@@ -46,8 +46,8 @@ export const listStock = ({ store }, query) =>
   );
 
 /** The products on most sale lines among the latest movements. */
-export const listBestSellers = async ({ store }, { warehouseId }) => {
-  const recent = store
+export const listBestSellers = async ({ tables }, { warehouseId }) => {
+  const recent = tables
     .from('movements')
     .select(['productId', 'type', 'seq'])
     .$call(whereGiven({ warehouseId }))
@@ -55,7 +55,7 @@ export const listBestSellers = async ({ store }, { warehouseId }) => {
     .orderBy('n', 'desc')
     .limit(RECENT_MOVEMENTS);
   const linesKept = sql`sum(case type when 'sale' then 1 when 'void' then -1 else 0 end)`;
-  const items = await store.db
+  const items = await tables.db
     .selectFrom(recent.as('recent'))
     .select('productId')
     .groupBy('productId')

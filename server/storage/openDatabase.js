@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { bringUpToDate } from './migrate.js';
 import { connectSqliteFile, connectSqliteMemory } from './sqlite.js';
-import { TenantStore } from './store.js';
+import { CompanyTables } from './companyTables.js';
 import { createWriteQueue } from './writeQueue.js';
 
 /** The embedded database's file, in the data folder. */
@@ -31,25 +31,25 @@ export const openDatabase = async ({ beforeMigrate, ...place }) => {
     throw error;
   }
 
-  const storeOn = (on, tenant) => new TenantStore(on, connection, tenant);
+  const tablesOn = (on, tenant) => new CompanyTables(on, connection, tenant);
 
   const queue = createWriteQueue((tenant, work) =>
-    write(tenant, transaction => work(storeOn(transaction, tenant)))
+    write(tenant, transaction => work(tablesOn(transaction, tenant)))
   );
 
   return {
     dialect,
     sqlite,
     /** For a single statement, which needs no transaction and sees only committed rows. */
-    committed: storeOn(db, null),
-    /** Runs `work(store)` on one snapshot of committed rows. */
+    committed: tablesOn(db, null),
+    /** Runs `work(tables)` on one snapshot of committed rows. */
     read: (tenant, work) =>
       db
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
-        .execute(transaction => work(storeOn(transaction, tenant))),
-    /** Runs `work(store)` under the company's lock, and settles once that is durable. */
+        .execute(transaction => work(tablesOn(transaction, tenant))),
+    /** Runs `work(tables)` under the company's lock, and settles once that is durable. */
     write: queue.write,
     /** A copy of an in-memory database, taken between transactions. */
     serialize: () => db.connection().execute(async () => sqlite.serialize()),

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { invalidField } from '../../domain/errors.js';
 import { isStorable } from '../../domain/schemas/fields.js';
 import { storedRecord } from './columns.js';
-import { atMost } from './store.js';
+import { atMost } from './companyTables.js';
 
 const INTEGER_FIELDS = new Set(['seq', 'n', 'at', 'number']);
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;

@@ -2,11 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 
 const MAX_GROUP_SIZE = 500;
 
-const runGroup = async (store, jobs) => {
+const runGroup = async (tables, jobs) => {
   // Alone, a job needs no savepoint: its failure rolls the transaction back.
-  if (jobs.length === 1) return [{ value: await jobs[0].work(store) }];
+  if (jobs.length === 1) return [{ value: await jobs[0].work(tables) }];
   const outcomes = [];
-  for (const { work } of jobs) outcomes.push(await store.attempt(() => work(store)));
+  for (const { work } of jobs) outcomes.push(await tables.attempt(() => work(tables)));
   return outcomes;
 };
 
@@ -22,7 +22,7 @@ export const createWriteQueue = inTransaction => {
       // Lets the requests that have already arrived join this group.
       await setImmediate();
       const jobs = waiting.splice(0, MAX_GROUP_SIZE);
-      const outcomes = await inTransaction(tenant, store => runGroup(store, jobs)).catch(error =>
+      const outcomes = await inTransaction(tenant, tables => runGroup(tables, jobs)).catch(error =>
         jobs.map(() => ({ error }))
       );
       outcomes.forEach(({ value, error }, index) =>

@@ -10,8 +10,8 @@ import { mergeByProduct } from './transferLines.js';
 
 const NOTHING = { qty: 0, serialIds: [] };
 
-const findOpenTransfer = async ({ store, id, actor }, side) => {
-  const transfer = storedRecord(await findRow(store, 'transfer', id));
+const findOpenTransfer = async ({ tables, id, actor }, side) => {
+  const transfer = storedRecord(await findRow(tables, 'transfer', id));
   requireWarehouse(actor, transfer[side]);
   if (transfer.status !== 'sent') {
     const { status } = transfer;
@@ -84,7 +84,7 @@ const close = async (context, transfer, arrivals, { note, neverLeft, ...outcome 
   const closedByName = context.actor.name;
   const closed = { ...transfer, ...outcome, lines, note: note ?? transfer.note, closedByName };
   const changes = { status: closed.status, record: JSON.stringify(closed) };
-  await context.store.update('transfers', { id: transfer.id }, changes);
+  await context.tables.update('transfers', { id: transfer.id }, changes);
   return closed;
 };
 

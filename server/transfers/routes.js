@@ -10,17 +10,17 @@ import {
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
-import { whereGiven } from '../storage/store.js';
+import { whereGiven } from '../storage/companyTables.js';
 import { readStoredPage } from '../storage/paging.js';
 import { acceptTransfer, cancelTransfer } from './closeTransfer.js';
 import { sendTransfer } from './sendTransfer.js';
 
 const SIDE_BY_DIRECTION = { incoming: 'toWh', outgoing: 'fromWh' };
 
-const listTransfers = ({ store, actor }, { direction, status, ...query }) => {
+const listTransfers = ({ tables, actor }, { direction, status, ...query }) => {
   const warehouseId = query.warehouseId ?? (direction && actor.warehouseId);
   const sides = direction ? [SIDE_BY_DIRECTION[direction]] : Object.values(SIDE_BY_DIRECTION);
-  const rows = store
+  const rows = tables
     .from('transfers')
     .$call(whereGiven({ status }))
     .$if(Boolean(warehouseId), each =>
@@ -50,7 +50,7 @@ export const TRANSFER_ROUTES = [
   lookup('GET /transfers/:id', {
     summary: 'Read one transfer',
     roles: STOCK_KEEPERS,
-    run: async ({ store, id }) => storedRecord(await findRow(store, 'transfer', id)),
+    run: async ({ tables, id }) => storedRecord(await findRow(tables, 'transfer', id)),
   }),
   command('POST /transfers/:id/accept', {
     summary: 'Accept a transfer; a shortage returns to the warehouse that sent it',

@@ -45,7 +45,7 @@ const sendLines = async (context, { id: refId, fromWh }, products, merged) => {
   }));
   const serialIds = merged.flatMap(line => line.serialIds);
   const unitsOf = await readUnits(context, serialIds);
-  const rowOf = await readShelves(context.store, movements);
+  const rowOf = await readShelves(context.tables, movements);
   const lines = [];
   for (const each of merged) {
     const checking = checkLine(context, products[each.line], each, { fromWh, unitsOf, rowOf });
@@ -57,7 +57,7 @@ const sendLines = async (context, { id: refId, fromWh }, products, merged) => {
 
 /** Takes goods out of one warehouse, on their way to another. */
 export const sendTransfer = async (context, body) => {
-  const { store, actor, seq, at } = context;
+  const { tables, actor, seq, at } = context;
   const { fromWh, toWh } = body;
   const from = await referTo(context, 'warehouse', fromWh, { field: 'fromWh' });
   const to = await referTo(context, 'warehouse', toWh, { field: 'toWh' });
@@ -78,6 +78,6 @@ export const sendTransfer = async (context, body) => {
     acceptedAt: null,
     closedByName: null,
   };
-  await store.insert('transfers', { ...head, seq, record: JSON.stringify(transfer) });
+  await tables.insert('transfers', { ...head, seq, record: JSON.stringify(transfer) });
   return transfer;
 };

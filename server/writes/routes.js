@@ -6,11 +6,11 @@ import { answerOf } from '../commands/commandLog.js';
 import { lookup } from '../commands/defineRoute.js';
 import { proofOf } from '../restore/proofs.js';
 
-const findOwnWrite = async ({ store, actor }, { clientId }) => {
-  const logged = await store.find('commands', { clientId });
+const findOwnWrite = async ({ tables, actor }, { clientId }) => {
+  const logged = await tables.find('commands', { clientId });
   if (logged?.by !== actor.id) return { answer: null };
-  const proof = proofOf(await store.find('companies', {}), logged);
-  return { answer: JSON.parse(await answerOf(store, logged)), proof };
+  const proof = proofOf(await tables.find('companies', {}), logged);
+  return { answer: JSON.parse(await answerOf(tables, logged)), proof };
 };
 
 export const WRITE_ROUTES = [

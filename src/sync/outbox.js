@@ -6,9 +6,9 @@ import {
   byOrder,
   expiredAmong,
   openKey,
-  parseSettledKey,
+  parseFinishedKey,
   readOutbox,
-  settledKey,
+  finishedKey,
   unseenKey,
 } from './outboxStorage.js';
 
@@ -25,16 +25,16 @@ const ownOpenKey = ({ clientId }) => openKey(clientId);
 
 /**
  * Every command made on this phone, under a key of its own. A command is open until the server has
- * answered it and the copy shows its result. It is then settled, and kept for a week in case the
+ * answered it and the copy shows its result. It is then finished, and kept for a week in case the
  * server is restored from a backup. A write that needs the server is never open: it is kept
- * among the settled from the start. An answer is written under the settled key at once, so settling
+ * among the finished from the start. An answer is written under the finished key at once, so finishing
  * only removes the open one.
  */
 export const createOutbox = ({ storage, clock }) => {
   const listeners = createListeners();
   const live = new Set();
   let open = new Map();
-  let settled = new Map();
+  let finished = new Map();
   let unseen = new Set();
   let lastOrder = 0;
 
@@ -43,9 +43,9 @@ export const createOutbox = ({ storage, clock }) => {
   const load = async () => {
     const stored = await readOutbox(storage);
     open = new Map(stored.open.map(command => [command.clientId, command]));
-    settled = new Map(stored.settled.map(entry => [entry.clientId, entry]));
+    finished = new Map(stored.finished.map(entry => [entry.clientId, entry]));
     unseen = new Set(stored.unseen);
-    lastOrder = Math.max(stored.open.at(-1)?.order ?? 0, stored.settled.at(-1)?.order ?? 0);
+    lastOrder = Math.max(stored.open.at(-1)?.order ?? 0, stored.finished.at(-1)?.order ?? 0);
   };
 
   const add = async (fields, { isLive }) => {
@@ -60,13 +60,13 @@ export const createOutbox = ({ storage, clock }) => {
   };
 
   const keptKeyOf = command =>
-    settled.get(command.clientId)?.key ?? settledKey(command, clock.now());
+    finished.get(command.clientId)?.key ?? finishedKey(command, clock.now());
 
   const writeAnswered = async commands => {
     const keys = new Map(commands.map(command => [command, keptKeyOf(command)]));
     await storage.write(entriesOf(commands, command => keys.get(command)));
     keys.forEach((key, command) =>
-      settled.set(command.clientId, { ...command, ...parseSettledKey(key) })
+      finished.set(command.clientId, { ...command, ...parseFinishedKey(key) })
     );
   };
 
@@ -89,13 +89,13 @@ export const createOutbox = ({ storage, clock }) => {
     if (entries.length === 0) return;
     const marks = entries.map(({ clientId }) => clientId).filter(id => unseen.has(id));
     await storage.remove([...entries.map(({ key }) => key), ...marks.map(unseenKey)]);
-    for (const { clientId } of entries) [settled, unseen].forEach(ids => ids.delete(clientId));
+    for (const { clientId } of entries) [finished, unseen].forEach(ids => ids.delete(clientId));
   };
 
-  const forgetExpired = () => forget(expiredAmong([...settled.values()]));
+  const forgetExpired = () => forget(expiredAmong([...finished.values()]));
 
   const keep = async ({ clientId, companyId, makerId, bodies, answer, proof }) => {
-    const order = settled.get(clientId)?.order ?? (lastOrder += 1);
+    const order = finished.get(clientId)?.order ?? (lastOrder += 1);
     const kept = {
       format: COMMAND_FORMAT,
       order,
@@ -107,7 +107,7 @@ export const createOutbox = ({ storage, clock }) => {
       proof,
     };
     const key = keptKeyOf(kept);
-    settled.set(clientId, { ...kept, ...parseSettledKey(key) });
+    finished.set(clientId, { ...kept, ...parseFinishedKey(key) });
     unseen.add(clientId);
     await storage.write({ [key]: toText(kept), [unseenKey(clientId)]: '' });
   };
@@ -118,9 +118,9 @@ export const createOutbox = ({ storage, clock }) => {
     await forgetExpired();
   };
 
-  const settle = async commands => {
+  const finish = async commands => {
     for (const batch of inBatches(commands, COMMANDS_PER_CALL)) {
-      const unwritten = batch.filter(each => settled.get(each.clientId)?.answer !== each.answer);
+      const unwritten = batch.filter(each => finished.get(each.clientId)?.answer !== each.answer);
       if (unwritten.length > 0) await writeAnswered(unwritten);
       await storage.remove(batch.map(ownOpenKey));
       for (const { clientId } of batch) open.delete(clientId);
@@ -130,7 +130,7 @@ export const createOutbox = ({ storage, clock }) => {
 
   const find = async clientId => {
     if (open.has(clientId)) return open.get(clientId);
-    const entry = settled.get(clientId);
+    const entry = finished.get(clientId);
     if (!entry) return null;
     return entry.bodies ? entry : storage.readJson(entry.key);
   };
@@ -142,7 +142,7 @@ export const createOutbox = ({ storage, clock }) => {
     const commands = found.map(({ answer, proof, ...command }) => ({
       ...command,
       at: answer?.at ?? command.at,
-      // Null, so that a start does not take up the lost answer that is still under its settled key.
+      // Null, so that a start does not take up the lost answer that is still under its finished key.
       answer: null,
     }));
     await write(commands);
@@ -155,7 +155,7 @@ export const createOutbox = ({ storage, clock }) => {
     [...entries.values()].filter(entry => entry.companyId === companyId);
 
   const keptOf = companyId =>
-    ofCompany(settled, companyId)
+    ofCompany(finished, companyId)
       .filter(({ clientId }) => !open.has(clientId))
       .concat(ofCompany(open, companyId))
       .sort(byOrder);
@@ -163,13 +163,13 @@ export const createOutbox = ({ storage, clock }) => {
   return {
     load,
     /** Whether a command was stored here and not refused. */
-    has: clientId => open.has(clientId) || settled.has(clientId),
+    has: clientId => open.has(clientId) || finished.has(clientId),
     isOpen: clientId => open.has(clientId),
     isLive: clientId => live.has(clientId),
     find,
     /** A company's open commands, oldest first, less one whose maker still waits for its answer. */
     openOf: companyId => ofCompany(open, companyId).filter(({ clientId }) => !live.has(clientId)),
-    /** All that is kept for a company, oldest first. One settled before this start is only its key. */
+    /** All that is kept for a company, oldest first. One finished before this start is only its key. */
     keptOf,
     /** Stores a command. A live one is not pending until `release`, as it may yet be refused. */
     add,
@@ -184,11 +184,11 @@ export const createOutbox = ({ storage, clock }) => {
       update(clientId, { answer, proof, problem: null }, writeAnswered),
     setAside: (clientId, { code, message, details }) =>
       update(clientId, { problem: { code, message, details } }, write),
-    settle,
+    finish,
     /** Stores a write that needs the server, with the `bodies` sent and, once known, its `answer` and `proof`. */
     keep,
     /** Erases such a write. */
-    drop: clientId => forget([settled.get(clientId)].filter(Boolean)),
+    drop: clientId => forget([finished.get(clientId)].filter(Boolean)),
     /** The clientIds of such writes that the copy does not show, until `markSeen`. */
     unseen: () => [...unseen],
     markSeen,

@@ -5,7 +5,7 @@ const PAGE_SIZE = 1000;
 const IDS_PER_ASK = 50;
 
 /**
- * Brings the copy up to date, and settles the commands that it now shows. Resolves with whether
+ * Brings the copy up to date, and finishes the commands that it now shows. Resolves with whether
  * anything had happened at the server.
  *
  * The feed names each command as it passes. A load from nothing skips the history, so it asks about
@@ -33,8 +33,9 @@ export const pullChanges = async context => {
     return ids.filter(id => !onServer.has(id));
   };
 
-  const isSettled = id => outbox.has(id) && !outbox.isOpen(id);
-  const lostBy = page => unaccountedFor(page).filter(id => answeredBefore.has(id) || isSettled(id));
+  const isFinished = id => outbox.has(id) && !outbox.isOpen(id);
+  const lostBy = page =>
+    unaccountedFor(page).filter(id => answeredBefore.has(id) || isFinished(id));
 
   /** The ids to ask the server about: those not yet asked, and then those just sent again. */
   const nextQuestions = async page => {
@@ -84,11 +85,11 @@ export const pullChanges = async context => {
   await keptWrites.fetchProofs(context);
   const lost = lostBy(page).filter(id => notTaken.has(id));
   if (lost.length > 0) {
-    await copy.markIncluded(lost.filter(isSettled));
+    await copy.markIncluded(lost.filter(isFinished));
     await outbox.reopen(lost);
   }
   await copy.commit(page, { syncedAt, isWatched: outbox.isOpen });
-  await outbox.settle(answered().filter(command => copy.includes(command.clientId)));
+  await outbox.finish(answered().filter(command => copy.includes(command.clientId)));
   for (const write of await keptWrites.provenOf(employee)) {
     const isRefused = answeredBefore.has(write.clientId) && notTaken.has(write.clientId);
     if (onServer.has(write.clientId) || isRefused) await outbox.markSeen(write);

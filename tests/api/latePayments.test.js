@@ -149,7 +149,7 @@ describe('with 1,000,000 left, the desk takes 700,000 and a collector 500,000 of
   test('the check notices an excess that has left Review unpaid', async () => {
     const { database } = shop.server;
     const setResolution = resolution =>
-      database.write(1, store => store.update('reviews', { kind: 'payment' }, { resolution }));
+      database.write(1, tables => tables.update('reviews', { kind: 'payment' }, { resolution }));
     await setResolution('{}');
     expect(await checkBalances(database)).toMatchObject([{ kind: 'excess', kept: 200_000 }]);
     await setResolution(null);

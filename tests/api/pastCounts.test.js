@@ -73,9 +73,9 @@ test.each([
   ['stock', { countedAt: 1 }, /last counted/],
 ])('check notices %s with %j', async (table, damage, name) => {
   const undone = new Error('Leaves the shop as it was');
-  const checking = server.database.write(1, async store => {
-    await store.db.updateTable(table).set(damage).execute();
-    const mismatches = (await checkCounts(store)).filter(each => each.kept !== each.recomputed);
+  const checking = server.database.write(1, async tables => {
+    await tables.db.updateTable(table).set(damage).execute();
+    const mismatches = (await checkCounts(tables)).filter(each => each.kept !== each.recomputed);
     expect(mismatches).toContainEqual(
       expect.objectContaining({ name: expect.stringMatching(name) })
     );

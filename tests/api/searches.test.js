@@ -65,9 +65,9 @@ test('a search forgets what a restore undid under a running server', async () =>
   const customer = await shop.addCustomer({ name: 'Anvar' });
   await shop.owner.patch(`/customers/${customer.id}`, { name: 'Botir' });
   expect(await namesFound('botir')).toEqual(['Botir']);
-  await shop.server.database.write(1, async store => {
-    await store.remove('commands', await readLogHead(store));
-    await store.update('customers', { id: customer.id }, { name: 'Anvar', nameKey: 'anvar' });
+  await shop.server.database.write(1, async tables => {
+    await tables.remove('commands', await readLogHead(tables));
+    await tables.update('customers', { id: customer.id }, { name: 'Anvar', nameKey: 'anvar' });
   });
   await shop.addCustomer({ name: 'Zuhra' });
   expect([await namesFound('botir'), await namesFound('anvar')]).toEqual([[], ['Anvar']]);

@@ -40,7 +40,7 @@ test('updated twice, as a restored backup is, it signs its proofs with the same 
   const place = await storeTables(again.place, [createFirstTables, speedUpSearches], tables);
   const other = await startTestServer({ place });
   const keyOn = async ({ database }) =>
-    (await database.read(1, store => store.find('companies', {}))).proofKey;
+    (await database.read(1, tables => tables.find('companies', {}))).proofKey;
   const keys = [await keyOn(server), await keyOn(other)];
   await other.close();
   await again.drop();

@@ -27,8 +27,8 @@ describe('a transaction', () => {
   });
 
   test('cannot be written to once it has ended', async () => {
-    const store = await shop.server.database.write(1, async given => given);
-    await expect(store.update('companies', {}, { name: 'Late' })).rejects.toThrow(/transaction/i);
+    const tables = await shop.server.database.write(1, async given => given);
+    await expect(tables.update('companies', {}, { name: 'Late' })).rejects.toThrow(/transaction/i);
   });
 
   test('keeps its other commands when one of them is refused', async () => {
@@ -51,10 +51,10 @@ describe('a mistake in the code', () => {
   test('that leaves a value undefined throws, and stores no NULL', async () => {
     const { id } = shop.kettle;
     for (const work of [
-      store => store.update('products', { id }, { barcode: undefined }),
-      store => store.updateAll('products', 'id', [id], { barcode: undefined }),
-      store => store.find('products', { barcode: undefined }),
-      store => store.insertAll('serialCodes', [{ key: 'a' }, { key: 'b', barcode: 'c' }]),
+      tables => tables.update('products', { id }, { barcode: undefined }),
+      tables => tables.updateAll('products', 'id', [id], { barcode: undefined }),
+      tables => tables.find('products', { barcode: undefined }),
+      tables => tables.insertAll('serialCodes', [{ key: 'a' }, { key: 'b', barcode: 'c' }]),
     ]) {
       await expect(write(work)).rejects.toThrow('barcode is undefined');
     }
@@ -62,7 +62,7 @@ describe('a mistake in the code', () => {
   });
 
   test('that changes the column which finds the rows throws', async () => {
-    const selling = store => store.update('serials', { status: 'in_stock' }, { status: 'sold' });
+    const selling = tables => tables.update('serials', { status: 'in_stock' }, { status: 'sold' });
     await expect(write(selling)).rejects.toThrow('status finds the rows');
   });
 });
@@ -88,9 +88,9 @@ describe('the embedded database', () => {
 
   test('stores nothing more of a transaction that SQLite has rolled back by itself', async () => {
     const { database } = shop.server;
-    const writing = database.write(1, store => {
+    const writing = database.write(1, tables => {
       database.sqlite.exec('rollback');
-      return store.update('companies', {}, { name: 'Late' });
+      return tables.update('companies', {}, { name: 'Late' });
     });
     await expect(writing).rejects.toThrow('The transaction has ended');
     expect((await shop.owner.get('/company')).name).toBe('Baraka');

@@ -75,7 +75,7 @@ test('a migration and a long read may pause for longer than a write', async () =
   await Promise.all([connection, database].map(each => each.write(1, async () => {})));
   const counts = await Promise.all([
     connection.migrate(pauseAndCount),
-    database.read(1, store => pauseAndCount(store.db)),
+    database.read(1, tables => pauseAndCount(tables.db)),
   ]);
   await Promise.all([connection.db.destroy(), database.close()]);
   expect(counts).toEqual([1, 1]);

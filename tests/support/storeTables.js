@@ -23,8 +23,8 @@ export const storeTables = async ({ databaseUrl }, steps, tables) => {
 /** Made afresh from the other tables. */
 const DERIVED = /^(schemaVersion|sale(Totals|Sums|Keys)|customerWords|(customer|contract)Terms)$/;
 
-const coversOf = async (store, refId) => {
-  const rows = await store.findAll('movements', 'refId', [refId]);
+const coversOf = async (tables, refId) => {
+  const rows = await tables.findAll('movements', 'refId', [refId]);
   const lent = rows.filter(({ cause, qtyDelta }) => cause === 'cover' && qtyDelta > 0);
   return JSON.stringify(
     lent.map(({ productId, qtyDelta }) => ({ productId, qty: qtyDelta / 1000 }))
@@ -33,12 +33,12 @@ const coversOf = async (store, refId) => {
 
 /** A row as an older release stored it, from what has become of it. */
 const AS_STORED = {
-  sales: async (store, row) => ({
+  sales: async (tables, row) => ({
     ...row,
-    covers: await coversOf(store, row.id),
-    record: await findSale(store, row.id),
+    covers: await coversOf(tables, row.id),
+    record: await findSale(tables, row.id),
   }),
-  commands: async (store, row) => ({ ...row, answer: JSON.parse(await answerOf(store, row)) }),
+  commands: async (tables, row) => ({ ...row, answer: JSON.parse(await answerOf(tables, row)) }),
 };
 
 const PARSED = {

@@ -21,7 +21,7 @@ const countedSinceSent = (shop, { lines, fromWh, sentAt }) =>
   });
 
 /** The three ways in which a transfer on its way can end. */
-export const TransferActions = ({ transfer, arrivalDraft, mayAccept, mayCancel, onSettled }) => {
+export const TransferActions = ({ transfer, arrivalDraft, mayAccept, mayCancel, onClosed }) => {
   const { t } = useTranslation('stock');
   const confirm = useConfirm();
   const toast = useToast();
@@ -31,24 +31,24 @@ export const TransferActions = ({ transfer, arrivalDraft, mayAccept, mayCancel, 
   const [isCancelling, setIsCancelling] = useState(false);
   const counted = useShop(shop => countedSinceSent(shop, transfer), [transfer]);
 
-  const settle = async (action, body) => {
+  const endTransfer = async (action, body) => {
     await write('POST', `/transfers/${transfer.id}/${action}`, body);
-    await onSettled();
+    await onClosed();
   };
 
-  const settleIfConfirmed = async (action, question) => {
+  const endIfConfirmed = async (action, question) => {
     if (!(await confirm(question))) return;
-    await settle(action).catch(error => toast(errorText(error), { tone: 'bad' }));
+    await endTransfer(action).catch(error => toast(errorText(error), { tone: 'bad' }));
   };
 
   const acceptAll = () =>
-    settleIfConfirmed('accept', {
+    endIfConfirmed('accept', {
       title: t('transfers.acceptQuestion', { name: transfer.toName }),
       confirmLabel: t('transfers.accept'),
     });
 
   const cancel = () =>
-    settleIfConfirmed('cancel', {
+    endIfConfirmed('cancel', {
       title: t('transfers.cancelQuestion'),
       text: t('transfers.goesBack', { name: transfer.fromName }),
       confirmLabel: t('transfers.cancel'),
@@ -77,7 +77,7 @@ export const TransferActions = ({ transfer, arrivalDraft, mayAccept, mayCancel, 
       {isCancelling && (
         <CancellationSheet
           counted={counted}
-          onCancel={body => settle('cancel', body)}
+          onCancel={body => endTransfer('cancel', body)}
           onClose={() => setIsCancelling(false)}
         />
       )}
@@ -85,7 +85,7 @@ export const TransferActions = ({ transfer, arrivalDraft, mayAccept, mayCancel, 
         <ShortageSheet
           transfer={transfer}
           draft={arrivalDraft}
-          onAccept={body => settle('accept', body)}
+          onAccept={body => endTransfer('accept', body)}
           onClose={() => setIsCounting(false)}
         />
       )}

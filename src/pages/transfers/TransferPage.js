@@ -30,7 +30,7 @@ export const TransferPage = ({ route }) => {
         arrivalDraft={arrivalDraft}
         mayAccept={mayAccept}
         mayCancel={mayCancel}
-        onSettled={query.reload}
+        onClosed={query.reload}
       />
     );
   };

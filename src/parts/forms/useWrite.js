@@ -16,22 +16,22 @@ export const useWrite = () => {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const { newId } = useServices();
-  const unsettled = useRef(null);
+  const inDoubt = useRef(null);
 
   const send = async (method, path, body) => {
     const content = JSON.stringify(body);
     const intent = [method, path, method === 'POST' ? '' : content].join(' ');
-    const last = unsettled.current?.intent === intent ? unsettled.current : null;
+    const last = inDoubt.current?.intent === intent ? inDoubt.current : null;
     const clientId = last?.clientId ?? newId();
     const earlier = last && last.content !== content && (await dispatch(findWrite(clientId)));
     if (earlier) return { record: earlier, isEarlier: true };
-    unsettled.current = { intent, content, clientId };
+    inDoubt.current = { intent, content, clientId };
     return dispatch(sendOrFind(method, path, { ...body, clientId }));
   };
 
   return async (method, path, body) => {
     const { record, isEarlier } = await send(method, path, body);
-    unsettled.current = null;
+    inDoubt.current = null;
     if (isEarlier) {
       await confirm({
         isNews: true,

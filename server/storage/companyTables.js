@@ -19,8 +19,8 @@ const MOST_ROWS_KEPT_COMPILED = 32;
 
 /**
  * A query that is compiled once for each dialect. `build(db, $)` writes `$.name` where a value
- * goes, and `store.run(query, { name })` supplies it. `$.tenant` is always supplied.
- * For `store.runForRows`, `build(db, ...rows)` gets a `$` for each row of the statement.
+ * goes, and `tables.run(query, { name })` supplies it. `$.tenant` is always supplied.
+ * For `tables.runForRows`, `build(db, ...rows)` gets a `$` for each row of the statement.
  */
 export const precompiled = build => ({ build, compiled: { sqlite: [], postgres: [] } });
 
@@ -33,7 +33,7 @@ const withList =
       rows.map($ => $.listed)
     );
 
-/** A `precompiled` query for `store.runForList`. `build(db, $, list)` gets the list for an `in`. */
+/** A `precompiled` query for `tables.runForList`. `build(db, $, list)` gets the list for an `in`. */
 export const precompiledForList = build => precompiled(withList(build));
 
 /** A `limit` for `query.$call`, written into the SQL: SQLite plans again whenever one is bound. */
@@ -77,7 +77,7 @@ const checkChanges = (keyColumns, changes) => {
 };
 
 /** One company's rows, inside one transaction. No method here reaches another company's. */
-export class TenantStore {
+export class CompanyTables {
   #connection;
 
   constructor(db, connection, tenant) {
@@ -89,7 +89,7 @@ export class TenantStore {
 
   /** The same transaction, for another company. */
   of(tenant) {
-    return new TenantStore(this.db, this.#connection, tenant);
+    return new CompanyTables(this.db, this.#connection, tenant);
   }
 
   /** The rows of a `precompiled` query. */
