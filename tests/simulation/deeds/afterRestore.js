@@ -14,6 +14,16 @@ export const setPassword = async scene => {
   };
 };
 
+// Prices cannot come back if a receipt has since set one below their minimum.
+const enterAgain = deed => ({
+  says: `again ${deed.says}`,
+  write: deed.write,
+  onDone: record => {
+    deed.isEnteredAgain = true;
+    deed.onDone(record);
+  },
+});
+
 /** Once every phone has synced, what still waits is posted, and the restore is closed. */
 export const finishRestore = async scene => {
   const { restoring } = scene.host;
@@ -26,6 +36,14 @@ export const finishRestore = async scene => {
       write: ['POST', '/restore/stop-waiting', {}],
     };
   }
+  const lostPrices = scene.world
+    .done('changePrice')
+    .find(
+      deed =>
+        !deed.isEnteredAgain &&
+        restore?.failed.items.some(({ clientId }) => clientId === deed.clientId)
+    );
+  if (lostPrices) return enterAgain(lostPrices);
   return {
     says: `finishes the restore, without ${JSON.stringify(restore?.failed.items ?? [])}`,
     write: ['POST', '/restore/finish', {}],
