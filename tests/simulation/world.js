@@ -49,7 +49,7 @@ export const createWorld = () => {
         .spotsOn(shelf)
         .filter(spot => spot.amount > 0)
         .map(spot => spot.code),
-    /** The moves that add goods to a shelf, or with a `sign` of -1 take them from it. */
+    /** The moves that add goods to a shelf, take them (a `sign` of -1), or only name them (0). */
     goodsMoves: (shelf, { qty, codes = [] }, sign = 1) => [
       [shelf, sign * qty],
       ...codes.map(code => [world.spot(code, shelf), sign]),

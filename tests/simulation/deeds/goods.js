@@ -56,7 +56,7 @@ export const sendGoods = scene => {
   return {
     says: `sends ${typed.codes ?? typed.qty} ${from.name}, and packs ${packed.qty}`,
     write: ['POST', '/transfers', { fromWh: from.branch.id, toWh: to.branch.id, lines: [line] }],
-    moves: world.goodsMoves(from, packed, -1),
+    moves: [...world.goodsMoves(from, packed, -1), ...world.goodsMoves(from, typed, 0)],
     onDone: ({ id }) => world.add('shipment', { id, name, from, to, typed, packed }),
   };
 };

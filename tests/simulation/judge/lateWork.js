@@ -69,6 +69,17 @@ const changedACount = (world, { sale, begunAt, arrival, unsureOfTimeSince }) =>
       sale.basket.some(({ shelf, codes }) => shelf === count.counted && !codes)
   );
 
+/** Whether a sale's units were never in any other entry, so nothing can rightly stand in its way. */
+const soldUnitsOfClearPast = (world, deed) => {
+  const spots = deed.moves.map(([place]) => place).filter(({ type }) => type === 'spot');
+  const isNamedBy = other => other.moves.some(([place]) => spots.includes(place));
+  return (
+    deed.kind === 'sell' &&
+    !deed.sale.isKept &&
+    !world.deeds.some(other => other !== deed && isNamedBy(other))
+  );
+};
+
 /** The checks that hold only if each piece of work arrived once, so not after a restore. */
 const checkFirstArrival = ({ world, fail }, deed, { own, reviews, crossed }) => {
   const { clientId, isAtPricesOfItsTime, unsureOfTimeSince } = deed;
@@ -76,8 +87,12 @@ const checkFirstArrival = ({ world, fail }, deed, { own, reviews, crossed }) => 
   if (fault && own.length === 0) {
     fail('not shown', `${clientId} (${fault}) never came before the owner`);
   }
-  const blame = own.flatMap(({ reasons }) => reasons).find(each => PRICE_REASONS.includes(each));
-  if (blame && isAtPricesOfItsTime && !unsureOfTimeSince) {
+  const unfair = [
+    ...(isAtPricesOfItsTime ? PRICE_REASONS : []),
+    ...(soldUnitsOfClearPast(world, deed) ? ['serial_unavailable'] : []),
+  ];
+  const blame = own.flatMap(({ reasons }) => reasons).find(each => unfair.includes(each));
+  if (blame && !unsureOfTimeSince) {
     fail('blamed', `${clientId} was right at its time, but has ${blame}`);
   }
   const namesIt = ({ details }) => details?.refId === deed.sale.id;
