@@ -17,7 +17,9 @@ import { useSingleFlight } from '../../widgets/useSingleFlight.js';
 /** Any more ways are added as rows. Above a keyboard there is room for one line of buttons. */
 const MOST_WAYS = 6;
 const MOST_ABOVE_KEYBOARD = 2;
-const LONGEST_LARGE_AMOUNT = 15;
+const LONGEST_IN_LARGE_TYPE = 15;
+
+const sizeOf = text => (text.length > LONGEST_IN_LARGE_TYPE ? 'small' : 'body');
 
 const WayButton = ({ name, icon, amount, isMain, onPress }) => {
   const [press, isBusy] = useSingleFlight(onPress);
@@ -33,11 +35,11 @@ const WayButton = ({ name, icon, amount, isMain, onPress }) => {
     >
       <View style={styles.name}>
         {isBusy ? <BusyIndicator color={color} /> : <Glyph name={icon} size={20} color={color} />}
-        <AppText tone={tone} align="center" style={styles.shrink}>
+        <AppText tone={tone} size={sizeOf(name)} align="center" style={styles.shrink}>
           {name}
         </AppText>
       </View>
-      <AppText tone={tone} size={amount.length > LONGEST_LARGE_AMOUNT ? 'small' : 'body'} bold>
+      <AppText tone={tone} size={sizeOf(amount)} bold>
         {amount}
       </AppText>
     </Tappable>
