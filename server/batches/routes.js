@@ -4,8 +4,8 @@ import { batchSchema } from '../../domain/schemas/stock.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { findRow } from '../records/findRecord.js';
 import { storedRecord } from '../storage/columns.js';
-import { readStoredPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { readStoredPage } from '../storage/paging.js';
 import { receiveBatch } from './receiveBatch.js';
 
 const listBatches = ({ tables, actor }, { supplierId, ...page }) => {

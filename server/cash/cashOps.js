@@ -1,7 +1,7 @@
 import { accountForbidden } from '../../domain/accounts.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
-import { madeBefore, readPage } from '../storage/paging.js';
 import { joinById, whereGiven } from '../storage/companyTables.js';
+import { madeBefore, readPage } from '../storage/paging.js';
 import { hiddenAccountIds, showingHistory } from './accountAccess.js';
 
 /** A query for the rows that `toCashOp` reads. */

@@ -9,8 +9,8 @@ import { lookup } from '../commands/defineRoute.js';
 import { contractsFound } from '../customers/customerSearch.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { findSale } from '../sales/saleRows.js';
-import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { readPage } from '../storage/paging.js';
 import { contractRows, toContract } from './contracts.js';
 
 const NEWEST_FIRST = { order: ['contracts.number'], direction: 'desc' };

@@ -1,8 +1,8 @@
 import { firstInOrder } from '../../domain/search/firstInOrder.js';
 import { phoneSearch } from '../../domain/search/numbers.js';
 import { findContracts, findCustomers, findCustomersByPhone } from '../../domain/search/records.js';
-import { readPosition } from '../storage/paging.js';
 import { listOf } from '../storage/companyTables.js';
+import { readPosition } from '../storage/paging.js';
 import { readCustomerIndex, sortKeyOf } from './customerIndex.js';
 
 const idsOf = customers => customers.map(({ id }) => id);

@@ -9,8 +9,8 @@ import { cashOpRows, toCashOp } from '../cash/cashOps.js';
 import { paymentKindsOf, paymentRows, toPayment } from '../payments/paymentRecords.js';
 import { saleRows, toSales } from '../sales/saleRows.js';
 import { toInstant } from '../storage/columns.js';
-import { orderedFrom } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { orderedFrom } from '../storage/paging.js';
 
 const usableAccountIds = async context => {
   const hidden = await hiddenAccountIds(context);

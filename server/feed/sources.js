@@ -19,9 +19,9 @@ import { noticeRows, toNotice } from '../reviews/notices.js';
 import { openReviewRows, toPaymentInReview, toReview } from '../reviews/reviews.js';
 import { dayTotalRows } from '../sales/saleTotals.js';
 import { toSerial } from '../serials/serials.js';
-import { fieldOf } from '../storage/paging.js';
 import { toStock } from '../stock/shelfHistory.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { fieldOf } from '../storage/paging.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 

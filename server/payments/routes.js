@@ -4,8 +4,8 @@ import { instant, pageSchema, uuid } from '../../domain/schemas/fields.js';
 import { paymentKind } from '../../domain/schemas/money.js';
 import { showingHistory } from '../cash/accountAccess.js';
 import { lookup } from '../commands/defineRoute.js';
-import { madeBefore, readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { madeBefore, readPage } from '../storage/paging.js';
 import { paymentKindsOf, paymentRows, toPayment } from './paymentRecords.js';
 
 const listPayments = async (context, { kind, refId, before, ...page }) => {

@@ -1,8 +1,8 @@
 import { sellsUnderCost } from '../../domain/costWarning.js';
 import { convert } from '../../domain/money.js';
 import { findRow } from '../records/findRecord.js';
-import { readPage } from '../storage/paging.js';
 import { joinById } from '../storage/companyTables.js';
+import { readPage } from '../storage/paging.js';
 
 /**
  * Reads the warnings of some products. `note(product, cost, rate)` then warns the owner if that latest

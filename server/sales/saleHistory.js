@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { dayStart, shiftDay } from '../../domain/businessDay.js';
 import { boundWarehouseId } from '../../domain/roles.js';
 import { customersByPhone } from '../customers/customerSearch.js';
-import { limitBySize, madeBefore, readPage, withinPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { limitBySize, madeBefore, readPage, withinPage } from '../storage/paging.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { toSales } from './saleRows.js';
 

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { fromThousandths } from '../../domain/quantity.js';
 import { boundWarehouseId, requireWarehouse } from '../../domain/roles.js';
 import { toInstant } from '../storage/columns.js';
-import { encodeCursor, readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { encodeCursor, readPage } from '../storage/paging.js';
 import { createDocumentReader } from './documentReader.js';
 import { explainMovement } from './explainMovement.js';
 

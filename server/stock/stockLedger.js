@@ -1,7 +1,7 @@
 import { fromThousandths, toThousandths } from '../../domain/quantity.js';
 import { correctCount, countAfter, countBefore, saveCount } from '../counts/counts.js';
-import { orderedUuid } from '../storage/orderedUuid.js';
 import { precompiled } from '../storage/companyTables.js';
+import { orderedUuid } from '../storage/orderedUuid.js';
 import { coversToTakeBack } from './covers.js';
 import {
   between,

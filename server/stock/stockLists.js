@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import { fromThousandths } from '../../domain/quantity.js';
-import { readPage } from '../storage/paging.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { readPage } from '../storage/paging.js';
 
 const RECENT_MOVEMENTS = 1000;
 const BEST_SELLER_COUNT = 20;
@@ -20,7 +20,7 @@ const toStockRow = row => ({
 const namedOrActive = (table, id) =>
   whereGiven(id ? { [`${table}.id`]: id, [`${table}.removed`]: 0 } : { [`${table}.archived`]: 0 });
 
-/** Every product in every warehouse, by name, with 0 where there has never been any. */
+/** Every product in every warehouse, by name and oldest warehouse first, with 0 where there has never been any. */
 export const listStock = ({ tables }, query) =>
   readPage(
     tables
@@ -34,13 +34,14 @@ export const listStock = ({ tables }, query) =>
       )
       .select(['products.id as productId', 'products.name as productName', 'products.nameKey'])
       .select(['warehouses.id as warehouseId', 'warehouses.name as warehouseName', 'unit', 'qty'])
+      .select('warehouses.createdOrder')
       .where('warehouses.tenant', '=', tables.tenant)
       .$call(namedOrActive('products', query.productId))
       .$call(namedOrActive('warehouses', query.warehouseId)),
     query,
     {
-      order: ['products.nameKey', 'products.id', 'warehouses.id'],
-      positionOf: row => [row.nameKey, row.productId, row.warehouseId],
+      order: ['products.nameKey', 'products.id', 'warehouses.createdOrder', 'warehouses.id'],
+      positionOf: row => [row.nameKey, row.productId, row.createdOrder, row.warehouseId],
       toRecord: toStockRow,
     }
   );

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 
+import { CompanyTables } from './companyTables.js';
 import { bringUpToDate } from './migrate.js';
 import { connectSqliteFile, connectSqliteMemory } from './sqlite.js';
-import { CompanyTables } from './companyTables.js';
 import { createWriteQueue } from './writeQueue.js';
 
 /** The embedded database's file, in the data folder. */

@@ -5,7 +5,7 @@ import { isStorable } from '../../domain/schemas/fields.js';
 import { storedRecord } from './columns.js';
 import { atMost } from './companyTables.js';
 
-const INTEGER_FIELDS = new Set(['seq', 'n', 'at', 'number']);
+const INTEGER_FIELDS = new Set(['createdOrder', 'seq', 'n', 'at', 'number']);
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;
 
 /** The name under which a row holds a column such as `sales.at`. */
