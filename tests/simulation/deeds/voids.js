@@ -43,7 +43,8 @@ export const undoing = (world, deed) => {
     undoes: deed,
     onDone: record => {
       sale.isVoided = true;
-      handBackRepayments(world, sale, record?.void?.handedBack ?? []);
+      // A held sale was never on the books, so rejecting it voids nothing.
+      if (record?.void) handBackRepayments(world, sale, record.void.handedBack);
     },
   };
 };
