@@ -86,7 +86,8 @@ export const createNetwork = ({ timeline, faults, random, host, note, fail }) =>
     await wait(latency(what));
     // No phone waits minutes for an answer.
     if (skipped !== timeline.skipped()) return loss();
-    heardAt.set(phoneName, answeredAt);
+    // A slow answer may come after a newer one.
+    heardAt.set(phoneName, Math.max(answeredAt, heardAt.get(phoneName) ?? 0));
     return isBroken ? serverError() : answer;
   };
 
