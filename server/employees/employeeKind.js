@@ -3,6 +3,7 @@ import { endSessionsOf } from '../access/sessions.js';
 import { duplicate, inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
 import { referTo } from '../records/referTo.js';
+import { touchNoticesOf } from '../reviews/notices.js';
 import { checkRestoredWarehouse } from '../warehouses/warehouseKind.js';
 import { findByLogin, toEmployee } from './employees.js';
 
@@ -51,13 +52,17 @@ const toColumns = async (context, body, before) => {
   return { companyId, phone, role, warehouseId, login, loginKey, biometricEnabled, ...password };
 };
 
+const afterSave = async (context, row, before) => {
+  if (!before) return;
+  const changed = column => row[column] !== before[column];
+  if (row.archived || changed('passwordHash')) await endSessionsOf(context.tables, row.id);
+  if (changed('role') || changed('warehouseId')) await touchNoticesOf(context, row.id);
+};
+
 export const EMPLOYEE_KIND = {
   type: 'employee',
   defaults: { phone: null, warehouseId: null, biometricEnabled: 0 },
   toRecord: toEmployee,
   toColumns,
-  afterSave: ({ tables }, row, before) =>
-    before && (row.archived || row.passwordHash !== before.passwordHash)
-      ? endSessionsOf(tables, row.id)
-      : null,
+  afterSave,
 };

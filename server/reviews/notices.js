@@ -33,6 +33,12 @@ export const closeNotices = async (context, rows) => {
   for (const { id } of rows) context.touch('notice', id);
 };
 
+/** Sends an employee's notices anew: their role and warehouse decide which phones keep them. */
+export const touchNoticesOf = async (context, employeeId) => {
+  const rows = await context.tables.findAll('notices', 'employeeId', [employeeId]);
+  for (const { id } of rows) context.touch('notice', id);
+};
+
 const contentOf = async (tables, review) => {
   const { kind, state, reasons, at, by, byName, body, details, resolution } = review;
   const { party, ...about } = review.about ?? (await describeWork(tables, review));

@@ -56,6 +56,17 @@ test('a notice reaches no other role, and only its own employee closes it', asyn
   expect(await noticesOf(shop.cashier)).toHaveLength(1);
 });
 
+test('a notice follows its employee to the phones of their new post', async () => {
+  await overspend();
+  const { cursor } = await shop.collector.get('/changes');
+  const { id } = shop.cashier.employee;
+  const { role, warehouseId } = shop.collector.employee;
+  await shop.owner.patch(`/employees/${id}`, { role, warehouseId });
+  expect(noticesIn(await shop.collector.get('/changes', { cursor }))).toMatchObject([
+    { employeeId: id, state: 'held' },
+  ]);
+});
+
 test('a notice holds no name or balance that the role may not see', async () => {
   await queue(shop.collector, '/payments', shop.payment('supplier', shop.supplier.id, 1000));
   const notices = await noticesOf(shop.collector);
