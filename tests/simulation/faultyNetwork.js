@@ -10,6 +10,7 @@ const HELD_STATUS = 202;
 export const createNetwork = ({ timeline, faults, random, host, note, fail }) => {
   const { wait } = timeline;
   const arrivals = new Map();
+  const firstSentAt = new Map();
   const refused = new Set();
   const heardAt = new Map();
   const withHeldWork = new Set();
@@ -70,6 +71,8 @@ export const createNetwork = ({ timeline, faults, random, host, note, fail }) =>
   const fetchFor = (phoneName, isConnected) => async (url, init) => {
     const request = { ...init, url: url.replace(/limit=\d+/, `limit=${pageSize}`) };
     const what = `${phoneName} ${init.method} ${new URL(url).pathname.replace('/api/v1', '')}`;
+    const { clientId } = init.body ? JSON.parse(init.body) : {};
+    if (!firstSentAt.has(clientId)) firstSentAt.set(clientId, timeline.now());
     if (!isConnected() || faults.strikes('lostRequest', what)) return loss();
     if (faults.strikes('loginPage', what)) return wait(50).then(loginPage);
     if (faults.strikes('unauthorized', what)) {
@@ -94,6 +97,8 @@ export const createNetwork = ({ timeline, faults, random, host, note, fail }) =>
   return {
     fetchFor,
     arrivals,
+    /** When a write first left its phone. */
+    firstSentAt: clientId => firstSentAt.get(clientId),
     /** The server's time at the last answer that reached a phone. */
     heardAt: phoneName => heardAt.get(phoneName),
     hasHeldWork: phoneName => withHeldWork.has(phoneName),

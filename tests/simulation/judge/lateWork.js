@@ -7,12 +7,13 @@ import { DAY_MS, dayOf } from '../timeline.js';
 const CLOCK_TOLERANCE_MS = 20_000;
 const PRICE_REASONS = ['below_min_price', 'price_changed', 'rate_changed'];
 
-const checkDate = ({ fail, timeline }, deed, books) => {
+const checkDate = ({ fail, timeline, network }, deed, books) => {
   const { clientId, begunAt, endedAt, unsureOfTimeSince } = deed;
   const record = [...books.sales, ...books.payments].find(each => each.clientId === clientId);
   if (!record) return;
   const earliest = (unsureOfTimeSince ?? begunAt) - CLOCK_TOLERANCE_MS;
-  const latest = (unsureOfTimeSince ? timeline.now() : endedAt) + 2 * CLOCK_TOLERANCE_MS;
+  const doneBy = Math.min(endedAt, network.firstSentAt(clientId));
+  const latest = (unsureOfTimeSince ? timeline.now() : doneBy) + 2 * CLOCK_TOLERANCE_MS;
   const at = Date.parse(record.at);
   if (at < earliest || at > latest) {
     fail('time', `${clientId}, made at ${new Date(begunAt).toISOString()}, is dated ${record.at}`);
