@@ -87,7 +87,7 @@ test.each(['en', 'uz', 'ru'])('the money screens fit a small phone in %s', async
   await app.see(t('money:savedPending'));
   await app.back();
   await app.row('Card-UZS').click();
-  await look('history-offline', t('errors:codes.offline'));
+  await look('history-offline', t('money:cash.noHistory'));
   await app.back();
 
   await app.openSection('Collection');
@@ -104,8 +104,8 @@ test.each(['en', 'uz', 'ru'])('the money screens fit a small phone in %s', async
   );
   await pay('26.64');
   await look('contract-pending', t('money:contract.pending'));
-  await app.text(t('money:payment.historyOffline')).scrollIntoViewIfNeeded();
-  await look('contract-offline', t('money:payment.historyOffline'));
+  await app.text(t('money:contract.payments')).scrollIntoViewIfNeeded();
+  await look('contract-offline', t('money:contract.payments'));
   await app.back();
   await look('collection-pending', t('money:collection.upToDate'));
 
