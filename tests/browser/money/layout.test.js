@@ -87,7 +87,7 @@ test.each(['en', 'uz', 'ru'])('the money screens fit a small phone in %s', async
   await app.see(t('money:savedPending'));
   await app.back();
   await app.row('Card-UZS').click();
-  await look('history-offline', t('money:cash.noHistory'));
+  await look('history-offline', '+200 000');
   await app.back();
 
   await app.openSection('Collection');
