@@ -164,8 +164,12 @@ export const pickWrongUnit = scene => {
   const deed = goods && saleOf(scene, [goods], { rungUpAs: codeOf(earlier) });
   if (!deed) return null;
   // If that unit came back first, nothing could show which one left.
-  Object.assign(earlier.sale, { isKept: true, mixedUpWith: goods.codes[0] });
-  return { ...deed, says: `${deed.says}, rung up as ${codeOf(earlier)}` };
+  earlier.sale.isKept = true;
+  const onDone = () => {
+    deed.onDone();
+    earlier.sale.mixedUpWith = goods.codes[0];
+  };
+  return { ...deed, says: `${deed.says}, rung up as ${codeOf(earlier)}`, onDone };
 };
 
 const BREACHES = {
