@@ -101,7 +101,8 @@ export const cancellationSchema = z.object({ note, nothingChangedHands: z.boolea
 
 /**
  * `qty` is what was counted; `serialIds` are the units written off, and `serials` those found. A count
- * that is sent again brings the `countedCodes` of its first answer.
+ * that is sent again brings the `countedCodes` of its first answer. `listedIds` are the units that its
+ * maker was shown as being on the shelf.
  */
 export const adjustmentSchema = z.object({
   productId: uuid,
@@ -110,6 +111,7 @@ export const adjustmentSchema = z.object({
   reason,
   serialIds,
   serials,
+  listedIds: serialIds,
   countedCodes: listOf(code, 0, MAX_COUNTED_CODES).nullish(),
 });
 

@@ -28,6 +28,17 @@ const checkUnitsAddUp = (qtyDelta, lost, found) => {
   });
 };
 
+/** A count names only how the shelf differs from a list, so the books must still have that list. */
+const checkListIsCurrent = async (tables, { listedIds, ...shelf }) => {
+  if (!listedIds) return;
+  const listed = new Set(listedIds);
+  const units = await unitsOn(tables, shelf);
+  if (units.length === listed.size && units.every(({ id }) => listed.has(id))) return;
+  throw invalidField('listedIds', 'are no longer the units in this warehouse', {
+    reason: 'unitsChanged',
+  });
+};
+
 /** The rows of the units with these codes. */
 const findCountedUnits = async (tables, productId, codes) => {
   const holders = await holdersOf(tables, codes);
@@ -64,6 +75,7 @@ const shelveUnits = async (context, body, found, countedCodes) => {
 const countUnits = async (context, product, count, body) => {
   const { tables, moment } = context;
   const [lostIds, found] = [body.serialIds ?? [], body.serials ?? []];
+  if (!moment) await checkListIsCurrent(tables, body);
   const countedCodes = moment && body.countedCodes;
   const lost = await findLostUnits(tables, body, countedCodes);
   const serialsOut = lost.map(codesOf);

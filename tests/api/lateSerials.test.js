@@ -105,3 +105,18 @@ test('a late receipt takes over the one that a count found first', async () => {
   expect(items.find(({ record }) => record?.code === 'N1').record.batchId).toBe(body.id);
   expect([await shelved(), await differences()]).toEqual([['N1', 'S1', 'S2', 'S3'], [-1]]);
 });
+
+test('a count made on a list of units that has since changed is refused, though it adds up', async () => {
+  const listedIds = ['S1', 'S2', 'S3'].map(code => shop.serials[code].id);
+  const lostS3 = { serialIds: [shop.serials.S3.id], listedIds };
+  const sale = await sellUnit('S1');
+  await post('/batches', receiptOf(shop.phone, 1, ['N1']));
+  const refused = await shop.owner.try.post('/stock-adjustments', countOf(shop.phone, 2, lostS3));
+  expect(refused.body.error.details).toMatchObject({ reason: 'unitsChanged' });
+  expect(await shelved()).toEqual(['N1', 'S2', 'S3']);
+
+  await voidSale(sale);
+  await count(shop.phone, 3, { serialIds: [(await shop.serial('N1')).id] });
+  await count(shop.phone, 2, lostS3);
+  expect(await shelved()).toEqual(['S1', 'S2']);
+});

@@ -46,6 +46,22 @@ test('in an adjustment a typed code counts too, and one that is refused stops th
   expect(codes.sort()).toEqual(['S1', 'S2', 'S3', 'S8', 'S9']);
 });
 
+test('an adjustment is refused if the units changed before the phone heard of it', async () => {
+  const { standIn, owner } = await startSampleShop();
+  await renderApp(standIn, 'owner', 'Stock');
+  await press(/^Phone/);
+  await press('Adjust stock');
+  await press(/^Warehouse: /);
+  await press('Main');
+  await enterCode('Units found', 'S8');
+  await type('Reason', 'Recount');
+  const [{ id, productId, warehouseId }] = (await owner.get('/serials')).items;
+  const swap = { productId, warehouseId, qty: 3, serialIds: [id], serials: ['S9'] };
+  await owner.post('/stock-adjustments', { ...swap, reason: 'Swapped' });
+  await press('Save');
+  await screen.findByText(/The units in this warehouse have changed/);
+});
+
 test('codes that a scanner hands over in one batch are saved whole and apart', async () => {
   const shop = await openPhoneLine({ Quantity: '2' });
   await scanInOneBatch('Serials', ...IMEIS);

@@ -5,7 +5,7 @@ import { useShop } from '../../hooks/useShop.js';
 import { DraftForm } from '../../parts/drafts/DraftForm.js';
 import { serialEntry } from '../../parts/serials/newSerials.js';
 import { SerialChoiceField } from '../../parts/serials/SerialChoiceField.js';
-import { shelvedSerials, stillAmong } from '../../parts/serials/shelvedSerials.js';
+import { listedIdsOf, shelvedSerials, stillAmong } from '../../parts/serials/shelvedSerials.js';
 import { useNewSerialsField } from '../../parts/serials/useNewSerialsField.js';
 import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
@@ -27,6 +27,7 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
   const { id: productId, unit, serialTracked } = product;
   const qtyIn = useShop(shop => id => shop.stock(productId, id), [productId]);
   const serialsIn = useShop(shop => id => shelvedSerials(shop, productId, id), [productId]);
+  const listedIdsIn = useShop(shop => id => listedIdsOf(shop, productId, id), [productId]);
 
   const countField = {
     name: 'qty',
@@ -58,7 +59,8 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
   const toBody = ({ serialIds, serials, balanceAtCount: _, ...values }) => {
     if (!serialTracked) return { productId, ...values };
     const qty = qtyIn(values.warehouseId) - serialIds.length + serials.length;
-    return { productId, ...values, qty, serialIds, serials };
+    const listedIds = listedIdsIn(values.warehouseId);
+    return { productId, ...values, qty, serialIds, serials, listedIds };
   };
 
   const followShelf = (values, changedName) => ({

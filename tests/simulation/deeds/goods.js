@@ -101,6 +101,7 @@ const unitsToCorrect = async ({ world, read }, shelf) => {
   );
   const there = world.codesOn(shelf);
   return {
+    listedIds: listed.map(({ id }) => id),
     serialIds: listed.filter(({ code }) => !there.includes(code)).map(({ id }) => id),
     serials: there.filter(code => !listed.some(unit => unit.code === code)),
   };
