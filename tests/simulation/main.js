@@ -8,6 +8,8 @@ import { FAULT_NAMES } from './faults.js';
 const USAGE = `Usage: npm run simulate -- [--seeds N] [--from K] [--workers N] [--stop-after N] [--trace]
                            [--without ${FAULT_NAMES.join(',')}]`;
 const REPORT_EVERY = 500;
+// A worker keeps about 2 MB of each seed's server and phones, so it is replaced now and then.
+const SEEDS_A_WORKER = 250;
 // A seed makes much garbage that dies young, and every core already has a worker.
 const WORKER_FLAGS = [
   '--min-semi-space-size=64',
@@ -52,16 +54,22 @@ const report = ({ seed, failures, counts }) => {
   if (played % REPORT_EVERY === 0) console.log(`${played} seeds so far: ${failed} failed`);
 };
 
-const work = async () => {
+const hasMore = () => started < count && failed < mostFailures;
+
+const playInNewWorker = async () => {
   const worker = fork(new URL('worker.js', import.meta.url), { execArgv: WORKER_FLAGS });
   worker.on('exit', code => code === 0 || process.exit(1));
   await once(worker, 'message');
-  while (started < count && failed < mostFailures) {
+  for (let own = 0; own < SEEDS_A_WORKER && hasMore(); own += 1) {
     worker.send({ seed: from + started, isTraced: values.trace, leftOut });
     started += 1;
     report((await once(worker, 'message'))[0]);
   }
   worker.disconnect();
+};
+
+const work = async () => {
+  while (hasMore()) await playInNewWorker();
 };
 
 await Promise.all(Array.from({ length: values.trace ? 1 : Math.min(workers, count) }, work));
