@@ -45,8 +45,10 @@ test('the best sellers are at their top again for the next sale', async () => {
   const till = await openTillWithBolts();
   const firstOffer = till.page.getByRole('button', { name: /so'm/ }).first();
   const top = await firstOffer.boundingBox();
-  await scrollDown(till, 2);
-  expect((await firstOffer.boundingBox()).y).toBeLessThan(top.y);
+  const hasMoved = async () => (await firstOffer.boundingBox()).y < top.y;
+  // A busy browser can be slow to take the wheel, so it is turned until the list moves.
+  for (let turn = 0; turn < 50 && !(await hasMoved()); turn += 1) await scrollDown(till, 1);
+  expect(await hasMoved()).toBe(true);
 
   await till.scan(KETTLE);
   await till.button('Remove Kettle').click();
