@@ -8,7 +8,7 @@ import { EMPLOYEE_ROUTES } from './employees/routes.js';
 import { FEED_ROUTES } from './feed/routes.js';
 import { PAYMENT_ROUTES } from './payments/routes.js';
 import { PRODUCT_ROUTES } from './products/routes.js';
-import { restoreRoutes } from './restore/routes.js';
+import { withRestoreRoutes } from './restore/routes.js';
 import { REVIEW_ROUTES } from './reviews/routes.js';
 import { SALE_ROUTES } from './sales/routes.js';
 import { SERIAL_ROUTES } from './serials/routes.js';
@@ -42,4 +42,4 @@ const BUSINESS_ROUTES = [
 ];
 
 /** Every route that needs a session. */
-export const SHOP_ROUTES = [...BUSINESS_ROUTES, ...restoreRoutes(BUSINESS_ROUTES)];
+export const SHOP_ROUTES = withRestoreRoutes(BUSINESS_ROUTES);

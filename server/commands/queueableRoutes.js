@@ -43,6 +43,8 @@ const post = async (context, definition, body) => {
   if (stops.length > 0) throw Object.assign(stops[0], { stops });
 
   const { record, entries } = decision;
+  // Where the server chose the rate, only the same one gives the same debt after a restore.
+  if (record.rate && record.rate !== body.rate) context.effects.money.set('rate', record.rate);
   if (flags.length > 0) {
     const review = { kind: definition.kind, refId: record.id, state: 'flagged', body };
     record.flags = (await openReview(context, { ...review, problems: flags })).reasons;

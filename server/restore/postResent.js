@@ -135,10 +135,12 @@ const postInRounds = async (write, routes, rows, isForced) => {
  * Posts the waiting writes that now come out as they first did. When `isForced`, the rest then post
  * as they can, under the rules for queued work, and those that cannot have `failed`.
  */
-export const postResent = async ({ database }, routes, { tenant }, { isForced }) => {
+export const postResent = async ({ database }, routes, { tenant }, options = {}) => {
+  const { isForced = false, madeSince = 0 } = options;
   const write = work => database.write(tenant, work);
   const rows = await database.read(tenant, tables =>
     resentRows(tables, ['waiting'])
+      .where('madeAt', '>=', madeSince)
       .select(['clientId', tables.db.fn('length', ['body']).as('size')])
       .execute()
   );

@@ -33,10 +33,14 @@ const finishRestore = async ({ tables, company }) => {
   return { restore: null };
 };
 
-/** The routes by which a write to any of the `others` comes back after a restore. */
-export const restoreRoutes = others => {
+/** The `others`, and the routes by which a write to any of them comes back after a restore. */
+export const withRestoreRoutes = others => {
   const routes = new Map(others.map(route => [route.name, route]));
+  // Work whose answer was lost has no proof, and comes back from the queue. Later writes may wait for it.
+  const afterwards = (services, { queued, at }, sender) =>
+    queued && at && postResent(services, routes, sender, { madeSince: Date.parse(at) });
   return [
+    ...others.map(route => (route.queuedAs ? { ...route, afterwards } : route)),
     command('POST /restore/writes', {
       summary: 'Send again writes that a restore lost, each with its proof',
       roles: EVERYONE,
@@ -47,8 +51,7 @@ export const restoreRoutes = others => {
         writes: await proveWrites(services, routes, sender, body.writes),
       }),
       run: receiveWrites,
-      afterwards: (services, { more }, sender) =>
-        more || postResent(services, routes, sender, { isForced: false }),
+      afterwards: (services, { more }, sender) => more || postResent(services, routes, sender),
     }),
     lookup('GET /restore', {
       summary: 'Read what has come back since a restore',

@@ -132,6 +132,37 @@ describe('a sale after a restore', () => {
     expect(await mismatches()).toEqual([]);
   });
 
+  it('is void as soon as it is back from the queue, if its answer had been lost', async () => {
+    const { owner, ali, restore } = await openShop();
+    floor.standIn.set({ loseAnswers: true, offline: ({ path }) => path === '/changes' });
+    await ali.submit(floor.make.sale());
+    ali.disconnect();
+    floor.standIn.set({ loseAnswers: false, offline: false });
+    const [{ id }] = await floor.list('/sales');
+    await write(owner, 'POST', `/sales/${id}/void`, { reason: 'Mistake' });
+    await restore();
+    await owner.sync();
+    expect((await report()).waiting.count).toBe(1);
+
+    await ali.reconnect();
+
+    expect(await floor.list('/sales')).toMatchObject([{ id, status: 'voided' }]);
+  });
+
+  it('waits for the rate that valued it, if its own was never in force', async () => {
+    const { owner, ali, restore } = await openShop();
+    await write(owner, 'PUT', '/company/rate', { usdRate: 12_600 });
+    const { id: customerId } = await submit(ali, floor.make.customer());
+    const lines = [{ productId: floor.kettle.id, qty: 1, price: 4000 }];
+    const terms = { payType: 'credit', customerId, currency: 'USD', rate: 1, lines };
+    await submitOffline(ali, floor.make.sale(terms));
+    await restore();
+
+    await syncInTurn(ali, owner);
+
+    expect((await call('GET', `/customers/${customerId}`)).creditBalance).toBe(504_000);
+  });
+
   it('does not wait because its time was ahead', async () => {
     const { owner, restore } = await openShop();
     const at = new Date(floor.time + DAY_MS / 2).toISOString();
