@@ -1,5 +1,5 @@
 // Jest loads everything as CommonJS, so packages that ship only ES modules are compiled too.
-const ES_MODULE_PACKAGES = ['@noble', 'yaml/browser'];
+const ES_MODULE_PACKAGES = ['@noble', '@peculiar', 'asn1js', 'yaml/browser'];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
