@@ -22,5 +22,9 @@ export const PROOF_HEADER = 'x-store-warehouse-proof';
 
 export const MOST_RESENT_AT_ONCE = 200;
 
-/** A write's body as a phone keeps it: of a password, only that there was one. */
-export const hidePassword = body => (body.password ? { ...body, password: true } : body);
+/** A write's body as a phone keeps it: of a password or a PIN, only that there was one. */
+export const hideSecrets = body => ({
+  ...body,
+  ...(body.password && { password: true }),
+  ...(body.pin && { pin: true }),
+});

@@ -13,6 +13,7 @@ export const findByLogin = async (tables, login) =>
 export const toEmployee = (row, viewer = row) => {
   const { id, name, role, warehouseId, companyId, phone, login } = row;
   const shared = { id, name, role, warehouseId, active: !row.archived };
+  if (role === 'owner' && row.pinHash) shared.hasPin = true;
   if (viewer.role !== 'owner' && viewer.id !== id) return shared;
   return { ...shared, companyId, phone, login, biometricEnabled: Boolean(row.biometricEnabled) };
 };

@@ -6,6 +6,8 @@ const STATUS_BY_CODE = {
   wrong_password: 401,
   forbidden: 403,
   wrong_code: 403,
+  wrong_pin: 403,
+  pin_locked: 403,
   not_found: 404,
   archived: 404,
   too_large: 413,

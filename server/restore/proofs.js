@@ -1,6 +1,6 @@
 import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
-import { hidePassword } from '../../domain/protocol.js';
+import { hideSecrets } from '../../domain/protocol.js';
 import { fingerprintOf } from '../commands/commandLog.js';
 
 // A proof is the server's signed word that it accepted a write: what, from whom, when, and with what
@@ -18,7 +18,7 @@ export const sign = ({ proofKey }, text) =>
 
 /** The fingerprint of a write as a phone keeps it. */
 export const keptFingerprintOf = (route, id, parsed) =>
-  fingerprintOf(route, id, hidePassword(parsed));
+  fingerprintOf(route, id, hideSecrets(parsed));
 
 const unlessEmpty = value => (Object.keys(value).length > 0 ? value : undefined);
 

@@ -6,6 +6,9 @@ import { guessLastNumbers } from './numbers.js';
 import { digestOf, isSigned, keptFingerprintOf, readProof, sign } from './proofs.js';
 import { newRestore, restoreOf, saveRestore } from './restoreState.js';
 
+// Only fills the place of a PIN. No re-sent write checks it or stores it.
+const UNREAD_PIN = '0000';
+
 /** A re-sent body as its route reads it: `{ parsed, unreadable }`. */
 const parseResent = (route, body) =>
   route.queuedAs ? parseQueued(route, body) : { parsed: parseInput(route.input, body) };
@@ -16,11 +19,13 @@ const proveWrite = async (services, routes, company, { proof, body, answer }) =>
   if (!route) return null;
   // Phones keep no password, so one that nobody knows stands in for it.
   const password = body.password === true ? sign(company, `password ${proof}`) : body.password;
-  const { parsed } = parseResent(route, { ...body, password });
+  const pin = body.pin === true ? UNREAD_PIN : body.pin;
+  const { parsed } = parseResent(route, { ...body, password, pin });
   const kept = (route.prepare ? keptFingerprintOf : fingerprintOf)(route, run.id, parsed);
   if (!isSigned(company, proof, kept)) return null;
   if (run.answer && run.answer !== digestOf(answer ?? null)) return null;
-  const ready = route.prepare ? await route.prepare(services, parsed, { id: by }) : parsed;
+  const sender = { id: by, isResending: true };
+  const ready = route.prepare ? await route.prepare(services, parsed, sender) : parsed;
   return {
     proof,
     fingerprint: fingerprintOf(route, run.id, ready),

@@ -1,4 +1,4 @@
-import { hidePassword } from '../../domain/protocol.js';
+import { hideSecrets } from '../../domain/protocol.js';
 
 // A write stands even if it cannot be stored here, and the next pull tries again.
 const doWithout = () => {};
@@ -26,7 +26,7 @@ export const createKeptWrites = ({ outbox }) => {
   };
 
   const send = async ({ employee, request }, method, path, content) => {
-    const body = hidePassword(content.body ?? content.query);
+    const body = hideSecrets(content.body ?? content.query);
     const { clientId } = body;
     const before = await outbox.find(clientId).catch(doWithout);
     // Its proof came after its answer was lost. A restored server might now refuse it, or do it anew.

@@ -1,0 +1,39 @@
+import { uuid } from './schemas/fields.js';
+import { saleSchema } from './schemas/sales.js';
+
+/** How long a request waits for the owner, and how long their yes then lasts. */
+export const APPROVAL_MS = 30 * 60 * 1000;
+
+const OWN_IDS = { clientId: uuid.nullish(), id: uuid.nullish() };
+
+/**
+ * The commands that a cashier can ask the owner about. `schema` reads what is asked. The request may
+ * leave out the fields in `leftOpen`, as a price is agreed before the buyer pays.
+ */
+export const APPROVABLE = {
+  sale: {
+    schema: saleSchema.partial({ payType: true }).safeExtend(OWN_IDS),
+    leftOpen: ['reference', 'payType', 'accountId', 'tenders', 'change', 'customerId'],
+  },
+};
+
+const NEVER_SHOWN = ['clientId', 'id', 'approvalId'];
+
+const asText = value => JSON.stringify(value, (name, each) => each ?? undefined);
+
+/** Whether a `command` with this body is the one that an approval was asked for. */
+export const isAskedFor = (approval, command, body) => {
+  if (approval.command !== command) return false;
+  const { schema, leftOpen } = APPROVABLE[command];
+  const { data } = schema.safeParse(body);
+  const mayBeAdded = field => leftOpen.includes(field) || NEVER_SHOWN.includes(field);
+  const agrees = field => {
+    const asked = asText(approval.body[field]);
+    return asked === asText(data[field]) || (asked === undefined && mayBeAdded(field));
+  };
+  return Boolean(data) && Object.keys(schema.shape).every(agrees);
+};
+
+/** `waiting`, `allowed`, `refused`, `spent` or `lapsed`. */
+export const approvalStateAt = ({ state, expiresAt }, time) =>
+  ['waiting', 'allowed'].includes(state) && time > Date.parse(expiresAt) ? 'lapsed' : state;
