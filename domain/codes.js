@@ -26,6 +26,10 @@ export const barcodeKey = raw => {
   return gtinReadings(text)[0] ?? readGs1(raw)?.gtin ?? text.toUpperCase();
 };
 
+/** The keys of all of a product's barcodes. A phone's copy from 0.2.0 has no `moreBarcodes`. */
+export const barcodeKeysOf = ({ barcode, moreBarcodes = [] }) =>
+  distinct([barcode, ...moreBarcodes].map(code => code && barcodeKey(code)));
+
 /** One key for every form of a unit's code. Only a GS1 serial keeps its case. */
 export const serialKey = raw => {
   const gs1 = readGs1(raw);

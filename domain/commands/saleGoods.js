@@ -47,6 +47,10 @@ const obstacleOf = (unit, taker, isCountedSince) => {
   return isCountedSince && (!obstacle || obstacle === 'reserved') ? 'counted' : obstacle;
 };
 
+/** A unit's codes as its sold line keeps them. `moreSerialCodes` is there for a second IMEI. */
+export const printedCodes = ({ codes: [serialCode, ...more] }) =>
+  more.length > 0 ? { serialCode, moreSerialCodes: more } : { serialCode };
+
 /** The serial fields of a tracked line. One whose unit is gone takes no stock, and keeps its code. */
 const sellUnit = (books, line, index, { taker, soldIds, isCounted }) => {
   const details = { line: index, productId: line.productId };
@@ -72,10 +76,10 @@ const sellUnit = (books, line, index, { taker, soldIds, isCounted }) => {
     books.note(onLine(serialUnavailable(unit, obstacle, place), index));
     // A buyer who left with the unit outweighs a cart that only reserved it.
     if (obstacle !== 'reserved')
-      return { serialId: null, serialCode: unit.code, serialMissing: true };
+      return { serialId: null, ...printedCodes(unit), serialMissing: true };
   }
   soldIds.add(id);
-  return { serialId: id, serialCode: unit.code };
+  return { serialId: id, ...printedCodes(unit) };
 };
 
 const soldEntry = ({ id, removed }) => ({
@@ -85,8 +89,10 @@ const soldEntry = ({ id, removed }) => ({
   wasWrittenOff: Boolean(removed),
 });
 
+const isStocked = line => !line.serialMissing && !line.service;
+
 /** The lines of a sale that took something out of stock. */
-export const stockedLines = lines => lines.filter(line => !line.serialMissing);
+export const stockedLines = lines => lines.filter(isStocked);
 
 /** A sale's `lines` as its record has them, and the `entries` that take them out of its warehouse. */
 export const takeGoods = (books, body, products, { id: refId, at, actor }) => {
@@ -96,17 +102,18 @@ export const takeGoods = (books, body, products, { id: refId, at, actor }) => {
   const taker = { warehouseId, employeeId: actor.id, now: at };
   const units = { taker, soldIds: new Set(), isCounted };
   const lines = body.lines.map((line, index) => {
-    const { id: productId, name, unit, serialTracked } = products[index];
+    const { id: productId, name, unit, serialTracked, service } = products[index];
     if (!serialTracked && line.serialId) {
       throw invalidField('serialId', `${name} has no serials`, { line: index, productId });
     }
     const serial = serialTracked
       ? sellUnit(books, line, index, units)
       : { serialId: null, serialCode: null };
-    return { productId, name, unit, ...serial, qty: line.qty, ...lineFigures(line) };
+    const kind = service ? { ...serial, service } : serial;
+    return { productId, name, unit, ...kind, qty: line.qty, ...lineFigures(line) };
   });
 
-  const takesStock = line => !line.serialMissing && !isCounted(line.productId);
+  const takesStock = line => isStocked(line) && !isCounted(line.productId);
   const taken = lines.map(line => (takesStock(line) ? line : { ...line, qty: 0 }));
   stockProblems(taken, productId => stockOf(productId)?.qty ?? 0).forEach(books.note);
 

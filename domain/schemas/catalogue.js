@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   MAX_CODE_LENGTH,
   amount,
+  code,
   countedQty,
   currency,
   listOf,
@@ -14,6 +15,7 @@ import {
 } from './fields.js';
 
 export const MAX_IMPORTED_AT_ONCE = 500;
+const MAX_MORE_BARCODES = 20;
 
 const changesTo = schema => schema.partial().extend({ deleted: z.boolean().optional() });
 
@@ -21,8 +23,10 @@ const changesTo = schema => schema.partial().extend({ deleted: z.boolean().optio
 export const productSchema = z.object({
   name,
   barcode: optionalText(MAX_CODE_LENGTH),
+  moreBarcodes: listOf(code, 0, MAX_MORE_BARCODES).optional(),
   unit: requiredText(20).optional(),
   serialTracked: z.boolean().optional(),
+  service: z.boolean().optional(),
   salePrice: amount,
   minPrice: amount.optional(),
   installmentPrice: amount.optional(),

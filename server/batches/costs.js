@@ -70,7 +70,8 @@ export const costsOfSoldLines = async (tables, lines, at) => {
   const serialIds = lines.map(line => line.serialId).filter(Boolean);
   const units = await tables.findByKey('serials', 'id', serialIds);
   const averageOf = await byProduct(tables, selectAveragesAt, lines, { at });
-  return lines.map(({ productId, serialId, qty }) => {
+  return lines.map(({ productId, serialId, qty, service }) => {
+    if (service) return 0;
     const average = averageOf.get(productId);
     const cost =
       units.get(serialId)?.cost ?? (average.knownQty && costAt(average, toThousandths(qty)));

@@ -98,7 +98,7 @@ export const checkProducts = async tables => {
   const moved = await sumMovements(tables, ['productId', 'type']);
   const movedBy = (id, type) => moved.get(`${id}:${type}`) ?? 0;
   const voided = tables.from('sales').select('number').where('status', '=', 'voided');
-  const taken = tables.from('saleLines').where('serialMissing', '=', 0);
+  const taken = tables.from('saleLines').where(eb => eb.and({ serialMissing: 0, service: 0 }));
   const sold = await sumsBy(taken.where('saleNumber', 'not in', voided), ['productId'], 'qty');
   const costed = await sumsBy(tables.from('productCosts'), ['productId'], 'qty');
   const figure = (kind, name, kept, recomputed) => ({

@@ -1,6 +1,7 @@
-import { barcodeKey } from '../../domain/codes.js';
+import { barcodeKeysOf } from '../../domain/codes.js';
 import { idTaken } from '../records/findRecord.js';
 import { newNamedRow } from '../records/namedRecords.js';
+import { findBarcodeHolders } from './barcodes.js';
 import { productKindWith } from './productKind.js';
 
 /**
@@ -10,16 +11,15 @@ import { productKindWith } from './productKind.js';
 export const prepareDrafts = async (context, products) => {
   const { tables } = context;
   const ids = products.map(each => each.id).filter(Boolean);
-  const keys = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
   const byId = await tables.findByKey('products', 'id', ids);
-  const byBarcode = await tables.findByKey('products', 'barcodeKey', keys);
-  const kind = productKindWith(key => byBarcode.get(key));
+  const byBarcode = await findBarcodeHolders(tables, products.flatMap(barcodeKeysOf));
+  const kind = productKindWith(() => byBarcode);
   return async product => {
     if (byId.has(product.id)) throw idTaken('product');
     const id = product.id ?? context.newId('product');
     const row = newNamedRow(kind, id, product.name, await kind.toColumns(context, product));
     byId.set(id, row);
-    if (row.barcodeKey) byBarcode.set(row.barcodeKey, row);
+    for (const key of barcodeKeysOf(product)) byBarcode.set(key, row);
     return row;
   };
 };

@@ -1,17 +1,24 @@
-import { barcodeKey } from '../../domain/codes.js';
-import { RuleError, forbidden } from '../../domain/errors.js';
+import { RuleError, forbidden, invalidField } from '../../domain/errors.js';
 import { checkPriceOrder, PRICING_FIELDS } from '../../domain/pricing.js';
 import { isMeasured, standardUnit } from '../../domain/quantity.js';
-import { duplicate, inUse } from '../records/findRecord.js';
+import { inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
+import {
+  barcodeColumns,
+  findBarcodeHolders,
+  indexMoreBarcodes,
+  moreBarcodesOf,
+} from './barcodes.js';
 import { earlierPricesColumn } from './earlierPrices.js';
 
 const toProduct = row => ({
   id: row.id,
   name: row.name,
   barcode: row.barcode,
+  moreBarcodes: moreBarcodesOf(row),
   unit: row.unit,
   serialTracked: Boolean(row.serialTracked),
+  service: Boolean(row.service),
   salePrice: row.salePrice,
   minPrice: row.minPrice,
   installmentPrice: row.installmentPrice,
@@ -41,20 +48,6 @@ const priceColumns = ({ actor, now }, body, before) => {
   }
   checkPriceOrder(prices);
   return { ...prices, ...earlierPricesColumn(before, prices, now) };
-};
-
-// Only an active product holds a key, so an archived one's barcode is free for another.
-const barcodeColumns = async (findHolder, { tables }, body, before) => {
-  const { barcode = before?.barcode ?? null, archived } = body;
-  const key = (barcode && !archived && barcodeKey(barcode)) || null;
-  if (key && key !== before?.barcodeKey) {
-    const holder = await findHolder(key, tables);
-    if (holder) {
-      const details = { productId: holder.id, name: holder.name };
-      throw duplicate('barcode', `The barcode ${barcode} belongs to ${holder.name}`, details);
-    }
-  }
-  return { barcode, barcodeKey: key };
 };
 
 const holdsAFraction = async (tables, productId) => {
@@ -91,18 +84,33 @@ const countingColumns = async ({ tables, actor }, body, before) => {
   return { unit, serialTracked };
 };
 
-/** The kind for products, where `findHolder(key, tables)` gives the row that has a barcode's key. */
-export const productKindWith = findHolder => ({
+// Sold lines and movements must agree for ever on whether a product has stock.
+const serviceColumn = (body, before) => {
+  const service = toFlag(body.service) ?? before?.service;
+  if (before?.used && service !== before.service) {
+    throw inUse(`${before.name} has history, so it cannot change between goods and a service`, {
+      field: 'service',
+      reason: 'serviceHasHistory',
+    });
+  }
+  if (service && (body.serialTracked ?? before?.serialTracked)) {
+    throw invalidField('serialTracked', 'a service has no serials');
+  }
+  return { service };
+};
+
+/** The kind for products, where `findHolders(tables, keys)` gives the rows that have barcodes. */
+export const productKindWith = findHolders => ({
   type: 'product',
-  defaults: { unit: 'pcs', serialTracked: 0 },
+  defaults: { unit: 'pcs', serialTracked: 0, service: 0 },
   toRecord: toProduct,
   toColumns: async (context, body, before) => ({
     ...priceColumns(context, body, before),
-    ...(await barcodeColumns(findHolder, context, body, before)),
+    ...(await barcodeColumns(keys => findHolders(context.tables, keys), body, before)),
     ...(await countingColumns(context, body, before)),
+    ...serviceColumn(body, before),
   }),
+  afterSave: indexMoreBarcodes,
 });
 
-export const PRODUCT_KIND = productKindWith((key, tables) =>
-  tables.find('products', { barcodeKey: key })
-);
+export const PRODUCT_KIND = productKindWith(findBarcodeHolders);

@@ -1,4 +1,4 @@
-import { onLine } from '../../domain/errors.js';
+import { invalidField, onLine } from '../../domain/errors.js';
 import { quantityProblem } from '../../domain/saleRules.js';
 import { markUsed, requireActive } from '../records/referTo.js';
 
@@ -15,8 +15,12 @@ export const forEachLine = async (lines, work) => {
   return results;
 };
 
-/** Throws unless this product can be counted in this quantity. */
+/** Throws unless this product has stock, which can be counted in this quantity. */
 export const checkQuantity = (product, qty) => {
+  if (product.service) {
+    const details = { reason: 'isService', productId: product.id };
+    throw invalidField('productId', `${product.name} is a service, and has no stock`, details);
+  }
   const problem = quantityProblem(product, qty);
   if (problem) throw problem;
 };

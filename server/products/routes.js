@@ -10,9 +10,24 @@ import { command, lookup } from '../commands/defineRoute.js';
 import { namedRecordRoutes } from '../records/namedRecordRoutes.js';
 import { nameKeyOf } from '../records/namedRecords.js';
 import { whereGiven } from '../storage/companyTables.js';
+import { findBarcodeHolders } from './barcodes.js';
 import { acceptCostWarning, listCostWarnings } from './costWarnings.js';
 import { importProducts } from './importProducts.js';
 import { PRODUCT_KIND } from './productKind.js';
+
+const idWithBarcode = async (tables, barcode) => {
+  const key = barcodeKey(barcode);
+  return (await findBarcodeHolders(tables, [key])).get(key)?.id ?? '';
+};
+
+const narrowProducts = async (rows, query, { tables }) =>
+  rows.$call(
+    whereGiven({
+      id: query.barcode && (await idWithBarcode(tables, query.barcode)),
+      nameKey: query.name && nameKeyOf(query.name),
+      archived: query.archived ? undefined : 0,
+    })
+  );
 
 export const PRODUCT_ROUTES = [
   ...namedRecordRoutes(PRODUCT_KIND, {
@@ -21,14 +36,7 @@ export const PRODUCT_ROUTES = [
     schema: productSchema,
     changesSchema: productChangesSchema,
     filters: { barcode: code.optional(), name: name.optional(), archived: queryFlag.optional() },
-    narrow: (rows, query) =>
-      rows.$call(
-        whereGiven({
-          barcodeKey: query.barcode && barcodeKey(query.barcode),
-          nameKey: query.name && nameKeyOf(query.name),
-          archived: query.archived ? undefined : 0,
-        })
-      ),
+    narrow: narrowProducts,
   }),
   lookup('GET /cost-warnings', {
     summary: 'List the products whose minimum price is under their latest cost',

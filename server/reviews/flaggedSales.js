@@ -1,4 +1,5 @@
 import { overrideOf } from '../../domain/commands/sale.js';
+import { printedCodes } from '../../domain/commands/saleGoods.js';
 import { revalued } from '../../domain/commands/saleMoney.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { accountEntries } from '../../domain/settlement.js';
@@ -52,7 +53,8 @@ const sellRealSerial = async (context, { id, warehouseId }, soldMoment, line, gi
   await setSerial(context, serial.id, { status: 'sold', warehouseId, placedAt: moment.at });
   await moveStock(context, { ...movement, moment });
   await matchUnits(context, id, [movement]);
-  return { ...line, serialId: serial.id, serialCode: serial.code, serialMissing: undefined };
+  const { serialMissing, moreSerialCodes, ...sold } = line;
+  return { ...sold, serialId: serial.id, ...printedCodes(serial) };
 };
 
 const countGoods = async (context, { warehouseId, lines }, counts) => {

@@ -21,6 +21,8 @@ const toLine = row => ({
   unit: row.unit,
   serialId: row.serialId,
   serialCode: row.serialCode,
+  ...(row.moreSerialCodes && { moreSerialCodes: fromListColumn(row.moreSerialCodes) }),
+  ...(row.service && { service: true }),
   ...(row.serialMissing && { serialMissing: true }),
   qty: fromThousandths(row.qty),
   price: row.price,
@@ -91,6 +93,8 @@ const toLineRows = async (tables, { lines, at }) => {
   const costs = await costsOfSoldLines(tables, lines, Date.parse(at));
   return lines.map((line, position) => ({
     ...line,
+    moreSerialCodes: toListColumn(line.moreSerialCodes ?? []),
+    service: line.service ? 1 : 0,
     serialMissing: line.serialMissing ? 1 : 0,
     qty: toThousandths(line.qty),
     cost: costs[position],

@@ -20,7 +20,7 @@ const toStockRow = row => ({
 const namedOrActive = (table, id) =>
   whereGiven(id ? { [`${table}.id`]: id, [`${table}.removed`]: 0 } : { [`${table}.archived`]: 0 });
 
-/** Every product in every warehouse, by name and oldest warehouse first, with 0 where there has never been any. */
+/** All goods in every warehouse, by name and oldest warehouse first, with 0 where there has never been any. */
 export const listStock = ({ tables }, query) =>
   readPage(
     tables
@@ -36,6 +36,7 @@ export const listStock = ({ tables }, query) =>
       .select(['warehouses.id as warehouseId', 'warehouses.name as warehouseName', 'unit', 'qty'])
       .select('warehouses.createdOrder')
       .where('warehouses.tenant', '=', tables.tenant)
+      .$if(!query.productId, rows => rows.where('service', '=', 0))
       .$call(namedOrActive('products', query.productId))
       .$call(namedOrActive('warehouses', query.warehouseId)),
     query,

@@ -13,6 +13,7 @@ import { addReviewOutcomes } from './migrations/10-reviewOutcomes.js';
 import { searchByTails } from './migrations/11-oneSearch.js';
 import { listHistoryByTime } from './migrations/12-historyByTime.js';
 import { addCreatedOrder } from './migrations/13-createdOrder.js';
+import { addServicesAndBarcodes } from './migrations/14-servicesAndBarcodes.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -30,6 +31,7 @@ const MIGRATIONS = [
   searchByTails,
   listHistoryByTime,
   addCreatedOrder,
+  addServicesAndBarcodes,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,4 +1,4 @@
-import { barcodeKey, serialKey } from '../../domain/codes.js';
+import { barcodeKeysOf, serialKey } from '../../domain/codes.js';
 import { stockId } from '../../domain/commands/entries.js';
 import { inSlices } from '../utilities/batches.js';
 
@@ -32,7 +32,7 @@ const CODE_TABLES = [
   {
     name: 'barcode',
     type: 'product',
-    keysOf: ({ barcode, deleted }) => (barcode && !deleted ? [barcodeKey(barcode)] : []),
+    keysOf: product => (product.deleted ? [] : barcodeKeysOf(product)),
   },
   { name: 'serialCode', type: 'serial', keysOf: ({ codes }) => codes.map(serialKey) },
 ];

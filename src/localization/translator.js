@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import access from './access.json';
+import catalogue from './catalogue.json';
 import common from './common.json';
 import counts from './counts.json';
 import errors from './errors.json';
@@ -21,6 +22,7 @@ import sync from './sync.json';
 
 const TOPICS = {
   access,
+  catalogue,
   common,
   counts,
   errors,

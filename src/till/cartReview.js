@@ -72,8 +72,9 @@ const reviewRow = (row, cart, currency, context) => {
 export const reviewCart = (cart, context) => {
   const { shop } = context;
   const priced = priceCart(cart);
+  const goods = cart.lines.filter(line => !shop.get('product', line.productId)?.service);
   const shortages = new Map(
-    stockProblems(cart.lines, productId => shop.stock(productId, cart.warehouseId)).map(problem => [
+    stockProblems(goods, productId => shop.stock(productId, cart.warehouseId)).map(problem => [
       problem.details.productId,
       problem,
     ])

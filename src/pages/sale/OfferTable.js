@@ -10,12 +10,13 @@ import { StateMessage } from '../../widgets/StateMessage.js';
 const offerColumns = (title, t, format) => {
   const describeStock = ({ product, serial, stock, elsewhere }) => {
     if (serial) return serial.codes.join(' · ');
+    if (product.service) return t('catalogue:service.tag');
     if (stock > 0) return t('search.inStock', { qty: format.qty(stock, product.unit) });
     return elsewhere.map(({ name, qty }) => `${name}: ${format.qty(qty, product.unit)}`).join(', ');
   };
-  const stockTag = ({ serial, stock }) => {
+  const stockTag = ({ product, serial, stock }) => {
     if (serial) return serial.status === 'sold' && { label: t('search.sold'), tone: 'bad' };
-    return stock <= 0 && { label: t('search.noneHere'), tone: 'bad' };
+    return stock <= 0 && !product.service && { label: t('search.noneHere'), tone: 'bad' };
   };
   return [
     { key: 'name', title, text: offer => offer.product.name, subtext: describeStock },

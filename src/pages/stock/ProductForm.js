@@ -32,11 +32,15 @@ export const ProductForm = ({ product, known, onSaved }) => {
   const barcodeQuestion = useArchivedBarcodeQuestion(product);
   const isOwner = useSelector(selectIsOwner);
   const rate = useShop(shop => shop.company()?.usdRate, []);
-  const initialValues = productValues(product ?? known);
+  const initialValues = { ...productValues(product ?? known), service: product?.service ?? false };
   const withPrices = isOwner || !product;
 
-  const fields = ({ priceCurrency: currency }) => [
-    ...describingFields({ t, format, unit: initialValues.unit, barcodeQuestion }),
+  const serviceField = { name: 'service', label: t('catalogue:service.field'), type: 'switch' };
+  const fields = ({ priceCurrency: currency, service, serialTracked }) => [
+    ...describingFields({ t, format, unit: initialValues.unit, barcodeQuestion }).filter(
+      ({ name }) => !service || name !== 'serialTracked'
+    ),
+    ...(serialTracked ? [] : [serviceField]),
     ...(withPrices ? [currencyField(t), ...priceFields({ t, currency, rate })] : []),
   ];
 
@@ -73,7 +77,7 @@ export const ProductForm = ({ product, known, onSaved }) => {
       isEdit={Boolean(product)}
       completeChanges={(changes, body) => withTheirCurrency(changes, body, product)}
       schema={productChangesSchema}
-      toBody={values => productBody(values, withPrices)}
+      toBody={values => ({ ...productBody(values, withPrices), service: values.service })}
       onSubmit={save}
       describeError={refusalText}
     />

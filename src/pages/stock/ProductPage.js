@@ -38,7 +38,7 @@ export const ProductPage = ({ navigation, route }) => {
   const summary = (
     <>
       <ProductSummary product={product} />
-      {isOwner && (
+      {isOwner && !product.service && (
         <ActionButton
           variant="outlined"
           icon="scale-balance"

@@ -9,12 +9,13 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
 
-/** A product's name, barcode, balance in each warehouse and three prices. */
+/** A product's name, barcodes, balance in each warehouse and three prices. */
 export const ProductSummary = ({ product }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const warehouses = useActiveRecords('warehouse');
   const qtyIn = useShop(shop => warehouseId => shop.stock(product.id, warehouseId), [product.id]);
+  const barcodes = [product.barcode, product.moreBarcodes].flat().filter(Boolean);
 
   return (
     <>
@@ -23,14 +24,21 @@ export const ProductSummary = ({ product }) => {
           {product.name}
         </AppText>
         {product.deleted && <StatusTag label={t('common:archived')} icon="archive-outline" />}
-        {product.barcode ? <DetailLine label={t('barcode')} value={product.barcode} /> : null}
-      </DetailSection>
-      <DetailSection title={t('inStock')}>
-        {warehouses.map(({ id, name }) => (
-          <DetailLine key={id} label={name} value={format.qty(qtyIn(id), product.unit)} />
+        {product.service && <StatusTag label={t('catalogue:service.tag')} />}
+        {barcodes.map(code => (
+          <DetailLine key={code} label={t('barcode')} value={code} />
         ))}
-        {warehouses.length === 0 && <AppText tone="secondary">{t('common:noWarehouses')}</AppText>}
       </DetailSection>
+      {!product.service && (
+        <DetailSection title={t('inStock')}>
+          {warehouses.map(({ id, name }) => (
+            <DetailLine key={id} label={name} value={format.qty(qtyIn(id), product.unit)} />
+          ))}
+          {warehouses.length === 0 && (
+            <AppText tone="secondary">{t('common:noWarehouses')}</AppText>
+          )}
+        </DetailSection>
+      )}
       <DetailSection title={t('pricesTitle')}>
         {PRICE_FIELDS.map(field => (
           <DetailLine

@@ -10,6 +10,7 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { FieldFrame } from '../../widgets/fields/FieldFrame.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { useToast } from '../../widgets/overlay/useToast.js';
 import { ProductChoiceSheet } from './ProductChoiceSheet.js';
 
 const withLine = (lines, line) =>
@@ -34,6 +35,7 @@ export const LinesField = ({
 }) => {
   const { t } = useTranslation('stock');
   const confirm = useConfirm();
+  const toast = useToast();
   const draft = useContext(DraftContext);
   const [isPicking, setIsPicking] = useState(false);
   const [openLine, setOpenLine] = useState(draft.get().line);
@@ -44,7 +46,9 @@ export const LinesField = ({
   };
 
   const pick = product =>
-    open(lines.find(({ productId }) => productId === product.id) ?? lineFor(product));
+    product.service
+      ? toast(t('errors:reasons.isService'), { tone: 'bad' })
+      : open(lines.find(({ productId }) => productId === product.id) ?? lineFor(product));
 
   const close = () => {
     draft.update({ line: null });

@@ -34,7 +34,8 @@ export const ProductList = ({ query, warehouseId, withArchived, onPressItem }) =
       key: 'qty',
       title: t('inStock'),
       align: 'right',
-      text: product => format.qty(qtyOf(product), product.unit),
+      text: product =>
+        product.service ? t('catalogue:service.tag') : format.qty(qtyOf(product), product.unit),
       tone: product => (qtyOf(product) > 0 ? 'heading' : 'secondary'),
     };
     return warehouseId ? [name, balance] : [name];
