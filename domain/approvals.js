@@ -37,3 +37,12 @@ export const isAskedFor = (approval, command, body) => {
 /** `waiting`, `allowed`, `refused`, `spent` or `lapsed`. */
 export const approvalStateAt = ({ state, expiresAt }, time) =>
   ['waiting', 'allowed'].includes(state) && time > Date.parse(expiresAt) ? 'lapsed' : state;
+
+/** An employee's latest request about this very command, in its state `now`, or null. */
+export const findOwnApproval = (approvals, { command, body, employeeId, now }) => {
+  const [latest] = approvals
+    .filter(each => each.by === employeeId && each.state !== 'spent')
+    .filter(each => isAskedFor(each, command, body))
+    .sort((one, other) => Date.parse(other.at) - Date.parse(one.at));
+  return latest ? { ...latest, state: approvalStateAt(latest, now) } : null;
+};
