@@ -1,10 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { RuleError } from '../../domain/errors.js';
 import { buildServer } from '../http/buildServer.js';
+import { isEveryAddress, isPrivate, originOf } from '../lan/addresses.js';
 import { whenToldToStop } from './whenToldToStop.js';
 
 const SLOW_CLIENT_MS = 20_000;
@@ -32,32 +32,48 @@ const findWebRoot = webRoot => {
   return undefined;
 };
 
-/** Checks the listening options and reads their files, before any data is touched. */
-export const readListenSettings = ({ host, port, webRoot, trustProxy, logLevel, ...tls }) => ({
-  host,
-  port,
-  server: {
-    https: readCertificate(tls),
-    webRoot: findWebRoot(webRoot),
-    trustProxy,
-    logger: { level: logLevel, stream: process.stderr },
-  },
-});
+const lanSettings = ({ host, data }) => {
+  if (isEveryAddress(host) || isPrivate(host)) return { host, dataDir: resolve(data) };
+  throw new RuleError('invalid', 'With --lan, --host is a private address, such as 192.168.1.10.');
+};
 
-const addressLines = ({ address, port }, https) => {
-  const urlOf = host =>
-    `${https ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-  const isEveryAddress = ['0.0.0.0', '::'].includes(address);
+/** Checks the listening options and reads their files, before any data is touched. */
+export const readListenSettings = options => {
+  const { host, port, lan, webRoot, trustProxy, logLevel } = options;
+  return {
+    host,
+    port,
+    lan: lan && lanSettings(options),
+    server: {
+      https: readCertificate(options),
+      webRoot: findWebRoot(webRoot),
+      trustProxy,
+      logger: { level: logLevel, stream: process.stderr },
+    },
+  };
+};
+
+const networkLines = (scheme, { address, port }) => {
   const isLocal = address === '::1' || address.startsWith('127.');
   const outward = Object.values(networkInterfaces())
     .flat()
-    .filter(each => isEveryAddress && each.family === 'IPv4' && !each.internal);
+    .filter(each => isEveryAddress(address) && each.family === 'IPv4' && !each.internal);
   return [
-    `Listening on ${urlOf(isEveryAddress ? '127.0.0.1' : address)}`,
-    ...outward.map(each => `On the network: ${urlOf(each.address)}`),
-    ...(https || isLocal ? [] : ['Without HTTPS, anyone on the network can read the passwords.']),
+    ...outward.map(each => `On the network: ${originOf(scheme, each.address, port)}`),
+    ...(scheme === 'https' || isLocal
+      ? []
+      : ['Without HTTPS, anyone on the network can read the passwords. Use --lan.']),
   ];
 };
+
+const buildAsGiven = async options => {
+  const app = await buildServer(options);
+  const scheme = options.https ? 'https' : 'http';
+  return { app, scheme, reachLines: () => networkLines(scheme, app.server.address()) };
+};
+
+// Loaded only when needed, as the certificate library would slow the start of every command.
+const buildForLan = async (...given) => (await import('./lanServer.js')).buildLanServer(...given);
 
 /**
  * Serves until SIGTERM or SIGINT, then answers the requests in hand. Once the port is held,
@@ -66,16 +82,19 @@ const addressLines = ({ address, port }, https) => {
  */
 export const listenUntilStopped = async (
   database,
-  { host, port, server, onError },
+  { host, port, lan, server, onError },
   onListening
 ) => {
-  const app = await buildServer({ database, ...server });
+  const build = lan ? buildForLan : buildAsGiven;
+  const { app, scheme, reachLines } = await build({ database, ...server }, lan);
   if (onError) app.addHook('onError', async (_request, _reply, error) => onError(error));
   const stopped = whenToldToStop();
   try {
     await app.listen({ host, port });
     const lines = await onListening();
-    console.log([...addressLines(app.server.address(), server.https), ...lines].join('\n'));
+    const { address, port: heldPort } = app.server.address();
+    const url = originOf(scheme, isEveryAddress(address) ? '127.0.0.1' : address, heldPort);
+    console.log([`Listening on ${url}`, ...reachLines(), ...lines].join('\n'));
     await stopped;
   } finally {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), SLOW_CLIENT_MS);

@@ -43,6 +43,10 @@ export const listenOptions = webRoot => [
   setting('--host <address>', 'address to listen on; 0.0.0.0 is all of them')
     .argParser(filled)
     .default('127.0.0.1'),
+  // No setting: STORE_WAREHOUSE_LAN=0 would turn it on, as any value does.
+  new Option('--lan', "serve HTTPS to phones on the shop's Wi-Fi, and print a QR code for them")
+    .implies({ host: '0.0.0.0' })
+    .conflicts(['tlsCert', 'tlsKey']),
   setting('--tls-cert <file>', 'certificate chain for HTTPS (PEM)'),
   setting('--tls-key <file>', 'private key for HTTPS (PEM)'),
   setting('--trust-proxy <addresses>', 'reverse proxies whose X-Forwarded headers count').argParser(

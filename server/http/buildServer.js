@@ -22,9 +22,19 @@ const allowEmptyJson = app => {
   );
 };
 
-/** The API, and the browser build if there is a `webRoot`, as a Fastify instance yet to listen. */
-export const buildServer = async ({ webRoot, https, trustProxy, logger = false, ...given }) => {
-  const setHeaders = securityHeaders({ hasTls: Boolean(https) });
+/**
+ * The API, and the browser build if there is a `webRoot`, as a Fastify instance yet to listen. If it
+ * `mayMove` to another address, its pages are allowed to follow it there.
+ */
+export const buildServer = async ({
+  webRoot,
+  https,
+  mayMove,
+  trustProxy,
+  logger = false,
+  ...given
+}) => {
+  const setHeaders = securityHeaders({ hasTls: Boolean(https), mayMove });
   const app = Fastify({
     https,
     trustProxy,

@@ -23,9 +23,10 @@ const PAGE_POLICY = {
  * Middleware for the headers that every answer carries. It is built once, where Fastify's own
  * plugin would parse the policy for each request. Behind a proxy, HSTS is the proxy's to set.
  */
-export const securityHeaders = ({ hasTls }) => {
+export const securityHeaders = ({ hasTls, mayMove }) => {
+  const directives = { ...PAGE_POLICY, ...(mayMove && { connectSrc: [SELF, 'https:'] }) };
   const setHelmetHeaders = helmet({
-    contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives },
     strictTransportSecurity: hasTls && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
