@@ -66,25 +66,28 @@ const checkSerial = (serial, cart, parked, context) => {
 };
 
 /**
- * Adds one of a product, or one serial of it. If it cannot, it throws a RuleError, and the cart
+ * Adds `qty` of a product, or one serial of it. If it cannot, it throws a RuleError, and the cart
  * keeps that as a miss unless the unit is there already.
  */
-export const addToCart = (product, serial) => (dispatch, getState, services) => {
-  const { cart, context } = openCart(getState(), services);
-  const { warehouseId, rate } = cart;
-  try {
-    if (product.deleted) throw new RuleError('product_gone', 'The product is no longer sold');
-    if (serial) checkSerial(serial, cart, selectParkedCarts(getState()), context);
-    else if (product.serialTracked) throw new RuleError('serial_needed', 'Which serial?');
-    const missKeys = cart.misses.length > 0 ? missKeysOf(product, serial) : [];
-    dispatch(editCart(unitAdded({ line: lineFor(product, serial), warehouseId, rate, missKeys })));
-  } catch (error) {
-    if (error instanceof RuleError && error.code !== 'serial_in_cart') {
-      dispatch(scanMissed(refusedMiss({ product, serial }, error)));
+export const addToCart =
+  (product, serial, qty = 1) =>
+  (dispatch, getState, services) => {
+    const { cart, context } = openCart(getState(), services);
+    const { warehouseId, rate } = cart;
+    try {
+      if (product.deleted) throw new RuleError('product_gone', 'The product is no longer sold');
+      if (serial) checkSerial(serial, cart, selectParkedCarts(getState()), context);
+      else if (product.serialTracked) throw new RuleError('serial_needed', 'Which serial?');
+      const missKeys = cart.misses.length > 0 ? missKeysOf(product, serial) : [];
+      const line = { ...lineFor(product, serial), qty };
+      dispatch(editCart(unitAdded({ line, warehouseId, rate, missKeys })));
+    } catch (error) {
+      if (error instanceof RuleError && error.code !== 'serial_in_cart') {
+        dispatch(scanMissed(refusedMiss({ product, serial }, error)));
+      }
+      throw error;
     }
-    throw error;
-  }
-};
+  };
 
 const restoreLine = (line, index, clientId) => editCart(lineRestored({ line, index, clientId }));
 

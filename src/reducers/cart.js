@@ -21,7 +21,7 @@ const slice = createSlice({
       const known = lineOf(cart, line.id);
       cart.lines = cart.lines.filter(other => other.id !== line.id);
       cart.lines.push(
-        known ? { ...known, qty: addQty(known.qty, 1), refusedQty: undefined } : line
+        known ? { ...known, qty: addQty(known.qty, line.qty), refusedQty: undefined } : line
       );
       dropMisses(cart, missKeys);
     },

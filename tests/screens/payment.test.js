@@ -58,7 +58,9 @@ test('change for a card and dollars leaves the drawer, even one newer than the c
   await press('$100.00');
   expect(screen.getByText('Change from Drawer')).toBeTruthy();
   await press('Complete');
-  expect(await screen.findByText(words("Change (Drawer): 242 425 so'm"))).toBeTruthy();
+  await screen.findByText('Sale completed');
+  expect(screen.getByText('Change from Drawer')).toBeTruthy();
+  expect(screen.getAllByText(words("242 425 so'm"))).toHaveLength(2);
   expect(await balances(shop)).toEqual({
     'Card-UZS': 300_000,
     Drawer: 257_575,

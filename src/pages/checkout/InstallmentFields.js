@@ -4,7 +4,7 @@ import { plannedSchedule } from '../../../domain/contracts.js';
 import { MAX_MONTHS } from '../../../domain/limits.js';
 import { readQuantity } from '../../../domain/typedNumbers.js';
 import { ScheduleTable } from '../../parts/payments/ScheduleTable.js';
-import { lineSum } from '../../parts/sales/receiptText.js';
+import { lineSum } from '../../parts/receipts/saleReceipt.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { DetailLine } from '../../widgets/DetailLine.js';

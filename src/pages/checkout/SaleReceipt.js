@@ -8,12 +8,14 @@ import { PALETTE } from '../../globalStyles/palette.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useShop } from '../../hooks/useShop.js';
-import { useReceipt } from '../../parts/sales/useReceipt.js';
+import { ReceiptPaper } from '../../parts/receipts/ReceiptPaper.js';
+import { saleReceipt } from '../../parts/receipts/saleReceipt.js';
+import { ShareReceiptButton } from '../../parts/receipts/ShareReceiptButton.js';
+import { useReceiptWords } from '../../parts/receipts/useReceiptWords.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
-import { DetailSection } from '../../widgets/DetailSection.js';
 import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
@@ -35,7 +37,7 @@ export const SaleReceipt = ({ sale: completed }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { openScreen } = useScreens();
-  const receipt = useReceipt(sale);
+  const receipt = saleReceipt(sale, useReceiptWords());
   const waiting = usePendingCommands();
   const state = waiting.find(command => command.clientId === sale.clientId)?.state;
   const stuck = waiting.filter(command => ['otherEmployee', 'setAside'].includes(command.state));
@@ -51,12 +53,7 @@ export const SaleReceipt = ({ sale: completed }) => {
   const footer = (
     <DoubleTapGuard>
       <ButtonRow>
-        <ActionButton
-          variant="outlined"
-          icon="share-variant-outline"
-          label={t('receipt.share')}
-          onPress={receipt.share}
-        />
+        <ShareReceiptButton variant="outlined" receipt={receipt} />
         <ActionButton label={t('receipt.newSale')} onPress={navigation.goBack} />
       </ButtonRow>
     </DoubleTapGuard>
@@ -86,11 +83,7 @@ export const SaleReceipt = ({ sale: completed }) => {
           text={state === 'blocked' ? t('receipt.blocked', { names }) : t('receipt.pending')}
         />
       )}
-      <DetailSection>
-        <AppText size="small" selectable>
-          {receipt.text}
-        </AppText>
-      </DetailSection>
+      <ReceiptPaper receipt={receipt} />
     </PageFrame>
   );
 };

@@ -7,7 +7,9 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { useShop } from '../../hooks/useShop.js';
 import { useToday } from '../../hooks/useToday.js';
 import { QueryView } from '../../parts/queries/QueryView.js';
-import { useReceipt } from '../../parts/sales/useReceipt.js';
+import { saleReceipt } from '../../parts/receipts/saleReceipt.js';
+import { ShareReceiptButton } from '../../parts/receipts/ShareReceiptButton.js';
+import { useReceiptWords } from '../../parts/receipts/useReceiptWords.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
@@ -20,7 +22,7 @@ import { VoidSheet } from './VoidSheet.js';
 const SaleDetail = ({ sale, isPending }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
-  const receipt = useReceipt(sale);
+  const receipt = saleReceipt(sale, useReceiptWords());
   const today = useToday();
   const isOwner = useSelector(selectIsOwner);
   const [isVoiding, setIsVoiding] = useState(false);
@@ -31,11 +33,7 @@ const SaleDetail = ({ sale, isPending }) => {
       {canVoid && (
         <ActionButton variant="danger" label={t('void.open')} onPress={() => setIsVoiding(true)} />
       )}
-      <ActionButton
-        icon="share-variant-outline"
-        label={t('sale:receipt.share')}
-        onPress={receipt.share}
-      />
+      <ShareReceiptButton receipt={receipt} />
     </ButtonRow>
   );
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { financedAmount } from '../../../domain/contracts.js';
 import { useScreens } from '../../hooks/useScreens.js';
-import { lineSum } from '../../parts/sales/receiptText.js';
+import { lineSum } from '../../parts/receipts/saleReceipt.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';

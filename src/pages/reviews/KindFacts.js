@@ -4,7 +4,7 @@ import { lineFigures } from '../../../domain/money.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useAccounts } from '../../parts/accounts/useAccounts.js';
-import { lineSum } from '../../parts/sales/receiptText.js';
+import { lineSum } from '../../parts/receipts/saleReceipt.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 

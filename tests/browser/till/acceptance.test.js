@@ -98,5 +98,5 @@ test('an amount that cannot be read is never taken for the exact total', async (
   await till.text('Whole numbers only').waitFor();
   expect(await figures.sales()).toEqual([]);
   await till.tender('Cash', '150.000');
-  expect(await till.complete()).toContain("Change (Cash-UZS): 50 000 so'm");
+  expect(await till.complete()).toContain("Change: 50 000 so'm");
 });

@@ -24,7 +24,7 @@ const sellByCamera = async till => {
   await till.button('+ Dollars').click();
   await till.button('$200.00').click();
   expect(await till.complete({ doubts: ['missedScans', 'shortDrawer'] })).toContain(
-    "Paid (Cash-USD): $200.00\nChange (Cash-UZS): 35 000 so'm"
+    "Dollars: $200.00\nChange: 35 000 so'm"
   );
 };
 
