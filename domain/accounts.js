@@ -20,6 +20,10 @@ export const mayUseAccount = (employee, account) => {
   return kindOf(account) !== 'safe' && (!warehouseId || servesWarehouse(account, warehouseId));
 };
 
+/** Whether an employee may count an account that they use. Staff count only notes. */
+export const mayCountAccount = (employee, account) =>
+  employee.role === 'owner' || kindOf(account) === 'drawer';
+
 /** The refusal for an account that `mayUseAccount` denies. */
 export const accountForbidden = accountId =>
   forbidden("This account is the owner's, or another warehouse's", {

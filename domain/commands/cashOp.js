@@ -1,3 +1,6 @@
+import { kindOf } from '../accounts.js';
+import { RuleError } from '../errors.js';
+import { formatMoney } from '../format.js';
 import { transferredAmount } from '../payments.js';
 import { SELLERS } from '../roles.js';
 import { cashOpSchema } from '../schemas/money.js';
@@ -5,29 +8,40 @@ import { defineCommand } from './defineCommand.js';
 import { cashEntry } from './entries.js';
 import { accountFor, checkFunds, checkedRate, rateKey } from './moneyChecks.js';
 
-/** What a transfer adds `to` the other account, and the fields that both of its rows share. */
-const planTransfer = (books, from, body) => {
-  const to = books.use('account', body.toAccountId, { field: 'toAccountId' });
-  const rate = to.currency === from.currency ? null : checkedRate(books, body);
-  const received = transferredAmount(body.amount, from.currency, to.currency, rate);
-  return { to, received, shared: { fromAccountId: from.id, toAccountId: to.id, rate } };
+/** Only the owner sees into a safe, and so says whether what staff put there came. */
+const handOverProblem = (from, to, amount, actor) => {
+  if (actor.role === 'owner' || kindOf(to) !== 'safe') return null;
+  const { currency } = from;
+  const message = `${actor.name} handed ${formatMoney(amount, currency)} over to ${to.name}`;
+  return new RuleError('handed_over', message, { accountId: to.id, amount, currency });
+};
+
+/** A transfer's two entries: out of the account `from`, and into the other. */
+export const transferEntries = (books, from, transfer, facts) => {
+  const { id, clientId, toAccountId, amount, note, overdraftBy } = transfer;
+  const to = books.use('account', toAccountId, { field: 'toAccountId' });
+  const rate = to.currency === from.currency ? null : checkedRate(books, transfer);
+  const received = transferredAmount(amount, from.currency, to.currency, rate);
+  books.note(handOverProblem(from, to, amount, facts.actor));
+
+  const category = transfer.category ?? 'transfer';
+  const between = { fromAccountId: from.id, toAccountId, rate };
+  const shared = { type: 'transfer', note, clientId, category, ...between };
+  const out = cashEntry(from, -amount, { ...shared, id, overdraftBy }, facts);
+  return [out, cashEntry(to, received, { ...shared, refId: out.operation.id }, facts)];
 };
 
 const post = (books, body, facts) => {
-  const { id, clientId, type, amount, note } = body;
+  const { id, clientId, type, amount, category, note } = body;
   const account = accountFor(books, body.accountId, facts.actor);
-  const transfer = type === 'transfer' ? planTransfer(books, account, body) : null;
   const isIncome = type === 'income';
   const overdraftBy = isIncome ? null : checkFunds(books, account, body, facts.actor);
-
-  const shared = { type, note, clientId, category: body.category ?? type, ...transfer?.shared };
-  const delta = isIncome ? amount : -amount;
-  const entries = [cashEntry(account, delta, { ...shared, id, overdraftBy }, facts)];
-  const record = entries[0].operation;
-  if (transfer) {
-    entries.push(cashEntry(transfer.to, transfer.received, { ...shared, refId: record.id }, facts));
-  }
-  return { record, entries };
+  const fields = { id, clientId, type, category, note, overdraftBy };
+  const entries =
+    type === 'transfer'
+      ? transferEntries(books, account, { ...body, overdraftBy }, facts)
+      : [cashEntry(account, isIncome ? amount : -amount, fields, facts)];
+  return { record: entries[0].operation, entries };
 };
 
 export const CASH_OP = defineCommand({

@@ -3,7 +3,7 @@ import { requireOverridesAllowed, requireRole } from '../roles.js';
 import { readsInReviewAs } from './problems.js';
 
 /** What a command's `post` reads its records with, and notes its problems with. */
-const booksOf = ({ get }, problems) => {
+const booksOf = ({ get }, problems, { at }) => {
   const note = problem => problem && problems.push(problem);
 
   const find = (type, id, details) => {
@@ -14,6 +14,8 @@ const booksOf = ({ get }, problems) => {
 
   return {
     get,
+    /** When the command was made. */
+    at,
     /** Notes a problem, if there is one, and goes on. A problem that is thrown ends the command. */
     note,
     /** A record that must exist. */
@@ -62,7 +64,7 @@ export const defineCommand = ({ reads = () => [], writes = () => [], post, ...de
     try {
       requireRole(facts.actor, definition.roles);
       requireOverridesAllowed(facts.actor, body);
-      return { ...post(booksOf(records, problems), body, facts), problems };
+      return { ...post(booksOf(records, problems, facts), body, facts), problems };
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
       return { record: null, entries: [], problems: [...problems, error] };

@@ -16,8 +16,8 @@ import { NO_RESERVATION } from '../serialRules.js';
 /** The id of a product's balance in a warehouse. */
 export const stockId = (productId, warehouseId) => `${productId}:${warehouseId}`;
 
-/** Whether a `stock` record was counted after a time. Work from before then leaves it as it is. */
-export const isCountedAfter = (stock, at) => Date.parse(stock?.countedAt) > at;
+/** Whether stock or an account was counted after a time. Work from before leaves it as it is. */
+export const isCountedAfter = (record, at) => Date.parse(record?.countedAt) > at;
 
 /** The fields of a record that say when its command was made, and by whom. */
 export const madeFields = ({ at, actor }) => ({
@@ -59,6 +59,11 @@ const addTo = (view, type, id, delta) => {
 
 /** What else changes when a record of a type is stored. */
 const CONSEQUENCES = {
+  cashCount: (view, { record: { accountId } }, at) => {
+    const account = view.get('account', accountId);
+    if (isCountedAfter(account, at)) return;
+    view.put('account', accountId, { ...account, countedAt: new Date(at).toISOString() });
+  },
   sale: (view, { record }, at) => {
     const id = businessDay(at);
     const { total, count } = view.get('day', id) ?? { total: 0, count: 0 };
@@ -83,8 +88,9 @@ const FOLDS = {
   serial: (view, { id, changes }) => {
     view.put('serial', id, { ...view.get('serial', id), ...NO_RESERVATION, ...changes });
   },
-  cash: (view, { operation }) => {
-    addTo(view, 'account', operation.accountId, operation.delta);
+  cash: (view, { operation }, at) => {
+    const { accountId: id, delta } = operation;
+    if (!isCountedAfter(view.get('account', id), at)) addTo(view, 'account', id, delta);
     view.put('cashOp', operation.id, operation);
   },
   balance: (view, { type, id, delta }) => addTo(view, type, id, delta),

@@ -2,12 +2,16 @@ import { accountForbidden, mayUseAccount } from '../accounts.js';
 import { RuleError, invalidField } from '../errors.js';
 import { formatDecimal } from '../format.js';
 import { overdraftProblem } from '../payments.js';
+import { isCountedAfter } from './entries.js';
 
-/** An account whose money a command moves. Its maker must be one who may. */
+/**
+ * An account whose money a command moves. Its maker must be one who may. Work from before a count
+ * leaves the balance as it is, so to such work the account is never short.
+ */
 export const accountFor = (books, id, actor) => {
   const account = books.use('account', id, { field: 'accountId' });
   if (!mayUseAccount(actor, account)) throw accountForbidden(id);
-  return account;
+  return isCountedAfter(account, books.at) ? { ...account, balance: Infinity } : account;
 };
 
 /** Notes that an account holds less than `amount`, or gives the id of the owner who allowed it. */

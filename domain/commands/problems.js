@@ -33,6 +33,8 @@ const MEANINGS = {
   change_shortfall:   [FLAG,   FLAG,  FLAG,  REFUSE],
   excess_payment:     [REFUSE, FLAG,  FLAG,  REFUSE],
   payment_crossed:    [ACCEPT, FLAG,  FLAG,  ACCEPT],
+  count_difference:   [FLAG,   FLAG,  FLAG,  ACCEPT],
+  handed_over:        [FLAG,   FLAG,  FLAG,  ACCEPT],
   anyOther:           [REFUSE, HOLD,  HOLD,  REFUSE],
 };
 

@@ -13,3 +13,9 @@ export const showingHistory = async (context, type) => {
   const hidden = await hiddenAccountIds(context);
   return record => HISTORY[type].shownTo(context.actor, record, id => !hidden.includes(id));
 };
+
+export const usableAccountIds = async context => {
+  const hidden = await hiddenAccountIds(context);
+  const accounts = await context.tables.from('accounts').select('id').execute();
+  return accounts.map(({ id }) => id).filter(id => !hidden.includes(id));
+};

@@ -2,6 +2,7 @@ import { mayUseAccount } from '../../domain/accounts.js';
 import { invalidField } from '../../domain/errors.js';
 import { inUse } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
+import { toInstant } from '../storage/columns.js';
 
 const seesBalance = (viewer, row) => viewer.role !== 'collector' && mayUseAccount(viewer, row);
 
@@ -15,6 +16,7 @@ const toAccount = (row, viewer) => ({
   sorted: Boolean(row.sorted),
   createdOrder: row.createdOrder,
   ...(seesBalance(viewer, row) && { balance: row.balance }),
+  ...(row.countedAt && { countedAt: toInstant(row.countedAt) }),
   active: !row.archived,
 });
 

@@ -1,10 +1,15 @@
+import { sql } from 'kysely';
+
 import { accountForbidden } from '../../domain/accounts.js';
+import { cashSubjectOf } from '../../domain/cashSubject.js';
+import { tableOf } from '../records/findRecord.js';
 import { fromRateColumn, toInstant } from '../storage/columns.js';
 import { joinById, whereGiven } from '../storage/companyTables.js';
 import { madeBefore, readPage } from '../storage/paging.js';
-import { hiddenAccountIds, showingHistory } from './accountAccess.js';
+import { hiddenAccountIds, showingHistory, usableAccountIds } from './accountAccess.js';
+import { operationsDated } from './accountHistory.js';
 
-/** A query for the rows that `toCashOp` reads. */
+/** A query for the rows that `toCashOps` reads. */
 export const cashOpRows = tables =>
   tables
     .from('cashOps')
@@ -13,7 +18,7 @@ export const cashOpRows = tables =>
     .selectAll('cashOps')
     .select(['accounts.name as accountName', 'accounts.currency', 'employees.name as byName']);
 
-export const toCashOp = row => ({
+const toCashOp = row => ({
   id: row.id,
   clientId: row.clientId,
   accountId: row.accountId,
@@ -32,7 +37,32 @@ export const toCashOp = row => ({
   at: toInstant(row.at),
   by: row.by,
   byName: row.byName,
+  ...(row.datedAt && { datedAt: toInstant(row.datedAt) }),
 });
+
+/** The subject of each row. One record names the next, so they are read a step at a time. */
+const subjectsOf = async (tables, rows) => {
+  const read = new Map();
+  for (;;) {
+    const lacking = new Map();
+    const get = (type, id) => {
+      if (!read.has(type + id)) lacking.set(type, (lacking.get(type) ?? new Set()).add(id));
+      return read.get(type + id);
+    };
+    const subjects = rows.map(row => cashSubjectOf(row, get));
+    if (lacking.size === 0) return subjects;
+    for (const [type, [...ids]] of lacking) {
+      const found = await tables.findByKey(tableOf(type), 'id', ids);
+      for (const id of ids) read.set(type + id, found.get(id));
+    }
+  }
+};
+
+/** The records of some rows. One that moved a buyer's money has its `subject`. */
+export const toCashOps = async (tables, rows) =>
+  (await subjectsOf(tables, rows)).map((subject, index) =>
+    Object.assign(toCashOp(rows[index]), subject && { subject })
+  );
 
 /** The operations of one account by time, or of all that the reader may use as they arrived. */
 export const listCashOps = async (context, { accountId, before, ...page }) => {
@@ -43,9 +73,28 @@ export const listCashOps = async (context, { accountId, before, ...page }) => {
     .$call(whereGiven({ accountId }))
     .$call(madeBefore(before))
     .$if(hidden.length > 0, each => each.where('accountId', 'not in', hidden));
-  return readPage(rows, page, {
+  const { items, next } = await readPage(rows, page, {
     order: accountId ? ['at', 'seq', 'n'] : ['seq', 'n'],
     direction: 'desc',
-    toRecord: row => shown(toCashOp(row)),
   });
+  return { items: (await toCashOps(context.tables, items)).map(shown), next };
+};
+
+/**
+ * The sums of a period's operations, in each account that the reader may use. Each is shaped as
+ * one of the operations that it adds up, so that both go into the same summary.
+ */
+export const totalCashOps = async (context, { from, before }) => {
+  const { tables } = context;
+  const items = [];
+  for (const accountId of await usableAccountIds(context)) {
+    for (const query of operationsDated(tables, accountId, Date.parse(from), Date.parse(before))) {
+      const sums = query
+        .select(['accountId', 'type', 'category'])
+        .select(({ fn }) => [fn.min('refId').as('refId'), fn.sum('delta').as('delta')])
+        .groupBy(['accountId', 'type', 'category', sql`"refId" is null`, sql`delta > 0`]);
+      items.push(...(await sums.execute()));
+    }
+  }
+  return { items };
 };

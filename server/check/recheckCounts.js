@@ -1,46 +1,67 @@
+import { COUNT, isCountRow } from '../../domain/cashSummary.js';
 import { fromThousandths } from '../../domain/quantity.js';
-import { expectedBy, isAfter } from '../counts/counts.js';
+import { operationsDated } from '../cash/accountHistory.js';
+import { byMoment, expectedBy, isAfter, momentOf } from '../counts/counts.js';
 import { isDifference, movementsSince, readShelf, shelfOf } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 
-/** The sums of a shelf's movements: of those after each count, and of those that are its difference. */
-const sumsByCount = (rows, counts) => {
-  const sums = new Map(counts.map(({ id }) => [id, { after: 0, count: 0, count_corrected: 0 }]));
-  for (const row of rows) {
-    const [id, sum] = isDifference(row)
-      ? [row.refId, row.cause]
-      : [counts.findLast(count => isAfter(row, count))?.id, 'after'];
-    if (sums.has(id)) sums.get(id)[sum] += row.qtyDelta;
-  }
-  return sums;
-};
+// What was counted is read as its `name`, `balance` and `countedAt`, and its ledger's `parts`. Each
+// is `[countId, sum, delta]`, whose sum is the count's `first` difference, what `corrected` it, or
+// what came `after` it.
 
-const checkShelf = async (tables, subject, counts) => {
+const readShelfLedger = async (tables, subject, counts) => {
   const shelf = shelfOf(subject);
   const product = await tables.find('products', { id: shelf.productId });
   const warehouse = await tables.find('warehouses', { id: shelf.warehouseId });
   const { qty, countedAt } = await readShelf(tables, shelf);
-  const sums = sumsByCount(await movementsSince(tables, shelf, counts[0].sinceSeq), counts);
-  const named = what => ({ kind: 'count', name: `${product.name} in ${warehouse.name}, ${what}` });
+  const parts = (await movementsSince(tables, shelf, counts[0].sinceSeq)).map(row =>
+    isDifference(row)
+      ? [row.refId, row.cause === 'count' ? 'first' : 'corrected', row.qtyDelta]
+      : [counts.findLast(count => isAfter(row, count))?.id, 'after', row.qtyDelta]
+  );
+  const name = `${product.name} in ${warehouse.name}`;
+  return { name, holds: 'stock', balance: qty, countedAt, parts, toAmount: fromThousandths };
+};
+
+const readAccountLedger = async (tables, account, counts) => {
+  const parts = [];
+  for (const query of operationsDated(tables, account.id, counts[0].at)) {
+    const rows = query.select(['at', 'seq', 'datedAt', 'datedSeq']);
+    for (const row of await rows.select(['type', 'category', 'refId', 'delta']).execute()) {
+      const moment = momentOf(row);
+      parts.push(
+        isCountRow(row)
+          ? [row.refId, row.category === COUNT ? 'first' : 'corrected', row.delta]
+          : [counts.findLast(count => byMoment(moment, count) >= 0)?.id, 'after', row.delta]
+      );
+    }
+  }
+  return { ...account, holds: 'money', parts, toAmount: amount => amount };
+};
+
+const compareCounts = ({ name, holds, balance, countedAt, parts, toAmount }, counts) => {
+  const sums = new Map(counts.map(({ id }) => [id, { after: 0, first: 0, corrected: 0 }]));
+  for (const [id, sum, delta] of parts) if (sums.has(id)) sums.get(id)[sum] += delta;
+  const named = what => ({ kind: 'count', name: `${name}, ${what}` });
 
   const figures = counts.flatMap((count, index) => {
-    const { after, count: first, count_corrected: corrected } = sums.get(count.id);
+    const { after, first, corrected } = sums.get(count.id);
     const next = counts[index + 1];
     const figure = (what, kept, recomputed) => ({
       ...named(`${what} the count of ${toInstant(count.at)}`),
-      kept: fromThousandths(kept),
-      recomputed: fromThousandths(recomputed),
+      kept: toAmount(kept),
+      recomputed: toAmount(recomputed),
     });
     return [
       figure('first difference of', count.firstDifference, first),
       figure('difference of', count.difference, first + corrected),
-      figure('stock after', next ? expectedBy(next) : qty, count.counted + after),
+      figure(`${holds} after`, next ? expectedBy(next) : balance, count.counted + after),
     ];
   });
   return [...figures, { ...named('last counted'), kept: countedAt, recomputed: counts.at(-1).at }];
 };
 
-/** Each count's differences against its movements, and the stock from that count to the next. */
+/** Each count's differences against its ledger, and the balance from that count to the next. */
 export const checkCounts = async tables => {
   const rows = tables.from('counts').selectAll().orderBy('at').orderBy('seq');
   const bySubject = new Map();
@@ -49,7 +70,11 @@ export const checkCounts = async tables => {
   }
   const figures = [];
   for (const [subject, counts] of bySubject) {
-    figures.push(...(await checkShelf(tables, subject, counts)));
+    const account = await tables.find('accounts', { id: subject });
+    const ledger = account
+      ? await readAccountLedger(tables, account, counts)
+      : await readShelfLedger(tables, subject, counts);
+    figures.push(...compareCounts(ledger, counts));
   }
   return figures;
 };

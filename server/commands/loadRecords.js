@@ -1,3 +1,4 @@
+import { readAccountThen } from '../cash/accountHistory.js';
 import { ACCOUNT_KIND } from '../cash/accountKind.js';
 import { readRate } from '../companies/rates.js';
 import { termsOf } from '../contracts/contracts.js';
@@ -30,7 +31,7 @@ const named =
     namedRows.push([kind.type, rows]);
     return ids.map(id => {
       const row = rows.get(id);
-      const record = row && kind.toRecord(asOf(row, context.at), SEES_ALL);
+      const record = row && kind.toRecord(asOf(row, context.at, context.moment), SEES_ALL);
       return row?.removed ? { ...record, removed: true } : record;
     });
   };
@@ -44,7 +45,8 @@ const oneByOne = load => async (context, ids, request) => {
 /** For each type that a command may read, the records with some ids, as a phone's copy has them. */
 const LOADERS = {
   warehouse: named(WAREHOUSE_KIND),
-  account: named(ACCOUNT_KIND),
+  account: named(ACCOUNT_KIND, (row, at, moment) => (moment ? row : { ...row, countedAt: null })),
+  accountThen: oneByOne(readAccountThen),
   customer: named(CUSTOMER_KIND),
   supplier: named(SUPPLIER_KIND),
   product: named(PRODUCT_KIND, pricedAt),

@@ -1,3 +1,4 @@
+import { saveCashCount } from '../cash/cashCounts.js';
 import { moveCash } from '../cash/cashLedger.js';
 import { openContract, payContract } from '../contracts/contracts.js';
 import { CUSTOMER_KIND } from '../customers/customerKind.js';
@@ -28,6 +29,7 @@ const writeUnits = async (context, entries) => {
 const RECORD_WRITERS = {
   sale: (context, { record }) => saveSale(context, record),
   payment: (context, { record }) => savePayment(context, record),
+  cashCount: (context, { record }) => saveCashCount(context, record),
   customer: saveCustomer,
 };
 

@@ -8,8 +8,8 @@ import { atMost, precompiled } from '../storage/companyTables.js';
 // Nothing here knows what is counted. A count's `subject` is the id of a balance, and its figures
 // are in the whole units of that balance's ledger.
 //
-// A moment is `{ at, seq }`, where the place in the log settles a tie. A ledger row that was made
-// as it arrived is dated by that place alone. Any other has its moment in `datedAt` and `datedSeq`.
+// A moment is `{ at, seq }`, where the place in the log settles a tie. A ledger row has its
+// moment in `datedAt` and `datedSeq`, or else in its own `at` and `seq`.
 
 /** Sorts moments, earliest first. */
 export const byMoment = (a, b) => a.at - b.at || a.seq - b.seq;
@@ -17,7 +17,10 @@ export const byMoment = (a, b) => a.at - b.at || a.seq - b.seq;
 /** When a ledger row happened, as far as counts go. */
 export const momentOf = row => ({ at: row.datedAt ?? row.at, seq: row.datedSeq ?? row.seq });
 
-/** Whether a ledger row comes after a count. No row up to the count's `sinceSeq` does. */
+/**
+ * Whether a ledger row comes after a count, where one with no `datedAt` was made as it arrived and
+ * goes by its place in the log alone. No row up to the count's `sinceSeq` does.
+ */
 export const isAfter = (row, count) =>
   row.seq > count.sinceSeq && (row.datedAt === null || byMoment(momentOf(row), count) >= 0);
 
@@ -57,12 +60,13 @@ export const saveCount = async ({ tables, seq, actor }, fields, expected) => {
   return count;
 };
 
-const withEntry = (problems, { actor, at }, { type, refId, delta }, { toAmount, toStored }) => {
+const withEntry = (problems, { actor, at }, entry, { toAmount, toStored }) => {
+  const { type, refId, delta } = entry;
   const isSame = ({ details }) => details.refId === refId && details.type === type;
   const earlier = toStored(problems.find(isSame)?.details.delta ?? 0);
   const message = `An entry by ${actor.name} is dated before this count`;
   const made = { at: toInstant(at), by: actor.id, byName: actor.name };
-  const details = { type, refId, delta: toAmount(earlier + delta), ...made };
+  const details = { ...entry, delta: toAmount(earlier + delta), ...made };
   return [...problems.filter(each => !isSame(each)), { code: 'count_corrected', message, details }];
 };
 
@@ -101,8 +105,9 @@ export const correctCount = async (context, count, entry, ledger) => {
   const wasOnTime = await firstCameBefore(context, count);
   if (wasOnTime && !open) return;
   // The owner is shown the difference as it was first found, which had the work that was on time.
-  const last = open ?? reviews[0];
-  const found = last ? ledger.toStored(JSON.parse(last.body).firstDifference) : count.difference;
+  const shown = JSON.parse((open ?? reviews[0])?.body ?? '{}').firstDifference;
+  const unshown = reviews.length > 0 ? count.firstDifference : count.difference;
+  const found = shown === undefined ? unshown : ledger.toStored(shown);
   const firstDifference = found - (wasOnTime ? entry.delta : 0);
   const body = await describeCount(tables, { ...count, difference, firstDifference }, ledger);
   const earlier = JSON.parse(open?.details ?? '[]');
@@ -111,7 +116,9 @@ export const correctCount = async (context, count, entry, ledger) => {
     await openReview(context, { kind: 'count', refId: count.id, state: 'flagged', problems, body });
     return;
   }
-  const content = { details: JSON.stringify(problems), body: JSON.stringify(body) };
+  // A count that was flagged as a command keeps that request's fields.
+  const merged = { ...JSON.parse(open.body), ...body };
+  const content = { details: JSON.stringify(problems), body: JSON.stringify(merged) };
   await tables.update('reviews', { id: open.id }, content);
   context.touch('review', open.id);
 };

@@ -4,19 +4,13 @@ import { sql } from 'kysely';
 
 import { HISTORY, windowStart } from '../../domain/history.js';
 import { EVERYONE, SELLERS, boundWarehouseId } from '../../domain/roles.js';
-import { hiddenAccountIds, showingHistory } from '../cash/accountAccess.js';
-import { cashOpRows, toCashOp } from '../cash/cashOps.js';
+import { hiddenAccountIds, showingHistory, usableAccountIds } from '../cash/accountAccess.js';
+import { cashOpRows, toCashOps } from '../cash/cashOps.js';
 import { paymentKindsOf, paymentRows, toPayment } from '../payments/paymentRecords.js';
 import { saleRows, toSales } from '../sales/saleRows.js';
 import { toInstant } from '../storage/columns.js';
 import { whereGiven } from '../storage/companyTables.js';
 import { orderedFrom } from '../storage/paging.js';
-
-const usableAccountIds = async context => {
-  const hidden = await hiddenAccountIds(context);
-  const accounts = await context.tables.from('accounts').select('id').execute();
-  return accounts.map(({ id }) => id).filter(id => !hidden.includes(id));
-};
 
 /**
  * The feed's sources of history. `groups(context)` are filters that together keep what the reader
@@ -50,7 +44,7 @@ const SOURCES = [
     order: ['seq', 'n'],
     rows: cashOpRows,
     groups: async context => (await usableAccountIds(context)).map(accountId => ({ accountId })),
-    build: (tables, rows) => rows.map(toCashOp),
+    build: toCashOps,
   },
 ].map(source => ({
   ...source,

@@ -1,7 +1,9 @@
 import { RuleError, notFound } from '../../domain/errors.js';
 
+const OTHER_TABLES = { batch: 'batches', cashCount: 'counts' };
+
 /** The table of a type of record: `products` for `product`. */
-export const tableOf = type => (type === 'batch' ? 'batches' : `${type}s`);
+export const tableOf = type => OTHER_TABLES[type] ?? `${type}s`;
 
 /** A value that must be unique and is taken. */
 export const duplicate = (field, message, details) =>

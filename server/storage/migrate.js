@@ -14,6 +14,7 @@ import { searchByTails } from './migrations/11-oneSearch.js';
 import { listHistoryByTime } from './migrations/12-historyByTime.js';
 import { addCreatedOrder } from './migrations/13-createdOrder.js';
 import { addServicesAndBarcodes } from './migrations/14-servicesAndBarcodes.js';
+import { addCashCounts } from './migrations/15-cashCounts.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -32,6 +33,7 @@ const MIGRATIONS = [
   listHistoryByTime,
   addCreatedOrder,
   addServicesAndBarcodes,
+  addCashCounts,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

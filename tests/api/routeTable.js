@@ -44,6 +44,7 @@ export const addBusiness = async shop => {
     spare,
     posted: sale,
     reviewId: held.reviewId,
+    count: await owner.post('/cash-counts', { accountId: shop.cardUzs.id, counted: 0 }),
     sent: await owner.post('/transfers', shop.transfer([{ productId: shop.kettle.id, qty: 1 }])),
     received: (await owner.get('/batches')).items[0],
   });
@@ -135,6 +136,13 @@ export const ROUTE_TABLE = [
     s => ({ input: s.cashOp('transfer', 1, { toAccountId: s.cardUzs.id }) }),
   ],
   ['GET /cash-ops', SELLERS, s => ({ input: { accountId: s.cashUzs.id } })],
+  [
+    'GET /cash-ops/totals',
+    SELLERS,
+    () => ({ input: { from: '2027-03-01T00:00:00Z', before: '2027-03-31T00:00:00Z' } }),
+  ],
+  ['POST /cash-counts', SELLERS, s => ({ input: { accountId: s.cashUzs.id, counted: 5000 } })],
+  ['GET /cash-counts/:id', SELLERS, s => ({ id: s.count.id })],
   ['GET /reviews', OWNER],
   ['GET /reviews/:id', OWNER, s => ({ id: s.reviewId })],
   ['POST /notices/close', ALL, s => ({ input: { ids: [s.reviewId] } })],

@@ -87,7 +87,7 @@ const TYPES = ['account', 'customer', 'supplier', 'contract', 'stock', 'serial',
 const comparable = (type, records) => {
   const sortKey = record => JSON.stringify(record, Object.keys(record).sort());
   return records
-    .map(({ pending, searchKey, passport, number, flags, ...record }) => ({
+    .map(({ pending, searchKey, passport, number, flags, subject, ...record }) => ({
       ...record,
       ...(type === 'sale' && { contract: { ...record.contract, number: null } }),
       ...(type === 'cashOp' && { id: null }),
