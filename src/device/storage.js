@@ -1,4 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-/** Opens a named key-value store: SQLite on a phone, IndexedDB in a browser. */
-export const openStorage = name => createAsyncStorage(name);
+import { withinKeyLimit } from '../utilities/keyLimit.js';
+
+/** Opens a named key-value store in SQLite. */
+export const openStorage = name => withinKeyLimit(createAsyncStorage(name));

@@ -1,35 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
+import { withinKeyLimit } from '../../src/utilities/keyLimit.js';
 import { createListeners } from '../../src/utilities/listeners.js';
-
-const MAX_VALUE_BYTES = 2_000_000;
-
-/** Key-value storage over a Map, which like Android's refuses a value of over 2 MB. */
-const storageOver = (values, beforeWrite) => {
-  const setMany = async entries => {
-    const pairs = Object.entries(entries);
-    if (pairs.some(([, value]) => Buffer.byteLength(value) > MAX_VALUE_BYTES)) {
-      throw new Error('Row too big to fit into CursorWindow');
-    }
-    beforeWrite(entries);
-    for (const [key, value] of pairs) values.set(key, value);
-  };
-  return {
-    getItem: async key => values.get(key) ?? null,
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    getAllKeys: async () => [...values.keys()],
-    setItem: (key, value) => setMany({ [key]: value }),
-    setMany,
-    removeMany: async keys => {
-      beforeWrite({});
-      for (const key of keys) values.delete(key);
-    },
-    clear: async () => {
-      beforeWrite({});
-      values.clear();
-    },
-  };
-};
+import { androidStorage } from './androidStorage.js';
 
 /**
  * Adapters for `createStore`, all in memory. Hand the same object to a second store for a restart.
@@ -72,10 +45,12 @@ export const createFakeDevice = (overrides = {}) => {
       },
     },
     openStorage: name =>
-      storageOver(controls.stored(name), entries => {
-        if (controls.failing.has(name)) throw new Error('The disk is full');
-        controls.writtenLength += Object.values(entries).reduce((sum, v) => sum + v.length, 0);
-      }),
+      withinKeyLimit(
+        androidStorage(controls.stored(name), entries => {
+          if (controls.failing.has(name)) throw new Error('The disk is full');
+          controls.writtenLength += Object.values(entries).reduce((sum, v) => sum + v.length, 0);
+        })
+      ),
     vault: {
       get: async key => secrets.get(key) ?? null,
       set: async (key, value) => void secrets.set(key, value),
