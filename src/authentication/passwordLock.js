@@ -6,7 +6,7 @@ import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 const DEFAULT_COST = 12;
 
 const cipherFor = async (password, { salt, nonce, cost }) => {
-  const options = { N: 2 ** cost, r: 8, p: 1, dkLen: 32, asyncTick: 100 };
+  const options = { N: 2 ** cost, r: 8, p: 1, dkLen: 32, asyncTick: 25 };
   const key = await scryptAsync(password.normalize('NFKC'), hexToBytes(salt), options);
   return xchacha20poly1305(key, hexToBytes(nonce));
 };

@@ -62,7 +62,6 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
     step().catch(error => leave({ stage: 'starting', startError: error.code ?? 'storage_failed' }));
 
   const keepToken = async ({ token: nextToken, employee, isNew }, { login, password }) => {
-    if (isNew) await keeper.keepLocked(employee, nextToken, password);
     if (usesBiometrics(employee)) {
       await keeper.forgetPlain();
       await keeper.keepGuarded(employee, nextToken);
@@ -76,6 +75,8 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
       isSignedIn: true,
       isUnconfirmed: !isNew,
     });
+    // Nobody waits for the lock. Without one, the next sign-in needs the server.
+    if (isNew) keeper.keepLocked(employee, nextToken, password).catch(() => {});
   };
 
   const admit = async (granted, credentials) => {

@@ -1,4 +1,5 @@
 import { wrongPassword } from '../../domain/logins.js';
+import { createMutex } from '../utilities/mutex.js';
 import { orStorageFailure } from '../utilities/storageAccess.js';
 import { lockWithPassword, openWithPassword } from './passwordLock.js';
 
@@ -11,6 +12,32 @@ const tagged = (employee, token) => `${employee.id} ${token}`;
 const tokenIn = (text, employee) => {
   const [id, token] = text?.split(' ') ?? [];
   return id === employee.id ? token : null;
+};
+
+// A lock takes a phone seconds to make, and whoever opens or erases it meanwhile must wait for it.
+const createLockKeeper = ({ vault, randomBytes, passwordCost }) => {
+  const inTurn = createMutex();
+  const erase = () => orStorageFailure(() => vault.remove(PASSWORD_LOCK));
+  return {
+    keepLocked: (employee, token, password) =>
+      inTurn(async () => {
+        // If the app dies before the new lock is made, an older password must not go on working.
+        await erase().catch(() => {});
+        const options = { randomBytes, cost: passwordCost };
+        const lock = await lockWithPassword(tagged(employee, token), password, options);
+        await orStorageFailure(() => vault.set(PASSWORD_LOCK, JSON.stringify(lock)));
+      }),
+    /** Resolves with null if none is kept for this employee, and rejects a wrong password. */
+    locked: (employee, password) =>
+      inTurn(async () => {
+        const lock = JSON.parse(await orStorageFailure(() => vault.get(PASSWORD_LOCK)));
+        if (!lock) return null;
+        const text = await openWithPassword(lock, password);
+        if (text === null) throw wrongPassword();
+        return tokenIn(text, employee);
+      }),
+    forgetLocked: () => inTurn(erase),
+  };
 };
 
 /**
@@ -33,18 +60,5 @@ export const createTokenKeeper = ({ vault, randomBytes, passwordCost }) => ({
     tokenIn(await vault.getGuarded(TOKEN, ...prompt).catch(() => null), employee),
   forgetGuarded: () => orStorageFailure(() => vault.removeGuarded(TOKEN)),
 
-  keepLocked: async (employee, token, password) => {
-    const options = { randomBytes, cost: passwordCost };
-    const lock = await lockWithPassword(tagged(employee, token), password, options);
-    await orStorageFailure(() => vault.set(PASSWORD_LOCK, JSON.stringify(lock)));
-  },
-  /** Resolves with null if none is kept for this employee, and rejects a wrong password. */
-  locked: async (employee, password) => {
-    const lock = JSON.parse(await orStorageFailure(() => vault.get(PASSWORD_LOCK)));
-    if (!lock) return null;
-    const text = await openWithPassword(lock, password);
-    if (text === null) throw wrongPassword();
-    return tokenIn(text, employee);
-  },
-  forgetLocked: () => orStorageFailure(() => vault.remove(PASSWORD_LOCK)),
+  ...createLockKeeper({ vault, randomBytes, passwordCost }),
 });
