@@ -52,10 +52,9 @@ const ONE_WAY_IMPORTS = [
   { target: 'src/parts', from: 'src/pages', message: 'A shared part belongs to no page.' },
 ];
 
-const NOT_IN_HERMES = ['toSorted', 'groupBy'].map(property => ({
-  property,
-  message: 'Hermes, which runs the phone app, lacks it.',
-}));
+const NOT_IN_HERMES = 'Hermes, which runs the phone app, lacks it.';
+const GLOBALS_NOT_IN_HERMES = ['structuredClone', 'TextDecoder'];
+const METHODS_NOT_IN_HERMES = ['toSorted', 'groupBy', 'fromAsync'];
 
 const forbidPackages = (group, message) => ['error', { patterns: [{ group, message }] }];
 
@@ -98,7 +97,19 @@ export default [
   },
   {
     files: ['domain/**', 'src/**'],
-    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_NOT_IN_HERMES.map(name => ({ name, message: NOT_IN_HERMES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[...METHODS_NOT_IN_HERMES, ...GLOBALS_NOT_IN_HERMES].map(property => ({
+          property,
+          message: NOT_IN_HERMES,
+        })),
+      ],
+    },
   },
   {
     files: ['domain/**'],
@@ -123,6 +134,10 @@ export default [
         {
           selector: "[name='blurOnSubmit']",
           message: 'The browser build ignores it: use submitBehavior.',
+        },
+        {
+          selector: "ImportSpecifier[imported.name='TextInput']",
+          message: 'Use TextField or BareInput, which keep what a scanner types whole.',
         },
       ],
     },

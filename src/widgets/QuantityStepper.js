@@ -1,6 +1,6 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { formatDecimal } from '../../domain/format.js';
@@ -10,6 +10,7 @@ import { readQuantity } from '../../domain/typedNumbers.js';
 import { TOUCH_SIZE } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { INPUT_TEXT } from '../globalStyles/typography.js';
+import { BareInput } from './fields/BareInput.js';
 import { Glyph } from './Glyph.js';
 import { Tappable } from './Tappable.js';
 
@@ -112,17 +113,15 @@ export const QuantityStepper = ({ label, value, refusedText, unit = 'pcs', ...ha
         disabled={less <= 0}
         onStep={decrease}
       />
-      <TextInput
+      <BareInput
         aria-label={label}
         inputMode="decimal"
         enterKeyHint="done"
         selectTextOnFocus
-        selectionColor={PALETTE.selection}
-        cursorColor={PALETTE.accent}
         value={text}
         onChangeText={type}
         onBlur={commit}
-        onSubmitEditing={commit}
+        onSubmit={commit}
         style={[styles.input, { width }]}
       />
       <StepButton

@@ -1,10 +1,11 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE, TOUCH_SIZE } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { INPUT_TEXT, TEXT_SIZES } from '../globalStyles/typography.js';
+import { BareInput } from './fields/BareInput.js';
 import { Glyph } from './Glyph.js';
 import { GlyphButton } from './GlyphButton.js';
 
@@ -15,20 +16,17 @@ const UnderlinedSearch = ({ label, value, onChange, onSubmit, style, ...inputPro
   return (
     <View style={[styles.field, style]}>
       <Glyph name="magnify" />
-      <TextInput
+      <BareInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={PALETTE.secondary}
-        selectionColor={PALETTE.selection}
-        cursorColor={PALETTE.accent}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
         value={value}
         onChangeText={onChange}
-        onSubmitEditing={event => onSubmit?.(event?.nativeEvent?.text ?? value)}
+        onSubmit={onSubmit}
         style={styles.input}
         {...inputProps}
       />

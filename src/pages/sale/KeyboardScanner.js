@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isTextFocused } from '../../device/textFocus.js';
+import { BareInput } from '../../widgets/fields/BareInput.js';
 
 const REFOCUS_MS = 250;
 
@@ -25,13 +26,13 @@ const UnseenField = ({ onScan }) => {
     };
   }, [isPageInView]);
 
-  const submit = ({ nativeEvent }) => {
+  const submit = text => {
     setTyped('');
-    onScan(nativeEvent.text);
+    onScan(text);
   };
 
   return (
-    <TextInput
+    <BareInput
       ref={input}
       testID="keyboard-scanner"
       aria-hidden
@@ -44,7 +45,7 @@ const UnseenField = ({ onScan }) => {
       caretHidden
       value={typed}
       onChangeText={setTyped}
-      onSubmitEditing={submit}
+      onSubmit={submit}
       style={styles.unseen}
     />
   );

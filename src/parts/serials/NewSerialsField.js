@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { readScan } from '../../../domain/codes.js';
 import { haptics } from '../../device/haptics.js';
 import { SwitchField } from '../../widgets/fields/SwitchField.js';
-import { useCodeEntry } from '../../widgets/fields/useCodeEntry.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ScannableField } from '../scanning/ScannableField.js';
@@ -51,7 +50,6 @@ export const NewSerialsField = ({ value, onChange, error, refusalOf, doubtOf, ..
     onChange(entry => ({ ...entry, units: entry.units.filter(other => other !== unit) }));
   };
 
-  const typing = useCodeEntry({ onChange: text => set({ typed: text }), onSubmit: takeText });
   const awaitsSecond = inPairs && units.at(-1)?.length === 1;
 
   // Above the input, as the keyboard or the button often hides what is under it.
@@ -78,8 +76,9 @@ export const NewSerialsField = ({ value, onChange, error, refusalOf, doubtOf, ..
       {alarmBanner}
       <ScannableField
         {...fieldProps}
-        {...typing}
         value={typed}
+        onChange={text => set({ typed: text })}
+        onSubmit={takeText}
         placeholder={awaitsSecond ? t('serials.secondImei') : t('serials.code')}
         error={typed ? undefined : error}
         submitBehavior="submit"

@@ -1,35 +1,53 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useReducer, useRef } from 'react';
 
 // A scanner's next key comes sooner than this, and a person's next paste later.
-const NEXT_SCAN_MS = 500;
+const NEXT_KEY_MS = 2000;
 
-const isOneKeyMore = (text, before) =>
-  before !== '' && text.length === before.length + 1 && text.startsWith(before);
+/** Whether a change adds to the text before it, and is no new text that begins the same way. */
+const continues = (last, { text, eventCount, at }) => {
+  if (!text.startsWith(last.text)) return false;
+  if (!last.mayBeEmptied) return true;
+  // Android reports several keys as one change, but counts each.
+  const isOneForEachKey = text.length - last.text.length === eventCount - last.eventCount;
+  return isOneForEachKey && at - last.at < NEXT_KEY_MS;
+};
 
 /**
- * `{ onChange, onSubmit }` for an input that its owner empties after each code. A phone ignores that
- * when a scanner's next key came first, so the code that was already submitted is left out here.
+ * An input's handlers, which keep quick scans apart. A phone ignores the emptying of an input when
+ * the next key came first, so the `spent` text, which was already submitted, is left out here.
  */
-export const useCodeEntry = ({ onChange, onSubmit }) => {
-  const input = useRef({ text: '', isKeyed: false, leftIn: '', scanEndedAt: 0 });
+export const useCodeEntry = ({ value, onChange, onChangeText, onSubmit }) => {
+  const native = useRef({ text: '', spent: '' });
+  const eventCount = useRef(undefined);
+  const [enters, countEnter] = useReducer(count => count + 1, 0);
 
-  const newPartOf = text => {
-    const last = input.current;
-    if (text === last.text) return text.slice(last.leftIn.length);
-    const isKeyed = isOneKeyMore(text, last.text);
-    const followsScan = isKeyed && Date.now() - last.scanEndedAt < NEXT_SCAN_MS;
-    const stillLeftIn = text.startsWith(last.leftIn) ? last.leftIn : '';
-    const leftIn = followsScan ? last.text : stillLeftIn;
-    input.current = { text, isKeyed, leftIn, scanEndedAt: 0 };
-    return text.slice(leftIn.length);
-  };
+  useLayoutEffect(() => {
+    const last = native.current;
+    const isKept = value !== '' && last.text === last.spent;
+    native.current = { ...last, mayBeEmptied: true, spent: isKept ? '' : last.spent };
+  }, [enters, value]);
 
   return {
-    onChange: text => onChange(newPartOf(text)),
-    onSubmit: text => {
-      const code = newPartOf(text);
-      input.current.scanEndedAt = input.current.isKeyed ? Date.now() : 0;
-      onSubmit(code);
+    onChange: event => {
+      eventCount.current = event.nativeEvent.eventCount;
+      onChange?.(event);
+    },
+    onChangeText: text => {
+      const last = native.current;
+      const change = { text, eventCount: eventCount.current, at: Date.now() };
+      const spent = continues(last, change) ? last.spent : '';
+      native.current = { ...last, ...change, spent };
+      onChangeText?.(text.slice(spent.length));
+    },
+    onSubmitEditing: event => {
+      const last = native.current;
+      const text = event?.nativeEvent?.text ?? value;
+      const isAsTyped = text === last.text;
+      if (isAsTyped || last.spent) {
+        native.current = { ...last, text, spent: text, at: Date.now(), mayBeEmptied: false };
+        countEnter();
+      }
+      onSubmit?.(isAsTyped ? text.slice(last.spent.length) : text);
     },
   };
 };

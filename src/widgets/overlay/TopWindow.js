@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Animated, Modal, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { Animated, Keyboard, Modal, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 const SLIDE_MS = 220;
@@ -9,6 +9,9 @@ const SLIDE_MS = 220;
 const IosWindow = ({ label, slides, onRequestClose, children }) => {
   const { height } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(slides ? height : 0));
+
+  // The keyboard of the page below would stay up, over this window.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     Animated.timing(translateY, { toValue: 0, duration: SLIDE_MS, useNativeDriver: true }).start();
