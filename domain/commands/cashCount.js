@@ -1,5 +1,5 @@
 import { mayCountAccount } from '../accounts.js';
-import { COUNT } from '../cashSummary.js';
+import { COUNT, HAND_OVER } from '../cashSummary.js';
 import { RuleError, forbidden } from '../errors.js';
 import { formatMoney } from '../format.js';
 import { SELLERS } from '../roles.js';
@@ -46,10 +46,11 @@ const post = (books, body, facts) => {
     ...madeFields(facts),
   };
   books.note(differenceProblem(record));
+  const transfer = { ...handOver, clientId, category: HAND_OVER };
   const entries = [
     { kind: 'record', type: 'cashCount', record },
     cashEntry(account, difference, { category: COUNT, refId: record.id, note }, facts),
-    ...(handOver ? transferEntries(books, account, { ...handOver, clientId }, facts) : []),
+    ...(handOver ? transferEntries(books, account, transfer, facts) : []),
   ];
   return { record, entries };
 };

@@ -6,6 +6,7 @@ import access from './access.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
 import counts from './counts.json';
+import drawer from './drawer.json';
 import errors from './errors.json';
 import forms from './forms.json';
 import history from './history.json';
@@ -25,6 +26,7 @@ const TOPICS = {
   catalogue,
   common,
   counts,
+  drawer,
   errors,
   forms,
   history,

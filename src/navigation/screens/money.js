@@ -1,4 +1,5 @@
 import { AccountHistoryPage } from '../../pages/cash/AccountHistoryPage.js';
+import { CashCountPage } from '../../pages/cash/CashCountPage.js';
 import { CashPage } from '../../pages/cash/CashPage.js';
 import { CollectionPage } from '../../pages/collection/CollectionPage.js';
 import { PaymentEntryPage } from '../../pages/collection/PaymentEntryPage.js';
@@ -30,6 +31,7 @@ export const MONEY_SCREENS = [
     sections: ['cash'],
     title: 'common:account',
   },
+  { name: 'CashCount', component: CashCountPage, sections: ['cash'], title: 'drawer:title' },
   { name: 'DebtBook', component: DebtBookPage, sections: ['debtBook'] },
   { name: 'Debtor', component: DebtorPage, sections: ['debtBook'], title: 'common:customer' },
 ];

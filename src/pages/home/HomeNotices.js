@@ -8,6 +8,7 @@ import { RestoreNotice } from '../restore/RestoreNotice.js';
 import { useNeedsSetup } from '../setup/useNeedsSetup.js';
 import { useSyncSummary } from '../sync/useSyncSummary.js';
 import { CostWarnings } from './CostWarnings.js';
+import { HandOvers } from './HandOvers.js';
 import { ServerNotice } from './ServerNotice.js';
 
 /** Banners for the server's problems, a restore, unsent work, reviews, low prices, and a shop that cannot sell yet. */
@@ -31,6 +32,7 @@ export const HomeNotices = ({ reviewCount }) => {
       {notices.filter(Boolean).map(({ route, ...notice }) => (
         <NoticeBanner key={route} tone="accent" {...notice} onPress={() => openScreen(route)} />
       ))}
+      {isOwner && <HandOvers />}
       {isOwner && <CostWarnings />}
     </>
   );

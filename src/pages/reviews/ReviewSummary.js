@@ -47,7 +47,7 @@ export const ReviewSummary = ({ review, query }) => {
             [t('common:note'), body.note],
           ]}
         />
-        {Facts && <Facts body={body} total={amount} />}
+        {Facts && <Facts review={review} body={body} total={amount} />}
         {amount && <DetailLine strong label={t('common:total')} value={amount} />}
         {resolution && (
           <DetailLine

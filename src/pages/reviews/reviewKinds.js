@@ -1,3 +1,4 @@
+import { CashCountFacts } from './CashCountFacts.js';
 import { ConfirmSaleForm } from './ConfirmSaleForm.js';
 import { KeepPaymentForm, ReturnPaymentSheet, isStanding } from './FlaggedPayment.js';
 import { CountFacts, MoneyFacts, SaleFacts } from './KindFacts.js';
@@ -27,10 +28,12 @@ const KINDS = {
     }),
   },
   cashOp: { Facts: MoneyFacts },
+  cashCount: { Facts: CashCountFacts },
   count: { Facts: CountFacts },
 };
 
-export const factsOf = ({ kind }) => KINDS[kind]?.Facts;
+export const factsOf = ({ kind, body }) =>
+  kind === 'count' && body.accountId ? CashCountFacts : KINDS[kind]?.Facts;
 
 /** The `Form` that confirms a review and, if it can be rejected, its `Rejection` and `rejectLabel`. */
 export const decisionOf = (review, t) =>

@@ -25,11 +25,14 @@ export const useProblemWords = () => {
     const hasOwnWords = problem => i18n.exists(`reviews:problems.${keyOf(problem)}.brief`);
     const nameOf = (type, id) => shop.get(type, id)?.name;
 
+    const sizeOf = ({ delta = 0, currency }) =>
+      currency ? format.money(delta, currency) : format.qty(delta);
+
     const blanksOf = ({ type, id, warehouseId, accountId, at, byName, ...figures }) => ({
       name:
         nameOf('warehouse', warehouseId) ?? nameOf('account', accountId) ?? nameOf(type, id) ?? '',
       amount: format.money(figures.excess ?? figures.amount ?? 0, figures.currency),
-      qty: `${figures.delta > 0 ? '+' : ''}${format.qty(figures.delta ?? 0)}`,
+      qty: `${figures.delta > 0 ? '+' : ''}${sizeOf(figures)}`,
       when: at && format.dateTime(at),
       byName,
     });

@@ -23,7 +23,8 @@ export const useReviewWords = () => {
       // What is not a command, as a count, is named for itself and not for the work that changed it.
       const title = [
         t([`kinds.${kind}`, 'kinds.other']),
-        shop.get('product', body.productId)?.name,
+        (body.accountId ? shop.get('account', body.accountId) : shop.get('product', body.productId))
+          ?.name,
       ];
       return {
         title: title.filter(Boolean).join(': '),
