@@ -39,9 +39,10 @@ export const HISTORY = {
     shownTo: (reader, operation, mayUse) => {
       if (!SELLERS.includes(reader.role) || !mayUse(operation.accountId)) return null;
       const { refId, category, delta } = operation;
-      // Only a supplier hands money back into an account.
+      // Of all payments, only a supplier's come back into an account.
       const isSuppliers =
-        refId && (category === 'supplier' || (category === 'handBack' && delta > 0));
+        refId &&
+        (category === 'supplier' || (['handBack', 'reversal'].includes(category) && delta > 0));
       return isSuppliers && reader.role !== 'owner' ? { ...operation, note: null } : operation;
     },
   },

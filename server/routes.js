@@ -9,6 +9,7 @@ import { FEED_ROUTES } from './feed/routes.js';
 import { PAYMENT_ROUTES } from './payments/routes.js';
 import { PRODUCT_ROUTES } from './products/routes.js';
 import { withRestoreRoutes } from './restore/routes.js';
+import { REVERSAL_ROUTES } from './reversals/routes.js';
 import { REVIEW_ROUTES } from './reviews/routes.js';
 import { SALE_ROUTES } from './sales/routes.js';
 import { SERIAL_ROUTES } from './serials/routes.js';
@@ -30,6 +31,7 @@ const BUSINESS_ROUTES = [
   ...PAYMENT_ROUTES,
   ...PRODUCT_ROUTES,
   ...QUEUEABLE_ROUTES,
+  ...REVERSAL_ROUTES,
   ...REVIEW_ROUTES,
   ...SALE_ROUTES,
   ...SERIAL_ROUTES,

@@ -21,6 +21,7 @@ export const paymentSchema = z.object({
   note,
   location: optionalText(200),
   seen: seenPayments.nullish(),
+  replaces: uuid.nullish(),
   allowOverdraft: z.boolean().nullish(),
 });
 
@@ -33,6 +34,7 @@ export const cashOpSchema = z
     rate: rate.nullish(),
     category: optionalText(100),
     note,
+    replaces: uuid.nullish(),
     allowOverdraft: z.boolean().nullish(),
   })
   .refine(({ type, category }) => type === 'transfer' || category, {

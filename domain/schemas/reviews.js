@@ -38,5 +38,6 @@ export const resolutionSchema = z.object({
   note,
   correction: correction.nullish(),
   nothingChangedHands: z.boolean().nullish(),
+  shown: code.nullish(),
   allowOverdraft: z.boolean().nullish(),
 });

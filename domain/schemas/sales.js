@@ -59,4 +59,5 @@ export const voidSchema = z.object({
   reason,
   accountId: uuid.nullish(),
   nothingChangedHands: z.boolean().nullish(),
+  shown: code.nullish(),
 });

@@ -76,6 +76,7 @@ export const batchSchema = z.object({
   currency: currency.nullish().transform(value => value ?? 'UZS'),
   rate: rate.nullish(),
   lines: linesOf(batchLineSchema, 1),
+  replaces: uuid.nullish(),
 });
 
 export const transferSchema = z

@@ -47,35 +47,46 @@ const byProduct = async (tables, query, lines, values) => {
 const costAt = ({ knownQty, knownCost }, qty) =>
   Number((BigInt(knownCost) * BigInt(qty) + BigInt(knownQty) / 2n) / BigInt(knownQty));
 
+/** The average once `qty` more is received for `cost`, from the one `before` and the `ownedQty` then. */
+export const averageAfter = (before, { qty, cost }) => {
+  // Whatever is owned beyond the last known quantity has no known cost, and stays outside.
+  const leftQty = Math.min(before.knownQty ?? 0, before.ownedQty);
+  return {
+    knownQty: leftQty + qty,
+    knownCost: cost + (before.knownQty ? costAt(before, leftQty) : 0),
+  };
+};
+
+/** The cost in so'm of `qty` thousandths: the unit's own, or else the average, or else null. */
+export const costOfLine = (unit, average, qty) => {
+  const cost = unit?.cost ?? (average?.knownQty && costAt(average, qty));
+  // An absurd quantity at an absurd cost must not stop the sale.
+  return Number.isSafeInteger(cost) ? cost : null;
+};
+
+/** By product, the latest average of these lines' products, and the `ownedQty` of each. */
+export const readOwned = (tables, lines) => byProduct(tables, selectOwned, lines);
+
 /** Takes a goods receipt's movements, each with its `totalUzs`, into the averages before they post. */
 export const addToAverageCosts = async ({ tables, seq, at }, batchId, movements) => {
-  const owned = await byProduct(tables, selectOwned, movements);
+  const owned = await readOwned(tables, movements);
   const rows = movements.map(({ productId, qtyDelta, totalUzs: cost }, position) => {
     const qty = toThousandths(qtyDelta);
     const before = owned.get(productId);
-    // Whatever is owned beyond the last known quantity has no known cost, and stays outside.
-    const leftQty = Math.min(before.knownQty ?? 0, before.ownedQty);
-    const known = {
-      knownQty: leftQty + qty,
-      knownCost: cost + (before.knownQty ? costAt(before, leftQty) : 0),
-    };
+    const known = averageAfter(before, { qty, cost });
     owned.set(productId, { ...known, ownedQty: before.ownedQty + qty });
     return { productId, seq, position, batchId, at, qty, cost, ...known };
   });
   await tables.insertAll('productCosts', rows);
 };
 
-/** Each line's cost in so'm: its serial's own, or else the average at the time `at`, or else null. */
+/** Each line's cost, by the averages at the time `at`. */
 export const costsOfSoldLines = async (tables, lines, at) => {
   const serialIds = lines.map(line => line.serialId).filter(Boolean);
   const units = await tables.findByKey('serials', 'id', serialIds);
   const averageOf = await byProduct(tables, selectAveragesAt, lines, { at });
   return lines.map(({ productId, serialId, qty, service }) => {
     if (service) return 0;
-    const average = averageOf.get(productId);
-    const cost =
-      units.get(serialId)?.cost ?? (average.knownQty && costAt(average, toThousandths(qty)));
-    // An absurd quantity at an absurd cost must not stop the sale.
-    return Number.isSafeInteger(cost) ? cost : null;
+    return costOfLine(units.get(serialId), averageOf.get(productId), toThousandths(qty));
   });
 };

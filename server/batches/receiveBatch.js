@@ -7,6 +7,8 @@ import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
+import { takePlaceOf } from '../reversals/replacements.js';
+import { isOnShelf } from '../serials/placeUnits.js';
 import { checkSerialCount } from '../serials/serials.js';
 import { openIntake } from '../serials/unitIntake.js';
 import { matchUnits } from '../stock/moveGoods.js';
@@ -14,6 +16,7 @@ import { moveStock } from '../stock/stockLedger.js';
 import { toInstant } from '../storage/columns.js';
 import { addToAverageCosts } from './costs.js';
 import { addNewProducts } from './newProducts.js';
+import { backdateCosts } from './reworkCosts.js';
 import { openSalePrices } from './salePrices.js';
 
 const isPricedByMarkup = line => (line.salePrice ?? null) === null;
@@ -32,7 +35,10 @@ const rateOfBatch = async (context, { currency, rate: sent, lines }, products) =
   return rate;
 };
 
-/** Checks each line in turn, and then writes them all together. Gives them as the record has them. */
+/**
+ * Checks each line in turn, and then writes them all together. Gives the `lines` as the record has
+ * them, and the `earlier` prices and units that a reversal would put back.
+ */
 const receiveLines = async (context, batch, products, given) => {
   const { id: batchId, warehouseId, currency } = batch;
   const inUzs = amount => convert(amount, currency, 'UZS', batch.rate);
@@ -41,7 +47,8 @@ const receiveLines = async (context, batch, products, given) => {
   const warnings = await openCostWarnings(context.tables, productIds);
   const salePrices = await openSalePrices(context, batch, productIds);
   // A count that came after this receipt may have found its units first.
-  const isBack = row => row.removed || (!row.batchId && row.placedAt > context.at);
+  const isFound = row => row.placedAt > context.at || (context.replacedMoment && isOnShelf(row));
+  const isBack = row => row.removed || (!row.batchId && isFound(row));
   const allSerials = given.flatMap(line => line.serials ?? []);
   const intake = await openIntake(context, allSerials, isBack);
   const movements = [];
@@ -70,13 +77,15 @@ const receiveLines = async (context, batch, products, given) => {
   await moveStock(context, ...movements);
   const ofUnits = movements.filter((_, index) => products[index].serialTracked);
   await matchUnits(context, batchId, ofUnits);
-  return lines;
+  const prices = Object.fromEntries(products.map(({ id, salePrice }) => [id, salePrice]));
+  return { lines, earlier: { prices, units: intake.earlierUnits } };
 };
 
 /** Receives goods: adds their stock and serials, sets their sale price, and owes the supplier. */
 export const receiveBatch = async (context, body) => {
   const { tables, actor, seq, at } = context;
   const { supplierId, warehouseId, currency } = body;
+  if (body.replaces) await takePlaceOf(context, 'batch', body.replaces);
   const warehouse = await referTo(context, 'warehouse', warehouseId, { field: 'warehouseId' });
   requireWarehouse(actor, warehouseId);
   const supplier = await referTo(context, 'supplier', supplierId, { field: 'supplierId' });
@@ -86,7 +95,7 @@ export const receiveBatch = async (context, body) => {
 
   const id = await claimId(context, 'batch', body.id);
   const head = { id, supplierId, warehouseId, currency, rate };
-  const lines = await receiveLines(context, head, products, body.lines);
+  const { lines, earlier } = await receiveLines(context, head, products, body.lines);
   const total = sumAmounts(lines.map(line => line.total));
   const totalUzs = convert(total, currency, 'UZS', head.rate);
   await addToBalance(context, 'supplier', supplierId, totalUzs);
@@ -110,6 +119,8 @@ export const receiveBatch = async (context, body) => {
     warehouseId: batch.warehouseId,
     totalUzs,
     record: JSON.stringify(batch),
+    earlier: JSON.stringify(earlier),
   });
+  if (context.replacedMoment) await backdateCosts(context, batch, context.replacedMoment);
   return batch;
 };

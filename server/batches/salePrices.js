@@ -16,6 +16,14 @@ const updatePrices = precompiled((db, ...rows) => {
     .where('id', 'in', ids);
 });
 
+/** Sets some products' prices, each an `{ id, salePrice }`. */
+export const saveSalePrices = async (context, prices) => {
+  for (const { id } of prices) context.touch('product', id);
+  const edits = prices.map(({ id }) => ({ recordId: id, field: 'salePrice' }));
+  await noteEdits(context, edits);
+  await context.tables.runForRows(updatePrices, prices);
+};
+
 /**
  * The sale prices that a goods receipt sets. `set(product, line)` checks a line's and gives it, and
  * `save()` stores the last of each product, unless a later edit has replaced it.
@@ -33,13 +41,8 @@ export const openSalePrices = async (context, { currency: costCurrency, rate }, 
       const problem = priceProblem(product, salePrice, { currency: priceCurrency });
       if (problem) throw problem;
       prices.set(id, { id, salePrice });
-      context.touch('product', id);
       return salePrice;
     },
-    save: async () => {
-      const edits = [...prices.keys()].map(recordId => ({ recordId, field: 'salePrice' }));
-      await noteEdits(context, edits);
-      await context.tables.runForRows(updatePrices, [...prices.values()]);
-    },
+    save: () => saveSalePrices(context, [...prices.values()]),
   };
 };

@@ -37,6 +37,7 @@ const toCashOp = row => ({
   at: toInstant(row.at),
   by: row.by,
   byName: row.byName,
+  ...(row.reversal && { reversal: JSON.parse(row.reversal) }),
   ...(row.datedAt && { datedAt: toInstant(row.datedAt) }),
 });
 

@@ -1,4 +1,5 @@
 import { checkCounts } from './recheckCounts.js';
+import { checkRefunds, checkReversals } from './recheckReversals.js';
 import {
   checkAccounts,
   checkContracts,
@@ -19,6 +20,8 @@ const compareFigures = async tables => [
   ...(await checkCustomers(tables)),
   ...(await checkContracts(tables)),
   ...(await checkExcesses(tables)),
+  ...(await checkReversals(tables)),
+  ...(await checkRefunds(tables)),
   ...(await checkNumbering(tables, 'sales')),
   ...(await checkNumbering(tables, 'contracts')),
   ...(await checkSaleLines(tables)),

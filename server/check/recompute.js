@@ -80,7 +80,8 @@ export const checkAccounts = async tables =>
   compareBalances(tables, 'account', await sumsBy(tables.from('cashOps'), ['accountId'], 'delta'));
 
 export const checkSuppliers = async tables => {
-  const received = await sumsBy(tables.from('batches'), ['supplierId'], 'totalUzs');
+  const standing = tables.from('batches').where('reversal', 'is', null);
+  const received = await sumsBy(standing, ['supplierId'], 'totalUzs');
   return compareBalances(tables, 'supplier', received, [await paidBy(tables, 'supplier')]);
 };
 
@@ -134,7 +135,8 @@ export const checkContracts = async tables => {
 
 /** What was paid above a debt must either wait in Review or have been handed back. */
 export const checkExcesses = async tables => {
-  const payments = await tables.from('payments').selectAll().where('excess', '>', 0).execute();
+  const standing = tables.from('payments').where('reversal', 'is', null);
+  const payments = await standing.selectAll().where('excess', '>', 0).execute();
   if (payments.length === 0) return [];
   const waiting = await sumsBy(tables.from('reviews').where('resolution', 'is', null), ['refId']);
   const handBacks = tables.from('cashOps').where('category', '=', 'handBack');

@@ -10,6 +10,9 @@ export class CommandContext {
   /** The `money` moved in each account, the `numbers` taken and the `reasons` for review, for its proof. */
   effects = { money: new Map(), numbers: {}, reasons: [] };
 
+  /** The moment of the wrong entry whose place this command takes, if it does. */
+  replacedMoment = null;
+
   #ledgerRows = 0;
 
   /**
@@ -49,6 +52,7 @@ export class CommandContext {
 
   /** When it happened, as far as counts go. Null if it was made as it arrived, after all of them. */
   get moment() {
+    if (this.replacedMoment) return this.replacedMoment;
     return this.queued || this.at < this.now ? { at: this.at, seq: this.seq } : null;
   }
 

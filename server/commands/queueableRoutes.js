@@ -2,6 +2,7 @@ import { COMMANDS } from '../../domain/commands/index.js';
 import { sortProblems } from '../../domain/commands/problems.js';
 import { RuleError } from '../../domain/errors.js';
 import { sortResentProblems } from '../restore/resentProblems.js';
+import { takePlaceOf } from '../reversals/replacements.js';
 import { openReview } from '../reviews/reviews.js';
 import { toInstant } from '../storage/columns.js';
 import { command } from './defineRoute.js';
@@ -31,6 +32,7 @@ const deliveryProblems = ({ statedAt, now, actor, sender, delivery }) =>
 const post = async (context, definition, body) => {
   const { at, now, actor, delivery } = context;
   const hasHistory = definition.moves !== 'nothing';
+  if (body.replaces) await takePlaceOf(context, definition.kind, body.replaces);
   const records = await loadRecords(context, definition, body);
   const newId = () => context.newId('record');
   const decision = definition.decide(records, body, { at, now, actor, newId });

@@ -26,7 +26,9 @@ export const toPayment = row => ({
   currency: row.currency,
   note: row.note,
   location: row.location,
-  voided: Boolean(row.voided),
+  voided: Boolean(row.voided) || (row.refundedUzs > 0 && row.refundedUzs === row.amountUzs),
+  ...(row.refundedUzs > 0 && { refunded: row.refunded, refundedUzs: row.refundedUzs }),
+  ...(row.reversal && { reversal: JSON.parse(row.reversal) }),
   at: toInstant(row.at),
   by: row.by,
   byName: row.byName,
@@ -61,8 +63,9 @@ export const findCrossedPayments = async (context, { refId, seen }) => {
         .onRef('commands.seq', '=', 'payments.seq')
     )
     .where(eb => eb.and({ 'payments.refId': refId, voided: 0 }))
-    .where('commands.loggedAt', '>', wasClear ? now : since)
+    .where('payments.loggedAt', '>', wasClear ? now : since)
     .$if(wasClear, payments => payments.where('commands.clientId', 'not in', resent))
+    .orderBy('payments.loggedAt', 'desc')
     .orderBy('payments.seq', 'desc')
     .execute();
   const isKnown = ({ id, by }) => (seen ? seen.paymentIds?.includes(id) : by === actor.id);
@@ -84,6 +87,7 @@ export const savePayment = (context, { accountName, currency, byName, flags, ...
     rate: toRateColumn(payment.rate),
     voided: 0,
     at: context.at,
+    loggedAt: context.now,
     seq: context.seq,
   });
 };

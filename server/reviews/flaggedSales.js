@@ -111,10 +111,11 @@ export const confirmFlaggedSale = async (context, review, { correction }) => {
 export const rejectFlaggedSale = async (
   context,
   review,
-  { note, correction, nothingChangedHands }
+  { note, correction, nothingChangedHands, shown }
 ) =>
   reverseSale(context, await findSale(context.tables, review.refId), {
     reason: note ?? 'Rejected in review',
     accountId: correction?.accountId,
     nothingChangedHands: nothingChangedHands ?? true,
+    shown,
   });

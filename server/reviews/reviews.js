@@ -78,9 +78,14 @@ export const closeReview = async (context, review, outcome) => {
   return announce(context, { ...review, resolution });
 };
 
-/** Closes the review of a sale that was voided while it was flagged. */
-export const closeReviewOfSale = async (context, refId, note) => {
-  const rows = openReviewRows(context.tables).where(eb => eb.and({ refId, state: 'flagged' }));
-  const row = await rows.executeTakeFirst();
+/** The row of the review in which a posted record waits, if it does. */
+export const findOpenFlag = (tables, refId) =>
+  openReviewRows(tables)
+    .where(eb => eb.and({ refId, state: 'flagged' }))
+    .executeTakeFirst();
+
+/** Closes the review of a sale or a payment that was undone while it was flagged. */
+export const closeReviewOf = async (context, refId, note) => {
+  const row = await findOpenFlag(context.tables, refId);
   if (row) await closeReview(context, toReview(row), { action: 'reject', note });
 };

@@ -1,57 +1,52 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { stockedLines } from '../../domain/commands/saleGoods.js';
-import { RuleError, invalidField } from '../../domain/errors.js';
-import { convert } from '../../domain/money.js';
+import { RuleError } from '../../domain/errors.js';
 import { addQty, qtyByProduct } from '../../domain/quantity.js';
+import { netByAccount, partsToRefund, refundsByAccount } from '../../domain/refunds.js';
 import { canVoidOn } from '../../domain/saleRules.js';
 import { accountEntries } from '../../domain/settlement.js';
+import { momentOfMoney } from '../cash/accountHistory.js';
 import { moveCash } from '../cash/cashLedger.js';
-import { rateInForce } from '../companies/rates.js';
+import { readCompany } from '../companies/companies.js';
 import { cancelContract } from '../contracts/contracts.js';
-import { countAfter } from '../counts/counts.js';
 import { paymentsOf } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
-import { closeReviewOfSale } from '../reviews/reviews.js';
+import { digestOf } from '../restore/proofs.js';
+import { accountsCountedSince } from '../reversals/reversals.js';
+import { closeReviewOf } from '../reviews/reviews.js';
 import { loanOf } from '../stock/covers.js';
 import { moveGoods, prepareReturn } from '../stock/moveGoods.js';
-import { momentsOfTaking, shelfId } from '../stock/shelfHistory.js';
+import { everCovered, momentsOfTaking, nextCountOf, readShelves } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
 import { changeSale, findSale } from './saleRows.js';
 
-const netByAccount = entries => {
-  const nets = new Map();
-  for (const { accountId, accountName, currency, amount } of entries) {
-    const earlier = nets.get(accountId)?.amount ?? 0;
-    nets.set(accountId, { accountId, accountName, currency, amount: earlier + amount });
-  }
-  return [...nets.values()].filter(({ amount }) => amount !== 0);
-};
-
-const planCreditReversal = async (tables, { credit, customerId }) => {
-  if (credit === 0) return { debtReduction: 0, refund: 0, refundAccountId: null };
-  const debtReduction = Math.min(credit, (await findRow(tables, 'customer', customerId)).balance);
+const planCreditReversal = async (tables, { credit, customerId, rate }) => {
+  const owed = credit > 0 ? (await findRow(tables, 'customer', customerId)).balance : 0;
+  const debtReduction = Math.min(credit, owed);
   const refund = credit - debtReduction;
-  const repayments = refund > 0 ? await paymentsOf(tables, 'debt', customerId) : [];
-  const last = repayments.find(({ voided, amountUzs }) => !voided && amountUzs > 0);
-  return { debtReduction, refund, refundAccountId: last?.accountId ?? null };
+  if (refund === 0) return { debtReduction, refund, refunds: [], refundAccountId: null };
+  const otherRate = rate ?? (await readCompany(tables)).usdRate;
+  const parts = partsToRefund(await paymentsOf(tables, 'debt', customerId), refund);
+  const refunds = parts.map(part => ({ ...part, rate: part.rate ?? otherRate }));
+  return { debtReduction, refund, refunds, refundAccountId: refunds[0].accountId };
 };
 
-/**
- * What voiding a sale does with money. `handBack` leaves the accounts that took it; a negative
- * amount is change that returns. `refund` is the so'm of its credit that were repaid already.
- */
-const planVoid = async (tables, sale) => {
-  if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
-  const payments = sale.contractId ? await paymentsOf(tables, 'contract', sale.contractId) : [];
-  // An excess is handed back from Review, whatever becomes of the sale.
-  const applied = payments
+/** What was paid on a sale's contract. An excess is handed back from Review, whatever becomes of it. */
+const installmentsOf = async (tables, { contractId }) =>
+  (contractId ? await paymentsOf(tables, 'contract', contractId) : [])
     .filter(({ voided }) => !voided)
     .map(each => ({ ...each, amount: each.amount - each.excess }));
-  const handBack = netByAccount([...accountEntries(sale), ...applied]);
-  return { handBack, ...(await planCreditReversal(tables, sale)) };
+
+/** What the sale itself left in each account, with the `moment` at which it did. */
+const takingsOf = async (tables, sale) => {
+  const takings = netByAccount(accountEntries(sale));
+  for (const each of takings) {
+    each.moment = await momentOfMoney(tables, { ...each, refId: sale.id, at: sale.at });
+  }
+  return takings;
 };
 
 const returnLines = async (context, { id: refId, warehouseId, lines }, neverLeft) => {
@@ -73,38 +68,84 @@ const planGoods = async (tables, { id, warehouseId, lines }) => {
   const stocked = stockedLines(lines);
   const soldQty = qtyByProduct(stocked);
   const moments = await momentsOfTaking(tables, { refId: id, warehouseId }, soldQty.keys());
-  for (const [productId, sold] of soldQty) {
+  const shelves = [...soldQty.keys()].map(productId => ({ productId, warehouseId }));
+  const rowOf = await readShelves(tables, shelves);
+  const covered = await everCovered(tables, shelves);
+  for (const shelf of shelves) {
+    const { productId } = shelf;
     const { name, unit } = stocked.find(line => line.productId === productId);
-    const shelf = { productId, warehouseId };
-    const count = await countAfter(tables, shelfId(shelf), moments.get(productId));
-    const qty = addQty(sold, -(await loanOf(tables, shelf, id)));
+    const count = await nextCountOf(tables, rowOf(shelf), moments.get(productId));
+    const loan = covered.includes(shelf) ? await loanOf(tables, shelf, id) : 0;
+    const qty = addQty(soldQty.get(productId), -loan);
     if (count) plan.countedSince.push({ productId, name, at: toInstant(count.at) });
     else if (qty > 0) plan.goods.push({ productId, name, unit, qty });
   }
   return plan;
 };
 
-const refundEntries = async (context, sale, { refund, refundAccountId }, pickedId) => {
-  if (refund === 0) return [];
-  const accountId = pickedId ?? refundAccountId;
-  if (!accountId) throw invalidField('accountId', 'choose the account that hands the money back');
-  const { name, currency } = await referTo(context, 'account', accountId, { field: 'accountId' });
-  const amount = convert(refund, 'UZS', currency, sale.rate ?? (await rateInForce(context)));
-  return amount > 0 ? [{ accountId, accountName: name, currency, amount }] : [];
+/**
+ * The `preview` of a void, and the money that it undoes. `handBack` leaves the accounts that took it;
+ * a negative amount is change that returns. `refund` is the so'm of its credit that were repaid
+ * already, and `refunds` are those repayments. `shown` changes whenever any of this does.
+ */
+const planVoid = async (tables, sale) => {
+  if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
+  if (sale.returned || sale.exchange) {
+    throw new RuleError('has_return', 'A sale with a return or an exchange cannot be voided');
+  }
+  const takings = await takingsOf(tables, sale);
+  const installments = await installmentsOf(tables, sale);
+  const { goods, countedSince } = await planGoods(tables, sale);
+  const preview = {
+    handBack: netByAccount([...takings, ...installments]),
+    ...(await planCreditReversal(tables, sale)),
+    contract: sale.contract,
+    goods,
+    countedSince: [...countedSince, ...(await accountsCountedSince(tables, takings))],
+  };
+  return { takings, installments, preview: { ...preview, shown: digestOf(preview) } };
+};
+
+const markRefunded = async (context, refunds) => {
+  for (const { paymentId: id, amount, amountUzs } of refunds) {
+    const { refunded, refundedUzs } = await context.tables.find('payments', { id });
+    const columns = { refunded: refunded + amount, refundedUzs: refundedUzs + amountUzs };
+    await context.tables.update('payments', { id }, columns);
+    context.touch('payment', id);
+  }
+};
+
+/** Gives what left each account. Money that was paid after the sale is real, so it always goes now. */
+const handMoneyBack = async (context, sale, { takings, installments, preview }, request) => {
+  const { reason: note, accountId: pickedId, nothingChangedHands } = request;
+  const { refunds } = preview;
+  const picked =
+    refunds.length > 0 &&
+    pickedId &&
+    (await referTo(context, 'account', pickedId, { field: 'accountId' }));
+  const paidSince = [...installments, ...refundsByAccount(refunds, picked)];
+  const handedBack = netByAccount([...takings, ...paidSince]);
+  const entries = nothingChangedHands ? [...takings, ...netByAccount(paidSince)] : handedBack;
+  for (const { accountId, amount, moment } of entries) {
+    const operation = { accountId, delta: -amount, category: 'void', refId: sale.id };
+    await moveCash(context, { ...operation, note, moment });
+  }
+  await markRefunded(context, refunds);
+  return handedBack;
 };
 
 /** Reverses all that a sale did, and gives its new record. */
 export const reverseSale = async (context, sale, request) => {
-  const { reason, accountId: pickedId, nothingChangedHands } = request;
+  const { reason, shown, nothingChangedHands } = request;
   const plan = await planVoid(context.tables, sale);
-  const { debtReduction } = plan;
-  const handedBack = [...plan.handBack, ...(await refundEntries(context, sale, plan, pickedId))];
+  const { debtReduction } = plan.preview;
+  // A write that is sent again is held to the money that it first moved.
+  if (shown && shown !== plan.preview.shown && !context.isResent) {
+    throw new RuleError('preview_changed', 'What this void hands back has changed. Look again');
+  }
 
   await returnLines(context, sale, nothingChangedHands);
-  for (const { accountId, amount } of handedBack) {
-    const operation = { accountId, delta: -amount, category: 'void', refId: sale.id };
-    await moveCash(context, { ...operation, note: reason });
-  }
+  const handedBack = await handMoneyBack(context, sale, plan, request);
   if (debtReduction > 0) await addToBalance(context, 'customer', sale.customerId, -debtReduction);
   if (sale.contractId) await cancelContract(context, sale.contractId);
   await reopenHolders(context, { entries: handedBack, warehouseId: sale.warehouseId });
@@ -114,11 +155,8 @@ export const reverseSale = async (context, sale, request) => {
   return changeSale(context, sale, { status: 'voided', void: voiding, flags: [], debtReduction });
 };
 
-export const previewVoid = async ({ tables, id }) => {
-  const sale = await findSale(tables, id);
-  const plan = await planVoid(tables, sale);
-  return { ...plan, contract: sale.contract, ...(await planGoods(tables, sale)) };
-};
+export const previewVoid = async ({ tables, id }) =>
+  (await planVoid(tables, await findSale(tables, id))).preview;
 
 export const voidSale = async (context, body) => {
   const sale = await findSale(context.tables, context.id);
@@ -129,6 +167,6 @@ export const voidSale = async (context, body) => {
     );
   }
   const voided = await reverseSale(context, sale, body);
-  await closeReviewOfSale(context, sale.id, body.reason);
+  await closeReviewOf(context, sale.id, body.reason);
   return voided;
 };

@@ -45,11 +45,12 @@ const shelveKnown = async (context, lines) => {
  * - `add(shelf, given, origin)` checks some of `allGiven`, and gives their ids. A goods receipt's
  *   units have the `origin` `{ batchId, cost }`.
  * - `save()` stores them all, and gives the shelves that any of them left.
+ * - `earlierUnits` has, by id, the place and origin that those which were on record had before.
  */
 export const openIntake = async (context, allGiven, isBack) => {
   const claims = await openClaims(context.tables, allGiven.flat());
   const lines = [];
-  const backIds = new Set();
+  const earlierUnits = {};
 
   const recognise = (productId, unit) => {
     // Taken for each, so that a write which is sent again gives its new units the same ids.
@@ -57,13 +58,15 @@ export const openIntake = async (context, allGiven, isBack) => {
     const codes = [unit].flat();
     const row = codes
       .map(claims.holderOf)
-      .find(each => each?.productId === productId && !backIds.has(each.id) && isBack(each));
+      .find(each => each?.productId === productId && !earlierUnits[each.id] && isBack(each));
     if (!row) return { id, codes };
-    backIds.add(row.id);
+    const { status, warehouseId, batchId, cost } = row;
+    earlierUnits[row.id] = { status, warehouseId, batchId, cost };
     return { id: row.id, codes, row };
   };
 
   return {
+    earlierUnits,
     add: ({ productId, warehouseId }, given, origin) => {
       const units = given.map(unit => recognise(productId, unit));
       for (const unit of units) claims.claim(unit, productId, 'serials');

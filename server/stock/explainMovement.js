@@ -36,7 +36,7 @@ const linesSoldWith = async (tables, row, { id, lines }) => {
 };
 
 const explainReceipt = async (tables, row, batch) => ({
-  cause: 'receipt',
+  cause: row.qtyDelta < 0 ? 'receipt_reversed' : 'receipt',
   partyName: batch.supplierName,
   units: row.serialTracked
     ? (await lineOf(tables, row, batch.lines)).serials.map(unit => [unit].flat())

@@ -15,6 +15,7 @@ import { listHistoryByTime } from './migrations/12-historyByTime.js';
 import { addCreatedOrder } from './migrations/13-createdOrder.js';
 import { addServicesAndBarcodes } from './migrations/14-servicesAndBarcodes.js';
 import { addCashCounts } from './migrations/15-cashCounts.js';
+import { addReversals } from './migrations/16-reversals.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -34,6 +35,7 @@ const MIGRATIONS = [
   addCreatedOrder,
   addServicesAndBarcodes,
   addCashCounts,
+  addReversals,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -33,7 +33,8 @@ export const addBusiness = async shop => {
   const customer = await shop.addCustomer({ passport: 'AB1234567' });
   const lines = [line(shop.kettle, 1, 120_000)];
   const sale = await owner.post('/sales', { ...shop.installmentSale(customer), lines });
-  await owner.post('/payments', shop.payment('supplier', shop.supplier.id, 1000));
+  const income = await owner.post('/cash-ops', shop.cashOp('income', 1000));
+  const paid = await owner.post('/payments', shop.payment('supplier', shop.supplier.id, 1000));
   const held = await owner.post('/cash-ops', shop.queued(shop.cashOp('expense', 1e9)));
   const spare = {};
   for (const [table, { create }] of Object.entries(NAMED_RECORDS)) {
@@ -43,6 +44,12 @@ export const addBusiness = async shop => {
     customer,
     spare,
     posted: sale,
+    income,
+    paid,
+    delivered: await owner.post(
+      '/batches',
+      shop.batch([{ productId: shop.cable.id, qty: 1, cost: 2400, markupPct: 25 }])
+    ),
     reviewId: held.reviewId,
     count: await owner.post('/cash-counts', { accountId: shop.cardUzs.id, counted: 0 }),
     sent: await owner.post('/transfers', shop.transfer([{ productId: shop.kettle.id, qty: 1 }])),
@@ -60,6 +67,11 @@ const namedRecordRows = ([table, { read, edit, create }]) => {
     [`DELETE /${table}/:id`, OWNER, byId],
   ];
 };
+
+const reversalRows = ([table, name]) => [
+  [`GET /${table}/:id/reverse-preview`, OWNER, s => ({ id: s[name].id })],
+  [`POST /${table}/:id/reverse`, OWNER, s => ({ id: s[name].id, input: { reason: 'Mistyped' } })],
+];
 
 const inWarehouse = s => ({ input: { warehouseId: s.warehouse.id } });
 const ofKettle = s => ({ productId: s.kettle.id, warehouseId: s.warehouse.id });
@@ -143,6 +155,9 @@ export const ROUTE_TABLE = [
   ],
   ['POST /cash-counts', SELLERS, s => ({ input: { accountId: s.cashUzs.id, counted: 5000 } })],
   ['GET /cash-counts/:id', SELLERS, s => ({ id: s.count.id })],
+  ...Object.entries({ payments: 'paid', 'cash-ops': 'income', batches: 'delivered' }).flatMap(
+    reversalRows
+  ),
   ['GET /reviews', OWNER],
   ['GET /reviews/:id', OWNER, s => ({ id: s.reviewId })],
   ['POST /notices/close', ALL, s => ({ input: { ids: [s.reviewId] } })],

@@ -44,7 +44,9 @@ describe('a credit of 300,000 with 100,000 repaid', () => {
       handBack: [],
       debtReduction: 200_000,
       refund: 100_000,
+      refunds: [expect.objectContaining({ accountName: 'Cash-UZS', amount: 100_000 })],
       refundAccountId: shop.cashUzs.id,
+      shown: expect.any(String),
     });
     await voidSale(sale);
     expect(await shop.debtOf(customer)).toBe(0);
@@ -64,6 +66,67 @@ describe('a credit of 300,000 with 100,000 repaid', () => {
     expect(await shop.debtOf(customer)).toBe(100_000);
     expect(await shop.balanceOf(shop.cashUzs)).toBe(100_000);
   });
+});
+
+describe('repayments go back as they came', () => {
+  let customer;
+  const repay = (amount, account, rate) => {
+    shop.clock.advance(1000);
+    const fields = { accountId: account.id, rate };
+    return shop.cashier.post('/payments', shop.payment('debt', customer.id, amount, fields));
+  };
+  const sellOnCredit = total =>
+    shop.cashier.post('/sales', {
+      ...shop.creditSale(customer),
+      lines: [line(shop.kettle, 1, total)],
+    });
+  const balances = () =>
+    Promise.all([shop.cashUzs, shop.cardUzs, shop.cashUsd].map(shop.balanceOf));
+  beforeEach(async () => {
+    customer = await shop.addCustomer();
+  });
+
+  test('$50 is $50, whatever the rate of the sale', async () => {
+    const sale = await sellOnCredit(1_000_000);
+    await shop.owner.put('/company/rate', { usdRate: 12_800 });
+    await repay(5000, shop.cashUsd, 12_800);
+    const { body } = await voidSale(sale);
+    expect(body.void.handedBack).toMatchObject([{ currency: 'USD', amount: 5000 }]);
+    expect(await balances()).toEqual([0, 0, 0]);
+  });
+
+  test('the drawer and the card each give back their own, and both show as voided', async () => {
+    const sale = await sellOnCredit(1_000_000);
+    await repay(600_000, shop.cashUzs);
+    await repay(100_000, shop.cardUzs);
+    await voidSale(sale);
+    expect(await balances()).toEqual([0, 0, 0]);
+    expect(await shop.list('/payments')).toMatchObject([{ voided: true }, { voided: true }]);
+  });
+
+  test('the newest goes first and the last in part, and a second void takes the rest', async () => {
+    const [small, large] = [await sellOnCredit(200_000), await sellOnCredit(433_333)];
+    await repay(4000, shop.cashUsd, 12_500);
+    await repay(100_000, shop.cardUzs);
+    await voidSale(small);
+    expect(await balances()).toEqual([0, 0, 3467]);
+    expect(await shop.list('/payments')).toMatchObject([
+      { voided: true },
+      { voided: false, refunded: 533, refundedUzs: 66_667 },
+    ]);
+    await voidSale(large);
+    expect(await balances()).toEqual([0, 0, 0]);
+  });
+});
+
+test('a void asks again if money was taken after its preview', async () => {
+  const sale = await shop.cashier.post('/sales', shop.installmentSale(await shop.addCustomer()));
+  const preview = () => shop.owner.get(`/sales/${sale.id}/void-preview`);
+  const { shown } = await preview();
+  await shop.collector.post('/payments', shop.payment('contract', sale.contractId, 300_000));
+  expect(await voidSale(sale, { shown })).toMatchObject(refusal(409, 'preview_changed'));
+  expect(await shop.balanceOf(shop.cashUzs)).toBe(400_000);
+  expect((await voidSale(sale, { shown: (await preview()).shown })).status).toBe(200);
 });
 
 test('a voided installment cancels its contract, with the down payment and payments', async () => {
