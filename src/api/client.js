@@ -65,11 +65,18 @@ const readAnswer = async (response, { onTime, onProof }) => {
  * The one way to the server. A request resolves with the answer's JSON, or rejects with a
  * `RuleError`: `offline` when it is unknown whether the server acted, `signed_out` for a 401, and
  * otherwise the server's own refusal. An `offline` from a server that is in reach says what is wrong
- * with it in `details.trouble`. A write's `onProof` is given the proof that came with its answer.
+ * with it in `details.trouble`, and one that the phone itself may have caused has `details.obstacle`.
+ * A write's `onProof` is given the proof that came with its answer.
  * `onTime(time, sentAt)` hears the server's time from each answer. A request says when it was sent,
  * if the phone `knowsTime()`.
  */
-export const createClient = ({ fetch, clock, onTime = () => {}, knowsTime = () => true }) => {
+export const createClient = ({
+  fetch,
+  network,
+  clock,
+  onTime = () => {},
+  knowsTime = () => true,
+}) => {
   const reachability = createListeners();
   const expiry = createListeners();
   const inFlight = new Set();
@@ -83,9 +90,11 @@ export const createClient = ({ fetch, clock, onTime = () => {}, knowsTime = () =
         clock.clearTimeout(timer);
         inFlight.delete(giveUp);
       };
+      const unanswered = (cause, error) =>
+        noAnswer(cause, { obstacle: network?.obstacleTo?.(url, error?.message) });
       const giveUp = cause => {
         finish();
-        reject(noAnswer(cause));
+        reject(unanswered(cause));
         controller.abort();
       };
       const timer = clock.setTimeout(() => giveUp('timeout'), TIMEOUT_MS);
@@ -96,7 +105,9 @@ export const createClient = ({ fetch, clock, onTime = () => {}, knowsTime = () =
       fetch(url, { ...init, headers, signal: controller.signal })
         .then(response => readAnswer(response, { onTime: time => onTime(time, sentAt), onProof }))
         .finally(finish)
-        .then(resolve, error => reject(error instanceof RuleError ? error : noAnswer('network')));
+        .then(resolve, error =>
+          reject(error instanceof RuleError ? error : unanswered('network', error))
+        );
     });
 
   const send = ({ serverUrl, token }, method, path, { query, body, onProof } = {}) =>
@@ -133,9 +144,10 @@ export const createClient = ({ fetch, clock, onTime = () => {}, knowsTime = () =
       if (own === session) reachability.notify(true);
       return answer;
     } catch (error) {
-      const trouble = error.details?.trouble;
+      const { trouble, obstacle } = error.details ?? {};
       if (trouble === 'server_outdated') own.isServerOutdated = true;
-      if (own === session) reachability.notify(error.code !== 'offline' || Boolean(trouble));
+      if (own === session)
+        reachability.notify(error.code !== 'offline' || Boolean(trouble), obstacle);
       if (own === session && error.code === 'signed_out') expiry.notify();
       throw error;
     }

@@ -22,6 +22,7 @@ export const findServer = async (client, text) => {
       const { needsCompany } = await client.requestAt(serverUrl, 'GET', '/health');
       return { serverUrl, needsCompany };
     } catch (error) {
+      if (error.details?.obstacle === 'untrusted') throw error;
       failures.push(error);
     }
   }

@@ -1,5 +1,6 @@
 import { appState } from './appState.js';
 import { biometrics } from './biometrics.js';
+import { fetchJson } from './http.js';
 import { network } from './network.js';
 import { randomBytes } from './random.js';
 import { defaultServerUrl } from './serverAddress.js';
@@ -11,6 +12,7 @@ export const adapters = {
   appState,
   biometrics,
   defaultServerUrl,
+  fetch: fetchJson,
   network,
   openStorage,
   randomBytes,

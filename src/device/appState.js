@@ -7,3 +7,14 @@ export const appState = {
     return () => subscription.remove();
   },
 };
+
+/** Resolves once the app is in the foreground. */
+export const untilActive = () =>
+  new Promise(resolve => {
+    if (AppState.currentState === 'active') return resolve();
+    const unwatch = appState.watch(isActive => {
+      if (!isActive) return;
+      unwatch();
+      resolve();
+    });
+  });

@@ -35,7 +35,7 @@ const scan = async (video, { signal, onTrack, onCodes }) => {
   }
 };
 
-/** The live picture. Calls `onCodes([{ value, format }])` for each frame read, empty ones too. */
+/** The live picture. Calls `onCodes([{ value, format }])` with those in view in each frame, or none. */
 export const CodeCamera = ({ active, torch, onCodes, onError, style }) => {
   const video = useRef(null);
   const [track, setTrack] = useState(null);

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -7,7 +8,8 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
-import { biometrics } from './biometrics.js';
+import { untilActive } from './appState.js';
+import { biometrics, passesPrompt } from './biometrics.js';
 
 // A keychain entry is a pair; only its second half is used.
 const ENTRY_NAME = 'store-warehouse';
@@ -45,6 +47,12 @@ export const vault = {
   remove: key => erase(plainEntry(key)),
 
   getGuarded: async (key, promptText, cancelText) => {
+    // Asked from the background, Android's keychain waits for ever, and blocks its every other call.
+    await untilActive();
+    // Its key is open for 5 s after any unlocking: this prompt, but also the phone's own PIN.
+    if (Platform.OS === 'android' && !(await passesPrompt(promptText, cancelText))) {
+      throw new Error('The prompt was not passed');
+    }
     const authenticationPrompt = { title: promptText, cancel: cancelText };
     const found = await getGenericPassword({ ...guardedEntry(key), authenticationPrompt });
     if (!found) throw new Error('The keychain has no such guarded entry');

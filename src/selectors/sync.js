@@ -16,3 +16,6 @@ export const selectFirstLoad = ({ sync }) => sync.progress;
 
 /** The error code of the last round of syncing, or null if it went well. */
 export const selectSyncProblem = ({ sync }) => sync.problem;
+
+/** What on this phone may be keeping it from the server, or null. */
+export const selectObstacle = ({ sync }) => sync.obstacle;

@@ -52,7 +52,9 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
     status.set({ pendingCount: states.length, setAsideCount });
   });
   outbox.subscribe(recount);
-  client.onReachability(isReached => status.set({ isOnline: isReached }));
+  client.onReachability((isReached, obstacle = null) =>
+    status.set({ isOnline: isReached, obstacle })
+  );
 
   const showCopyStatus = copy =>
     status.set({ isLoaded: copy.isLoaded(), lastSyncAt: copy.syncedAt(), progress: null });

@@ -56,7 +56,8 @@ export const createScheduler = ({ round, hasBacklog, clock }) => {
     },
     setForeground: value => {
       isForeground = value;
-      if (isForeground) wake();
+      // Timers stop in the background, so what waits for one goes now.
+      if (isForeground || hasBacklog()) wake();
     },
   };
 };

@@ -6,6 +6,7 @@ export const INITIAL_STATUS = {
   lastSyncAt: null,
   progress: null,
   problem: null,
+  obstacle: null,
   pendingCount: 0,
   setAsideCount: 0,
 };

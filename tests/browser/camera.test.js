@@ -70,6 +70,17 @@ test('a box with four barcodes gives all four in one frame', async () => {
   expect((await readFrameOf(page, 4)).map(code => code.value).sort()).toEqual(box);
 });
 
+test('a barcode in the part of the frame that is not shown is not read', async () => {
+  const { page, camera } = await openProbe('granted', 'ready');
+  camera.showAside('4780000123454');
+  await page.evaluate('device.setActive(true)');
+  await page.waitForFunction(() => window.device.frames > 2);
+  expect(await page.evaluate('device.codes')).toEqual([]);
+
+  await page.evaluate(() => (document.querySelector('video').parentNode.style.height = '600px'));
+  await readFrameOf(page, 1);
+});
+
 test('the decoder loads when the camera opens, and the camera is let go when it closes', async () => {
   const { page } = await openProbe('granted', 'ready');
   const hasDecoder = () =>

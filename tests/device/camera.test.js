@@ -40,6 +40,14 @@ test('each frame is reported whole, less the codes that hold no text', async () 
   expect(onCodes.mock.calls).toEqual([[[barcode, marking]], [[]]]);
 });
 
+test('a code above or below the strip that is shown is left out', async () => {
+  const onCodes = jest.fn();
+  render(camera({ onCodes }));
+  await showFrame(...[100, 450, 470, 810, 830].map(along => ({ value: `at ${along}`, along })));
+
+  expect(onCodes.mock.lastCall[0].map(({ value }) => value)).toEqual(['at 470', 'at 810']);
+});
+
 test('the scanner keeps one list of formats, as a new list would restart it', () => {
   const { rerender } = render(camera());
   const { barcodeFormats } = phone.camera.live.outputs[0];

@@ -33,6 +33,14 @@ describe('the scheduler', () => {
     expect(seconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
   });
 
+  it('tries a backlog at once as the app leaves the foreground', async () => {
+    const { scheduler, seconds } = startScheduler({ fails: true, hasBacklog: true });
+    await jest.advanceTimersByTimeAsync(20_000);
+    scheduler.setForeground(false);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(seconds.slice(-2)).toEqual([15, 20]);
+  });
+
   it('wakes soon once, however often it is asked', async () => {
     const { scheduler, seconds } = startScheduler({});
     for (let asks = 0; asks < 3; asks += 1) {

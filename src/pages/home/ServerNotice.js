@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
+import { selectObstacle } from '../../selectors/sync.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 
 const ASK_EVERY_MS = 60_000;
@@ -35,11 +36,16 @@ const useBackupStatus = () => {
   return backup;
 };
 
-/** Tells the owner of damage, a nearly full disk or missing backups, since nobody reads the log. */
+/**
+ * Says what keeps this phone from the server. It tells the owner of damage, a nearly full disk or
+ * missing backups, since nobody reads the log.
+ */
 export const ServerNotice = () => {
   const { t } = useTranslation('server');
   const format = useFormat();
   const { problem, lastGoodAt } = useBackupStatus() ?? {};
+  const obstacle = useSelector(selectObstacle);
+  if (obstacle) return <NoticeBanner tone="accent" text={t(`sync:obstacles.${obstacle}`)} />;
   if (!problem) return null;
 
   const sentences = [

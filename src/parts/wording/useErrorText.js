@@ -22,6 +22,7 @@ const BROAD_CODES = ['invalid', 'duplicate', 'in_use', 'already_done', 'forbidde
 const describe = ({ code, message, details }, { t, format, i18n }) => {
   const known = details ?? {};
   const fallback = { defaultValue: message || t('unexpected') };
+  if (known.obstacle) return t(`sync:obstacles.${known.obstacle}`);
   if (code === 'serial_unavailable' && known.status) {
     const context = known.warehouseName ? 'named' : undefined;
     return t(`serial.${known.status}`, { ...known, context, ...fallback });

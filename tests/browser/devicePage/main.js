@@ -16,7 +16,7 @@ const CameraProbe = () => {
   useEffect(() => {
     Object.assign(device, { status, request, setActive });
   }, [status, request]);
-  return createElement(CodeCamera, { active, onCodes, onError, style: { height: 300 } });
+  return createElement(CodeCamera, { active, onCodes, onError, style: { height: 190 } });
 };
 
 createRoot(document.getElementById('root')).render(createElement(CameraProbe));

@@ -10,6 +10,7 @@ const PAPER = 225;
 const INK = 30;
 const NO_COLOUR = 128;
 const MODULE_PIXELS = 3;
+const LABEL_PITCH = 136;
 const HEADER = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F15:1 Ip A1:1 C420jpeg\nFRAME\n`;
 const GROUP_SEPARATOR = '\x1d';
 
@@ -52,13 +53,13 @@ const encode = code => {
   return { boxes, width, height };
 };
 
-const drawFrame = codes => {
+const drawFrame = (codes, middle = HEIGHT / 2) => {
   const frame = Buffer.alloc(WIDTH * HEIGHT * 1.5, NO_COLOUR).fill(PAPER, 0, WIDTH * HEIGHT);
-  const band = HEIGHT / codes.length;
   codes.map(encode).forEach(({ boxes, width, height }, at) => {
     const left = Math.floor((WIDTH - width * MODULE_PIXELS) / 2);
-    const top = Math.floor(band * at + (band - height * MODULE_PIXELS) / 2);
-    if (left < 0 || top < band * at) throw new Error('These codes do not fit in one frame');
+    const offset = LABEL_PITCH * (at - (codes.length - 1) / 2);
+    const top = Math.floor(middle + offset - (height * MODULE_PIXELS) / 2);
+    if (left < 0 || top < 0) throw new Error('These codes do not fit in one frame');
     for (const [x, y, w, h] of boxes.map(box => box.map(n => n * MODULE_PIXELS))) {
       for (let row = top + y; row < top + y + h; row += 1) {
         frame.fill(INK, row * WIDTH + left + x, row * WIDTH + left + x + w);
@@ -79,5 +80,7 @@ export const createFakeCamera = () => {
     file,
     /** Puts codes in view until the next call: text, or `{ value, format }`. None is blank paper. */
     show: (...codes) => writeFileSync(file, drawFrame(codes), { flag: 'r+' }),
+    /** Puts a barcode at the top of the frame, which a strip of the page does not show. */
+    showAside: code => writeFileSync(file, drawFrame([code], LABEL_PITCH / 2), { flag: 'r+' }),
   };
 };

@@ -14,7 +14,10 @@ jest.mock(
 jest.mock('react-native-keychain', () => require('./fakeKeychain.js'));
 jest.mock('react-native-vision-camera', () => require('./fakeVisionCamera.js'));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: options => options,
+  useBarcodeScannerOutput: options => ({
+    ...options,
+    currentResolution: { width: 1280, height: 720 },
+  }),
 }));
 jest.mock(
   'react-native-biometrics',

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const freshState = () => ({
   /** `strong` is false for a sensor too weak for the keychain; `passes` is the next prompt's fate. */
@@ -21,13 +21,25 @@ export const phone = freshState();
 
 export const resetPhone = () => Object.assign(phone, freshState());
 
-/** Shows the running camera one frame that holds these codes, each `{ value, format }`. */
+const STRIP = { width: 360, height: 180 };
+
+/** A code's box as iOS gives it, on a sensor that lies on its side: `along` runs down the screen. */
+const boxAt = along => ({ left: along - 40, right: along + 40, top: 200, bottom: 520 });
+
+/** Shows the running camera one frame that holds these codes, each `{ value, format, along }`. */
 export const showFrame = (...codes) =>
   act(async () => {
     const { live } = phone.camera;
     if (!live?.isActive) throw new Error('The camera is not running');
+    fireEvent(screen.getAllByTestId('camera', { includeHiddenElements: true }).at(-1), 'layout', {
+      nativeEvent: { layout: STRIP },
+    });
     live.outputs[0].onBarcodeScanned(
-      codes.map(({ value, format }) => ({ rawValue: value, format }))
+      codes.map(({ value, format, along = 640 }) => ({
+        rawValue: value,
+        format,
+        boundingBox: boxAt(along),
+      }))
     );
   });
 

@@ -1,0 +1,1 @@
+export const fetchJson = (url, init) => fetch(url, init);
