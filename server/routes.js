@@ -1,3 +1,4 @@
+import { APPROVAL_ROUTES } from './approvals/routes.js';
 import { BATCH_ROUTES } from './batches/routes.js';
 import { CASH_ROUTES } from './cash/routes.js';
 import { QUEUEABLE_ROUTES } from './commands/queueableRoutes.js';
@@ -21,6 +22,7 @@ import { WAREHOUSE_ROUTES } from './warehouses/routes.js';
 import { WRITE_ROUTES } from './writes/routes.js';
 
 const BUSINESS_ROUTES = [
+  ...APPROVAL_ROUTES,
   ...BATCH_ROUTES,
   ...CASH_ROUTES,
   ...COMPANY_ROUTES,

@@ -35,6 +35,8 @@ const MEANINGS = {
   payment_crossed:    [ACCEPT, FLAG,  FLAG,  ACCEPT],
   count_difference:   [FLAG,   FLAG,  FLAG,  ACCEPT],
   handed_over:        [FLAG,   FLAG,  FLAG,  ACCEPT],
+  // Work that is already done is judged as if it had named no approval.
+  notApproved:        [REFUSE, ACCEPT, ACCEPT, ACCEPT],
   anyOther:           [REFUSE, HOLD,  HOLD,  REFUSE],
 };
 

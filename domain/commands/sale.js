@@ -6,6 +6,7 @@ import { SELLERS, requireWarehouse } from '../roles.js';
 import { referenceOf } from '../saleReference.js';
 import { lineCostProblem, quantityProblem } from '../saleRules.js';
 import { saleSchema } from '../schemas/sales.js';
+import { approvalKey, checkApproval } from './approvalChecks.js';
 import { defineCommand } from './defineCommand.js';
 import { cashEntry, madeFields } from './entries.js';
 import { rateKey } from './moneyChecks.js';
@@ -45,14 +46,15 @@ export const overrideOf = (facts, { productId, name, price }, minPrice, minCurre
   ...madeFields(facts),
 });
 
-/** Checks each line's price, and gives the overrides to log. */
-const checkPrices = (books, body, products, { rate, ...facts }) =>
+/** Checks each line's price, and gives the overrides to log in the name of their `approver`. */
+const checkPrices = (books, body, products, { rate, at, approver }) =>
   body.lines.flatMap((line, index) => {
     const { name, minPrice, priceCurrency } = products[index];
     const terms = { currency: body.currency, rate, payType: body.payType };
     const problem = lineCostProblem(products[index], line, terms);
-    if (problem?.code === 'below_min_price' && body.allowBelowMin) {
-      return [overrideOf(facts, { ...line, ...lineFigures(line), name }, minPrice, priceCurrency)];
+    if (problem?.code === 'below_min_price' && approver) {
+      const sold = { ...line, ...lineFigures(line), name };
+      return [overrideOf({ at, actor: approver }, sold, minPrice, priceCurrency)];
     }
     books.note(onLine(problem, index));
     return [];
@@ -89,10 +91,12 @@ const post = (books, body, facts) => {
   const id = body.id ?? facts.newId();
   books.use('warehouse', warehouseId, { field: 'warehouseId' });
   requireWarehouse(actor, warehouseId);
+  const approval = checkApproval(books, 'sale', body, facts);
   const customer = customerOf(books, body);
   const products = productsOf(books, body.lines);
   const money = settleMoney(books, body, products, actor);
-  const overrides = checkPrices(books, body, products, { ...facts, rate: money.rate });
+  const approver = body.allowBelowMin ? actor : approval.approver;
+  const overrides = checkPrices(books, body, products, { rate: money.rate, at, approver });
   const goods = takeGoods(books, body, products, { ...facts, id });
   const contract = body.contract ? termsOf(books, body.contract, money.total, facts) : null;
   const named = ({ accountId, ...paid }) => ({
@@ -132,6 +136,7 @@ const post = (books, body, facts) => {
     flags: [],
   };
   const entries = [
+    ...approval.entries,
     ...goods.entries,
     ...moneyEntries(record, money, facts),
     ...(contract ? [contractEntry(record, customer)] : []),
@@ -153,6 +158,7 @@ export const SALE = defineCommand({
     ...body.lines.flatMap(line => lineReads(line, body.warehouseId, get)),
     ...accountIdsOf(body).map(id => ['account', id]),
     rateKey(body),
+    approvalKey(body),
     ['nextNumber', 'sale'],
     body.contract && ['nextNumber', 'contract'],
   ],

@@ -52,6 +52,7 @@ export const saleSchema = z.object({
   lines: listOf(saleLine, 1, MAX_SALE_LINES),
   contract: contractTermsSchema.nullish(),
   allowBelowMin: z.boolean().nullish(),
+  approvalId: uuid.nullish(),
 });
 
 /** `accountId` hands back what the customer had already repaid of a credit. */

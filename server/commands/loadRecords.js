@@ -11,6 +11,7 @@ import { markUsed } from '../records/referTo.js';
 import { takeNumber } from '../restore/numbers.js';
 import { toSerial } from '../serials/serials.js';
 import { readShelves, shelfOf, toStock } from '../stock/shelfHistory.js';
+import { storedRecord } from '../storage/columns.js';
 import { SUPPLIER_KIND } from '../suppliers/supplierKind.js';
 import { WAREHOUSE_KIND } from '../warehouses/warehouseKind.js';
 
@@ -60,6 +61,7 @@ const LOADERS = {
   serialCode: fromTable('serialCodes', row => row && { owner: row.serialId }, 'key'),
   contract: fromTable('contracts', row => row && termsOf(row)),
   crossedPayments: oneByOne((context, id, { body }) => findCrossedPayments(context, body)),
+  approval: fromTable('approvals', row => row && storedRecord(row)),
   rate: oneByOne(readRate),
   nextNumber: oneByOne((context, type) => takeNumber(context, tableOf(type))),
 };

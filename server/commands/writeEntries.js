@@ -1,3 +1,4 @@
+import { saveApproval } from '../approvals/approvalRows.js';
 import { saveCashCount } from '../cash/cashCounts.js';
 import { moveCash } from '../cash/cashLedger.js';
 import { openContract, payContract } from '../contracts/contracts.js';
@@ -31,6 +32,7 @@ const RECORD_WRITERS = {
   payment: (context, { record }) => savePayment(context, record),
   cashCount: (context, { record }) => saveCashCount(context, record),
   customer: saveCustomer,
+  approval: (context, { record }) => saveApproval(context, record),
 };
 
 const WRITERS = {

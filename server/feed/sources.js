@@ -8,6 +8,7 @@ import {
   STOCK_KEEPERS,
   boundWarehouseId,
 } from '../../domain/roles.js';
+import { listedApprovalRows, toListedApproval } from '../approvals/approvalRows.js';
 import { ACCOUNT_KIND } from '../cash/accountKind.js';
 import { toCompany } from '../companies/companies.js';
 import { contractRows, toContract } from '../contracts/contracts.js';
@@ -116,6 +117,14 @@ const SOURCES = [
       rows.where(eb => eb.and({ role, warehouseId })),
     toRecord: (row, { actor }) =>
       row.role === actor.role && row.warehouseId === actor.warehouseId ? toNotice(row) : null,
+  },
+  {
+    type: 'approval',
+    roles: SELLERS,
+    key: ['id'],
+    rows: listedApprovalRows,
+    mostInPage: 20,
+    toRecord: toListedApproval,
   },
 ];
 

@@ -16,6 +16,7 @@ import { addCreatedOrder } from './migrations/13-createdOrder.js';
 import { addServicesAndBarcodes } from './migrations/14-servicesAndBarcodes.js';
 import { addCashCounts } from './migrations/15-cashCounts.js';
 import { addReversals } from './migrations/16-reversals.js';
+import { addApprovals } from './migrations/17-approvals.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -36,6 +37,7 @@ const MIGRATIONS = [
   addServicesAndBarcodes,
   addCashCounts,
   addReversals,
+  addApprovals,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -18,6 +18,7 @@ export const TABLE_KINDS = {
   review: byId(4),
   paymentInReview: byId(64),
   notice: byId(64),
+  approval: byId(8),
   product: byId(512),
   customer: byId(512),
   serial: byId(512),

@@ -8,6 +8,8 @@ const KEEPERS = 'owner storekeeper';
 const GOODS = 'owner cashier storekeeper';
 const MONEY = 'owner cashier collector';
 
+const PIN = '4829';
+
 const NAMED_RECORDS = {
   warehouses: { read: ALL, edit: OWNER, create: () => ({ name: 'Yard' }) },
   accounts: { read: MONEY, edit: OWNER, create: () => ({ name: 'Safe', currency: 'UZS' }) },
@@ -36,6 +38,8 @@ export const addBusiness = async shop => {
   const income = await owner.post('/cash-ops', shop.cashOp('income', 1000));
   const paid = await owner.post('/payments', shop.payment('supplier', shop.supplier.id, 1000));
   const held = await owner.post('/cash-ops', shop.queued(shop.cashOp('expense', 1e9)));
+  await owner.put('/employees/me/pin', { pin: PIN });
+  const asked = await shop.cashier.post('/approvals', { command: 'sale', body: shop.sale() });
   const spare = {};
   for (const [table, { create }] of Object.entries(NAMED_RECORDS)) {
     spare[table] = await owner.post(`/${table}`, { ...create(shop), login: customer.id });
@@ -43,6 +47,7 @@ export const addBusiness = async shop => {
   return Object.assign(shop, {
     customer,
     spare,
+    asked,
     posted: sale,
     income,
     paid,
@@ -158,6 +163,11 @@ export const ROUTE_TABLE = [
   ...Object.entries({ payments: 'paid', 'cash-ops': 'income', batches: 'delivered' }).flatMap(
     reversalRows
   ),
+  ['POST /approvals', SELLERS, s => ({ input: { command: 'sale', body: fullSale(s) } })],
+  ['GET /approvals/:id', SELLERS, s => ({ id: s.asked.id })],
+  ['POST /approvals/:id/decision', OWNER, s => ({ id: s.asked.id, input: { allow: true } })],
+  ['POST /approvals/:id/pin', SELLERS, s => ({ id: s.asked.id, input: { pin: PIN } })],
+  ['PUT /employees/me/pin', OWNER, () => ({ input: { pin: PIN } })],
   ['GET /reviews', OWNER],
   ['GET /reviews/:id', OWNER, s => ({ id: s.reviewId })],
   ['POST /notices/close', ALL, s => ({ input: { ids: [s.reviewId] } })],
