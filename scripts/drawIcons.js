@@ -39,8 +39,16 @@ writeFileSync(
 `
 );
 
+const PICTURE_SIZES = {
+  'ios/StoreWarehouse/Images.xcassets/AppIcon.appiconset/icon.png': 1024,
+  'web/public/icon-192.png': 192,
+  'web/public/icon-512.png': 512,
+};
+
 const browser = await launchChromium();
-const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
-await page.setContent(`<body style="margin: 0; overflow: hidden">${svg(0)}</body>`);
-await page.screenshot({ path: 'ios/StoreWarehouse/Images.xcassets/AppIcon.appiconset/icon.png' });
+for (const [path, size] of Object.entries(PICTURE_SIZES)) {
+  const page = await browser.newPage({ viewport: { width: size, height: size } });
+  await page.setContent(`<body style="margin: 0; overflow: hidden">${svg(0)}</body>`);
+  await page.screenshot({ path });
+}
 await browser.close();

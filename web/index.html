@@ -10,6 +10,8 @@
     <meta name="theme-color" content="#ffffff" />
     <title>Store Warehouse</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

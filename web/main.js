@@ -31,3 +31,5 @@ becomeOnlyTab()
 // Browsers offer both only over HTTPS or on the server's own computer.
 navigator.serviceWorker?.register('/serviceWorker.js');
 navigator.storage?.persist();
+// Chrome grants lasting storage to a site once it is on the home screen.
+window.addEventListener('appinstalled', () => navigator.storage.persist());

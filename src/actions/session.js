@@ -10,17 +10,11 @@ export const stopApp =
   (dispatch, getState, { lifecycle }) =>
     lifecycle.stop();
 
-/** Checks that our server answers at a typed address, and saves it. */
+/** Checks that our server answers at a typed address, and saves it. A new one needs a sign-in. */
 export const chooseServer =
   text =>
   (dispatch, getState, { session }) =>
     session.chooseServer(text);
-
-/** Returns to the question of the server's address. */
-export const changeServer =
-  () =>
-  (dispatch, getState, { session }) =>
-    session.changeServer();
 
 /** Creates the first company from `{ code, name, ownerName, login, password }`, and signs in. */
 export const createCompany =

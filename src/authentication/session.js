@@ -151,12 +151,13 @@ export const createSession = ({ state, keeper, client, engine, outbox, device })
 
     chooseServer: async text => {
       const { serverUrl, ...health } = await findServer(client, text);
-      // No token may reach a server other than the one that gave it.
-      const isOther = serverUrl !== state.get().serverUrl;
-      await state.save({ serverUrl, isSignedIn: false, ...(isOther && { employee: null }) });
+      if (serverUrl === state.get().serverUrl) return;
+      // No token may reach a server other than the one that gave it. The queue and the carts are
+      // kept by company, so they are there again after a sign-in to the same shop.
+      if (isAt('signedIn', 'locked')) leave({ stage: 'signedOut' });
+      await state.save({ serverUrl, isSignedIn: false, employee: null });
       state.show({ stage: entryStage(health), isExpired: false });
     },
-    changeServer: () => !isAt('signedIn') && state.show({ stage: 'needsServer' }),
 
     createCompany: async body => {
       const answer = await client

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
+import { AddPhoneSheet } from './AddPhoneSheet.js';
 import { FirstGoodsNotice } from './FirstGoodsNotice.js';
 import { PocketOffers } from './PocketOffers.js';
 import { RateSection } from './RateSection.js';
@@ -13,6 +15,7 @@ import { useNeedsSetup } from './useNeedsSetup.js';
 export const SetupPage = ({ navigation }) => {
   const { t } = useTranslation('setup');
   const needsSetup = useNeedsSetup();
+  const [isAddingPhone, setIsAddingPhone] = useState(false);
 
   // The rate changes daily, so it leads once the shop can sell.
   return (
@@ -25,6 +28,13 @@ export const SetupPage = ({ navigation }) => {
       </RecordSection>
       {needsSetup && <RateSection />}
       <RecordSection type="employee" />
+      <ActionButton
+        variant="outlined"
+        icon="qrcode"
+        label={t('access:addPhone.title')}
+        onPress={() => setIsAddingPhone(true)}
+      />
+      {isAddingPhone && <AddPhoneSheet onClose={() => setIsAddingPhone(false)} />}
       <ActionButton
         variant="text"
         icon="archive-outline"

@@ -13,6 +13,7 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { Glyph } from '../../widgets/Glyph.js';
+import { ServerLink } from '../access/ServerLink.js';
 import { useSyncSummary } from './useSyncSummary.js';
 
 const Figure = ({ label, value }) => (
@@ -64,6 +65,7 @@ export const SyncSheet = ({ onClose }) => {
         {pendingCount > 0 && (
           <ActionButton variant="light" label={t('showPending')} onPress={showPending} />
         )}
+        {status === 'offline' && <ServerLink variant="light" label={t('access:serverMoved')} />}
         <ActionButton
           icon="sync"
           label={t('syncNow')}

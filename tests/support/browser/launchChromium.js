@@ -13,9 +13,18 @@ const findChromium = () => {
   return program;
 };
 
+const launchOptions = args => ({
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--disable-background-networking', ...args],
+});
+
 /** Starts the system's Chromium, headless. */
-export const launchChromium = (args = []) =>
-  chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-quic', '--disable-background-networking', ...args],
+export const launchChromium = (args = []) => chromium.launch(launchOptions(args));
+
+/** Starts it on a profile that is kept in `home`, and gives that profile's context. */
+export const launchProfile = (home, args, options) =>
+  chromium.launchPersistentContext(join(home, 'profile'), {
+    ...launchOptions(args),
+    ...options,
+    env: { ...process.env, HOME: home },
   });

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { auditLayout } from './auditLayout.js';
 import { onClose } from './cleanUp.js';
 import { createFakeCamera } from './fakeCamera.js';
-import { launchChromium } from './launchChromium.js';
+import { launchChromium, launchProfile } from './launchChromium.js';
 
 export const LARGE_PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
@@ -20,7 +20,8 @@ const cameraFlags = (access, file) => {
   return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`];
 };
 
-const failOnProblems = (context, url) => {
+const failOnProblems = (context, urls) => {
+  const origins = urls.map(url => new URL(url).origin);
   const problems = [];
   context.on('weberror', event => problems.push(`Page error: ${event.error().stack}`));
   context.on('console', message => {
@@ -29,7 +30,7 @@ const failOnProblems = (context, url) => {
   });
   context.on('request', request => {
     const { protocol, origin } = new URL(request.url());
-    if (protocol.startsWith('http') && origin !== new URL(url).origin) {
+    if (protocol.startsWith('http') && !origins.includes(origin)) {
       problems.push(`Request to another host: ${request.url()}`);
     }
   });
@@ -38,19 +39,24 @@ const failOnProblems = (context, url) => {
   });
 };
 
+const openContext = async (home, args, options) => {
+  const opened = await (home ? launchProfile(home, args, options) : launchChromium(args));
+  onClose(() => opened.close());
+  return home ? opened : opened.newContext(options);
+};
+
 /**
  * Opens the app in a Chromium of its own, as on a new phone.
- * `camera` is 'granted', 'denied' or 'absent'.
+ * `camera` is 'granted', 'denied' or 'absent'. With a `home`, what it stores outlives it.
+ * It may call the servers of `url` and `otherUrls` alone.
  */
 export const openBrowser = async (
   url,
-  { size = LARGE_PHONE, language = 'en', camera = 'granted' } = {}
+  { size = LARGE_PHONE, language = 'en', camera = 'granted', home, otherUrls = [] } = {}
 ) => {
   const fakeCamera = createFakeCamera();
-  const browser = await launchChromium(cameraFlags(camera, fakeCamera.file));
-  onClose(() => browser.close());
-
-  const context = await browser.newContext({ viewport: size, locale: language });
+  const flags = cameraFlags(camera, fakeCamera.file);
+  const context = await openContext(home, flags, { viewport: size, locale: language });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Granting some permissions denies all the others.
   await context.grantPermissions([
@@ -58,7 +64,7 @@ export const openBrowser = async (
     'clipboard-write',
     ...(camera === 'granted' ? ['camera'] : []),
   ]);
-  failOnProblems(context, url);
+  failOnProblems(context, [url, ...otherUrls]);
   const page = await context.newPage();
   await page.goto(url);
 

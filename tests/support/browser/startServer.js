@@ -31,9 +31,13 @@ const serve = args =>
  * Runs the real `store-warehouse serve` (or `demo`) as a child process, on a free port and a
  * scratch folder. `output` is what it printed as it started.
  */
-export const startServer = async ({ command = 'serve', webRoot = buildFolder() } = {}) => {
+export const startServer = async ({
+  command = 'serve',
+  webRoot = buildFolder(),
+  flags = [],
+} = {}) => {
   const dataDir = scratchFolder();
-  const args = [command, '--data', dataDir, '--web-root', webRoot];
+  const args = [command, '--data', dataDir, '--web-root', webRoot, ...flags];
   let running = await serve([...args, '--port', '0']);
   const { url, output } = running;
 
@@ -48,10 +52,11 @@ export const startServer = async ({ command = 'serve', webRoot = buildFolder() }
     dataDir,
     /** Ends the server as `kill -9` does. */
     kill,
-    /** Starts it again, on the same port and data. */
-    restart: async () => {
+    /** Starts it again, on the same port and data, and gives what it printed. */
+    restart: async (newFlags = []) => {
       await kill();
-      running = await serve([...args, '--port', new URL(url).port]);
+      running = await serve([...args, ...newFlags, '--port', new URL(url).port]);
+      return running.output;
     },
     /** Runs `store-warehouse check`, and rejects if a balance differs from its ledger. */
     check: () => promisify(execFile)(process.execPath, [BIN, 'check', '--data', dataDir], { env }),

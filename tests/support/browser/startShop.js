@@ -14,7 +14,7 @@ export const openBackOffice = async ({ dataDir }) => {
 };
 
 /** A real server that holds the sample shop: all that `openSampleShop` gives, and `server`. */
-export const startShop = async () => {
-  const server = await startServer();
+export const startShop = async serverOptions => {
+  const server = await startServer(serverOptions);
   return { server, ...(await openSampleShop(await openBackOffice(server))) };
 };
