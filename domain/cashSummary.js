@@ -40,6 +40,7 @@ const sumsBy = (operations, keyOf) => {
 /** The `net` of some operations, and lists of `[name, sum]` for their `kinds` and their `expenses`. */
 export const summariseCash = operations => {
   const sums = sumsBy(operations, each => (isCountRow(each) ? COUNT : cashKindOf(each)));
+  if (sums.get(COUNT) === 0) sums.delete(COUNT);
   const others = [...sums.keys()].filter(kind => !LAST_KINDS.includes(kind)).sort();
   const order = [...new Set([...FIRST_KINDS, ...others, ...LAST_KINDS])];
   const expenses = operations.filter(each => cashKindOf(each) === 'expense');

@@ -10,6 +10,7 @@
 //   takesMinutes  for a deed whose place in time matters, as no phone knows the time to the second
 //   breach        the rule that it breaks, which the owner must then get to see
 import { finishRestore, setPassword } from './afterRestore.js';
+import { closeDrawer, countAccount } from './cashCounts.js';
 import {
   addProduct,
   countShelf,
@@ -45,6 +46,7 @@ const DEEDS = {
     [1, makeUpRate],
     [3, takePayment],
     [2, spend],
+    [3, closeDrawer],
     [1, garbleExpense],
     [1, addBuyer],
     [1, changeAddress]
@@ -53,6 +55,7 @@ const DEEDS = {
   collector: [takePayment],
   owner: weighted(
     [8, countShelf],
+    [3, countAccount],
     [5, decideReview],
     [4, voidMistake],
     [4, takeGoodsBack],

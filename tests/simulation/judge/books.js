@@ -48,12 +48,12 @@ const checkGoods = (fail, what, place, onBooks) => {
 };
 
 /** Nobody can tell whether work from a phone that had lost the time came before a count or after. */
-const isUndecidable = (world, shelf) =>
+const isUndecidable = (world, counted) =>
   world.deeds.some(
     ({ unsureOfTimeSince, moves }) =>
       unsureOfTimeSince &&
-      unsureOfTimeSince < shelf.countedAt &&
-      moves.some(([place]) => place === shelf)
+      unsureOfTimeSince < counted.countedAt &&
+      moves.some(([place]) => place === counted)
   );
 
 const checkShelves = ({ world, fail }, books) => {
@@ -87,7 +87,8 @@ const OWED_ON_BOOKS = {
 };
 
 const checkMoney = ({ world, fail }, books) => {
-  for (const { id, name, amount } of world.all('account')) {
+  const accounts = world.all('account').filter(each => !isUndecidable(world, each));
+  for (const { id, name, amount } of accounts) {
     const { balance } = byId(books.accounts, id);
     if (balance !== amount) fail('cash', `${name}: the books have ${balance}, it holds ${amount}`);
   }
@@ -95,6 +96,17 @@ const checkMoney = ({ world, fail }, books) => {
     const owed = OWED_ON_BOOKS[of](books, id);
     const isRight = owed >= 0 && Math.abs(owed - amount) <= leeway;
     if (!isRight) fail('debt', `${name}: the books say ${owed} is owed, and ${amount} is`);
+  }
+};
+
+/** Once all has arrived, a count's difference is just what had gone astray. */
+const checkCashCounts = async ({ world, host, fail }) => {
+  for (const { cashCount, clientId, outcome } of world.deeds) {
+    if (!cashCount || outcome !== 'done' || isUndecidable(world, cashCount.account)) continue;
+    const read = host.readerFor('owner');
+    const found = await read('GET /cash-counts/:id', {}, clientId).catch(() => null);
+    if (found?.difference === cashCount.difference) continue;
+    fail('cash', `${clientId} differs by ${found?.difference}, not ${cashCount.difference}`);
   }
 };
 
@@ -131,6 +143,7 @@ const checkRecords = ({ world, fail }, books) => {
 /** The books must equal the world, leave nothing in Review, and pass the product's own `check`. */
 export const judgeBooks = async (run, books, database) => {
   [checkShelves, checkMoney, checkSales, checkRecords].forEach(check => check(run, books));
+  await checkCashCounts(run);
   for (const { state, kind, reasons } of books.reviews) {
     run.fail('review', `a ${state} ${kind} (${reasons}) could not be decided truthfully`);
   }
