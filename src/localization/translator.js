@@ -13,6 +13,7 @@ import history from './history.json';
 import home from './home.json';
 import money from './money.json';
 import restore from './restore.json';
+import reversals from './reversals.json';
 import reviews from './reviews.json';
 import sale from './sale.json';
 import server from './server.json';
@@ -33,6 +34,7 @@ const TOPICS = {
   home,
   money,
   restore,
+  reversals,
   reviews,
   sale,
   server,

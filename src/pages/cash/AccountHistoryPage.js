@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -12,6 +12,7 @@ import { selectIsOwner } from '../../selectors/session.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { AccountSummary } from './AccountSummary.js';
 import { CashOpButtons } from './CashOpButtons.js';
+import { CashOpSheet } from './CashOpSheet.js';
 import { useOperationRows } from './useOperationRows.js';
 
 /** One account: how it came to its balance, and all that went in or out, newest first. */
@@ -24,6 +25,11 @@ export const AccountHistoryPage = ({ navigation, route }) => {
   const account = accountOf(accountId);
   const query = useHistory('cashOp', { accountId });
   const { columns, openSubject } = useOperationRows();
+  const [entered, setEntered] = useState(null);
+  const open = useCallback(
+    row => (row.clientId ? setEntered(row) : openSubject(row)),
+    [openSubject]
+  );
   const dayOf = useCallback(row => format.date(row.at), [format]);
   const title = account?.name;
 
@@ -45,10 +51,11 @@ export const AccountHistoryPage = ({ navigation, route }) => {
         query={query}
         columns={columns}
         header={<AccountSummary account={account} />}
-        onPressItem={openSubject}
+        onPressItem={open}
         sectionOf={dayOf}
         empty={{ icon: 'history', text: t('cash.noHistory'), hint: t('cash.noHistoryHint') }}
       />
+      {entered && <CashOpSheet operation={entered} onClose={() => setEntered(null)} />}
     </PageFrame>
   );
 };

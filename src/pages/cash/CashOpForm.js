@@ -12,8 +12,8 @@ import { useFormat } from '../../parts/wording/useFormat.js';
 
 const ERROR_FIELDS = { insufficient_balance: 'amount' };
 
-/** An income, an expense or a transfer, by `type`. It works offline. */
-export const CashOpForm = ({ type, accountId, onDone }) => {
+/** An income, an expense or a transfer, by `type`, perhaps in place of a `replaced` one. It works offline. */
+export const CashOpForm = ({ type, accountId, replaced, onDone }) => {
   const { t } = useTranslation('money');
   const { accountOf, currencyOf, rate } = useAccounts();
   const { drawers } = useDrawers();
@@ -74,7 +74,12 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
   const keepAccountsApart = ({ accountId: fromId, toAccountId }) =>
     fromId === toAccountId ? { toAccountId: undefined } : undefined;
 
-  const toBody = values => ({ ...values, type, rate: converts(values) ? rate : undefined });
+  const toBody = values => ({
+    ...values,
+    type,
+    replaces: replaced?.id,
+    rate: converts(values) ? rate : undefined,
+  });
 
   const submit = async body => {
     // Throws when the amount would arrive as nothing, or above the limit.
@@ -87,7 +92,12 @@ export const CashOpForm = ({ type, accountId, onDone }) => {
   return (
     <ShopForm
       fields={fields}
-      initialValues={{ accountId: firstAccount?.id, toAccountId: firstTarget?.id }}
+      initialValues={{
+        accountId: firstAccount?.id,
+        toAccountId: replaced?.toAccountId ?? firstTarget?.id,
+        category: replaced?.category,
+        note: replaced?.note,
+      }}
       derive={keepAccountsApart}
       toBody={toBody}
       schema={cashOpSchema}

@@ -53,7 +53,10 @@ export const useOperationRows = () => {
           const made = [format.time(at), byName, note].filter(Boolean).join(' · ');
           return [subjectOf(operation)?.name, made].filter(Boolean).join('\n');
         },
-        tag: ({ overdraftBy }) => overdraftBy && { label: t('overdraft.allowed'), tone: 'bad' },
+        tag: ({ reversal, overdraftBy }) =>
+          reversal
+            ? { label: t('reversals:reversed'), tone: 'bad' }
+            : overdraftBy && { label: t('overdraft.allowed'), tone: 'bad' },
       },
       {
         key: 'amount',

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '../../hooks/useHistory.js';
+import { PaymentSheet } from '../../parts/payments/PaymentSheet.js';
 import { usePaymentColumns } from '../../parts/payments/usePaymentColumns.js';
 import { useQueryWords } from '../../parts/queries/useQueryWords.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -22,6 +24,7 @@ export const ContractPayments = ({ contractId }) => {
     limit: ALL_IN_ONE_PAGE,
   });
   const { items: payments, loading: isLoading } = query;
+  const [opened, setOpened] = useState(null);
   const [when, amount] = usePaymentColumns();
   const { errorText, staleText } = useQueryWords(query);
 
@@ -32,6 +35,7 @@ export const ContractPayments = ({ contractId }) => {
         return (
           <DetailLine
             key={payment.id}
+            onPress={() => setOpened(payment)}
             label={when.text(payment)}
             value={amount.text(payment)}
             note={[amount.subtext(payment), when.subtext(payment)].filter(Boolean).join(' · ')}
@@ -51,6 +55,7 @@ export const ContractPayments = ({ contractId }) => {
           text={query.error.code === 'offline' ? t('payment.historyOffline') : errorText}
         />
       ) : null}
+      {opened && <PaymentSheet payment={opened} onClose={() => setOpened(null)} />}
     </DetailSection>
   );
 };

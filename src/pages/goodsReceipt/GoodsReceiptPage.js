@@ -9,12 +9,15 @@ import { WarehousePicker } from '../../parts/warehouses/WarehousePicker.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { useLineRefusalText } from '../../parts/wording/useRefusalText.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
-import { costOfLines, dependsOnRate, lineBody, repriced } from './receiptLines.js';
+import { costOfLines, dependsOnRate, lineBody, repriced, valuesOfReceipt } from './receiptLines.js';
 import { ReceiptLinesField } from './ReceiptLinesField.js';
 import { SupplierField } from './SupplierField.js';
 
-/** One delivery from a supplier, and then what was received until the next one is started. */
-export const GoodsReceiptPage = () => {
+/**
+ * One delivery from a supplier, and then what was received until the next one is started. In place
+ * of a `replaced` receipt, it starts as a copy of that one.
+ */
+export const GoodsReceiptPage = ({ replaced, onSaved }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const refusalText = useLineRefusalText();
@@ -62,6 +65,7 @@ export const GoodsReceiptPage = () => {
 
   const toBody = ({ lines, ...values }) => ({
     ...values,
+    replaces: replaced?.id,
     rate,
     lines: lines.map(line => lineBody(asOfNow(line, values.currency))),
   });
@@ -90,13 +94,14 @@ export const GoodsReceiptPage = () => {
 
   return (
     <DraftForm
-      name="receipt"
+      name={replaced ? `receipt/${replaced.id}` : 'receipt'}
       path="/batches"
       fields={fields}
       initialValues={{
         warehouseId: workplace.isGuess ? null : warehouseId,
         currency: 'UZS',
         lines: [],
+        ...(replaced && valuesOfReceipt(replaced, rate)),
       }}
       resume={values => (workplace.isBound ? { ...values, warehouseId } : values)}
       schema={batchSchema}
@@ -104,6 +109,7 @@ export const GoodsReceiptPage = () => {
       below={renderTotal}
       notice={whatWentStale}
       submitLabel={t('receipt.save')}
+      onSaved={onSaved}
       describeError={refusalText}
       describeSaved={batch => ({
         text: t('receipt.saved'),

@@ -38,6 +38,20 @@ export const lineForNew = (productId, known, rate) => ({
   ...BLANK_LINE,
 });
 
+/** The form's values for a saved receipt. One that converted nothing is priced at today's `rate`. */
+export const valuesOfReceipt = ({ supplierId, warehouseId, currency, ...saved }, rate) => ({
+  supplierId,
+  warehouseId,
+  currency,
+  lines: saved.lines.map(({ productName: name, total, serialIds, serials, ...line }) => ({
+    ...line,
+    name,
+    serialTracked: serials.length > 0,
+    serials: serials.map(unit => [unit].flat()),
+    rate: saved.rate ?? rate,
+  })),
+});
+
 /** The sale price that a line's cost in `currency` and its markup suggest, or else null. */
 export const suggestionFor = ({ cost, markupPct, priceCurrency, rate }, currency) =>
   cost === null || markupPct === null

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useQuery } from '../../hooks/useQuery.js';
 import { QueryView } from '../../parts/queries/QueryView.js';
+import { ReversalActions } from '../../parts/reversals/ReversalActions.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
+import { GoodsReceiptPage } from '../goodsReceipt/GoodsReceiptPage.js';
 
-const BatchDetails = ({ batch }) => {
+const BatchDetails = ({ batch, onReplaced }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const money = amount => format.money(amount, batch.currency);
@@ -36,6 +38,12 @@ const BatchDetails = ({ batch }) => {
           note={batch.currency === 'USD' && format.rate(batch.rate)}
         />
       </DetailSection>
+      <ReversalActions
+        type="batch"
+        record={batch}
+        renderReplacement={onSaved => <GoodsReceiptPage replaced={batch} onSaved={onSaved} />}
+        onReplaced={onReplaced}
+      />
       <DetailSection title={t('goods')}>
         {batch.lines.map((line, index) => (
           <DetailLine
@@ -51,13 +59,13 @@ const BatchDetails = ({ batch }) => {
 };
 
 /** A saved goods receipt. A list passes the `batch` that it has, so it opens at once and offline. */
-export const BatchPage = ({ route }) => {
+export const BatchPage = ({ navigation, route }) => {
   const { batchId, batch: listed } = route.params;
   const query = useQuery(listed ? null : `/batches/${batchId}`);
 
   return (
     <QueryView query={{ ...query, data: listed ?? query.data }}>
-      {batch => <BatchDetails batch={batch} />}
+      {batch => <BatchDetails batch={batch} onReplaced={navigation.goBack} />}
     </QueryView>
   );
 };

@@ -26,9 +26,10 @@ export const SupplierReceipts = ({ supplierId, header }) => {
         align: 'right',
         text: batch => format.money(batch.totalUzs),
         subtext: batch => batch.currency === 'USD' && format.money(batch.total, 'USD'),
+        tag: batch => batch.reversal && { label: t('reversals:reversed'), tone: 'bad' },
       },
     ],
-    [format]
+    [t, format]
   );
 
   return (

@@ -37,9 +37,9 @@ const ERROR_FIELDS = { overpayment: 'amount', insufficient_balance: 'amount' };
 
 /**
  * A payment on a contract, on a customer's debt or to a supplier. It works offline. The amount starts
- * empty, so that what is saved is what somebody counted.
+ * empty, so that what is saved is what somebody counted. It may take the place of a `replaced` one.
  */
-export const PaymentForm = ({ kind, refId, onDone, below }) => {
+export const PaymentForm = ({ kind, refId, replaced, onDone, below }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const today = useToday();
@@ -88,6 +88,7 @@ export const PaymentForm = ({ kind, refId, onDone, below }) => {
   const toBody = values => ({
     kind,
     refId,
+    replaces: replaced?.id,
     ...values,
     rate: currencyOf(values.accountId) === 'USD' ? rate : undefined,
   });
@@ -102,7 +103,7 @@ export const PaymentForm = ({ kind, refId, onDone, below }) => {
   return (
     <ShopForm
       fields={fields}
-      initialValues={{ accountId: drawers.UZS.drawer?.id }}
+      initialValues={{ accountId: replaced?.accountId ?? drawers.UZS.drawer?.id }}
       toBody={toBody}
       schema={paymentSchema}
       errorFields={ERROR_FIELDS}

@@ -19,12 +19,17 @@ export const usePaymentColumns = () => {
         key: 'amount',
         align: 'right',
         text: payment => format.money(payment.amount, payment.currency),
-        subtext: ({ currency, amountUzs, excess }) => {
+        subtext: ({ currency, amountUzs, excess, refunded }) => {
+          if (refunded)
+            return t('reversals:handedBack', { amount: format.money(refunded, currency) });
           if (excess)
             return t('reviews:payment.ofWhichExcess', { amount: format.money(excess, currency) });
           return currency === 'USD' && amountUzs ? format.money(amountUzs) : undefined;
         },
-        tag: payment => (payment.voided ? { label: t('voided'), tone: 'bad' } : undefined),
+        tag: ({ voided, reversal }) =>
+          voided
+            ? { label: reversal ? t('reversals:reversed') : t('voided'), tone: 'bad' }
+            : undefined,
       },
     ],
     [t, format]

@@ -4,9 +4,9 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { useFormat } from '../wording/useFormat.js';
 
-/** What reversing a sale hands back, and from where, from its void `preview`. */
-export const ReversalSummary = ({ preview }) => {
-  const { handBack, refund, debtReduction, contract, goods = [], countedSince = [] } = preview;
+/** What voiding a sale hands back, and from where. Its props are the void's preview. */
+export const VoidSummary = props => {
+  const { handBack, refunds, debtReduction, contract, goods = [], countedSince = [] } = props;
   const { t } = useTranslation('history');
   const format = useFormat();
 
@@ -24,9 +24,14 @@ export const ReversalSummary = ({ preview }) => {
           strong
         />
       ))}
-      {refund > 0 && (
-        <DetailLine label={t('reversal.refund')} value={format.money(refund)} strong />
-      )}
+      {refunds.map(({ accountId, accountName, amount, currency }) => (
+        <DetailLine
+          key={accountId}
+          label={t('reversal.refund', { accountName })}
+          value={format.money(amount, currency)}
+          strong
+        />
+      ))}
       {debtReduction > 0 && (
         <DetailLine label={t('reversal.debt')} value={format.money(debtReduction)} />
       )}
@@ -38,7 +43,7 @@ export const ReversalSummary = ({ preview }) => {
           value={format.qty(qty, unit)}
         />
       ))}
-      {goods.length + countedSince.length === 0 && (
+      {goods.length === 0 && !countedSince.some(each => each.productId) && (
         <DetailLine label={t('counts:returnsNothing')} />
       )}
     </DetailSection>

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { FullSheet } from '../../widgets/FullSheet.js';
+import { ReversalActions } from '../reversals/ReversalActions.js';
+import { PaymentForm } from './PaymentForm.js';
+import { usePaymentColumns } from './usePaymentColumns.js';
+
+/** A payment that was made, which the owner can reverse. */
+export const PaymentSheet = ({ payment, onClose }) => {
+  const { t } = useTranslation('money');
+  const [when, amount] = usePaymentColumns();
+  const { kind, refId } = payment;
+
+  return (
+    <FullSheet scroll title={t(`cash.categories.${kind}`)} onClose={onClose}>
+      <DetailSection>
+        <DetailLine
+          strong
+          label={when.text(payment)}
+          value={amount.text(payment)}
+          note={[amount.subtext(payment), when.subtext(payment)].filter(Boolean).join(' · ')}
+        />
+      </DetailSection>
+      <ReversalActions
+        type="payment"
+        record={payment}
+        renderReplacement={onSaved => (
+          <PaymentForm kind={kind} refId={refId} replaced={payment} onDone={onSaved} />
+        )}
+        onReplaced={onClose}
+      />
+    </FullSheet>
+  );
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailLine } from '../../widgets/DetailLine.js';
+import { DetailSection } from '../../widgets/DetailSection.js';
+import { useFormat } from '../wording/useFormat.js';
+
+// A receipt may have hundreds of lines, and its own page lists them all.
+const MOST_LISTED = 5;
+
+/** What a reversal changes, from its `preview`. */
+export const ReversalSummary = ({ preview }) => {
+  const { money = [], debtDelta, goods = [], prices = [] } = preview;
+  const { t } = useTranslation('reversals');
+  const format = useFormat();
+  const signed = (delta, currency) => `${delta > 0 ? '+' : ''}${format.money(delta, currency)}`;
+
+  const priceNote = productId => {
+    const { to, currency } = prices.find(price => price.productId === productId) ?? {};
+    return currency && t('priceAgain', { price: format.money(to, currency) });
+  };
+
+  return (
+    <DetailSection title={t('changes')}>
+      {money.map(({ accountId, accountName, delta, currency }) => (
+        <DetailLine key={accountId} label={accountName} value={signed(delta, currency)} strong />
+      ))}
+      {debtDelta ? <DetailLine label={t('debt')} value={signed(debtDelta)} strong /> : null}
+      {goods.slice(0, MOST_LISTED).map(({ productId, name, qty, unit }) => (
+        <DetailLine
+          key={productId}
+          label={name}
+          value={format.qty(-qty, unit)}
+          note={priceNote(productId)}
+        />
+      ))}
+      {goods.length > MOST_LISTED && (
+        <DetailLine label={t('moreGoods', { more: goods.length - MOST_LISTED })} />
+      )}
+    </DetailSection>
+  );
+};
