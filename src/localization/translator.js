@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import access from './access.json';
+import approvals from './approvals.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
 import counts from './counts.json';
@@ -24,6 +25,7 @@ import sync from './sync.json';
 
 const TOPICS = {
   access,
+  approvals,
   catalogue,
   common,
   counts,

@@ -3,6 +3,7 @@ import { useLayoutEffect } from 'react';
 import { useShop } from '../../hooks/useShop.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { UnsortedAccounts } from '../setup/UnsortedAccounts.js';
+import { ApprovalRequests } from './ApprovalRequests.js';
 import { EmployeeSection } from './EmployeeSection.js';
 import { HomeNotices } from './HomeNotices.js';
 import { ReviewNotices } from './ReviewNotices.js';
@@ -21,6 +22,7 @@ export const HomePage = ({ navigation }) => {
 
   return (
     <PageFrame scroll>
+      <ApprovalRequests />
       <ReviewNotices />
       <HomeNotices reviewCount={reviewCount} />
       <UnsortedAccounts />

@@ -6,6 +6,7 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { AddPhoneSheet } from './AddPhoneSheet.js';
 import { FirstGoodsNotice } from './FirstGoodsNotice.js';
+import { PinSection } from './PinSection.js';
 import { PocketOffers } from './PocketOffers.js';
 import { RateSection } from './RateSection.js';
 import { RecordSection } from './RecordSection.js';
@@ -28,6 +29,7 @@ export const SetupPage = ({ navigation }) => {
       </RecordSection>
       {needsSetup && <RateSection />}
       <RecordSection type="employee" />
+      <PinSection />
       <ActionButton
         variant="outlined"
         icon="qrcode"
