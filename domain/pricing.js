@@ -15,6 +15,9 @@ export const PRICE_FIELDS = ['salePrice', 'minPrice', 'installmentPrice'];
 /** The prices, with the currency that they are in. */
 export const PRICING_FIELDS = [...PRICE_FIELDS, 'priceCurrency'];
 
+/** The price at which goods are listed for a type of payment. */
+export const listField = payType => (payType === 'installment' ? 'installmentPrice' : 'salePrice');
+
 const WHOLE_PERCENT = 10_000n;
 
 /** A suggested price is rounded up to 1,000 so'm or one cent. */

@@ -12,6 +12,7 @@ import {
   rateApplied,
   scanMissed,
   tendersOutdated,
+  totalAgreed,
   unitAdded,
 } from '../reducers/cart.js';
 import { cartParked, cartReplaced, cartResumed } from '../reducers/carts.js';
@@ -24,6 +25,7 @@ import {
 import { emptyCart, lineFor } from '../till/cart.js';
 import { priceCart } from '../till/cartPricing.js';
 import { serialProblem } from '../till/cartReview.js';
+import { agreedLineTotals, hagglingRange } from '../till/haggling.js';
 import { missKeysOf, refusedMiss } from '../till/misses.js';
 import { placeCart, viewCart, viewPayment } from '../till/tillView.js';
 
@@ -117,16 +119,27 @@ export const removeLine = lineId => (dispatch, getState) => {
   return restoreLine(cart.lines[index], index, cart.clientId);
 };
 
-/** Sets a line's price. Under the minimum it throws, unless the owner has confirmed it. */
+/** Sets a line's price. Under the minimum it throws, unless the owner has confirmed it or will be asked. */
 export const setLinePrice =
-  (lineId, amount, { belowMinConfirmed = false } = {}) =>
+  (lineId, amount, { belowMinConfirmed = false, willAskOwner = false } = {}) =>
   (dispatch, getState, services) => {
     const { cart, context } = openCart(getState(), services);
     const { product } = viewCart(cart, context).review.rows.find(row => row.line.id === lineId);
     const problem = priceProblem(product, amount, cart);
-    if (problem && !(belowMinConfirmed && context.employee.role === 'owner')) throw problem;
+    const mayGoUnder = context.employee.role === 'owner' ? belowMinConfirmed : willAskOwner;
+    if (problem && !mayGoUnder) throw problem;
     const price = { amount, currency: cart.currency, belowMinConfirmed };
     dispatch(editCart(priceTyped({ lineId, price })));
+  };
+
+/** Spreads an agreed total over the lines, and puts the cart in its currency. */
+export const agreeTotal =
+  ({ amount, currency, belowMinConfirmed = false }) =>
+  (dispatch, getState, services) => {
+    const { cart, context } = openCart(getState(), services);
+    const range = hagglingRange(cart, currency, context.shop);
+    const totalsByLineId = agreedLineTotals(cart, Math.min(amount, range.asked), range);
+    dispatch(editCart(totalAgreed({ totalsByLineId, currency, belowMinConfirmed })));
   };
 
 /** The reviewed row that stands in the way of payment now, or null. */

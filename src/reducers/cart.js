@@ -46,10 +46,22 @@ const slice = createSlice({
     },
     priceTyped: (cart, { payload: { lineId, price } }) => {
       const line = lineOf(cart, lineId);
-      if (line) line.typedPrice = price && { ...price, includesDiscount: cart.discountPct > 0 };
+      if (!line) return;
+      line.agreed = undefined;
+      line.typedPrice = price && { ...price, includesDiscount: cart.discountPct > 0 };
     },
     discountSet: (cart, { payload: percent }) => {
       cart.discountPct = percent;
+      for (const line of cart.lines) line.agreed = undefined;
+    },
+    // Each line keeps its own share, so goods that are added or taken out later change no other.
+    totalAgreed: (cart, { payload: { totalsByLineId, currency, belowMinConfirmed } }) => {
+      Object.assign(cart, { currency, discountPct: 0 });
+      for (const line of cart.lines) {
+        const amount = totalsByLineId[line.id];
+        line.agreed =
+          amount === undefined ? undefined : { qty: line.qty, amount, currency, belowMinConfirmed };
+      }
     },
     currencySet: (cart, { payload: currency }) => {
       cart.currency = currency;
@@ -101,5 +113,6 @@ export const {
   scanMissed,
   tendersOutdated,
   tendersSet,
+  totalAgreed,
   unitAdded,
 } = slice.actions;

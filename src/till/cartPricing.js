@@ -1,5 +1,13 @@
-import { convert, lineFigures, lineTotal, sumAmounts } from '../../domain/money.js';
+import {
+  convert,
+  lineFigures,
+  lineTotal,
+  scaleAmount,
+  sumAmounts,
+  totalOfLine,
+} from '../../domain/money.js';
 import { discountedPrice, listTotal, priceIn } from '../../domain/pricing.js';
+import { addQty, toThousandths } from '../../domain/quantity.js';
 
 /** The currency that a cart is priced in. An installment is always in so'm. */
 export const saleCurrency = cart => (cart.payType === 'installment' ? 'UZS' : cart.currency);
@@ -17,7 +25,7 @@ const takesDiscount = ({ typedPrice }, { discountPct, payType }) =>
 
 // The total is worked out in the price's own currency and converts last, so switching the cart's
 // currency never drifts, and changes a line by less than a cent.
-const costOf = (line, cart) => {
+const askedCost = (line, cart) => {
   const { qty, prices } = line;
   const { amount: price, currency } = ownPrice(line, cart);
   const isDiscounted = takesDiscount(line, cart);
@@ -30,6 +38,26 @@ const costOf = (line, cart) => {
     total: priceIn({ amount, currency }, saleCurrency(cart), cart.rate),
     stopsAtMinimum: isDiscounted && amount > discountedPrice(full, cart.discountPct, 0),
   };
+};
+
+// A discount does not grow with the quantity: more units cost what is asked, fewer keep their share.
+const requantified = (line, cart) => {
+  const { qty, amount, currency } = line.agreed;
+  const lowest = each => listTotal(line.prices, 'minPrice', each, currency, cart.rate);
+  const added = { ...line, qty: addQty(line.qty, -qty) };
+  const total =
+    added.qty > 0
+      ? amount + totalOfLine(askedCost(added, { ...cart, currency }))
+      : scaleAmount(amount, BigInt(toThousandths(line.qty)), BigInt(toThousandths(qty)), 'up');
+  // Rounding must not take a line from its minimum to just under it.
+  return amount < lowest(qty) ? total : Math.max(total, lowest(line.qty));
+};
+
+const costOf = (line, cart) => {
+  const { qty, agreed } = line;
+  if (!agreed || cart.payType === 'installment') return askedCost(line, cart);
+  const amount = qty === agreed.qty ? agreed.amount : requantified(line, cart);
+  return { qty, total: priceIn({ amount, currency: agreed.currency }, cart.currency, cart.rate) };
 };
 
 /**

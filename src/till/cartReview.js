@@ -1,5 +1,6 @@
+import { lineDiscount } from '../../domain/discounts.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
-import { listPrice, listTotal, PRICING_FIELDS } from '../../domain/pricing.js';
+import { listField, listPrice, listTotal, PRICING_FIELDS } from '../../domain/pricing.js';
 import { lineCostProblem, quantityProblem, stockProblems } from '../../domain/saleRules.js';
 import { serialObstacle, serialUnavailable } from '../../domain/serialRules.js';
 import { pricesOf } from './cart.js';
@@ -47,7 +48,8 @@ const reviewRow = (row, cart, currency, context) => {
   const isOverride =
     priceRefusal?.code === 'below_min_price' &&
     context.employee.role === 'owner' &&
-    Boolean(line.typedPrice?.belowMinConfirmed);
+    Boolean((line.agreed ?? line.typedPrice)?.belowMinConfirmed);
+  const listed = listField(cart.payType);
   const hasNewPrices = PRICING_FIELDS.some(field => product[field] !== line.prices[field]);
   return {
     ...row,
@@ -55,8 +57,11 @@ const reviewRow = (row, cart, currency, context) => {
     minimum,
     isOverride,
     newPrices: hasNewPrices ? pricesOf(product) : null,
-    listedPrice: listPrice(line.prices, 'salePrice', currency, cart.rate),
-    isReduced: total < listTotal(line.prices, 'salePrice', line.qty, currency, cart.rate),
+    listedPrice: listPrice(line.prices, listed, currency, cart.rate),
+    discount: lineDiscount({
+      total,
+      listTotal: listTotal(line.prices, listed, line.qty, currency, cart.rate),
+    }),
     problem:
       typedQtyProblem(line) ??
       unitProblem(line, cart, context) ??
@@ -88,6 +93,7 @@ export const reviewCart = (cart, context) => {
   return {
     ...priced,
     rows,
+    discount: rows.reduce((sum, row) => sum + (row.discount ?? 0), 0),
     blockedRow: rows.find(row => row.problem) ?? null,
     repricedRows: rows.filter(row => row.newPrices),
     newRate: rows.length > 0 && rate !== cart.rate ? rate : null,

@@ -7,10 +7,10 @@ import { Glyph } from './Glyph.js';
 import { Tappable } from './Tappable.js';
 
 /** One chip. With `chosen` left out it is a plain button; with it, one of a set of choices. */
-export const ChoiceChip = ({ label, icon, chosen, role, ...rest }) => (
+export const ChoiceChip = ({ label, spokenLabel = label, icon, chosen, role, ...rest }) => (
   <Tappable
     {...rest}
-    label={label}
+    label={spokenLabel}
     role={role}
     aria-checked={role === 'radio' ? chosen : undefined}
     style={styles.target}

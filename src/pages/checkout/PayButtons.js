@@ -15,13 +15,13 @@ import { Tappable } from '../../widgets/Tappable.js';
 import { useSingleFlight } from '../../widgets/useSingleFlight.js';
 
 /** Any more ways are added as rows. Above a keyboard there is room for one line of buttons. */
-const MOST_WAYS = 6;
-const MOST_ABOVE_KEYBOARD = 2;
+const MOST_WAYS = { whole: 6, short: 4 };
+const MOST_ABOVE_KEYBOARD = { whole: 2, short: 1 };
 const LONGEST_IN_LARGE_TYPE = 15;
 
 const sizeOf = text => (text.length > LONGEST_IN_LARGE_TYPE ? 'small' : 'body');
 
-const WayButton = ({ name, icon, amount, isMain, onPress }) => {
+const WayButton = ({ name, icon, amount, isMain, isNarrow, onPress }) => {
   const [press, isBusy] = useSingleFlight(onPress);
   const tone = isMain ? 'white' : 'accent';
   const { color } = TONES[tone];
@@ -31,30 +31,41 @@ const WayButton = ({ name, icon, amount, isMain, onPress }) => {
       label={`${name}: ${amount}`}
       aria-busy={isBusy}
       onPress={press}
-      style={[styles.button, isMain && styles.main]}
+      style={[styles.button, isMain && styles.main, isNarrow && styles.narrow]}
     >
-      <View style={styles.name}>
+      <View style={isNarrow ? styles.stacked : styles.name}>
         {isBusy ? <BusyIndicator color={color} /> : <Glyph name={icon} size={20} color={color} />}
-        <AppText tone={tone} size={sizeOf(name)} align="center" style={styles.shrink}>
+        <AppText
+          tone={tone}
+          size={isNarrow ? 'small' : sizeOf(name)}
+          align="center"
+          style={styles.shrink}
+        >
           {name}
         </AppText>
       </View>
-      <AppText tone={tone} size={sizeOf(amount)} bold>
-        {amount}
-      </AppText>
+      {!isNarrow && (
+        <AppText tone={tone} size={sizeOf(amount)} bold>
+          {amount}
+        </AppText>
+      )}
     </Tappable>
   );
 };
 
 /**
  * The buttons that complete a sale. While something is unpaid, each names a way to pay it and the
- * amount, and calls `onComplete` with that way's id.
+ * amount, and calls `onComplete` with that way's id. A short payment can also end in a discount or a debt.
  */
-export const PayButtons = ({ plan: { tenders, rests = [], unpaid, refusal }, onComplete }) => {
+export const PayButtons = ({
+  plan: { tenders, rests = [], unpaid, refusal },
+  onComplete,
+  onDiscount,
+}) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const wordsOf = useWayWords();
-  const most = useKeyboardShown() ? MOST_ABOVE_KEYBOARD : MOST_WAYS;
+  const isKeyboardShown = useKeyboardShown();
   if (!unpaid) {
     return (
       <ActionButton
@@ -76,14 +87,30 @@ export const PayButtons = ({ plan: { tenders, rests = [], unpaid, refusal }, onC
       amount: format.money(amount, way.currency),
       isMain: way.id === 'UZS',
     }));
-  if (tenders.some(({ amount }) => amount > 0)) {
-    const debt = { name: t('pay.onCredit'), icon: 'notebook-outline' };
-    buttons.splice(most - 1, Infinity, { id: ON_CREDIT, ...debt, amount: format.money(unpaid) });
-  }
+  const isShort = tenders.some(({ amount }) => amount > 0);
+  const mostWays = isKeyboardShown ? MOST_ABOVE_KEYBOARD : MOST_WAYS;
+  // The amount that is short stands just above, so beside a keyboard these two need not repeat it.
+  const rest = { amount: format.money(unpaid), isNarrow: isKeyboardShown };
 
   return (
     <View style={styles.buttons}>
-      {buttons.slice(0, most).map(({ id, ...button }) => (
+      {isShort && (
+        <>
+          <WayButton
+            {...rest}
+            name={t('discount.title')}
+            icon="sale-outline"
+            onPress={onDiscount}
+          />
+          <WayButton
+            {...rest}
+            name={t('pay.onCredit')}
+            icon="notebook-outline"
+            onPress={() => onComplete(ON_CREDIT)}
+          />
+        </>
+      )}
+      {buttons.slice(0, mostWays[isShort ? 'short' : 'whole']).map(({ id, ...button }) => (
         <WayButton key={id} {...button} onPress={() => onComplete(id)} />
       ))}
     </View>
@@ -104,6 +131,8 @@ const styles = StyleSheet.create({
     borderColor: PALETTE.accent,
     backgroundColor: PALETTE.white,
   },
+  narrow: { flexBasis: 'auto' },
+  stacked: { alignItems: 'center' },
   main: { borderColor: PALETTE.accentStrong, backgroundColor: PALETTE.accentStrong },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
   shrink: { flexShrink: 1 },

@@ -20,6 +20,7 @@ import { CartTotal } from '../sale/CartTotal.js';
 import { ChangeNotices } from '../sale/ChangeNotices.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 import { MissNotices } from '../sale/MissNotices.js';
+import { TotalSheet } from '../sale/TotalSheet.js';
 import { useCartActions } from '../sale/useCartActions.js';
 import { ContactsForm } from './ContactsForm.js';
 import { CustomerField } from './CustomerField.js';
@@ -29,6 +30,7 @@ import { PaymentOutcome } from './PaymentOutcome.js';
 import { TenderRows } from './TenderRows.js';
 import { useCompletion } from './useCompletion.js';
 import { usePaymentScan } from './usePaymentScan.js';
+import { useShortDiscount } from './useShortDiscount.js';
 
 const PAY_TYPES = ['cash', 'credit', 'installment'];
 
@@ -62,10 +64,12 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
     (field, text) => setUnreadable(known => ({ ...known, [field]: text })),
     []
   );
-  const completeIfReadable = restBy => {
+  const ifReadable = act => restBy => {
     const text = Object.values(unreadable).find(Boolean);
-    return text ? setFailure({ text }) : complete(restBy);
+    return text ? setFailure({ text }) : act(restBy);
   };
+  const backToCart = () => navigation.goBack();
+  const giveDiscount = useShortDiscount(till, plan, { onPaid: complete, onAskOwner: backToCart });
 
   const takeScanFromAmount = (text, { currency }, restoreAmount) => {
     const scan = splitOffScan(shop, text.replace(/\s/g, ''));
@@ -85,7 +89,7 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
         <NoticeBanner
           tone="bad"
           text={failure.text}
-          action={failure.line && { label: t('pay.toCart'), onPress: () => navigation.goBack() }}
+          action={failure.line && { label: t('pay.toCart'), onPress: backToCart }}
         />
       ) : null}
       <PaymentOutcome
@@ -94,7 +98,11 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
         customer={customer}
         onChangeFrom={changeWayId => change(paymentEdited({ changeWayId }))}
       />
-      <PayButtons plan={plan} onComplete={completeIfReadable} />
+      <PayButtons
+        plan={plan}
+        onComplete={ifReadable(complete)}
+        onDiscount={ifReadable(giveDiscount)}
+      />
     </DoubleTapGuard>
   );
 
@@ -105,7 +113,7 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
   return (
     <PageFrame scroll white footer={footer}>
       {!sheet && <KeyboardScanner onScan={takeScan} />}
-      <CartTotal till={till}>
+      <CartTotal till={till} onPress={() => setSheet('total')}>
         <AppText>{t('common:total')}</AppText>
       </CartTotal>
       <SegmentedToggle
@@ -160,6 +168,9 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
       {isInFull && customer && customerField}
       {sheet === 'customer' && (
         <CartCustomerSheet cart={cart} onScan={takeScan} onClose={closeSheet} />
+      )}
+      {sheet === 'total' && (
+        <TotalSheet till={till} onScan={takeScan} onClose={closeSheet} onAskOwner={backToCart} />
       )}
       {sheet === 'contacts' && (
         <FullSheet title={t('refusal.contacts_needed')} onClose={closeSheet}>

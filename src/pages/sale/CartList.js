@@ -5,6 +5,8 @@ import { shallowEqual } from 'react-redux';
 
 import { removeLine, setLineQty } from '../../actions/cart.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 import { qtyRefused } from '../../reducers/cart.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { CartRow } from './CartRow.js';
@@ -48,6 +50,9 @@ const SteadyList = memo(
 
 const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onTyped }) => {
   const { t } = useTranslation('sale');
+  const format = useFormat();
+  const words = useMemo(() => ({ t, format }), [t, format]);
+  const { shop } = useServices();
   const toast = useToast();
   const errorText = useTillErrorText();
   const { run, edit } = useCartActions();
@@ -86,11 +91,13 @@ const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onT
 
   const rowProps = lineId => {
     const index = lineIds.indexOf(lineId);
-    const { line, price, total, listedPrice, isReduced, isOverride, problem } = review.rows[index];
+    const { line, price, total, listedPrice, discount, isOverride, problem } = review.rows[index];
     const cause = problem ?? (refusal?.lineId === lineId ? refusal : null);
     return {
-      ...{ line, price, total, isOverride, handlers },
-      struckPrice: isReduced ? listedPrice : null,
+      ...{ line, price, total, isOverride, handlers, words },
+      serialCodes:
+        line.serialId && (shop.get('serial', line.serialId)?.codes.join('\n') ?? line.serialCode),
+      struckPrice: discount > 0 ? listedPrice : null,
       currency: review.currency,
       problemText: cause && errorText(cause),
       // Counted from the oldest line, so that a new one does not repaint the rest.

@@ -1,17 +1,17 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { formatAmount } from '../../../domain/format.js';
 import { lineTotal } from '../../../domain/money.js';
+import { standardUnit } from '../../../domain/quantity.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
-import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
 import { QuantityStepper } from '../../widgets/QuantityStepper.js';
-import { LinePrice } from './LinePrice.js';
+import { Tappable } from '../../widgets/Tappable.js';
 
 const Remark = ({ icon, tone, color, text }) => (
   <View style={styles.remark}>
@@ -29,6 +29,7 @@ const Remark = ({ icon, tone, color, text }) => (
 
 const CartLine = ({
   line,
+  serialCodes,
   price,
   total,
   currency,
@@ -37,59 +38,73 @@ const CartLine = ({
   isOverride,
   isStriped,
   handlers,
+  words: { t, format },
 }) => {
-  const { t } = useTranslation('sale');
-  const format = useFormat();
-  const label = line.serialCode ? `${line.name} ${line.serialCode}` : line.name;
-  const editPrice = useLatestCallback(() => handlers.editPrice(line));
+  const name = line.serialCode ? `${line.name} ${line.serialCode}` : line.name;
   const remove = useLatestCallback(() => handlers.remove(line));
+  const figure = amount =>
+    currency === 'USD' ? format.money(amount, currency) : formatAmount(amount, currency);
+
+  const perUnit = standardUnit(line.unit) === 'pcs' ? '' : `/${format.unit(line.unit)}`;
+  const mark = lineTotal(line.qty, price) === total ? '×\u00a0' : '≈\u00a0';
+  // The total of one piece is its price.
+  const unitPrice = line.qty === 1 && !perUnit ? '' : `${mark}${figure(price)}${perUnit}`;
+  const bin = (
+    <GlyphButton
+      icon="trash-can-outline"
+      label={t('cart.remove', { name })}
+      color={PALETTE.secondary}
+      onPress={remove}
+    />
+  );
 
   return (
     <View
       role="listitem"
       style={[styles.row, isStriped && styles.striped, problemText && styles.refused]}
     >
-      <View style={styles.heading}>
-        <AppText tone="heading" style={styles.grow}>
+      {line.serialId ? (
+        <>
+          {bin}
+          <AppText size="tab" tone="secondary" style={styles.serial}>
+            {serialCodes}
+          </AppText>
+        </>
+      ) : (
+        <QuantityStepper
+          label={t('cart.quantityOf', { name })}
+          value={line.qty}
+          unit={line.unit}
+          refusedText={line.refusedQty?.text}
+          lastStep={bin}
+          onChange={qty => handlers.setQty(line, qty)}
+          onRefused={refused => handlers.refuseQty(line, refused)}
+          onTyping={handlers.noteTyping}
+          onTyped={handlers.takeTyped}
+        />
+      )}
+      <Tappable
+        label={t('cart.priceOf', { name, price: format.money(price, currency) })}
+        onPress={() => handlers.editPrice(line)}
+        style={styles.goods}
+      >
+        <AppText size="small" tone="heading" style={styles.name}>
           {line.name}
         </AppText>
-        <AppText tone="heading" bold>
-          {format.money(total, currency)}
-        </AppText>
-      </View>
-      <View style={styles.controls}>
-        {line.serialId ? (
-          <AppText size="small" tone="secondary" style={styles.serial}>
-            {line.serialCode}
+        {unitPrice ? (
+          <AppText size="tab" tone="secondary">
+            {unitPrice}
           </AppText>
-        ) : (
-          <QuantityStepper
-            label={t('cart.quantityOf', { name: line.name })}
-            value={line.qty}
-            unit={line.unit}
-            refusedText={line.refusedQty?.text}
-            onChange={qty => handlers.setQty(line, qty)}
-            onRefused={refused => handlers.refuseQty(line, refused)}
-            onTyping={handlers.noteTyping}
-            onTyped={handlers.takeTyped}
-          />
-        )}
-        <LinePrice
-          name={label}
-          unit={line.unit}
-          price={price}
-          isRounded={lineTotal(line.qty, price) !== total}
-          struckPrice={struckPrice}
-          currency={currency}
-          onPress={editPrice}
-        />
-        <GlyphButton
-          icon="trash-can-outline"
-          label={t('cart.remove', { name: label })}
-          color={PALETTE.secondary}
-          onPress={remove}
-        />
-      </View>
+        ) : null}
+        {struckPrice ? (
+          <AppText size="tab" tone="secondary" style={styles.struck}>
+            {figure(struckPrice)}
+          </AppText>
+        ) : null}
+        <AppText tone="heading" bold style={styles.total}>
+          {figure(total)}
+        </AppText>
+      </Tappable>
       {isOverride && (
         <Remark icon="shield-account-outline" tone="accent" text={t('cart.override')} />
       )}
@@ -100,30 +115,40 @@ const CartLine = ({
   );
 };
 
-/** One line of the cart. Its props are plain values, so a tap on one line renders no other. */
+/**
+ * One line of the cart: its quantity and bin on the left, and the rest is one button to its price.
+ * Its props are plain values, so a tap on one line renders no other.
+ */
 export const CartRow = memo(CartLine);
 
 const styles = StyleSheet.create({
   row: {
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     borderBottomWidth: 1,
     borderColor: PALETTE.panel,
     backgroundColor: PALETTE.white,
   },
   striped: { backgroundColor: PALETTE.ground },
   refused: { backgroundColor: PALETTE.badWash },
-  heading: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg },
-  controls: {
+  serial: { minWidth: 96, maxWidth: '45%' },
+  goods: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingLeft: SPACE.sm,
-    paddingRight: SPACE.xs,
+    columnGap: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.lg,
   },
+  name: { width: '100%', lineHeight: 17 },
+  struck: { textDecorationLine: 'line-through' },
+  total: { marginLeft: 'auto', lineHeight: 18, borderBottomWidth: 1, borderColor: PALETTE.accent },
   grow: { flex: 1 },
-  serial: { flex: 3, paddingLeft: SPACE.sm },
   remark: {
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { businessDay } from '../../../domain/businessDay.js';
 import { resumeCart } from '../../actions/cart.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { parkedCartDropped } from '../../reducers/carts.js';
 import { selectParkedCarts } from '../../selectors/carts.js';
@@ -15,7 +17,6 @@ import { KeyboardScanner } from './KeyboardScanner.js';
 import { useCartActions } from './useCartActions.js';
 
 const keyOfCart = cart => cart.clientId;
-const goodsOf = cart => cart.lines.map(line => line.name).join(', ');
 
 /** The carts that were set aside. A tap takes one in hand. */
 export const ParkedSheet = ({ shop, onScan, onClose }) => {
@@ -23,21 +24,21 @@ export const ParkedSheet = ({ shop, onScan, onClose }) => {
   const format = useFormat();
   const confirm = useConfirm();
   const { run } = useCartActions();
+  const today = useToday();
   const parked = useSelector(selectParkedCarts);
 
   const totalOf = cart => {
     const { total, currency } = priceCart(cart);
     return format.money(total, currency);
   };
+  const whenOf = ({ parkedAt }) =>
+    businessDay(parkedAt) === today ? format.time(parkedAt) : format.date(parkedAt);
+  // A buyer with no name is known by the first thing that they brought.
+  const whoOf = ({ customerId, lines: [first, ...others] }) =>
+    shop.get('customer', customerId)?.name ??
+    (others.length > 0 ? `${first.name} +${others.length}` : first.name);
   const columns = [
-    {
-      key: 'goods',
-      text: goodsOf,
-      subtext: cart =>
-        [format.dateTime(cart.parkedAt), shop.get('customer', cart.customerId)?.name]
-          .filter(Boolean)
-          .join(' · '),
-    },
+    { key: 'who', text: cart => `${whenOf(cart)} · ${whoOf(cart)}` },
     { key: 'total', align: 'right', text: totalOf },
   ];
 
@@ -65,7 +66,7 @@ export const ParkedSheet = ({ shop, onScan, onClose }) => {
         renderAction={cart => (
           <GlyphButton
             icon="trash-can-outline"
-            label={t('cart.remove', { name: goodsOf(cart) })}
+            label={t('cart.remove', { name: whoOf(cart) })}
             color={PALETTE.secondary}
             onPress={() => drop(cart)}
           />

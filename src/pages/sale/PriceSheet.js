@@ -9,34 +9,34 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DeclaredForm } from '../../widgets/form/DeclaredForm.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
-import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { HiddenFigure } from '../../widgets/HiddenFigure.js';
+import { useOverrideQuestion } from './useAgreement.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
-/** Edits one line's price, with the minimum in view. */
+/** Edits one line's price. Under the minimum the owner confirms it, and a cashier can ask. */
 export const PriceSheet = ({ row, till: { cart, context }, onClose }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const confirmOverride = useOverrideQuestion();
   const format = useFormat();
   const errorText = useTillErrorText();
   const { line, minimum } = row;
   const { currency } = cart;
+  const isOwner = context.employee.role === 'owner';
   const money = amount => format.money(amount, currency);
-
-  const confirmOverride = price =>
-    confirm({
-      title: t('price.overrideTitle'),
-      text: t('price.overrideText', { price: money(price), minimum: money(minimum) }),
-      confirmLabel: t('price.overrideConfirm'),
-    });
 
   const save = async ({ price }) => {
     // A price that was only converted for show must not replace the one it came from.
     if (price === row.price && !row.problem) return onClose();
-    const isOverride = price < minimum && context.employee.role === 'owner';
-    if (isOverride && !(await confirmOverride(price))) return false;
+    const isOverride = price < minimum && isOwner;
+    if (isOverride && !(await confirmOverride(money(price)))) return false;
     dispatch(setLinePrice(line.id, price, { belowMinConfirmed: isOverride }));
     return onClose();
+  };
+
+  const askOwner = price => {
+    dispatch(setLinePrice(line.id, price, { willAskOwner: true }));
+    onClose();
   };
 
   const restore = () => {
@@ -64,15 +64,23 @@ export const PriceSheet = ({ row, till: { cart, context }, onClose }) => {
         errorFields={{ below_min_price: 'price' }}
         describeError={errorText}
         onSubmit={save}
-        below={
+        below={({ price }) => (
           <>
-            <DetailLine label={t('price.minimum')} value={money(minimum)} strong />
+            {!isOwner && typeof price === 'number' && price < minimum && (
+              <ActionButton
+                variant="outlined"
+                icon="shield-account-outline"
+                label={t('haggle.askOwner')}
+                onPress={() => askOwner(price)}
+              />
+            )}
             <DetailLine label={t('price.listed')} value={money(row.listedPrice)} />
-            {line.typedPrice && (
+            <HiddenFigure label={t('price.minimum')} value={money(minimum)} />
+            {(line.typedPrice || line.agreed) && (
               <ActionButton variant="outlined" label={t('price.restore')} onPress={restore} />
             )}
           </>
-        }
+        )}
       />
     </FullSheet>
   );

@@ -68,6 +68,7 @@ export const Till = ({ till, request }) => {
   const isCovered = Boolean(sheet || serialProduct);
   const warehouses = sellingWarehouses(context);
   const openSheet = useCallback(name => setSheet({ name }), []);
+  const haggle = useCallback(() => setSheet({ name: 'total' }), []);
 
   const editPrice = useCallback(
     ({ id }) =>
@@ -117,7 +118,12 @@ export const Till = ({ till, request }) => {
           onOpen={openSheet}
         />
       )}
-      <TotalBar till={till} onScan={camera.canScan && !camera.isOpen && openCamera} onPay={pay} />
+      <TotalBar
+        till={till}
+        onHaggle={haggle}
+        onScan={camera.canScan && !camera.isOpen && openCamera}
+        onPay={pay}
+      />
     </>
   );
 
@@ -138,7 +144,13 @@ export const Till = ({ till, request }) => {
           style={styles.notice}
         />
       )}
-      <TillLists cart={cart} search={search} removals={removals}>
+      <TillLists
+        cart={cart}
+        search={search}
+        removals={removals}
+        hasStrip={!camera.isOpen && !isKeyboardShown}
+        onAdd={scanning.add}
+      >
         <CartList
           ref={cartList}
           cart={cart}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PALETTE } from '../../globalStyles/palette.js';
 import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
-import { BestSellers } from './BestSellers.js';
+import { BestSellerStrip, BestSellerTable, useBestSellers } from './BestSellers.js';
 import { FoundGoods } from './FoundGoods.js';
 
 /**
@@ -11,12 +11,20 @@ import { FoundGoods } from './FoundGoods.js';
  * and the best sellers stay mounted, as each sale goes back and forth between them. Each of the
  * `removals`, like a missed scan that is closed, brings another row under the finger.
  */
-export const TillLists = ({ cart, search: { isOpen, query, pick }, removals, children }) => {
+export const TillLists = ({
+  cart,
+  search: { isOpen, query, pick },
+  removals,
+  hasStrip,
+  onAdd,
+  children,
+}) => {
   const { warehouseId, currency, payType, rate } = cart;
   const terms = useMemo(
     () => ({ warehouseId, currency, payType, rate }),
     [warehouseId, currency, payType, rate]
   );
+  const bestSellers = useBestSellers(terms);
   const isOffering = isOpen || cart.lines.length === 0;
   const isIdle = isOffering && !query;
 
@@ -30,9 +38,12 @@ export const TillLists = ({ cart, search: { isOpen, query, pick }, removals, chi
         style={[styles.fill, isOffering && styles.covered]}
       >
         {children}
+        <View style={!hasStrip && styles.gone}>
+          <BestSellerStrip {...bestSellers} onPick={onAdd} />
+        </View>
       </View>
       <View style={isIdle ? styles.cover : styles.gone}>
-        <BestSellers isShown={isIdle} terms={terms} onPick={pick} />
+        <BestSellerTable {...bestSellers} isShown={isIdle} onPick={pick} />
       </View>
       {query ? (
         <View style={styles.cover}>

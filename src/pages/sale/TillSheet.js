@@ -8,6 +8,7 @@ import { CartCustomerSheet } from './CartCustomerSheet.js';
 import { DiscountSheet } from './DiscountSheet.js';
 import { ParkedSheet } from './ParkedSheet.js';
 import { PriceSheet } from './PriceSheet.js';
+import { TotalSheet } from './TotalSheet.js';
 
 /** The sheet of this `name` over the till. The price sheet edits `row`. */
 export const TillSheet = ({ name, row, till, onScan, onClose }) => {
@@ -18,6 +19,7 @@ export const TillSheet = ({ name, row, till, onScan, onClose }) => {
   if (name === 'customer')
     return <CartCustomerSheet cart={cart} onScan={onScan} onClose={onClose} />;
   if (name === 'discount') return <DiscountSheet cart={cart} onScan={onScan} onClose={onClose} />;
+  if (name === 'total') return <TotalSheet till={till} onScan={onScan} onClose={onClose} />;
   if (name === 'parked')
     return <ParkedSheet shop={context.shop} onScan={onScan} onClose={onClose} />;
   if (name === 'price') return <PriceSheet row={row} till={till} onClose={onClose} />;

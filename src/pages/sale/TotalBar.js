@@ -10,7 +10,7 @@ import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { CartTotal } from './CartTotal.js';
 import { useCartActions } from './useCartActions.js';
 
-const TillFoot = ({ till, onScan, onPay }) => {
+const TillFoot = ({ till, onHaggle, onScan, onPay }) => {
   const { t } = useTranslation('sale');
   const { edit } = useCartActions();
   const { cart, review } = till;
@@ -28,7 +28,7 @@ const TillFoot = ({ till, onScan, onPay }) => {
 
   return (
     <>
-      <CartTotal till={till}>
+      <CartTotal till={till} onPress={onHaggle}>
         <SegmentedToggle
           label={t('currency.title')}
           options={currencies}
