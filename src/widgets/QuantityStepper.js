@@ -42,9 +42,7 @@ const RepeatingButton = ({ icon, label, disabled, onStep }) => {
       onPressOut={() => setIsHeld(false)}
       style={styles.target}
     >
-      <View style={styles.disc}>
-        <Glyph name={icon} size={22} color={PALETTE.white} />
-      </View>
+      <Glyph name={icon} size={34} />
     </Tappable>
   );
 };
@@ -56,8 +54,16 @@ const StepButton = memo(RepeatingButton);
  * ends, or by the function that `onTyping` is given. `onTyped(text)` sees it first, and returns true
  * to take it for something else (a scan). Text that is no quantity goes to
  * `onRefused({ text, reason })`, and is shown for as long as it comes back as `refusedText`.
+ * `lastStep` stands in for a minus that would leave nothing.
  */
-export const QuantityStepper = ({ label, value, refusedText, unit = 'pcs', ...handlers }) => {
+export const QuantityStepper = ({
+  label,
+  value,
+  refusedText,
+  unit = 'pcs',
+  lastStep,
+  ...handlers
+}) => {
   const { onChange, onRefused, onTyping, onTyped } = handlers;
   const { t } = useTranslation('common');
   const [draft, setDraft] = useState(null);
@@ -107,12 +113,11 @@ export const QuantityStepper = ({ label, value, refusedText, unit = 'pcs', ...ha
 
   return (
     <View style={styles.stepper}>
-      <StepButton
-        icon="minus"
-        label={t('decrease', { label })}
-        disabled={less <= 0}
-        onStep={decrease}
-      />
+      {less > 0 ? (
+        <StepButton icon="minus-circle" label={t('decrease', { label })} onStep={decrease} />
+      ) : (
+        lastStep
+      )}
       <BareInput
         aria-label={label}
         inputMode="decimal"
@@ -125,7 +130,7 @@ export const QuantityStepper = ({ label, value, refusedText, unit = 'pcs', ...ha
         style={[styles.input, { width }]}
       />
       <StepButton
-        icon="plus"
+        icon="plus-circle"
         label={t('increase', { label })}
         disabled={more > MAX_QTY}
         onStep={increase}
@@ -137,7 +142,6 @@ export const QuantityStepper = ({ label, value, refusedText, unit = 'pcs', ...ha
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   target: { alignItems: 'center', justifyContent: 'center' },
-  disc: { padding: 6, borderRadius: 17, backgroundColor: PALETTE.accent },
   input: {
     ...INPUT_TEXT,
     minHeight: TOUCH_SIZE,

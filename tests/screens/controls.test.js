@@ -84,7 +84,7 @@ describe('the quantity stepper', () => {
     const held = renderControlled(QuantityStepper, { label: 'Cable', unit: 'm', initial: 1.1 });
     fireEvent.press(button('Decrease: Cable'));
     expect(held.value).toBe(0.1);
-    expect(button('Decrease: Cable')).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Decrease: Cable' })).toBeNull();
   });
 
   test('holding repeats until it is let go or reaches the limit', () => {

@@ -38,7 +38,7 @@ export const ParkedSheet = ({ shop, onScan, onClose }) => {
     shop.get('customer', customerId)?.name ??
     (others.length > 0 ? `${first.name} +${others.length}` : first.name);
   const columns = [
-    { key: 'who', text: cart => `${whenOf(cart)} · ${whoOf(cart)}` },
+    { key: 'who', text: cart => `${whoOf(cart)} · ${whenOf(cart)}` },
     { key: 'total', align: 'right', text: totalOf },
   ];
 

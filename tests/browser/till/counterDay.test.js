@@ -65,7 +65,7 @@ const finishParkedCart = async till => {
   await till.page.reload();
   await till.open('Sale');
   await till.button('Parked carts: 1').click();
-  await till.row(/^Cable, Kettle/).click();
+  await till.row(/^Cable \+1 /).click();
   await till.button('Customer').click();
   await till.button('New customer').click();
   await till.field('Phone').fill('(90) 123-45-67');
