@@ -94,5 +94,6 @@ export const reverseCashOp = async (context, body) => {
     await tables.update('cashOps', { seq, n }, columns);
     context.touch('cashOp', `${seq}:${n}`);
   }
+  await closeReviewOf(context, rows[0].id, body.reason);
   return (await toCashOps(tables, [{ ...rows.find(row => row.id === id), ...columns }]))[0];
 };

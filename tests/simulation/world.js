@@ -4,9 +4,17 @@
 /**
  * Somewhere that holds an amount: a shelf, one unit's spot on it, a drawer, or a tab (what someone
  * owes, which is below 0 when it is owed back). Nobody has yet noticed what `vanished` from it, or
- * what is there `unrecorded`. A tab may be off by its `leeway`, after dollars were handed back.
+ * what is there `unrecorded`. A tab may be off by its `leeway`, after dollars were handed back,
+ * and has `doubts` while wrong entries stand on it.
  */
-const newPlace = fields => ({ amount: 0, vanished: 0, unrecorded: 0, leeway: 0, ...fields });
+const newPlace = fields => ({
+  amount: 0,
+  vanished: 0,
+  unrecorded: 0,
+  leeway: 0,
+  doubts: 0,
+  ...fields,
+});
 
 export const createWorld = () => {
   const things = new Map();
@@ -66,6 +74,7 @@ export const createWorld = () => {
       const isMissing = each => isPickedUp(each) && each[0].amount + each[1] < 0;
       if (deed.moves.some(each => isHeld(each[0]) || isMissing(each))) return false;
       if (deed.holds.some(thing => isHeld(thing) || isTouched(thing))) return false;
+      if (deed.undoes && deed.moves.some(([place]) => place.doubts > 0)) return false;
       move(deed.moves.filter(isPickedUp));
       inHand.add(deed);
       world.deeds.push(deed);

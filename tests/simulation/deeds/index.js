@@ -19,6 +19,13 @@ import {
   unloadGoods,
   unloadShortShipment,
 } from './goods.js';
+import {
+  enterPaymentTwice,
+  givePaymentBack,
+  mendMistake,
+  mistypeCashOp,
+  mistypeReceipt,
+} from './mistakes.js';
 import { garbleExpense, handInTakings, paySupplier, spend, takePayment } from './money.js';
 import { changePrice, changeRate, dismiss, hire, moveCashier } from './office.js';
 import { decideReview } from './reviews.js';
@@ -48,16 +55,26 @@ const DEEDS = {
     [2, spend],
     [3, closeDrawer],
     [1, garbleExpense],
+    [1, enterPaymentTwice],
+    [1, mistypeCashOp],
     [1, addBuyer],
     [1, changeAddress]
   ),
-  storekeeper: weighted([4, receiveGoods], [3, sendGoods], [3, unloadGoods], [1, addProduct]),
+  storekeeper: weighted(
+    [4, receiveGoods],
+    [3, sendGoods],
+    [3, unloadGoods],
+    [1, addProduct],
+    [2, mistypeReceipt]
+  ),
   collector: [takePayment],
   owner: weighted(
     [8, countShelf],
     [3, countAccount],
     [5, decideReview],
     [4, voidMistake],
+    [4, mendMistake],
+    [3, givePaymentBack],
     [4, takeGoodsBack],
     [2, changeRate],
     [2, changePrice],
@@ -73,7 +90,7 @@ const DEEDS = {
 /** What is still done in the calm, until there is none of it left. */
 const CHORES = {
   storekeeper: [unloadShortShipment],
-  owner: [decideReview, voidMistake],
+  owner: [decideReview, voidMistake, mendMistake],
 };
 const CHORES_AFTER_RESTORE = { owner: [setPassword, finishRestore] };
 

@@ -54,6 +54,8 @@ const decisionOn = (scene, review, deed) => {
   const isFlagged = review.state === 'flagged';
   // Its void is on its way back after a restore.
   if (deed?.sale?.isVoided && isFlagged) return null;
+  // Reversing it ends its review.
+  if (deed?.mistake && isFlagged) return null;
   if (deed?.sale?.isMistake) return rejectMistake(scene, deed);
   if (deed?.sale) return confirmSale(scene, deed, review);
   if (deed?.payment && isFlagged) return decidePayment(scene, deed);
