@@ -40,20 +40,24 @@ const monthlyAmount = terms =>
   scaleAmount(financedAmount(terms), 1n, BigInt(terms.months * MONTHLY_STEP), 'down') *
   MONTHLY_STEP;
 
+/** What all the months come to, once the so'm that were `returned` in goods are taken off. */
+const scheduledAmount = terms => financedAmount(terms) - (terms.returned ?? 0);
+
+/** What the first `items` months come to. So a return comes off the last months first. */
+const dueThrough = (terms, items) =>
+  Math.min(items < terms.months ? monthlyAmount(terms) * items : Infinity, scheduledAmount(terms));
+
 /** The `{ n, dueDate, amount }` items of a contract's terms. The last absorbs the remainder. */
-export const plannedSchedule = terms => {
-  const { months, startDate } = terms;
-  const monthly = monthlyAmount(terms);
-  return Array.from({ length: months }, (_, index) => ({
+export const plannedSchedule = terms =>
+  Array.from({ length: terms.months }, (_, index) => ({
     n: index + 1,
-    dueDate: dueDateOf(startDate, index + 1),
-    amount: index < months - 1 ? monthly : financedAmount(terms) - monthly * (months - 1),
+    dueDate: dueDateOf(terms.startDate, index + 1),
+    amount: dueThrough(terms, index + 1) - dueThrough(terms, index),
   }));
-};
 
 /** The so'm still owed. `paid` counts payments after the down payment. */
 export const contractRemaining = contract =>
-  contract.cancelled ? 0 : financedAmount(contract) - contract.paid;
+  contract.cancelled ? 0 : scheduledAmount(contract) - contract.paid;
 
 /** The number of the oldest item that is not paid in full, while something is owed. */
 const nextItem = contract => {
@@ -114,7 +118,5 @@ export const amountDue = (contract, today) => {
   if (contractRemaining(contract) <= 0) return 0;
   // Worked out without the schedule, as a list asks this of every contract.
   const items = Math.max(nextItem(contract), lastItemBefore(contract, today));
-  const asked =
-    items < contract.months ? monthlyAmount(contract) * items : financedAmount(contract);
-  return asked - contract.paid;
+  return dueThrough(contract, items) - contract.paid;
 };

@@ -13,6 +13,9 @@ export const PAYMENT_READERS = { contract: MONEY_TAKERS, debt: SELLERS, supplier
 export const readsWarehouse = (reader, warehouseId) =>
   (boundWarehouseId(reader) ?? warehouseId) === warehouseId;
 
+const ofOwnTill = (reader, record) =>
+  SELLERS.includes(reader.role) && readsWarehouse(reader, record.warehouseId) ? record : null;
+
 /**
  * The types of history. A window holds at most `mostRows`, counted by `rowsIn`.
  * `shownTo(reader, record, mayUse)` is what an employee may see of a record, or null, where
@@ -21,8 +24,11 @@ export const readsWarehouse = (reader, warehouseId) =>
 export const HISTORY = {
   sale: {
     mostRows: 2000,
-    shownTo: (reader, sale) =>
-      SELLERS.includes(reader.role) && readsWarehouse(reader, sale.warehouseId) ? sale : null,
+    shownTo: ofOwnTill,
+  },
+  return: {
+    mostRows: 500,
+    shownTo: ofOwnTill,
   },
   payment: {
     mostRows: 500,

@@ -1,23 +1,28 @@
 import { financedAmount } from './contracts.js';
+import { isReturn } from './returns.js';
 import { accountEntries } from './settlement.js';
 
-const NO_TOTALS = { count: 0, sold: 0, credit: 0, financed: 0, accounts: [] };
+const NO_TOTALS = { count: 0, sold: 0, returned: 0, credit: 0, financed: 0, accounts: [] };
 
 /**
- * The totals of the unvoided among some `sales`, as `GET /sales/totals` gives them, on top of its
+ * The totals of some sales and returns, as `GET /sales/totals` gives them, on top of its
  * totals for `older` ones if there are any. Only what the given `accounts` took is named.
  */
-export const totalOfSales = (sales, accounts, older) => {
-  const totals = { ...(older ?? NO_TOTALS) };
+export const totalOfSales = (documents, accounts, older) => {
+  const totals = { ...NO_TOTALS, ...older };
   const taken = new Map(totals.accounts.map(({ accountId, amount }) => [accountId, amount]));
-  for (const sale of sales.filter(({ status }) => status !== 'voided')) {
+  const take = (accountId, amount) => taken.set(accountId, (taken.get(accountId) ?? 0) + amount);
+  for (const { totalUzs, offDebt, contractId, paidOut } of documents.filter(isReturn)) {
+    totals.returned += totalUzs;
+    totals[contractId ? 'financed' : 'credit'] -= offDebt;
+    if (paidOut) take(paidOut.accountId, -paidOut.amount);
+  }
+  for (const sale of documents.filter(({ status }) => status === 'done')) {
     totals.count += 1;
     totals.sold += sale.totalUzs;
     totals.credit += sale.credit;
     if (sale.contract) totals.financed += financedAmount(sale.contract);
-    for (const { accountId, amount } of accountEntries(sale)) {
-      taken.set(accountId, (taken.get(accountId) ?? 0) + amount);
-    }
+    for (const { accountId, amount } of accountEntries(sale)) take(accountId, amount);
   }
   totals.accounts = accounts
     .filter(({ id }) => taken.get(id))

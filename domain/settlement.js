@@ -38,7 +38,7 @@ const tendersOf = (sale, currencyOf) =>
     .map(each => withCurrency(each, currencyOf));
 
 const settleDownPayment = (sale, currencyOf) => {
-  const { downPayment } = sale.contract;
+  const downPayment = sale.contract.downPayment - sale.prepaid;
   if (!sale.tenders?.length) return settleInOneAccount(sale, downPayment, currencyOf);
   const tenders = tendersOf(sale, currencyOf);
   if (unpaidUzs({ ...sale, total: downPayment }, tenders) !== 0) {
@@ -81,21 +81,21 @@ const settleByType = (sale, total, currencyOf) => {
   if (sale.payType === 'installment') return settleInstallment(sale, total, currencyOf);
   if (sale.contract) throw invalidField('contract', 'only an installment sale has a contract');
   if (sale.payType === 'credit' || sale.tenders?.length || sale.change) {
-    return settleTenders(sale, total, currencyOf);
+    return settleTenders(sale, total - sale.prepaid, currencyOf);
   }
-  const tenders = settleInOneAccount(sale, total, currencyOf);
+  const tenders = settleInOneAccount(sale, total - sale.prepaid, currencyOf);
   return { payType: 'cash', tenders, change: null, credit: 0 };
 };
 
 /**
  * Where the money of a sale's request goes, given `currencyOf(accountId)`. `entries` are the signed
  * amounts for the accounts, and `credit` is the so'm added to the customer's debt. `payType` is the
- * one to store: a remainder makes a credit sale.
+ * one to store: a remainder makes a credit sale. A return has `prepaid` some of an exchange.
  */
-export const settleSale = (sale, currencyOf) => {
+export const settleSale = (sale, currencyOf, prepaid = 0) => {
   const total = linesTotal(sale.lines);
   const totalUzs = convert(total, sale.currency, 'UZS', sale.rate);
-  const settled = settleByType(sale, total, currencyOf);
+  const settled = settleByType({ ...sale, prepaid }, total, currencyOf);
   if (settled.payType !== 'cash' && !sale.customerId) {
     throw invalidField('customerId', 'a sale that is not paid in full needs a customer');
   }
@@ -103,5 +103,5 @@ export const settleSale = (sale, currencyOf) => {
   const converts =
     entries.some(entry => entry.currency !== sale.currency) ||
     (settled.credit > 0 && sale.currency !== 'UZS');
-  return { ...settled, total, totalUzs, entries, converts };
+  return { ...settled, total, totalUzs, prepaid, entries, converts };
 };

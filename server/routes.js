@@ -11,6 +11,7 @@ import { PAYMENT_ROUTES } from './payments/routes.js';
 import { PRODUCT_ROUTES } from './products/routes.js';
 import { withRestoreRoutes } from './restore/routes.js';
 import { REVERSAL_ROUTES } from './reversals/routes.js';
+import { RETURN_ROUTES } from './returns/routes.js';
 import { REVIEW_ROUTES } from './reviews/routes.js';
 import { SALE_ROUTES } from './sales/routes.js';
 import { SERIAL_ROUTES } from './serials/routes.js';
@@ -34,6 +35,7 @@ const BUSINESS_ROUTES = [
   ...PRODUCT_ROUTES,
   ...QUEUEABLE_ROUTES,
   ...REVERSAL_ROUTES,
+  ...RETURN_ROUTES,
   ...REVIEW_ROUTES,
   ...SALE_ROUTES,
   ...SERIAL_ROUTES,

@@ -6,7 +6,7 @@ import { NO_RESERVATION } from '../serialRules.js';
 // An entry is one change that a command makes. `foldEntries` makes it in a phone's copy, and
 // server/commands/writeEntries.js in the database. These are all the kinds:
 //
-// { kind: 'stock', productId, warehouseId, type, qtyDelta, refId }   a movement
+// { kind: 'stock', productId, warehouseId, type, qtyDelta, refId }   a movement; `serialIds` come in
 // { kind: 'serial', id, changes, wasWrittenOff }                     a unit's status or place
 // { kind: 'cash', operation }                                        from `cashEntry`
 // { kind: 'balance', type, id, delta }                               of a customer or a supplier
@@ -69,6 +69,12 @@ const CONSEQUENCES = {
     const { total, count } = view.get('day', id) ?? { total: 0, count: 0 };
     view.put('day', id, { id, total: total + record.totalUzs, count: count + 1 });
   },
+  return: (view, { record, sale, returned }, at) => {
+    const id = businessDay(at);
+    const day = view.get('day', id) ?? { id, total: 0, count: 0 };
+    view.put('day', id, { ...day, returned: (day.returned ?? 0) + record.totalUzs });
+    if (view.get('sale', sale.id)) view.put('sale', sale.id, { ...sale, returned });
+  },
   customer: (view, { record: { id, name, phone, address }, before }) => {
     if (!before) return;
     for (const contract of view.all('contract').filter(each => each.customerId === id)) {
@@ -79,7 +85,9 @@ const CONSEQUENCES = {
 
 const FOLDS = {
   // The server covers a shortage, so stock stops at 0.
-  stock: (view, { productId, warehouseId, qtyDelta }, at) => {
+  stock: (view, { productId, warehouseId, qtyDelta, serialIds = [] }, at) => {
+    const changes = { status: 'in_stock', warehouseId };
+    for (const serialId of serialIds) FOLDS.serial(view, { id: serialId, changes });
     const id = stockId(productId, warehouseId);
     const stock = view.get('stock', id) ?? { productId, warehouseId, qty: 0 };
     if (isCountedAfter(stock, at)) return;

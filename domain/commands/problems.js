@@ -37,6 +37,9 @@ const MEANINGS = {
   handed_over:        [FLAG,   FLAG,  FLAG,  ACCEPT],
   // Work that is already done is judged as if it had named no approval.
   notApproved:        [REFUSE, ACCEPT, ACCEPT, ACCEPT],
+  refund_changed:     [REFUSE, ACCEPT, HOLD, ACCEPT],
+  refund_short:       [REFUSE, FLAG,  HOLD,  REFUSE],
+  refund_over:        [REFUSE, FLAG,  HOLD,  REFUSE],
   anyOther:           [REFUSE, HOLD,  HOLD,  REFUSE],
 };
 

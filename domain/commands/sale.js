@@ -10,6 +10,7 @@ import { approvalKey, checkApproval } from './approvalChecks.js';
 import { defineCommand } from './defineCommand.js';
 import { cashEntry, madeFields } from './entries.js';
 import { rateKey } from './moneyChecks.js';
+import { exchangeFor, exchangeReads, exchangeWrites } from './saleExchange.js';
 import { lineReads, takeGoods } from './saleGoods.js';
 import { accountIdsOf, settleMoney } from './saleMoney.js';
 
@@ -94,7 +95,8 @@ const post = (books, body, facts) => {
   const approval = checkApproval(books, 'sale', body, facts);
   const customer = customerOf(books, body);
   const products = productsOf(books, body.lines);
-  const money = settleMoney(books, body, products, actor);
+  const exchange = body.exchange && exchangeFor(books, { ...body, id }, facts);
+  const money = settleMoney(books, body, products, actor, exchange?.summary.amount);
   const approver = body.allowBelowMin ? actor : approval.approver;
   const overrides = checkPrices(books, body, products, { rate: money.rate, at, approver });
   const goods = takeGoods(books, body, products, { ...facts, id });
@@ -128,6 +130,7 @@ const post = (books, body, facts) => {
     tenders: money.tenders.map(named),
     change: money.change && named(money.change),
     credit: money.credit,
+    ...(exchange && { exchange: exchange.summary }),
     contractId: contract?.id ?? null,
     contract,
     overrides,
@@ -137,6 +140,7 @@ const post = (books, body, facts) => {
   };
   const entries = [
     ...approval.entries,
+    ...(exchange?.entries ?? []),
     ...goods.entries,
     ...moneyEntries(record, money, facts),
     ...(contract ? [contractEntry(record, customer)] : []),
@@ -157,12 +161,14 @@ export const SALE = defineCommand({
     ['customer', body.customerId, body.contract && 'contacts'],
     ...body.lines.flatMap(line => lineReads(line, body.warehouseId, get)),
     ...accountIdsOf(body).map(id => ['account', id]),
+    ...exchangeReads(body, get),
     rateKey(body),
     approvalKey(body),
     ['nextNumber', 'sale'],
     body.contract && ['nextNumber', 'contract'],
   ],
-  writes: ({ id, customerId, contract }) => [
+  writes: ({ id, customerId, contract, exchange }) => [
+    ...exchangeWrites(exchange),
     ['sale', id],
     contract ? ['contract', contract.id] : ['customer', customerId, 'balance'],
   ],

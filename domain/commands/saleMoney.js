@@ -14,12 +14,12 @@ export const accountIdsOf = ({ accountId, tenders, change }) =>
 
 /** A settled sale at another rate. What was handed over stays, and only its worth in so'm changes. */
 export const revalued = (money, currency, rate) => {
-  const { total, entries, credit } = money;
+  const { total, prepaid = 0, entries, credit } = money;
   return {
     ...money,
     rate,
     totalUzs: convert(total, currency, 'UZS', rate),
-    credit: credit && Math.max(0, unpaidUzs({ total, currency, rate }, entries)),
+    credit: credit && Math.max(0, unpaidUzs({ total: total - prepaid, currency, rate }, entries)),
   };
 };
 
@@ -34,7 +34,7 @@ const shortfallProblem = (money, accounts) => {
 };
 
 /** A sale's totals and where its money goes. One that converts nothing keeps the rate in force. */
-export const settleMoney = (books, body, products, actor) => {
+export const settleMoney = (books, body, products, actor, prepaid) => {
   const accounts = new Map(accountIdsOf(body).map(id => [id, accountFor(books, id, actor)]));
   const { inForce } = books.get(...rateKey(body));
   const hasDollars = [body, ...accounts.values()].some(({ currency }) => currency === 'USD');
@@ -44,7 +44,7 @@ export const settleMoney = (books, body, products, actor) => {
   const sent = {
     rate,
     accounts,
-    ...settleSale({ ...body, rate }, id => accounts.get(id).currency),
+    ...settleSale({ ...body, rate }, id => accounts.get(id).currency, prepaid),
   };
   const needsRate = saleConverts(body.currency, products, sent) || (hasDollars && !inForce);
   const keptRate = needsRate ? checkedRate(books, body) : inForce;

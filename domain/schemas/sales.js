@@ -13,6 +13,7 @@ import {
   requiredText,
   uuid,
 } from './fields.js';
+import { exchangeSchema } from './returns.js';
 
 export const payType = z.enum(['cash', 'credit', 'installment']);
 
@@ -51,7 +52,9 @@ export const saleSchema = z.object({
   customerId: uuid.nullish(),
   lines: listOf(saleLine, 1, MAX_SALE_LINES),
   contract: contractTermsSchema.nullish(),
+  exchange: exchangeSchema.nullish(),
   allowBelowMin: z.boolean().nullish(),
+  allowOverdraft: z.boolean().nullish(),
   approvalId: uuid.nullish(),
 });
 

@@ -16,7 +16,15 @@ import {
   uuid,
 } from './fields.js';
 
-export const MOVEMENT_TYPES = ['receipt', 'sale', 'void', 'transfer_out', 'transfer_in', 'adjust'];
+export const MOVEMENT_TYPES = [
+  'receipt',
+  'sale',
+  'void',
+  'return',
+  'transfer_out',
+  'transfer_in',
+  'adjust',
+];
 
 const MAX_STOCK_LINES = 500;
 const MAX_COUNTED_CODES = 20_000;

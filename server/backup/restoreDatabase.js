@@ -23,6 +23,8 @@ const setAside = async (live, dataDir) => {
 /** By each company's id, the last number in each numbered table of a database, plus some `room`. */
 const lastNumbersIn = (shop, room) => {
   const lastOf = (company, table) => {
+    // A backup may be from a version that had no such table.
+    if (shop.pragma(`table_info("${table}")`).length === 0) return room;
     const query = shop.prepare(`SELECT max(number) FROM "${table}" WHERE tenant = ?`).pluck();
     const stillLost = restoreOf(company)?.lastNumbers?.[table] ?? 0;
     return Math.max(query.get(company.tenant) + room, stillLost);

@@ -10,6 +10,7 @@ import {
   checkStock,
   checkSuppliers,
 } from './recompute.js';
+import { checkReturns } from './recountReturns.js';
 import { checkSaleLines, checkSaleSums } from './recountSales.js';
 
 const compareFigures = async tables => [
@@ -24,6 +25,8 @@ const compareFigures = async tables => [
   ...(await checkRefunds(tables)),
   ...(await checkNumbering(tables, 'sales')),
   ...(await checkNumbering(tables, 'contracts')),
+  ...(await checkNumbering(tables, 'returns')),
+  ...(await checkReturns(tables)),
   ...(await checkSaleLines(tables)),
   ...(await checkSaleSums(tables)),
   ...(await checkProducts(tables)),

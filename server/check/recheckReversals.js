@@ -29,11 +29,12 @@ export const checkReversals = async tables => {
   return [...nets].map(([name, recomputed]) => ({ kind: 'reversal', name, kept: 0, recomputed }));
 };
 
-/** No customer's repayments may count as handed back beyond what their voids had to hand back. */
+/** No customer's repayments may count as handed back beyond what their voids and returns refunded. */
 export const checkRefunds = async tables => {
   const refunded = await tables
     .from('payments')
     .select(({ fn }) => ['refId', fn.sum('refundedUzs').as('kept')])
+    .where('kind', '=', 'debt')
     .where('refundedUzs', '>', 0)
     .groupBy('refId')
     .execute();
@@ -44,8 +45,13 @@ export const checkRefunds = async tables => {
       .select(eb => eb.fn.sum(eb('credit', '-', eb.ref('debtReduction'))).as('due'))
       .where(eb => eb.and({ customerId, status: 'voided' }))
       .executeTakeFirst();
+    const { returned } = await tables
+      .from('returns')
+      .select(eb => eb.fn.sum(eb('totalUzs', '-', eb.ref('offDebt'))).as('returned'))
+      .where('customerId', '=', customerId)
+      .executeTakeFirst();
     const { name } = await tables.find('customers', { id: customerId });
-    figures.push({ kind: 'refunds', name, kept, recomputed: Math.min(kept, due) });
+    figures.push({ kind: 'refunds', name, kept, recomputed: Math.min(kept, due + returned) });
   }
   return figures;
 };

@@ -6,7 +6,7 @@ import { countUnusedNumbers } from '../restore/numbers.js';
 
 const COMMANDS_AT_ONCE = 50_000;
 
-const sumsBy = async (rows, keys, column) => {
+export const sumsBy = async (rows, keys, column) => {
   const sums = await rows
     .select(keys)
     .select(({ fn }) => (column ? fn.sum(column) : fn.countAll()).as('sum'))

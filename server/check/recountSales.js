@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { selectReturnFigures } from '../returns/returnFigures.js';
 import { SUM_FIGURES, SUM_GROUPS, SUM_KEY, selectFigures, sumRowsOf } from '../sales/saleTotals.js';
 
 // These give only the figures that differ, as a large shop has millions.
@@ -8,15 +9,14 @@ const SALES_AT_ONCE = 20_000;
 
 const keyOf = row => SUM_KEY.map(column => row[column]).join(' ');
 
-const recountSums = async tables => {
+const addUp = async (tables, table, selectOwnFigures, sums) => {
   const groups = ['customerId', 'day', ...SUM_GROUPS];
-  const end = await tables.nextNumber('sales');
-  const sums = new Map();
+  const end = await tables.nextNumber(table);
   for (let first = 1; first < end; first += SALES_AT_ONCE) {
     const figures = tables
-      .from('sales')
-      .where(eb => eb.between('sales.number', first, first + SALES_AT_ONCE - 1))
-      .$call(selectFigures);
+      .from(table)
+      .where(eb => eb.between(`${table}.number`, first, first + SALES_AT_ONCE - 1))
+      .$call(selectOwnFigures);
     const days = await tables.db
       .selectFrom(figures.as('figures'))
       .select(({ fn }) => [...groups, ...SUM_FIGURES.map(name => fn.sum(name).as(name))])
@@ -28,7 +28,6 @@ const recountSums = async tables => {
       else sums.set(keyOf(row), row);
     }
   }
-  return sums;
 };
 
 const differences = (key, kept, recomputed) =>
@@ -43,7 +42,9 @@ const differences = (key, kept, recomputed) =>
 
 /** The kept totals against the sales. */
 export const checkSaleSums = async tables => {
-  const sums = await recountSums(tables);
+  const sums = new Map();
+  await addUp(tables, 'sales', selectFigures, sums);
+  await addUp(tables, 'returns', selectReturnFigures, sums);
   const figures = [];
   for (const kept of await tables.from('saleSums').selectAll().execute()) {
     figures.push(...differences(keyOf(kept), kept, sums.get(keyOf(kept))));

@@ -9,6 +9,8 @@ import { PRODUCT_KIND } from '../products/productKind.js';
 import { idTaken, tableOf } from '../records/findRecord.js';
 import { markUsed } from '../records/referTo.js';
 import { takeNumber } from '../restore/numbers.js';
+import { findUnitsBack } from '../returns/unitsBack.js';
+import { toSales } from '../sales/saleRows.js';
 import { toSerial } from '../serials/serials.js';
 import { readShelves, shelfOf, toStock } from '../stock/shelfHistory.js';
 import { storedRecord } from '../storage/columns.js';
@@ -60,6 +62,11 @@ const LOADERS = {
   serial: fromTable('serials', (row, { now }) => (row ? toSerial(row, now) : null)),
   serialCode: fromTable('serialCodes', row => row && { owner: row.serialId }, 'key'),
   contract: fromTable('contracts', row => row && termsOf(row)),
+  sale: oneByOne(async ({ tables }, id) => {
+    const [sale] = await toSales(tables, await tables.findAll('sales', 'id', [id]));
+    return sale;
+  }),
+  unitsBack: oneByOne(findUnitsBack),
   crossedPayments: oneByOne((context, id, { body }) => findCrossedPayments(context, body)),
   approval: fromTable('approvals', row => row && storedRecord(row)),
   rate: oneByOne(readRate),

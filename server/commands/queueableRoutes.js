@@ -28,6 +28,18 @@ const deliveryProblems = ({ statedAt, now, actor, sender, delivery }) =>
     statedAt < now - MAX_QUEUED_AGE_MS && wrongTime(statedAt),
   ].filter(Boolean);
 
+/** Opens a review of a flagged command's `record`, and one of any other `subject` that a flag names. */
+const flagForOwner = async (context, own, record, flags) => {
+  const subjectOf = flag => flag.subject ?? own;
+  for (const refId of new Set(flags.map(flag => subjectOf(flag).refId))) {
+    const problems = flags.filter(flag => subjectOf(flag).refId === refId);
+    const review = { ...subjectOf(problems[0]), state: 'flagged', problems };
+    const { reasons } = await openReview(context, review);
+    if (refId === record.id) record.flags = reasons;
+    context.effects.reasons = [...context.effects.reasons, ...reasons];
+  }
+};
+
 /** Loads, decides and writes a command. Throws the first of its `stops`, which carries them all. */
 const post = async (context, definition, body) => {
   const { at, now, actor, delivery } = context;
@@ -47,11 +59,7 @@ const post = async (context, definition, body) => {
   const { record, entries } = decision;
   // Where the server chose the rate, only the same one gives the same debt after a restore.
   if (record.rate && record.rate !== body.rate) context.effects.money.set('rate', record.rate);
-  if (flags.length > 0) {
-    const review = { kind: definition.kind, refId: record.id, state: 'flagged', body };
-    record.flags = (await openReview(context, { ...review, problems: flags })).reasons;
-    context.effects.reasons = record.flags;
-  }
+  await flagForOwner(context, { kind: definition.kind, refId: record.id, body }, record, flags);
   if (hasHistory) await records.markUsed();
   await writeEntries(context, entries);
   return record;

@@ -7,9 +7,11 @@ import { savePayment } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { changeNamed, createNamed } from '../records/namedRecords.js';
+import { saveReturn } from '../returns/returnRows.js';
 import { saveSale } from '../sales/saleRows.js';
 import { setSerials } from '../serials/placeUnits.js';
 import { reviveUnit } from '../serials/serials.js';
+import { moveGoods } from '../stock/moveGoods.js';
 import { moveStock } from '../stock/stockLedger.js';
 
 const saveCustomer = async (context, { record, before }) => {
@@ -31,6 +33,7 @@ const RECORD_WRITERS = {
   sale: (context, { record }) => saveSale(context, record),
   payment: (context, { record }) => savePayment(context, record),
   cashCount: (context, { record }) => saveCashCount(context, record),
+  return: saveReturn,
   customer: saveCustomer,
   approval: (context, { record }) => saveApproval(context, record),
 };
@@ -46,7 +49,9 @@ const WRITERS = {
 /** Writes a command's entries through the ledgers: its stock, its units, and the rest in order. */
 export const writeEntries = async (context, entries) => {
   const ofKind = kind => entries.filter(entry => entry.kind === kind);
-  await moveStock(context, ...ofKind('stock'));
+  const incoming = ofKind('stock').filter(entry => entry.serialIds);
+  await moveGoods(context, incoming, 'in_stock');
+  await moveStock(context, ...ofKind('stock').filter(entry => !entry.serialIds));
   await writeUnits(context, ofKind('serial'));
   for (const entry of entries.filter(({ kind }) => kind !== 'stock' && kind !== 'serial')) {
     await WRITERS[entry.kind](context, entry);

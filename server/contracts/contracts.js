@@ -3,13 +3,14 @@ import { paymentsOf } from '../payments/paymentRecords.js';
 import { joinById } from '../storage/companyTables.js';
 
 /** A contract's row in the form that the rules take. */
-export const termsOf = ({ id, total, downPayment, months, startDate, paid, state }) => ({
+export const termsOf = ({ id, total, downPayment, months, startDate, paid, returned, state }) => ({
   id,
   total,
   downPayment,
   months,
   startDate,
   paid,
+  ...(returned > 0 && { returned }),
   cancelled: state === 'cancelled',
 });
 
@@ -50,10 +51,11 @@ export const openContract = async (context, { customer, paid, cancelled, ...colu
   context.touch('contract', columns.id);
 };
 
-/** Stores what is now `paid` on a contract. */
+/** Stores what is now `paid` on a contract, or `returned` in goods. */
 export const payContract = (context, terms) => {
   context.touch('contract', terms.id);
-  return context.tables.update('contracts', { id: terms.id }, standingOf(terms));
+  const columns = { ...standingOf(terms), returned: terms.returned ?? 0 };
+  return context.tables.update('contracts', { id: terms.id }, columns);
 };
 
 /** Cancels the contract of a voided sale, whose payments have been handed back. */

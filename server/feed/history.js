@@ -7,27 +7,28 @@ import { EVERYONE, SELLERS, boundWarehouseId } from '../../domain/roles.js';
 import { hiddenAccountIds, showingHistory, usableAccountIds } from '../cash/accountAccess.js';
 import { cashOpRows, toCashOps } from '../cash/cashOps.js';
 import { paymentKindsOf, paymentRows, toPayment } from '../payments/paymentRecords.js';
+import { returnRows, toReturns } from '../returns/returnRows.js';
 import { saleRows, toSales } from '../sales/saleRows.js';
 import { toInstant } from '../storage/columns.js';
 import { whereGiven } from '../storage/companyTables.js';
 import { orderedFrom } from '../storage/paging.js';
+
+const TILL_DOCUMENT = {
+  roles: SELLERS,
+  key: ['id'],
+  order: ['number'],
+  rowCount: sql`1 + "lineCount"`,
+  mostInPage: 100,
+  groups: ({ actor }) => [{ warehouseId: boundWarehouseId(actor) ?? undefined }],
+};
 
 /**
  * The feed's sources of history. `groups(context)` are filters that together keep what the reader
  * may see, each of which has an index in order of time. `order` breaks ties of time.
  */
 const SOURCES = [
-  {
-    type: 'sale',
-    roles: SELLERS,
-    key: ['id'],
-    order: ['number'],
-    rows: saleRows,
-    rowCount: sql`1 + "lineCount"`,
-    mostInPage: 100,
-    groups: ({ actor }) => [{ warehouseId: boundWarehouseId(actor) ?? undefined }],
-    build: toSales,
-  },
+  { ...TILL_DOCUMENT, type: 'sale', rows: saleRows, build: toSales },
+  { ...TILL_DOCUMENT, type: 'return', rows: returnRows, build: toReturns },
   {
     type: 'payment',
     roles: EVERYONE,
@@ -54,9 +55,13 @@ const SOURCES = [
 
 export const historySourcesFor = role => SOURCES.filter(source => source.roles.includes(role));
 
-/** A short text that changes when the reader gains or loses an account, and its history with it. */
+/** A short text that changes when the reader gains or loses an account's history, or a type of it. */
 export const accountsKeyOf = async context =>
-  hash('sha256', (await hiddenAccountIds(context)).sort().join(), 'base64url').slice(0, 8);
+  hash(
+    'sha256',
+    [...Object.keys(HISTORY), ...(await hiddenAccountIds(context)).sort()].join(),
+    'base64url'
+  ).slice(0, 8);
 
 const inOrder = columns => (one, other) =>
   columns.map(column => one[column] - other[column]).find(Boolean) ?? 0;

@@ -59,7 +59,12 @@ const SOURCES = [
     rows: (tables, { actor }) =>
       dayTotalRows(tables).$call(whereGiven({ warehouseId: boundWarehouseId(actor) ?? undefined })),
     atFirstLoad: (rows, { today }) => rows.where('period', '>=', shiftDay(today, -1)),
-    toRecord: ({ period, total, count }) => ({ id: period, total, count }),
+    toRecord: ({ period, total, count, returned }) => ({
+      id: period,
+      total,
+      count,
+      ...(returned > 0 && { returned }),
+    }),
   },
   namedSource(PRODUCT_KIND, GOODS_HANDLERS),
   {

@@ -44,6 +44,16 @@ export const paymentsOf = async (tables, kind, refId) => {
   return (await rows.orderBy('at', 'desc').orderBy('seq', 'desc').execute()).map(toPayment);
 };
 
+/** Notes on each payment the part of it that has gone back, from `partsToRefund`. */
+export const markRefunded = async (context, refunds) => {
+  for (const { paymentId: id, amount, amountUzs } of refunds) {
+    const { refunded, refundedUzs } = await context.tables.find('payments', { id });
+    const columns = { refunded: refunded + amount, refundedUzs: refundedUzs + amountUzs };
+    await context.tables.update('payments', { id }, columns);
+    context.touch('payment', id);
+  }
+};
+
 const MOST_CROSSED = 10;
 
 /**

@@ -1,7 +1,7 @@
 import { restoreOf } from './restoreState.js';
 
 /** The tables whose rows are numbered from 1. */
-export const NUMBERED_TABLES = ['sales', 'contracts'];
+export const NUMBERED_TABLES = ['sales', 'contracts', 'returns'];
 
 /** How many numbers are left free for lost receipts, when nobody knows how many there were. */
 export const ROOM_FOR_LOST_NUMBERS = 10_000;

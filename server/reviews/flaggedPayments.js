@@ -8,8 +8,8 @@ import { referTo } from '../records/referTo.js';
 
 const field = 'correction.accountId';
 
-/** Moves `amount` of a payment back, through an account of the currency that it was made in. */
-const handBack = async (context, payment, amount, { note, correction, allowOverdraft }) => {
+/** Moves `amount` of a payment or a return back, through an account of its `currency`. */
+export const handBack = async (context, payment, amount, { note, correction, allowOverdraft }) => {
   if (amount === 0) return null;
   const { accountId } = correction ?? {};
   if (!accountId) throw invalidField(field, 'choose the account that hands the money back');
@@ -17,7 +17,7 @@ const handBack = async (context, payment, amount, { note, correction, allowOverd
   const { currency, rate } = payment;
   if (account.currency !== currency) throw invalidField(field, `must be in ${currency}`);
 
-  const delta = PAYMENT_KINDS[payment.kind].paysOut ? amount : -amount;
+  const delta = PAYMENT_KINDS[payment.kind]?.paysOut ? amount : -amount;
   const overdraft = delta < 0 && overdraftProblem(account, amount);
   if (overdraft && !(allowOverdraft || correction.allowOverdraft)) throw overdraft;
   const overdraftBy = overdraft ? context.actor.id : null;

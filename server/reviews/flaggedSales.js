@@ -75,7 +75,14 @@ const countGoods = async (context, { warehouseId, lines }, counts) => {
 const valueAtOwnRate = async (context, sale, { reasons, body }) => {
   const isAtOtherRate = reasons.includes('rate_changed') && body.rate && body.rate !== sale.rate;
   if (!isAtOtherRate || !(await readRate(context, body.rate)).wasEverInForce) return {};
-  const money = { total: sale.total, credit: sale.credit, entries: accountEntries(sale) };
+  // Its returns were valued as it stands.
+  if (sale.returned) return {};
+  const money = {
+    total: sale.total,
+    prepaid: sale.exchange?.amount,
+    credit: sale.credit,
+    entries: accountEntries(sale),
+  };
   const { rate, totalUzs, credit } = revalued(money, sale.currency, body.rate);
   if (credit !== sale.credit) {
     const { balance } = await findRow(context.tables, 'customer', sale.customerId);

@@ -28,6 +28,7 @@ const SUMMARIES = {
   customer: (tables, { name, phone, balance }) => ({ name, phone, owed: balance }),
   supplier: (tables, { name, balance }) => ({ name, owed: balance }),
   payment: (tables, { id }) => findPayment(tables, id),
+  return: (tables, { number, at, byName }) => ({ number, at: toInstant(at), byName }),
   transfer: (tables, row) => ({ at: storedRecord(row).sentAt }),
 };
 
@@ -68,15 +69,22 @@ const latestPayment = async (tables, review, details, { kind, refId }) => {
   return others.slice(0, 1).map(({ id }) => ['payment', id]);
 };
 
+const returnsOfSale = async (tables, review, details, { saleId, exchange }) => {
+  const rows = await tables.findAll('returns', 'saleId', [exchange?.saleId ?? saleId]);
+  return rows.slice(-MOST_CLASHES).map(({ id }) => ['return', id]);
+};
+
 /** For a problem's code, the keys of what the work clashed with. */
 const CLASHES = {
   insufficient_stock: lastTaker,
   serial_unavailable: salesOfUnit,
   excess_payment: latestPayment,
   overpayment: latestPayment,
+  over_return: returnsOfSale,
   payment_crossed: (tables, review, { paymentId }) => [['payment', paymentId]],
   count_corrected: (tables, review, { type, refId }) => [
     [type.startsWith('transfer') ? 'transfer' : 'sale', refId],
+    ['return', refId],
   ],
 };
 
@@ -86,7 +94,8 @@ const subjectsOf = async (tables, { kind, refId }, body) => {
     const debtor = [PAYMENT_KINDS[body.kind].type, body.refId];
     return [['customer', contract?.customerId], debtor, ['payment', refId]];
   }
-  const sale = kind === 'sale' ? await tables.find('sales', { id: refId }) : null;
+  const saleId = { sale: refId, return: body.saleId }[kind];
+  const sale = saleId && (await tables.find('sales', { id: saleId }));
   return [
     ['customer', sale?.customerId ?? body.customerId],
     ['sale', sale?.id],

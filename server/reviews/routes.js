@@ -8,6 +8,7 @@ import { resolutionSchema } from '../../domain/schemas/reviews.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { limitBySize, readPage } from '../storage/paging.js';
 import { keepPayment, returnPayment } from './flaggedPayments.js';
+import { keepReturn } from './flaggedReturns.js';
 import { confirmFlaggedSale, rejectFlaggedSale } from './flaggedSales.js';
 import { postHeldCommand } from './heldCommands.js';
 import { closeNotices } from './notices.js';
@@ -20,18 +21,18 @@ const givingRecord =
 
 const justClose = () => ({ record: null });
 
+const refuseRejection = () => {
+  throw invalidField('action', 'this is posted, and can only be confirmed');
+};
+
 // Each action gives the `record` that results, and whatever else belongs in the resolution.
 const HELD_ACTIONS = { confirm: postHeldCommand, reject: justClose };
 
 const FLAGGED_ACTIONS = {
   sale: { confirm: givingRecord(confirmFlaggedSale), reject: givingRecord(rejectFlaggedSale) },
   payment: { confirm: keepPayment, reject: returnPayment },
-  anyOther: {
-    confirm: justClose,
-    reject: () => {
-      throw invalidField('action', 'this is posted, and can only be confirmed');
-    },
-  },
+  return: { confirm: keepReturn, reject: refuseRejection },
+  anyOther: { confirm: justClose, reject: refuseRejection },
 };
 
 const actionsOf = ({ kind, state }) =>

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 
-import { dayStart, shiftDay } from '../../domain/businessDay.js';
 import { boundWarehouseId } from '../../domain/roles.js';
 import { customersByPhone } from '../customers/customerSearch.js';
 import { whereGiven } from '../storage/companyTables.js';
-import { limitBySize, madeBefore, readPage, withinPage } from '../storage/paging.js';
+import { limitBySize, madeBefore, madeOnDays, readPage, withinPage } from '../storage/paging.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { toSales } from './saleRows.js';
 
@@ -22,8 +21,7 @@ export const filteredSales = (
     .from('sales')
     .$call(whereGiven({ warehouseId, sellerId, 'sales.customerId': customerId, payType }))
     .$call(madeBefore(before))
-    .$if(Boolean(from), sales => sales.where('at', '>=', dayStart(from)))
-    .$if(Boolean(to), sales => sales.where('at', '<', dayStart(shiftDay(to, 1))))
+    .$call(madeOnDays(from, to))
     .$if(Boolean(payType) && payType !== 'cash', sales =>
       // The indexes on payType leave cash out, and serve only a query that says so too.
       sales.where('payType', '<>', sql.lit('cash'))

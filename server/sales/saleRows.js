@@ -74,6 +74,8 @@ const toSale = (row, lines, money, contract) => ({
   status: row.status,
   void: JSON.parse(row.void),
   flags: fromListColumn(row.flags),
+  ...(row.exchange && { exchange: JSON.parse(row.exchange) }),
+  ...(row.returned && { returned: JSON.parse(row.returned) }),
   ...(row.resent && { resent: true }),
 });
 
@@ -86,6 +88,8 @@ const toSaleRow = ({ number, lines, accountId, tenders, change, contract, resent
   rate: toRateColumn(fields.rate),
   overrides: toListColumn(fields.overrides),
   void: fields.void && JSON.stringify(fields.void),
+  exchange: fields.exchange ? JSON.stringify(fields.exchange) : null,
+  returned: fields.returned ? JSON.stringify(fields.returned) : null,
   flags: toListColumn(fields.flags),
 });
 

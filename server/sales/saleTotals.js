@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { selectReturnFigures } from '../returns/returnFigures.js';
 import { joinById, precompiled } from '../storage/companyTables.js';
 
 // `saleSums` adds up the unvoided sales of each day and each month, for the whole company and for
@@ -11,7 +12,7 @@ export const WHOLE_COMPANY = '';
 /** Beside its period and customer, what sets a row of the sums apart. */
 export const SUM_GROUPS = ['warehouseId', 'sellerId', 'payType', 'accountId'];
 export const SUM_KEY = ['customerId', 'span', 'period', ...SUM_GROUPS];
-export const SUM_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected'];
+export const SUM_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected', 'returned'];
 
 // A sale has a row for each tender, and its own figures must count once.
 const onFirstRow = figure =>
@@ -35,6 +36,7 @@ export const selectFigures = sales =>
       onFirstRow(sql`credit`).as('credit'),
       onFirstRow(sql`coalesce(contracts.total - "downPayment", 0)`).as('financed'),
       sql`coalesce(amount, 0)`.as('collected'),
+      sql`0`.as('returned'),
     ]);
 
 /** The rows of `saleSums` that a row of `selectFigures` is added to. */
@@ -49,6 +51,13 @@ const selectFiguresOfSale = precompiled((db, $) =>
     .selectFrom('sales')
     .where(eb => eb.and({ 'sales.tenant': $.tenant, 'sales.number': $.number }))
     .$call(selectFigures)
+);
+
+const selectFiguresOfReturn = precompiled((db, $) =>
+  db
+    .selectFrom('returns')
+    .where(eb => eb.and({ tenant: $.tenant, number: $.number }))
+    .$call(selectReturnFigures)
 );
 
 const byName = (names, valueOf) => Object.fromEntries(names.map(name => [name, valueOf(name)]));
@@ -66,19 +75,31 @@ const addToSums = precompiled((db, ...rows) =>
     )
 );
 
-/** Adds a stored sale to the sums, or with a `sign` of -1 takes it out. A voided one adds nothing. */
-export const countSale = async (context, number, sign) => {
-  for (const figures of await context.tables.run(selectFiguresOfSale, { number })) {
-    for (const name of SUM_FIGURES) figures[name] *= sign;
-    await context.tables.runForRows(addToSums, sumRowsOf(figures));
-    context.touch('day', figures.day);
-  }
-};
+const counting =
+  selectOwnFigures =>
+  async (context, number, sign = 1) => {
+    for (const figures of await context.tables.run(selectOwnFigures, { number })) {
+      for (const name of SUM_FIGURES) figures[name] *= sign;
+      await context.tables.runForRows(addToSums, sumRowsOf(figures));
+      context.touch('day', figures.day);
+    }
+  };
 
-/** A query for the `{ period, total, count }` of each of the company's days. */
+/** Adds a stored sale to the sums, or with a `sign` of -1 takes it out. A voided one adds nothing. */
+export const countSale = counting(selectFiguresOfSale);
+
+/** The same for a stored return, which counts on its own day and where it was handed in. */
+export const countReturn = counting(selectFiguresOfReturn);
+
+/** A query for the `{ period, total, count, returned }` of each of the company's days. */
 export const dayTotalRows = tables =>
   tables
     .from('saleSums')
-    .select(({ fn }) => ['period', fn.sum('sold').as('total'), fn.sum('count').as('count')])
+    .select(({ fn }) => [
+      'period',
+      fn.sum('sold').as('total'),
+      fn.sum('count').as('count'),
+      fn.sum('returned').as('returned'),
+    ])
     .where(eb => eb.and({ customerId: WHOLE_COMPANY, span: 'day' }))
     .groupBy('period');

@@ -1,6 +1,8 @@
 import { businessDay, shiftDay } from '../../domain/businessDay.js';
 import { hiddenAccountIds } from '../cash/accountAccess.js';
 import { customersByPhone } from '../customers/customerSearch.js';
+import { selectReturnFigures } from '../returns/returnFigures.js';
+import { filteredReturns } from '../returns/returnHistory.js';
 import { whereGiven } from '../storage/companyTables.js';
 import { filteredSales, inOwnWarehouse } from './saleHistory.js';
 import { numbersNamedBy } from './saleKeys.js';
@@ -50,22 +52,36 @@ const keptFigures = async (tables, customers, query) => {
     .$if(Boolean(query.q), sales => sales.where('sales.customerId', 'in', customers))
     .$call(selectFigures)
     .execute();
-  return [...(await wholeDaysFigures(tables, customers, { ...query, to })), ...ofCutDay];
+  const returned = await filteredReturns(tables, { ...query, from })
+    .$if(Boolean(query.q), returns => returns.where('customerId', 'in', customers))
+    .$call(selectReturnFigures)
+    .execute();
+  return [
+    ...(await wholeDaysFigures(tables, customers, { ...query, to })),
+    ...ofCutDay,
+    ...returned,
+  ];
 };
 
 // The few sales that a search names are read, less those that a customer's sums already count.
 const searchedFigures = async (context, query) => {
   const { tables } = context;
   const customers = await customersByPhone(context, query.q);
-  const named = await filteredSales(tables, query)
-    .where('sales.number', 'in', await numbersNamedBy(context, query.q))
-    .$if(customers !== null, sales =>
-      sales.where(eb =>
-        eb('sales.customerId', 'is', null).or('sales.customerId', 'not in', customers)
-      )
-    )
-    .$call(selectFigures)
-    .execute();
+  const numbers = await numbersNamedBy(context, query.q);
+  const ofNamedSales = (number, customerId) => rows =>
+    rows
+      .where(number, 'in', numbers)
+      .$if(customers !== null, each =>
+        each.where(eb => eb(customerId, 'is', null).or(customerId, 'not in', customers))
+      );
+  const sales = filteredSales(tables, query).$call(
+    ofNamedSales('sales.number', 'sales.customerId')
+  );
+  const returns = filteredReturns(tables, query).$call(ofNamedSales('saleNumber', 'customerId'));
+  const named = [
+    ...(await sales.$call(selectFigures).execute()),
+    ...(await returns.$call(selectReturnFigures).execute()),
+  ];
   return customers ? [...named, ...(await keptFigures(tables, customers, query))] : named;
 };
 
@@ -94,6 +110,7 @@ export const totalSales = async (context, query) => {
   return {
     count: sumOf(rows, 'count'),
     sold: sumOf(rows, 'sold'),
+    returned: sumOf(rows, 'returned'),
     credit: sumOf(rows, 'credit'),
     financed: sumOf(rows, 'financed'),
     accounts: accounts

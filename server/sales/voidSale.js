@@ -9,7 +9,7 @@ import { momentOfMoney } from '../cash/accountHistory.js';
 import { moveCash } from '../cash/cashLedger.js';
 import { readCompany } from '../companies/companies.js';
 import { cancelContract } from '../contracts/contracts.js';
-import { paymentsOf } from '../payments/paymentRecords.js';
+import { markRefunded, paymentsOf } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
@@ -104,15 +104,6 @@ const planVoid = async (tables, sale) => {
     countedSince: [...countedSince, ...(await accountsCountedSince(tables, takings))],
   };
   return { takings, installments, preview: { ...preview, shown: digestOf(preview) } };
-};
-
-const markRefunded = async (context, refunds) => {
-  for (const { paymentId: id, amount, amountUzs } of refunds) {
-    const { refunded, refundedUzs } = await context.tables.find('payments', { id });
-    const columns = { refunded: refunded + amount, refundedUzs: refundedUzs + amountUzs };
-    await context.tables.update('payments', { id }, columns);
-    context.touch('payment', id);
-  }
 };
 
 /** Gives what left each account. Money that was paid after the sale is real, so it always goes now. */

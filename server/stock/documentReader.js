@@ -16,7 +16,8 @@ export const createDocumentReader = tables => {
   return {
     /** The record of a type with this id, or null. A sale's lines are read only if needed. */
     read: async (type, id, { needsLines }) => {
-      if (type === 'sale' && !needsLines) return (await tables.find('sales', { id })) ?? null;
+      const isRowEnough = type === 'return' || (type === 'sale' && !needsLines);
+      if (isRowEnough) return (await tables.find(tableOf(type), { id })) ?? null;
       if (!records.has(id)) {
         const row = await tables.find(tableOf(type), { id });
         const record =

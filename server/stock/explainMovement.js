@@ -50,6 +50,8 @@ const explainSale = async (tables, row, sale) => {
   return { cause: row.type, units: [[(await lineOf(tables, row, lines)).serialCode]] };
 };
 
+const explainReturn = (tables, { qtyDelta }) => ({ cause: qtyDelta > 0 ? 'return' : 'faulty' });
+
 const explainTransfer = (tables, row, { status, lines, fromName, toWh, toName }) => {
   const [{ serialIds, serialCodes, acceptedSerialIds }] = ofProduct(lines, row);
   const units = serialCodes.map(code => [code]);
@@ -76,6 +78,7 @@ const BY_MOVEMENT_TYPE = {
   receipt: ['batch', explainReceipt],
   sale: ['sale', explainSale],
   void: ['sale', explainSale],
+  return: ['return', explainReturn],
   transfer_out: ['transfer', explainTransfer],
   transfer_in: ['transfer', explainTransfer],
   adjust: ['sale', explainAdjustment],

@@ -17,6 +17,7 @@ import { addServicesAndBarcodes } from './migrations/14-servicesAndBarcodes.js';
 import { addCashCounts } from './migrations/15-cashCounts.js';
 import { addReversals } from './migrations/16-reversals.js';
 import { addApprovals } from './migrations/17-approvals.js';
+import { addReturns } from './migrations/18-returns.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -38,6 +39,7 @@ const MIGRATIONS = [
   addCashCounts,
   addReversals,
   addApprovals,
+  addReturns,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

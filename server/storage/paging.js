@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { dayStart, shiftDay } from '../../domain/businessDay.js';
 import { invalidField } from '../../domain/errors.js';
 import { isStorable } from '../../domain/schemas/fields.js';
 import { storedRecord } from './columns.js';
@@ -55,6 +56,12 @@ export const orderedFrom = (query, columns, position, direction = 'asc') => {
 /** Narrows a query to what was made before an instant, if one is given, for `query.$call`. */
 export const madeBefore = instant => query =>
   instant ? query.where('at', '<', Date.parse(instant)) : query;
+
+/** Narrows a query to what was made from one day to another, either of which may be left out. */
+export const madeOnDays = (from, to) => query =>
+  query
+    .$if(Boolean(from), rows => rows.where('at', '>=', dayStart(from)))
+    .$if(Boolean(to), rows => rows.where('at', '<', dayStart(shiftDay(to, 1))));
 
 /** Narrows a query to the rows of one page, and one more that shows whether another follows. */
 export const withinPage = (query, { limit, cursor }, { order, direction }) =>

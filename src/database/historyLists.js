@@ -2,7 +2,12 @@ import { businessDay, dayStart } from '../../domain/businessDay.js';
 import { saleMatcher } from '../../domain/search/records.js';
 
 /** Where the server lists each type of history. */
-export const HISTORY_PATHS = { sale: '/sales', payment: '/payments', cashOp: '/cash-ops' };
+export const HISTORY_PATHS = {
+  sale: '/sales',
+  return: '/returns',
+  payment: '/payments',
+  cashOp: '/cash-ops',
+};
 
 /** For a stable sort, newest first. */
 export const byTime = (one, other) => (one.at < other.at) - (one.at > other.at);

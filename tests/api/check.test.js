@@ -1,11 +1,19 @@
 import { sql } from 'kysely';
 
 import { checkBalances } from '../../server/check/checkBalances.js';
-import { addBusiness } from './routeTable.js';
-import { startShop } from './shopFixture.js';
+import { line, startShop } from './shopFixture.js';
+
+/** A shop with one installment sale, and one payment to its supplier. */
+const startTradingShop = async () => {
+  const shop = await startShop();
+  const sale = shop.installmentSale(await shop.addCustomer({ name: 'Zuhra' }));
+  await shop.owner.post('/sales', { ...sale, lines: [line(shop.kettle, 1, 120_000)] });
+  await shop.owner.post('/payments', shop.payment('supplier', shop.supplier.id, 1000));
+  return shop;
+};
 
 test('check adds up movements from the whole length of the log', async () => {
-  const { server } = await addBusiness(await startShop());
+  const { server } = await startTradingShop();
   await sql`update movements set seq = seq * 25000 + 1000000`.execute(server.database.committed.db);
   expect(await checkBalances(server.database)).toEqual([]);
   await server.close();
@@ -31,7 +39,7 @@ test.each([
     120_000,
   ],
 ])('after `%s`, check names the %s', async (damage, kind, name, kept, recomputed) => {
-  const { server } = await addBusiness(await startShop());
+  const { server } = await startTradingShop();
   await sql.raw(damage).execute(server.database.committed.db);
   expect(await checkBalances(server.database)).toEqual([
     { company: 'Baraka', kind, name, kept, recomputed },

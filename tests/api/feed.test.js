@@ -118,7 +118,7 @@ describe('a reader who asks for history', () => {
     }
     expect(recordsOf(changes.items, 'window')).toEqual([]);
     expect(recordsOf(load.items, 'window')).toEqual(
-      Array(3).fill({ since: new Date(0).toISOString() })
+      Array(4).fill({ since: new Date(0).toISOString() })
     );
   });
 
@@ -132,7 +132,7 @@ describe('a reader who asks for history', () => {
       await Promise.all(Array.from({ length: 50 }, (_, nth) => rename(nth)));
     }
     const { items } = await pull(cursor);
-    expect(recordsOf(items, 'window')).toHaveLength(3);
+    expect(recordsOf(items, 'window')).toHaveLength(4);
     expect(recordsOf(items, 'sale')).toEqual([recent]);
   });
 });

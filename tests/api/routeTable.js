@@ -40,6 +40,7 @@ export const addBusiness = async shop => {
   const held = await owner.post('/cash-ops', shop.queued(shop.cashOp('expense', 1e9)));
   await owner.put('/employees/me/pin', { pin: PIN });
   const asked = await shop.cashier.post('/approvals', { command: 'sale', body: shop.sale() });
+  const returnable = await owner.post('/sales', shop.sale({ lines: [line(shop.kettle, 2)] }));
   const spare = {};
   for (const [table, { create }] of Object.entries(NAMED_RECORDS)) {
     spare[table] = await owner.post(`/${table}`, { ...create(shop), login: customer.id });
@@ -49,6 +50,8 @@ export const addBusiness = async shop => {
     spare,
     asked,
     posted: sale,
+    returnable,
+    returned: await owner.post('/returns', shop.returnOf(returnable)),
     income,
     paid,
     delivered: await owner.post(
@@ -142,6 +145,9 @@ export const ROUTE_TABLE = [
   ['GET /sales/:id/costs', OWNER, s => ({ id: s.posted.id })],
   ['GET /sales/:id/void-preview', OWNER, s => ({ id: s.posted.id })],
   ['POST /sales/:id/void', OWNER, s => ({ id: s.posted.id, input: { reason: 'Returned' } })],
+  ['POST /returns', OWNER, s => ({ input: s.returnOf(s.returnable) })],
+  ['GET /returns', SELLERS, s => ({ input: { saleId: s.returnable.id } })],
+  ['GET /returns/:id', SELLERS, s => ({ id: s.returned.id })],
   ['GET /contracts', MONEY, s => ({ input: { customerId: s.customer.id } })],
   ['GET /contracts/:id', MONEY, s => ({ id: s.posted.contractId })],
   ['POST /payments', MONEY, s => ({ input: s.payment('contract', s.posted.contractId, 1000) })],

@@ -62,6 +62,13 @@ export const helpersFor = (shop, clock) => {
         lines: [line(shop.kettle, 5, 120_000)],
         contract: { downPayment: 100_000, months: 3, startDate: '2027-03-10', ...terms },
       }),
+    /** One unit of a sale's first line, with any fields replaced. */
+    returnOf: (sale, fields) => ({
+      saleId: sale.id,
+      lines: [{ line: 0, qty: 1 }],
+      reason: 'Changed their mind',
+      ...fields,
+    }),
     payment: (kind, refId, amount, fields) => ({
       kind,
       refId,

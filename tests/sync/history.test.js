@@ -239,7 +239,7 @@ describe('who reads what', () => {
     await phone.submit(floor.make.sale({ accountId }));
     await phone.submit(floor.make.payment('supplier', floor.supplier.id, 30_000, { accountId }));
     const counts = () => [
-      ...Object.keys(HISTORY).map(type => phone.shop.recent(type).length),
+      ...['sale', 'payment', 'cashOp'].map(type => phone.shop.recent(type).length),
       phone.shop.todayTotal(),
     ];
     expect(counts()).toEqual([1, 1, 2, 100_000]);

@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+
+const offDebtOf = payType =>
+  sql`case when "payType" = ${sql.lit(payType)} then 0 - "offDebt" else 0 end`;
+
+/**
+ * Turns a query of `returns` into one for what they add to `saleSums`, for `query.$call`. What was
+ * sold stays gross, while what is owed and what each account took are net.
+ */
+export const selectReturnFigures = returns =>
+  returns
+    .select(['customerId', 'day', 'warehouseId', 'sellerId', 'payType'])
+    .select([
+      sql`coalesce("accountId", '')`.as('accountId'),
+      sql`0`.as('count'),
+      sql`0`.as('sold'),
+      offDebtOf('credit').as('credit'),
+      offDebtOf('installment').as('financed'),
+      sql`0 - "paidAmount"`.as('collected'),
+      'totalUzs as returned',
+    ]);

@@ -1,0 +1,29 @@
+import { salesOfUnits } from '../sales/saleKeys.js';
+
+/**
+ * The ids of a sale's units that had left their buyer by the command's time: they are in the shop
+ * again, or have been sold again.
+ */
+export const findUnitsBack = async ({ tables, at }, saleId) => {
+  const sale = await tables.find('sales', { id: saleId });
+  const lines = sale ? await tables.findAll('saleLines', 'saleNumber', [sale.number]) : [];
+  const ids = lines.map(line => line.serialId).filter(Boolean);
+  if (ids.length === 0) return [];
+
+  const rows = await tables.findAll('serials', 'id', ids);
+  const units = rows.map(({ id, codes }) => ({ id, code: JSON.parse(codes)[0] }));
+  const laterSales = tables
+    .from('sales')
+    .select('number')
+    .where('number', 'in', salesOfUnits(tables, units))
+    .where(eb => eb(eb.refTuple('at', 'number'), '>', eb.tuple(sale.at, sale.number)))
+    .where('at', '<=', at)
+    .where('status', '=', 'done');
+  const soldAgain = await tables
+    .from('saleLines')
+    .select('serialId as id')
+    .where('saleNumber', 'in', laterSales)
+    .execute();
+  const inShop = rows.filter(({ status, placedAt }) => status !== 'sold' && placedAt <= at);
+  return [...inShop, ...soldAgain].map(({ id }) => id).filter(id => ids.includes(id));
+};

@@ -1,0 +1,12 @@
+import { findReturn } from '../returns/returnRows.js';
+import { handBack } from './flaggedPayments.js';
+
+/** Accepts a flagged return, and hands back the so'm that its buyer has yet to get. */
+export const keepReturn = async (context, review, body) => {
+  const record = await findReturn(context.tables, review.refId);
+  const source = { id: record.id, currency: 'UZS' };
+  return {
+    record,
+    handedBack: await handBack(context, source, Math.max(0, record.owedBack), body),
+  };
+};
