@@ -9,10 +9,10 @@ export const lineDiscount = ({ total, listTotal }) => Math.max(0, (listTotal ?? 
 /** What a sale gave away, in its own currency. */
 export const saleDiscount = ({ lines }) => lines.reduce((sum, line) => sum + lineDiscount(line), 0);
 
-// Running sums are rounded, not the parts. So the parts add up, and none is above its weight.
-const shareOut = (amount, weights) => {
+/** Splits an amount by weights. Running sums are rounded, so the parts add up and none overshoots. */
+export const shareOut = (amount, weights, roundShare = ROUND_SHARE) => {
   if (amount === 0) return weights.map(() => 0);
-  const step = [amount, ...weights].every(each => each % ROUND_SHARE === 0) ? ROUND_SHARE : 1;
+  const step = [amount, ...weights].every(each => each % roundShare === 0) ? roundShare : 1;
   const whole = BigInt(sumAmounts(weights));
   let weighed = 0;
   let shared = 0;

@@ -5,7 +5,7 @@ import { JOIN_WORDS } from './joinWords.js';
 const CERTIFICATE_PATH = '/store-warehouse.crt';
 
 const HEADERS = {
-  // Tells the app that this is its server, reached without HTTPS.
+  // A browser that kept the till from this address before --lan then shows this page, not that till.
   'x-store-warehouse': 'join',
   'cache-control': 'no-store',
   'content-security-policy':

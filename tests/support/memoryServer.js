@@ -25,7 +25,7 @@ export const startMemoryServer = async ({ clock, backup }) => {
     /** Answers `fetch`'s arguments as `fetch` would. */
     handle: async ({ url, method, headers, body }) => {
       const answer = await app.inject({
-        url: url.slice(ADDRESS.length),
+        url: url.slice(new URL(url).origin.length),
         method,
         headers,
         payload: body,

@@ -28,7 +28,7 @@ export const ServerAddressForm = ({ onConnected }) => {
     try {
       await dispatch(chooseServer(address));
     } catch (error) {
-      if (error.code === 'untrusted_certificate') {
+      if (error.details?.obstacle === 'untrusted') {
         setUntrustedHost(address.replace(WEB_ADDRESS, '').split('/')[0]);
       }
       throw Object.assign(error, { details: { ...error.details, field: 'address' } });
