@@ -8,8 +8,7 @@ import { createWordIndex } from './wordIndex.js';
 
 const joined = (first, rest) => (first.length > 0 ? [...new Set([...first, ...rest])] : rest);
 
-/** It tries every typo, so that whether text finds a name does not depend on the other names. */
-export const createCustomerNameIndex = () => createWordIndex({ triesEveryTypo: true });
+export const createCustomerNameIndex = () => createWordIndex({ ofPeople: true });
 
 /** The customers whose phone text finds. Last digits are what people say, so those come first. */
 export const findCustomersByPhone = (text, source) => {

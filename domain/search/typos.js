@@ -1,6 +1,5 @@
 // One Cyrillic letter is two in a key, so slipping on it is still one typo.
 const PAIRS = ['sh', 'ch', 'ph', 'ia', 'iu'];
-const LETTERS = [...'abcdeghijklmnoprstuvz', ...PAIRS];
 const PAIRING_LETTERS = [...'cehosty'];
 
 /** The letters that `text` may be read as starting with: one character, and a pair if it is one. */
@@ -11,29 +10,30 @@ const firstLetters = text => {
 };
 
 /**
- * Every spelling one typo away from `text`: a letter missing, added, wrong, or swapped with the
- * next. Only spellings whose start is in `prefixes` are tried, so the cost follows the text alone.
+ * The `prefixes` that are one typo away from `text`: a letter missing, added, wrong, or swapped with
+ * the next. Only letters that continue a prefix are tried, so the cost follows the text alone.
  */
 export const spellingsNear = (text, prefixes) => {
   const spellings = [];
-  for (let at = 0; at <= text.length; at += 1) {
+  const keep = spelling => prefixes.has(spelling) && spellings.push(spelling);
+  for (let at = 0; at <= text.length && prefixes.has(text.slice(0, at)); at += 1) {
     const head = text.slice(0, at);
-    if (at > 0 && !prefixes.has(head)) break;
     const rest = text.slice(at);
     const tails = [rest];
 
-    for (const letter of firstLetters(rest)) {
+    firstLetters(rest).forEach(letter => {
       const tail = rest.slice(letter.length);
       tails.push(tail);
-      spellings.push(head + tail);
-      for (const next of firstLetters(tail)) {
-        spellings.push(head + next + letter + tail.slice(next.length));
-      }
-    }
-    for (const letter of LETTERS) {
-      const start = head + letter;
-      if (prefixes.has(start)) for (const tail of tails) spellings.push(start + tail);
-    }
+      keep(head + tail);
+      firstLetters(tail).forEach(next => keep(head + next + letter + tail.slice(next.length)));
+    });
+    const keepWithTails = start => {
+      for (let tail = 0; tail < tails.length; tail += 1) keep(start + tails[tail]);
+    };
+    const { nextLetters } = prefixes.get(head);
+    for (let next = 0; next < nextLetters.length; next += 1)
+      keepWithTails(head + nextLetters[next]);
+    PAIRS.forEach(pair => nextLetters.includes(pair[0]) && keepWithTails(head + pair));
   }
   return spellings;
 };

@@ -1,53 +1,25 @@
-import { readTerms } from './queryTerms.js';
 import { bestSlots, rankOf, slotOf } from './ranking.js';
+import { createQueryReader } from './readings.js';
 import { insertSorted, removeSorted } from './sortedNumbers.js';
-
-// Prefixes this short start too many words to merge at each keystroke, so they list their names.
-const LISTED_PREFIX = 2;
+import { createVocabulary } from './vocabulary.js';
 
 /**
- * The distinct words of all names, reachable by any prefix. A word has a small `number`, the
- * `ranks` of the names that hold it, and `lists`: every array in which such a name belongs.
+ * Finds names as they are typed: by the starts of their words, in any order, script and keyboard
+ * layout, joined or split, with another ending or one typo in each longer word. What is slow or
+ * far-fetched is tried only if nothing else is found. An index `ofPeople` has no such last resort,
+ * so that whether text finds a name does not depend on the other names; it also keeps endings, as
+ * Karimov is not Karim.
  */
-const createVocabulary = () => {
-  const words = [];
-  const byText = new Map();
-  const byPrefix = new Map();
-
-  const add = text => {
-    const ranks = [];
-    const word = { number: words.length, ranks, lists: [ranks] };
-    for (let length = 1; length <= text.length; length += 1) {
-      const prefix = text.slice(0, length);
-      let branch = byPrefix.get(prefix);
-      if (!branch) {
-        branch = { words: [], ranks: length <= LISTED_PREFIX ? [] : null };
-        byPrefix.set(prefix, branch);
-      }
-      branch.words.push(word);
-      if (branch.ranks) word.lists.push(branch.ranks);
-    }
-    words.push(word);
-    byText.set(text, word);
-    return word;
-  };
-
-  return { words, byText, byPrefix, wordFor: text => byText.get(text) ?? add(text) };
-};
-
-/**
- * Finds names as they are typed: by the starts of their words, in any order and script, with one
- * typo in each longer word. A slip inside a pair such as "ch" is slow to look for, so it is tried
- * only for a word that finds nothing else, unless the index `triesEveryTypo`.
- */
-export const createWordIndex = ({ triesEveryTypo = false } = {}) => {
+export const createWordIndex = ({ ofPeople = false } = {}) => {
   const vocabulary = createVocabulary();
+  const reader = createQueryReader(vocabulary, ofPeople);
   const ranksById = new Map();
   const idsBySlot = [];
   const wordsBySlot = [];
   const freeSlots = [];
 
   const remove = id => {
+    reader.forget();
     const rank = ranksById.get(id);
     if (!ranksById.delete(id)) return;
     for (const number of wordsBySlot[slotOf(rank)]) {
@@ -62,10 +34,9 @@ export const createWordIndex = ({ triesEveryTypo = false } = {}) => {
     const rank = rankOf(key, slot);
     ranksById.set(id, rank);
     idsBySlot[slot] = id;
-    wordsBySlot[slot] = key.split(' ').map(text => {
-      const word = vocabulary.wordFor(text);
-      for (const ranks of word.lists) insertSorted(ranks, rank);
-      return word.number;
+    wordsBySlot[slot] = vocabulary.learn(key).map(({ lists, number }) => {
+      for (let at = 0; at < lists.length; at += 1) insertSorted(lists[at], rank);
+      return number;
     });
   };
 
@@ -76,8 +47,11 @@ export const createWordIndex = ({ triesEveryTypo = false } = {}) => {
 
     /** The ids that match typed text, best first. */
     search(query, limit) {
-      const terms = readTerms(query, vocabulary, triesEveryTypo);
-      return bestSlots(terms, wordsBySlot, limit).map(slot => idsBySlot[slot]);
+      const readings = reader.read(query);
+      let slots = bestSlots(readings.likely, wordsBySlot, limit);
+      if (slots.length === 0 && !ofPeople)
+        slots = bestSlots(readings.farFetched(), wordsBySlot, limit);
+      return slots.map(slot => idsBySlot[slot]);
     },
   };
 };

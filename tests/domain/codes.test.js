@@ -155,3 +155,54 @@ test('whatever is saved as a code is found by scanning the same text', () => {
     })
   );
 });
+
+describe('codes as they are typed', () => {
+  const findsUnit = (saved, raw) => readScan(raw).serialKeys.includes(serialKey(saved));
+
+  test.each([
+    ['К58Т12ФИС', 'R58N12ABC'],
+    ['к58т12фис', 'R58N12ABC'],
+    ['ъС0ЫТ-7.Ф', 'SN-7/A'],
+    ['Ф0Ж1ИЖ2С', 'A0:1B:2C'],
+    ['М1ю5', 'V1.5'],
+    ['35 693803 564380 9', '356938035643809'],
+    ['35-693803-564380-9', '356938035643809'],
+    ['356938/03/564380/9', '356938035643809'],
+    ['\u202a35693803\u00ad5643809', '356938035643809'],
+    ['4 780000 123454', KETTLE],
+    ['AB 12-3', 'AB 12-3'],
+  ])('%j is the code %s, and also finds one that was saved as typed', (typed, code) => {
+    expect(readScan(typed)).toMatchObject({ barcode: code, serial: code });
+    for (const saved of [code, typed]) {
+      expect([finds(saved, typed), findsUnit(saved, typed)]).toEqual([true, true]);
+    }
+  });
+
+  test('a code that was saved with the Russian layout on is found without it', () => {
+    expect(findsUnit('К58Т12ФИС', 'r58n12abc')).toBe(true);
+  });
+
+  test('a marking code keeps its case through the Russian layout', () => {
+    expect(readScan(marked('Фи3-чН9', '')).serial).toBe(`(01)0${KETTLE}(21)Ab3-xY9`);
+  });
+
+  test('any label of a scale gives its grams, and the barcode of its product', () => {
+    check(
+      fc.property(
+        fc.stringMatching(/^2\d{6}$/),
+        fc.integer({ min: 1, max: 99_999 }),
+        (item, grams) => {
+          const { label } = readScan(withCheckDigit(item + String(grams).padStart(5, '0')));
+          expect(label.qty).toBe(Number((grams / 1000).toFixed(3)));
+          for (const saved of [withCheckDigit(`${item}00000`), `${item}000000`]) {
+            expect(label.barcodeKeys).toContain(barcodeKey(saved));
+          }
+        }
+      )
+    );
+  });
+
+  test.each(['2200345000002', '2200345012501', KETTLE])('%s is no label', code => {
+    expect(readScan(code).label).toBeUndefined();
+  });
+});
