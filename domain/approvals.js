@@ -1,19 +1,29 @@
+import { z } from 'zod';
+
 import { uuid } from './schemas/fields.js';
+import { returnSchema } from './schemas/returns.js';
 import { saleSchema } from './schemas/sales.js';
 
 /** How long a request waits for the owner, and how long their yes then lasts. */
 export const APPROVAL_MS = 30 * 60 * 1000;
 
+const WAY_OF_PAYMENT = ['payType', 'accountId', 'tenders', 'change'];
 const OWN_IDS = { clientId: uuid.nullish(), id: uuid.nullish() };
 
 /**
  * The commands that a cashier can ask the owner about. `schema` reads what is asked. The request may
- * leave out the fields in `leftOpen`, as a price is agreed before the buyer pays.
+ * leave out the fields of `leftOpen(body)`: a price is agreed before the buyer pays, and an exchange
+ * before they choose.
  */
 export const APPROVABLE = {
   sale: {
     schema: saleSchema.partial({ payType: true }).safeExtend(OWN_IDS),
-    leftOpen: ['reference', 'payType', 'accountId', 'tenders', 'change', 'customerId'],
+    leftOpen: () => ['reference', 'customerId', 'exchange', ...WAY_OF_PAYMENT],
+  },
+  return: {
+    schema: returnSchema.safeExtend({ ...OWN_IDS, forExchange: z.literal(true).nullish() }),
+    leftOpen: ({ forExchange }) =>
+      forExchange ? ['forExchange', 'warehouseId', 'rate', 'accountId', 'amount'] : [],
   },
 };
 
@@ -26,7 +36,7 @@ export const isAskedFor = (approval, command, body) => {
   if (approval.command !== command) return false;
   const { schema, leftOpen } = APPROVABLE[command];
   const { data } = schema.safeParse(body);
-  const mayBeAdded = field => leftOpen.includes(field) || NEVER_SHOWN.includes(field);
+  const mayBeAdded = field => leftOpen(data).includes(field) || NEVER_SHOWN.includes(field);
   const agrees = field => {
     const asked = asText(approval.body[field]);
     return asked === asText(data[field]) || (asked === undefined && mayBeAdded(field));

@@ -3,6 +3,7 @@ import { withReturn, worthOf } from '../returns.js';
 import { SELLERS, boundWarehouseId, requireWarehouse } from '../roles.js';
 import { referenceOf } from '../saleReference.js';
 import { returnSchema } from '../schemas/returns.js';
+import { approvalKey, checkApproval } from './approvalChecks.js';
 import { defineCommand } from './defineCommand.js';
 import { cashEntry, madeFields } from './entries.js';
 import { checkFunds, rateKey } from './moneyChecks.js';
@@ -20,6 +21,7 @@ export const returnReads = (request, get) => {
     ['contract', sale?.contractId],
     ['account', refundAccountId(request, sale)],
     rateKey(request),
+    approvalKey(request),
     ['nextNumber', 'return'],
   ];
 };
@@ -43,7 +45,9 @@ const debtEntry = ({ contract, customer }, offDebt) =>
  */
 export const takeBack = (books, request, facts) => {
   const { actor, newSale } = facts;
-  if (actor.role !== 'owner') {
+  const asked = { ...request, forExchange: newSale && true };
+  const { approver, entries: spending } = checkApproval(books, 'return', asked, facts);
+  if (!approver && actor.role !== 'owner') {
     books.note(forbidden("A return needs the owner's approval", { reason: 'needsApproval' }));
   }
   const sale = books.need('sale', request.saleId, { field: 'saleId' });
@@ -65,8 +69,8 @@ export const takeBack = (books, request, facts) => {
     number: books.get('nextNumber', 'return') ?? null,
     reference: referenceOf(id),
     ...madeFields(facts),
-    approvedBy: null,
-    approvedByName: null,
+    approvedBy: approver?.id ?? null,
+    approvedByName: approver?.name ?? null,
     saleId: sale.id,
     saleNumber: sale.number,
     saleReference: sale.reference,
@@ -92,7 +96,7 @@ export const takeBack = (books, request, facts) => {
   };
   if (owedBack !== 0) books.note(unsettledProblem(record, request));
 
-  const entries = goodsBackEntries(sale, record);
+  const entries = [...spending, ...goodsBackEntries(sale, record)];
   if (offDebt > 0) entries.push(debtEntry(debtors, offDebt));
   if (amount > 0) {
     const overdraftBy = checkFunds(books, account, { ...request, amount }, actor);

@@ -16,6 +16,7 @@ const whatComesBack = z.object({
   reason,
   accountId: uuid.nullish(),
   amount: amount.nullish(),
+  approvalId: uuid.nullish(),
 });
 
 export const returnSchema = whatComesBack.extend({

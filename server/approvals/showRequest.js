@@ -1,5 +1,6 @@
 import { defineCommand } from '../../domain/commands/defineCommand.js';
 import { checkedRate, rateKey } from '../../domain/commands/moneyChecks.js';
+import { RETURN } from '../../domain/commands/return.js';
 import { linesTotal, totalOfLine } from '../../domain/money.js';
 import { listTotal } from '../../domain/pricing.js';
 import { SELLERS, requireWarehouse } from '../../domain/roles.js';
@@ -33,19 +34,26 @@ const PRICED_CART = defineCommand({
   },
 });
 
-/** The record that a definition would give `actor`, with nothing written. Throws its first problem. */
-const rehearse = async (context, definition, body, actor) => {
-  const { at, now, clientId } = context;
-  const records = await loadRecords(context, definition, body);
-  const facts = { at, now, actor, newId: () => clientId };
+/** The goods of an exchange are not chosen yet, so they may take all that its return is worth. */
+const ANY_SALE = { id: null, currency: 'UZS', room: Infinity };
+
+/** The record that a definition would give. Throws what would still stop it once it is allowed. */
+const rehearse = async (context, definition, body) => {
+  const { at, now, actor, clientId } = context;
+  // Reading a number takes it, and nothing is written yet.
+  const isNumber = type => type === 'nextNumber';
+  const reads = (...given) => definition.reads(...given).filter(([type]) => !isNumber(type));
+  const loaded = await loadRecords(context, { ...definition, reads }, body);
+  const records = { get: (type, id) => (isNumber(type) ? null : loaded.get(type, id)) };
+  const facts = { at, now, actor, newId: () => clientId, newSale: body.forExchange && ANY_SALE };
   const { record, problems } = definition.decide(records, body, facts);
-  if (problems.length > 0) throw problems[0];
+  const problem = problems.find(({ details }) => details.reason !== 'needsApproval');
+  if (problem) throw problem;
   return record;
 };
 
-const SHOWN = {
-  sale: (context, body) => rehearse(context, PRICED_CART, body, context.actor),
-};
+const SHOWN_BY = { sale: PRICED_CART, return: RETURN };
 
 /** What the owner is shown of a request, from the server's own records and not the cashier's word. */
-export const showRequest = (context, { command, body }) => SHOWN[command](context, body);
+export const showRequest = (context, { command, body }) =>
+  rehearse(context, SHOWN_BY[command], body);

@@ -48,7 +48,8 @@ const receiveLines = async (context, batch, products, given) => {
   const salePrices = await openSalePrices(context, batch, productIds);
   // A count that came after this receipt may have found its units first.
   const isFound = row => row.placedAt > context.at || (context.replacedMoment && isOnShelf(row));
-  const isBack = row => row.removed || (!row.batchId && isFound(row));
+  const isBoughtBack = row => row.status === 'sold' && row.placedAt <= context.at;
+  const isBack = row => row.removed || isBoughtBack(row) || (!row.batchId && isFound(row));
   const allSerials = given.flatMap(line => line.serials ?? []);
   const intake = await openIntake(context, allSerials, isBack);
   const movements = [];

@@ -18,6 +18,7 @@ import { accountsCountedSince } from '../reversals/reversals.js';
 import { closeReviewOf } from '../reviews/reviews.js';
 import { loanOf } from '../stock/covers.js';
 import { moveGoods, prepareReturn } from '../stock/moveGoods.js';
+import { refuseIfBoughtBack } from '../serials/boughtBack.js';
 import { everCovered, momentsOfTaking, nextCountOf, readShelves } from '../stock/shelfHistory.js';
 import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
@@ -93,6 +94,7 @@ const planVoid = async (tables, sale) => {
   if (sale.returned || sale.exchange) {
     throw new RuleError('has_return', 'A sale with a return or an exchange cannot be voided');
   }
+  await refuseIfBoughtBack(tables, sale);
   const takings = await takingsOf(tables, sale);
   const installments = await installmentsOf(tables, sale);
   const { goods, countedSince } = await planGoods(tables, sale);

@@ -7,6 +7,7 @@ import { command, lookup } from '../commands/defineRoute.js';
 import { joinById, whereGiven } from '../storage/companyTables.js';
 import { readPage } from '../storage/paging.js';
 import { correctCodes } from './correctCodes.js';
+import { readStory } from './readStory.js';
 import { releaseSerial, reserveSerial } from './reservations.js';
 import { findSerialId, toSerial } from './serials.js';
 
@@ -43,6 +44,11 @@ export const SERIAL_ROUTES = [
       writtenOff: z.enum(['true', 'false']).optional(),
     }),
     run: listSerials,
+  }),
+  lookup('GET /serials/:id/story', {
+    summary: 'Read all that has happened to a unit, and what is still owed on it',
+    roles: GOODS_HANDLERS,
+    run: readStory,
   }),
   command('PATCH /serials/:id', {
     summary: "Correct a unit's codes",

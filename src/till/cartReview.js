@@ -1,3 +1,4 @@
+import { findOwnApproval } from '../../domain/approvals.js';
 import { lineDiscount } from '../../domain/discounts.js';
 import { RuleError, invalidField } from '../../domain/errors.js';
 import { listField, listPrice, listTotal, PRICING_FIELDS } from '../../domain/pricing.js';
@@ -5,6 +6,7 @@ import { lineCostProblem, quantityProblem, stockProblems } from '../../domain/sa
 import { serialObstacle, serialUnavailable } from '../../domain/serialRules.js';
 import { pricesOf } from './cart.js';
 import { priceCart } from './cartPricing.js';
+import { saleGoodsOf } from './saleGoods.js';
 
 /** The refusal for selling a serial from `warehouseId`, as far as this phone knows, or null. */
 export const serialProblem = (serial, warehouseId, { shop, employee, now }) => {
@@ -70,9 +72,18 @@ const reviewRow = (row, cart, currency, context) => {
   };
 };
 
+const isUnderMinimum = row => row.problem?.code === 'below_min_price';
+
+const approvalIdOf = (body, { shop, employee, now }) => {
+  const asked = { command: 'sale', body, employeeId: employee.id, now };
+  const approval = findOwnApproval(shop.all('approval'), asked);
+  return approval?.state === 'allowed' ? approval.id : undefined;
+};
+
 /**
  * A priced cart, held against the shop as it is now. Each row has the `problem` that stops the sale,
- * if any; `newRate` and a row's `newPrices` are changes that the cashier has not applied.
+ * if any; `newRate` and a row's `newPrices` are changes that the cashier has not applied. A
+ * cashier's cart with a line under its minimum `needsOwner`, and has an `approvalId` once they allow it.
  */
 export const reviewCart = (cart, context) => {
   const { shop } = context;
@@ -84,15 +95,19 @@ export const reviewCart = (cart, context) => {
       problem,
     ])
   );
-  const rows = priced.rows.map(row => {
-    const reviewed = reviewRow(row, cart, priced.currency, context);
-    reviewed.problem ??= shortages.get(row.line.productId) ?? null;
-    return reviewed;
-  });
+  const rows = priced.rows.map(row => reviewRow(row, cart, priced.currency, context));
+  const needsOwner = context.employee.role !== 'owner' && rows.some(isUnderMinimum);
+  const approvalId = needsOwner ? approvalIdOf(saleGoodsOf(cart, priced), context) : undefined;
+  for (const row of rows) {
+    if (approvalId && isUnderMinimum(row)) row.problem = null;
+    row.problem ??= shortages.get(row.line.productId) ?? null;
+  }
   const rate = shop.company()?.usdRate ?? null;
   return {
     ...priced,
     rows,
+    needsOwner,
+    approvalId,
     discount: rows.reduce((sum, row) => sum + (row.discount ?? 0), 0),
     blockedRow: rows.find(row => row.problem) ?? null,
     repricedRows: rows.filter(row => row.newPrices),

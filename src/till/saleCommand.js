@@ -5,6 +5,7 @@ import { referenceOf } from '../../domain/saleReference.js';
 import { saleConverts } from '../../domain/saleRules.js';
 import { settleSale } from '../../domain/settlement.js';
 import { previewCommand } from '../database/decideCommand.js';
+import { saleGoodsOf } from './saleGoods.js';
 import { isScannedAmount } from './scannedAmount.js';
 
 const asTender = ({ way, amount }) => ({ accountId: way.account.id, amount });
@@ -23,20 +24,10 @@ const paymentFields = (cart, { tenders, change, credit, terms }) => {
 
 const requestBody = (cart, review, plan) => ({
   clientId: cart.clientId,
-  id: cart.saleId,
+  ...saleGoodsOf(cart, review),
   reference: referenceOf(cart.saleId),
-  warehouseId: cart.warehouseId,
-  currency: review.currency,
-  rate: cart.rate ?? undefined,
   customerId: cart.customerId ?? undefined,
-  lines: review.rows.map(({ line, cost: { qty, price, total } }) => ({
-    productId: line.productId,
-    serialId: line.serialId ?? undefined,
-    serialCode: line.serialCode ?? undefined,
-    qty,
-    price,
-    total,
-  })),
+  approvalId: review.approvalId,
   allowBelowMin: review.rows.some(row => row.isOverride) || undefined,
   ...paymentFields(cart, plan),
 });

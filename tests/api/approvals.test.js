@@ -98,6 +98,65 @@ describe('a sale under the minimum', () => {
   });
 });
 
+describe("a cashier's return", () => {
+  let sale;
+  beforeEach(async () => {
+    sale = await shop.cashier.post('/sales', shop.sale({ lines: [line(shop.kettle, 2)] }));
+  });
+
+  const tryAsk = body => shop.cashier.try.post('/approvals', { command: 'return', body });
+  const allowedReturn = async body => (await decide((await tryAsk(body)).body, true)).body;
+  const takeBack = (body, { id }) => shop.cashier.try.post('/returns', { ...body, approvalId: id });
+
+  it('posts once, just as the owner saw it', async () => {
+    const body = shop.returnOf(sale);
+    const approval = await allowedReturn(body);
+    expect(approval.shown).toMatchObject({ total: 100_000, paidOut: { amount: 100_000 } });
+    for (const change of [
+      { lines: [{ line: 0, qty: 2 }] },
+      { lines: [{ line: 0, qty: 1, restock: false }] },
+      { accountId: shop.cardUzs.id },
+    ]) {
+      expect(await takeBack({ ...body, ...change }, approval)).toMatchObject(notApproved('other'));
+    }
+
+    expect((await takeBack(body, approval)).body).toMatchObject({
+      number: 1,
+      by: shop.cashier.employee.id,
+      approvedBy: shop.owner.employee.id,
+    });
+    expect(await takeBack(body, approval)).toMatchObject(notApproved('spent'));
+  });
+
+  it('posts from the queue if it was allowed, and is held if it was not', async () => {
+    const body = shop.returnOf(sale);
+    const approval = await allowedReturn(body);
+    shop.clock.advance(DAY);
+    expect((await takeBack(shop.queued(body, DAY), approval)).status).toBe(201);
+    expect((await takeBack(shop.queued(body), (await tryAsk(body)).body)).status).toBe(202);
+    expect(await shop.balanceOf(shop.cashUzs)).toBe(100_000);
+  });
+
+  it('is not put to the owner if it could not post', async () => {
+    const body = shop.returnOf(sale, { lines: [{ line: 0, qty: 3 }] });
+    expect(await tryAsk(body)).toMatchObject(refusal(409, 'over_return', { left: 2 }));
+  });
+
+  it('that was allowed as an exchange is no refund, and no low price', async () => {
+    await shop.owner.post('/cash-ops', shop.cashOp('expense', 200_000));
+    const body = { saleId: sale.id, lines: [{ line: 0, qty: 1 }], reason: 'Colour' };
+    const approval = await allowedReturn({ ...body, forExchange: true });
+    expect(await takeBack(body, approval)).toMatchObject(notApproved('other'));
+
+    const lines = [line(shop.kettle, 2, 85_000)];
+    const exchange = { ...body, approvalId: approval.id };
+    const cheap = cheapSale({ lines });
+    expect(await sell({ ...cheap, exchange }, {})).toMatchObject(refusal(409, 'below_min_price'));
+    expect((await sell({ ...cheap, exchange }, await allowed(cheap))).status).toBe(201);
+    expect(await shop.balanceOf(shop.cashUzs)).toBe(70_000);
+  });
+});
+
 describe('a request', () => {
   const onPhones = async client =>
     (await client.get('/changes', { limit: 1000 })).items

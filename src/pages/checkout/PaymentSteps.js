@@ -15,6 +15,7 @@ import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
+import { CartApprovalSheet } from '../sale/CartApproval.js';
 import { CartCustomerSheet } from '../sale/CartCustomerSheet.js';
 import { CartTotal } from '../sale/CartTotal.js';
 import { ChangeNotices } from '../sale/ChangeNotices.js';
@@ -69,7 +70,8 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
     return text ? setFailure({ text }) : act(restBy);
   };
   const backToCart = () => navigation.goBack();
-  const giveDiscount = useShortDiscount(till, plan, { onPaid: complete, onAskOwner: backToCart });
+  const askOwner = () => setSheet('approval');
+  const giveDiscount = useShortDiscount(till, plan, { onPaid: complete, onAskOwner: askOwner });
 
   const takeScanFromAmount = (text, { currency }, restoreAmount) => {
     const scan = splitOffScan(shop, text.replace(/\s/g, ''));
@@ -170,7 +172,17 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
         <CartCustomerSheet cart={cart} onScan={takeScan} onClose={closeSheet} />
       )}
       {sheet === 'total' && (
-        <TotalSheet till={till} onScan={takeScan} onClose={closeSheet} onAskOwner={backToCart} />
+        <TotalSheet till={till} onScan={takeScan} onClose={closeSheet} onAskOwner={askOwner} />
+      )}
+      {sheet === 'approval' && (
+        <CartApprovalSheet
+          till={till}
+          onAllowed={closeSheet}
+          onClose={() => {
+            closeSheet();
+            backToCart();
+          }}
+        />
       )}
       {sheet === 'contacts' && (
         <FullSheet title={t('refusal.contacts_needed')} onClose={closeSheet}>

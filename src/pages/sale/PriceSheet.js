@@ -14,7 +14,7 @@ import { useOverrideQuestion } from './useAgreement.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
 /** Edits one line's price. Under the minimum the owner confirms it, and a cashier can ask. */
-export const PriceSheet = ({ row, till: { cart, context }, onClose }) => {
+export const PriceSheet = ({ row, till: { cart, context }, onAskOwner, onClose }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
   const confirmOverride = useOverrideQuestion();
@@ -36,7 +36,7 @@ export const PriceSheet = ({ row, till: { cart, context }, onClose }) => {
 
   const askOwner = price => {
     dispatch(setLinePrice(line.id, price, { willAskOwner: true }));
-    onClose();
+    onAskOwner();
   };
 
   const restore = () => {

@@ -16,6 +16,7 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
+import { CartApprovalBanner, ParkedRequests } from './CartApproval.js';
 import { CartList } from './CartList.js';
 import { CartTools } from './CartTools.js';
 import { ChangeNotices } from './ChangeNotices.js';
@@ -69,6 +70,7 @@ export const Till = ({ till, request }) => {
   const warehouses = sellingWarehouses(context);
   const openSheet = useCallback(name => setSheet({ name }), []);
   const haggle = useCallback(() => setSheet({ name: 'total' }), []);
+  const askOwner = () => openSheet('approval');
 
   const editPrice = useCallback(
     ({ id }) =>
@@ -89,6 +91,7 @@ export const Till = ({ till, request }) => {
     Keyboard.dismiss();
     const blockedRow = run(blockedLine());
     if (!blockedRow) return navigation.navigate('Checkout');
+    if (review.needsOwner && blockedRow.problem.code === 'below_min_price') return askOwner();
     cartList.current.showLine(blockedRow.line.id);
     return toast(`${blockedRow.line.name}: ${errorText(blockedRow.problem)}`, { tone: 'bad' });
   });
@@ -136,6 +139,10 @@ export const Till = ({ till, request }) => {
       )}
       <MissNotices misses={cart.misses} onChooseSerial={chooseSerial} />
       {!search.isOpen && <ChangeNotices till={till} style={styles.notice} />}
+      {!search.isOpen && <ParkedRequests style={styles.notice} />}
+      {review.needsOwner && !search.isOpen && (
+        <CartApprovalBanner till={till} onAsk={askOwner} style={styles.notice} />
+      )}
       {isInstallment && !search.isOpen && (
         <NoticeBanner
           icon="calendar-clock"
@@ -166,6 +173,7 @@ export const Till = ({ till, request }) => {
           row={editedRow}
           till={till}
           onScan={takeText}
+          onAskOwner={askOwner}
           onClose={() => setSheet(null)}
         />
       )}

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { warehouseChosen } from '../../reducers/carts.js';
 import { sellingWarehouses } from '../../till/tillView.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
+import { CartApprovalSheet } from './CartApproval.js';
 import { CartCustomerSheet } from './CartCustomerSheet.js';
 import { DiscountSheet } from './DiscountSheet.js';
 import { ParkedSheet } from './ParkedSheet.js';
@@ -11,7 +12,7 @@ import { PriceSheet } from './PriceSheet.js';
 import { TotalSheet } from './TotalSheet.js';
 
 /** The sheet of this `name` over the till. The price sheet edits `row`. */
-export const TillSheet = ({ name, row, till, onScan, onClose }) => {
+export const TillSheet = ({ name, row, till, onScan, onAskOwner, onClose }) => {
   const { t } = useTranslation('common');
   const dispatch = useDispatch();
   const { cart, context } = till;
@@ -19,10 +20,14 @@ export const TillSheet = ({ name, row, till, onScan, onClose }) => {
   if (name === 'customer')
     return <CartCustomerSheet cart={cart} onScan={onScan} onClose={onClose} />;
   if (name === 'discount') return <DiscountSheet cart={cart} onScan={onScan} onClose={onClose} />;
-  if (name === 'total') return <TotalSheet till={till} onScan={onScan} onClose={onClose} />;
+  if (name === 'total')
+    return <TotalSheet till={till} onScan={onScan} onAskOwner={onAskOwner} onClose={onClose} />;
   if (name === 'parked')
     return <ParkedSheet shop={context.shop} onScan={onScan} onClose={onClose} />;
-  if (name === 'price') return <PriceSheet row={row} till={till} onClose={onClose} />;
+  if (name === 'price')
+    return <PriceSheet row={row} till={till} onAskOwner={onAskOwner} onClose={onClose} />;
+  if (name === 'approval')
+    return <CartApprovalSheet till={till} onAllowed={onClose} onClose={onClose} />;
 
   return (
     <PickerSheet

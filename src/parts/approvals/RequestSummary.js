@@ -4,6 +4,8 @@ import { sumAmounts } from '../../../domain/money.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { useFormat } from '../wording/useFormat.js';
 
+const goodsOf = ({ name, qty, unit }, format) => `${name} × ${format.qty(qty, unit)}`;
+
 const AskedSale = ({ shown: { lines, total, currency, customerName } }) => {
   const { t } = useTranslation('approvals');
   const format = useFormat();
@@ -23,7 +25,7 @@ const AskedSale = ({ shown: { lines, total, currency, customerName } }) => {
         return (
           <DetailLine
             key={index}
-            label={`${line.name} × ${format.qty(line.qty, line.unit)}`}
+            label={goodsOf(line, format)}
             value={money(line.total)}
             tone={under > 0 ? 'bad' : 'heading'}
             note={under > 0 && t('sale.under', { amount: money(under) })}
@@ -35,5 +37,42 @@ const AskedSale = ({ shown: { lines, total, currency, customerName } }) => {
   );
 };
 
+const AskedReturn = ({ shown }) => {
+  const { t } = useTranslation('approvals');
+  const format = useFormat();
+  const { saleNumber: number, lines, total, currency, customerName, reason } = shown;
+  const { offDebt, paidOut, exchange } = shown;
+
+  return (
+    <>
+      <DetailLine
+        strong
+        label={exchange ? t('return.exchange', { number }) : t('return.title', { number })}
+        value={format.money(total, currency)}
+        note={[customerName, reason].filter(Boolean).join(' · ')}
+      />
+      {lines.map((line, index) => (
+        <DetailLine
+          key={index}
+          label={goodsOf(line, format)}
+          value={lines.length > 1 && format.money(line.total, currency)}
+          note={!line.restock && t('return.faulty')}
+        />
+      ))}
+      {offDebt > 0 && <DetailLine label={t('return.offDebt')} value={format.money(offDebt)} />}
+      {exchange?.amount > 0 && (
+        <DetailLine label={t('return.towards')} value={format.money(exchange.amount)} />
+      )}
+      {paidOut && (
+        <DetailLine
+          label={t('return.paidOut', paidOut)}
+          value={format.money(paidOut.amount, paidOut.currency)}
+        />
+      )}
+    </>
+  );
+};
+
 /** What the owner is asked to allow, as the server worked it out. */
-export const RequestSummary = ({ approval: { shown } }) => <AskedSale shown={shown} />;
+export const RequestSummary = ({ approval: { command, shown } }) =>
+  command === 'sale' ? <AskedSale shown={shown} /> : <AskedReturn shown={shown} />;
