@@ -2,6 +2,7 @@ import { businessDay } from '../businessDay.js';
 import { hasContacts, startProblem } from '../contracts.js';
 import { invalidField, onLine } from '../errors.js';
 import { lineFigures, linesTotal } from '../money.js';
+import { listField, listTotal } from '../pricing.js';
 import { SELLERS, requireWarehouse } from '../roles.js';
 import { referenceOf } from '../saleReference.js';
 import { lineCostProblem, quantityProblem } from '../saleRules.js';
@@ -59,6 +60,13 @@ const checkPrices = (books, body, products, { rate, at, approver }) =>
     }
     books.note(onLine(problem, index));
     return [];
+  });
+
+/** Sold lines, each with what it would have cost at its list price if it cost anything else. */
+const withListTotals = (lines, products, { currency, payType }, rate) =>
+  lines.map((line, index) => {
+    const listed = listTotal(products[index], listField(payType), line.qty, currency, rate);
+    return listed === line.total ? line : { ...line, listTotal: listed };
   });
 
 /** The terms of an installment, as the sale's record keeps them. */
@@ -121,7 +129,7 @@ const post = (books, body, facts) => {
     customerName: customer?.name ?? null,
     customerPhone: customer?.phone ?? null,
     currency,
-    lines: goods.lines,
+    lines: withListTotals(goods.lines, products, body, money.rate),
     rate: money.rate,
     total: money.total,
     totalUzs: money.totalUzs,

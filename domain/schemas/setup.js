@@ -3,11 +3,13 @@ import { z } from 'zod';
 import { ACCOUNT_KINDS } from '../accounts.js';
 import { ROLES } from '../roles.js';
 import { login, password } from './access.js';
-import { currency, name, phone, rate, uuid } from './fields.js';
+import { currency, name, note, phone, rate, uuid } from './fields.js';
 
 const changesTo = schema => schema.partial().extend({ active: z.boolean().optional() });
 
 export const rateSchema = z.object({ usdRate: rate });
+
+export const receiptWordsSchema = z.object({ receiptHeader: note, receiptFooter: note });
 
 export const warehouseSchema = z.object({ name });
 export const warehouseChangesSchema = changesTo(warehouseSchema);

@@ -27,6 +27,7 @@ const toLine = row => ({
   qty: fromThousandths(row.qty),
   price: row.price,
   total: row.total,
+  ...(row.listTotal !== null && { listTotal: row.listTotal }),
 });
 
 const toTender = ({ accountId, accountName, currency, amount }) => ({
@@ -101,6 +102,7 @@ const toLineRows = async (tables, { lines, at }) => {
     service: line.service ? 1 : 0,
     serialMissing: line.serialMissing ? 1 : 0,
     qty: toThousandths(line.qty),
+    listTotal: line.listTotal ?? null,
     cost: costs[position],
   }));
 };

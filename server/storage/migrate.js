@@ -18,6 +18,7 @@ import { addCashCounts } from './migrations/15-cashCounts.js';
 import { addReversals } from './migrations/16-reversals.js';
 import { addApprovals } from './migrations/17-approvals.js';
 import { addReturns } from './migrations/18-returns.js';
+import { addReceiptFacts } from './migrations/19-salesReceipts.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -40,6 +41,7 @@ const MIGRATIONS = [
   addReversals,
   addApprovals,
   addReturns,
+  addReceiptFacts,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -98,6 +98,7 @@ export const ROUTE_TABLE = [
   ...Object.entries(NAMED_RECORDS).flatMap(namedRecordRows),
   ['DELETE /sessions/current', ALL],
   ['GET /company', ALL],
+  ['PATCH /company', OWNER, () => ({ input: { receiptFooter: 'Rahmat' } })],
   ['PUT /company/rate', OWNER, () => ({ input: { usdRate: 12_600 } })],
   ['PATCH /employees/me', ALL, () => ({ input: { biometricEnabled: true } })],
   ['GET /changes', ALL],

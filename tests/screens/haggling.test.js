@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, type } from '../support/renderApp.js';
 import {
@@ -43,7 +43,8 @@ test('an offer in dollars puts the cart in dollars, and an amount off counts fro
   await press('Apply');
   await showsTotal("96 500 so'm");
   await openTotal();
-  await press('USD', 'radio');
+  const [sheetsDollars] = screen.getAllByRole('radio', { name: 'USD' });
+  fireEvent.press(sheetsDollars);
   await type("Buyer's offer", '7.5');
   await press('Apply');
   await showsTotal('$7.50');

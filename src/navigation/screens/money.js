@@ -7,6 +7,7 @@ import { ContractDetailPage } from '../../pages/contracts/ContractDetailPage.js'
 import { ContractsPage } from '../../pages/contracts/ContractsPage.js';
 import { DebtBookPage } from '../../pages/debts/DebtBookPage.js';
 import { DebtorPage } from '../../pages/debts/DebtorPage.js';
+import { PaymentReceiptPage } from '../../pages/debts/PaymentReceiptPage.js';
 
 /** The screens of contracts, collection, cash and debts. */
 export const MONEY_SCREENS = [
@@ -23,6 +24,12 @@ export const MONEY_SCREENS = [
     component: PaymentEntryPage,
     sections: ['collection'],
     title: 'money:payment.title',
+  },
+  {
+    name: 'PaymentReceipt',
+    component: PaymentReceiptPage,
+    sections: ['contracts', 'collection', 'debtBook'],
+    title: 'sale:receipt.title',
   },
   { name: 'Cash', component: CashPage, sections: ['cash'] },
   {

@@ -9,6 +9,7 @@ import { FirstGoodsNotice } from './FirstGoodsNotice.js';
 import { PinSection } from './PinSection.js';
 import { PocketOffers } from './PocketOffers.js';
 import { RateSection } from './RateSection.js';
+import { ReceiptSection } from './ReceiptSection.js';
 import { RecordSection } from './RecordSection.js';
 import { useNeedsSetup } from './useNeedsSetup.js';
 
@@ -29,6 +30,7 @@ export const SetupPage = ({ navigation }) => {
       </RecordSection>
       {needsSetup && <RateSection />}
       <RecordSection type="employee" />
+      <ReceiptSection />
       <PinSection />
       <ActionButton
         variant="outlined"

@@ -47,7 +47,7 @@ export const PaymentForm = ({ kind, refId, replaced, onDone, below }) => {
   const { accountOf, currencyOf, rate } = useAccounts();
   const { drawers } = useDrawers();
   const conversionNote = useConversionNote();
-  const save = useMoneyCommand('payment');
+  const save = useMoneyCommand('payment', { hasReceipt: kind !== 'supplier' });
   const { name, owed, due } = record ? DEBTS[kind].read(record, today) : wholeBalance('', 0);
 
   const offersIn = currency => {

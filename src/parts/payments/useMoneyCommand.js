@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { overdraftProblem } from '../../../domain/payments.js';
 import { submitCommand } from '../../actions/commands.js';
 import { useClientId } from '../../hooks/useClientId.js';
+import { useScreens } from '../../hooks/useScreens.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { useOverdraftQuestion } from '../accounts/useOverdraftQuestion.js';
 
@@ -11,17 +12,25 @@ import { useOverdraftQuestion } from '../accounts/useOverdraftQuestion.js';
  * `save(fields, payingAccount?)` sends a form's one `payment` or `cashOp`, or queues it, and says
  * which. It resolves false if the owner declines an overdraft, and throws any other refusal.
  */
-export const useMoneyCommand = kind => {
+export const useMoneyCommand = (kind, { hasReceipt = false } = {}) => {
   const { t } = useTranslation('money');
   const dispatch = useDispatch();
   const [clientId] = useClientId();
+  const { openScreen } = useScreens();
   const toast = useToast();
   const mayOverdraw = useOverdraftQuestion();
+
+  const action = hasReceipt
+    ? {
+        label: t('sale:receipt.title'),
+        onPress: () => openScreen('PaymentReceipt', { paymentId: clientId }),
+      }
+    : undefined;
 
   const send = async fields => {
     const body = { ...fields, clientId, id: clientId };
     const { status } = await dispatch(submitCommand({ kind, body }));
-    toast(status === 'queued' ? t('savedPending') : t('common:saved'));
+    toast(status === 'queued' ? t('savedPending') : t('common:saved'), { action });
     return true;
   };
 

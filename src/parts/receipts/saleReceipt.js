@@ -43,12 +43,12 @@ const paymentRows = ({ tenders, change, credit, customerId }, { t, format, wayOf
   debtRow(customerId),
 ];
 
+/** A contract as a receipt names it. One made offline has no number yet. */
+export const contractTitle = ({ number }, t) =>
+  number ? t('receipt.contractNumbered', { number }) : t('receipt.contract');
+
 const contractRows = (contract, { t, format }) => [
-  {
-    label: contract.number
-      ? t('receipt.contractNumbered', { number: contract.number })
-      : t('receipt.contract'),
-  },
+  { label: contractTitle(contract, t) },
   { label: t('installment.downPayment'), value: format.money(contract.downPayment) },
   { label: t('installment.financed'), value: format.money(financedAmount(contract)) },
   ...plannedSchedule(contract).map(({ n, dueDate, amount }) => ({
