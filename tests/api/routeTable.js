@@ -120,6 +120,7 @@ export const ROUTE_TABLE = [
   ['GET /movements', KEEPERS, s => ({ input: ofKettle(s) })],
   ['GET /best-sellers', SELLERS, inWarehouse],
   ['GET /serials', GOODS, inWarehouse],
+  ['GET /serials/:id/story', GOODS, s => ({ id: s.serials.S1.id })],
   ['PATCH /serials/:id', OWNER, s => ({ id: s.serials.S1.id, input: { codes: ['S1', 'S9'] } })],
   ['POST /serials/:id/reservation', SELLERS, s => ({ id: s.serials.S1.id })],
   ['DELETE /serials/:id/reservation', SELLERS, s => ({ id: s.serials.S1.id })],
