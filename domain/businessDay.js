@@ -19,3 +19,9 @@ export const shiftDay = (date, count) => businessDay(dayStart(date) + count * DA
 
 /** Whole days from one calendar date to another. */
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** The Monday of a calendar date's week. */
+export const weekStart = date => shiftDay(date, -((new Date(date).getUTCDay() + 6) % 7));
+
+/** The `YYYY-MM` of a calendar date. */
+export const monthOf = date => date.slice(0, 7);

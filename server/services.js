@@ -17,5 +17,5 @@ export const withDefaults = ({
   clock,
   passwordCost,
   readStatus,
-  customerIndexes: new Map(),
+  memories: new Map(),
 });

@@ -37,7 +37,10 @@ export const command = (name, { schema = z.object({}), ...definition }) => ({
   }),
 });
 
-/** A read. `run(context, query)` sees one snapshot of the company. */
+/**
+ * A read. `run(context, query)` sees one snapshot of the company. Long work that needs no snapshot
+ * goes in `warmUp(services, query, actor)`, before it.
+ */
 export const lookup = (name, { schema = z.object({}), ...definition }) => ({
   ...addressOf(name),
   ...definition,

@@ -1,12 +1,10 @@
 import { weightOf } from '../../domain/search/ranking.js';
 import { createCustomerNameIndex } from '../../domain/search/records.js';
 import { searchKey } from '../../domain/searchKey.js';
-import { readLogHead, touchKey, touchedBy } from '../commands/commandLog.js';
+import { followLog } from '../commands/followLog.js';
 
-// The server searches customers as a phone does: with an index in memory, built at the first search
-// and brought up to date from the command log before each one. So it sees other servers' writes too.
+// The server searches customers as a phone does: with an index in memory, built at the first search.
 
-const MOST_COMPANIES_KEPT = 100;
 const PHONE_WIDTH = 20;
 const COLUMNS = ['id', 'name', 'nameKey', 'phone', 'archived', 'removed'];
 
@@ -40,11 +38,8 @@ const createIndex = () => {
   const byName = text => names.search(text, Infinity);
   const contractsOf = buyers => buyers.flatMap(buyer => buyer.contracts);
 
-  const index = {
-    /** The last row of the log that it has followed. */
-    head: null,
-    follow(head, { customerRows, contractRows }) {
-      index.head = head;
+  return {
+    follow({ customerRows, contractRows }) {
       const named = customerRows.map(row => ({ row, key: searchKey(row.name) }));
       // The index of names fills quickest with the shortest first.
       named.sort((one, other) => weightOf(one.key) - weightOf(other.key)).forEach(putCustomer);
@@ -62,47 +57,21 @@ const createIndex = () => {
       buyerOf: contract => contract.buyer,
     },
   };
-  return index;
 };
 
-const readAll = async tables => ({
-  customerRows: await tables.from('customers').select(COLUMNS).execute(),
-  contractRows: await tables.from('contracts').select(['number', 'customerId']).execute(),
-});
-
-const readChangedSince = async (tables, { seq }) => {
-  const touches = (eb, type) => eb('touched', 'like', `%"${touchKey(type, '%')}`);
-  const commands = await tables
-    .from('commands')
-    .select('touched')
-    .where('seq', '>', seq)
-    .where(eb => touches(eb, 'customer').or(touches(eb, 'contract')))
-    .execute();
-  const changed = commands.flatMap(touchedBy);
-  const idsOf = wanted => changed.filter(({ type }) => type === wanted).map(({ id }) => id);
-  return {
+const CUSTOMERS = {
+  name: 'customers',
+  types: ['customer', 'contract'],
+  create: createIndex,
+  readAll: async tables => ({
+    customerRows: await tables.from('customers').select(COLUMNS).execute(),
+    contractRows: await tables.from('contracts').select(['number', 'customerId']).execute(),
+  }),
+  readChanged: async (tables, idsOf) => ({
     customerRows: await tables.findAll('customers', 'id', idsOf('customer')),
     contractRows: await tables.findAll('contracts', 'id', idsOf('contract')),
-  };
+  }),
 };
 
 /** The company's `customers` and `contracts`, as the sources that the domain's searches take. */
-export const readCustomerIndex = async ({ tables, customerIndexes }) => {
-  const kept = customerIndexes.get(tables.tenant);
-  const followed = kept?.head;
-  const head = await readLogHead(tables);
-  // After a restore, the log no longer has the row that the index followed last.
-  const index = followed && (await tables.find('commands', followed)) ? kept : createIndex();
-  const isBehind = () => !index.head || index.head.seq < head.seq;
-  if (isBehind()) {
-    const rows = await (index.head ? readChangedSince(tables, index.head) : readAll(tables));
-    // On PostgreSQL, a search that began later may have brought newer rows meanwhile.
-    if (isBehind()) index.follow(head, rows);
-  }
-
-  customerIndexes.delete(tables.tenant);
-  customerIndexes.set(tables.tenant, index);
-  const [longestUnused] = customerIndexes.keys();
-  if (customerIndexes.size > MOST_COMPANIES_KEPT) customerIndexes.delete(longestUnused);
-  return index;
-};
+export const readCustomerIndex = context => followLog(context, CUSTOMERS);

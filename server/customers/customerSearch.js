@@ -1,6 +1,7 @@
 import { firstInOrder } from '../../domain/search/firstInOrder.js';
 import { phoneSearch } from '../../domain/search/numbers.js';
 import { findContracts, findCustomers, findCustomersByPhone } from '../../domain/search/records.js';
+import { isNameSearch } from '../../domain/search/saleNames.js';
 import { listOf } from '../storage/companyTables.js';
 import { readPosition } from '../storage/paging.js';
 import { readCustomerIndex, sortKeyOf } from './customerIndex.js';
@@ -24,9 +25,10 @@ export const contractsFound = async (context, text) => {
   return listOf(context.tables, numbers, 'bigint');
 };
 
-/** The ids of the customers whose phone text finds, or null if it is no phone. */
-export const customersByPhone = async (context, text) => {
-  if (!phoneSearch(text)) return null;
+/** The ids of the customers whose sales text finds, by phone or name, or null if there are none. */
+export const buyersFound = async (context, text) => {
+  if (!phoneSearch(text) && !isNameSearch(text)) return null;
   const { customers } = await readCustomerIndex(context);
-  return listOf(context.tables, idsOf(findCustomersByPhone(text, customers)));
+  const found = (isNameSearch(text) ? findCustomers : findCustomersByPhone)(text, customers);
+  return found.length > 0 ? listOf(context.tables, idsOf(found)) : null;
 };

@@ -1,5 +1,13 @@
 import { sql } from 'kysely';
 
+import { COST_RESTOCKED, LINE_UNCOSTED, inUzs, wholeSum } from '../sales/lineFigures.js';
+
+const overLines = figure => sql`(select ${wholeSum(figure)} from "returnLines" as line
+  where line.tenant = returns.tenant and "returnNumber" = returns.number)`;
+
+const atRateOfSale = amount => sql`(select ${inUzs(amount)} from sales
+  where sales.tenant = returns.tenant and sales.number = returns."saleNumber")`;
+
 const offDebtOf = payType =>
   sql`case when "payType" = ${sql.lit(payType)} then 0 - "offDebt" else 0 end`;
 
@@ -18,4 +26,7 @@ export const selectReturnFigures = returns =>
       offDebtOf('installment').as('financed'),
       sql`0 - "paidAmount"`.as('collected'),
       'totalUzs as returned',
+      sql`0`.as('discount'),
+      sql`0 - ${overLines(COST_RESTOCKED)}`.as('cost'),
+      sql`0 - ${atRateOfSale(overLines(LINE_UNCOSTED))}`.as('uncosted'),
     ]);

@@ -50,6 +50,9 @@ const toReturnRow = ({ lines, paidOut, flags, ...fields }) => ({
 const costOfFirst = (sold, qty) =>
   shareOf({ qty: fromThousandths(sold.qty), total: sold.cost }, { qty: 0, total: 0 }, qty);
 
+const costBetween = (sold, before, after) =>
+  sold.cost === null ? null : costOfFirst(sold, after) - costOfFirst(sold, before);
+
 const toLineRows = async (tables, sale, { number, lines }) => {
   const soldRows = await tables.findAll('saleLines', 'saleNumber', [sale.number]);
   const soldAt = new Map(soldRows.map(row => [row.position, row]));
@@ -66,7 +69,7 @@ const toLineRows = async (tables, sale, { number, lines }) => {
       saleNumber: sale.number,
       qty: toThousandths(each.qty),
       restock: Number(each.restock),
-      cost: sold.cost === null ? null : costOfFirst(sold, after) - costOfFirst(sold, before),
+      cost: costBetween(sold, before, after),
     };
   });
 };
@@ -105,4 +108,22 @@ export const saveReturn = async (context, { record, sale, returned }) => {
   await refundPayments(context, sale, returned);
   await countReturn(context, record.number);
   context.touch('return', record.id);
+};
+
+/** Gives the returns of some sales their shares of those sales' costs as they now are. */
+export const recostReturns = async (context, saleNumbers) => {
+  const { tables } = context;
+  const rows = await tables.findAll('returnLines', 'saleNumber', saleNumbers);
+  rows.sort((a, b) => a.returnNumber - b.returnNumber || a.position - b.position);
+  const qtyBack = new Map();
+  for (const { returnNumber, position, saleNumber, line, qty } of rows) {
+    const sold = await tables.find('saleLines', { saleNumber, position: line });
+    const before = qtyBack.get(`${saleNumber} ${line}`) ?? 0;
+    const after = addQty(before, fromThousandths(qty));
+    qtyBack.set(`${saleNumber} ${line}`, after);
+    const cost = costBetween(sold, before, after);
+    await countReturn(context, returnNumber, -1);
+    await tables.update('returnLines', { returnNumber, position }, { cost });
+    await countReturn(context, returnNumber);
+  }
 };

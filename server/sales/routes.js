@@ -10,33 +10,44 @@ import {
 } from '../../domain/schemas/fields.js';
 import { payType, voidSchema } from '../../domain/schemas/sales.js';
 import { command, lookup } from '../commands/defineRoute.js';
+import { indexProductNames } from '../products/productSearch.js';
+import { REPORT_GROUPINGS, reportSales } from './reportSales.js';
 import { listSales } from './saleHistory.js';
 import { findSale, readSaleCosts } from './saleRows.js';
 import { totalSales } from './totalSales.js';
 import { previewVoid, voidSale } from './voidSale.js';
 
-const FILTERS = {
+const REPORT_FILTERS = {
   from: calendarDate.optional(),
   to: calendarDate.optional(),
-  before: instant.optional(),
+  warehouseId: uuid.optional(),
   sellerId: uuid.optional(),
   customerId: uuid.optional(),
   payType: payType.optional(),
-  q: searchText,
 };
+
+const FILTERS = { ...REPORT_FILTERS, before: instant.optional(), q: searchText };
 
 export const SALE_ROUTES = [
   lookup('GET /sales', {
-    summary: 'List sales, newest first; q is a number, reference, serial or phone',
+    summary: 'List sales, newest first; q is a number, reference, serial, product or customer',
     roles: SELLERS,
     schema: pageSchema.extend(FILTERS),
+    warmUp: indexProductNames,
     run: listSales,
   }),
   lookup('GET /sales/totals', {
     summary: 'Total the unvoided sales that the same filters keep',
     roles: SELLERS,
     schema: z.object(FILTERS),
+    warmUp: indexProductNames,
     run: totalSales,
+  }),
+  lookup('GET /sales/report', {
+    summary: 'Total sales, discounts and returns by day, month, seller or product',
+    roles: SELLERS,
+    schema: pageSchema.extend({ ...REPORT_FILTERS, by: z.enum(REPORT_GROUPINGS) }),
+    run: reportSales,
   }),
   lookup('GET /sales/:id', {
     summary: 'Read one sale',

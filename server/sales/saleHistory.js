@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
-import { boundWarehouseId } from '../../domain/roles.js';
-import { customersByPhone } from '../customers/customerSearch.js';
-import { whereGiven } from '../storage/companyTables.js';
+import { boundWarehouseId, requireWarehouse } from '../../domain/roles.js';
+import { buyersFound } from '../customers/customerSearch.js';
+import { productsFound } from '../products/productSearch.js';
+import { listOf, whereGiven } from '../storage/companyTables.js';
 import { limitBySize, madeBefore, madeOnDays, readPage, withinPage } from '../storage/paging.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { toSales } from './saleRows.js';
-
-const NEWEST_FIRST = { order: ['at', 'number'], direction: 'desc' };
+import { NEWEST_FIRST, pageOfSalesWith } from './salesOfProducts.js';
 
 // Building a line takes about as long as sending 1,000 stored bytes does.
 const SALE_SIZE = sql`"lineCount" * 1000`;
@@ -28,20 +28,23 @@ export const filteredSales = (
     );
 
 /** A query's filters, kept to the reader's own warehouse if they have one. */
-export const inOwnWarehouse = ({ actor }, query) => ({
-  ...query,
-  warehouseId: boundWarehouseId(actor) ?? undefined,
-});
+export const inOwnWarehouse = ({ actor }, query) => {
+  if (query.warehouseId) requireWarehouse(actor, query.warehouseId);
+  return { ...query, warehouseId: boundWarehouseId(actor) ?? query.warehouseId };
+};
 
-// A phone may find thousands of sales, so only those that could be on this page are collected.
+// A name or a phone may find thousands of sales, so only those that could be on this page are collected.
 const numbersFound = async (context, sales, query) => {
   const { tables } = context;
-  const named = await numbersNamedBy(context, query.q);
-  const customers = await customersByPhone(context, query.q);
-  if (!customers) return named;
-  const bought = sales.select('number').where('customerId', 'in', customers);
-  const latest = withinPage(bought, query, NEWEST_FIRST).as('latest');
-  return named.unionAll(tables.db.selectFrom(latest).select('number'));
+  const productIds = await productsFound(context, query.q);
+  const ofProducts = await pageOfSalesWith(tables, sales, productIds, query);
+  const rows = await (await numbersNamedBy(context, query.q)).execute();
+  const customers = await buyersFound(context, query.q);
+  if (customers) {
+    const bought = sales.select('number').where('customerId', 'in', customers);
+    rows.push(...(await withinPage(bought, query, NEWEST_FIRST).execute()));
+  }
+  return listOf(tables, [...ofProducts, ...rows.map(row => row.number)], 'bigint');
 };
 
 /** A page of the sales that the filters keep, newest first. A number or serial finds any warehouse's. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { selectReturnFigures } from '../returns/returnFigures.js';
 import { joinById, precompiled } from '../storage/companyTables.js';
+import { LINE_DISCOUNT, LINE_UNCOSTED, inUzs, wholeSum } from './lineFigures.js';
 
 // `saleSums` adds up the unvoided sales of each day and each month, for the whole company and for
 // each customer, as adding up 500,000 sales takes 850 ms and one month of them 30 ms.
@@ -12,11 +13,26 @@ export const WHOLE_COMPANY = '';
 /** Beside its period and customer, what sets a row of the sums apart. */
 export const SUM_GROUPS = ['warehouseId', 'sellerId', 'payType', 'accountId'];
 export const SUM_KEY = ['customerId', 'span', 'period', ...SUM_GROUPS];
-export const SUM_FIGURES = ['count', 'sold', 'credit', 'financed', 'collected', 'returned'];
+
+/** `uncosted` is the part of what was sold, less returned, whose `cost` is not known. */
+export const SUM_FIGURES = [
+  'count',
+  'sold',
+  'credit',
+  'financed',
+  'collected',
+  'returned',
+  'discount',
+  'cost',
+  'uncosted',
+];
 
 // A sale has a row for each tender, and its own figures must count once.
 const onFirstRow = figure =>
   sql`case when coalesce("saleTenders".position, 0) = 0 then ${figure} else 0 end`;
+
+const overLines = figure => sql`(select ${wholeSum(figure)} from "saleLines" as line
+  where line.tenant = sales.tenant and line."saleNumber" = sales.number)`;
 
 /** Turns a query of `sales` into one for what they add to the sums, for `query.$call`. */
 export const selectFigures = sales =>
@@ -37,6 +53,9 @@ export const selectFigures = sales =>
       onFirstRow(sql`coalesce(contracts.total - "downPayment", 0)`).as('financed'),
       sql`coalesce(amount, 0)`.as('collected'),
       sql`0`.as('returned'),
+      onFirstRow(inUzs(overLines(LINE_DISCOUNT))).as('discount'),
+      onFirstRow(overLines(sql`line.cost`)).as('cost'),
+      onFirstRow(inUzs(overLines(LINE_UNCOSTED))).as('uncosted'),
     ]);
 
 /** The rows of `saleSums` that a row of `selectFigures` is added to. */

@@ -1,19 +1,22 @@
-import { businessDay, shiftDay } from '../../domain/businessDay.js';
+import { businessDay, monthOf, shiftDay } from '../../domain/businessDay.js';
+import { invalidField } from '../../domain/errors.js';
 import { hiddenAccountIds } from '../cash/accountAccess.js';
-import { customersByPhone } from '../customers/customerSearch.js';
+import { buyersFound } from '../customers/customerSearch.js';
+import { productsFound } from '../products/productSearch.js';
 import { selectReturnFigures } from '../returns/returnFigures.js';
 import { filteredReturns } from '../returns/returnHistory.js';
-import { whereGiven } from '../storage/companyTables.js';
+import { listOf, whereGiven } from '../storage/companyTables.js';
 import { filteredSales, inOwnWarehouse } from './saleHistory.js';
 import { numbersNamedBy } from './saleKeys.js';
 import { SUM_FIGURES, WHOLE_COMPANY, selectFigures } from './saleTotals.js';
+import { hasProducts, pageOfSalesWith } from './salesOfProducts.js';
 
+const MOST_SALES_OF_PRODUCTS = 1000;
 const [BEFORE_ANY_MONTH, AFTER_ANY_MONTH] = ['0', '9'];
 
-const monthOf = day => day.slice(0, 7);
-
 /** The `[span, first, last]` runs of periods that add up to some days: whole months, and each end. */
-const runsOf = ({ from, to }) => {
+const runsOf = ({ from, to }, span) => {
+  if (span === 'day') return [['day', from ?? BEFORE_ANY_MONTH, to ?? AFTER_ANY_MONTH]];
   const firstMonth = from ? monthOf(shiftDay(`${monthOf(from)}-01`, 31)) : BEFORE_ANY_MONTH;
   const lastMonth = to ? monthOf(shiftDay(`${monthOf(to)}-01`, -1)) : AFTER_ANY_MONTH;
   if (firstMonth > lastMonth) return [['day', from, to]];
@@ -24,19 +27,27 @@ const runsOf = ({ from, to }) => {
   ];
 };
 
-/** The kept sums of `customers`, a list or subquery of ids, for each account and run of periods. */
-const wholeDaysFigures = async (tables, customers, query) => {
+/**
+ * The kept sums of `customers`, a list or subquery of ids, for each value of a `column` and each run
+ * of periods. With a `span` of 'day', no month stands in for its days.
+ */
+export const wholeDaysFigures = async (
+  tables,
+  customers,
+  query,
+  { column = 'accountId', span } = {}
+) => {
   const { warehouseId, sellerId, payType, customerId } = query;
   const sums = tables
     .from('saleSums')
     .where('customerId', 'in', customers)
     .$call(whereGiven({ warehouseId, sellerId, payType, customerId }))
-    .select('accountId')
+    .select(column)
     .select(eb => SUM_FIGURES.map(name => eb.fn.sum(name).as(name)))
-    .groupBy('accountId');
+    .groupBy(column);
   const figures = [];
-  for (const [span, first, last] of runsOf(query)) {
-    const run = sums.where('span', '=', span).where(eb => eb.between('period', first, last));
+  for (const [length, first, last] of runsOf(query, span)) {
+    const run = sums.where('span', '=', length).where(eb => eb.between('period', first, last));
     figures.push(...(await run.execute()));
   }
   return figures;
@@ -63,21 +74,37 @@ const keptFigures = async (tables, customers, query) => {
   ];
 };
 
+const allSalesWith = async (tables, productIds, query) => {
+  const page = { limit: MOST_SALES_OF_PRODUCTS };
+  const numbers = await pageOfSalesWith(tables, filteredSales(tables, query), productIds, page);
+  if (numbers.length <= page.limit) return numbers;
+  throw invalidField('q', `finds over ${page.limit} sales: choose fewer days`, {
+    reason: 'tooManySales',
+  });
+};
+
 // The few sales that a search names are read, less those that a customer's sums already count.
 const searchedFigures = async (context, query) => {
   const { tables } = context;
-  const customers = await customersByPhone(context, query.q);
-  const numbers = await numbersNamedBy(context, query.q);
-  const ofNamedSales = (number, customerId) => rows =>
-    rows
-      .where(number, 'in', numbers)
-      .$if(customers !== null, each =>
-        each.where(eb => eb(customerId, 'is', null).or(customerId, 'not in', customers))
-      );
-  const sales = filteredSales(tables, query).$call(
-    ofNamedSales('sales.number', 'sales.customerId')
-  );
-  const returns = filteredReturns(tables, query).$call(ofNamedSales('saleNumber', 'customerId'));
+  const customers = await buyersFound(context, query.q);
+  const productIds = await productsFound(context, query.q);
+  const byCode = await (await numbersNamedBy(context, query.q)).execute();
+  const found = [
+    ...byCode.map(row => row.number),
+    ...(await allSalesWith(tables, productIds, query)),
+  ];
+  const numbers = listOf(tables, found, 'bigint');
+  const ofOthers = customerId => rows =>
+    rows.where(eb => eb(customerId, 'is', null).or(customerId, 'not in', customers));
+  const sales = filteredSales(tables, query)
+    .where('sales.number', 'in', numbers)
+    .$if(customers !== null, ofOthers('sales.customerId'));
+  // A return counts on its own day, so its sale may be from before these.
+  const ofProducts =
+    productIds.length > 0 ? [hasProducts(tables, 'returns.saleNumber', productIds)] : [];
+  const returns = filteredReturns(tables, query)
+    .where(eb => eb.or([eb('saleNumber', 'in', numbers), ...ofProducts.map(has => has(eb))]))
+    .$if(customers !== null, ofOthers('customerId'));
   const named = [
     ...(await sales.$call(selectFigures).execute()),
     ...(await returns.$call(selectReturnFigures).execute()),
@@ -91,6 +118,13 @@ const figuresFor = (context, query) =>
     : keptFigures(context.tables, [query.customerId ?? WHOLE_COMPANY], query);
 
 const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
+
+/** Each figure's sum over some rows. */
+export const addUp = rows => Object.fromEntries(SUM_FIGURES.map(name => [name, sumOf(rows, name)]));
+
+/** For the owner alone: the `profit` of some figures, and the `uncosted` sales that it leaves out. */
+export const profitFor = ({ role }, { sold, returned, cost, uncosted }) =>
+  role === 'owner' ? { profit: sold - returned - uncosted - cost, uncosted } : {};
 
 /** The totals of the unvoided sales that a filter keeps: sold, and collected in the reader's accounts. */
 export const totalSales = async (context, query) => {
@@ -107,12 +141,11 @@ export const totalSales = async (context, query) => {
       rows.filter(row => row.accountId === id),
       'collected'
     );
+  const figures = addUp(rows);
+  const { count, sold, discount, returned, credit, financed } = figures;
   return {
-    count: sumOf(rows, 'count'),
-    sold: sumOf(rows, 'sold'),
-    returned: sumOf(rows, 'returned'),
-    credit: sumOf(rows, 'credit'),
-    financed: sumOf(rows, 'financed'),
+    ...{ count, sold, discount, returned, credit, financed },
+    ...profitFor(context.actor, figures),
     accounts: accounts
       .filter(({ accountId }) => !hidden.includes(accountId))
       .map(account => ({ ...account, amount: collectedIn(account.accountId) }))

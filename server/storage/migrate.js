@@ -19,6 +19,7 @@ import { addReversals } from './migrations/16-reversals.js';
 import { addApprovals } from './migrations/17-approvals.js';
 import { addReturns } from './migrations/18-returns.js';
 import { addReceiptFacts } from './migrations/19-salesReceipts.js';
+import { addProfit } from './migrations/20-profit.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -42,6 +43,7 @@ const MIGRATIONS = [
   addApprovals,
   addReturns,
   addReceiptFacts,
+  addProfit,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,5 +1,5 @@
 import { businessDay, dayStart } from '../../domain/businessDay.js';
-import { saleMatcher } from '../../domain/search/records.js';
+import { createSaleSearch } from '../../domain/search/saleNames.js';
 
 /** Where the server lists each type of history. */
 export const HISTORY_PATHS = {
@@ -18,13 +18,25 @@ const passes = (record, { from, to, q, limit, ...fields }) =>
   (!from || from <= businessDay(record.at)) &&
   (!to || businessDay(record.at) <= to);
 
+// Kept for as long as the phone's records stay the same, so a keystroke indexes nothing.
+const searches = new WeakMap();
+
+const finderOf = (shop, type, text) => {
+  const records = shop.all(type);
+  const version = shop.version();
+  if (searches.get(records)?.version !== version) {
+    searches.set(records, { version, search: createSaleSearch(records, shop.get) });
+  }
+  return searches.get(records).search(text);
+};
+
 /**
  * Splits a list between the phone and the server. `recent` are the phone's records that pass the
  * filter, and `olderFilter` asks the server for the rest, or is null when there is no more.
  */
 export const splitList = (shop, type, filter) => {
   const since = shop.recentSince(type);
-  const isFound = filter.q ? saleMatcher(filter.q, shop.get) : () => true;
+  const isFound = filter.q ? finderOf(shop, type, filter.q) : () => true;
   const recent = shop.recent(type).filter(record => passes(record, filter) && isFound(record));
   // A search can find another warehouse's sale of today, so it is asked of all time.
   if (since === null || filter.q) return { recent, since, olderFilter: filter };

@@ -143,6 +143,7 @@ export const ROUTE_TABLE = [
   ['POST /sales', SELLERS, s => ({ input: fullSale(s) })],
   ['GET /sales', SELLERS, s => ({ input: { customerId: s.customer.id } })],
   ['GET /sales/totals', SELLERS, s => ({ input: { sellerId: s.owner.employee.id } })],
+  ['GET /sales/report', SELLERS, s => ({ input: { by: 'product', warehouseId: s.warehouse.id } })],
   ['GET /sales/:id', SELLERS, s => ({ id: s.posted.id })],
   ['GET /sales/:id/costs', OWNER, s => ({ id: s.posted.id })],
   ['GET /sales/:id/void-preview', OWNER, s => ({ id: s.posted.id })],

@@ -35,7 +35,7 @@ test("filters go by Tashkent's day, the seller, the customer and the payment typ
   expect(await numbers({ payType: 'cash', to: '2027-03-10' })).toEqual([5, 2, 1]);
 });
 
-test('search takes a number, a reference, a serial or a phone', async () => {
+test('search takes a number, a reference, a serial, a customer or a product', async () => {
   const expected = [
     ['3', [3]],
     ['#3', [3]],
@@ -43,9 +43,46 @@ test('search takes a number, a reference, a serial or a phone', async () => {
     [' s1 ', [2]],
     ['(90) 123-45-67', [4, 3]],
     ['4567', [4, 3]],
+    ['каримов', [4, 3]],
+    ['ketle', [5, 4, 3, 1]],
+    ['phone', [2]],
+    [shop.phone.barcode, [2]],
     ["%_'(", []],
   ];
   for (const [q, found] of expected) expect([q, await numbers({ q })]).toEqual([q, found]);
+});
+
+test('totals follow a search by name, and count a sale once', async () => {
+  await shop.owner.patch(`/customers/${customer.id}`, { name: 'Kettleman' });
+  expect(await totals({ q: 'kettle' })).toMatchObject({ count: 3, sold: 420_000 });
+  await shop.owner.patch(`/products/${shop.kettle.id}`, { name: 'Choynak' });
+  expect(await numbers({ q: 'kettle' })).toEqual([4, 3]);
+  expect(await numbers({ q: 'чойнак', to: '2027-03-09' })).toEqual([1]);
+});
+
+test.each([false, true])(
+  'a product that sells often is listed by time (service: %s)',
+  async service => {
+    const film = await shop.owner.post('/products', { name: 'Film', salePrice: 1000, service });
+    for (let nth = 0; nth < 30; nth += 1) {
+      shop.clock.advance(MINUTE);
+      const lines = Array(8).fill(line(film));
+      await shop.cashier.post('/sales', shop.queued(shop.sale({ lines }), (nth % 3) * 20 * MINUTE));
+    }
+    const expected = (await numbers()).filter(number => number > 5);
+    for (const limit of [1, 7]) expect(await numbers({ q: 'film', limit })).toEqual(expected);
+  }
+);
+
+test("a branch's cashier finds no other branch's sales by name, and cannot ask for them", async () => {
+  expect(await numbers({ warehouseId: shop.branch.id })).toEqual([]);
+  expect((await totals({ warehouseId: shop.warehouse.id })).count).toBe(4);
+  await shop.owner.patch(`/employees/${shop.cashier.employee.id}`, { warehouseId: shop.branch.id });
+  for (const q of ['kettle', 'anvar'])
+    expect((await shop.cashier.get('/sales', { q })).items).toEqual([]);
+  expect((await shop.cashier.get('/sales/report', { by: 'product' })).items).toEqual([]);
+  const elsewhere = { warehouseId: shop.warehouse.id };
+  expect((await shop.cashier.try.get('/sales/totals', elsewhere)).status).toBe(403);
 });
 
 test('pages neither skip nor repeat, and a queued sale stands at its own time', async () => {

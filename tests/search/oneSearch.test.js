@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { saleMatcher } from '../../domain/search/records.js';
+import { createSaleSearch } from '../../domain/search/saleNames.js';
 import { withShopFloor } from '../sync/shopFloor.js';
 
 const floor = withShopFloor();
@@ -27,7 +27,7 @@ const foundByServer = async q => ({
 const foundByPhone = ({ shop }, q, sales = shop.all('sale')) => ({
   customers: idsOf(shop.searchCustomers(q, Infinity)),
   contracts: idsOf(shop.searchContracts(q)),
-  sales: idsOf(sales.filter(saleMatcher(q, shop.get))),
+  sales: idsOf(sales.filter(createSaleSearch(sales, shop.get)(q))),
 });
 
 /** Receives a phone for each list of codes, and gives their ids. */
@@ -80,8 +80,9 @@ describe('a phone sold on installments', () => {
       [['643809', '643817', '3817', IMEIS[1], '35 693803 564381 7'], ['sale']],
       [
         ['anvr', 'Каримов Анвар', 'karimvo', 'Karimof', 'kar'],
-        ['customer', 'contract'],
+        ['customer', 'contract', 'sale'],
       ],
+      [[floor.handset.name, floor.handset.name.slice(0, 3)], ['sale']],
       [
         ['4567', '34567', '123-45', '90 123', '+998 90 123 45 67'],
         ['customer', 'contract', 'sale'],

@@ -48,6 +48,12 @@ const listOn = async (phone, type, filter) => {
 
 afterEach(() => jest.restoreAllMocks());
 
+// A phone has no costs, so its totals have no profit.
+const serverTotals = async filter => {
+  const { profit, uncosted, ...totals } = await floor.standIn.call('GET', '/sales/totals', filter);
+  return totals;
+};
+
 describe("a phone's recent history", () => {
   it('comes after the till has opened, and is what the server lists', async () => {
     const owner = await floor.openPhone('owner');
@@ -118,7 +124,7 @@ describe("a phone's recent history", () => {
     const { recent, items, totals } = await listOn(phone, 'sale', {});
     expect([recent.length, storedHistory(phone, 'sale').length]).toEqual([1, 1]);
     expect(items).toEqual(await floor.list('/sales'));
-    expect(totals).toEqual(await floor.standIn.call('GET', '/sales/totals'));
+    expect(totals).toEqual(await serverTotals());
     expect(splitList(phone.shop, 'sale', { from: '2027-03-10' }).olderFilter).toBeNull();
   });
 
@@ -136,7 +142,7 @@ describe("a phone's recent history", () => {
       for (const filter of [{}, today, { to: '2027-03-09' }, { sellerId: floor.ali.id }]) {
         const { items, totals } = await listOn(each, 'sale', filter);
         expect(items).toEqual(await floor.list('/sales', filter));
-        expect(totals).toEqual(await floor.standIn.call('GET', '/sales/totals', filter));
+        expect(totals).toEqual(await serverTotals(filter));
       }
     }
   });

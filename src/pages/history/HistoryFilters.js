@@ -6,20 +6,29 @@ import { SPACE } from '../../globalStyles/metrics.js';
 import { useShop } from '../../hooks/useShop.js';
 import { CustomerSheet } from '../../parts/customers/CustomerSheet.js';
 import { useAllRecords } from '../../parts/records/useRecords.js';
+import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
 import { ChoiceChip } from '../../widgets/ChoiceChips.js';
 import { DateField } from '../../widgets/fields/DateField.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { PERIODS } from './salesFilter.js';
 
-/** Narrows the history by dates, seller and customer. Dates are put away during a search. */
+const allOrOne = (label, records) => [
+  { value: null, label },
+  ...records.map(({ id, name }) => ({ value: id, label: name })),
+];
+
+/** Narrows the history by dates, branch, seller and customer. Dates are put away during a search. */
 export const HistoryFilters = ({ filter, isSearching, onChange }) => {
   const { t } = useTranslation('history');
   const [sheet, setSheet] = useState(null);
-  const { period, from, to, sellerId, customerId } = filter;
+  const { period, from, to, warehouseId, sellerId, customerId } = filter;
   // All of them, as anyone may have sold under an earlier role.
   const employees = useAllRecords('employee');
   const customer = useShop(shop => shop.get('customer', customerId), [customerId]);
+  const warehouses = useAllRecords('warehouse');
+  const warehouse = warehouses.find(({ id }) => id === warehouseId);
+  const { isBound } = useWorkplace();
   const seller = employees.find(employee => employee.id === sellerId);
 
   const change = fields => {
@@ -54,6 +63,14 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
         </View>
       )}
       <View style={styles.row}>
+        {!isBound && warehouses.length > 1 && (
+          <ChoiceChip
+            label={warehouse?.name ?? t('branch')}
+            icon="store-outline"
+            chosen={Boolean(warehouse)}
+            onPress={() => setSheet('branch')}
+          />
+        )}
         <ChoiceChip
           icon="account-tie-outline"
           label={seller?.name ?? t('sale:receipt.seller')}
@@ -67,13 +84,19 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
           onPress={() => setSheet('customer')}
         />
       </View>
+      {sheet === 'branch' && (
+        <PickerSheet
+          title={t('branch')}
+          options={allOrOne(t('allBranches'), warehouses)}
+          value={warehouseId}
+          onPick={({ value }) => change({ warehouseId: value })}
+          onClose={() => setSheet(null)}
+        />
+      )}
       {sheet === 'seller' && (
         <PickerSheet
           title={t('sale:receipt.seller')}
-          options={[
-            { value: null, label: t('allSellers') },
-            ...employees.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={allOrOne(t('allSellers'), employees)}
           value={sellerId}
           onPick={({ value }) => change({ sellerId: value })}
           onClose={() => setSheet(null)}

@@ -8,6 +8,7 @@ import { useAllRecords } from '../../parts/records/useRecords.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
+import { hasProfit } from './useReportColumns.js';
 
 /** What the totals of a `useHistory` list add up: the phone's sales and the server's sums for the rest. */
 const useTotals = (list, isSearching) => {
@@ -29,12 +30,31 @@ const useTotals = (list, isSearching) => {
   };
 };
 
+/** The owner's profit over a report's `periods`, and how much of the sales it leaves out. */
+const ProfitLine = ({ periods }) => {
+  const { t } = useTranslation('history');
+  const format = useFormat();
+  const sumOf = name => periods.reduce((sum, period) => sum + period[name], 0);
+  if (periods[0]?.profit === undefined) return null;
+  const [profit, uncosted] = ['profit', 'uncosted'].map(sumOf);
+
+  return (
+    <DetailLine
+      strong
+      label={t('totals.profit')}
+      value={periods.some(hasProfit) ? format.money(profit) : '—'}
+      tone={profit < 0 ? 'bad' : 'good'}
+      note={uncosted > 0 && t('totals.uncosted', { amount: format.money(uncosted) })}
+    />
+  );
+};
+
 /** What was sold under a list's filter, apart from what each account took for it. */
-export const HistoryTotals = ({ list, isSearching }) => {
+export const HistoryTotals = ({ list, periods, isSearching }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
   const totals = useTotals(list, isSearching);
-  const { count, sold, credit, financed, accounts, pendingCount } = totals;
+  const { count, sold, discount, credit, financed, accounts, pendingCount } = totals;
   if (!totals.isReady || count === 0) return null;
 
   const partialNote = () => {
@@ -64,6 +84,8 @@ export const HistoryTotals = ({ list, isSearching }) => {
       {financed > 0 && (
         <DetailLine label={t('totals.financed')} value={format.money(financed)} tone="accent" />
       )}
+      {discount > 0 && <DetailLine label={t('totals.discount')} value={format.money(discount)} />}
+      <ProfitLine periods={periods} />
     </DetailSection>
   );
 };

@@ -4,20 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { businessDay, shiftDay } from '../../../domain/businessDay.js';
 import { useHistory } from '../../hooks/useHistory.js';
 import { usePacedText } from '../../hooks/usePacedText.js';
+import { usePagedQuery, useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { QueryList } from '../../parts/queries/QueryList.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { SearchField } from '../../widgets/SearchField.js';
+import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { HistoryFilters } from './HistoryFilters.js';
 import { HistoryTotals } from './HistoryTotals.js';
-import { salesQuery } from './salesFilter.js';
+import { SalesChart } from './SalesChart.js';
+import { chartStepOf, salesQuery } from './salesFilter.js';
+import { useReportColumns } from './useReportColumns.js';
 import { useSaleColumns } from './useSaleColumns.js';
 
 const SEARCH_INTERVAL_MS = 300;
 const FIRST_RANGE_DAYS = 6;
+const VIEWS = ['sale', 'seller', 'product'];
 
-/** Sales by day, newest first, under the totals of what is shown. */
+/** Sales by day, newest first, or their sums by seller or product, under the totals of what is shown. */
 export const SalesHistoryPage = ({ navigation }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
@@ -28,10 +33,20 @@ export const SalesHistoryPage = ({ navigation }) => {
     period: 'today',
     from: shiftDay(today, -FIRST_RANGE_DAYS),
     to: today,
+    warehouseId: null,
     sellerId: null,
     customerId: null,
   });
-  const sales = useHistory('sale', salesQuery(filter, searched, today));
+  const [view, setView] = useState('sale');
+  const query = salesQuery(filter, searched, today);
+  const sales = useHistory('sale', query);
+  const step = chartStepOf(query);
+  const trend = useQuery(searched ? null : '/sales/report', { ...query, by: step });
+  // An old copy would not match the totals beside it, which count this phone's latest sales.
+  const periods = (!trend.cachedAt && trend.data?.items) || [];
+  const isSummed = view !== 'sale' && !searched;
+  const sums = usePagedQuery(isSummed ? '/sales/report' : null, { ...query, by: view });
+  const sumColumns = useReportColumns();
 
   const dayOf = useCallback(
     ({ at }) => (businessDay(at) === today ? t('period.today') : format.date(at)),
@@ -45,14 +60,22 @@ export const SalesHistoryPage = ({ navigation }) => {
   return (
     <PageFrame header={<SearchField label={t('search')} value={text} onChange={type} />}>
       <QueryList
-        query={sales}
-        columns={columns}
-        sectionOf={dayOf}
-        onPressItem={open}
+        {...(isSummed
+          ? { query: sums, columns: sumColumns }
+          : { query: sales, columns, sectionOf: dayOf, onPressItem: open })}
         header={
           <>
             <HistoryFilters filter={filter} isSearching={Boolean(searched)} onChange={setFilter} />
-            <HistoryTotals list={sales} isSearching={Boolean(searched)} />
+            <HistoryTotals list={sales} periods={periods} isSearching={Boolean(searched)} />
+            <SalesChart by={step} items={periods} from={query.from} to={query.to ?? today} />
+            {!searched && (
+              <SegmentedToggle
+                label={t('view.title')}
+                options={VIEWS.map(value => ({ value, label: t(`view.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+            )}
           </>
         }
         empty={
