@@ -1,10 +1,8 @@
 import { cashKindOf } from './cashSummary.js';
 
-const ofSale = (id, get) => {
-  const sale = get('sale', id);
-  return (
-    sale && { type: 'sale', id, number: sale.number ?? sale.reference, name: sale.customerName }
-  );
+const ofDocument = type => (id, get) => {
+  const found = get(type, id);
+  return found && { type, id, number: found.number ?? found.reference, name: found.customerName };
 };
 
 const ofPayment = (paymentId, get) => {
@@ -18,8 +16,9 @@ const ofPayment = (paymentId, get) => {
 
 /** For a kind of operation, the subject behind its `refId`. */
 const SUBJECTS = {
-  sale: ofSale,
-  void: ofSale,
+  sale: ofDocument('sale'),
+  void: ofDocument('sale'),
+  return: ofDocument('return'),
   debt: ofPayment,
   contract: ofPayment,
   handBack: ofPayment,

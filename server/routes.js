@@ -7,6 +7,7 @@ import { CONTRACT_ROUTES } from './contracts/routes.js';
 import { CUSTOMER_ROUTES } from './customers/routes.js';
 import { EMPLOYEE_ROUTES } from './employees/routes.js';
 import { FEED_ROUTES } from './feed/routes.js';
+import { OPENING_ROUTES } from './openings/routes.js';
 import { PAYMENT_ROUTES } from './payments/routes.js';
 import { PRODUCT_ROUTES } from './products/routes.js';
 import { withRestoreRoutes } from './restore/routes.js';
@@ -31,6 +32,7 @@ const BUSINESS_ROUTES = [
   ...CUSTOMER_ROUTES,
   ...EMPLOYEE_ROUTES,
   ...FEED_ROUTES,
+  ...OPENING_ROUTES,
   ...PAYMENT_ROUTES,
   ...PRODUCT_ROUTES,
   ...QUEUEABLE_ROUTES,

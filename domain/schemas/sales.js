@@ -33,7 +33,7 @@ const saleLine = z
     message: 'is required, unless the line has a total',
   });
 
-const contractTermsSchema = z.object({
+export const contractTermsSchema = z.object({
   id: uuid.nullish(),
   downPayment: amount,
   months: z.int().min(1).max(MAX_MONTHS),

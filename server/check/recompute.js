@@ -1,5 +1,6 @@
 import { fromThousandths } from '../../domain/quantity.js';
 import { standingOf, termsOf } from '../contracts/contracts.js';
+import { standingOpenings } from '../openings/openings.js';
 import { countUnusedNumbers } from '../restore/numbers.js';
 
 // Each check gives `{ kind, name, kept, recomputed }` for every figure that it compares.
@@ -85,10 +86,18 @@ export const checkSuppliers = async tables => {
   return compareBalances(tables, 'supplier', received, [await paidBy(tables, 'supplier')]);
 };
 
-/** A debt is what a customer's sales put on credit, less what voids and payments took off. */
+/** A debt is a customer's old debts and what their sales put on credit, less what voids and payments took off. */
 export const checkCustomers = async tables => {
   const onCredit = tables.from('sales').where('credit', '>', 0);
-  return compareBalances(tables, 'customer', await sumsBy(onCredit, ['customerId'], 'credit'), [
+  const added = await sumsBy(onCredit, ['customerId'], 'credit');
+  for (const [id, old] of await sumsBy(
+    standingOpenings(tables, 'debt'),
+    ['customerId'],
+    'amount'
+  )) {
+    added.set(id, (added.get(id) ?? 0) + old);
+  }
+  return compareBalances(tables, 'customer', added, [
     await sumsBy(onCredit, ['customerId'], 'debtReduction'),
     await paidBy(tables, 'debt'),
   ]);
@@ -121,8 +130,10 @@ export const checkProducts = async tables => {
 
 export const checkContracts = async tables => {
   const paid = await paidBy(tables, 'contract');
+  const paidBefore = await sumsBy(standingOpenings(tables, 'contract'), ['id'], 'paid');
+  const paidOn = ({ id }) => (paid.get(id) ?? 0) + (paidBefore.get(id) ?? 0);
   return (await tables.from('contracts').selectAll().execute()).flatMap(row =>
-    Object.entries(standingOf({ ...termsOf(row), paid: paid.get(row.id) ?? 0 })).map(
+    Object.entries(standingOf({ ...termsOf(row), paid: paidOn(row) })).map(
       ([column, recomputed]) => ({
         kind: 'contract',
         name: `No. ${row.number} ${column}`,

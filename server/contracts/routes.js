@@ -44,7 +44,7 @@ const listContracts = async (context, { status, q, customerId, ...page }) => {
   });
 };
 
-const readContract = async context => {
+export const readContract = async context => {
   const { tables, id, today } = context;
   const row = await contractRows(tables).where('contracts.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('contract');
@@ -55,7 +55,9 @@ const readContract = async context => {
     payments: (await paymentsOf(tables, 'contract', id)).map(
       await showingHistory(context, 'payment')
     ),
-    lines: (await findSale(tables, row.saleId)).lines,
+    ...(row.saleId
+      ? { lines: (await findSale(tables, row.saleId)).lines }
+      : { lines: [], note: (await tables.find('openings', { id })).note }),
   };
 };
 

@@ -1,4 +1,5 @@
 import { payContract, termsOf } from '../contracts/contracts.js';
+import { standingOpenings } from '../openings/openings.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow, inUse } from '../records/findRecord.js';
 import { reopenIf } from '../sales/reopenHolders.js';
@@ -10,7 +11,11 @@ const repaidBy = async (tables, customerId) => {
     .select(({ fn }) => fn.sum('credit').as('credit'))
     .where(eb => eb.and({ customerId, status: 'done' }))
     .executeTakeFirst();
-  return credit - (await findRow(tables, 'customer', customerId)).balance;
+  const { old } = await standingOpenings(tables, 'debt')
+    .select(({ fn }) => fn.sum('amount').as('old'))
+    .where('customerId', '=', customerId)
+    .executeTakeFirst();
+  return credit + old - (await findRow(tables, 'customer', customerId)).balance;
 };
 
 /** Throws if any of what a payment paid off has gone back to the payer with their goods. */

@@ -131,7 +131,7 @@ const handMoneyBack = async (context, sale, { takings, installments, preview }, 
 export const reverseSale = async (context, sale, request) => {
   const { reason, shown, nothingChangedHands } = request;
   const plan = await planVoid(context.tables, sale);
-  const { debtReduction } = plan.preview;
+  const { debtReduction, refund } = plan.preview;
   // A write that is sent again is held to the money that it first moved.
   if (shown && shown !== plan.preview.shown && !context.isResent) {
     throw new RuleError('preview_changed', 'What this void hands back has changed. Look again');
@@ -144,7 +144,14 @@ export const reverseSale = async (context, sale, request) => {
   await reopenHolders(context, { entries: handedBack, warehouseId: sale.warehouseId });
 
   const { id: by, name: byName } = context.actor;
-  const voiding = { reason, at: toInstant(context.at), by, byName, handedBack };
+  const voiding = {
+    reason,
+    at: toInstant(context.at),
+    by,
+    byName,
+    handedBack,
+    ...(refund > 0 && { refund }),
+  };
   return changeSale(context, sale, { status: 'voided', void: voiding, flags: [], debtReduction });
 };
 

@@ -20,6 +20,7 @@ import { addApprovals } from './migrations/17-approvals.js';
 import { addReturns } from './migrations/18-returns.js';
 import { addReceiptFacts } from './migrations/19-salesReceipts.js';
 import { addProfit } from './migrations/20-profit.js';
+import { addOpenings } from './migrations/21-openings.js';
 
 // Append only: a database's version is the number of these that it has run. Kysely's own migrator
 // runs outside a transaction on SQLite, where a crash would leave half a schema.
@@ -44,6 +45,7 @@ const MIGRATIONS = [
   addReturns,
   addReceiptFacts,
   addProfit,
+  addOpenings,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

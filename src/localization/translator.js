@@ -7,6 +7,7 @@ import approvals from './approvals.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
 import counts from './counts.json';
+import debts from './debts.json';
 import drawer from './drawer.json';
 import errors from './errors.json';
 import forms from './forms.json';
@@ -29,6 +30,7 @@ const TOPICS = {
   catalogue,
   common,
   counts,
+  debts,
   drawer,
   errors,
   forms,

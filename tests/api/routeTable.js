@@ -59,6 +59,7 @@ export const addBusiness = async shop => {
       shop.batch([{ productId: shop.cable.id, qty: 1, cost: 2400, markupPct: 25 }])
     ),
     reviewId: held.reviewId,
+    opening: await owner.post('/opening-debts', { customerId: customer.id, amount: 1000 }),
     count: await owner.post('/cash-counts', { accountId: shop.cardUzs.id, counted: 0 }),
     sent: await owner.post('/transfers', shop.transfer([{ productId: shop.kettle.id, qty: 1 }])),
     received: (await owner.get('/batches')).items[0],
@@ -154,6 +155,21 @@ export const ROUTE_TABLE = [
   ['GET /contracts', MONEY, s => ({ input: { customerId: s.customer.id } })],
   ['GET /contracts/:id', MONEY, s => ({ id: s.posted.contractId })],
   ['POST /payments', MONEY, s => ({ input: s.payment('contract', s.posted.contractId, 1000) })],
+  ['POST /opening-debts', OWNER, s => ({ input: { customerId: s.customer.id, amount: 5000 } })],
+  [
+    'POST /opening-contracts',
+    OWNER,
+    s => ({
+      input: {
+        ...s.installmentSale(s.customer).contract,
+        customerId: s.customer.id,
+        total: 900_000,
+        paid: 1000,
+      },
+    }),
+  ],
+  ['GET /openings', SELLERS, s => ({ input: { customerId: s.customer.id } })],
+  ['POST /openings/:id/reverse', OWNER, s => ({ id: s.opening.id, input: { reason: 'Typo' } })],
   ['POST /customer-contacts', SELLERS, s => ({ input: { customerId: s.posted.customerId } })],
   ['GET /payments', ALL, s => ({ input: { refId: s.supplier.id } })],
   [

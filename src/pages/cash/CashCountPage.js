@@ -9,7 +9,7 @@ import { ShareReceiptButton } from '../../parts/receipts/ShareReceiptButton.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { differenceText, movementRows, signedMoney, takingRows } from './summaryRows.js';
+import { differenceText, movementRows, takingRows } from './summaryRows.js';
 import { useCashSummary } from './useCashSummary.js';
 
 const CountSlip = ({ count }) => {
@@ -20,7 +20,7 @@ const CountSlip = ({ count }) => {
   const words = { t, format };
   const { currency, counted, difference, firstDifference, handOver, note } = count;
   const row = (label, amount) => ({ label, value: format.money(amount, currency) });
-  const signedRow = (label, amount) => ({ label, value: signedMoney(amount, currency, format) });
+  const signedRow = (label, amount) => ({ label, value: format.signedMoney(amount, currency) });
 
   const receipt = {
     title: t('sync:command.cashCount', { name: count.accountName }),

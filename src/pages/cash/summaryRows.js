@@ -1,9 +1,5 @@
 // The lines of a `useCashSummary`, as the rows of a receipt.
 
-/** Money with its sign. */
-export const signedMoney = (amount, currency, format) =>
-  `${amount > 0 ? '+' : ''}${format.money(amount, currency)}`;
-
 /** A count's difference in words. */
 export const differenceText = ({ difference, currency }, { t, format }) => {
   if (difference === 0) return t('drawer:exact');
@@ -20,7 +16,7 @@ export const movementRows = ({ from, opening, kinds, expenses }, currency, { t, 
   },
   ...kinds.map(([kind, sum]) => ({
     label: t(`drawer:kinds.${kind}`),
-    value: signedMoney(sum, currency, format),
+    value: format.signedMoney(sum, currency),
     notes:
       kind === 'expense'
         ? expenses.map(([category, spent]) => `${category}: ${format.money(-spent, currency)}`)

@@ -7,7 +7,6 @@ import { isCountRow } from '../../../domain/cashSummary.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useAccounts } from '../../parts/accounts/useAccounts.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
-import { signedMoney } from './summaryRows.js';
 
 const SUBJECT_PAGES = {
   sale: id => ['SaleDetail', { saleId: id }],
@@ -61,7 +60,7 @@ export const useOperationRows = () => {
       {
         key: 'amount',
         align: 'right',
-        text: ({ delta, currency }) => signedMoney(delta, currency, format),
+        text: ({ delta, currency }) => format.signedMoney(delta, currency),
         tone: ({ delta }) => (delta > 0 ? 'good' : undefined),
       },
     ];

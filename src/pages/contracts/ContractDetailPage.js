@@ -11,6 +11,7 @@ import { PaymentsInReview } from '../../parts/payments/PaymentsInReview.js';
 import { ScheduleTable } from '../../parts/payments/ScheduleTable.js';
 import { QueryView } from '../../parts/queries/QueryView.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
+import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
@@ -37,7 +38,10 @@ export const ContractDetailPage = ({ navigation, route }) => {
   const hasUnsentWork = usePendingCommands().some(command => contractIdOf(command) === contractId);
   const [isPaying, setIsPaying] = useState(false);
   const contract = copied ?? query.data;
-  const sale = useShop(shop => shop.get('sale', contract?.saleId), [contract?.saleId]);
+  const sale = useShop(
+    shop => contract?.saleId && shop.get('sale', contract.saleId),
+    [contract?.saleId]
+  );
   const lines = (sale ?? query.data)?.lines;
   const title = contract && words.title(contract);
 
@@ -64,7 +68,8 @@ export const ContractDetailPage = ({ navigation, route }) => {
           <ScheduleTable schedule={shownSchedule(contract, today)} />
         </DetailSection>
         <ContractPayments contractId={contractId} />
-        {lines && <ContractGoods lines={lines} saleId={contract.saleId} />}
+        {lines?.length > 0 && <ContractGoods lines={lines} saleId={contract.saleId} />}
+        {!contract.saleId && <DetailLine label={t('debts:old.noSale')} note={query.data?.note} />}
       </PageFrame>
       {isPaying && (
         <FullSheet title={t('payment.accept')} onClose={stopPaying}>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useQuery } from '../../hooks/useQuery.js';
-import { useShop } from '../../hooks/useShop.js';
 import { CustomerContacts } from '../../parts/customers/CustomerContacts.js';
 import { CustomerForm } from '../../parts/customers/CustomerForm.js';
-import { useCustomerStanding } from '../../parts/customers/useCustomerStanding.js';
 import { DeleteButton } from '../../parts/records/DeleteButton.js';
 import { RestoreButton } from '../../parts/records/RestoreButton.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
@@ -18,9 +16,11 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { PendingTag } from '../../widgets/PendingTag.js';
 import { StatusTag } from '../../widgets/StatusTag.js';
+import { DebtLines } from './DebtLines.js';
+import { useDebtRows } from './useDebtRows.js';
 
 /** A customer and their debt, with editing and, for the owner, deleting or restoring. */
-export const DebtorCard = ({ customer, onDeleted }) => {
+export const DebtorCard = ({ customer, onDeleted, children }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const isOwner = useSelector(selectIsOwner);
@@ -31,15 +31,16 @@ export const DebtorCard = ({ customer, onDeleted }) => {
   // The copy has no passports, but for that of a customer who was made here and still waits.
   const { passport } = useQuery(path).data ?? customer;
 
-  const standingOf = useCustomerStanding();
-  const owed = useShop(shop => standingOf(shop, customer).owed, [standingOf, customer]);
+  const debt = useDebtRows(customer);
+  const { owed } = debt;
   const debtWarning = owed > 0 && t('debts.stillOwes', { debt: format.money(owed) });
 
   return (
     <DetailSection title={name} aside={customer.pending && <PendingTag />}>
       <CustomerContacts customer={customer} />
       {passport ? <DetailLine label={t('debts.passport')} value={passport} /> : null}
-      <DetailLine label={t('debts.debt')} value={format.money(customer.creditBalance)} strong />
+      <DebtLines {...debt} />
+      {children}
       {customer.deleted ? (
         <>
           <StatusTag label={t('common:archived')} icon="archive-outline" />

@@ -5,7 +5,6 @@ import { useScreens } from '../../hooks/useScreens.js';
 import { useAccounts } from '../../parts/accounts/useAccounts.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
-import { signedMoney } from '../cash/summaryRows.js';
 import { FactLines } from './KindFacts.js';
 
 /** A count of money as it stands now, and the way to its summary. A held one has only its request. */
@@ -18,7 +17,7 @@ export const CashCountFacts = ({ review }) => {
   const { data: count } = useQuery(state === 'held' ? null : `/cash-counts/${id}`);
   const { expected, counted, firstDifference, difference, handOver } = count ?? body;
   const money = amount => amount !== undefined && format.money(amount, currency);
-  const signed = amount => amount !== undefined && signedMoney(amount, currency, format);
+  const signed = amount => amount !== undefined && format.signedMoney(amount, currency);
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { contractRemaining, daysOverdue } from '../../../domain/contracts.js';
+import { debtOf } from '../../../domain/customerDebt.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../wording/useFormat.js';
 
@@ -13,12 +13,7 @@ export const useCustomerStanding = () => {
 
   return useCallback(
     (shop, customer) => {
-      const contracts = shop.contractsOf(customer.id);
-      const owed = contracts.reduce(
-        (sum, each) => sum + contractRemaining(each),
-        customer.creditBalance
-      );
-      const lateDays = Math.max(0, ...contracts.map(contract => daysOverdue(contract, today)));
+      const { owed, lateDays } = debtOf(customer, shop.contractsOf(customer.id), today);
       return {
         owed,
         owesText: owed > 0 ? t('customer.owes', { amount: format.money(owed) }) : null,

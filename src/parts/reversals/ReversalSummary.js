@@ -12,7 +12,6 @@ export const ReversalSummary = ({ preview }) => {
   const { money = [], debtDelta, goods = [], prices = [] } = preview;
   const { t } = useTranslation('reversals');
   const format = useFormat();
-  const signed = (delta, currency) => `${delta > 0 ? '+' : ''}${format.money(delta, currency)}`;
 
   const priceNote = productId => {
     const { to, currency } = prices.find(price => price.productId === productId) ?? {};
@@ -22,9 +21,16 @@ export const ReversalSummary = ({ preview }) => {
   return (
     <DetailSection title={t('changes')}>
       {money.map(({ accountId, accountName, delta, currency }) => (
-        <DetailLine key={accountId} label={accountName} value={signed(delta, currency)} strong />
+        <DetailLine
+          key={accountId}
+          label={accountName}
+          value={format.signedMoney(delta, currency)}
+          strong
+        />
       ))}
-      {debtDelta ? <DetailLine label={t('debt')} value={signed(debtDelta)} strong /> : null}
+      {debtDelta ? (
+        <DetailLine label={t('debt')} value={format.signedMoney(debtDelta)} strong />
+      ) : null}
       {goods.slice(0, MOST_LISTED).map(({ productId, name, qty, unit }) => (
         <DetailLine
           key={productId}

@@ -17,6 +17,8 @@ const createFormat = t => {
 
   return {
     money: (amount, currency = 'UZS') => formatMoney(amount, currency, t('som')),
+    signedMoney: (amount, currency = 'UZS') =>
+      `${amount > 0 ? '+' : ''}${formatMoney(amount, currency, t('som'))}`,
     qty: (qty, unitText) =>
       unitText ? `${formatDecimal(qty)}${NO_BREAK}${unit(unitText)}` : formatDecimal(qty),
     unit,
