@@ -4,6 +4,7 @@ import { withoutPassport } from '../../domain/passports.js';
 import { readLogHead } from '../commands/commandLog.js';
 import { decodeCursor, encodeCursor, isPosition } from '../storage/paging.js';
 import { accountsKeyOf, historySourcesFor, readWindows } from './history.js';
+import { RECORDS_IN_PACKED_PAGE, codeSourcesFor, packItems } from './packedPages.js';
 import { commandItem, readLog } from './readLog.js';
 import { sourcesFor } from './sources.js';
 import { startWalk, walkTables } from './walkTables.js';
@@ -42,9 +43,10 @@ const resume = async ({ tables, actor }, sources, cursor, head) => {
 
 const hasMore = (place, head) => Boolean(place.walk) || place.seq < head.seq;
 
-const readItems = async (context, sources, place, head, limit) => {
+const readItems = async (context, sources, place, head, { limit, packed }) => {
   if (place.walk) {
-    const { items, walk } = await walkTables(context, sources, place.walk, limit);
+    const most = packed ? RECORDS_IN_PACKED_PAGE : limit;
+    const { items, walk } = await walkTables(context, sources, place.walk, most);
     const { total } = place.walk;
     const progress = { done: Math.min(walk?.done ?? total, total), total };
     return { items, progress, place: { ...place, walk } };
@@ -55,16 +57,17 @@ const readItems = async (context, sources, place, head, limit) => {
 };
 
 /** `readItems`, with history for a reader who wants it: as it changes, or whole on the last page. */
-const readWithHistory = async (context, sources, start, head, { limit, history }) => {
+const readWithHistory = async (context, sources, start, head, query) => {
+  const { history } = query;
   const isBehind = start.seq < head.seq;
   const accountsKey = history && ((!isBehind && start.history) || (await accountsKeyOf(context)));
   if (start.history === accountsKey && head.seq - start.seq <= MOST_COMMANDS_BEHIND) {
     const all = [...sources, ...historySourcesFor(context.actor.role)];
-    return readItems(context, all, start, head, limit);
+    return readItems(context, all, start, head, query);
   }
   // `skip` counted the history in its log row too, so that row is read again from its start.
   const plain = { ...start, history: undefined, skip: start.history ? 0 : start.skip };
-  const page = await readItems(context, sources, plain, head, limit);
+  const page = await readItems(context, sources, plain, head, query);
   if (!history || hasMore(page.place, head)) return page;
   const items = [...page.items, ...(await readWindows(context))];
   return { ...page, items, place: { ...page.place, history: accountsKey } };
@@ -88,20 +91,21 @@ const answerAsked = async (tables, clientIds) => {
  * and then reads the log from where the walk began. `next` is null once nothing more is waiting.
  */
 export const readChanges = async (context, query) => {
-  const { cursor, ask, passports } = query;
+  const { cursor, ask, passports, packed } = query;
   const { tables, actor } = context;
-  const sources = sourcesFor(actor.role);
+  const sources = [...sourcesFor(actor.role), ...(packed ? codeSourcesFor(actor.role) : [])];
   const head = await readLogHead(tables);
   const resumed = cursor ? await resume(context, sources, cursor, head) : null;
   const start = resumed ?? { seq: head.seq, skip: 0, walk: await startWalk(context, sources) };
 
   const { items, progress, place } = await readWithHistory(context, sources, start, head, query);
   const after = encodeCursor({ ...place, head, reader: readerOf(actor) });
+  const sent = [
+    ...(passports ? items : items.map(hidePassport)),
+    ...(await answerAsked(tables, ask ?? [])),
+  ];
   return {
-    items: [
-      ...(passports ? items : items.map(hidePassport)),
-      ...(await answerAsked(tables, ask ?? [])),
-    ],
+    ...(packed ? packItems(sent, { isWalk: Boolean(start.walk) }) : { items: sent }),
     next: hasMore(place, head) ? after : null,
     cursor: after,
     reset: Boolean(cursor) && !resumed,

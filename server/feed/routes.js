@@ -22,6 +22,7 @@ export const FEED_ROUTES = [
         .optional(),
       history: queryFlag.default(false),
       passports: queryFlag.default(true),
+      packed: queryFlag.default(false),
     }),
     run: readChanges,
   }),

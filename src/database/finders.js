@@ -27,12 +27,6 @@ const INDEXED = {
 // Parsed ahead in this order, or every scan and keystroke in a large shop would parse a chunk.
 const TILL_TABLES = ['product', 'barcode', 'serialCode', 'stock', 'serial', 'customer'];
 
-/** A feed item whose name is normalised, so that no later start has to do it. */
-export const withSearchKey = item =>
-  item.record && ['product', 'customer'].includes(item.type)
-    ? { ...item, record: { ...item.record, searchKey: searchKey(item.record.name) } }
-    : item;
-
 /** The search indexes of a copy. They fill in the background, or at the first search if sooner. */
 export const createFinders = (copy, { clock, onReady }) => {
   const indexes = new Map();
@@ -43,32 +37,43 @@ export const createFinders = (copy, { clock, onReady }) => {
     else indexes.get(type).put(id, INDEXED[type].entryOf(record));
   };
 
+  function* putEachChunk(type) {
+    for (const records of copy.table(type).eachChunk()) {
+      yield records.forEach((record, id) => put(type, id, record));
+    }
+  }
+
   const indexOf = type => {
     if (!indexes.has(type)) {
       indexes.set(type, INDEXED[type].create({ onReady }));
-      for (const record of copy.table(type).all()) put(type, record.id, record);
+      indexes.get(type).fill(putEachChunk(type));
     }
     return indexes.get(type);
   };
 
-  const warmUp = ([type, ...later]) => {
+  function* warmUpSteps() {
+    for (const type of TILL_TABLES) {
+      yield* copy.table(type).eachChunk();
+      if (INDEXED[type]) indexOf(type);
+    }
+  }
+
+  const warmUp = steps => {
     const deadline = clock.now() + SLICE_MS;
-    let hasMore = true;
-    while (hasMore && clock.now() < deadline) hasMore = copy.table(type).parseNext();
-    if (!hasMore && INDEXED[type]) indexOf(type);
-    const left = hasMore ? [type, ...later] : later;
-    if (left.length > 0) timer = clock.setTimeout(() => warmUp(left), 0);
+    while (clock.now() < deadline) if (steps.next().done) return;
+    timer = clock.setTimeout(() => warmUp(steps), 0);
   };
 
   const stop = () => clock.clearTimeout(timer);
-  if (copy.isLoaded()) timer = clock.setTimeout(() => warmUp(TILL_TABLES), WARM_UP_AFTER_MS);
+  if (copy.isLoaded()) timer = clock.setTimeout(() => warmUp(warmUpSteps()), WARM_UP_AFTER_MS);
 
   return {
     /** The ids that match typed text, best first. `unsynced` records are searched too. */
     search: (type, query, limit, unsynced = []) => {
       if (!query.trim()) return [];
       const index = indexOf(type);
-      for (const record of unsynced) put(type, record.id, withSearchKey({ type, record }).record);
+      for (const record of unsynced)
+        put(type, record.id, { ...record, searchKey: searchKey(record.name ?? '') });
       return index.search(query, limit);
     },
     update: changes => {

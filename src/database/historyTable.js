@@ -1,5 +1,5 @@
 import { HISTORY, rowsIn, windowStart } from '../../domain/history.js';
-import { inSlices } from '../utilities/batches.js';
+import { inSlices } from '../utilities/inSlices.js';
 
 // A window may grow by this much before it is cut back, so that its start seldom moves.
 const SLACK = 1.25;

@@ -1,24 +1,21 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { createListeners } from '../utilities/listeners.js';
 import {
-  COPY_FORMAT,
   HEAD_KEY,
   createTables,
   emptyHead,
   entriesOf,
-  packParts,
-  partKey,
   readCopy,
-  readParts,
-  removeLeftovers,
+  readTables,
+  removeEarlierLoads,
 } from './copyStorage.js';
 import { createHistory } from './historyTable.js';
 import { leaseStorage } from './leaseStorage.js';
 import { createReadCache } from './readCache.js';
-import { changesByTable } from './tableKinds.js';
+import { changesByTable } from './tableChanges.js';
 
 /**
- * Opens the phone's copy of the shop for one scope. A pull's pages wait in a stored draft, and its
+ * Opens the phone's copy of the shop for one scope. A pull's pages wait in a draft, and its
  * last page commits the records, the cursor and the commands that they include in one write. Until
  * then the copy shows what it showed before, even during a reload.
  */
@@ -31,9 +28,10 @@ export const openCopy = async (sharedStorage, scope) => {
   let head = stored?.head ?? emptyHead(scope);
   let tables = stored?.tables ?? createTables();
   let applied = new Set(head.applied);
+  let draft = head.draft?.cursor ? { ...head.draft, items: [] } : null;
 
   const writeHead = async (changes, entries) => {
-    const next = { ...head, ...changes, format: COPY_FORMAT };
+    const next = { ...head, ...changes };
     await storage.write({ ...entries, [HEAD_KEY]: JSON.stringify(next) });
     return next;
   };
@@ -44,33 +42,34 @@ export const openCopy = async (sharedStorage, scope) => {
   };
 
   const draftBefore = page => {
-    if (page.reset) return { isFresh: true, parts: 0 };
-    return head.draft ?? { isFresh: head.cursor === null, parts: 0 };
+    if (draft && !page.reset) return draft;
+    const isFresh = page.reset || head.cursor === null;
+    return { load: isFresh ? (head.draft ?? head).load + 1 : head.load, items: [] };
   };
 
   const stage = async page => {
-    const { isFresh, parts } = draftBefore(page);
-    const texts = packParts(page.items);
-    const draft = { isFresh, parts: parts + texts.length, cursor: page.cursor };
-    const entries = Object.fromEntries(texts.map((text, index) => [partKey(parts + index), text]));
-    adopt(await writeHead({ draft }, entries));
+    const { load, items } = draftBefore(page);
+    const next = { load, items: items.concat(page.items), cursor: page.cursor };
+    if (page.chunks.length > 0) {
+      // Items wait in memory, so a load that has any cannot go on from here after a restart.
+      const cursor = next.items.length === 0 ? page.cursor : null;
+      adopt(await writeHead({ draft: { load, cursor } }, entriesOf(load, page.chunks)));
+    }
+    draft = next;
   };
 
   const commit = async (page, { syncedAt, isWatched }) => {
-    const { isFresh, parts } = draftBefore(page);
-    const items = (await readParts(storage, parts)).concat(page.items);
+    await stage(page);
+    const { load, items } = draft;
+    const isFresh = load !== head.load;
     if (isFresh) await reads.clear();
 
-    const target = isFresh ? createTables() : tables;
+    const target = isFresh ? await readTables(storage, load) : tables;
     const changes = await changesByTable(items, target);
-    const shapes = isFresh ? {} : { ...head.shapes };
     const plans = [];
-    for (const [name, records] of changes) {
-      const plan = await target[name].plan(records);
-      if (plan.texts.length > 0) shapes[name] = plan.shape;
-      plans.push({ name, ...plan });
-    }
-    const entries = await entriesOf(storage, plans, { isFresh });
+    for (const [table, records] of changes)
+      plans.push({ table, ...(await target[table].plan(records)) });
+    const chunks = plans.flatMap(({ table, store }) => store.map(chunk => ({ table, ...chunk })));
     const isNewDay = businessDay(syncedAt) !== businessDay(head.syncedAt ?? syncedAt);
     const recent = await history.plan(items, head.windows, { isNewDay, now: syncedAt });
     const commandIds = items.filter(({ type }) => type === 'command').map(({ id }) => id);
@@ -79,20 +78,21 @@ export const openCopy = async (sharedStorage, scope) => {
       {
         cursor: page.cursor,
         syncedAt,
-        shapes,
+        load,
         windows: recent.starts,
         applied: included.filter(isWatched),
         draft: null,
       },
-      { ...entries, ...recent.entries }
+      { ...entriesOf(load, chunks), ...recent.entries }
     );
 
     plans.forEach(plan => plan.apply());
     recent.apply();
     tables = target;
+    draft = null;
     adopt(next);
     if (isFresh || isNewDay || items.length > 0) listeners.notify({ isFresh, changes });
-    if (isFresh || parts > 0) await removeLeftovers(storage, head);
+    if (isFresh) await removeEarlierLoads(storage, load);
     const emptied = Object.keys(recent.entries).filter(key => !recent.entries[key]);
     if (emptied.length > 0) await storage.remove(emptied);
   };
@@ -108,9 +108,9 @@ export const openCopy = async (sharedStorage, scope) => {
     /** Whether the records already show what this command did. */
     includes: clientId => applied.has(clientId),
     /** Where the next page of the feed starts. */
-    cursor: () => head.draft?.cursor ?? head.cursor,
+    cursor: () => draft?.cursor ?? head.cursor,
     /** Whether a page belongs to a load from nothing, and not to changes since the last pull. */
-    isFresh: page => draftBefore(page).isFresh,
+    isFresh: page => draftBefore(page).load !== head.load,
     stage,
     commit,
     /** Notes commands that the records include, before they return to the queue. */

@@ -1,8 +1,8 @@
+import { COPY_TABLES } from '../../domain/chunks.js';
 import { mayUseAccount } from '../../domain/accounts.js';
 import { foldEntries } from '../../domain/commands/entries.js';
 import { HISTORY, readsWarehouse } from '../../domain/history.js';
 import { entriesOf } from './decideCommand.js';
-import { TABLE_KINDS } from './tableKinds.js';
 
 const NONE = [];
 
@@ -42,7 +42,7 @@ export const createOverlay = (copy, reader) => {
     if (!touched.has(type)) return synced;
     if (!lists.has(type)) {
       const current = synced.map(
-        record => touched.get(type).get(TABLE_KINDS[type]?.idOf(record) ?? record.id) ?? record
+        record => touched.get(type).get(COPY_TABLES[type]?.idOf(record) ?? record.id) ?? record
       );
       lists.set(type, current.concat(added(type)));
     }

@@ -7,6 +7,7 @@ import { createTables } from './copyStorage.js';
 import { createFinders } from './finders.js';
 import { byTime } from './historyLists.js';
 import { createOverlay } from './overlay.js';
+import { holderOf } from './tableChanges.js';
 
 const NO_TABLES = createTables();
 const NO_COPY = {
@@ -110,11 +111,11 @@ export const createShop = ({ clock, countedCommands }) => {
   // A phone number that is changed here reaches the customer's record before their contracts'.
   const buyerOf = contract => get('customer', contract.customerId) ?? contract.customer;
 
-  const ownerOf = (table, keys) => keys.map(key => get(table, key)?.owner).find(Boolean);
-
   const findCode = ({ serialKeys, barcodeKeys }) => {
-    const serial = get('serial', ownerOf('serialCode', serialKeys));
-    const product = get('product', serial?.productId ?? ownerOf('barcode', barcodeKeys));
+    const serial = holderOf(get, 'serialCode', serialKeys);
+    const product = serial
+      ? get('product', serial.productId)
+      : holderOf(get, 'barcode', barcodeKeys);
     if (!product) return null;
     return serial ? { serial, product } : { product };
   };

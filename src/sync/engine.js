@@ -1,6 +1,7 @@
+import { unpackRecords } from '../../domain/chunks.js';
 import { signedOutError } from '../api/client.js';
+import { convertOldCopy } from '../database/convertOldCopy.js';
 import { openCopy } from '../database/localCopy.js';
-import { removePassports } from '../database/passports.js';
 import { createShop } from '../database/shop.js';
 import { createListeners } from '../utilities/listeners.js';
 import { oneAtATime } from '../utilities/mutex.js';
@@ -23,8 +24,8 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
   const ownRecord = createListeners();
   let active = null;
   // Begun at once, as a dismissed employee's phone never signs in again. `enter` repeats a failed try.
-  const firstCleaning = removePassports(copyStorage);
-  firstCleaning.catch(() => {});
+  const converting = convertOldCopy(copyStorage);
+  converting.catch(() => {});
 
   const current = () => {
     if (!active) throw signedOutError();
@@ -61,14 +62,19 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
 
   const pull = oneAtATime(async () => {
     const actor = current();
-    const onPage = ({ items, progress }) => {
+    const onPage = ({ items, chunks, progress }) => {
       if (actor !== active) return;
       if (progress) status.set({ progress });
-      const own = items.find(({ type, id }) => type === 'employee' && id === actor.employee.id);
-      if (!own?.record) return;
+      const own = [
+        ...items.filter(({ type }) => type === 'employee').map(({ record }) => record),
+        ...chunks
+          .filter(({ table }) => table === 'employee')
+          .flatMap(({ text }) => unpackRecords(text)),
+      ].find(employee => employee?.id === actor.employee.id);
+      if (!own) return;
       // A new role's records must not enter the old role's copy.
-      if (scopeOf(actor.serverUrl, own.record) !== actor.copy.scope) actor.copy.close();
-      ownRecord.notify(own.record);
+      if (scopeOf(actor.serverUrl, own) !== actor.copy.scope) actor.copy.close();
+      ownRecord.notify(own);
     };
     const pullOnce = () => pullChanges({ ...actor, outbox, keptWrites, clock, newId, onPage });
     if (!actor.copy.isLoaded()) await pullOnce();
@@ -112,7 +118,7 @@ export const createEngine = ({ client, outbox, copyStorage, clock, newId, onStat
 
   const enter = async ({ serverUrl, token, employee }) => {
     leave();
-    await firstCleaning.catch(() => removePassports(copyStorage));
+    await converting.catch(() => convertOldCopy(copyStorage));
     const copy = await openCopy(copyStorage, scopeOf(serverUrl, employee));
     client.setSession({ serverUrl, token });
     active = { serverUrl, employee, copy, request: client.pinned() };

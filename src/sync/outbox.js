@@ -1,5 +1,5 @@
 import { withoutPassport } from '../../domain/passports.js';
-import { inBatches } from '../utilities/batches.js';
+import { inBatches } from '../../domain/inBatches.js';
 import { createListeners } from '../utilities/listeners.js';
 import {
   COMMAND_FORMAT,

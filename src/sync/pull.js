@@ -1,4 +1,3 @@
-import { withSearchKey } from '../database/finders.js';
 import { resendLost } from './resend.js';
 
 const PAGE_SIZE = 1000;
@@ -50,13 +49,14 @@ export const pullChanges = async context => {
   // A new phone takes its history in a second pull, so that the till opens first.
   const history = copy.isLoaded();
 
-  const readPage = async ask => {
+  const readPage = async (cursor, ask) => {
     const query = {
-      cursor: copy.cursor(),
+      cursor,
       limit: PAGE_SIZE,
       ask: ask.join(','),
       history,
       passports: false,
+      packed: true,
     };
     const askedAt = clock.now();
     const page = await request('GET', '/changes', { query });
@@ -70,16 +70,19 @@ export const pullChanges = async context => {
     }
     onPage(page);
     const items = page.items.filter(({ type, id }) => type !== 'command' || outbox.has(id));
-    return { ...page, items: items.map(withSearchKey) };
+    return { ...page, items };
   };
 
   const startCursor = copy.cursor();
-  let page = await readPage([]);
+  let page = await readPage(startCursor, []);
   for (;;) {
     const ask = page.next ? [] : await nextQuestions(page);
     if (!page.next && ask.length === 0) break;
+    // The server works on the next page while this one is stored.
+    const reading = readPage(page.cursor, ask.slice(0, IDS_PER_ASK));
+    reading.catch(() => {});
     await copy.stage(page);
-    page = await readPage(ask.slice(0, IDS_PER_ASK));
+    page = await reading;
   }
 
   await keptWrites.fetchProofs(context);

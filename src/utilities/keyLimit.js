@@ -1,4 +1,4 @@
-import { inBatches } from './batches.js';
+import { inBatches } from '../../domain/inBatches.js';
 import { createMutex } from './mutex.js';
 
 // Before Android 12, SQLite takes 999 values in a query. The rest of them are for a write's bundles.

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { chunkOf, packRecords, unpackRecords } from '../../src/database/chunkFormat.js';
+import { packRecords, unpackRecords } from '../../domain/chunks.js';
 import { createChunkedTable } from '../../src/database/chunkedTable.js';
 
 const KIND = { idOf: record => record.id, perChunk: 4 };
@@ -12,18 +12,15 @@ const change = fc.tuple(
 );
 const step = fc.record({ changes: fc.array(change, { maxLength: 30 }), restarts: fc.boolean() });
 
-const asStored = texts => texts.map(text => ({ text }));
+const asStored = texts => Object.entries(texts).map(([start, text]) => ({ start, text }));
+const inOrder = stored => [...stored.keys()].sort().map(start => stored.get(start));
 
 /** Plans and applies changes as the copy does. Resolves with how much it wrote to `stored`. */
 const commit = async (table, stored, changes) => {
   const plan = await table.plan(changes);
-  for (const [index, texts] of plan.texts) {
-    stored.chunks[index] = { ...stored.chunks[index], ...texts };
-  }
-  stored.size = plan.shape.size;
+  for (const chunk of plan.store) stored.set(chunk.start, { ...stored.get(chunk.start), ...chunk });
   plan.apply();
-  expect(plan.shape.chunks).toBe(stored.chunks.length);
-  return plan.texts.flatMap(([, texts]) => Object.values(texts)).join('').length;
+  return plan.store.flatMap(({ text, patchText }) => [text, patchText]).join('').length;
 };
 
 describe('a chunked table', () => {
@@ -33,7 +30,7 @@ describe('a chunked table', () => {
       const kind = { ...KIND, perChunk };
       const property = fc.asyncProperty(fc.array(step, { size: 'medium' }), async steps => {
         const expected = new Map();
-        const stored = { size: 0, chunks: asStored(['[]']) };
+        const stored = new Map();
         let table = createChunkedTable(kind);
         for (const { changes, restarts } of steps) {
           const records = new Map(
@@ -43,21 +40,21 @@ describe('a chunked table', () => {
           records.forEach((record, id) =>
             record ? expected.set(id, record) : expected.delete(id)
           );
-          if (restarts) table = createChunkedTable(kind, stored);
+          if (restarts) table = createChunkedTable(kind, inOrder(stored));
 
-          expect(stored.size).toBe(expected.size);
           for (const id of records.keys()) expect(table.get(id)).toEqual(expected.get(id));
         }
         expect(byId(table.all())).toEqual(Object.fromEntries(expected));
+        expect(table.all()).toHaveLength(expected.size);
       });
       return fc.assert(property, { seed: 4, numRuns: 50 });
     }
   );
 
-  it('writes about as little for a change among 4,096 records as among 256, folds included', async () => {
+  it('writes about as little for a change among 4,096 records as among 512, folds included', async () => {
     const recordsWritten = async size => {
       const recordOf = (nth, qty) => [`${10_000 + nth}`, { id: `${10_000 + nth}`, qty }];
-      const stored = { size: 0, chunks: [] };
+      const stored = new Map();
       const table = createChunkedTable({ ...KIND, perChunk: 128 });
       const loaded = Array.from({ length: size }, (_, nth) => recordOf(nth, 9));
       const recordLength = (await commit(table, stored, new Map(loaded))) / size;
@@ -67,7 +64,7 @@ describe('a chunked table', () => {
       }
       return written / recordLength / 4096;
     };
-    for (const size of [256, 4096]) expect(await recordsWritten(size)).toBeLessThan(18);
+    for (const size of [512, 4096]) expect(await recordsWritten(size)).toBeLessThan(18);
   });
 
   it('shows nothing of a plan until it is applied', async () => {
@@ -87,23 +84,19 @@ describe('a chunked table', () => {
   });
 
   it('parses only the chunk that holds the id asked for', () => {
-    const texts = Array(8).fill('not JSON');
-    texts[chunkOf('kettle', 8)] = packRecords([{ id: 'kettle' }]);
-    const table = createChunkedTable(KIND, { size: 30, chunks: asStored(texts) });
+    const texts = { a: 'not JSON', k: packRecords([{ id: 'kettle' }]), l: 'not JSON' };
+    const table = createChunkedTable(KIND, asStored(texts));
     expect(table.get('kettle')).toEqual({ id: 'kettle' });
   });
 
   it('gives a few records from the first chunks alone', () => {
-    const texts = [
-      packRecords([{ id: 'a' }]),
-      '[]',
-      packRecords([{ id: 'b' }, { id: 'c' }]),
-      'not JSON',
-    ];
-    expect(createChunkedTable(KIND, { size: 9, chunks: asStored(texts) }).some(2)).toEqual([
-      { id: 'a' },
-      { id: 'b' },
-    ]);
+    const texts = {
+      '': packRecords([{ id: 'a' }]),
+      aa: '[]',
+      b: packRecords([{ id: 'b' }, { id: 'c' }]),
+      d: 'not JSON',
+    };
+    expect(createChunkedTable(KIND, asStored(texts)).some(2)).toEqual([{ id: 'a' }, { id: 'b' }]);
   });
 
   it('keeps records of different shapes apart', () => {

@@ -1,18 +1,22 @@
 import { weightOf } from '../../../domain/search/ranking.js';
 
-const SLICE = 500;
+// A backlog as short as this is applied by the next search, all at once.
+const SHORT_BACKLOG = 500;
+const ENTRIES_A_STEP = 32;
+const SLICE_MS = 10;
 
 /**
  * An index that is filled a slice at a time, so that a large catalogue never stalls a scan. Lighter
- * entries go first. `onReady` is called when a backlog of more than one slice is through.
+ * entries go first. `onReady` is called when a backlog that is not short is through.
  */
 export const withBacklog = (index, { weigh = () => 0, onReady } = {}) => {
   const waiting = new Map();
   const idsByWeight = [];
+  let unread = [].values();
   let isScheduled = false;
 
-  const applySlice = () => {
-    let room = SLICE;
+  const applyStep = () => {
+    let room = ENTRIES_A_STEP;
     for (let weight = 0; weight < idsByWeight.length && room > 0; weight += 1) {
       const ids = idsByWeight[weight] ?? [];
       for (const id of ids.splice(-room)) {
@@ -24,18 +28,28 @@ export const withBacklog = (index, { weigh = () => 0, onReady } = {}) => {
   };
 
   const work = () => {
-    applySlice();
-    isScheduled = waiting.size > 0;
+    const deadline = Date.now() + SLICE_MS;
+    do {
+      if (!unread.next().done) continue;
+      applyStep();
+      isScheduled = waiting.size > 0;
+    } while (isScheduled && Date.now() < deadline);
     if (isScheduled) setTimeout(work, 0);
     else onReady?.();
   };
 
   return {
+    /** Takes an iterator whose every step `put`s some records, and runs it in slices too. */
+    fill(steps) {
+      unread = steps;
+      while (!isScheduled && !unread.next().done);
+    },
+
     /** Adds or replaces a record. */
     put(id, entry) {
       if (!waiting.has(id)) (idsByWeight[weigh(entry)] ??= []).push(id);
       waiting.set(id, entry);
-      if (isScheduled || waiting.size <= SLICE) return;
+      if (isScheduled || waiting.size <= SHORT_BACKLOG) return;
       isScheduled = true;
       setTimeout(work, 0);
     },
@@ -47,11 +61,11 @@ export const withBacklog = (index, { weigh = () => 0, onReady } = {}) => {
 
     /** Applies a short backlog first. A long one stays with its timer. */
     search(query, limit) {
-      while (waiting.size > 0 && waiting.size <= SLICE) applySlice();
+      while (waiting.size > 0 && waiting.size <= SHORT_BACKLOG) applyStep();
       return index.search(query, limit);
     },
 
-    isReady: () => waiting.size <= SLICE,
+    isReady: () => waiting.size <= SHORT_BACKLOG,
   };
 };
 

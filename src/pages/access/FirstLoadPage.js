@@ -14,14 +14,28 @@ import { ProgressTrack } from '../../widgets/ProgressTrack.js';
 import { ServerNotice } from '../home/ServerNotice.js';
 import { EntryCard } from './EntryCard.js';
 
+const Progress = () => {
+  const { t } = useTranslation('access');
+  const format = useFormat();
+  const { done = 0, total = 0 } = useSelector(selectFirstLoad) ?? {};
+  return (
+    <>
+      <ProgressTrack label={t('loadingShop')} done={done} total={total} />
+      {total > 0 && (
+        <AppText size="small" tone="secondary" align="center">
+          {t('loadedRecords', { done: format.qty(done), total: format.qty(total) })}
+        </AppText>
+      )}
+    </>
+  );
+};
+
 /** The progress of the phone's first copy of the shop. */
 export const FirstLoadPage = () => {
   const { t } = useTranslation('access');
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const errorText = useErrorText();
-  const format = useFormat();
-  const { done = 0, total = 0 } = useSelector(selectFirstLoad) ?? {};
   const problem = useSelector(selectSyncProblem);
 
   return (
@@ -32,12 +46,7 @@ export const FirstLoadPage = () => {
         <ActionButton variant="text" label={t('signOut')} onPress={() => attempt(signOut())} />
       }
     >
-      <ProgressTrack label={t('loadingShop')} done={done} total={total} />
-      {total > 0 && (
-        <AppText size="small" tone="secondary" align="center">
-          {t('loadedRecords', { done: format.qty(done), total: format.qty(total) })}
-        </AppText>
-      )}
+      <Progress />
       {problem && (
         <>
           <ServerNotice />

@@ -1,10 +1,6 @@
-/** A list cut into lists of at most `size`. */
-export const inBatches = (list, size) =>
-  Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
-    list.slice(index * size, (index + 1) * size)
-  );
+import { inBatches } from '../../domain/inBatches.js';
 
-const RECORDS_PER_SLICE = 4096;
+const RECORDS_PER_SLICE = 1024;
 
 /** Calls `work` for each item, which stands for `weight` records, and lets a long list be drawn over. */
 export const inSlices = async (items, work, weight = 1) => {

@@ -1,11 +1,30 @@
-/** Which of `count` chunks, a power of two, holds an id. Part of the stored format: FNV-1a. */
-export const chunkOf = (id, count) => {
-  if (count === 1) return 0;
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < id.length; index += 1) {
-    hash = Math.imul(hash ^ id.charCodeAt(index), 0x01000193);
-  }
-  return (hash ^ (hash >>> 16)) & (count - 1);
+import { stockId } from './commands/entries.js';
+import { inBatches } from './inBatches.js';
+
+const byId = perChunk => ({ idOf: record => record.id, perChunk });
+
+/**
+ * The tables of a phone's copy. Larger chunks start with fewer reads, and smaller ones write less for a change.
+ * A review can hold a whole sale.
+ */
+export const COPY_TABLES = {
+  company: byId(256),
+  warehouse: byId(256),
+  employee: byId(256),
+  account: byId(256),
+  supplier: byId(256),
+  day: byId(64),
+  review: byId(4),
+  paymentInReview: byId(64),
+  notice: byId(64),
+  approval: byId(8),
+  product: byId(512),
+  customer: byId(512),
+  serial: byId(512),
+  contract: byId(128),
+  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 256 },
+  barcode: byId(2048),
+  serialCode: byId(2048),
 };
 
 const isSameList = (one, other) =>
@@ -16,7 +35,7 @@ export const packRecords = records => {
   const groups = [];
   let group = null;
   for (const record of records) {
-    const fields = Object.keys(record);
+    const fields = Object.keys(record).filter(field => record[field] !== undefined);
     if (!group || !isSameList(group[0], fields)) {
       group = [fields];
       groups.push(group);
@@ -24,6 +43,16 @@ export const packRecords = records => {
     group.push(fields.map(field => record[field]));
   }
   return JSON.stringify(groups);
+};
+
+/** A table's records, in the order of their ids, as chunks that each `start` at their first id. */
+export const chunksOf = (table, records) => {
+  const { idOf, perChunk } = COPY_TABLES[table];
+  return inBatches(records, perChunk).map(members => ({
+    table,
+    start: idOf(members[0]),
+    text: packRecords(members),
+  }));
 };
 
 const recordsOf = groups =>

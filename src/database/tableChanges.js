@@ -1,32 +1,6 @@
+import { COPY_TABLES } from '../../domain/chunks.js';
 import { barcodeKeysOf, serialKey } from '../../domain/codes.js';
-import { stockId } from '../../domain/commands/entries.js';
-import { inSlices } from '../utilities/batches.js';
-
-const byId = perChunk => ({ idOf: record => record.id, perChunk });
-
-/**
- * The copy's tables. Larger chunks start with fewer reads, and smaller ones write less for a change.
- * A review can hold a whole sale.
- */
-export const TABLE_KINDS = {
-  company: byId(256),
-  warehouse: byId(256),
-  employee: byId(256),
-  account: byId(256),
-  supplier: byId(256),
-  day: byId(64),
-  review: byId(4),
-  paymentInReview: byId(64),
-  notice: byId(64),
-  approval: byId(8),
-  product: byId(512),
-  customer: byId(512),
-  serial: byId(512),
-  contract: byId(128),
-  stock: { idOf: row => stockId(row.productId, row.warehouseId), perChunk: 256 },
-  barcode: byId(2048),
-  serialCode: byId(2048),
-};
+import { inSlices } from '../utilities/inSlices.js';
 
 // Stored like records, so that the first scan parses one chunk of codes and not the catalogue.
 const CODE_TABLES = [
@@ -37,6 +11,19 @@ const CODE_TABLES = [
   },
   { name: 'serialCode', type: 'serial', keysOf: ({ codes }) => codes.map(serialKey) },
 ];
+
+/**
+ * The product or unit that has one of some keys in a code table. A code that changed during a first
+ * load can be left pointing at its former holder, so the holder is asked too.
+ */
+export const holderOf = (get, table, keys) => {
+  const { type, keysOf } = CODE_TABLES.find(({ name }) => name === table);
+  for (const key of keys) {
+    const holder = get(type, get(table, key)?.owner);
+    if (holder && keysOf(holder).includes(key)) return holder;
+  }
+  return null;
+};
 
 const codeChanges = async ({ name, type, keysOf }, changes, tables) => {
   const ids = Array.from(changes.keys());
@@ -62,7 +49,7 @@ const codeChanges = async ({ name, type, keysOf }, changes, tables) => {
 export const changesByTable = async (items, tables) => {
   const changes = new Map();
   await inSlices(items, ({ type, id, record }) => {
-    if (!TABLE_KINDS[type]) return;
+    if (!COPY_TABLES[type]) return;
     if (!changes.has(type)) changes.set(type, new Map());
     changes.get(type).set(id, record);
   });
