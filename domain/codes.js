@@ -2,6 +2,7 @@ import { readGs1 } from './gs1.js';
 import { expandUpcE, isGtin, toGtin14, withCheckDigit } from './gtin.js';
 import { hasImeiForm } from './imei.js';
 import { hasCyrillic, inOtherLayout } from './keyboardLayout.js';
+import { standardUnit } from './quantity.js';
 
 /** The camera's names for the symbologies of retail barcodes, which end in a check digit. */
 export const RETAIL_FORMATS = new Set(['ean-13', 'ean-8', 'upc-a', 'upc-e']);
@@ -30,9 +31,11 @@ export const barcodeKey = raw => {
   return gtinReadings(text)[0] ?? readGs1(raw)?.gtin ?? text.toUpperCase();
 };
 
-/** The keys of all of a product's barcodes. A phone's copy from 0.2.0 has no `moreBarcodes`. */
-export const barcodeKeysOf = ({ barcode, moreBarcodes = [] }) =>
-  distinct([barcode, ...moreBarcodes].map(code => code && barcodeKey(code)));
+/** All of a product's barcodes. A phone's copy from 0.2.0 has no `moreBarcodes`. */
+export const barcodesOf = ({ barcode, moreBarcodes = [] }) =>
+  (barcode ? [barcode] : []).concat(moreBarcodes);
+
+export const barcodeKeysOf = product => distinct(barcodesOf(product).map(barcodeKey));
 
 /** One key for every form of a unit's code. Only a GS1 serial keeps its case. */
 export const serialKey = raw => {
@@ -104,7 +107,15 @@ export const readScan = (raw, format) => {
 };
 
 /** Whether a product can be the one of a scale's label. */
-export const isWeighed = product => product?.unit === 'kg';
+export const isWeighed = product => Boolean(product) && standardUnit(product.unit) === 'kg';
+
+/** The `{ product }` of a scan, with the `qty` of a scale's label, or null. `holderOf(keys)` finds one by barcode. */
+export const goodsOfScan = ({ barcodeKeys, label }, holderOf) => {
+  const product = holderOf(barcodeKeys);
+  if (product) return { product };
+  const weighed = label && holderOf(label.barcodeKeys);
+  return isWeighed(weighed) ? { product: weighed, qty: label.qty } : null;
+};
 
 /** The one of a unit's codes that a scan named. */
 export const scannedCodeOf = ({ code, codes }, { serialKeys }) =>

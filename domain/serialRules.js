@@ -30,5 +30,11 @@ export const serialUnavailable = (serial, status, warehouseName) =>
   new RuleError(
     'serial_unavailable',
     `Serial ${serial.code} ${SERIAL_MESSAGES[status](warehouseName)}`,
-    { productId: serial.productId, code: serial.code, status, warehouseName }
+    {
+      productId: serial.productId,
+      code: serial.code,
+      status,
+      warehouseName,
+      ...(status === 'reserved' && { reservedBy: serial.reservedBy }),
+    }
   );

@@ -10,12 +10,13 @@ import {
   name,
   optionalText,
   phone,
+  qty,
   requiredText,
   uuid,
 } from './fields.js';
 
 export const MAX_IMPORTED_AT_ONCE = 500;
-const MAX_MORE_BARCODES = 20;
+export const MAX_MORE_BARCODES = 20;
 
 const changesTo = schema => schema.partial().extend({ deleted: z.boolean().optional() });
 
@@ -39,9 +40,14 @@ export const productChangesSchema = changesTo(productSchema).extend({
   allowUnitChange: z.boolean().optional(),
 });
 
+/** The cost of one unit, in the product's own currency unless another is named. */
+const openingCost = { cost: amount.nullish(), costCurrency: currency.nullish() };
+const importedList = line => listOf(line.extend(openingCost), 1, MAX_IMPORTED_AT_ONCE).optional();
+
 export const productImportSchema = z.object({
   warehouseId: uuid.nullish(),
-  products: listOf(productSchema.extend({ qty: countedQty.nullish() }), 1, MAX_IMPORTED_AT_ONCE),
+  products: importedList(productSchema.extend({ id: uuid.nullish(), qty: countedQty.nullish() })),
+  stock: importedList(z.object({ productId: uuid, qty })),
 });
 
 export const customerSchema = z.object({

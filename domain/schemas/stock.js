@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ungrouped } from '../codes.js';
 import { MAX_SERIALS_AT_ONCE } from '../limits.js';
 import { productSchema } from './catalogue.js';
 import {
@@ -31,10 +32,11 @@ const MAX_COUNTED_CODES = 20_000;
 const MAX_CODES_OF_SERIAL = 4;
 export const MAX_MARKUP_PCT = 100_000;
 
-const codes = listOf(code, 1, MAX_CODES_OF_SERIAL);
+const newCode = code.overwrite(ungrouped);
+const codes = listOf(newCode, 1, MAX_CODES_OF_SERIAL);
 
 /** New units: each is its code, or its several codes (two IMEIs). */
-const serials = listOf(z.union([code, codes]), 0, MAX_SERIALS_AT_ONCE).nullish();
+const serials = listOf(z.union([newCode, codes]), 0, MAX_SERIALS_AT_ONCE).nullish();
 
 const serialIds = listOf(uuid, 0, MAX_SERIALS_AT_ONCE).nullish();
 

@@ -48,8 +48,10 @@ export const tailOf = key => Array.from(key).slice(-TAIL_LENGTH).join('');
  * ends in one of its `endings`. Every ending is also a whole.
  */
 export const codeSearch = text => {
-  const typed = [...new Set([serialKey(text), referenceKey(text)])].filter(Boolean);
-  const wholes = [...new Set([...typed, ...readScan(text).serialKeys])];
+  const { serial: meant, serialKeys } = readScan(text);
+  const keys = [text, meant].flatMap(code => [serialKey(code), referenceKey(code)]);
+  const typed = [...new Set(keys)].filter(Boolean);
+  const wholes = [...new Set([...typed, ...serialKeys])];
   // "#1234" is a number, and not the end of an IMEI.
   const isMarkedNumber = Boolean(NUMBER.exec(text)?.[1]);
   const endings = isMarkedNumber ? [] : typed.filter(key => Array.from(key).length >= TAIL_LENGTH);

@@ -1,4 +1,5 @@
-const positionOf = (numbers, value) => {
+/** The place in an ascending array of the first number that is not under `value`. */
+export const positionOf = (numbers, value) => {
   let low = 0;
   let high = numbers.length;
   while (low < high) {

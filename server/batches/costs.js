@@ -6,6 +6,9 @@ import { atMost, precompiledForList } from '../storage/companyTables.js';
 // `productCosts` has a row for each line of a goods receipt. Its `knownCost / knownQty` is the
 // company's moving average from then on: selling changes no average, so a sale only reads.
 
+/** The cause of a movement of opening stock that has a cost, and so a row here too. */
+export const COSTED_OPENING = 'costed_opening';
+
 const rowsOfProduct = (db, table) =>
   db
     .selectFrom(table)

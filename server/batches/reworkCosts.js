@@ -1,7 +1,7 @@
 import { byMoment, momentOf } from '../counts/counts.js';
 import { changeLineCosts } from '../sales/lineCosts.js';
 import { listOf } from '../storage/companyTables.js';
-import { averageAfter, costOfLine, readOwned } from './costs.js';
+import { COSTED_OPENING, averageAfter, costOfLine, readOwned } from './costs.js';
 
 // When a goods receipt is reversed, or one takes its place, the averages after it and the cost of
 // what was sold since are worked out again, as if the books had been right from the start.
@@ -38,6 +38,7 @@ const linesSoldFrom = (tables, productIds, moment) => {
 const reaverage = (rows, moment, ownedNow, movements) => {
   const others = movements
     .filter(({ type }) => type !== 'receipt' && !type.startsWith('transfer'))
+    .filter(({ cause }) => cause !== COSTED_OPENING)
     .map(row => ({ ...momentOf(row), qtyDelta: row.qtyDelta }));
   let toCome = rows.reduce((sum, { qty }) => sum + qty, 0);
   rows.forEach((row, index) => {
@@ -75,7 +76,7 @@ const reworkCosts = async (context, batch, moment, revise) => {
   const costRows = groupByProduct(productIds, rows.sort(byPlace));
   const owned = await readOwned(tables, batch.lines);
   const moved = await movementsFrom(tables, productIds, moment)
-    .select(['productId', 'type', 'qtyDelta', 'at', 'seq', 'datedAt', 'datedSeq'])
+    .select(['productId', 'type', 'cause', 'qtyDelta', 'at', 'seq', 'datedAt', 'datedSeq'])
     .execute();
   for (const [productId, movements] of groupByProduct(productIds, moved)) {
     reaverage(costRows.get(productId), moment, owned.get(productId).ownedQty, movements);

@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
+
 import { fromThousandths } from '../../domain/quantity.js';
+import { COSTED_OPENING } from '../batches/costs.js';
 import { standingOf, termsOf } from '../contracts/contracts.js';
 import { standingOpenings } from '../openings/openings.js';
 import { countUnusedNumbers } from '../restore/numbers.js';
@@ -111,6 +114,11 @@ export const checkProducts = async tables => {
   const taken = tables.from('saleLines').where(eb => eb.and({ serialMissing: 0, service: 0 }));
   const sold = await sumsBy(taken.where('saleNumber', 'not in', voided), ['productId'], 'qty');
   const costed = await sumsBy(tables.from('productCosts'), ['productId'], 'qty');
+  const openings = tables
+    .from('movements')
+    .where('type', '<>', sql.lit('sale'))
+    .where('cause', '=', COSTED_OPENING);
+  const opened = await sumsBy(openings, ['productId'], 'qtyDelta');
   const figure = (kind, name, kept, recomputed) => ({
     kind,
     name,
@@ -124,7 +132,12 @@ export const checkProducts = async tables => {
       sold.get(id),
       0 - movedBy(id, 'sale') - movedBy(id, 'void')
     ),
-    figure('cost', `${name} received`, costed.get(id), movedBy(id, 'receipt')),
+    figure(
+      'cost',
+      `${name} received`,
+      costed.get(id),
+      movedBy(id, 'receipt') + (opened.get(id) ?? 0)
+    ),
   ]);
 };
 

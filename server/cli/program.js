@@ -46,10 +46,14 @@ const subcommands = webRoot => [
   },
   {
     usage: 'import-products <file>',
-    summary: 'add the products in a CSV or XLSX file that the shop does not have yet',
+    summary: 'add the products and opening stock in a CSV or XLSX file that the shop lacks',
     options: [
       required('--login <login>', "an owner's login"),
       new Option('--warehouse <name>', 'where the opening stock is'),
+      new Option(
+        '--column <meaning=title>',
+        'names a column, as in price=Опт; may be repeated'
+      ).argParser((pair, earlier = []) => [...earlier, pair]),
       new Option('--dry-run', 'show how the rows are read, and change nothing'),
       new Option('--list-all', 'print every row and note, not only the first 50'),
       new Option('--encoding <name>', 'of a CSV file').argParser(knownEncoding).default('utf-8'),

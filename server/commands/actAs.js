@@ -35,6 +35,7 @@ export const actAs = async (given, login) => {
   return {
     employee: toEmployee(actor),
     call: callerFor(services, actor),
+    read: work => services.database.read(actor.tenant, work),
     atomically: work =>
       services.database.write(actor.tenant, tables =>
         work(callerFor({ ...services, database: insideTransaction(tables) }, actor), tables)

@@ -1,3 +1,4 @@
+import { RuleError } from '../../domain/errors.js';
 import { searchKey } from '../../domain/searchKey.js';
 import { splitCurrency } from './currencyMarks.js';
 import { splitUnit } from './unitMarks.js';
@@ -10,7 +11,10 @@ const TITLES = {
     'название товара', 'наименование товара', 'номенклатура',
     'nomi', 'nom', 'mahsulot', 'mahsulot nomi', 'tovar nomi',
   ],
-  barcode: ['barcode', 'ean', 'upc', 'gtin', 'штрихкод', 'шк', 'shtrix kod', 'shtrix kodi'],
+  barcode: [
+    'barcode', 'ean', 'ean13', 'upc', 'gtin',
+    'штрихкод', 'штрихкод ean13', 'шк', 'баркод', 'shtrix kod', 'shtrix kodi',
+  ],
   unit: [
     'unit', 'units', 'unit of measure', 'uom',
     'ед', 'ед изм', 'единица', 'единица измерения',
@@ -20,7 +24,7 @@ const TITLES = {
     'price', 'sale price', 'sales price', 'selling price', 'retail price',
     'unit price', 'price per unit',
     'цена', 'цена продажи', 'продажная цена', 'розничная цена', 'цена розничная', 'розница',
-    'цена за ед', 'цена за единицу', 'цена за шт',
+    'цена за ед', 'цена за единицу', 'цена за шт', 'цена: цена продажи', 'цена: розничная цена',
     'narx', 'narxi', 'sotuv narxi', 'sotish narxi', 'sotuv narx', 'chakana narx', 'chakana narxi',
   ],
   minPrice: [
@@ -35,14 +39,20 @@ const TITLES = {
     'nasiya', 'nasiya narx', 'nasiya narxi',
     'muddatli narx', "muddatli to'lov narxi", "bo'lib to'lash narxi",
   ],
-  priceCurrency: ['currency', 'price currency', 'валюта', 'valyuta', 'valyutasi'],
+  priceCurrency: ['currency', 'price currency', 'валюта', 'валюта (цена продажи)', 'valyuta', 'valyutasi'],
+  cost: [
+    'cost', 'cost price', 'unit cost', 'cost per item', 'purchase price',
+    'себестоимость', 'закупочная цена', 'цена закупки', 'цена поставки', 'цена прихода', 'приходная цена',
+    'tannarx', 'tannarxi', 'kelish narxi', 'kirim narxi', 'xarid narxi',
+  ],
+  costCurrency: ['cost currency', 'валюта закупки', 'валюта (закупочная цена)', 'tannarx valyutasi'],
   qty: [
     'qty', 'quantity', 'opening qty', 'opening quantity', 'opening stock', 'stock', 'in stock',
     'stock qty', 'stock quantity', 'on hand', 'qty on hand', 'quantity on hand',
     'количество', 'кол-во', 'остаток', 'начальный остаток', 'остатки', 'остаток на складе',
     'miqdor', 'miqdori', 'soni', 'qoldiq', "qoldig'i", "boshlang'ich qoldiq",
   ],
-  serialTracked: ['serial tracked', 'серийный учёт', 'серийный', 'seriyali'],
+  serialTracked: ['serial tracked', 'серийный учёт', 'серийный', 'zavod raqamli', 'seriyali'],
 };
 
 /** A word or title without its case, script, spaces and punctuation. */
@@ -59,18 +69,44 @@ export const vocabulary = spellings => {
 const fieldOf = vocabulary(TITLES);
 const LONGEST_TITLE = 80;
 
-// Whole titles only: "Cost price" must never pass for the price.
-const readTitle = (cell, index) => {
-  const title = String(cell).trim();
-  if (title.length > LONGEST_TITLE) return { index, title };
+/** The titles that pairs such as `price=Опт` give, by field. An empty one leaves its field unread. */
+export const readNamedColumns = pairs =>
+  new Map(
+    pairs.map(pair => {
+      const [, meaning = '', title] = /^(.*?)=(.*)$/s.exec(pair) ?? [];
+      if (fieldOf(meaning)) return [fieldOf(meaning), title.trim()];
+      const meanings = Object.values(TITLES)
+        .map(([first]) => first)
+        .join(', ');
+      throw new RuleError('invalid', `Write --column as MEANING=TITLE, with one of: ${meanings}.`);
+    })
+  );
+
+const comparable = title => title.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+
+// Whole titles only: "Cost price" must never pass for the price. A shop's name may follow in brackets.
+export const readTitle = title => {
+  if (title.length > LONGEST_TITLE) return {};
   const { rest, currency } = splitCurrency(title.replace(/[(),_]/g, ' '));
-  const { rest: counted, unit } = splitUnit(rest);
-  if (fieldOf(counted) === 'qty') return { index, title, unit, field: 'qty' };
-  return { index, title, currency, field: fieldOf(rest) };
+  const { rest: counted, unit } = splitUnit(rest.replace(/]$/, ''));
+  if (fieldOf(counted) === 'qty') return { unit, field: 'qty' };
+  return { currency, field: fieldOf(rest) ?? fieldOf(rest.replace(/\[.*]$/, '')) };
 };
 
-/** Reads a row as column titles: `[{ index, title, field?, currency?, unit? }]`. */
-export const readTitles = cells => cells.map(readTitle).filter(column => column.title !== '');
+/** Reads a row as column titles: `[{ index, title, field?, currency?, unit? }]`. `named` ones win. */
+export const readTitles = (cells, named) =>
+  cells.flatMap((cell, index) => {
+    const title = String(cell).trim();
+    if (title === '') return [];
+    const read = readTitle(title);
+    const [field] = [...named].find(([, given]) => comparable(given) === comparable(title)) ?? [];
+    return {
+      ...read,
+      index,
+      title,
+      field: field ?? (named.has(read.field) ? undefined : read.field),
+    };
+  });
 
 /** Whether these titles name the two columns that every catalogue needs. */
 export const hasNeededTitles = columns =>

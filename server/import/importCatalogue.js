@@ -4,7 +4,7 @@ import { MAX_IMPORTED_AT_ONCE } from '../../domain/schemas/catalogue.js';
 import { MAX_PAGE_SIZE } from '../../domain/schemas/fields.js';
 import { warehouseSchema } from '../../domain/schemas/setup.js';
 import { parseInput } from '../commands/parseInput.js';
-import { matchAgain, matchEntries } from './matchEntries.js';
+import { matchAgain, matchEntries, matchStock, stockObstacle } from './matchEntries.js';
 import { nameIdentity } from './readCatalogue.js';
 
 const BARCODES_AT_ONCE = 50;
@@ -50,7 +50,7 @@ const atLine = (line, error) =>
     ? new RuleError(error.code, `line ${line}: ${error.message}`)
     : error;
 
-const giveBarcodes = async (call, rows) => {
+const giveBarcodes = async (call, tables, rows) => {
   for (const { line, product, existing } of rows) {
     await call('PATCH /products/:id', { barcode: product.barcode }, existing.id).catch(error => {
       throw atLine(line, error);
@@ -58,14 +58,39 @@ const giveBarcodes = async (call, rows) => {
   }
 };
 
+const sendRows = async (call, rows, body) => {
+  if (rows.length === 0) return;
+  await call('POST /product-imports', body).catch(error => {
+    throw atLine(rows[error.details?.line]?.line, error);
+  });
+};
+
+const openingOf = ({ qty, cost, costCurrency }) => qty > 0 && { qty, cost, costCurrency };
+
 const addProducts = async (call, tables, batch, warehouse) => {
   await matchAgain(tables, batch);
   const rows = batch.filter(row => !row.existing);
-  if (rows.length === 0) return;
-  const products = rows.map(({ product, qty }) => ({ ...product, ...(qty > 0 && { qty }) }));
-  await call('POST /product-imports', { warehouseId: warehouse?.id, products }).catch(error => {
-    throw atLine(rows[error.details?.line]?.line, error);
-  });
+  const products = rows.map(row => ({ ...row.product, ...openingOf(row) }));
+  await sendRows(call, rows, { warehouseId: warehouse?.id, products });
+};
+
+const addStock = async (call, tables, batch, warehouse) => {
+  await matchStock(tables, batch, warehouse.id);
+  const rows = batch.filter(row => row.gainsStock);
+  const stock = rows.map(row => ({ productId: row.existing.id, ...openingOf(row) }));
+  await sendRows(call, rows, { warehouseId: warehouse.id, stock });
+};
+
+/** Whether a row's quantity enters the warehouse. */
+export const opensStock = row => (row.existing ? row.gainsStock : row.qty > 0);
+
+const requireRateFor = async (call, rows) => {
+  const inDollars = rows.find(row => opensStock(row) && row.costCurrency === 'USD');
+  if (!inDollars || (await call('GET /company')).usdRate) return;
+  throw new RuleError(
+    'invalid',
+    `line ${inDollars.line}: a cost in dollars needs a rate. Set it in the app's Setup.`
+  );
 };
 
 const storeRows = async (owner, rows, warehouse, onProgress) => {
@@ -76,21 +101,28 @@ const storeRows = async (owner, rows, warehouse, onProgress) => {
     .filter(row => !row.existing)
     .sort((a, b) => Boolean(a.product.barcode) - Boolean(b.product.barcode));
 
-  for (let at = 0; at < gaining.length; at += BARCODES_AT_ONCE) {
-    await owner.atomically(call => giveBarcodes(call, gaining.slice(at, at + BARCODES_AT_ONCE)));
-    await letTillsSell();
-  }
-  for (let at = 0; at < added.length; at += MAX_IMPORTED_AT_ONCE) {
-    const batch = added.slice(at, at + MAX_IMPORTED_AT_ONCE);
-    await owner.atomically((call, tables) => addProducts(call, tables, batch, warehouse));
-    onProgress(at + batch.length, added.length);
-    await letTillsSell();
-  }
+  const inBatches = async (all, size, store, onStored) => {
+    for (let at = 0; at < all.length; at += size) {
+      const batch = all.slice(at, at + size);
+      await owner.atomically((call, tables) => store(call, tables, batch, warehouse));
+      onStored?.(at + batch.length, all.length);
+      await letTillsSell();
+    }
+  };
+  await inBatches(gaining, BARCODES_AT_ONCE, giveBarcodes);
+  await inBatches(added, MAX_IMPORTED_AT_ONCE, addProducts, onProgress);
+  await inBatches(
+    rows.filter(row => row.gainsStock),
+    MAX_IMPORTED_AT_ONCE,
+    addStock,
+    onProgress
+  );
 };
 
 /**
  * Adds the entries that the shop lacks, and resolves with `{ rows, warehouse }`. A row's `existing`
- * is the product that it matched, whose prices and stock stay as they were.
+ * is the product that it matched, whose prices stay as they were. It `gainsStock` only in a warehouse
+ * that has never had it.
  *
  * Each batch is a short transaction of its own, so that tills sell in between. A product is stored
  * with its opening stock or not at all, so an import that was stopped can simply be run again.
@@ -101,8 +133,14 @@ export const importCatalogue = async (owner, entries, { dryRun, warehouseName, o
   }
   const products = await listAll(owner.call, 'GET /products', { archived: 'true' });
   const rows = matchEntries(entries, products);
-  const needsWarehouse = warehouseName || rows.some(row => !row.existing && row.qty > 0);
+  const counted = rows.filter(
+    row => row.qty > 0 && row.existing && !row.existing.deleted && !stockObstacle(row)
+  );
+  const needsWarehouse =
+    warehouseName || counted.length > 0 || rows.some(row => !row.existing && row.qty > 0);
   let warehouse = needsWarehouse ? await findWarehouse(owner.call, warehouseName) : null;
+  await owner.read(tables => matchStock(tables, counted, warehouse?.id));
+  await requireRateFor(owner.call, rows);
   if (dryRun) return { rows, warehouse };
 
   if (warehouse && !warehouse.id) warehouse = await makeFirstWarehouse(owner, warehouse.name);

@@ -1,4 +1,6 @@
-import { barcodeKey } from '../../domain/codes.js';
+import { barcodeKey, barcodesOf } from '../../domain/codes.js';
+import { findBarcodeHolders } from '../products/barcodes.js';
+import { everStocked } from '../products/importProducts.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { nameKeyOf } from '../records/namedRecords.js';
 import { identityOf, nameIdentity } from './readCatalogue.js';
@@ -6,7 +8,7 @@ import { identityOf, nameIdentity } from './readCatalogue.js';
 const byIdentity = products =>
   new Map(
     products.flatMap(product => [
-      [identityOf(product), product],
+      ...barcodesOf(product).map(barcode => [identityOf({ barcode }), product]),
       [nameIdentity(product), product],
     ])
   );
@@ -41,11 +43,30 @@ export const matchAgain = async (tables, entries) => {
   const barcodes = products.filter(each => each.barcode).map(each => barcodeKey(each.barcode));
   const names = products.filter(each => !each.barcode).map(each => nameKeyOf(each.name));
   const rows = [
-    ...(await tables.findAll('products', 'barcodeKey', barcodes)),
+    ...(await findBarcodeHolders(tables, barcodes)).values(),
     ...(await tables.findAll('products', 'nameKey', names)),
   ];
   const known = byIdentity(
     rows.filter(row => !row.archived).map(row => PRODUCT_KIND.toRecord(row))
   );
   for (const entry of entries) entry.existing = known.get(entry.identity);
+};
+
+/** Why the product that an entry matched cannot take its quantity in any warehouse, if it cannot. */
+export const stockObstacle = ({ existing, namedUnit = existing.unit }) =>
+  (existing.serialTracked && 'is received with its serials') ||
+  (existing.service && 'is a service') ||
+  (namedUnit !== existing.unit && `is counted in ${existing.unit}`);
+
+/** Sets `gainsStock` on the entries of the products that a warehouse has never had. */
+export const matchStock = async (tables, entries, warehouseId) => {
+  const stocked = await everStocked(
+    tables,
+    warehouseId,
+    entries.map(entry => entry.existing.id)
+  );
+  for (const entry of entries) {
+    entry.gainsStock = !stocked.has(entry.existing.id);
+    stocked.add(entry.existing.id);
+  }
 };

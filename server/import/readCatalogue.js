@@ -1,7 +1,7 @@
 import { barcodeKey } from '../../domain/codes.js';
 import { RuleError } from '../../domain/errors.js';
 import { isGtin } from '../../domain/gtin.js';
-import { hasNeededTitles, readTitles } from './columns.js';
+import { hasNeededTitles, readNamedColumns, readTitles } from './columns.js';
 import { textOf } from './readCells.js';
 import { readHeader, skipReason } from './readHeader.js';
 import { readProduct } from './readProduct.js';
@@ -18,20 +18,20 @@ export const nameIdentity = ({ name }) => `name ${textOf(name).toLowerCase()}`;
 export const identityOf = product =>
   product.barcode ? `barcode ${barcodeKey(product.barcode)}` : nameIdentity(product);
 
-const findHeaderRow = table =>
-  table.rows(HEADER_WITHIN_ROWS).find(row => hasNeededTitles(readTitles(row.cells)));
+const findHeaderRow = (table, columns) =>
+  table.rows(HEADER_WITHIN_ROWS).find(row => hasNeededTitles(readTitles(row.cells, columns)));
 
-const chooseTable = (tables, sheet) => {
+const chooseTable = (tables, sheet, columns) => {
   const named = tables.filter(
     table => !sheet || table.sheet?.toLowerCase() === sheet.toLowerCase()
   );
   if (named.length === 0) throw new RuleError('invalid', `The file has no sheet "${sheet}".`);
-  const found = named.filter(findHeaderRow);
+  const found = named.filter(table => findHeaderRow(table, columns));
   if (found.length === 0) {
     throw new RuleError(
       'invalid',
       `None of the first ${HEADER_WITHIN_ROWS} rows has the column titles. Two are needed: ` +
-        'Name and Price (or Наименование and Цена, or Nomi and Narxi).'
+        'Name and Price (or Наименование and Цена, or Nomi and Narxi). Name others with --column.'
     );
   }
   if (found.length > 1 && found[0].sheet) {
@@ -57,14 +57,14 @@ const readEntries = (rows, header, decimalMark) => {
   const [entries, notes, faults] = [[], [], []];
   const lineOf = new Map();
   const readEntry = ({ line, ...row }) => {
-    const { product, qty } = readProduct(row, header, decimalMark);
+    const { product, ...opening } = readProduct(row, header, decimalMark);
     const identity = identityOf(product);
     if (lineOf.has(identity)) {
       const what = product.barcode ? `barcode ${product.barcode}` : `name "${product.name}"`;
       throw new RuleError('duplicate', `the ${what} is also on line ${lineOf.get(identity)}`);
     }
     lineOf.set(identity, line);
-    entries.push({ line, identity, product, qty });
+    entries.push({ line, identity, product, ...opening });
     if (mayHaveLostZero(product)) {
       notes.push(`The barcode on line ${line} may have lost a leading 0: ${product.barcode}.`);
     }
@@ -84,12 +84,16 @@ const readEntries = (rows, header, decimalMark) => {
 };
 
 /**
- * Reads a CSV or XLSX catalogue into `{ entries: [{ line, identity, product, qty }], notes }`, or
+ * Reads a CSV or XLSX catalogue into `{ entries: [{ line, identity, product, qty, cost }], notes }`, or
  * throws one RuleError that names every bad row.
  */
-export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMark } = {}) => {
-  const table = chooseTable(await readTables(file, encoding), sheet);
-  const titleRow = findHeaderRow(table);
+export const readCatalogue = async (
+  file,
+  { encoding = 'utf-8', sheet, decimalMark, column = [] } = {}
+) => {
+  const columns = readNamedColumns(column);
+  const table = chooseTable(await readTables(file, encoding), sheet, columns);
+  const titleRow = findHeaderRow(table, columns);
   const rows = table
     .rows(HEADER_WITHIN_ROWS + MAX_ROWS + 1)
     .filter(row => row.line > titleRow.line);
@@ -97,7 +101,7 @@ export const readCatalogue = async (file, { encoding = 'utf-8', sheet, decimalMa
   if (rows.length > MAX_ROWS) {
     throw new RuleError('invalid', `The file has over ${MAX_ROWS} rows. Split it in parts.`);
   }
-  const header = readHeader(titleRow, rows);
+  const header = readHeader(titleRow, rows, columns);
   const { entries, notes } = readEntries(rows, header, decimalMark);
   if (header.ignored.length > 0) {
     notes.unshift(`These columns were not read: ${header.ignored.map(textOf).join(', ')}.`);

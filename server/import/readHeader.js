@@ -1,5 +1,5 @@
 import { RuleError } from '../../domain/errors.js';
-import { readTitles, vocabulary } from './columns.js';
+import { readTitle, readTitles, vocabulary } from './columns.js';
 import { provenMarks } from './decimalMarks.js';
 import { isBlank, textOf } from './readCells.js';
 
@@ -7,23 +7,26 @@ const FEWEST_NUMBERED_COLUMNS = 3;
 
 const isTotalWord = vocabulary({ total: ['total', 'grand total', 'итого', 'всего', 'jami'] });
 
-const knownColumns = cells => readTitles(cells).filter(column => column.field);
-
 /** The columns with the next row's `$`, `сум` or `kg` as part of their titles, if it is only that. */
-const withUnitsFrom = (row, titleCells, columns) => {
+const withUnitsFrom = (row, columns) => {
   const under = index => {
     const cell = row.cells[index] ?? '';
     return isBlank(cell) || cell.isFromAbove ? '' : textOf(cell);
   };
-  const joined = knownColumns(titleCells.map((cell, index) => `${cell} ${under(index)}`));
-  const addsAMark = ({ index, currency, unit }) => {
-    const both = joined.find(column => column.index === index);
-    return (both?.currency && !currency) || (both?.unit && !unit);
+  const withMark = column => ({
+    ...column,
+    ...readTitle(`${column.title} ${under(column.index)}`),
+    field: column.field,
+  });
+  const addsAMark = ({ index, title, currency, unit }) => {
+    const both = readTitle(`${title} ${under(index)}`);
+    const isOnlyAMark = both.field === readTitle(title).field && !/\d/.test(under(index));
+    return isOnlyAMark && ((both.currency && !currency) || (both.unit && !unit));
   };
   const filled = columns.filter(column => under(column.index));
   const isUnits =
     filled.length > 0 && filled.every(each => each.field !== 'name' && addsAMark(each));
-  return isUnits ? joined : null;
+  return isUnits ? columns.map(withMark) : null;
 };
 
 const checkNoTwoAlike = (columns, line) => {
@@ -32,24 +35,27 @@ const checkNoTwoAlike = (columns, line) => {
     if (first === column) continue;
     throw new RuleError(
       'invalid',
-      `line ${line}: the columns "${first.title}" and "${column.title}" mean the same. Rename one.`
+      `line ${line}: the columns "${first.title}" and "${column.title}" mean the same. Pick one with --column.`
     );
   }
 };
 
 /** The row of titles, read with the `rows` under it: `{ cells, columns, ignored, unitsLine }`. */
-export const readHeader = ({ line, cells }, rows) => {
-  const titled = knownColumns(cells);
+export const readHeader = ({ line, cells }, rows, named) => {
+  const titles = readTitles(cells, named);
+  const titled = titles.filter(column => column.field);
+  for (const [field, title] of named) {
+    if (!title || titled.some(column => column.field === field)) continue;
+    throw new RuleError('invalid', `line ${line}: no column has the title "${title}".`);
+  }
   checkNoTwoAlike(titled, line);
-  const withUnits = withUnitsFrom(rows[0], cells, titled);
+  const withUnits = withUnitsFrom(rows[0], titled);
   const textsOf = ({ index }) =>
     rows.map(row => row.cells[index]).filter(cell => typeof cell === 'string');
   return {
     cells,
     columns: (withUnits ?? titled).map(each => ({ ...each, marks: provenMarks(textsOf(each)) })),
-    ignored: readTitles(cells)
-      .filter(column => !column.field)
-      .map(column => column.title),
+    ignored: titles.filter(column => !column.field).map(column => column.title),
     unitsLine: withUnits && rows[0].line,
   };
 };

@@ -67,6 +67,17 @@ export const readPriceCell = (cell, currency, decimalMark) => {
   });
 };
 
+/** A cost cell, as a price. An average in so'm has decimals, which are rounded off. */
+export const readCostCell = (cell, currency, decimalMark) => {
+  const value = typeof cell.value === 'number' ? Number(cell.value.toFixed(2)) : cell.value;
+  const inHundredths = () => readPriceCell({ ...cell, value }, 'USD', decimalMark);
+  if (currency === 'USD') return inHundredths();
+  const hasDecimals = /[.,](?!\d{3}\D*$)\d+\D*$/.test(numberText(cell));
+  return hasDecimals
+    ? Math.round(inHundredths() / 100)
+    : readPriceCell(cell, currency, decimalMark);
+};
+
 /** An opening quantity cell. */
 export const readQuantityCell = (cell, unit, decimalMark) => {
   const { number, isFromAbove } = cell.value;

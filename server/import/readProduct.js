@@ -12,8 +12,16 @@ import {
   readFlagCell,
   textOf,
 } from './readCells.js';
-import { currencyShownBy, readPriceCell, readQuantityCell } from './readNumberCells.js';
+import {
+  currencyShownBy,
+  readCostCell,
+  readPriceCell,
+  readQuantityCell,
+} from './readNumberCells.js';
 import { splitUnit } from './unitMarks.js';
+
+// No markup is this many times, but the dollar's rate is more.
+const LOOKS_LIKE_A_RATE = 500;
 
 // Only text can be split in the wrong places.
 const checkSplit = ({ cells, hasBadQuote }, header) => {
@@ -44,22 +52,36 @@ const filledCells = ({ cells }, header) => {
 };
 
 // The Currency column, a price's title and a price's own sign may each name it, and must agree.
-const currencyOf = filled => {
-  const prices = PRICE_FIELDS.map(field => filled[field]).filter(Boolean);
+const currencyOf = (column, prices, what) => {
   const named = new Set(
     [
-      filled.priceCurrency && readCurrencyCell(filled.priceCurrency),
-      ...prices.flatMap(cell => [cell.currency, currencyShownBy(cell)]),
+      column && readCurrencyCell(column),
+      ...prices.filter(Boolean).flatMap(cell => [cell.currency, currencyShownBy(cell)]),
     ].filter(Boolean)
   );
-  if (named.size > 1) throw new RuleError('invalid', 'its prices are marked both UZS and USD');
-  return named.has('USD') ? 'USD' : 'UZS';
+  if (named.size > 1) throw new RuleError('invalid', `its ${what} marked both UZS and USD`);
+  return [...named][0];
+};
+
+// A cost with no mark is in the prices' currency, and 0 is one that was never entered.
+const costOf = (filled, { salePrice, priceCurrency }, decimalMark) => {
+  const marked = currencyOf(filled.costCurrency, [filled.cost], 'cost is');
+  const costCurrency = marked ?? priceCurrency;
+  const cost = readCostCell(filled.cost, costCurrency, decimalMark);
+  const [less, more] = [Math.min(cost, salePrice), Math.max(cost, salePrice)];
+  if (!marked && less > 0 && more > less * LOOKS_LIKE_A_RATE) {
+    throw cellFault(
+      filled.cost,
+      'is too far from the price. Add its currency, $ or UZS, to it or to its title'
+    );
+  }
+  return cost > 0 && { cost, costCurrency };
 };
 
 // The Unit column decides, then the unit written after the quantity, then that in its title.
 const unitOf = ({ unit, qty }) => {
   const written = qty && splitUnit(bareText(qty.value)).unit;
-  const named = unit ? standardUnit(textOf(unit.value)) : (written ?? qty?.unit ?? 'pcs');
+  const named = unit ? standardUnit(textOf(unit.value)) : (written ?? qty?.unit);
   if (written && written !== named) throw cellFault(qty, `is not in ${named}, the row's unit`);
   return named;
 };
@@ -79,17 +101,23 @@ const checkProduct = (product, filled) => {
   if (issue) throw cellFault(filled[issue.path[0]], `is refused: ${issue.message}`);
 };
 
-/** One row as `{ product, qty }`. Throws a RuleError that names what is wrong with it. */
+/** One row as `{ product, qty, namedUnit, cost, costCurrency }`, or a RuleError that names its fault. */
 export const readProduct = (row, header, decimalMark) => {
   if (row.isText) checkSplit(row, header);
   const filled = filledCells(row, header);
-  const priceCurrency = currencyOf(filled);
+  const priceCurrency =
+    currencyOf(
+      filled.priceCurrency,
+      PRICE_FIELDS.map(field => filled[field]),
+      'prices are'
+    ) ?? 'UZS';
   const price = field =>
     readPriceCell(filled[field] ?? filled.salePrice, priceCurrency, decimalMark);
+  const namedUnit = unitOf(filled);
   const product = {
     name: textOf(filled.name.value),
     barcode: filled.barcode ? readBarcodeCell(filled.barcode) : null,
-    unit: unitOf(filled),
+    unit: namedUnit ?? 'pcs',
     serialTracked: filled.serialTracked ? readFlagCell(filled.serialTracked) : false,
     priceCurrency,
     ...Object.fromEntries(PRICE_FIELDS.map(field => [field, price(field)])),
@@ -104,5 +132,10 @@ export const readProduct = (row, header, decimalMark) => {
       'has no serials. Leave it empty, and receive these goods in the app'
     );
   }
-  return { product, qty };
+  return {
+    product,
+    qty,
+    namedUnit,
+    ...(qty > 0 && filled.cost && costOf(filled, product, decimalMark)),
+  };
 };

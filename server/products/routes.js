@@ -1,4 +1,4 @@
-import { barcodeKey } from '../../domain/codes.js';
+import { goodsOfScan, readScan } from '../../domain/codes.js';
 import { GOODS_HANDLERS, OWNER, STOCK_KEEPERS } from '../../domain/roles.js';
 import {
   productChangesSchema,
@@ -16,8 +16,10 @@ import { importProducts } from './importProducts.js';
 import { PRODUCT_KIND } from './productKind.js';
 
 const idWithBarcode = async (tables, barcode) => {
-  const key = barcodeKey(barcode);
-  return (await findBarcodeHolders(tables, [key])).get(key)?.id ?? '';
+  const { barcodeKeys, label } = readScan(barcode);
+  const holders = await findBarcodeHolders(tables, barcodeKeys.concat(label?.barcodeKeys ?? []));
+  const holderOf = keys => keys.map(key => holders.get(key)).find(Boolean);
+  return goodsOfScan({ barcodeKeys, label }, holderOf)?.product.id ?? '';
 };
 
 const narrowProducts = async (rows, query, { tables }) =>

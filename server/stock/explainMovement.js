@@ -1,4 +1,5 @@
 import { stockedLines } from '../../domain/commands/saleGoods.js';
+import { COSTED_OPENING } from '../batches/costs.js';
 
 // What a movement was is worked out from its document as it is read, so a sale writes no more for it.
 // Each explainer gives a `cause`, and may give a `partyName` and the `units` (lists of codes) moved.
@@ -69,7 +70,7 @@ const explainTransfer = (tables, row, { status, lines, fromName, toWh, toName })
 
 const explainAdjustment = (tables, { cause, qtyDelta, note }) => {
   if (cause === 'cover') return { cause: qtyDelta > 0 ? 'cover' : 'cover_taken_back' };
-  if (cause) return { cause: cause === 'count' ? 'adjustment' : cause };
+  if (cause && cause !== COSTED_OPENING) return { cause: cause === 'count' ? 'adjustment' : cause };
   if (qtyDelta === 0) return { cause: 'codes_corrected' };
   return { cause: note === OPENING_NOTE ? 'opening_stock' : 'adjustment' };
 };

@@ -1,4 +1,5 @@
 import { businessDay } from '../../domain/businessDay.js';
+import { goodsOfScan } from '../../domain/codes.js';
 import { stockId } from '../../domain/commands/entries.js';
 import { daysOverdue } from '../../domain/contracts.js';
 import { findContracts, findCustomers } from '../../domain/search/records.js';
@@ -7,6 +8,7 @@ import { createTables } from './copyStorage.js';
 import { createFinders } from './finders.js';
 import { byTime } from './historyLists.js';
 import { createOverlay } from './overlay.js';
+import { barcodePartIn, createBarcodePartFinder } from './search/barcodeParts.js';
 import { holderOf } from './tableChanges.js';
 
 const NO_TABLES = createTables();
@@ -37,6 +39,8 @@ const groupedBy = perList((list, field) => {
   }
   return groups;
 });
+
+const barcodePartFinder = perList(createBarcodePartFinder);
 
 const overdueOn = perList((contracts, today) =>
   contracts
@@ -111,13 +115,21 @@ export const createShop = ({ clock, countedCommands }) => {
   // A phone number that is changed here reaches the customer's record before their contracts'.
   const buyerOf = contract => get('customer', contract.customerId) ?? contract.customer;
 
-  const findCode = ({ serialKeys, barcodeKeys }) => {
-    const serial = holderOf(get, 'serialCode', serialKeys);
-    const product = serial
-      ? get('product', serial.productId)
-      : holderOf(get, 'barcode', barcodeKeys);
-    if (!product) return null;
-    return serial ? { serial, product } : { product };
+  const findCode = scan => {
+    const serial = get('serial', ownerOf('serialCode', scan.serialKeys));
+    if (!serial) return goodsOfScan(scan, keys => get('product', ownerOf('barcode', keys)));
+    const product = get('product', serial.productId);
+    return product ? { serial, product } : null;
+  };
+
+  const searchProducts = (query, limit) => {
+    const named = searchIn('product')(query, limit);
+    const part = named.length < limit && barcodePartIn(query);
+    if (!part) return named;
+    return [...new Set([...named, ...barcodePartFinder(all('product'))(part, limit)])].slice(
+      0,
+      limit
+    );
   };
 
   const shop = {
@@ -144,7 +156,7 @@ export const createShop = ({ clock, countedCommands }) => {
     todayTotal: () => get('day', today())?.total ?? 0,
     /** Longest overdue first. */
     overdueContracts: () => overdueOn(all('contract'), today()),
-    searchProducts: searchIn('product'),
+    searchProducts,
     searchCustomers: (text, limit) =>
       findCustomers(text, searchable('customer', limit)).slice(0, limit),
     searchContracts: text => findContracts(text, { ...searchable('contract', Infinity), buyerOf }),

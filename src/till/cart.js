@@ -31,7 +31,7 @@ export const lineFor = (product, serial) => ({
   name: product.name,
   unit: product.unit,
   serialId: serial?.id ?? null,
-  serialCode: serial?.code ?? null,
+  serialCode: serial?.codes[0] ?? null,
   qty: 1,
   prices: pricesOf(product),
   typedPrice: null,

@@ -11,6 +11,7 @@ const LONGEST_FRAME_MS = 300;
 
 const targetOf = ({ scan, found }) => {
   if (!found) return `unknown:${scan.text}`;
+  if (found.qty) return `label:${scan.barcode}`;
   return found.serial ? `serial:${found.serial.id}` : `product:${found.product.id}`;
 };
 

@@ -1,4 +1,4 @@
-import { barcodeKey } from '../../domain/codes.js';
+import { barcodeKey, barcodesOf } from '../../domain/codes.js';
 
 // A miss is a scan that added nothing, so the buyer may be holding goods that nobody charged for.
 // Its `key` names what was scanned: the same thing is one miss, and adding it ends that miss.
@@ -15,7 +15,7 @@ export const unknownCodeMiss = code => ({
 
 /** The miss of a product, or of one of its units, that `refusal` kept out of the cart. */
 export const refusedMiss = ({ product, serial }, { code, message, details }) => ({
-  key: serial ? codeKey(serial.code) : productKey(product),
+  key: serial ? codeKey(serial.codes[0]) : productKey(product),
   code,
   message,
   details,
@@ -26,7 +26,7 @@ export const refusedMiss = ({ product, serial }, { code, message, details }) => 
 /** The keys of the misses that end when this product, or this unit of it, is added. */
 export const missKeysOf = (product, serial) => [
   productKey(product),
-  ...[product.barcode, ...(serial?.codes ?? [])].filter(Boolean).map(codeKey),
+  ...[...barcodesOf(product), ...(serial?.codes ?? [])].map(codeKey),
 ];
 
 /** Both lists as one, oldest first, with each thing once. */

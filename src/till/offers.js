@@ -1,5 +1,6 @@
 import { readScan } from '../../domain/codes.js';
 import { listPrice } from '../../domain/pricing.js';
+import { serialStatusAt } from '../../domain/serialRules.js';
 import { saleCurrency } from './cartPricing.js';
 
 const IDLE_OFFERS = 20;
@@ -23,11 +24,19 @@ const stockElsewhere = (shop, productId, warehouseId) =>
     .map(({ id, name }) => ({ name, qty: shop.stock(productId, id) }))
     .filter(({ qty }) => qty > 0);
 
-const toOffer = (shop, cart, { product, serial }) => {
+/** The employee who has a unit in a cart now, if any. */
+export const holderOf = (shop, serial) =>
+  serialStatusAt(serial, shop.now()) === 'reserved'
+    ? shop.get('employee', serial.reservedBy)
+    : null;
+
+const toOffer = (shop, cart, { product, serial, qty }) => {
   const stock = shop.stock(product.id, cart.warehouseId);
   return {
     product,
     serial,
+    qty,
+    holder: serial && holderOf(shop, serial),
     stock,
     elsewhere: stock > 0 ? null : stockElsewhere(shop, product.id, cart.warehouseId),
     ...priceFor(product, cart),

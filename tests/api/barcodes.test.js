@@ -61,3 +61,34 @@ test('a sold line keeps both IMEIs, whichever was scanned', async () => {
   expect(sale.lines).toMatchObject([{ serialCode: codes[0], moreSerialCodes: [codes[1]] }]);
   expect(await shop.owner.get(`/sales/${sale.id}`)).toEqual(sale);
 });
+
+test("the Russian layout and a scale's label find a product, unless the label is another's own code", async () => {
+  await add({ barcode: 'SKU-7' });
+  await add({ name: 'Cheese', unit: 'kg', barcode: '2200345000002' });
+  await add({ name: 'Cake', barcode: '2200345009999' });
+  await add({ name: 'Bun', barcode: '2200346000001' });
+  const codes = ['ЫЛГ-7', '2200345012500', '2200345009999', '2200346012509'];
+  expect(await Promise.all(codes.map(namesWith))).toEqual([['Cola'], ['Cheese'], ['Cake'], []]);
+});
+
+test('a unit is received and sold by its code as it is typed', async () => {
+  const receive = serials => {
+    const units = {
+      productId: shop.phone.id,
+      qty: serials.length,
+      cost: 2_500_000,
+      markupPct: 0,
+      serials,
+    };
+    return shop.owner.try.post('/batches', shop.batch([units]));
+  };
+  await receive(['35 693803 564380 9', 'R58N12ABC']);
+  expect(await receive(['356938035643809'])).toMatchObject(refusal(409, 'duplicate'));
+  const lines = ['356938-03-564380-9', 'К58Т12ФИС'].map(serialCode => ({
+    ...line(shop.phone, 1, 2_500_000),
+    serialCode,
+  }));
+  const sale = await shop.cashier.post('/sales', shop.sale({ lines }));
+  expect(sale.lines.map(each => each.serialCode)).toEqual(['356938035643809', 'R58N12ABC']);
+  expect(await shop.list('/sales', { q: '12фис' })).toMatchObject([{ id: sale.id }]);
+});

@@ -66,6 +66,28 @@ test('a file that comes back with its barcodes filled in doubles nothing', async
   expect(stock.sort()).toEqual(['111 10', '222 2', '333 1', 'null 4']);
 });
 
+test("a second warehouse's file gives it stock of the same products, once", async () => {
+  const { owner, importText } = await newShop();
+  await importText(CATALOGUE, '--warehouse', 'A');
+  const branch = await owner.post('/warehouses', { name: 'B' });
+  const [, kettle] = await owner.all('/products');
+  await owner.send('PATCH', `/products/${kettle.id}`, { moreBarcodes: ['K2'] });
+  const file =
+    'Name;Баркод;Price;Qty;Cost\nЧайник;K2;90000;2;$6\nCable;;3000;4 kg;\nFan;;9000;1;7000';
+  const importFile = (...flags) => importText(file, '--warehouse', 'B', ...flags);
+
+  expect((await importFile()).stderr).toContain('line 2: a cost in dollars needs a rate');
+  await owner.send('PUT', '/company/rate', { usdRate: 12_500 });
+  expect((await importFile('--dry-run')).stdout).toMatch(
+    /cost \$6.00 \| already there, and gets this stock.*\n.*it is counted in m\n.*\n.*Would add: 1/
+  );
+  expect((await importFile()).stdout).toContain('With opening stock in "B": 2.');
+  expect((await importFile()).stdout).toContain('Quantities left out: 3.');
+  const stock = (await owner.all('/stock')).filter(row => row.warehouseId === branch.id);
+  expect(stock.map(row => row.qty)).toEqual([0, 1, 2, 0]);
+  expect((await runBin(['check', ...data])).code).toBe(0);
+});
+
 test('an archived product does not come back, but its barcode may go to other goods', async () => {
   const { owner, importText } = await newShop();
   const file = 'Name;Price;Qty;Barcode\nTea;5000;10;111';
@@ -144,6 +166,6 @@ test('an import that a full disk stops says so, and adds the rest when it is run
 
   const { stdout } = await runBin([...args, '--list-all']);
   expect(stdout).toContain(`Added: ${3000 - stored}. With opening stock in "A": ${3000 - stored}.`);
-  expect(stdout.match(/already there$/gm)).toHaveLength(stored);
+  expect(stdout.match(/already there, and keeps its stock$/gm)).toHaveLength(stored);
   expect(await runBin(['check', ...own])).toMatchObject({ code: 0 });
 });

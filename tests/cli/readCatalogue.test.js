@@ -175,9 +175,9 @@ test.each([
 });
 
 test('what was not read is said', async () => {
-  const { notes } = await readCsv('name,price,cost price,ean\nA,5,4,36000291452\nTotal,5');
+  const { notes } = await readCsv('name,price,old price,ean\nA,5,4,36000291452\nTotal,5');
   expect(notes).toEqual([
-    'These columns were not read: cost price.',
+    'These columns were not read: old price.',
     'The barcode on line 2 may have lost a leading 0: 36000291452.',
     'Line 3 was skipped: it is a total.',
   ]);
@@ -228,4 +228,51 @@ test('a file that is not UTF-8 says so, and --encoding reads it', async () => {
   await expect(readCsv(windows1251)).rejects.toThrow(/not UTF-8.*--encoding windows-1251/);
   const read = await readCsv(windows1251, { encoding: 'windows-1251' });
   expect(flat(read)).toMatchObject([{ name: 'Чай' }]);
+});
+
+describe('titles', () => {
+  const TEA = { product: { name: 'Tea', barcode: '111', salePrice: 5000 }, qty: 3, cost: 4000 };
+  const readTea = async (titles, ...column) =>
+    (await readCsv(`${titles}\nTea;111;5000;3;4000;4500`, { column })).entries[0];
+
+  test.each([
+    'Наименование;Баркод;Цена: Цена продажи;Остаток;Закупочная цена;Цена: Оптовая',
+    'Name;Barcode;Price [Shop];In stock [Shop];Cost;Low stock [Shop]',
+    'Товар;Штрихкод EAN13;Розничная цена (UZS);Кол-во [шт];Цена поставки (UZS);Опт',
+    'Nomi;Barkod;Narxi [Chilonzor (2)];Soni;Tan narxi;Ulgurji',
+  ])('%s are known', async titles => {
+    expect(await readTea(titles)).toMatchObject(TEA);
+  });
+
+  test('--column names an unknown one, picks one of two, or leaves one unread', async () => {
+    const titles = 'Что;Код;Price [A];Qty;Cost;Price [B]';
+    const named = ['name=что', 'Штрихкод = Код', 'price=Price [A]'];
+    expect(await readTea(titles, ...named)).toMatchObject(TEA);
+    expect((await readTea(titles, ...named, 'cost=')).cost).toBeUndefined();
+    await expect(readTea(titles, 'name=Что')).rejects.toThrow('Pick one with --column');
+    await expect(readTea(titles, ...named, 'qty=Left')).rejects.toThrow('the title "Left"');
+    await expect(readTea(titles, 'colour=Код')).rejects.toThrow('one of: name, barcode');
+  });
+});
+
+describe('costs', () => {
+  const readCost = async (title, cells) =>
+    (await readCsv(`Name;Qty;Price;${title}\nTea;2;${cells}`)).entries[0];
+
+  test.each([
+    ['Cost', '15 000;12,500', 12_500, 'UZS'],
+    ['Себестоимость', '15 000;12 345,67', 12_346, 'UZS'],
+    ['Cost', '$20;14.5', 1450, 'USD'],
+    ['Cost, $', '250 000;14', 1400, 'USD'],
+    ['Cost', '$20;180 000 сум', 180_000, 'UZS'],
+    ['Закупочная цена;Валюта (Закупочная цена)', '250 000;14;USD', 1400, 'USD'],
+    ['Cost', '15 000;0', undefined, undefined],
+  ])('%s: %s', async (title, cells, cost, costCurrency) => {
+    const entry = await readCost(title, cells);
+    expect([entry.cost, entry.costCurrency]).toEqual([cost, costCurrency]);
+  });
+
+  test.each(['250 000;14', '$20;180 000'])('%s does not say its currency', async cells => {
+    await expect(readCost('Cost', cells)).rejects.toThrow(/line 2: Cost .* Add its currency/);
+  });
 });

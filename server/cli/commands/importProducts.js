@@ -1,25 +1,34 @@
 import { formatMoney } from '../../../domain/format.js';
 import { PRICING_FIELDS } from '../../../domain/pricing.js';
 import { actAs } from '../../commands/actAs.js';
-import { importCatalogue } from '../../import/importCatalogue.js';
+import { importCatalogue, opensStock } from '../../import/importCatalogue.js';
+import { stockObstacle } from '../../import/matchEntries.js';
 import { readCatalogue } from '../../import/readCatalogue.js';
 import { withDatabase } from '../withDatabase.js';
 
 const PROGRESS_EVERY_ROWS = 5000;
 const LINES_SHOWN = 50;
 
+const plainMoney = (amount, currency) => formatMoney(amount, currency).replace(/\s/g, ' ');
+
 const describePrices = ({ salePrice, minPrice, installmentPrice, priceCurrency }) => {
-  const money = amount => formatMoney(amount, priceCurrency).replace(/\s/g, ' ');
+  const money = amount => plainMoney(amount, priceCurrency);
   return `price ${money(salePrice)} | min ${money(minPrice)} | installment ${money(installmentPrice)}`;
 };
 
 const hasOtherPrices = ({ product, existing }) =>
   PRICING_FIELDS.some(field => existing[field] !== product[field]);
 
+const describeStock = row => {
+  if (row.gainsStock) return 'gets this stock';
+  return stockObstacle(row) ? `gets no stock, as it ${stockObstacle(row)}` : 'keeps its stock';
+};
+
 const describeOutcome = row => {
   if (!row.existing) return 'new';
   return [
     row.existing.deleted ? 'in the archive' : 'already there',
+    ...(row.qty > 0 && !row.existing.deleted ? [describeStock(row)] : []),
     ...(row.gainsBarcode ? ['gets this barcode'] : []),
     ...(hasOtherPrices(row) ? ['keeps its other prices'] : []),
   ].join(', and ');
@@ -31,6 +40,7 @@ const describeRow = row =>
     row.product.barcode ?? 'no barcode',
     describePrices(row.product),
     row.product.serialTracked ? 'serial-tracked' : `qty ${row.qty} ${row.product.unit}`,
+    ...(row.cost ? [`cost ${plainMoney(row.cost, row.costCurrency)}`] : []),
     describeOutcome(row),
   ].join(' | ');
 
@@ -43,13 +53,17 @@ const countIfAny = (what, rows) => (rows.length > 0 ? [`${what}: ${rows.length}.
 
 const summarise = ({ rows, warehouse }, dryRun) => {
   const added = rows.filter(row => !row.existing);
-  const stocked = added.filter(row => row.qty > 0);
+  const stocked = rows.filter(opensStock);
   const known = rows.filter(row => row.existing);
   return [
     `${dryRun ? 'Dry run, so nothing was changed. Would add' : 'Added'}: ${added.length}.`,
     ...countIfAny(`With opening stock in "${warehouse?.name}"`, stocked),
     `Already there: ${known.length}.`,
     ...countIfAny('Of those, keeping other prices', known.filter(hasOtherPrices)),
+    ...countIfAny(
+      'Quantities left out',
+      known.filter(row => row.qty > 0 && !row.gainsStock)
+    ),
   ].join(' ');
 };
 

@@ -3,6 +3,7 @@ import { MovementsPage } from '../../pages/movements/MovementsPage.js';
 import { ProductFormPage } from '../../pages/stock/ProductFormPage.js';
 import { ProductPage } from '../../pages/stock/ProductPage.js';
 import { StockListPage } from '../../pages/stock/StockListPage.js';
+import { UnknownCodePage } from '../../pages/stock/UnknownCodePage.js';
 import { BatchPage } from '../../pages/suppliers/BatchPage.js';
 import { SupplierPage } from '../../pages/suppliers/SupplierPage.js';
 import { SuppliersPage } from '../../pages/suppliers/SuppliersPage.js';
@@ -19,6 +20,13 @@ export const STOCK_SCREENS = [
     component: ProductFormPage,
     sections: ['stock'],
     title: 'stock:newProduct',
+  },
+  // It counts stock, so it goes with a section that only the owner has.
+  {
+    name: 'UnknownCode',
+    component: UnknownCodePage,
+    sections: ['setup'],
+    title: 'catalogue:unknown.title',
   },
   { name: 'GoodsReceipt', component: GoodsReceiptPage, sections: ['goodsReceipt'] },
   { name: 'Transfers', component: TransfersPage, sections: ['transfers'] },

@@ -36,7 +36,7 @@ export const useNewProductFields = (otherLines, rate) => {
   const barcodeProblem = barcode => {
     const stored = shop.findCode(readScan(barcode));
     const holder =
-      (!stored?.serial && stored?.product) ||
+      (!stored?.serial && !stored?.qty && stored?.product) ||
       otherLines.find(line => line.barcode && barcodeKey(line.barcode) === barcodeKey(barcode));
     return holder ? t('barcodeTaken', { name: holder.name }) : tooLong('barcode', barcode);
   };

@@ -25,8 +25,8 @@ const MissNotice = ({ miss, onChooseSerial }) => {
     if (needsSerial) {
       return { label: t('common:choose'), onPress: () => onChooseSerial(miss.productId) };
     }
-    if (miss.code !== 'unknown_code' || !canOpen('ProductForm')) return undefined;
-    const addProduct = () => openScreen('ProductForm', { barcode: miss.details.code });
+    if (miss.code !== 'unknown_code' || !canOpen('UnknownCode')) return undefined;
+    const addProduct = () => openScreen('UnknownCode', { code: miss.details.code });
     return { label: t('search.addProduct'), onPress: addProduct };
   };
 

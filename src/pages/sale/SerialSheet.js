@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useShop } from '../../hooks/useShop.js';
+import { withCode } from '../../parts/serials/withCode.js';
 import { selectParkedCarts } from '../../selectors/carts.js';
 import { serialProblem } from '../../till/cartReview.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
@@ -17,11 +18,6 @@ const UNIT_CODE_COLUMNS = [
     subtext: serial => serial.codes.slice(1).join(' · '),
   },
 ];
-
-const withCode = (serials, text) => {
-  const wanted = text.trim().toUpperCase();
-  return serials.filter(serial => serial.codes.some(code => code.toUpperCase().includes(wanted)));
-};
 
 /** Asks which unit of a serial-tracked product is being sold. */
 export const SerialSheet = ({ product, till: { cart, context }, onPick, onScan, onClose }) => {

@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { readScan } from '../../../domain/codes.js';
+import { readScan, scannedCodeOf } from '../../../domain/codes.js';
 import { RuleError } from '../../../domain/errors.js';
 import { addToCart } from '../../actions/cart.js';
 import { haptics } from '../../device/haptics.js';
-import { scanMissed } from '../../reducers/cart.js';
+import { missDismissed, scanMissed } from '../../reducers/cart.js';
 import { createFrameFilter } from '../../till/frameFilter.js';
 import { unknownCodeMiss } from '../../till/misses.js';
 import { splitOffScan } from '../../till/scannedAmount.js';
@@ -27,10 +27,10 @@ export const useScanning = (shop, onAdded) => {
   const filterFrame = useRef(null);
 
   const actions = useMemo(() => {
-    const add = ({ product, serial }, { isFromCamera = false } = {}) => {
+    const add = ({ product, serial, qty }, { isFromCamera = false } = {}) => {
       setSerialProduct(null);
       try {
-        dispatch(addToCart(product, serial));
+        dispatch(addToCart(product, serial, qty));
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
         if (PASSING_REFUSALS.includes(error.code)) toast(errorText(error), { tone: 'bad' });
@@ -44,7 +44,11 @@ export const useScanning = (shop, onAdded) => {
     };
 
     const take = ({ scan, found }, options) => {
-      if (found) return add(found, options);
+      // A label is none of its product's barcodes, so adding that product would not end its miss.
+      if (found?.qty) dispatch(missDismissed(unknownCodeMiss(scan.barcode).key));
+      // A refusal names a unit by its `code`, which must be the IMEI that the cashier is looking at.
+      const serial = found?.serial && { ...found.serial, code: scannedCodeOf(found.serial, scan) };
+      if (found) return add({ ...found, serial }, options);
       haptics.miss();
       setSerialProduct(null);
       return dispatch(scanMissed(unknownCodeMiss(scan.barcode)));

@@ -1,22 +1,26 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../hooks/useServices.js';
 import { useErrorText } from '../../parts/wording/useErrorText.js';
 
 /** `useErrorText`, with the refusals that only the till makes. */
 export const useTillErrorText = () => {
   const { t } = useTranslation('sale');
   const errorText = useErrorText();
+  const { shop } = useServices();
 
   return useCallback(
     error => {
       const { code, details } = error;
       if (code === 'invalid' && details?.field === 'accountId') return t('common:noAccounts');
       if (details?.numberProblem) return t(`common:numberProblem.${details.numberProblem}`);
+      const holder = details?.reservedBy && shop.get('employee', details.reservedBy);
+      if (holder) return t('catalogue:heldBy', { code: details.code, name: holder.name });
       const cause = details?.reason ?? code;
       return t(`refusal.${cause}`, { replace: details, defaultValue: '' }) || errorText(error);
     },
-    [t, errorText]
+    [t, errorText, shop]
   );
 };
 

@@ -14,8 +14,11 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 
-/** The owner's correction of a balance: what was counted, or which units were lost and found. */
-export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
+/**
+ * The owner's correction of a balance: what was counted, or which units were lost and found. The
+ * form starts with any values that are `known`.
+ */
+export const AdjustmentSheet = ({ product, warehouseId, known, onClose }) => {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const toast = useToast();
@@ -102,7 +105,7 @@ export const AdjustmentSheet = ({ product, warehouseId, onClose }) => {
           />
         )}
         fields={fields}
-        initialValues={{ warehouseId, serialIds: [], serials: serialEntry() }}
+        initialValues={{ warehouseId, serialIds: [], serials: serialEntry(), ...known }}
         resume={withoutUnitsThatLeft}
         derive={followShelf}
         notice={balanceNotice}

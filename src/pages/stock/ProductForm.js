@@ -18,6 +18,10 @@ import { useFormat } from '../../parts/wording/useFormat.js';
 import { useRefusalText } from '../../parts/wording/useRefusalText.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { useConfirm } from '../../widgets/overlay/useConfirm.js';
+import { MORE_BARCODES_TYPE, withBarcodeList } from './MoreBarcodesField.js';
+
+const NO_CODES = [];
+const FORM_SCHEMA = productChangesSchema.omit({ moreBarcodes: true });
 
 /**
  * Adds a product, from what is `known` of it, or edits `product`. Only the owner changes the prices
@@ -32,17 +36,30 @@ export const ProductForm = ({ product, known, onSaved }) => {
   const barcodeQuestion = useArchivedBarcodeQuestion(product);
   const isOwner = useSelector(selectIsOwner);
   const rate = useShop(shop => shop.company()?.usdRate, []);
-  const initialValues = { ...productValues(product ?? known), service: product?.service ?? false };
+  const initialValues = {
+    ...productValues(product ?? known),
+    service: product?.service ?? false,
+    moreBarcodes: product?.moreBarcodes ?? NO_CODES,
+  };
   const withPrices = isOwner || !product;
 
-  const serviceField = { name: 'service', label: t('catalogue:service.field'), type: 'switch' };
-  const fields = ({ priceCurrency: currency, service, serialTracked }) => [
-    ...describingFields({ t, format, unit: initialValues.unit, barcodeQuestion }).filter(
-      ({ name }) => !service || name !== 'serialTracked'
-    ),
-    ...(serialTracked ? [] : [serviceField]),
-    ...(withPrices ? [currencyField(t), ...priceFields({ t, currency, rate })] : []),
-  ];
+  const fields = ({ priceCurrency: currency, service, serialTracked }) => {
+    const [name, barcode, unit, tracking] = describingFields({
+      t,
+      format,
+      unit: initialValues.unit,
+      barcodeQuestion,
+    });
+    return [
+      name,
+      barcode,
+      { name: 'moreBarcodes', label: t('catalogue:barcodes.add'), type: MORE_BARCODES_TYPE },
+      unit,
+      !service && tracking,
+      !serialTracked && { name: 'service', label: t('catalogue:service.field'), type: 'switch' },
+      ...(withPrices ? [currencyField(t), ...priceFields({ t, currency, rate })] : []),
+    ];
+  };
 
   const mayRelabel = unit =>
     confirm({
@@ -65,7 +82,8 @@ export const ProductForm = ({ product, known, onSaved }) => {
     }
   };
 
-  const save = async body => {
+  const save = async entered => {
+    const body = withBarcodeList(entered);
     const saved = await (product ? saveChanges(body) : write('POST', '/products', body));
     return saved && onSaved(saved);
   };
@@ -76,8 +94,12 @@ export const ProductForm = ({ product, known, onSaved }) => {
       initialValues={initialValues}
       isEdit={Boolean(product)}
       completeChanges={(changes, body) => withTheirCurrency(changes, body, product)}
-      schema={productChangesSchema}
-      toBody={values => ({ ...productBody(values, withPrices), service: values.service })}
+      schema={FORM_SCHEMA}
+      toBody={values => ({
+        ...productBody(values, withPrices),
+        service: values.service,
+        moreBarcodes: values.moreBarcodes,
+      })}
       onSubmit={save}
       describeError={refusalText}
     />

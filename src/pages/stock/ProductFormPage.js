@@ -7,11 +7,11 @@ import { MissingRecord } from '../../parts/records/MissingRecord.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { ProductForm } from './ProductForm.js';
 
-/** Edits the product `productId`, or adds one from a scanned `barcode` or `searched` text. */
+/** Edits the product `productId`, or adds one from `searched` text. */
 export const ProductFormPage = ({ navigation, route }) => {
   const { t } = useTranslation('stock');
   const toast = useToast();
-  const { productId, barcode, searched = '' } = route.params ?? {};
+  const { productId, searched = '' } = route.params ?? {};
   const product = useShop(shop => productId && shop.get('product', productId), [productId]);
 
   useEffect(() => {
@@ -24,6 +24,5 @@ export const ProductFormPage = ({ navigation, route }) => {
   };
 
   if (productId && !product) return <MissingRecord />;
-  const known = barcode ? { barcode } : knownFromSearch(searched);
-  return <ProductForm product={product} known={known} onSaved={finish} />;
+  return <ProductForm product={product} known={knownFromSearch(searched)} onSaved={finish} />;
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { barcodesOf } from '../../../domain/codes.js';
 import { PRICE_FIELDS } from '../../../domain/pricing.js';
 import { useShop } from '../../hooks/useShop.js';
 import { useActiveRecords } from '../../parts/records/useRecords.js';
@@ -15,7 +16,6 @@ export const ProductSummary = ({ product }) => {
   const format = useFormat();
   const warehouses = useActiveRecords('warehouse');
   const qtyIn = useShop(shop => warehouseId => shop.stock(product.id, warehouseId), [product.id]);
-  const barcodes = [product.barcode, product.moreBarcodes].flat().filter(Boolean);
 
   return (
     <>
@@ -25,7 +25,7 @@ export const ProductSummary = ({ product }) => {
         </AppText>
         {product.deleted && <StatusTag label={t('common:archived')} icon="archive-outline" />}
         {product.service && <StatusTag label={t('catalogue:service.tag')} />}
-        {barcodes.map(code => (
+        {barcodesOf(product).map(code => (
           <DetailLine key={code} label={t('barcode')} value={code} />
         ))}
       </DetailSection>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { serialStatusAt } from '../../../domain/serialRules.js';
 import { useShop } from '../../hooks/useShop.js';
+import { holderOf } from '../../till/offers.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 
 // In the order of the list: what is on the shelf comes first.
@@ -16,7 +17,7 @@ const serialRows = (shop, productId) =>
     .map(serial => ({
       ...serial,
       status: serialStatusAt(serial, shop.now()),
-      warehouseName: shop.get('warehouse', serial.warehouseId)?.name,
+      place: (holderOf(shop, serial) ?? shop.get('warehouse', serial.warehouseId))?.name,
     }))
     .sort(
       (one, other) =>
@@ -42,7 +43,7 @@ export const SerialList = ({ productId, header, onPressItem }) => {
         key: 'status',
         align: 'right',
         flex: 2,
-        subtext: serial => (GONE.includes(serial.status) ? null : serial.warehouseName),
+        subtext: serial => (GONE.includes(serial.status) ? null : serial.place),
         tag: ({ status }) => ({ label: t(`serialStatus.${status}`), tone: STATUS_TONES[status] }),
       },
     ],

@@ -1,4 +1,4 @@
-import { barcodeKey, serialKey } from '../../../domain/codes.js';
+import { barcodeKeysOf, serialKey } from '../../../domain/codes.js';
 import { isMeasured } from '../../../domain/quantity.js';
 
 // A count holds, for each line of a transfer, the ids of its units that arrived, or else a quantity.
@@ -26,7 +26,7 @@ export const createCodeFinder = (shop, lines) => {
   const [bySerial, byBarcode] = [new Map(), new Map()];
   for (const line of lines) {
     const product = shop.get('product', line.productId) ?? { id: line.productId };
-    if (product.barcode) byBarcode.set(barcodeKey(product.barcode), { product });
+    for (const key of barcodeKeysOf(product)) byBarcode.set(key, { product });
     for (const serial of unitsOf(shop, line)) {
       for (const code of serial.codes) bySerial.set(serialKey(code), { product, serial });
     }

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { barcodeKey, readScan } from '../../../domain/codes.js';
+import { barcodeKeysOf, readScan } from '../../../domain/codes.js';
 import { searchKey } from '../../../domain/searchKey.js';
 
 /** The archived ones of any type of record. Products and customers say so with `deleted`. */
@@ -13,8 +13,8 @@ export const archivedWithCode = (shop, text) => {
   const scan = readScan(text);
   const coded = shop.findCode(scan)?.product;
   return archivedAmong(shop.all('product')).filter(
-    ({ id, barcode }) =>
-      id === coded?.id || (barcode && scan.barcodeKeys.includes(barcodeKey(barcode)))
+    product =>
+      product.id === coded?.id || barcodeKeysOf(product).some(key => scan.barcodeKeys.includes(key))
   );
 };
 

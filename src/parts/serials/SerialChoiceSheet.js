@@ -1,23 +1,14 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { readScan, serialKey } from '../../../domain/codes.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { SearchField } from '../../widgets/SearchField.js';
+import { withCode } from './withCode.js';
 
 const BY_CODE = { key: 'code' };
-
-/** The unit that has this whole code, or else those that have it as a part of one. */
-const withCode = (serials, text) => {
-  const { serialKeys } = readScan(text);
-  if (serialKeys.length === 0) return serials;
-  const having = isMatch => serials.filter(({ codes }) => codes.map(serialKey).some(isMatch));
-  const whole = having(key => serialKeys.includes(key));
-  return whole.length > 0 ? whole : having(key => key.includes(serialKeys[0]));
-};
 
 /** Ticks any number of `serials`. Each tap is reported at once, as a change to the ids. */
 export const SerialChoiceSheet = ({ title, serials, value, onChange, onClose }) => {

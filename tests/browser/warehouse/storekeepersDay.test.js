@@ -217,10 +217,11 @@ test('the owner adds a product for a code that the till did not know, and is bac
   await user.search(BOX_BARCODE);
   await page.keyboard.press('Enter');
   await user.tap('Add product');
-  await user.fill({ Name: 'Iron', 'Sale price': '50 000' });
+  await user.fill({ Name: 'Iron', 'Sale price': '50 000', 'On the shelf, with this one': '3' });
   await user.tap('Save');
 
   await page.getByRole('tab', { name: 'Sale', exact: true, selected: true }).waitFor();
+  await page.getByLabel('Quantity of Iron', { exact: true }).waitFor();
   expect((await shop.owner.get('/products', { barcode: BOX_BARCODE })).items).toMatchObject([
     { name: 'Iron', salePrice: 50_000, minPrice: 50_000, installmentPrice: 50_000 },
   ]);
