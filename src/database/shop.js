@@ -116,8 +116,8 @@ export const createShop = ({ clock, countedCommands }) => {
   const buyerOf = contract => get('customer', contract.customerId) ?? contract.customer;
 
   const findCode = scan => {
-    const serial = get('serial', ownerOf('serialCode', scan.serialKeys));
-    if (!serial) return goodsOfScan(scan, keys => get('product', ownerOf('barcode', keys)));
+    const serial = holderOf(get, 'serialCode', scan.serialKeys);
+    if (!serial) return goodsOfScan(scan, keys => holderOf(get, 'barcode', keys));
     const product = get('product', serial.productId);
     return product ? { serial, product } : null;
   };
