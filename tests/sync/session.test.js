@@ -68,6 +68,24 @@ describe('a session', () => {
     expect(phone.phase()).toBe('signedOut');
   });
 
+  it('does not wait for the password lock, but a sign-in with no server does', async () => {
+    const phone = await floor.openPhone();
+    const { vault } = phone.device;
+    const { set } = vault;
+    let finishLock;
+    const lockMade = new Promise(resolve => (finishLock = resolve));
+    vault.set = (key, value) =>
+      key === 'passwordLock' ? lockMade.then(() => set(key, value)) : set(key, value);
+    await phone.signIn('ali');
+    expect([phone.phase(), phone.controls.secrets.has('passwordLock')]).toEqual(['ready', false]);
+
+    phone.disconnect();
+    await phone.dispatch(signOut());
+    setTimeout(finishLock, 20);
+    await phone.signIn('ali');
+    expect(phone.phase()).toBe('ready');
+  });
+
   it('returns to sign-in on a 401, with the queue intact', async () => {
     const phone = await floor.openPhone('ali');
     phone.disconnect();

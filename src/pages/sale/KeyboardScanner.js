@@ -1,11 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { isTextFocused } from '../../device/textFocus.js';
+import { createListeners } from '../../utilities/listeners.js';
 import { BareInput } from '../../widgets/fields/BareInput.js';
 
 const REFOCUS_MS = 250;
+
+const focusReturned = createListeners();
+
+/** Takes the focus from any field, and leaves no moment in which a scanner's keys reach none. */
+export const returnFocusToScanner = () => {
+  Keyboard.dismiss();
+  focusReturned.notify();
+};
 
 const UnseenField = ({ onScan }) => {
   const input = useRef(null);
@@ -20,7 +29,9 @@ const UnseenField = ({ onScan }) => {
     takeFocus();
     // No event tells that the focus has gone to nothing.
     const timer = setInterval(takeFocus, REFOCUS_MS);
+    const unsubscribe = focusReturned.subscribe(takeFocus);
     return () => {
+      unsubscribe();
       clearInterval(timer);
       field.blur();
     };

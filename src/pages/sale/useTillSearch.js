@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -7,9 +7,12 @@ import { readScan } from '../../../domain/codes.js';
 import { backButton } from '../../device/backButton.js';
 import { usePacedText } from '../../hooks/usePacedText.js';
 import { splitOffScan } from '../../till/scannedAmount.js';
+import { returnFocusToScanner } from './KeyboardScanner.js';
 
 // Quicker than a thumb, so only a scanner's burst of keys is thinned out.
 const SEARCH_INTERVAL_MS = 40;
+// The next scan may have begun before this one is heard of, and moving the focus would cut it.
+const QUIET_AFTER_SCAN_MS = 200;
 // One word with a digit in it.
 const LOOKS_SCANNED = /^(?=.*\d)\S+$/;
 
@@ -20,12 +23,20 @@ export const useTillSearch = (shop, { add, takeText }) => {
   // Text that an Enter left in the field, as it found goods by name. It may have been a scan.
   const entered = useRef('');
 
-  const close = useCallback(() => {
+  const quietTimer = useRef(null);
+  const keepFocus = useCallback(() => clearTimeout(quietTimer.current), []);
+  useEffect(() => keepFocus, [keepFocus]);
+
+  const empty = useCallback(() => {
     type('');
     entered.current = '';
     setIsOpen(false);
-    Keyboard.dismiss();
   }, [type]);
+
+  const close = useCallback(() => {
+    empty();
+    Keyboard.dismiss();
+  }, [empty]);
 
   useFocusEffect(useCallback(() => (isOpen ? backButton.take(close) : undefined), [isOpen, close]));
 
@@ -51,11 +62,15 @@ export const useTillSearch = (shop, { add, takeText }) => {
   const submit = useLatestCallback(text => {
     const scans = scansIn(text.trim());
     entered.current = text.trim();
-    if (scans.length > 0) close();
+    if (scans.length === 0) return;
+    empty();
+    keepFocus();
+    quietTimer.current = setTimeout(returnFocusToScanner, QUIET_AFTER_SCAN_MS);
     scans.forEach(takeText);
   });
 
   const onChange = useLatestCallback(text => {
+    keepFocus();
     type(text);
     open();
   });
@@ -65,6 +80,6 @@ export const useTillSearch = (shop, { add, takeText }) => {
     isOpen,
     close,
     pick,
-    fieldProps: { value: typed, onChange, onFocus: open, onSubmit: submit },
+    fieldProps: { value: typed, onChange, onFocus: open, onBlur: keepFocus, onSubmit: submit },
   };
 };

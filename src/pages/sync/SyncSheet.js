@@ -8,11 +8,12 @@ import { PALETTE } from '../../globalStyles/palette.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
-import { selectSyncBusy, selectLastSyncAt } from '../../selectors/sync.js';
+import { selectSyncBusy, selectLastSyncAt, selectObstacle } from '../../selectors/sync.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { Glyph } from '../../widgets/Glyph.js';
+import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { ServerLink } from '../access/ServerLink.js';
 import { useSyncSummary } from './useSyncSummary.js';
 
@@ -35,6 +36,7 @@ export const SyncSheet = ({ onClose }) => {
   const { status, icon, pendingCount, problem } = useSyncSummary();
   const isSyncing = useSelector(selectSyncBusy);
   const lastSyncAt = useSelector(selectLastSyncAt);
+  const obstacle = useSelector(selectObstacle);
 
   const showPending = () => {
     onClose();
@@ -55,6 +57,7 @@ export const SyncSheet = ({ onClose }) => {
               : t(`advice.${status}`)}
           </AppText>
         </View>
+        {obstacle && <NoticeBanner tone="accent" text={t(`obstacles.${obstacle}`)} />}
         <View>
           <Figure label={t('waiting')} value={format.qty(pendingCount)} />
           <Figure

@@ -3,13 +3,17 @@ import { useLayoutEffect, useReducer, useRef } from 'react';
 // A scanner's next key comes sooner than this, and a person's next paste later.
 const NEXT_KEY_MS = 2000;
 
-/** Whether a change adds to the text before it, and is no new text that begins the same way. */
-const continues = (last, { text, eventCount, at }) => {
-  if (!text.startsWith(last.text)) return false;
-  if (!last.mayBeEmptied) return true;
+/** The spent part of `text`, which is the last text less whatever was since emptied from its start. */
+const spentIn = (last, text) => last.spent.slice(last.text.length - text.length);
+
+const spentAfter = (last, { text, eventCount, at }) => {
   // Android reports several keys as one change, but counts each.
-  const isOneForEachKey = text.length - last.text.length === eventCount - last.eventCount;
-  return isOneForEachKey && at - last.at < NEXT_KEY_MS;
+  const keyCount = eventCount - last.eventCount;
+  const before = text.slice(0, -keyCount);
+  if (keyCount > 0 && at - last.at < NEXT_KEY_MS && last.text.endsWith(before)) {
+    return spentIn(last, before);
+  }
+  return !last.mayBeEmptied && text.startsWith(last.text) ? last.spent : '';
 };
 
 /**
@@ -35,19 +39,19 @@ export const useCodeEntry = ({ value, onChange, onChangeText, onSubmit }) => {
     onChangeText: text => {
       const last = native.current;
       const change = { text, eventCount: eventCount.current, at: Date.now() };
-      const spent = continues(last, change) ? last.spent : '';
+      const spent = spentAfter(last, change);
       native.current = { ...last, ...change, spent };
       onChangeText?.(text.slice(spent.length));
     },
     onSubmitEditing: event => {
       const last = native.current;
       const text = event?.nativeEvent?.text ?? value;
-      const isAsTyped = text === last.text;
-      if (isAsTyped || last.spent) {
+      const isAsTyped = last.text.endsWith(text);
+      if (isAsTyped) {
         native.current = { ...last, text, spent: text, at: Date.now(), mayBeEmptied: false };
         countEnter();
       }
-      onSubmit?.(isAsTyped ? text.slice(last.spent.length) : text);
+      onSubmit?.(isAsTyped ? text.slice(spentIn(last, text).length) : text);
     },
   };
 };
