@@ -5,6 +5,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { checkAndroidProject, checkIosProject } from './checkNativeProjects.js';
+
 const PLATFORMS = ['android', 'ios'];
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
@@ -73,8 +75,11 @@ const checkBundle = platform => {
   console.log(
     `${platform}: release bundle, ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`
   );
+  process.stdout.write(run(process.execPath, ['tests/phone/main.js', platform, bundle]));
 };
 
+checkAndroidProject();
+checkIosProject();
 checkAutolinking();
 PLATFORMS.forEach(checkCodegen);
 PLATFORMS.forEach(checkBundle);
