@@ -21,7 +21,7 @@ const SUBJECTS = {
   return: ofDocument('return'),
   debt: ofPayment,
   contract: ofPayment,
-  handBack: ofPayment,
+  handBack: (id, get) => ofPayment(id, get) ?? ofDocument('return')(id, get),
   reversal: ofPayment,
 };
 

@@ -92,6 +92,15 @@ export const refundIn = (currency, sale, refundUzs, todaysRate) => {
   return convert(atSaleRate(otherThan(currency)), otherThan(currency), currency, todaysRate());
 };
 
+/** `refundIn`, less the `{ amount, currency }` that was `spent` on an exchange's new goods. */
+export const refundLeftIn = (currency, sale, refundUzs, todaysRate, spent) => {
+  const isConverted = spent.amount > 0 && spent.currency !== currency;
+  const gone = isConverted
+    ? convert(spent.amount, spent.currency, currency, todaysRate())
+    : spent.amount;
+  return Math.max(0, refundIn(currency, sale, refundUzs, todaysRate) - gone);
+};
+
 /** The reverse of `refundIn`: the so'm of a sale that an `{ amount, currency }` refunds. */
 export const refundedBy = ({ amount, currency }, sale, todaysRate) => {
   if (amount === 0) return 0;

@@ -73,7 +73,8 @@ const CONSEQUENCES = {
     const id = businessDay(at);
     const day = view.get('day', id) ?? { id, total: 0, count: 0 };
     view.put('day', id, { ...day, returned: (day.returned ?? 0) + record.totalUzs });
-    if (view.get('sale', sale.id)) view.put('sale', sale.id, { ...sale, returned });
+    // One that was read from the server is no part of this phone's history.
+    view.put(view.get('sale', sale.id) ? 'sale' : 'fetchedSale', sale.id, { ...sale, returned });
   },
   customer: (view, { record: { id, name, phone, address }, before }) => {
     if (!before) return;

@@ -26,6 +26,10 @@ export const returnReads = (request, get) => {
   ];
 };
 
+/** The refusal for a cashier's return that the owner has not allowed. */
+export const approvalNeeded = () =>
+  forbidden("A return needs the owner's approval", { reason: 'needsApproval' });
+
 /** Where the goods are handed in. Unless the request says, it is its maker's warehouse or the sale's. */
 const warehouseOf = (books, { warehouseId }, sale, actor) => {
   if (!warehouseId && boundWarehouseId(actor)) return boundWarehouseId(actor);
@@ -48,7 +52,7 @@ export const takeBack = (books, request, facts) => {
   const asked = { ...request, forExchange: newSale && true };
   const { approver, entries: spending } = checkApproval(books, 'return', asked, facts);
   if (!approver && actor.role !== 'owner') {
-    books.note(forbidden("A return needs the owner's approval", { reason: 'needsApproval' }));
+    books.note(approvalNeeded());
   }
   const sale = books.need('sale', request.saleId, { field: 'saleId' });
   if (sale.status === 'voided') throw new RuleError('sale_voided', 'This sale is voided');

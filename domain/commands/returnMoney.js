@@ -1,7 +1,7 @@
 import { RuleError, invalidField } from '../errors.js';
 import { formatMoney } from '../format.js';
-import { convert, sumAmounts } from '../money.js';
-import { owedOnSale, refundIn, refundedBy } from '../returns.js';
+import { sumAmounts } from '../money.js';
+import { owedOnSale, refundIn, refundLeftIn, refundedBy } from '../returns.js';
 import { accountFor, checkedRate, rateKey } from './moneyChecks.js';
 
 /** The account that pays a return out: the one that it names, or else the first that its sale was paid into. */
@@ -26,10 +26,9 @@ const planRefund = (books, request, sale, refundUzs, { actor, newSale, todaysRat
 
   const account = accountFor(books, accountId, actor);
   if (isSpent) return { towards, amount: 0, account };
-  const { currency } = account;
-  const isConverted = towards > 0 && newSale.currency !== currency;
-  const spent = isConverted ? convert(towards, newSale.currency, currency, todaysRate()) : towards;
-  return { towards, amount: Math.max(0, dueIn(currency) - spent), account };
+  const spent = { amount: towards, currency: newSale?.currency };
+  const amount = refundLeftIn(account.currency, sale, refundUzs, todaysRate, spent);
+  return { towards, amount, account };
 };
 
 const refundChanged = () =>

@@ -1,10 +1,10 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { addQty, fromThousandths, toThousandths } from '../../domain/quantity.js';
 import { partsToRefund } from '../../domain/refunds.js';
-import { repaymentsRefunded, returnedOfLine, shareOf } from '../../domain/returns.js';
+import { repaymentsRefunded, returnedOfLine, shareOf, withReturn } from '../../domain/returns.js';
 import { markRefunded, paymentsOf } from '../payments/paymentRecords.js';
 import { findRow } from '../records/findRecord.js';
-import { changeSale } from '../sales/saleRows.js';
+import { changeSale, findSale } from '../sales/saleRows.js';
 import { countReturn } from '../sales/saleTotals.js';
 import { toInstant } from '../storage/columns.js';
 
@@ -90,12 +90,28 @@ export const toReturns = async (tables, rows) => {
 export const findReturn = async (tables, id) =>
   (await toReturns(tables, [await findRow(tables, 'return', id)]))[0];
 
+/** The so'm of a return's refund that had been paid after its `sale`, as that stood before it. */
+const repaymentsIn = (record, sale) =>
+  repaymentsRefunded({ ...sale, returned: withReturn(sale, record) }) - repaymentsRefunded(sale);
+
 /** Marks the payments, newest first, that a return hands back, so that none goes back twice. */
-const refundPayments = async (context, sale, returned) => {
-  const refund = repaymentsRefunded({ ...sale, returned }) - repaymentsRefunded(sale);
-  if (refund === 0) return;
+const refundPayments = async (context, sale, refund) => {
+  if (refund <= 0) return;
   const [kind, refId] = sale.contractId ? ['contract', sale.contractId] : ['debt', sale.customerId];
   await markRefunded(context, partsToRefund(await paymentsOf(context.tables, kind, refId), refund));
+};
+
+/** Marks the payments in what a return left `owedBack`, once that has been handed back too. */
+export const settleOwedBack = async (context, record) => {
+  const { tables } = context;
+  const rows = returnRows(tables)
+    .where('saleId', '=', record.saleId)
+    .where('number', '<', record.number);
+  const sale = (await toReturns(tables, await rows.execute())).reduce(
+    (before, each) => ({ ...before, returned: withReturn(before, each) }),
+    { ...(await findSale(tables, record.saleId)), returned: null }
+  );
+  await refundPayments(context, sale, Math.min(record.owedBack, repaymentsIn(record, sale)));
 };
 
 /** Stores the `record` of a return, and what has now been `returned` of its `sale`. */
@@ -105,7 +121,7 @@ export const saveReturn = async (context, { record, sale, returned }) => {
   await tables.insertAll('returnLines', await toLineRows(tables, sale, record));
   const debtReduction = sale.contractId ? 0 : returned.offDebt;
   await changeSale(context, sale, { returned, debtReduction });
-  await refundPayments(context, sale, returned);
+  await refundPayments(context, sale, repaymentsIn(record, sale) - Math.max(0, record.owedBack));
   await countReturn(context, record.number);
   context.touch('return', record.id);
 };

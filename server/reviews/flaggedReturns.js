@@ -1,9 +1,10 @@
-import { findReturn } from '../returns/returnRows.js';
+import { findReturn, settleOwedBack } from '../returns/returnRows.js';
 import { handBack } from './flaggedPayments.js';
 
 /** Accepts a flagged return, and hands back the so'm that its buyer has yet to get. */
 export const keepReturn = async (context, review, body) => {
   const record = await findReturn(context.tables, review.refId);
+  await settleOwedBack(context, record);
   const source = { id: record.id, currency: 'UZS' };
   return {
     record,

@@ -17,13 +17,16 @@ const swapAccounts = async (tables, body, swaps) => {
     const swap = swaps.find(({ fromId }) => fromId === entry?.accountId);
     return swap ? { ...entry, accountId: swap.toId } : entry;
   };
-  return { ...swapped(body), tenders: body.tenders?.map?.(swapped), change: swapped(body.change) };
+  const [change, exchange] = [body.change, body.exchange].map(swapped);
+  return { ...swapped(body), tenders: body.tenders?.map?.(swapped), change, exchange };
 };
 
-const accountIdsIn = ({ accountId, toAccountId, tenders, change }) =>
-  [accountId, toAccountId, ...[tenders, change].flat().map(entry => entry?.accountId)].filter(
-    Boolean
-  );
+const accountIdsIn = ({ accountId, toAccountId, tenders, change, exchange }) =>
+  [
+    accountId,
+    toAccountId,
+    ...[tenders, change, exchange].flat().map(entry => entry?.accountId),
+  ].filter(Boolean);
 
 /** What the owner changed in a command, for its maker: its amount, and the accounts that are new. */
 const changesIn = async (tables, { kind, body: first }, body) => {

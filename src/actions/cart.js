@@ -25,6 +25,7 @@ import {
 import { emptyCart, lineFor } from '../till/cart.js';
 import { priceCart } from '../till/cartPricing.js';
 import { serialProblem } from '../till/cartReview.js';
+import { exchangeCart } from '../till/exchange.js';
 import { agreedLineTotals, hagglingRange } from '../till/haggling.js';
 import { missKeysOf, refusedMiss } from '../till/misses.js';
 import { placeCart, viewCart, viewPayment } from '../till/tillView.js';
@@ -96,7 +97,9 @@ const restoreLine = (line, index, clientId) => editCart(lineRestored({ line, ind
 // An emptied cart is a new cart. Undo brings the old one back whole, unless the new one has begun.
 const removeLastLine = emptied => (dispatch, getState, services) => {
   openCart(getState(), services);
-  const next = { ...emptyCart(services.newId), misses: emptied.misses };
+  const { exchange } = emptied;
+  const fresh = exchange ? exchangeCart(exchange, services.newId) : emptyCart(services.newId);
+  const next = { ...fresh, misses: emptied.misses };
   dispatch(cartReplaced(next));
   return () => {
     const { clientId, lines, misses } = selectCart(getState());

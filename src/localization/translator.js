@@ -16,6 +16,7 @@ import home from './home.json';
 import money from './money.json';
 import restore from './restore.json';
 import reversals from './reversals.json';
+import returns from './returns.json';
 import reviews from './reviews.json';
 import sale from './sale.json';
 import server from './server.json';
@@ -39,6 +40,7 @@ const TOPICS = {
   money,
   restore,
   reversals,
+  returns,
   reviews,
   sale,
   server,

@@ -12,8 +12,10 @@ const UNLOADED = {
   isUnsaved: false,
 };
 
+const isWorthKeeping = ({ lines, exchange }) => lines.length > 0 || Boolean(exchange);
+
 const parkCurrent = (state, at) => {
-  if (state.current.lines.length > 0) state.parked.push({ ...state.current, parkedAt: at });
+  if (isWorthKeeping(state.current)) state.parked.push({ ...state.current, parkedAt: at });
 };
 
 const slice = createSlice({

@@ -52,7 +52,7 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
     }
   };
 
-  const storeAndSend = async ({ employee, request }, { kind, body }) => {
+  const storeAndSend = async ({ employee, request }, { kind, body, sale }) => {
     const known = await outbox.find(body.clientId);
     if (known) return outcomeOf(known);
     const fields = {
@@ -63,6 +63,8 @@ export const createSender = ({ outbox, clock, isOnline, isIncluded }) => {
       at: new Date(clock.stamp()).toISOString(),
       kind,
       body,
+      // A return brings its sale, which the copy may lack.
+      ...(sale && { sale }),
     };
     const states = statesFor(employee, [fields]);
     const isFirstInLine = states.find(({ state }) => state === 'waiting')?.command === fields;

@@ -95,8 +95,8 @@ const problemWith = (change, tenders, ways, rate) => {
   return changeProblem({ ...money, entries: accountEntries(money), rate }, accountOf);
 };
 
-const planInstallment = ({ payment: { months, startDate }, rate }, tenders, today) => {
-  const downPayment = -leftIn('UZS', { total: 0, currency: 'UZS', rate }, tenders) || 0;
+const planInstallment = ({ payment: { months, startDate }, rate }, tenders, today, prepaid) => {
+  const downPayment = prepaid - leftIn('UZS', { total: 0, currency: 'UZS', rate }, tenders);
   return { downPayment, months: months ?? DEFAULT_MONTHS, startDate: startDate ?? today };
 };
 
@@ -104,19 +104,19 @@ const planInstallment = ({ payment: { months, startDate }, rate }, tenders, toda
  * How a priced cart is paid: the `tenders` that were typed, and an installment's `terms`, or else
  * the `change`, or the so'm that are `unpaid` with the `rests` that would pay them in one go.
  * `refusal` is what is wrong with the amounts.
- * `restBy`, the id of a way or `ON_CREDIT`, settles what is unpaid.
+ * `restBy`, the id of a way or `ON_CREDIT`, settles what is unpaid. An exchange has `prepaid` some.
  */
-export const planPayment = (cart, priced, { ways, today, restBy }) => {
+export const planPayment = (cart, priced, { ways, today, restBy, prepaid = 0 }) => {
   const typed = typedTenders(cart, ways);
   const known = typed.filter(({ way }) => way);
   const hasLostTender = typed.some(({ way, amount }) => !way && amount > 0);
   if (cart.payType === 'installment') {
-    const terms = planInstallment(cart, known, today);
+    const terms = planInstallment(cart, known, today, prepaid);
     const refusal = downPaymentProblem(priced.total, terms.downPayment);
     return { tenders: known, hasLostTender, terms, refusal };
   }
 
-  const owed = { total: priced.total, currency: priced.currency, rate: cart.rate };
+  const owed = { total: priced.total - prepaid, currency: priced.currency, rate: cart.rate };
   const dueIn = (way, tenders) => Math.max(0, leftIn(way.currency, owed, tenders));
   // A way that has an amount is not offered again: its button would seem to confirm that amount.
   const restsAfter = tenders =>

@@ -30,6 +30,8 @@ const requestBody = (cart, review, plan) => ({
   approvalId: review.approvalId,
   allowBelowMin: review.rows.some(row => row.isOverride) || undefined,
   ...paymentFields(cart, plan),
+  exchange: plan.exchange?.request,
+  allowOverdraft: plan.exchange?.overdraft ? true : undefined,
 });
 
 const checkCustomer = (customer, cart, plan) => {
@@ -71,6 +73,6 @@ export const saleCommand = (cart, review, plan, context) => {
       throw new RuleError('rate_changed', 'The rate has changed', { rate: review.newRate });
     }
   }
-  const command = { kind: 'sale', body };
+  const command = { kind: 'sale', body, sale: plan.exchange?.sale };
   return { ...command, preview: previewCommand(shop, command, { at: now, actor: employee }) };
 };

@@ -22,6 +22,11 @@ const changeDoubts = (sale, shop) => {
   ];
 };
 
+const refundDoubt = ({ accountId, amount }, shop) => {
+  const held = shop.get('account', accountId).balance;
+  return amount > held && { name: 'shortRefund', held };
+};
+
 const startDoubt = (contract, today) => {
   const [{ dueDate }] = plannedSchedule(contract);
   if (contract.startDate < today) return { name: 'pastStart', dueDate };
@@ -37,5 +42,6 @@ export const saleDoubts = (cart, sale, { shop, now }) =>
     cart.misses.length > 0 && { name: 'missedScans' },
     cart.payType === 'cash' && sale.credit > 0 && { name: 'shortPayment' },
     ...(sale.change ? changeDoubts(sale, shop) : []),
+    sale.exchange?.paidOut && refundDoubt(sale.exchange.paidOut, shop),
     sale.contract && startDoubt(sale.contract, businessDay(now)),
   ].filter(Boolean);

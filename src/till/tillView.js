@@ -2,6 +2,7 @@ import { businessDay } from '../../domain/businessDay.js';
 import { boundWarehouseId } from '../../domain/roles.js';
 import { reviewCart } from './cartReview.js';
 import { activeOldestFirst } from './drawers.js';
+import { planExchange } from './exchange.js';
 import { planPayment } from './paymentPlan.js';
 import { paymentWays } from './paymentWays.js';
 
@@ -36,6 +37,9 @@ export const viewCart = (storedCart, context) => {
 /** The `ways` that a viewed cart can be paid, this phone's `drawers`, and the payment's `plan`. */
 export const viewPayment = ({ cart, review }, context, restBy) => {
   const { ways, drawers } = paymentWays(cart, context);
-  const plan = planPayment(cart, review, { ways, restBy, today: businessDay(context.now) });
+  const exchange = cart.exchange && planExchange(cart, review, ways, context);
+  const today = businessDay(context.now);
+  const plan = planPayment(cart, review, { ways, restBy, today, prepaid: exchange?.towards });
+  if (exchange) Object.assign(plan, { exchange, refusal: exchange.refusal ?? plan.refusal });
   return { ways, drawers, plan };
 };

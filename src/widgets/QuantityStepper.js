@@ -58,6 +58,7 @@ const StepButton = memo(RepeatingButton);
  */
 export const QuantityStepper = ({
   label,
+  max = MAX_QTY,
   value,
   refusedText,
   unit = 'pcs',
@@ -132,7 +133,7 @@ export const QuantityStepper = ({
       <StepButton
         icon="plus-circle"
         label={t('increase', { label })}
-        disabled={more > MAX_QTY}
+        disabled={more > max}
         onStep={increase}
       />
     </View>

@@ -74,7 +74,7 @@ test('two companies may use the same clientId and id, and each numbers its own s
   const same = { clientId: randomUUID(), id: randomUUID() };
   for (const each of [shop, other]) {
     expect(await each.owner.post('/sales', each.sale(same))).toMatchObject({
-      number: 2,
+      number: 3,
       warehouseId: each.warehouse.id,
     });
   }

@@ -17,13 +17,13 @@ export const POSTS = [
 
 const RATE = 12_500;
 const GOODS = [
-  { name: 'kettle', salePrice: 100_000, stock: { A: 4, B: 3 } },
+  { name: 'kettle', salePrice: 100_000, stock: { A: 6, B: 3 } },
   { name: 'sofa', salePrice: 500_000, stock: { A: 5, B: 3 } },
   {
     name: 'handset',
     salePrice: 4000,
     priceCurrency: 'USD',
-    stock: { A: ['S1', 'S2', 'S3', 'S4'], B: ['S5', 'S6'] },
+    stock: { A: ['S0', 'S1', 'S2', 'S3', 'S4'], B: ['S5', 'S6'] },
   },
   // Only one till sells each of these, so what that till shows can be checked at every moment.
   ...POSTS.filter(({ branch }) => branch).map(({ name, branch }) => ({
@@ -39,6 +39,17 @@ export const pricesFrom = salePrice => ({
   minPrice: (salePrice * 9) / 10,
   installmentPrice: (salePrice * 12) / 10,
 });
+
+/** A sale from before the seed, in the form that a deed leaves. */
+const asDeed = (world, { id, body, goods, tabId }) => {
+  const shelf = world.shelf(world.get(body.lines[0].productId), world.named('A'));
+  const money = [[world.get(body.accountId) ?? world.named('drawer A')]];
+  return {
+    clientId: id,
+    command: { body },
+    sale: { id, basket: [{ shelf, ...goods }], money, tab: world.get(tabId) },
+  };
+};
 
 /**
  * Opens the shop that every seed starts from, on the server. Resolves with a function that gives
@@ -100,24 +111,47 @@ export const openShop = async (services, today) => {
   // One buyer starts with a debt and a contract, for two sofas.
   const buyer = await create('tab', '/customers', { name: 'Aziz', ...CONTACTS }, CONTACTS);
   Object.assign(buyer, { of: 'debt', amount: 500_000 });
-  const sell = (price, terms) => {
-    stocks.push([idOf('sofa'), idOf('A'), { qty: -1 }]);
-    const sale = { warehouseId: idOf('A'), currency: 'UZS', customerId: buyer.id };
-    const lines = [{ productId: idOf('sofa'), qty: 1, price }];
-    return call('POST /sales', { ...sale, lines, ...terms });
+  const sell = async (product, line, terms) => {
+    const goods = { qty: line.qty, codes: line.serialCode && [line.serialCode] };
+    const lines = [{ productId: idOf(product), ...line }];
+    const body = { warehouseId: idOf('A'), currency: 'UZS', rate: RATE, lines, ...terms };
+    const { id, contractId, customerId } = await call('POST /sales', body);
+    stocks.push([idOf(product), idOf('A'), goods, -1]);
+    return add('pastSale', {
+      id,
+      name: `the past sale of ${product}`,
+      body,
+      goods,
+      tabId: contractId ?? customerId,
+    });
   };
-  await sell(500_000, { payType: 'credit' });
+  const onTrust = (price, terms) =>
+    sell('sofa', { qty: 1, price }, { customerId: buyer.id, ...terms });
+  await onTrust(500_000, { payType: 'credit' });
   const contract = { downPayment: 0, months: 3, startDate: today };
-  const { contractId } = await sell(600_000, { payType: 'installment', contract });
+  const { tabId: contractId } = await onTrust(600_000, { payType: 'installment', contract });
   add('tab', { id: contractId, name: 'first contract', of: 'contract', amount: 600_000 });
+
+  // Others have paid for goods, which they may bring back.
+  const paidInto = (name, amount) => {
+    things.find(([, thing]) => thing.name === name)[1].amount += amount;
+    return { payType: 'cash', accountId: idOf(name) };
+  };
+  await sell('kettle', { qty: 2, price: 100_000 }, paidInto('drawer A', 200_000));
+  await sell(
+    'handset',
+    { qty: 1, price: 4000, serialCode: 'S0' },
+    { currency: 'USD', ...paidInto('dollars A', 4000) }
+  );
 
   return () => {
     const world = createWorld();
     for (const [type, fields] of structuredClone(things)) world.add(type, fields);
-    for (const [productId, branchId, goods] of stocks) {
+    for (const [productId, branchId, goods, sign] of stocks) {
       const shelf = world.shelf(world.get(productId), world.get(branchId));
-      world.move(world.goodsMoves(shelf, goods));
+      world.move(world.goodsMoves(shelf, goods, sign));
     }
+    for (const past of world.all('pastSale')) Object.assign(past, asDeed(world, past));
     return world;
   };
 };

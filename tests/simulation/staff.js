@@ -73,6 +73,7 @@ export const createStaff = (run, post) => {
     const { shop, newId } = services();
     const read = controls.isConnected && host.isUp() ? host.readerFor('owner') : null;
     const scene = { ...run, post, branch: world.named(post.branch), shop, newId, read };
+    scene.employee = select(selectEmployee);
     for (const plan of plans) {
       const planned = await plan(scene);
       if (!planned || (planned.write && !controls.isConnected)) continue;

@@ -1,5 +1,7 @@
 import { SaleDetailPage } from '../../pages/history/SaleDetailPage.js';
 import { SalesHistoryPage } from '../../pages/history/SalesHistoryPage.js';
+import { ReturnDetailPage } from '../../pages/returns/ReturnDetailPage.js';
+import { ReturnPage } from '../../pages/returns/ReturnPage.js';
 
 const sections = ['salesHistory'];
 
@@ -7,4 +9,6 @@ const sections = ['salesHistory'];
 export const HISTORY_SCREENS = [
   { name: 'SalesHistory', component: SalesHistoryPage, sections },
   { name: 'SaleDetail', component: SaleDetailPage, sections, title: 'common:sections.sale' },
+  { name: 'Return', component: ReturnPage, sections, title: 'returns:title' },
+  { name: 'ReturnDetail', component: ReturnDetailPage, sections, title: 'returns:title' },
 ];

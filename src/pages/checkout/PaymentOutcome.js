@@ -32,14 +32,14 @@ const MonthlyLine = ({ terms }) => {
   );
 };
 
-const ChangeLine = ({ change: { way, amount, other }, onChangeFrom }) => {
+const ChangeLine = ({ label, change: { way, amount, other }, onChangeFrom }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
 
   return (
     <View style={styles.change}>
       <View style={styles.grow}>
-        <AppText size="small">{t('pay.changeFrom', { name: way.account.name })}</AppText>
+        <AppText size="small">{label}</AppText>
         <AppText size="title" tone="good" bold>
           {format.money(amount, way.currency)}
         </AppText>
@@ -60,13 +60,32 @@ export const PaymentOutcome = ({ plan, total, customer, onChangeFrom }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
   const errorText = useTillErrorText();
-  const { tenders, terms, change, credit, unpaid, refusal } = plan;
+  const { tenders, terms, change, credit, unpaid, refusal, exchange } = plan;
 
   if (refusal) return <NoticeBanner tone="bad" text={errorText(refusal)} />;
   if (terms) return <MonthlyLine terms={{ ...terms, total }} />;
-  if (change) return <ChangeLine change={change} onChangeFrom={onChangeFrom} />;
+  if (change || exchange?.payout) {
+    const from = ({ way }) => ({ name: way.account.name });
+    return (
+      <>
+        {exchange?.payout && (
+          <ChangeLine
+            label={t('returns:saved.handBack', from(exchange.payout))}
+            change={exchange.payout}
+          />
+        )}
+        {change && (
+          <ChangeLine
+            label={t('pay.changeFrom', from(change))}
+            change={change}
+            onChangeFrom={onChangeFrom}
+          />
+        )}
+      </>
+    );
+  }
   if (unpaid) {
-    return tenders.some(({ amount }) => amount > 0) ? (
+    return exchange || tenders.some(({ amount }) => amount > 0) ? (
       <DetailLine label={t('pay.rest')} value={format.money(unpaid)} tone="accent" strong />
     ) : (
       <AppText size="small" tone="secondary">

@@ -19,6 +19,7 @@ import { CartApprovalSheet } from '../sale/CartApproval.js';
 import { CartCustomerSheet } from '../sale/CartCustomerSheet.js';
 import { CartTotal } from '../sale/CartTotal.js';
 import { ChangeNotices } from '../sale/ChangeNotices.js';
+import { ExchangeNotice } from '../sale/ExchangeNotice.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 import { MissNotices } from '../sale/MissNotices.js';
 import { TotalSheet } from '../sale/TotalSheet.js';
@@ -126,6 +127,7 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
       />
       <MissNotices misses={cart.misses} />
       <ChangeNotices till={till} />
+      {cart.exchange && <ExchangeNotice till={till} />}
       {cart.payment.wereTendersCleared && <NoticeBanner tone="accent" text={t('pay.cleared')} />}
       {plan.hasLostTender && (
         <NoticeBanner

@@ -1,23 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../globalStyles/metrics.js';
-import { PALETTE } from '../../globalStyles/palette.js';
 import { usePendingCommands } from '../../hooks/usePendingCommands.js';
 import { useScreens } from '../../hooks/useScreens.js';
 import { useShop } from '../../hooks/useShop.js';
+import { CounterOutcome } from '../../parts/receipts/CounterOutcome.js';
 import { ReceiptPaper } from '../../parts/receipts/ReceiptPaper.js';
 import { saleReceipt } from '../../parts/receipts/saleReceipt.js';
 import { ShareReceiptButton } from '../../parts/receipts/ShareReceiptButton.js';
 import { useReceiptWords } from '../../parts/receipts/useReceiptWords.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
-import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { DoubleTapGuard } from '../../widgets/DoubleTapGuard.js';
-import { Glyph } from '../../widgets/Glyph.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
@@ -43,6 +39,7 @@ export const SaleReceipt = ({ sale: completed }) => {
   const stuck = waiting.filter(command => ['otherEmployee', 'setAside'].includes(command.state));
   const names = [...new Set(stuck.map(command => command.makerName))].join(', ');
   const { change } = sale;
+  const toGive = change ?? sale.exchange?.paidOut;
 
   // A new title renders the whole navigator, which the change to give should not wait for.
   useEffect(() => {
@@ -62,20 +59,18 @@ export const SaleReceipt = ({ sale: completed }) => {
   return (
     <PageFrame scroll footer={footer}>
       <KeyboardScanner onScan={scanned => openScreen('Sale', { scanned })} />
-      <View style={styles.outcome}>
-        <Glyph name="check-circle" size={40} color={PALETTE.good} />
-        <AppText role="heading" size="heading" tone="good" bold>
-          {t('receipt.done')}
-        </AppText>
-        {change && (
-          <AppText align="center">{t('pay.changeFrom', { name: change.accountName })}</AppText>
-        )}
-        <AppText size="total" tone="heading" bold align="center">
-          {change
-            ? format.money(change.amount, change.currency)
-            : format.money(sale.total, sale.currency)}
-        </AppText>
-      </View>
+      <CounterOutcome
+        title={t('receipt.done')}
+        caption={
+          toGive &&
+          t(change ? 'pay.changeFrom' : 'returns:saved.handBack', { name: toGive.accountName })
+        }
+        amount={
+          toGive
+            ? format.money(toGive.amount, toGive.currency)
+            : format.money(sale.total, sale.currency)
+        }
+      />
       {state && (
         <NoticeBanner
           tone="accent"
@@ -87,7 +82,3 @@ export const SaleReceipt = ({ sale: completed }) => {
     </PageFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: SPACE.xs },
-});

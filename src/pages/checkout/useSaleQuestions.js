@@ -20,6 +20,11 @@ const FIGURES = {
     held: money(held, change.currency),
     change: money(change.amount, change.currency),
   }),
+  shortRefund: ({ sale: { exchange }, held, money }) => ({
+    name: exchange.paidOut.accountName,
+    held: money(held, exchange.paidOut.currency),
+    amount: money(exchange.paidOut.amount, exchange.paidOut.currency),
+  }),
   pastStart: ({ sale, dueDate, day }) => ({
     start: day(sale.contract.startDate),
     due: day(dueDate),

@@ -24,7 +24,9 @@ import { useContractWords } from './useContractWords.js';
 
 /** Nothing is due on a cancelled contract, and what was paid went back, so its rows have no status. */
 const shownSchedule = (contract, today) =>
-  contract.cancelled ? plannedSchedule(contract) : scheduleOn(contract, today);
+  contract.cancelled
+    ? plannedSchedule(contract)
+    : scheduleOn(contract, today).filter(({ amount }) => amount > 0 || !contract.returned);
 
 /** One contract with its schedule and payments. An open one is read from the phone's copy. */
 export const ContractDetailPage = ({ navigation, route }) => {

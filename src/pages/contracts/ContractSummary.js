@@ -23,6 +23,9 @@ export const ContractSummary = ({ contract }) => {
       <DetailLine label={t('contract.startDate')} value={format.day(contract.startDate)} />
       <DetailLine label={t('common:total')} value={format.money(contract.total)} />
       <DetailLine label={t('contract.downPayment')} value={format.money(contract.downPayment)} />
+      {contract.returned > 0 && (
+        <DetailLine label={t('returns:returnedGoods')} value={format.money(contract.returned)} />
+      )}
       <DetailLine label={t('leftToPay')} value={format.money(contractRemaining(contract))} strong />
     </DetailSection>
   );

@@ -26,7 +26,7 @@ const useTotals = (list, isSearching) => {
     ...totals,
     isReady: list.hasRead && !(path ? older : list).loading,
     isPartial: path ? !older.data : Boolean(list.hasMore || list.error || list.onlySince),
-    pendingCount: sales.filter(sale => sale.pending).length,
+    pendingCount: sales.filter(({ pending, number }) => pending && !number).length,
   };
 };
 
@@ -54,8 +54,8 @@ export const HistoryTotals = ({ list, periods, isSearching }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
   const totals = useTotals(list, isSearching);
-  const { count, sold, discount, credit, financed, accounts, pendingCount } = totals;
-  if (!totals.isReady || count === 0) return null;
+  const { count, sold, returned, discount, credit, financed, accounts, pendingCount } = totals;
+  if (!totals.isReady || count + returned === 0) return null;
 
   const partialNote = () => {
     if (isSearching) return t('totals.onlyListed');
@@ -75,13 +75,16 @@ export const HistoryTotals = ({ list, periods, isSearching }) => {
         note={notes.filter(Boolean).join(' · ')}
         strong
       />
+      {returned > 0 && (
+        <DetailLine label={t('totals.returned')} value={format.money(-returned)} tone="bad" />
+      )}
       {accounts.map(({ accountId, accountName, amount, currency }) => (
         <DetailLine key={accountId} label={accountName} value={format.money(amount, currency)} />
       ))}
-      {credit > 0 && (
+      {credit !== 0 && (
         <DetailLine label={t('sale:pay.onCredit')} value={format.money(credit)} tone="accent" />
       )}
-      {financed > 0 && (
+      {financed !== 0 && (
         <DetailLine label={t('totals.financed')} value={format.money(financed)} tone="accent" />
       )}
       {discount > 0 && <DetailLine label={t('totals.discount')} value={format.money(discount)} />}

@@ -2,20 +2,22 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { isReturnable } from '../../../domain/returns.js';
 import { canVoidOn } from '../../../domain/saleRules.js';
-import { useQuery } from '../../hooks/useQuery.js';
-import { useShop } from '../../hooks/useShop.js';
+import { useScreens } from '../../hooks/useScreens.js';
 import { useToday } from '../../hooks/useToday.js';
 import { QueryView } from '../../parts/queries/QueryView.js';
 import { saleReceipt } from '../../parts/receipts/saleReceipt.js';
 import { ShareReceiptButton } from '../../parts/receipts/ShareReceiptButton.js';
 import { useReceiptWords } from '../../parts/receipts/useReceiptWords.js';
+import { useSale } from '../../parts/sales/useSale.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
+import { SaleReturns } from './SaleReturns.js';
 import { SaleSections } from './SaleSections.js';
 import { VoidSheet } from './VoidSheet.js';
 
@@ -26,15 +28,31 @@ const SaleDetail = ({ sale, isPending }) => {
   const today = useToday();
   const isOwner = useSelector(selectIsOwner);
   const [isVoiding, setIsVoiding] = useState(false);
-  const canVoid = isOwner && !isPending && sale.status === 'done' && canVoidOn(sale, today);
+  const { openScreen } = useScreens();
+  const isWhole = sale.status === 'done' && !sale.returned && !sale.exchange;
+  const canVoid = isOwner && !isPending && isWhole && canVoidOn(sale, today);
 
   const footer = (
-    <ButtonRow>
-      {canVoid && (
-        <ActionButton variant="danger" label={t('void.open')} onPress={() => setIsVoiding(true)} />
+    <>
+      {isReturnable(sale) && (
+        <ActionButton
+          variant="outlined"
+          icon="keyboard-return"
+          label={t('returns:open')}
+          onPress={() => openScreen('Return', { saleId: sale.id, sale })}
+        />
       )}
-      <ShareReceiptButton receipt={receipt} />
-    </ButtonRow>
+      <ButtonRow>
+        {canVoid && (
+          <ActionButton
+            variant="danger"
+            label={t('void.open')}
+            onPress={() => setIsVoiding(true)}
+          />
+        )}
+        <ShareReceiptButton receipt={receipt} />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -59,6 +77,7 @@ const SaleDetail = ({ sale, isPending }) => {
           text={t('counts:arrivedLate', { time: format.dateTime(sale.arrivedAt) })}
         />
       ) : null}
+      {sale.returned && <SaleReturns sale={sale} />}
       <SaleSections sale={sale} />
       {isVoiding && <VoidSheet saleId={sale.id} onClose={() => setIsVoiding(false)} />}
     </PageFrame>
@@ -69,18 +88,14 @@ const SaleDetail = ({ sale, isPending }) => {
 export const SaleDetailPage = ({ navigation, route }) => {
   const { t } = useTranslation('sale');
   const { saleId, sale: listed } = route.params;
-  const recent = useShop(shop => shop.get('sale', saleId), [saleId]);
-  const query = useQuery(recent ? null : `/sales/${saleId}`);
-  const sale = recent ?? query.data ?? listed;
-  const number = sale?.number;
+  const query = useSale(saleId, listed);
+  const number = query.data?.number;
 
   useEffect(() => {
     if (number) navigation.setOptions({ title: t('receipt.number', { number }) });
   }, [navigation, t, number]);
 
   return (
-    <QueryView query={{ ...query, data: sale }}>
-      {shown => <SaleDetail sale={shown} isPending={!number} />}
-    </QueryView>
+    <QueryView query={query}>{shown => <SaleDetail sale={shown} isPending={!number} />}</QueryView>
   );
 };

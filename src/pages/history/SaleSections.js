@@ -32,6 +32,13 @@ export const SaleSections = ({ sale }) => {
         )}
       </DetailSection>
       <DetailSection title={t('pay.title')}>
+        {sale.exchange ? (
+          <DetailLine
+            label={t('returns:exchange.fromReturn')}
+            value={money(sale.exchange.amount)}
+            onPress={() => openScreen('ReturnDetail', { id: sale.exchange.returnId })}
+          />
+        ) : null}
         {sale.tenders.map((tender, index) => (
           <DetailLine
             key={index}

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { businessDay, shiftDay } from '../../../domain/businessDay.js';
-import { useHistory } from '../../hooks/useHistory.js';
+import { isReturn } from '../../../domain/returns.js';
 import { usePacedText } from '../../hooks/usePacedText.js';
 import { usePagedQuery, useQuery } from '../../hooks/useQuery.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -17,6 +17,7 @@ import { SalesChart } from './SalesChart.js';
 import { chartStepOf, salesQuery } from './salesFilter.js';
 import { useReportColumns } from './useReportColumns.js';
 import { useSaleColumns } from './useSaleColumns.js';
+import { useSalesAndReturns } from './useSalesAndReturns.js';
 
 const SEARCH_INTERVAL_MS = 300;
 const FIRST_RANGE_DAYS = 6;
@@ -39,7 +40,7 @@ export const SalesHistoryPage = ({ navigation }) => {
   });
   const [view, setView] = useState('sale');
   const query = salesQuery(filter, searched, today);
-  const sales = useHistory('sale', query);
+  const sales = useSalesAndReturns(query);
   const step = chartStepOf(query);
   const trend = useQuery(searched ? null : '/sales/report', { ...query, by: step });
   // An old copy would not match the totals beside it, which count this phone's latest sales.
@@ -53,7 +54,10 @@ export const SalesHistoryPage = ({ navigation }) => {
     [today, t, format]
   );
   const open = useCallback(
-    sale => navigation.navigate('SaleDetail', { saleId: sale.id, sale }),
+    record =>
+      isReturn(record)
+        ? navigation.navigate('ReturnDetail', { id: record.id, record })
+        : navigation.navigate('SaleDetail', { saleId: record.id, sale: record }),
     [navigation]
   );
 

@@ -1,17 +1,26 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isReturn, isReturnable } from '../../../domain/returns.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 
-/** The columns of a list of sales. */
+/** The columns of a list of sales and returns. */
 export const useSaleColumns = () => {
   const { t } = useTranslation('history');
   const format = useFormat();
 
   return useMemo(() => {
-    const tagOf = ({ status, flags, payType }) => {
+    const tagOf = record => {
+      const { status, flags, payType, returned } = record;
+      if (isReturn(record))
+        return { label: t('returns:title'), tone: 'bad', icon: 'keyboard-return' };
       if (status === 'voided') return { label: t('voided'), tone: 'bad', icon: 'cancel' };
       if (flags?.length) return { label: t('inReview'), tone: 'accent', icon: 'flag-outline' };
+      if (returned)
+        return {
+          label: isReturnable(record) ? t('returns:partReturned') : t('returns:returned'),
+          tone: 'plain',
+        };
       return payType !== 'cash' && { label: t(`sale:payType.${payType}`), tone: 'plain' };
     };
     return [
@@ -29,7 +38,8 @@ export const useSaleColumns = () => {
       {
         key: 'total',
         align: 'right',
-        text: sale => format.money(sale.total, sale.currency),
+        text: record =>
+          format.money(isReturn(record) ? -record.total : record.total, record.currency),
         tone: sale => (sale.status === 'voided' ? 'secondary' : 'heading'),
         tag: tagOf,
       },

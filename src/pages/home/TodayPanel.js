@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { useShop } from '../../hooks/useShop.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
 
@@ -18,16 +19,19 @@ const Figure = ({ label, value, size = 'body', style }) => (
   </View>
 );
 
-/** Today's sales in so'm, the number of overdue contracts, and the rate. */
+/** Today's sales and returns in so'm, the number of overdue contracts, and the rate. */
 export const TodayPanel = ({ overdueCount }) => {
   const { t } = useTranslation('home');
   const format = useFormat();
   const total = useShop(shop => shop.todayTotal(), []);
+  const today = useToday();
+  const returned = useShop(shop => shop.get('day', today)?.returned, [today]);
   const rate = useShop(shop => shop.company()?.usdRate, []);
 
   return (
     <View style={styles.panel}>
       <Figure label={t('todaysSales')} value={format.money(total)} size="total" />
+      {returned > 0 && <Figure label={t('returns:returned')} value={format.money(returned)} />}
       <View style={styles.row}>
         <Figure label={t('overdue')} value={format.qty(overdueCount)} style={styles.cell} />
         <Figure

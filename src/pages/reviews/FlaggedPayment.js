@@ -12,12 +12,18 @@ import { useResolveOverdrawing } from './useResolveOverdrawing.js';
 export const isStanding = ({ refId, subjects }) =>
   !subjects?.find(({ id }) => id === refId)?.voided;
 
-/** A form that resolves with an `action` which moves `amount` of the payment back, if that is over 0. */
-const HandBackForm = ({ review, action, amount, onResolve, ...formProps }) => {
+/** A form that resolves with an `action` which moves `amount` back, if that is over 0. */
+export const HandBackForm = ({
+  review,
+  action,
+  amount,
+  currency = review.about.currency,
+  onResolve,
+  ...formProps
+}) => {
   const { t } = useTranslation('reviews');
   const { active } = useAccounts();
   const resolve = useResolveOverdrawing(onResolve);
-  const { currency } = review.about;
 
   return (
     <ShopForm

@@ -33,9 +33,9 @@ const moneyCorrection = ({ kind, amount, accountId, toAccountId, rate }, account
   toCorrection: values => ({ ...values, rate: rate ?? accounts.rate ?? undefined }),
 });
 
-/** A sale: for each account that it names, the one of that currency where the money really is. */
-const saleCorrection = ({ accountId, tenders, change }, { accountOf }, t) => {
-  const entries = [{ accountId }, ...(tenders ?? []), change];
+/** A sale or return: for each account that it names, the one of that currency where the money really is. */
+const saleCorrection = ({ accountId, tenders, change, exchange }, { accountOf }, t) => {
+  const entries = [{ accountId }, ...(tenders ?? []), change, exchange];
   const named = [...new Set(entries.map(entry => accountOf(entry?.accountId)))].filter(Boolean);
   return {
     initialValues: Object.fromEntries(named.map(({ id }) => [id, id])),
@@ -56,6 +56,7 @@ const CORRECTIONS = {
   payment: moneyCorrection,
   cashOp: moneyCorrection,
   sale: saleCorrection,
+  return: saleCorrection,
 };
 
 /** Posts a held command, with what the owner corrects in it. */

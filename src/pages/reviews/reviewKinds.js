@@ -1,6 +1,7 @@
 import { CashCountFacts } from './CashCountFacts.js';
 import { ConfirmSaleForm } from './ConfirmSaleForm.js';
 import { KeepPaymentForm, ReturnPaymentSheet, isStanding } from './FlaggedPayment.js';
+import { KeepReturnForm, ReturnFacts } from './FlaggedReturn.js';
 import { CountFacts, MoneyFacts, SaleFacts } from './KindFacts.js';
 import { PostHeldForm } from './PostHeldForm.js';
 import { RejectionSheet } from './RejectionSheet.js';
@@ -29,6 +30,7 @@ const KINDS = {
   },
   cashOp: { Facts: MoneyFacts },
   cashCount: { Facts: CashCountFacts },
+  return: { Facts: ReturnFacts, flagged: () => ({ Form: KeepReturnForm }) },
   count: { Facts: CountFacts },
 };
 

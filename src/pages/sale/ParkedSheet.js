@@ -34,8 +34,10 @@ export const ParkedSheet = ({ shop, onScan, onClose }) => {
   const whenOf = ({ parkedAt }) =>
     businessDay(parkedAt) === today ? format.time(parkedAt) : format.date(parkedAt);
   // A buyer with no name is known by the first thing that they brought.
-  const whoOf = ({ customerId, lines: [first, ...others] }) =>
+  const whoOf = ({ customerId, exchange, lines: [first, ...others] }) =>
     shop.get('customer', customerId)?.name ??
+    (exchange &&
+      t('returns:exchange.of', { goods: exchange.sale.lines[exchange.lines[0].line].name })) ??
     (others.length > 0 ? `${first.name} +${others.length}` : first.name);
   const columns = [
     { key: 'who', text: cart => `${whoOf(cart)} · ${whenOf(cart)}` },

@@ -20,6 +20,7 @@ import { CartApprovalBanner, ParkedRequests } from './CartApproval.js';
 import { CartList } from './CartList.js';
 import { CartTools } from './CartTools.js';
 import { ChangeNotices } from './ChangeNotices.js';
+import { ExchangeNotice } from './ExchangeNotice.js';
 import { KeyboardScanner } from './KeyboardScanner.js';
 import { MissNotices } from './MissNotices.js';
 import { SerialSheet } from './SerialSheet.js';
@@ -143,6 +144,7 @@ export const Till = ({ till, request }) => {
       {review.needsOwner && !search.isOpen && (
         <CartApprovalBanner till={till} onAsk={askOwner} style={styles.notice} />
       )}
+      {cart.exchange && !search.isOpen && <ExchangeNotice till={till} style={styles.notice} />}
       {isInstallment && !search.isOpen && (
         <NoticeBanner
           icon="calendar-clock"

@@ -1,6 +1,7 @@
 import { financedAmount, plannedSchedule } from '../../../domain/contracts.js';
 import { lineDiscount, saleDiscount } from '../../../domain/discounts.js';
 import { lineTotal } from '../../../domain/money.js';
+import { paidOutRow } from '../returns/returnReceipt.js';
 
 /** A line's `2 pcs × 50 000 so'm`. A price that was rounded from the line's total is marked with ≈. */
 export const lineSum = ({ qty, unit, price, total }, currency, format) => {
@@ -35,6 +36,15 @@ const totalRows = (sale, { t, format }) => {
     rate && { label: t('receipt.rate'), value: format.rate(rate) },
   ];
 };
+
+const exchangeRows = ({ exchange: { amount, offDebt, paidOut }, currency }, words) => [
+  amount > 0 && {
+    label: words.t('returns:exchange.fromReturn'),
+    value: words.format.money(amount, currency),
+  },
+  offDebt > 0 && { label: words.t('returns:offDebt'), value: words.format.money(offDebt) },
+  paidOutRow(paidOut, words),
+];
 
 const paymentRows = ({ tenders, change, credit, customerId }, { t, format, wayOf, debtRow }) => [
   ...tenders.map(paid => ({ label: wayOf(paid), value: format.money(paid.amount, paid.currency) })),
@@ -72,7 +82,7 @@ export const saleReceipt = (sale, words) => {
       ],
       sale.lines.map(line => goodsRow(line, sale.currency, words)),
       totalRows(sale, words),
-      paymentRows(sale, words),
+      [...(sale.exchange ? exchangeRows(sale, words) : []), ...paymentRows(sale, words)],
       sale.contract && contractRows(sale.contract, words),
     ],
     hasFooter: true,

@@ -28,6 +28,7 @@ import {
 } from './mistakes.js';
 import { garbleExpense, handInTakings, paySupplier, spend, takePayment } from './money.js';
 import { changePrice, changeRate, dismiss, hire, moveCashier } from './office.js';
+import { allowReturn, askAboutReturn, exchangeGoods, finishReturn, takeReturn } from './returns.js';
 import { decideReview } from './reviews.js';
 import {
   addBuyer,
@@ -52,6 +53,8 @@ const DEEDS = {
     [1, bendRule],
     [1, makeUpRate],
     [3, takePayment],
+    [5, askAboutReturn],
+    [12, finishReturn],
     [2, spend],
     [3, closeDrawer],
     [1, garbleExpense],
@@ -76,6 +79,9 @@ const DEEDS = {
     [4, mendMistake],
     [3, givePaymentBack],
     [4, takeGoodsBack],
+    [7, takeReturn],
+    [6, exchangeGoods],
+    [15, allowReturn],
     [2, changeRate],
     [2, changePrice],
     [1, moveCashier],

@@ -2,7 +2,9 @@ const owedOnPhone = (shop, tab) => {
   if (tab.of === 'debt') return shop.get('customer', tab.id)?.creditBalance ?? 0;
   if (tab.of === 'supplier') return shop.get('supplier', tab.id).balance;
   const contract = shop.get('contract', tab.id);
-  return contract?.nextDueDate ? contract.total - contract.downPayment - contract.paid : 0;
+  return contract?.nextDueDate
+    ? contract.total - contract.downPayment - contract.paid - (contract.returned ?? 0)
+    : 0;
 };
 
 const paymentOf = (tab, account, amount, rate) => ({

@@ -1,4 +1,5 @@
 import { counting } from './goods.js';
+import { settleReturn } from './returns.js';
 import { undoing } from './voids.js';
 
 /** The deed that an entry of Review is about, if it is about one. */
@@ -56,6 +57,7 @@ const decisionOn = (scene, review, deed) => {
   if (deed?.sale?.isVoided && isFlagged) return null;
   // Reversing it ends its review.
   if (deed?.mistake && isFlagged) return null;
+  if (review.kind === 'return' && isFlagged) return settleReturn(scene, deed);
   if (deed?.sale?.isMistake) return rejectMistake(scene, deed);
   if (deed?.sale) return confirmSale(scene, deed, review);
   if (deed?.payment && isFlagged) return decidePayment(scene, deed);

@@ -76,7 +76,7 @@ const WAYS_TO_PAY = {
 };
 
 /** A sale of `basket`, each `{ shelf, qty, codes }`, at the prices and rate that the phone shows. */
-const saleOf = (scene, basket, { way, priceShare = 1, rate: ownRate, rungUpAs } = {}) => {
+export const saleOf = (scene, basket, { way, priceShare = 1, rate: ownRate, rungUpAs } = {}) => {
   const { world, random, shop, branch, newId } = scene;
   if (basket.includes(null)) return null;
   const shown = basket.map(({ shelf }) => shop.get('product', shelf.product.id));
@@ -127,7 +127,7 @@ const saleOf = (scene, basket, { way, priceShare = 1, rate: ownRate, rungUpAs } 
   };
 };
 
-const anyBasket = scene => {
+export const anyBasket = scene => {
   const { world, random, branch } = scene;
   const products = new Set([anyProduct(scene), ...(random.chance(0.2) ? [anyProduct(scene)] : [])]);
   return [...products].map(product => pickGoods(scene, world.shelf(product, branch)));
@@ -158,7 +158,7 @@ export const pickWrongUnit = scene => {
   const earlier = world
     .done('sell')
     .filter(deed => deed.sale.basket[0].shelf === shelf && network.arrivals.has(deed.clientId))
-    .filter(({ sale }) => !sale.isVoided && !world.isHeld(sale))
+    .filter(({ sale }) => !sale.isVoided && !sale.returned && !world.isHeld(sale))
     .find(deed => unitOnPhone(shop, codeOf(deed))?.status === 'in_stock');
   const goods = earlier && pickGoods(scene, shelf);
   const deed = goods && saleOf(scene, [goods], { rungUpAs: codeOf(earlier) });

@@ -62,7 +62,9 @@ const voidOf = (world, deed, reason) =>
 
 export const takeGoodsBack = async scene => {
   const { world } = scene;
-  const sales = standingSales(world).filter(({ kind, sale }) => kind === 'sell' && !sale.isKept);
+  const sales = standingSales(world).filter(
+    ({ kind, sale }) => kind === 'sell' && !sale.isKept && !sale.returned
+  );
   return voidOf(world, await findOnServer(scene, sales), 'brought back');
 };
 

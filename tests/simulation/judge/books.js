@@ -2,6 +2,7 @@ import { checkBalances } from '../../../server/check/checkBalances.js';
 
 const LISTS = {
   sales: '/sales',
+  returns: '/returns',
   payments: '/payments',
   reviews: '/reviews',
   accounts: '/accounts',
@@ -82,7 +83,9 @@ const OWED_ON_BOOKS = {
   supplier: (books, id) => byId(books.suppliers, id).balance,
   contract: (books, id) => {
     const contract = byId(books.contracts, id);
-    return contract?.cancelled ? 0 : contract?.total - contract?.downPayment - contract?.paid;
+    return contract?.cancelled
+      ? 0
+      : contract?.total - contract?.downPayment - contract?.paid - (contract?.returned ?? 0);
   },
 };
 
@@ -121,6 +124,15 @@ const checkSales = ({ world, fail }, books) => {
   }
 };
 
+const checkReturns = ({ world, fail }, books) => {
+  for (const { goodsBack, clientId, outcome } of world.deeds.filter(deed => deed.goodsBack)) {
+    const isThere = Boolean(byId(books.returns, goodsBack.id));
+    if (isThere !== (outcome === 'done')) {
+      fail('return', `${clientId} was ${outcome}, and is ${isThere ? 'in' : 'not in'} the books`);
+    }
+  }
+};
+
 /** Each record must say what was last entered in it, whatever was sent again since. */
 const checkRecords = ({ world, fail }, books) => {
   const same = (thing, record, ...fields) => {
@@ -142,7 +154,9 @@ const checkRecords = ({ world, fail }, books) => {
 
 /** The books must equal the world, leave nothing in Review, and pass the product's own `check`. */
 export const judgeBooks = async (run, books, database) => {
-  [checkShelves, checkMoney, checkSales, checkRecords].forEach(check => check(run, books));
+  [checkShelves, checkMoney, checkSales, checkReturns, checkRecords].forEach(check =>
+    check(run, books)
+  );
   await checkCashCounts(run);
   for (const { state, kind, reasons } of books.reviews) {
     run.fail('review', `a ${state} ${kind} (${reasons}) could not be decided truthfully`);

@@ -9,7 +9,9 @@ const PRICE_REASONS = ['below_min_price', 'price_changed', 'rate_changed'];
 
 const checkDate = ({ fail, timeline, network }, deed, books) => {
   const { clientId, begunAt, endedAt, unsureOfTimeSince } = deed;
-  const record = [...books.sales, ...books.payments].find(each => each.clientId === clientId);
+  const record = [...books.sales, ...books.returns, ...books.payments].find(
+    each => each.clientId === clientId
+  );
   if (!record) return;
   const earliest = (unsureOfTimeSince ?? begunAt) - CLOCK_TOLERANCE_MS;
   const doneBy = Math.min(endedAt, network.firstSentAt(clientId));
