@@ -25,7 +25,7 @@ const stockElsewhere = (shop, productId, warehouseId) =>
     .filter(({ qty }) => qty > 0);
 
 /** The employee who has a unit in a cart now, if any. */
-export const holderOf = (shop, serial) =>
+export const reserverOf = (shop, serial) =>
   serialStatusAt(serial, shop.now()) === 'reserved'
     ? shop.get('employee', serial.reservedBy)
     : null;
@@ -36,7 +36,7 @@ const toOffer = (shop, cart, { product, serial, qty }) => {
     product,
     serial,
     qty,
-    holder: serial && holderOf(shop, serial),
+    reserver: serial && reserverOf(shop, serial),
     stock,
     elsewhere: stock > 0 ? null : stockElsewhere(shop, product.id, cart.warehouseId),
     ...priceFor(product, cart),

@@ -8,16 +8,17 @@ import { RecordRow } from '../../widgets/list/RecordRow.js';
 import { StateMessage } from '../../widgets/StateMessage.js';
 
 const offerColumns = (title, t, format) => {
-  const describeStock = ({ product, serial, qty, holder, stock, elsewhere }) => {
-    if (holder) return t('catalogue:heldBy', { code: serial.codes.join(' · '), name: holder.name });
+  const describeStock = ({ product, serial, qty, reserver, stock, elsewhere }) => {
+    if (reserver)
+      return t('catalogue:heldBy', { code: serial.codes.join(' · '), name: reserver.name });
     if (serial) return serial.codes.join(' · ');
     if (qty) return t('catalogue:unknown.isLabel', { qty: format.qty(qty, product.unit) });
     if (product.service) return t('catalogue:service.tag');
     if (stock > 0) return t('search.inStock', { qty: format.qty(stock, product.unit) });
     return elsewhere.map(({ name, qty }) => `${name}: ${format.qty(qty, product.unit)}`).join(', ');
   };
-  const stockTag = ({ product, serial, holder, stock }) => {
-    if (holder) return { label: t('stock:serialStatus.reserved'), tone: 'accent' };
+  const stockTag = ({ product, serial, reserver, stock }) => {
+    if (reserver) return { label: t('stock:serialStatus.reserved'), tone: 'accent' };
     if (serial) return serial.status === 'sold' && { label: t('search.sold'), tone: 'bad' };
     return stock <= 0 && !product.service && { label: t('search.noneHere'), tone: 'bad' };
   };

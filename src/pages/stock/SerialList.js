@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { serialStatusAt } from '../../../domain/serialRules.js';
 import { useShop } from '../../hooks/useShop.js';
-import { holderOf } from '../../till/offers.js';
+import { reserverOf } from '../../till/offers.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 
 // In the order of the list: what is on the shelf comes first.
@@ -17,7 +17,7 @@ const serialRows = (shop, productId) =>
     .map(serial => ({
       ...serial,
       status: serialStatusAt(serial, shop.now()),
-      place: (holderOf(shop, serial) ?? shop.get('warehouse', serial.warehouseId))?.name,
+      place: (reserverOf(shop, serial) ?? shop.get('warehouse', serial.warehouseId))?.name,
     }))
     .sort(
       (one, other) =>
