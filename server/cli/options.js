@@ -3,6 +3,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
 import { RuleError } from '../../domain/errors.js';
+import { calendarDate } from '../../domain/schemas/fields.js';
 
 /** An option that the environment can also set: `--tls-key` is STORE_WAREHOUSE_TLS_KEY. */
 const setting = (flags, description) => {
@@ -76,6 +77,12 @@ export const knownEncoding = name => {
   } catch {
     throw new InvalidArgumentError('Give a name such as utf-8, windows-1251 or utf-16le.');
   }
+};
+
+/** Parses `--from` and `--to`. */
+export const calendarDay = text => {
+  if (calendarDate.safeParse(text).success) return text;
+  throw new InvalidArgumentError('Give a day as year-month-day, such as 2027-01-31.');
 };
 
 const STRENGTH = { cli: 2, env: 1 };

@@ -1,12 +1,15 @@
 import { Command, Option } from 'commander';
+import { EXPORT_LANGUAGES } from '../export/words.js';
 import { addCompany, replacePassword } from './commands/access.js';
 import { backUp, restore } from './commands/backups.js';
 import { check } from './commands/check.js';
 import { demo } from './commands/demo.js';
+import { exportWorkbook } from './commands/exportWorkbook.js';
 import { importProducts } from './commands/importProducts.js';
 import { serve } from './commands/serve.js';
 import {
   backupOptions,
+  calendarDay,
   knownEncoding,
   listenOptions,
   storageOf,
@@ -61,6 +64,18 @@ const subcommands = webRoot => [
       new Option('--decimal-mark <mark>', 'settles numbers such as 1,250').choices([',', '.']),
     ],
     run: importProducts,
+  },
+  {
+    usage: 'export <file>',
+    summary: 'write sales, returns, cash, stock and debts to an XLSX workbook',
+    options: [
+      required('--login <login>', "an owner's login"),
+      new Option('--from <day>', 'the first day, such as 2027-01-01').argParser(calendarDay),
+      new Option('--to <day>', 'the last day').argParser(calendarDay),
+      new Option('--language <code>', 'of its titles').choices(EXPORT_LANGUAGES).default('en'),
+      new Option('--force', 'replace the file if it exists'),
+    ],
+    run: exportWorkbook,
   },
   {
     usage: 'backup <file>',

@@ -1,10 +1,7 @@
-import { sql } from 'kysely';
-
 import { cashKindOf } from '../../domain/cashSummary.js';
 import { fromThousandths } from '../../domain/quantity.js';
 import { costsOfSoldLines } from '../batches/costs.js';
 import { cashOpRows, toCashOps } from '../cash/cashOps.js';
-import { listOf } from '../storage/companyTables.js';
 import { inWholeUnits, madeWithin, onShopClock, pagesOf } from './reading.js';
 
 const openingBalance = async ({ tables, period }, { id, balance }) => {
@@ -62,60 +59,62 @@ export const CASH_SHEET = {
   },
 };
 
-const sumWhere = condition => sql`sum(case when ${condition} then "qtyDelta" else 0 end)`;
+const NO_FLOW = { came: 0, went: 0, later: 0 };
 
-/** For each of some products, its flows in each warehouse that had or moved any in the period. */
-const flowsOf = async ({ tables, period }, products) => {
-  const flows = new Map(products.map(({ id }) => [id, []]));
-  const rows = await tables
+const shelfOf = ({ productId, warehouseId }) => productId + warehouseId;
+
+/** By shelf, what came and went in the period, and the net change since. */
+const readFlows = async ({ tables, period }) => {
+  const flows = new Map();
+  // In the order in which they are stored: by product, a large shop's take ten times as long.
+  const movements = tables
     .from('movements')
-    .select(['productId', 'warehouseId'])
-    .select([
-      sumWhere(sql`at < ${period.start}`).as('opening'),
-      sumWhere(sql`at >= ${period.start} and "qtyDelta" > 0`).as('gained'),
-      sumWhere(sql`at >= ${period.start} and "qtyDelta" < 0`).as('lost'),
-    ])
-    .where('productId', 'in', listOf(tables, [...flows.keys()]))
-    .where('at', '<', period.end)
-    .groupBy(['productId', 'warehouseId'])
-    .execute();
-  for (const row of rows) {
-    if (row.opening || row.gained || row.lost) flows.get(row.productId).push(row);
+    .select(['seq', 'n', 'productId', 'warehouseId', 'qtyDelta', 'at'])
+    .where('at', '>=', period.start);
+  for await (const page of pagesOf(movements, ['seq', 'n'])) {
+    for (const movement of page) {
+      const [shelf, { at, qtyDelta }] = [shelfOf(movement), movement];
+      if (!flows.has(shelf)) flows.set(shelf, { ...NO_FLOW });
+      const flow = flows.get(shelf);
+      if (at >= period.end) flow.later += qtyDelta;
+      else flow[qtyDelta > 0 ? 'came' : 'went'] += Math.abs(qtyDelta);
+    }
   }
   return flows;
 };
 
+const stockRow = ({ warehouses, words }, product, shelf, { came, went, later } = NO_FLOW) => ({
+  productId: product.id,
+  product: product.name,
+  barcode: product.barcode,
+  warehouse: warehouses.get(shelf.warehouseId).name,
+  unit: words.unit(product.unit),
+  opening: fromThousandths(shelf.qty - later - came + went),
+  came: fromThousandths(came),
+  went: fromThousandths(went),
+  closing: fromThousandths(shelf.qty - later),
+});
+
 export const STOCK_SHEET = {
   name: 'stock',
-  columns: [
-    'product',
-    'barcode',
-    'warehouse',
-    'unit',
-    'opening',
-    'came',
-    'went',
-    'closing',
-    'costUzs',
-  ],
+  // prettier-ignore
+  columns: ['product', 'barcode', 'warehouse', 'unit', 'opening', 'came', 'went', 'closing', 'costUzs'],
   async *rows(books) {
-    const { tables, period, totals, warehouses, words } = books;
+    const { tables, period, totals } = books;
+    const flows = await readFlows(books);
     const products = tables.from('products').select(['id', 'name', 'nameKey', 'barcode', 'unit']);
     for await (const page of pagesOf(products, ['nameKey', 'id'])) {
-      const flows = await flowsOf(books, page);
-      const rows = page.flatMap(({ id, name, barcode, unit }) =>
-        flows.get(id).map(({ warehouseId, opening, gained, lost }) => ({
-          productId: id,
-          product: name,
-          barcode,
-          warehouse: warehouses.get(warehouseId).name,
-          unit: words.unit(unit),
-          opening: fromThousandths(opening),
-          came: fromThousandths(gained),
-          went: fromThousandths(-lost),
-          closing: fromThousandths(opening + gained + lost),
-        }))
-      );
+      const shelvesOf = new Map(page.map(({ id }) => [id, []]));
+      for (const shelf of await tables.findAll('stock', 'productId', shelvesOf.keys())) {
+        shelvesOf.get(shelf.productId).push(shelf);
+      }
+      const rowsOf = product =>
+        shelvesOf
+          .get(product.id)
+          .map(shelf => stockRow(books, product, shelf, flows.get(shelfOf(shelf))));
+      const rows = page
+        .flatMap(rowsOf)
+        .filter(({ opening, came, went }) => opening || came || went);
       const left = rows.map(({ productId, closing }) => ({ productId, qty: closing }));
       const costs = await costsOfSoldLines(tables, left, period.end - 1);
       for (const [index, costUzs] of costs.entries()) {
