@@ -1,15 +1,17 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import { fromThousandths } from '../../domain/quantity.js';
 import { readLogHead } from '../commands/commandLog.js';
-import { followLog } from '../commands/followLog.js';
+import { followLog, memoryOf } from '../commands/followLog.js';
 import { filteredReturns } from '../returns/returnHistory.js';
 import { encodeCursor, readPosition } from '../storage/paging.js';
-import { COST_RESTOCKED, LINE_DISCOUNT, LINE_UNCOSTED, inUzs } from './lineFigures.js';
+import { COST_RESTOCKED, LINE_DISCOUNT, LINE_UNCOSTED, inUzs, wholeSum } from './lineFigures.js';
 import { filteredSales } from './saleHistory.js';
 
 // Stored sums by product would slow every sale, for a page that is opened a few times a day. So a
-// day's lines are read when they are first asked for, and kept in memory until that day changes.
+// day's lines are summed when they are first asked for, and kept in memory until that day changes.
 
 const MOST_LINES_KEPT = 150_000;
 const FIGURES = ['qty', 'sold', 'discount', 'returnedQty', 'returned', 'cost', 'uncosted'];
@@ -49,7 +51,8 @@ const linesOf = (tables, table, figures) =>
     )
     .where('line.tenant', '=', tables.tenant)
     .select(['productId', sql`0`.as('slot')])
-    .select(FIGURES.map(name => (figures[name] ?? sql`0`).as(name)));
+    .select(FIGURES.map(name => wholeSum(figures[name] ?? sql`0`).as(name)))
+    .groupBy('productId');
 
 const readLines = (tables, query) => {
   const sales = filteredSales(tables, query).select('number').where('status', '=', 'done');
@@ -68,6 +71,13 @@ const readLines = (tables, query) => {
   }).where('returnNumber', 'in', filteredReturns(tables, query).select('number'));
   return sold.unionAll(returned).execute();
 };
+
+const filterOf = ({ warehouseId, sellerId, customerId, payType }) => ({
+  warehouseId,
+  sellerId,
+  customerId,
+  payType,
+});
 
 /** For each of some days, the lines that a `filter` keeps, as `lineLists`. */
 const readDays = async (context, days, filter) => {
@@ -92,6 +102,16 @@ const readDays = async (context, days, filter) => {
   return { lineLists, slotCount: kept.slots.size };
 };
 
+/** Reads the days that are not in memory yet, each in a transaction of its own, so that tills go on. */
+export const readDaysInTurns = async ({ database, memories }, tenant, days, query) => {
+  const filter = filterOf(query);
+  const kept = memoryOf(memories, tenant)[DAYS_OF_LINES.name];
+  for (const day of days.filter(each => !kept?.get(each, JSON.stringify(filter)))) {
+    await database.read(tenant, tables => readDays({ tables, memories }, [day], filter));
+    await setImmediate();
+  }
+};
+
 /** The sums of the `count` products that sold for most, and of any that tie with the last of them. */
 const sumLeaders = ({ lineLists, slotCount }, count) => {
   const sold = new Float64Array(slotCount);
@@ -111,10 +131,10 @@ const sumLeaders = ({ lineLists, slotCount }, count) => {
 };
 
 /** A page of each product's figures over some days, the one that sold for most first. */
-export const totalProducts = async (context, days, { limit, cursor, from, to, ...filter }) => {
+export const totalProducts = async (context, days, { limit, cursor, ...query }) => {
   const start = cursor ? Math.max(0, readPosition(cursor, ['n'])[0]) : 0;
   const end = start + limit;
-  const leaders = sumLeaders(await readDays(context, days, filter), end + 1);
+  const leaders = sumLeaders(await readDays(context, days, filterOf(query)), end + 1);
   const page = leaders.slice(start, end);
   const ids = page.map(sum => sum.productId);
   const products = await context.tables.findByKey('products', 'id', ids);

@@ -1,11 +1,11 @@
 import { invalidField } from '../../domain/errors.js';
-import { totalProducts } from './productTotals.js';
+import { readDaysInTurns, totalProducts } from './productTotals.js';
 import { inOwnWarehouse } from './saleHistory.js';
 import { WHOLE_COMPANY } from './saleTotals.js';
 import { addUp, profitFor, wholeDaysFigures } from './totalSales.js';
 
-// Reading the lines of this many takes about a quarter of a second, during which tills wait.
-const MOST_SALES_BY_PRODUCT = 25_000;
+// The sums of this many sales' lines fit in the memory that is set aside for them.
+const MOST_SALES_BY_PRODUCT = 50_000;
 
 /** The kept sums under a query's filters, one for each `idOf(row)` of their `column`. */
 const sumsBy = async (tables, query, { column, span, idOf = row => row[column] }) => {
@@ -28,6 +28,23 @@ const byPeriod =
     items: (await sumsBy(tables, query, grouping)).sort((a, b) => (a.id < b.id ? -1 : 1)),
   });
 
+const tradingDays = async (tables, query) => {
+  const days = await sumsBy(tables, query, BY_DAY);
+  if (days.length > 1 && addUp(days).count > MOST_SALES_BY_PRODUCT) {
+    const message = `these days have over ${MOST_SALES_BY_PRODUCT} sales: choose fewer`;
+    throw invalidField('from', message, { reason: 'tooManySales' });
+  }
+  return days.map(({ id }) => id);
+};
+
+/** Does the long part of a report by product ahead of it. */
+export const warmUpReport = async (services, query, actor) => {
+  if (query.by !== 'product') return;
+  const own = inOwnWarehouse({ actor }, query);
+  const days = await services.database.read(actor.tenant, tables => tradingDays(tables, own));
+  await readDaysInTurns(services, actor.tenant, days, own);
+};
+
 const REPORTS = {
   day: byPeriod(BY_DAY),
   month: byPeriod(BY_MONTH),
@@ -38,18 +55,8 @@ const REPORTS = {
     const items = sums.map(each => ({ ...each, name: sellers.get(each.id).name }));
     return { items: items.sort((a, b) => b.sold - a.sold) };
   },
-  product: async (context, query) => {
-    const days = await sumsBy(context.tables, query, BY_DAY);
-    if (days.length > 1 && addUp(days).count > MOST_SALES_BY_PRODUCT) {
-      const message = `these days have over ${MOST_SALES_BY_PRODUCT} sales: choose fewer`;
-      throw invalidField('from', message, { reason: 'tooManySales' });
-    }
-    return totalProducts(
-      context,
-      days.map(({ id }) => id),
-      query
-    );
-  },
+  product: async (context, query) =>
+    totalProducts(context, await tradingDays(context.tables, query), query),
 };
 
 export const REPORT_GROUPINGS = Object.keys(REPORTS);

@@ -11,7 +11,7 @@ import {
 import { payType, voidSchema } from '../../domain/schemas/sales.js';
 import { command, lookup } from '../commands/defineRoute.js';
 import { indexProductNames } from '../products/productSearch.js';
-import { REPORT_GROUPINGS, reportSales } from './reportSales.js';
+import { REPORT_GROUPINGS, reportSales, warmUpReport } from './reportSales.js';
 import { listSales } from './saleHistory.js';
 import { findSale, readSaleCosts } from './saleRows.js';
 import { totalSales } from './totalSales.js';
@@ -47,6 +47,7 @@ export const SALE_ROUTES = [
     summary: 'Total sales, discounts and returns by day, month, seller or product',
     roles: SELLERS,
     schema: pageSchema.extend({ ...REPORT_FILTERS, by: z.enum(REPORT_GROUPINGS) }),
+    warmUp: warmUpReport,
     run: reportSales,
   }),
   lookup('GET /sales/:id', {

@@ -12,6 +12,10 @@ export const NEWEST_FIRST = { order: ['at', 'number'], direction: 'desc' };
 const REACHES = [1.5, 10, 100];
 const MOST_LINES_TRIED = 10_000;
 
+/** A brand has so many products that the latest pages of all sales are the quicker place to look. */
+const MANY_PRODUCTS = 200;
+const PAGES_WALKED_FIRST = 30;
+
 /** A condition: the sale whose number is in `column` has one of these products. */
 export const hasProducts = (tables, column, productIds) => eb =>
   eb.exists(
@@ -30,11 +34,13 @@ const arrivalOf = async (tables, key) => (await tables.find('commands', key)).lo
  */
 const latestSalesOf = async (tables, productIds, reach) => {
   const ids = listOf(tables, productIds);
+  // Listed in full, so that each shelf is read from its end, and only as far as need be.
+  const warehouses = await tables.from('warehouses').select('id').execute();
   const latest = tables
     .from('movements')
     .select(['seq', 'n'])
     .where('productId', 'in', ids)
-    .where('warehouseId', 'in', tables.from('warehouses').select('id'))
+    .where('warehouseId', 'in', ['', ...warehouses.map(({ id }) => id)])
     .orderBy('seq', 'desc');
   const moved = await latest.$call(atMost(reach)).execute();
   const served = await tables
@@ -66,18 +72,24 @@ const latestSalesOf = async (tables, productIds, reach) => {
   };
 };
 
-/** The numbers on one `page` of those of some `sales` that have any of these products, and one more. */
+/** One `page`, and one more row, of those `sales` that have any of these products, as `{ number, at }`. */
 export const pageOfSalesWith = async (tables, sales, productIds, page) => {
   if (productIds.length === 0) return [];
   const readPage = rows => withinPage(rows.select(['number', 'at']), page, NEWEST_FIRST).execute();
+  const walk = sales.where(hasProducts(tables, 'sales.number', productIds));
+  if (productIds.length > MANY_PRODUCTS) {
+    const edge = withinPage(sales.select('at'), { ...page, limit: 0 }, NEWEST_FIRST);
+    const last = await edge.offset(PAGES_WALKED_FIRST * page.limit).executeTakeFirst();
+    const rows = await readPage(last ? walk.where('at', '>=', last.at) : walk);
+    if (!last || rows.length > page.limit) return rows;
+  }
   for (const pages of REACHES) {
     const reach = Math.min(Math.ceil(pages * (page.limit + 1)), MOST_LINES_TRIED);
     const { numbers, since } = await latestSalesOf(tables, productIds, reach);
     const rows = await readPage(sales.where('number', 'in', listOf(tables, numbers, 'bigint')));
-    if (since === null || rows[page.limit]?.at > since) return rows.map(row => row.number);
+    if (since === null || rows[page.limit]?.at > since) return rows;
     if (reach === MOST_LINES_TRIED) break;
   }
   // These products are in so many sales that a walk back through them soon fills the page.
-  const rows = await readPage(sales.where(hasProducts(tables, 'sales.number', productIds)));
-  return rows.map(row => row.number);
+  return readPage(walk);
 };

@@ -76,8 +76,8 @@ const keptFigures = async (tables, customers, query) => {
 
 const allSalesWith = async (tables, productIds, query) => {
   const page = { limit: MOST_SALES_OF_PRODUCTS };
-  const numbers = await pageOfSalesWith(tables, filteredSales(tables, query), productIds, page);
-  if (numbers.length <= page.limit) return numbers;
+  const rows = await pageOfSalesWith(tables, filteredSales(tables, query), productIds, page);
+  if (rows.length <= page.limit) return rows.map(row => row.number);
   throw invalidField('q', `finds over ${page.limit} sales: choose fewer days`, {
     reason: 'tooManySales',
   });

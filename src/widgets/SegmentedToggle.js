@@ -29,7 +29,7 @@ const Segments = ({ label, options, value, onChange, style }) => (
   </View>
 );
 
-/** A bar of two to four segments, or two rows of three, one of them chosen. Options are `{ value, label, disabled? }`. */
+/** A bar of two to four segments, one of them chosen. Options are `{ value, label, disabled? }`. */
 export const SegmentedToggle = memo(Segments);
 
 // The least width of a segment, by how many there are. A long label makes its own segment wider than
@@ -38,7 +38,6 @@ const segmentWidths = StyleSheet.create({
   2: { minWidth: '40%' },
   3: { minWidth: '26%' },
   4: { minWidth: '19%' },
-  6: { minWidth: '33%' },
 });
 
 const styles = StyleSheet.create({

@@ -54,6 +54,12 @@ const fill = (customerId, span, period) => `
   ) as summed
   where ${KEY.map(name => `"saleSums"."${name}" = summed."${name}"`).join(' and ')}`;
 
+// Lists look only in the months that have sums, and earlier migrations gave a voided sale none.
+const MONTHS_OF_VOIDS = `
+  insert into "saleSums" (tenant, "customerId", span, period, ${GROUPS}, count, sold, credit, financed, collected)
+  select tenant, '', 'month', substr(day, 1, 7), "warehouseId", "sellerId", "payType", '', 0, 0, 0, 0, 0
+  from sales where status = 'voided' on conflict do nothing`;
+
 /** Adds discounts and costs to the sums of sales, and finds the sales of a service. */
 export const addProfit = async (db, dialect) => {
   const run = text => sql.raw(text).execute(db);
@@ -68,5 +74,6 @@ export const addProfit = async (db, dialect) => {
     await run(fill(customerId, 'month', 'substr(day, 1, 7)'));
   }
   await run('drop table "dayProfits"');
+  await run(MONTHS_OF_VOIDS);
   await createIndexes(db, dialect, { saleLines: [SERVICES_SOLD] });
 };

@@ -7,10 +7,9 @@ import { useShop } from '../../hooks/useShop.js';
 import { CustomerSheet } from '../../parts/customers/CustomerSheet.js';
 import { useAllRecords } from '../../parts/records/useRecords.js';
 import { useWorkplace } from '../../parts/warehouses/useWorkplace.js';
-import { ChoiceChip } from '../../widgets/ChoiceChips.js';
+import { ChoiceChip, ChoiceChips } from '../../widgets/ChoiceChips.js';
 import { DateField } from '../../widgets/fields/DateField.js';
 import { PickerSheet } from '../../widgets/fields/PickerSheet.js';
-import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { PERIODS } from './salesFilter.js';
 
 const allOrOne = (label, records) => [
@@ -37,9 +36,10 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
   };
 
   return (
-    <View style={styles.filters}>
+    <View>
       {!isSearching && (
-        <SegmentedToggle
+        <ChoiceChips
+          scroll
           label={t('period.title')}
           options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))}
           value={period}
@@ -66,19 +66,17 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
         {!isBound && warehouses.length > 1 && (
           <ChoiceChip
             label={warehouse?.name ?? t('branch')}
-            icon="store-outline"
+
             chosen={Boolean(warehouse)}
             onPress={() => setSheet('branch')}
           />
         )}
         <ChoiceChip
-          icon="account-tie-outline"
           label={seller?.name ?? t('sale:receipt.seller')}
           chosen={Boolean(seller)}
           onPress={() => setSheet('seller')}
         />
         <ChoiceChip
-          icon="account-outline"
           label={customer?.name ?? t('common:customer')}
           chosen={Boolean(customer)}
           onPress={() => setSheet('customer')}
@@ -114,7 +112,6 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACE.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   date: { flexGrow: 1 },
 });

@@ -25,7 +25,9 @@ export const ReversalSheet = ({ type, id, onReversed, onReplace, onClose }) => {
 
   const renderForm = preview => (
     <ShopForm
-      above={<ReversalSummary preview={preview} />}
+      above={values => (
+        <ReversalSummary preview={preview} countsStand={values.nothingChangedHands} />
+      )}
       fields={[
         countedQuestion(preview.countedSince, type === 'batch' ? 'delivery' : 'money'),
         { name: 'reason', label: t('history:void.reason'), required: true },

@@ -7,11 +7,16 @@ import { useFormat } from '../wording/useFormat.js';
 // A receipt may have hundreds of lines, and its own page lists them all.
 const MOST_LISTED = 5;
 
-/** What a reversal changes, from its `preview`. */
-export const ReversalSummary = ({ preview }) => {
+/** What a reversal changes, from its `preview`. Where `countsStand`, what they counted stays. */
+export const ReversalSummary = ({ preview, countsStand }) => {
   const { money = [], debtDelta, goods = [], prices = [] } = preview;
   const { t } = useTranslation('reversals');
   const format = useFormat();
+
+  const countNote = id =>
+    countsStand &&
+    preview.countedSince.some(each => (each.accountId ?? each.productId) === id) &&
+    t('correctsCount');
 
   const priceNote = productId => {
     const { to, currency } = prices.find(price => price.productId === productId) ?? {};
@@ -25,6 +30,7 @@ export const ReversalSummary = ({ preview }) => {
           key={accountId}
           label={accountName}
           value={format.signedMoney(delta, currency)}
+          note={countNote(accountId)}
           strong
         />
       ))}
@@ -36,7 +42,7 @@ export const ReversalSummary = ({ preview }) => {
           key={productId}
           label={name}
           value={format.qty(-qty, unit)}
-          note={priceNote(productId)}
+          note={[countNote(productId), priceNote(productId)].filter(Boolean).join('\n')}
         />
       ))}
       {goods.length > MOST_LISTED && (
