@@ -1,10 +1,18 @@
 import { defineCommand } from '../../domain/commands/defineCommand.js';
 import { checkedRate, rateKey } from '../../domain/commands/moneyChecks.js';
 import { RETURN } from '../../domain/commands/return.js';
+import { accountIdsOf } from '../../domain/commands/saleMoney.js';
+import { notFound } from '../../domain/errors.js';
 import { linesTotal, totalOfLine } from '../../domain/money.js';
 import { listTotal } from '../../domain/pricing.js';
 import { SELLERS, requireWarehouse } from '../../domain/roles.js';
 import { loadRecords } from '../commands/loadRecords.js';
+
+/** The records that a sale names, and that the owner is not shown. */
+const otherKeysOf = body => [
+  ...accountIdsOf(body).map(id => ['account', id]),
+  ...body.lines.map(({ serialId }) => ['serial', serialId]),
+];
 
 /** A sale's goods and prices, which need no way of payment yet. */
 const PRICED_CART = defineCommand({
@@ -14,6 +22,7 @@ const PRICED_CART = defineCommand({
     ['warehouse', body.warehouseId],
     ['customer', body.customerId],
     ...body.lines.map(({ productId }) => ['product', productId]),
+    ...otherKeysOf(body),
     rateKey(body),
   ],
   post: (books, body, { actor }) => {
@@ -21,6 +30,8 @@ const PRICED_CART = defineCommand({
     const warehouse = books.use('warehouse', warehouseId, { field: 'warehouseId' });
     requireWarehouse(actor, warehouseId);
     const customer = customerId && books.use('customer', customerId, { field: 'customerId' });
+    for (const [type, id] of otherKeysOf(body))
+      if (id && !books.get(type, id)) throw notFound(type);
     const lines = body.lines.map((line, index) => {
       const product = books.use('product', line.productId, { field: 'productId', line: index });
       const rate = product.priceCurrency === currency ? null : checkedRate(books, body);

@@ -23,6 +23,7 @@ import server from './server.json';
 import setup from './setup.json';
 import shelves from './shelves.json';
 import stock from './stock.json';
+import story from './story.json';
 import sync from './sync.json';
 
 const TOPICS = {
@@ -47,6 +48,7 @@ const TOPICS = {
   setup,
   shelves,
   stock,
+  story,
   sync,
 };
 

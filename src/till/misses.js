@@ -21,6 +21,7 @@ export const refusedMiss = ({ product, serial }, { code, message, details }) => 
   details,
   productId: product.id,
   name: product.name,
+  serialId: serial?.id,
 });
 
 /** The keys of the misses that end when this product, or this unit of it, is added. */

@@ -61,6 +61,7 @@ const tillOf = ([goods, rateHundredths, edits]) => {
   const tables = {
     product: products,
     account: ACCOUNTS,
+    approval: [],
     warehouse: [{ id: 'shop', active: true }],
     customer: [{ id: 'buyer', phone: '+998901234567', address: 'Chilonzor' }],
   };

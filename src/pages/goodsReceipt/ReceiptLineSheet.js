@@ -7,13 +7,13 @@ import { useShop } from '../../hooks/useShop.js';
 import { ShopForm } from '../../parts/forms/ShopForm.js';
 import { useLineDraft } from '../../parts/products/useLineDraft.js';
 import { serialEntry } from '../../parts/serials/newSerials.js';
-import { useNewSerialsField } from '../../parts/serials/useNewSerialsField.js';
 import { useErrorText } from '../../parts/wording/useErrorText.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { FullSheet } from '../../widgets/FullSheet.js';
 import { PriceWarnings } from './PriceWarnings.js';
 import { costOfLines, followsMarkup, lineBody, repriced, suggestionFor } from './receiptLines.js';
 import { useNewProductFields } from './useNewProductFields.js';
+import { useReceivedSerialsField } from './useReceivedSerialsField.js';
 
 /** One product's quantity, cost, markup, sale price and serials, and for a new one what it is. */
 export const ReceiptLineSheet = ({ line, otherLines, currency, rate, onDone, onClose }) => {
@@ -21,7 +21,7 @@ export const ReceiptLineSheet = ({ line, otherLines, currency, rate, onDone, onC
   const format = useFormat();
   const errorText = useErrorText();
   const { kept, formProps } = useLineDraft();
-  const newSerialsField = useNewSerialsField(otherLines);
+  const newSerialsField = useReceivedSerialsField(line.productId, otherLines);
   const newProductFields = useNewProductFields(otherLines, rate);
   const product = useShop(shop => shop.get('product', line.productId), [line.productId]);
   const [opened] = useState(kept ?? line);

@@ -4,6 +4,7 @@ import { useShop } from '../../hooks/useShop.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { UnsortedAccounts } from '../setup/UnsortedAccounts.js';
 import { ApprovalRequests } from './ApprovalRequests.js';
+import { AskedReturns } from './AskedReturns.js';
 import { EmployeeSection } from './EmployeeSection.js';
 import { HomeNotices } from './HomeNotices.js';
 import { ReviewNotices } from './ReviewNotices.js';
@@ -23,6 +24,7 @@ export const HomePage = ({ navigation }) => {
   return (
     <PageFrame scroll>
       <ApprovalRequests />
+      <AskedReturns />
       <ReviewNotices />
       <HomeNotices reviewCount={reviewCount} />
       <UnsortedAccounts />

@@ -14,7 +14,7 @@ import { useCartActions } from './useCartActions.js';
 
 /** Asks the owner about the cart in hand. Parking it meanwhile also calls `onClose`. */
 export const CartApprovalSheet = ({ till: { cart, review }, onAllowed, onClose }) => {
-  const { t } = useTranslation('sale');
+  const { t } = useTranslation('approvals');
   const { run } = useCartActions();
   const park = () => {
     onClose();
@@ -25,7 +25,7 @@ export const CartApprovalSheet = ({ till: { cart, review }, onAllowed, onClose }
     <ApprovalSheet
       command="sale"
       body={saleGoodsOf(cart, review)}
-      meanwhile={{ label: t('parked.park'), onPress: park }}
+      meanwhile={{ label: t('sale.park'), onPress: park }}
       onAllowed={onAllowed}
       onClose={onClose}
     />

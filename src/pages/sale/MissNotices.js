@@ -20,11 +20,18 @@ const MissNotice = ({ miss, onChooseSerial }) => {
   const needsSerial = miss.code === 'serial_needed';
   const tone = needsSerial ? 'accent' : 'bad';
 
+  const openStory = () => {
+    // A unit that is sold was brought back, so it is not leaving the shop uncharged.
+    if (miss.details.status === 'sold') edit(missDismissed(miss.key));
+    openScreen('SerialStory', { serialId: miss.serialId });
+  };
+
   const nextStep = () => {
     if (!onChooseSerial) return undefined;
     if (needsSerial) {
       return { label: t('common:choose'), onPress: () => onChooseSerial(miss.productId) };
     }
+    if (miss.serialId) return { label: t('story:open'), onPress: openStory };
     if (miss.code !== 'unknown_code' || !canOpen('UnknownCode')) return undefined;
     const addProduct = () => openScreen('UnknownCode', { code: miss.details.code });
     return { label: t('search.addProduct'), onPress: addProduct };

@@ -10,12 +10,10 @@ import { RestoreButton } from '../../parts/records/RestoreButton.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
-import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
 import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { AdjustmentSheet } from './AdjustmentSheet.js';
-import { CodeCorrectionSheet } from './CodeCorrectionSheet.js';
 import { ProductSummary } from './ProductSummary.js';
 import { SerialList } from './SerialList.js';
 
@@ -31,7 +29,6 @@ export const ProductPage = ({ navigation, route }) => {
   const product = useShop(shop => shop.get('product', productId), [productId]);
   const stock = useShop(shop => stockEverywhere(shop, productId), [productId]);
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const [corrected, setCorrected] = useState(null);
 
   if (!product) return <MissingRecord />;
 
@@ -45,11 +42,6 @@ export const ProductPage = ({ navigation, route }) => {
           label={t('adjust.title')}
           onPress={() => setIsAdjusting(true)}
         />
-      )}
-      {isOwner && product.serialTracked && (
-        <AppText size="small" tone="secondary">
-          {t('shelves:correction.howTo')}
-        </AppText>
       )}
     </>
   );
@@ -85,7 +77,7 @@ export const ProductPage = ({ navigation, route }) => {
         <SerialList
           productId={productId}
           header={summary}
-          onPressItem={isOwner ? setCorrected : undefined}
+          onPressItem={({ id: serialId }) => navigation.navigate('SerialStory', { serialId })}
         />
       ) : (
         summary
@@ -97,7 +89,6 @@ export const ProductPage = ({ navigation, route }) => {
           onClose={() => setIsAdjusting(false)}
         />
       )}
-      {corrected && <CodeCorrectionSheet serial={corrected} onClose={() => setCorrected(null)} />}
     </PageFrame>
   );
 };

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { serialStatusAt } from '../../../domain/serialRules.js';
 import { useShop } from '../../hooks/useShop.js';
+import { STATUS_TONES, isOffShelves } from '../../parts/serials/serialStatus.js';
 import { reserverOf } from '../../till/offers.js';
 import { RecordList } from '../../widgets/list/RecordList.js';
 
-// In the order of the list: what is on the shelf comes first.
-const STATUS_TONES = { in_stock: 'good', reserved: 'accent', in_transit: 'accent', sold: 'plain' };
 const LISTING_ORDER = Object.keys(STATUS_TONES);
-const GONE = ['in_transit', 'sold'];
 
 const serialRows = (shop, productId) =>
   shop
@@ -43,7 +41,7 @@ export const SerialList = ({ productId, header, onPressItem }) => {
         key: 'status',
         align: 'right',
         flex: 2,
-        subtext: serial => (GONE.includes(serial.status) ? null : serial.place),
+        subtext: serial => (isOffShelves(serial.status) ? null : serial.place),
         tag: ({ status }) => ({ label: t(`serialStatus.${status}`), tone: STATUS_TONES[status] }),
       },
     ],

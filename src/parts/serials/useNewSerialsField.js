@@ -6,6 +6,21 @@ import { useServices } from '../../hooks/useServices.js';
 import { holdsCode, newCodeProblem, withNewCode } from './newSerials.js';
 import { NewSerialsField } from './NewSerialsField.js';
 
+/** The type of a field for serials, whose typed text must pass `refusalOf(scan, units)`. */
+export const serialsType = refusalOf => {
+  // A code that is typed counts without an Enter, or else stops the save with its refusal.
+  const typedRefusal = ({ typed, units }) => {
+    const scan = readScan(typed);
+    return scan.serial && refusalOf(scan, units)?.text;
+  };
+  const unitsOf = entry => {
+    const { serial } = readScan(entry.typed);
+    return (serial ? withNewCode(entry, serial) : entry).units;
+  };
+
+  return { Field: NewSerialsField, isTyped: true, clean: unitsOf, problem: typedRefusal };
+};
+
 /**
  * The declaration of a form's field for new serials, less its name and label. It holds a
  * `serialEntry` and saves its units. `otherLines` are the same receipt's other `{ name, serials }`.
@@ -42,16 +57,5 @@ export const useNewSerialsField = (otherLines = [], mayBeKnown = () => false) =>
     );
   };
 
-  // A code that is typed counts without an Enter, or else stops the save with its refusal.
-  const typedRefusal = ({ typed, units }) => {
-    const scan = readScan(typed);
-    return scan.serial && refusalOf(scan, units)?.text;
-  };
-  const unitsOf = entry => {
-    const { serial } = readScan(entry.typed);
-    return (serial ? withNewCode(entry, serial) : entry).units;
-  };
-
-  const type = { Field: NewSerialsField, isTyped: true, clean: unitsOf, problem: typedRefusal };
-  return { type, question, refusalOf, doubtOf };
+  return { type: serialsType(refusalOf), question, refusalOf, doubtOf };
 };

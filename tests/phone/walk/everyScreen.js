@@ -15,6 +15,7 @@ const paramsOf = shop => ({
   productId: shop.phone.id,
   review: shop.review,
   saleId: shop.sale.id,
+  serialId: shop.serials.S1.id,
   supplierId: shop.supplier.id,
   transferId: shop.transfer.id,
   warehouseId: shop.warehouse.id,
