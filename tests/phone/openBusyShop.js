@@ -54,6 +54,11 @@ export const openBusyShop = async (server, timeline) => {
       accountId: cashUzs.id,
       amount: 25_000,
     }),
+    returned: await owner.post('/returns', {
+      saleId: (await sell(tea, tea.salePrice)).id,
+      lines: [{ line: 0, qty: 1 }],
+      reason: 'Not wanted',
+    }),
     batch: await first('/batches'),
     review: await first('/reviews'),
     transfer: await owner.post('/transfers', {

@@ -3,6 +3,7 @@ import { createCompany } from '../../server/companies/createCompany.js';
 import { createWorld } from './world.js';
 
 export const PASSWORD = 'simulated-password';
+export const PIN = '2468';
 export const CONTACTS = { phone: '+998901234567', address: 'Chilonzor 1' };
 
 /** Each phone, the work that is done on it, and who signs in there. */
@@ -65,6 +66,7 @@ export const openShop = async (services, today) => {
   const create = async (type, path, body, fields) =>
     add(type, { id: (await call(`POST ${path}`, body)).id, name: body.name, ...fields });
 
+  await call('PUT /employees/me/pin', { pin: PIN });
   const { id: companyId } = await call('PUT /company/rate', { usdRate: RATE });
   add('board', { id: companyId, name: 'board', usdRate: RATE, rates: [RATE] });
   for (const name of ['A', 'B']) await create('branch', '/warehouses', { name });

@@ -21,6 +21,7 @@ export const createStaff = (run, post) => {
   let isWaiting = false;
   let isSynced = false;
   let inHand = null;
+  let nextDeed = null;
 
   const phone = createSimulatedPhone(run, {
     name,
@@ -47,6 +48,7 @@ export const createStaff = (run, post) => {
     note(`${name}: ${deed.clientId} is ${outcome}${error ? `: ${error.message}` : ''}`);
     world.end(deed, outcome);
     if (outcome === 'done') deed.onDone?.(record);
+    nextDeed = deed.next;
     if (deed.takesMinutes) timeline.skip(MINUTE_MS);
   };
 
@@ -145,7 +147,8 @@ export const createStaff = (run, post) => {
     else if (roll === 5) phone.store().dispatch(syncNow());
     else {
       const deeds = deedsOf(post.role);
-      await beginOneOf(Array.from({ length: TRIES_TO_FIND_WORK }, () => random.pick(deeds)));
+      const anyOthers = Array.from({ length: TRIES_TO_FIND_WORK }, () => random.pick(deeds));
+      await beginOneOf(nextDeed ? [nextDeed, ...anyOthers] : anyOthers);
     }
   };
 

@@ -10,7 +10,7 @@ import { useFormat } from '../../parts/wording/useFormat.js';
 
 const SUBJECT_PAGES = {
   sale: id => ['SaleDetail', { saleId: id }],
-  return: id => ['ReturnDetail', { id }],
+  return: id => ['ReturnDetail', { returnId: id }],
   contract: id => ['ContractDetail', { contractId: id }],
   customer: id => ['Debtor', { customerId: id }],
 };

@@ -67,7 +67,7 @@ export const DebtorPage = ({ navigation, route }) => {
 
   const openEntry = ({ type, id, record }) => {
     if (type === 'sale') navigation.navigate('SaleDetail', { saleId: id, sale: record });
-    else if (type === 'return') navigation.navigate('ReturnDetail', { id });
+    else if (type === 'return') navigation.navigate('ReturnDetail', { returnId: id });
     else setSheet({ entryId: id });
   };
 

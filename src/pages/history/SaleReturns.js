@@ -28,7 +28,7 @@ export const SaleReturns = ({ sale: { id: saleId, currency, returned } }) => {
           label={returnTitle(record, t)}
           value={format.money(record.total, currency)}
           note={`${format.dateTime(record.at)} · ${record.reason}`}
-          onPress={() => openScreen('ReturnDetail', { id: record.id, record })}
+          onPress={() => openScreen('ReturnDetail', { returnId: record.id, record })}
         />
       ))}
       <DetailLine strong label={t('returned')} value={format.money(returned.total, currency)} />

@@ -36,7 +36,7 @@ export const SaleSections = ({ sale }) => {
           <DetailLine
             label={t('returns:exchange.fromReturn')}
             value={money(sale.exchange.amount)}
-            onPress={() => openScreen('ReturnDetail', { id: sale.exchange.returnId })}
+            onPress={() => openScreen('ReturnDetail', { returnId: sale.exchange.returnId })}
           />
         ) : null}
         {sale.tenders.map((tender, index) => (

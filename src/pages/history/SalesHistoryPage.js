@@ -56,7 +56,7 @@ export const SalesHistoryPage = ({ navigation }) => {
   const open = useCallback(
     record =>
       isReturn(record)
-        ? navigation.navigate('ReturnDetail', { id: record.id, record })
+        ? navigation.navigate('ReturnDetail', { returnId: record.id, record })
         : navigation.navigate('SaleDetail', { saleId: record.id, sale: record }),
     [navigation]
   );

@@ -14,7 +14,7 @@ const NO_FILTERS = {};
 const PAGE_OF_DOCUMENT = {
   batch: id => ['Batch', { batchId: id }],
   sale: id => ['SaleDetail', { saleId: id }],
-  return: id => ['ReturnDetail', { id }],
+  return: id => ['ReturnDetail', { returnId: id }],
   transfer: id => ['Transfer', { transferId: id }],
 };
 

@@ -85,7 +85,7 @@ const ReturnDetail = ({ record, isNew, onDone }) => {
 
 /** One return, with its receipt. Whoever has the `record` passes it, so the page opens at once. */
 export const ReturnDetailPage = ({ navigation, route }) => {
-  const { id, record: given, isNew } = route.params;
+  const { returnId: id, record: given, isNew } = route.params;
   const recent = useShop(shop => shop.get('return', id), [id]);
   const query = useQuery(recent || given ? null : `/returns/${id}`);
 

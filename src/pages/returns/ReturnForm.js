@@ -49,7 +49,7 @@ const Outcome = ({ record: { offDebt, contractId, paidOut, owedBack } }) => {
   );
 };
 
-/** The lines of a sale to tick, the reason, and the money. It ends in a return, or in an exchange's cart. */
+/** The reason, the lines of a sale to tick, and the money. It ends in a return, or in an exchange's cart. */
 export const ReturnForm = ({ sale, ...start }) => {
   const { t } = useTranslation('returns');
   const format = useFormat();
@@ -95,6 +95,23 @@ export const ReturnForm = ({ sale, ...start }) => {
 
   return (
     <PageFrame scroll footer={footer}>
+      <ChipsField
+        required
+        label={t('reason')}
+        options={REASONS.map(value => ({ value, label: t(`reasons.${value}`) }))}
+        value={draft.reasonKey}
+        onChange={reasonKey => change({ reasonKey })}
+      />
+      {draft.reasonKey === 'other' && (
+        <TextField
+          autoFocus
+          required
+          label={t('typedReason')}
+          maxLength={MAX_REASON_LENGTH}
+          value={draft.typedReason}
+          onChange={typedReason => change({ typedReason })}
+        />
+      )}
       <DetailSection
         title={[
           sale.number ? `№\u00a0${sale.number}` : sale.reference,
@@ -118,23 +135,6 @@ export const ReturnForm = ({ sale, ...start }) => {
           />
         ))}
       </DetailSection>
-      <ChipsField
-        required
-        label={t('reason')}
-        options={REASONS.map(value => ({ value, label: t(`reasons.${value}`) }))}
-        value={draft.reasonKey}
-        onChange={reasonKey => change({ reasonKey })}
-      />
-      {draft.reasonKey === 'other' && (
-        <TextField
-          autoFocus
-          required
-          label={t('typedReason')}
-          maxLength={MAX_REASON_LENGTH}
-          value={draft.typedReason}
-          onChange={typedReason => change({ typedReason })}
-        />
-      )}
       {isPaidOut && (
         <ChipsField
           label={t('handBackFrom')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isMeasured } from '../../../domain/quantity.js';
 import { qtyLeft, returnedOfLine } from '../../../domain/returns.js';
-import { SPACE } from '../../globalStyles/metrics.js';
+import { SPACE, TOUCH_SIZE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -55,6 +55,7 @@ export const ReturnLine = ({ sale, index, pick, onPick, onTyping }) => {
               value={pick.qty}
               unit={unit}
               max={left}
+              lastStep={<View style={styles.noStep} />}
               refusedText={pick.refused?.text}
               onChange={typed => onPick({ qty: typed, refused: null })}
               onRefused={refused => onPick({ refused })}
@@ -95,5 +96,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     marginTop: SPACE.xs,
   },
+  // Keeps plus under the thumb when minus appears.
+  noStep: { width: TOUCH_SIZE },
   toggle: { flexGrow: 1, minWidth: 200 },
 });

@@ -53,7 +53,7 @@ export const useReturnSaving = (sale, { record, body }, { hasTypedText }) => {
     const command = { kind: 'return', sale, body: { ...body, ...more, clientId, id: clientId } };
     const answer = await dispatch(submitCommand(command));
     navigation.replace('ReturnDetail', {
-      id: clientId,
+      returnId: clientId,
       record: answer.record ?? record,
       isNew: true,
     });

@@ -7,7 +7,7 @@ import { DetailSection } from '../../widgets/DetailSection.js';
 
 const PAGES = {
   sale: saleId => ['SaleDetail', { saleId }],
-  return: id => ['ReturnDetail', { id }],
+  return: id => ['ReturnDetail', { returnId: id }],
   contract: contractId => ['ContractDetail', { contractId }],
   customer: customerId => ['Debtor', { customerId }],
   supplier: supplierId => ['Supplier', { supplierId }],

@@ -7,6 +7,7 @@
 //   moves         `[place, amount]` for all that changes hands if the phone says that it is done
 //   holds         what nobody else touches meanwhile
 //   onDone        anything else that it changes in the world, given the server's record
+//   next          the deed that the same person then tries first
 //   takesMinutes  for a deed whose place in time matters, as no phone knows the time to the second
 //   breach        the rule that it breaks, which the owner must then get to see
 import { finishRestore, setPassword } from './afterRestore.js';
@@ -53,8 +54,8 @@ const DEEDS = {
     [1, bendRule],
     [1, makeUpRate],
     [3, takePayment],
-    [5, askAboutReturn],
-    [12, finishReturn],
+    [4, askAboutReturn],
+    [6, finishReturn],
     [2, spend],
     [3, closeDrawer],
     [1, garbleExpense],
@@ -81,7 +82,7 @@ const DEEDS = {
     [4, takeGoodsBack],
     [7, takeReturn],
     [6, exchangeGoods],
-    [15, allowReturn],
+    [6, allowReturn],
     [2, changeRate],
     [2, changePrice],
     [1, moveCashier],

@@ -1,6 +1,7 @@
 import { approvalStateAt } from '../../../domain/approvals.js';
 import { askedOfOwner, planExchange } from '../../../src/till/exchange.js';
 import { planReturn } from '../../../src/till/returnPlan.js';
+import { PIN } from '../openShop.js';
 import { anyBasket, saleOf } from './selling.js';
 
 const qtyKept = ({ basket, returned = [] }, line) => basket[line].qty - (returned[line] ?? 0);
@@ -119,27 +120,38 @@ export const askAboutReturn = scene => {
   const body = scene.random.chance(0.6)
     ? planned
     : askedOfOwner({ ...planned, sale: back.deed.sale });
-  const asked = { back, body };
+  const asked = { back, body, by: scene.employee.id };
   return {
     says: `asks about a return of ${back.deed.clientId}`,
     write: ['POST', '/approvals', { command: 'return', body }],
     asked,
+    next: scene.random.chance(0.8) ? enterPin : finishReturn,
     onDone: ({ id }) => Object.assign(asked, { id }),
   };
 };
 
 const requests = world => world.done('askAboutReturn').map(({ asked }) => asked);
 
-/** The owner is called over, and does not wait for their own phone to show the request. */
-export const allowReturn = ({ world }) => {
-  const asked = requests(world).find(({ isAllowed }) => !isAllowed);
-  return (
-    asked && {
-      says: `allows ${asked.id}`,
-      write: ['POST', `/approvals/${asked.id}/decision`, { allow: true }],
-      onDone: () => Object.assign(asked, { isAllowed: true }),
-    }
+const allowing = (asked, how, body) =>
+  asked && {
+    says: `has ${asked.id} allowed by ${how}`,
+    write: ['POST', `/approvals/${asked.id}/${how}`, body],
+    onDone: () => Object.assign(asked, { isAllowed: true }),
+  };
+
+const unanswered = world => requests(world).filter(({ isAllowed }) => !isAllowed);
+
+export const allowReturn = ({ world }) =>
+  allowing(unanswered(world)[0], 'decision', { allow: true });
+
+/** The owner is beside the till. */
+const enterPin = ({ world, employee }) => {
+  const deed = allowing(
+    unanswered(world).find(({ by }) => by === employee.id),
+    'pin',
+    { pin: PIN }
   );
+  return deed && { ...deed, next: finishReturn };
 };
 
 /** The cashier does what the owner allowed, online or not, if the buyer still has the goods. */
