@@ -9,9 +9,9 @@ import { useToday } from '../../hooks/useToday.js';
 import { QueryList } from '../../parts/queries/QueryList.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
-import { SearchField } from '../../widgets/SearchField.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { HistoryFilters } from './HistoryFilters.js';
+import { HistorySearch } from './HistorySearch.js';
 import { HistoryTotals } from './HistoryTotals.js';
 import { SalesChart } from './SalesChart.js';
 import { chartStepOf, salesQuery } from './salesFilter.js';
@@ -62,7 +62,7 @@ export const SalesHistoryPage = ({ navigation }) => {
   );
 
   return (
-    <PageFrame header={<SearchField label={t('search')} value={text} onChange={type} />}>
+    <PageFrame header={<HistorySearch text={text} searched={searched} onType={type} />}>
       <QueryList
         {...(isSummed
           ? { query: sums, columns: sumColumns }
