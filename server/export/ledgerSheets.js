@@ -2,7 +2,7 @@ import { cashKindOf } from '../../domain/cashSummary.js';
 import { fromThousandths } from '../../domain/quantity.js';
 import { costsOfSoldLines } from '../batches/costs.js';
 import { cashOpRows, toCashOps } from '../cash/cashOps.js';
-import { inWholeUnits, madeWithin, onShopClock, pagesOf } from './reading.js';
+import { inWholeUnits, onShopClock, pagesOf, pagesWithin } from './reading.js';
 
 const openingBalance = async ({ tables, period }, { id, balance }) => {
   const { since } = await tables
@@ -47,8 +47,8 @@ export const CASH_SHEET = {
       const opening = await openingBalance(books, account);
       const flow = { opening, in: 0, out: 0, closing: opening };
       totals.accounts.push({ account, flow });
-      const rows = cashOpRows(tables).where('accountId', '=', account.id).$call(madeWithin(period));
-      for await (const page of pagesOf(rows, ['at', 'seq', 'n'])) {
+      const rows = cashOpRows(tables).where('accountId', '=', account.id);
+      for await (const page of pagesWithin(period, rows, ['seq', 'n'])) {
         for (const operation of await toCashOps(tables, page)) {
           flow[operation.delta < 0 ? 'out' : 'in'] += operation.amount;
           flow.closing += operation.delta;
@@ -66,7 +66,7 @@ const shelfOf = ({ productId, warehouseId }) => productId + warehouseId;
 /** By shelf, what came and went in the period, and the net change since. */
 const readFlows = async ({ tables, period }) => {
   const flows = new Map();
-  // In the order in which they are stored: by product, a large shop's take ten times as long.
+  // In the order in which they are stored: by product, each would be a lookup.
   const movements = tables
     .from('movements')
     .select(['seq', 'n', 'productId', 'warehouseId', 'qtyDelta', 'at'])

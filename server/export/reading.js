@@ -1,24 +1,26 @@
 import { businessDay, businessTime } from '../../domain/businessDay.js';
 import { DECIMALS } from '../../domain/money.js';
-import { readPage } from '../storage/paging.js';
+import { atMost } from '../storage/companyTables.js';
+import { fieldOf, orderedFrom } from '../storage/paging.js';
 
 const PAGE_SIZE = 250;
 
-/** All the rows of a query, a page at a time, by `order` columns that are unique together. */
-export async function* pagesOf(query, order) {
-  let cursor;
-  do {
-    const page = await readPage(query, { limit: PAGE_SIZE, cursor }, { order });
-    yield page.items;
-    cursor = page.next;
-  } while (cursor);
+/** A query's rows past `first`, a page at a time, by `order` columns that are unique together. */
+export async function* pagesOf(query, order, first) {
+  for (let position = first; ;) {
+    const rows = await orderedFrom(query, order, position).$call(atMost(PAGE_SIZE)).execute();
+    yield rows;
+    if (rows.length < PAGE_SIZE) return;
+    position = order.map(column => rows.at(-1)[fieldOf(column)]);
+  }
 }
 
-/** Keeps the rows that were made in a period, for `query.$call`. */
-export const madeWithin =
-  ({ start, end }) =>
-  query =>
-    query.where('at', '>=', start).where('at', '<', end);
+/**
+ * The pages of a period, by time and then by some `numbers`. Its start is no condition of the query,
+ * or SQLite would seek to there for every page.
+ */
+export const pagesWithin = ({ start, end }, query, numbers) =>
+  pagesOf(query.where('at', '<', end), ['at', ...numbers], [start, ...numbers.map(() => -1)]);
 
 /** So'm as they are, and cents as dollars. */
 export const inWholeUnits = (amount, currency) => amount / 10 ** DECIMALS[currency];

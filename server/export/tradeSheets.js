@@ -2,16 +2,14 @@ import { lineDiscount, shareOut } from '../../domain/discounts.js';
 import { fromThousandths } from '../../domain/quantity.js';
 import { fromRateColumn } from '../storage/columns.js';
 import { joinById, listOf } from '../storage/companyTables.js';
-import { inWholeUnits, madeWithin, onShopClock, pagesOf } from './reading.js';
+import { inWholeUnits, onShopClock, pagesWithin } from './reading.js';
 
-const BY_TIME = ['at', 'number'];
+const salesThatAre = (status, { tables }) =>
+  tables.from('sales').selectAll().where('status', '=', status);
 
-const documentsIn = ({ tables, period }, table) =>
-  tables.from(table).selectAll().$call(madeWithin(period));
-
-/** Each sale or return of a query, with its lines, which name it in their column `owner`. */
-async function* withLines({ tables }, documents, table, owner) {
-  for await (const page of pagesOf(documents, BY_TIME)) {
+/** Each of the period's sales or returns, with its lines, which name it in their column `owner`. */
+async function* withLines({ tables, period }, documents, table, owner) {
+  for await (const page of pagesWithin(period, documents, ['number'])) {
     const linesOf = new Map(page.map(({ number }) => [number, []]));
     const lines = await tables
       .from(table)
@@ -59,7 +57,7 @@ export const SALES_SHEET = {
   ],
   async *rows(books) {
     const { totals, words } = books;
-    const sales = documentsIn(books, 'sales').where('status', '=', 'done');
+    const sales = salesThatAre('done', books);
     for await (const [sale, lines] of withLines(books, sales, 'saleLines', 'saleNumber')) {
       totals.saleCount += 1;
       totals.sold += sale.totalUzs;
@@ -84,7 +82,7 @@ export const RETURNS_SHEET = {
     'total', 'totalUzs', 'costUzs', 'goodsWent', 'reason',
   ],
   async *rows(books) {
-    const returns = documentsIn(books, 'returns');
+    const returns = books.tables.from('returns').selectAll();
     for await (const [taken, lines] of withLines(books, returns, 'returnLines', 'returnNumber')) {
       books.totals.returned += taken.totalUzs;
       for (const [position, row] of lineRows(books, taken, lines).entries()) {
@@ -104,8 +102,8 @@ export const VOIDS_SHEET = {
   name: 'voids',
   columns: ['number', 'time', 'seller', 'customer', 'totalUzs', 'reason'],
   async *rows(books) {
-    const voided = documentsIn(books, 'sales').where('status', '=', 'voided');
-    for await (const page of pagesOf(voided, BY_TIME)) {
+    const voided = salesThatAre('voided', books);
+    for await (const page of pagesWithin(books.period, voided, ['number'])) {
       yield* page.map(sale => ({
         number: sale.number,
         time: onShopClock(sale.at),
