@@ -129,6 +129,17 @@ test('a restocked serial sells again, and a faulty one is written off', async ()
   expect(await shop.list('/serials', { writtenOff: true })).toMatchObject([{ code: 'S1' }]);
 });
 
+test('a unit that was bought back is not returned too, even once it is sold again', async () => {
+  const sale = await late.post('/sales', shop.sale({ lines: [shop.phoneLine('S1')] }));
+  const receipt = late.receiptOf(shop.phone, 1, ['S1']);
+  await late.post('/batches', receipt);
+  const isBack = refusal(409, 'over_return', { reason: 'unitIsBack' });
+  expect(await tryReturn(sale)).toMatchObject(isBack);
+  const resold = await sell({ lines: [shop.phoneLine('S1')] });
+  expect(await tryReturn(sale)).toMatchObject(isBack);
+  expect((await tryReturn(resold)).status).toBe(201);
+});
+
 test('a service comes back with no movement', async () => {
   const fitting = await shop.owner.post('/products', {
     name: 'Fitting',
@@ -167,7 +178,7 @@ describe('a credit of 300,000', () => {
   });
 
   test('comes off the debt as far as that goes, and the rest is paid out', async () => {
-    await repay(150_000);
+    const payment = await repay(150_000);
     expect(await takeBack(sale)).toMatchObject({ offDebt: 100_000, paidOut: null });
     expect(await tryReturn(sale)).toMatchObject(invalid('accountId'));
     expect(await takeBack(sale, { accountId: shop.cashUzs.id })).toMatchObject({
@@ -175,6 +186,8 @@ describe('a credit of 300,000', () => {
       paidOut: { amount: 50_000 },
     });
     expect(await shop.debtOf(customer)).toBe(0);
+    const reversal = await shop.owner.try.post(`/payments/${payment.id}/reverse`, { reason: 'No' });
+    expect(reversal).toMatchObject(refusal(409, 'in_use'));
   });
 
   test("is left alone by the return of the same buyer's paid sale", async () => {

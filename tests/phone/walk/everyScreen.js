@@ -13,6 +13,7 @@ const paramsOf = shop => ({
   id: shop.cashCount.id,
   paymentId: shop.payment.id,
   productId: shop.phone.id,
+  returnId: shop.returned.id,
   review: shop.review,
   saleId: shop.sale.id,
   serialId: shop.serials.S1.id,
