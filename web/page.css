@@ -34,8 +34,9 @@ body {
   height: 100%;
 }
 
-/* A tab out of view is otherwise laid out and painted in every frame, and the Tab key reaches it. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
+/* A tab or page out of view is otherwise laid out and painted in every frame, and the Tab key reaches it. */
+[style*='z-index: -1'] > [aria-hidden='true'],
+[aria-hidden='true'][style*='visibility: hidden'] {
   content-visibility: hidden;
 }
 

@@ -145,10 +145,10 @@ export const agreeTotal =
     dispatch(editCart(totalAgreed({ totalsByLineId, currency, belowMinConfirmed })));
   };
 
-/** The reviewed row that stands in the way of payment now, or null. */
-export const blockedLine = () => (dispatch, getState, services) => {
+/** The cart's review as of now, which an edit may have changed since it was drawn. */
+export const currentReview = () => (dispatch, getState, services) => {
   const { cart, context } = openCart(getState(), services);
-  return viewCart(cart, context).review.blockedRow;
+  return viewCart(cart, context).review;
 };
 
 /** Sets a line's quantity. One that the cart cannot hold stays in the field, refused. */

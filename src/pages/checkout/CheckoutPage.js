@@ -28,7 +28,7 @@ const Payment = ({ navigation, onSold }) => {
 
   const complete = useCallback(
     async (shownTill, restBy) => {
-      Keyboard.dismiss();
+      if (Keyboard.isVisible()) Keyboard.dismiss();
       setSentTill(shownTill);
       try {
         const sale = await dispatch(completeSale(restBy));

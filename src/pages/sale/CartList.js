@@ -1,58 +1,21 @@
-import { createContext, memo, use, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, use, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { removeLine, setLineQty } from '../../actions/cart.js';
-import { PALETTE } from '../../globalStyles/palette.js';
-import { useServices } from '../../hooks/useServices.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { qtyRefused } from '../../reducers/cart.js';
 import { useToast } from '../../widgets/overlay/useToast.js';
 import { CartRow } from './CartRow.js';
+import { GrowingList } from './GrowingList.js';
 import { useCartActions } from './useCartActions.js';
+import { TillContext } from './useTill.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
-/** Gives the props of a line's row. The list holds only ids, so an edit does not render it. */
-const RowPropsContext = createContext(null);
-
-const RowOfLine = ({ lineId }) => <CartRow {...use(RowPropsContext)(lineId)} />;
-const renderRow = ({ item }) => <RowOfLine lineId={item} />;
-const itself = lineId => lineId;
-
-const scrollToLine = (list, lineId) => {
-  const index = list.props.data.indexOf(lineId);
-  if (index >= 0) list.scrollToIndex({ index, animated: false });
-};
-
-const LineIdList = ({ ref, label, lineIds }) => (
-  <FlatList
-    ref={ref}
-    role="list"
-    aria-label={label}
-    data={lineIds}
-    renderItem={renderRow}
-    keyExtractor={itself}
-    initialNumToRender={6}
-    windowSize={3}
-    keyboardShouldPersistTaps="handled"
-    onScrollToIndexFailed={({ index, averageItemLength }) =>
-      ref.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
-    }
-    style={styles.list}
-  />
-);
-
-const SteadyList = memo(
-  LineIdList,
-  (before, after) => before.label === after.label && shallowEqual(before.lineIds, after.lineIds)
-);
-
-const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onTyped }) => {
+const CartLines = ({ ref, onEditPrice, onRemoved, onTyped }) => {
+ const { cart: { refusal }, review, context: { shop } } = use(TillContext);
   const { t } = useTranslation('sale');
   const format = useFormat();
   const words = useMemo(() => ({ t, format }), [t, format]);
-  const { shop } = useServices();
   const toast = useToast();
   const errorText = useTillErrorText();
   const { run, edit } = useCartActions();
@@ -61,12 +24,12 @@ const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onT
   const lineIds = review.rows.map(row => row.line.id);
 
   useImperativeHandle(ref, () => ({
-    showNewest: () => list.current.scrollToOffset({ offset: 0, animated: false }),
-    showLine: lineId => scrollToLine(list.current, lineId),
+    showNewest: () => list.current.showFirst(),
+    showLine: lineId => list.current.show(lineId),
     finishTyping: () => commitTyping.current?.(),
   }));
   useEffect(() => {
-    if (refusal?.lineId) scrollToLine(list.current, refusal.lineId);
+    if (refusal?.lineId) list.current.show(refusal.lineId);
   }, [refusal]);
 
   const handlers = useMemo(
@@ -106,9 +69,7 @@ const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onT
   };
 
   return (
-    <RowPropsContext value={rowProps}>
-      <SteadyList ref={list} label={t('cart.title')} lineIds={[...lineIds].reverse()} />
-    </RowPropsContext>
+    <GrowingList ref={list} label={t('cart.title')} ids={[...lineIds].reverse()} renderRow={lineId => <CartRow key={lineId} {...rowProps(lineId)} />} />
   );
 };
 
@@ -117,7 +78,3 @@ const CartLines = ({ ref, cart: { refusal }, review, onEditPrice, onRemoved, onT
  * `finishTyping()`, which makes a quantity that is being typed count.
  */
 export const CartList = memo(CartLines);
-
-const styles = StyleSheet.create({
-  list: { flex: 1, backgroundColor: PALETTE.white },
-});

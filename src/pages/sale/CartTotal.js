@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { convert } from '../../../domain/money.js';
 import { isMeasured } from '../../../domain/quantity.js';
@@ -22,6 +22,7 @@ const countItems = lines =>
 export const CartTotal = ({ till: { cart, review, context }, onPress, children }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { total, totalUzs, discount, currency } = review;
   const company = context.shop.company();
   const totalText = format.money(total, currency);
@@ -49,7 +50,7 @@ export const CartTotal = ({ till: { cart, review, context }, onPress, children }
               (discount > 0 ? ` · −${format.money(discount, currency)}` : '')}
           </AppText>
           <AppText
-            size={totalText.length > LONGEST_LARGE_TOTAL ? 'title' : 'total'}
+            size={totalText.length * fontScale > LONGEST_LARGE_TOTAL ? 'title' : 'total'}
             tone="heading"
             bold
             style={canHaggle ? styles.editable : styles.fixed}

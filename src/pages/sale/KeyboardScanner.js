@@ -69,5 +69,6 @@ const UnseenField = ({ onScan }) => {
 export const KeyboardScanner = memo(UnseenField);
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  // Wide enough for a code, or each key would scroll it.
+  unseen: { position: 'absolute', width: 300, height: 1, opacity: 0, pointerEvents: 'none' },
 });

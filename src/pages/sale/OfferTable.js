@@ -1,13 +1,14 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { ColumnHeader } from '../../widgets/list/ColumnHeader.js';
-import { RecordRow } from '../../widgets/list/RecordRow.js';
 import { StateMessage } from '../../widgets/StateMessage.js';
+import { OfferRow } from './OfferRow.js';
 
-const offerColumns = (title, t, format) => {
+const offerWords = (t, format) => {
   const describeStock = ({ product, serial, qty, reserver, stock, elsewhere }) => {
     if (reserver)
       return t('catalogue:heldBy', { code: serial.codes.join(' · '), name: reserver.name });
@@ -22,16 +23,16 @@ const offerColumns = (title, t, format) => {
     if (serial) return serial.status === 'sold' && { label: t('search.sold'), tone: 'bad' };
     return stock <= 0 && !product.service && { label: t('search.noneHere'), tone: 'bad' };
   };
-  return [
-    { key: 'name', title, text: offer => offer.product.name, subtext: describeStock },
-    {
-      key: 'price',
-      title: t('price.title'),
-      align: 'right',
-      text: offer => format.money(offer.price, offer.currency),
-      tag: stockTag,
-    },
-  ];
+  return offer => {
+    const tag = stockTag(offer);
+    return {
+      name: offer.product.name,
+      stock: describeStock(offer),
+      price: format.money(offer.price, offer.currency),
+      tag: tag?.label,
+      tagTone: tag?.tone,
+    };
+  };
 };
 
 /**
@@ -42,25 +43,34 @@ const offerColumns = (title, t, format) => {
 export const OfferTable = ({ title, offers, showing, empty, onPick, children }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
-  const columns = useMemo(() => offerColumns(title, t, format), [title, t, format]);
+  const columns = useMemo(
+    () => [
+      { key: 'name', title },
+      { key: 'price', title: t('price.title'), align: 'right' },
+    ],
+    [title, t]
+  );
+  const wordsOf = offerWords(t, format);
+  const pickAt = useLatestCallback(place => onPick(offers[place]));
+  const isScrolled = useRef(false);
   const list = useRef(null);
 
   useLayoutEffect(() => {
-    if (showing) list.current.scrollTo({ y: 0, animated: false });
+    if (showing && isScrolled.current) list.current.scrollTo({ y: 0, animated: false });
   }, [showing]);
 
   return (
     <>
       {offers.length > 0 && <ColumnHeader columns={columns} />}
-      <ScrollView ref={list} keyboardShouldPersistTaps="handled" style={styles.list}>
+      <ScrollView
+        ref={list}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+      >
         {offers.map((offer, place) => (
-          <RecordRow
-            key={place}
-            item={offer}
-            columns={columns}
-            isStriped={place % 2 === 1}
-            onPress={onPick}
-          />
+          <OfferRow key={place} place={place} {...wordsOf(offer)} onPress={pickAt} />
         ))}
         {offers.length === 0 && <StateMessage {...empty} />}
         {children}

@@ -1,3 +1,4 @@
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -10,12 +11,21 @@ import { DiscountSheet } from './DiscountSheet.js';
 import { ParkedSheet } from './ParkedSheet.js';
 import { PriceSheet } from './PriceSheet.js';
 import { TotalSheet } from './TotalSheet.js';
+import { TillContext } from './useTill.js';
 
-/** The sheet of this `name` over the till. The price sheet edits `row`. */
-export const TillSheet = ({ name, row, till, onScan, onAskOwner, onClose }) => {
+/** The sheet of this `name` over the till. The price sheet edits the line `lineId`. */
+export const TillSheet = ({ name, lineId, onScan, onAskOwner, onClose }) => {
   const { t } = useTranslation('common');
   const dispatch = useDispatch();
-  const { cart, context } = till;
+  const till = use(TillContext);
+  const { cart, review, context } = till;
+  const row = review.rows.find(({ line }) => line.id === lineId);
+  // The line may go, or its product be archived, while its price is being edited.
+  const isStale = name === 'price' && (row?.minimum ?? null) === null;
+  useEffect(() => {
+    if (isStale) onClose();
+  }, [isStale, onClose]);
+  if (isStale) return null;
 
   if (name === 'customer')
     return <CartCustomerSheet cart={cart} onScan={onScan} onClose={onClose} />;

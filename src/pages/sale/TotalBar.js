@@ -9,34 +9,27 @@ import { ActionButton } from '../../widgets/ActionButton.js';
 import { SegmentedToggle } from '../../widgets/SegmentedToggle.js';
 import { CartTotal } from './CartTotal.js';
 import { useCartActions } from './useCartActions.js';
+import { WithTill } from './useTill.js';
 
-const TillFoot = ({ till, onHaggle, onScan, onPay }) => {
+const TillFoot = ({ hasLines, isInstallment, onHaggle, onScan, onPay }) => {
   const { t } = useTranslation('sale');
   const { edit } = useCartActions();
-  const { cart, review } = till;
-  const isInstallment = cart.payType === 'installment';
   const currencies = useMemo(
-    () =>
-      CURRENCIES.map(value => ({
-        value,
-        label: value,
-        disabled: value === 'USD' && isInstallment,
-      })),
+    () => CURRENCIES.map(value => ({ value, label: value, disabled: value === 'USD' && isInstallment })),
     [isInstallment]
   );
   const chooseCurrency = useCallback(currency => edit(currencySet(currency)), [edit]);
+  const toggle = { label: t('currency.title'), options: currencies, onChange: chooseCurrency };
 
   return (
     <>
-      <CartTotal till={till} onPress={onHaggle}>
-        <SegmentedToggle
-          label={t('currency.title')}
-          options={currencies}
-          value={review.currency}
-          onChange={chooseCurrency}
-          style={styles.toggle}
-        />
-      </CartTotal>
+      <WithTill>
+        {till => (
+          <CartTotal till={till} onPress={onHaggle}>
+            <SegmentedToggle {...toggle} value={till.review.currency} style={styles.toggle} />
+          </CartTotal>
+        )}
+      </WithTill>
       <View style={styles.buttons}>
         {onScan && (
           <ActionButton
@@ -49,7 +42,7 @@ const TillFoot = ({ till, onHaggle, onScan, onPay }) => {
         )}
         <ActionButton
           label={t('pay.open')}
-          disabled={cart.lines.length === 0}
+          disabled={!hasLines}
           onPress={onPay}
           style={styles.button}
         />
@@ -64,5 +57,5 @@ export const TotalBar = memo(TillFoot);
 const styles = StyleSheet.create({
   toggle: { minWidth: 100 },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

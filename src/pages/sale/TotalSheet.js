@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CURRENCIES } from '../../../domain/money.js';
 import { SPACE } from '../../globalStyles/metrics.js';
@@ -22,6 +22,7 @@ import { useCartActions } from './useCartActions.js';
 
 const OWN_FIGURES = 4;
 const OTHER_FIGURES = 2;
+const OFFER_WIDTH = 220;
 const CURRENCY_OPTIONS = CURRENCIES.map(value => ({ value, label: value }));
 const VERDICT_TONES = { allowed: 'good', needsOwner: 'accent', tooHigh: 'bad', tooLow: 'bad' };
 
@@ -43,6 +44,7 @@ const figuresFor = (cart, shop) => {
 export const TotalSheet = ({ till, onScan, onClose, onAskOwner }) => {
   const { t } = useTranslation('sale');
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const agree = useAgreement(till);
   const { edit } = useCartActions();
   const { cart, review, context } = till;
@@ -116,7 +118,7 @@ export const TotalSheet = ({ till, onScan, onClose, onAskOwner }) => {
           value={typed.offer}
           onChange={offer => setTyped({ offer })}
           onSubmit={submit}
-          style={styles.grow}
+          style={{ flexGrow: 1, flexBasis: OFFER_WIDTH * fontScale }}
         />
         {cart.rate ? (
           <SegmentedToggle
@@ -151,6 +153,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   figure: { flexGrow: 1, minWidth: '45%', gap: 0, paddingHorizontal: SPACE.xs },
   offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  grow: { flexGrow: 1, flexBasis: 220 },
   toggle: { minWidth: 100 },
 });

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { readScan } from '../../../domain/codes.js';
@@ -17,9 +16,8 @@ const QUIET_AFTER_SCAN_MS = 200;
 const LOOKS_SCANNED = /^(?=.*\d)\S+$/;
 
 /** The till's search field. While it `isOpen`, results stand in place of the cart. */
-export const useTillSearch = (shop, { add, takeText }) => {
+export const useTillSearch = (shop, { add, takeText }, isOpen, setIsOpen) => {
   const { text: typed, query, type } = usePacedText(SEARCH_INTERVAL_MS);
-  const [isOpen, setIsOpen] = useState(false);
   // Text that an Enter left in the field, as it found goods by name. It may have been a scan.
   const entered = useRef('');
 
@@ -31,11 +29,11 @@ export const useTillSearch = (shop, { add, takeText }) => {
     type('');
     entered.current = '';
     setIsOpen(false);
-  }, [type]);
+  }, [type, setIsOpen]);
 
   const close = useCallback(() => {
     empty();
-    Keyboard.dismiss();
+    returnFocusToScanner();
   }, [empty]);
 
   useFocusEffect(useCallback(() => (isOpen ? backButton.take(close) : undefined), [isOpen, close]));
@@ -45,7 +43,7 @@ export const useTillSearch = (shop, { add, takeText }) => {
     add(offer);
   });
 
-  const open = useCallback(() => setIsOpen(true), []);
+  const open = useCallback(() => setIsOpen(true), [setIsOpen]);
 
   const scansIn = text => {
     if (shop.findCode(readScan(text))) return [text];
