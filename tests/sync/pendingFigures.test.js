@@ -75,6 +75,13 @@ const deedsOn = ({ shop }) => {
     choice => make.cashOp('income', 0, money(choice)),
     choice => make.cashOp('expense', 0, money(choice)),
     choice => {
+      const { accountId, amount: counted } = money(choice);
+      return {
+        kind: 'cashCount',
+        body: { clientId: randomUUID(), id: randomUUID(), accountId, counted },
+      };
+    },
+    choice => {
       const toAccountId = oneOf('account', choice).id;
       return make.cashOp('transfer', 0, { ...money(choice), toAccountId });
     },

@@ -23,7 +23,11 @@ export const StatementSheet = ({ customer, entries, onClose }) => {
     const { title, note, isVoid } = wordsOf(line);
     // Only goods are named: the other notes are the shop's own.
     const notes = [format.date(line.at), isVoid ? t('handedBack') : line.record.lines && note];
-    return { label: title, notes, value: format.signedMoney(line.change) };
+    return {
+      label: title,
+      notes: [notes.filter(Boolean).join(' · ')],
+      value: format.signedMoney(line.change),
+    };
   };
 
   const receipt = {

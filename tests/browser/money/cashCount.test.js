@@ -30,7 +30,7 @@ test('a cashier closes the drawer offline, and the owner says that the money cam
   await till.see('Kettle');
   await till.back();
   await till.back();
-  await till.tab('Sale').click();
+  await till.back();
 
   await till.context.setOffline(true);
   await till.openSection('Cash');
