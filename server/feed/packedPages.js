@@ -33,7 +33,8 @@ export const codeSourcesFor = role => (GOODS_HANDLERS.includes(role) ? CODE_SOUR
 export const packItems = (items, { isWalk }) => {
   const walked = new Map();
   const others = [];
-  for (const item of items) {
+  // A walk meets records that its reader may not see, such as another branch's request to the owner.
+  for (const item of items.filter(({ type, record }) => record || !isWalk || !COPY_TABLES[type])) {
     const { type, record } = item;
     if (record && ['product', 'customer'].includes(type)) record.searchKey = searchKey(record.name);
     if (!isWalk || !COPY_TABLES[type]) others.push(item);

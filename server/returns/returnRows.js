@@ -101,7 +101,13 @@ const refundPayments = async (context, sale, refund) => {
   const payments = await paymentsOf(context.tables, kind, refId);
   // A return that arrives late handed back what had been paid by its own time.
   const isLater = ({ at }) => Date.parse(at) > context.at;
-  await markRefunded(context, partsToRefund(payments.sort((a, b) => isLater(a) - isLater(b)), refund));
+  await markRefunded(
+    context,
+    partsToRefund(
+      payments.sort((a, b) => isLater(a) - isLater(b)),
+      refund
+    )
+  );
 };
 
 /** Marks the payments in what a return left `owedBack`, once that has been handed back too. */
