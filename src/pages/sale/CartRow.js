@@ -7,6 +7,7 @@ import { lineTotal } from '../../../domain/money.js';
 import { standardUnit } from '../../../domain/quantity.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { PALETTE } from '../../globalStyles/palette.js';
+import { StoryLink } from '../../parts/serials/StoryLink.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Glyph } from '../../widgets/Glyph.js';
 import { GlyphButton } from '../../widgets/GlyphButton.js';
@@ -66,9 +67,15 @@ const CartLine = ({
       {line.serialId ? (
         <>
           {bin}
-          <AppText size="tab" tone="secondary" style={styles.serial}>
-            {serialCodes}
-          </AppText>
+          <StoryLink
+            serialId={line.serialId}
+            label={t('story:of', { code: line.serialCode })}
+            style={styles.serial}
+          >
+            <AppText size="tab" tone="secondary">
+              {serialCodes}
+            </AppText>
+          </StoryLink>
         </>
       ) : (
         <QuantityStepper
@@ -132,7 +139,7 @@ const styles = StyleSheet.create({
   },
   striped: { backgroundColor: PALETTE.ground },
   refused: { backgroundColor: PALETTE.badWash },
-  serial: { minWidth: 96, maxWidth: '45%' },
+  serial: { minWidth: 96, maxWidth: '45%', justifyContent: 'center' },
   goods: {
     flex: 1,
     flexDirection: 'row',
