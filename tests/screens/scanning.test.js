@@ -54,7 +54,7 @@ describe('the owner, with a code that is unknown,', () => {
 
   test("adds weighed goods from their label, with the shelf's stock and its cost", async () => {
     await meet(LABEL);
-    await press('kg', 'radio');
+    await press('pcs', 'radio');
     const entered = {
       Name: 'Cheese',
       'Sale price': '80000',
@@ -62,6 +62,7 @@ describe('the owner, with a code that is unknown,', () => {
       'Cost price': '60000',
     };
     for (const [label, text] of Object.entries(entered)) await type(label, text);
+    await press('kg', 'radio');
     await press('Save');
     await showsTotal('100 000');
     expectNoTrouble();
@@ -73,7 +74,7 @@ describe('the owner, with a code that is unknown,', () => {
   test('gives it to a product, and can take it away again', async () => {
     await meet(NEW_CODE);
     await type('Name', 'Ket');
-    await press('We have this product');
+    await press('Give it to a listed product');
     await press(/^Kettle/);
     await press('Give the code');
     await showsTotal('100 000');
@@ -93,7 +94,7 @@ describe('the owner, with a code that is unknown,', () => {
 
   test('takes an IMEI for a unit, and not for a barcode', async () => {
     await meet(IMEIS[0]);
-    await press('We have this product');
+    await press('Give it to a listed product');
     await press(/^Phone/);
     await screen.findByText(IMEIS[0]);
     await press('Save');

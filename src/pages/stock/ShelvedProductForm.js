@@ -52,9 +52,9 @@ export const ShelvedProductForm = ({ scan, warehouseId, above, onSaved }) => {
     const [counted, costed] = serialTracked ? [] : [qty, cost];
     return [
       name,
+      unitField,
       price,
       counted,
-      unitField,
       currencyField(t),
       costed,
       ...otherPrices,

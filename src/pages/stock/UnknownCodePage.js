@@ -23,7 +23,7 @@ import { barcodeFor, labelOn, withBarcode } from './unknownCode.js';
  * The owner says whose `code` the till did not know: a new product's, or one's that the shop has.
  * Goods with no stock on record are counted, and then the till scans the code again.
  */
-export const UnknownCodePage = ({ route }) => {
+export const UnknownCodePage = ({ navigation, route }) => {
   const { t } = useTranslation('catalogue');
   const { code } = route.params;
   const { warehouseId } = useTill().cart;
@@ -38,6 +38,8 @@ export const UnknownCodePage = ({ route }) => {
   const [counting, setCounting] = useState(null);
   const [scanned, sell] = useState(null);
   const scan = readScan(code);
+
+  useEffect(() => navigation.setOptions({ title: code }), [navigation, code]);
 
   // The form goes first, or it would ask about text that was typed before a product was chosen.
   useEffect(() => {

@@ -16,8 +16,11 @@ export const barcodeFor = (scan, product) => {
 };
 
 /** What a scan says of a new product. */
-export const knownFromScan = ({ barcode }) =>
-  hasImeiForm(barcode) ? { serialTracked: true } : { barcode };
+export const knownFromScan = scan => {
+  const label = labelOn(scan, { unit: 'kg' });
+  if (label) return { unit: 'kg', barcode: label.barcode };
+  return hasImeiForm(scan.barcode) ? { serialTracked: true } : { barcode: scan.barcode };
+};
 
 /** The change that gives a product one more barcode. */
 export const withBarcode = ({ barcode, moreBarcodes = [] }, code) =>

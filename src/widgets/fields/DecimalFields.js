@@ -8,6 +8,7 @@ import { NumberField } from './NumberField.js';
 export const QuantityField = ({ unit = 'pcs', allowZero, ...rest }) => (
   <NumberField
     read={text => readQuantity(text, unit, { allowZero })}
+    readAs={unit}
     show={formatDecimal}
     {...rest}
   />
