@@ -10,6 +10,7 @@ import { readQuantity } from '../../domain/typedNumbers.js';
 import { TOUCH_SIZE } from '../globalStyles/metrics.js';
 import { PALETTE } from '../globalStyles/palette.js';
 import { INPUT_TEXT } from '../globalStyles/typography.js';
+import { withDecimalMark } from './decimalMark.js';
 import { BareInput } from './fields/BareInput.js';
 import { Glyph } from './Glyph.js';
 import { Tappable } from './Tappable.js';
@@ -70,7 +71,7 @@ export const QuantityStepper = ({
   const [draft, setDraft] = useState(null);
   // A scanner's last keys, its Enter and the blur may all arrive before the next render.
   const uncommitted = useRef(null);
-  const text = draft ?? refusedText ?? formatDecimal(value);
+  const text = draft ?? refusedText ?? withDecimalMark(formatDecimal(value), t);
   const current = draft === null ? value : (readQuantity(draft, unit).value ?? value);
   const [less, more] = [addQty(current, -1), addQty(current, 1)];
 

@@ -98,7 +98,7 @@ const strain = (route, runs) =>
 
 test.each([
   ['GET', 40, []],
-  ['POST', 80, ['/companies', '/sessions']],
+  ['POST', 80, ['/companies', '/sessions', '/approvals/{id}/pin']],
   ['PUT', 40, []],
   ['PATCH', 80, []],
   ['DELETE', 20, []],

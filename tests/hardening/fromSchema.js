@@ -39,6 +39,7 @@ export const fromSchema = (schema, known, name) => {
     array: () =>
       fc.array(fromSchema(items, known, name), { minLength: schema.minItems, maxLength: 2 }),
     object: () => {
+      if (known[name]) return fc.constantFrom(...known[name]);
       const fields = Object.entries(properties).map(([key, each]) => {
         const value = fromSchema(each, known, key);
         return [key, required.includes(key) ? value : fc.oneof(value, fc.constant(undefined))];

@@ -64,7 +64,10 @@ export const openBusyShop = async server => {
   });
   const { sales, transfer } = await trade(shop, customer);
   const unused = path => owner.post(path, { name: 'Unused' });
+  const lines = [{ productId: shop.kettle.id, qty: 1, price: 85_000 }];
+  const body = { warehouseId: shop.warehouse.id, currency: 'UZS', lines };
   const byPath = {
+    approvals: idsOf(await cashier.post('/approvals', { command: 'sale', body })),
     warehouses: idsOf(shop.warehouse, shop.branch, await unused('/warehouses')),
     accounts: idsOf(shop.cashUzs, shop.cardUzs, shop.cashUsd),
     employees: idsOf(owner.employee, storekeeper.employee, collector.employee),
@@ -93,6 +96,8 @@ export const openBusyShop = async server => {
     serialIds: serials,
     supplierId: suppliers,
     customerId: customers,
+    body: [body],
+    approvalId: byPath.approvals,
     qty: [1, 2],
     rate: [12_500],
     price: [120_000],

@@ -93,6 +93,22 @@ test('every key that the code asks for exists', () => {
   expect(missing).toEqual([]);
 });
 
+// A word, why it misleads, and the keys that may still have it.
+test.each([
+  ['uz', /nasiya/i, 'means both credit and an installment'],
+  ['uz', /seriya/i, 'suggests a passport'],
+  ['uz', /mahsulot/i, 'is a second word for tovar'],
+  ['uz', /[a-z]['‘’`][a-z]/i, 'is not a letter of the alphabet'],
+  ['uz', /\bkirim/i, 'is for money, not goods', /income|^money:cash/],
+  ['ru', /приход/i, 'is for money, not goods', /income|^money:cash/],
+  ['ru', /сборщик|сторно/i, 'is not what a shop says'],
+])('in %s, %s %s', (...[language, word, , allowed]) => {
+  const keys = topics.flatMap(({ topic, strings }) =>
+    strings[language].filter(([, text]) => word.test(text)).map(([key]) => `${topic}:${key}`)
+  );
+  expect(keys.filter(key => !allowed?.test(key))).toEqual([]);
+});
+
 test('a language that the app lacks gets English', () => {
   expect(createTranslator('de').t('save')).toBe('Save');
 });

@@ -26,4 +26,5 @@ const widgetWrapper = (language = 'en') => {
   return Wrapper;
 };
 
-export const renderWidget = element => render(element, { wrapper: widgetWrapper() });
+export const renderWidget = (element, language) =>
+  render(element, { wrapper: widgetWrapper(language) });

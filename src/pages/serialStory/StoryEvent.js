@@ -8,7 +8,7 @@ import { DetailLine } from '../../widgets/DetailLine.js';
 /** For each type of document, its screen and the name of that screen's parameter. */
 const SCREENS = {
   sale: ['SaleDetail', 'saleId'],
-  return: ['ReturnDetail', 'id'],
+  return: ['ReturnDetail', 'returnId'],
   batch: ['Batch', 'batchId'],
   transfer: ['Transfer', 'transferId'],
 };

@@ -5,6 +5,7 @@ import { businessDay, businessTime } from '../../../domain/businessDay.js';
 import { formatDay, formatDecimal, formatMoney } from '../../../domain/format.js';
 import { formatPhone } from '../../../domain/phone.js';
 import { standardUnit, UNITS } from '../../../domain/quantity.js';
+import { withDecimalMark } from '../../widgets/decimalMark.js';
 
 const NO_BREAK = '\u00a0';
 
@@ -14,15 +15,17 @@ const createFormat = t => {
     return UNITS.includes(standard) ? t(`units.${standard}`) : standard;
   };
   const date = instant => formatDay(businessDay(instant));
+  const decimal = value => withDecimalMark(formatDecimal(value), t);
+  const money = (amount, currency = 'UZS') =>
+    withDecimalMark(formatMoney(amount, currency, t('som')), t);
 
   return {
-    money: (amount, currency = 'UZS') => formatMoney(amount, currency, t('som')),
-    signedMoney: (amount, currency = 'UZS') =>
-      `${amount > 0 ? '+' : ''}${formatMoney(amount, currency, t('som'))}`,
+    money,
+    signedMoney: (amount, currency) => `${amount > 0 ? '+' : ''}${money(amount, currency)}`,
     qty: (qty, unitText) =>
-      unitText ? `${formatDecimal(qty)}${NO_BREAK}${unit(unitText)}` : formatDecimal(qty),
+      unitText ? `${decimal(qty)}${NO_BREAK}${unit(unitText)}` : decimal(qty),
     unit,
-    rate: rate => `$1${NO_BREAK}=${NO_BREAK}${formatDecimal(rate)}${NO_BREAK}${t('som')}`,
+    rate: rate => `$1${NO_BREAK}=${NO_BREAK}${decimal(rate)}${NO_BREAK}${t('som')}`,
     day: formatDay,
     date,
     time: businessTime,

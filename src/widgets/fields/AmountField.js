@@ -6,6 +6,7 @@ import { formatAmount, formatMoney } from '../../../domain/format.js';
 import { readAmount, rereadAmount } from '../../../domain/typedNumbers.js';
 import { SPACE } from '../../globalStyles/metrics.js';
 import { ChoiceChip } from '../ChoiceChips.js';
+import { withDecimalMark } from '../decimalMark.js';
 import { NumberInput } from './NumberField.js';
 import { useGroupedTyping } from './useGroupedTyping.js';
 import { useNumberText } from './useNumberText.js';
@@ -44,8 +45,9 @@ export const AmountField = ({
   ...rest
 }) => {
   const { t } = useTranslation('common');
-  const show = amount => formatAmount(amount, currency);
-  const money = (amount, unit = currency) => formatMoney(amount, unit, t('som'));
+  const show = amount => withDecimalMark(formatAmount(amount, currency), t);
+  const money = (amount, unit = currency) =>
+    withDecimalMark(formatMoney(amount, unit, t('som')), t);
   const numberText = useNumberText({ value, onChange, show });
   const { text, typed, enter } = numberText;
   const typing = useGroupedTyping(next => enter(next, readAmount(next, currency), true), ref);

@@ -1,5 +1,6 @@
 import { formatAmount, formatDecimal } from '../../../domain/format.js';
 import { formatPhone, toE164 } from '../../../domain/phone.js';
+import { withDecimalMark } from '../decimalMark.js';
 import { AmountField } from '../fields/AmountField.js';
 import { PercentField, QuantityField, RateField } from '../fields/DecimalFields.js';
 import { PasswordField } from '../fields/PasswordField.js';
@@ -37,11 +38,15 @@ const FIELD_TYPES = {
   amount: {
     Field: AmountField,
     isTyped: true,
-    show: (amount, { currency = 'UZS' }) => formatAmount(amount, currency),
+    show: (amount, { currency = 'UZS' }, t) => withDecimalMark(formatAmount(amount, currency), t),
   },
   quantity: { Field: QuantityField, isTyped: true },
   percent: { Field: PercentField, isTyped: true },
-  rate: { Field: RateField, isTyped: true, show: formatDecimal },
+  rate: {
+    Field: RateField,
+    isTyped: true,
+    show: (rate, field, t) => withDecimalMark(formatDecimal(rate), t),
+  },
   picker: { Field: PickerField, show: optionLabel },
   toggle: { Field: ToggleField, show: optionLabel },
   switch: { Field: SwitchField, clean: Boolean },

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { differs } from './checkForm.js';
 import { typeOfField } from './fieldTypes.js';
 
-const describe = (field, value) => {
-  const text = value ? typeOfField(field).show?.(value, field) : null;
+const describe = (field, value, t) => {
+  const text = value ? typeOfField(field).show?.(value, field, t) : null;
   return text ? `${field.label}: ${text}` : field.label;
 };
 
@@ -35,7 +35,7 @@ export const useEdit = ({ stored, read, toBody, completeChanges = changes => cha
       .filter(({ name }) => [before, cleaned].every(values => differs(now[name], values[name])))
       .filter(({ name }) => !(name in sent) || differs(now[name], sent[name]))
       .filter(isWanted)
-      .map(field => describe(field, now[field.name]))
+      .map(field => describe(field, now[field.name], t))
       .filter(Boolean)
       .join('; ');
   };
