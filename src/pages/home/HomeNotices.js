@@ -17,12 +17,17 @@ export const HomeNotices = ({ reviewCount }) => {
   const { canOpen, openScreen } = useScreens();
   const isOwner = useSelector(selectIsOwner);
   const sync = useSyncSummary();
-  const needsSetup = useNeedsSetup() && canOpen('Setup');
+  const needsSetup = useNeedsSetup();
 
   const notices = [
     sync.status !== 'synced' && { route: 'Pending', icon: sync.icon, text: sync.text },
     reviewCount > 0 && { route: 'Reviews', text: t('toReview', { waiting: reviewCount }) },
-    needsSetup && { route: 'Setup', icon: 'cog-outline', text: t('setup:firstSteps') },
+    needsSetup &&
+      canOpen('Setup') && {
+        route: 'Setup',
+        icon: 'cog-outline',
+        text: t('setup:firstSteps', { context: needsSetup }),
+      },
   ];
 
   return (

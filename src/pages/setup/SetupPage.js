@@ -23,7 +23,11 @@ export const SetupPage = ({ navigation }) => {
   return (
     <PageFrame scroll>
       {!needsSetup && <FirstGoodsNotice />}
-      {needsSetup ? <NoticeBanner text={t('firstSteps')} /> : <RateSection />}
+      {needsSetup ? (
+        <NoticeBanner text={t('firstSteps', { context: needsSetup })} />
+      ) : (
+        <RateSection />
+      )}
       <RecordSection type="warehouse" />
       <RecordSection type="account">
         <PocketOffers />

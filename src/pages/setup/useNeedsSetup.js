@@ -2,6 +2,6 @@ import { useShop } from '../../hooks/useShop.js';
 
 const NEEDED_TO_SELL = ['warehouse', 'account'];
 
-/** Whether the company still lacks the warehouse or the account that a sale needs. */
+/** The first that the company still lacks of the `warehouse` and `account` that a sale needs. */
 export const useNeedsSetup = () =>
-  useShop(shop => NEEDED_TO_SELL.some(type => !shop.all(type).some(record => record.active)), []);
+  useShop(shop => NEEDED_TO_SELL.find(type => !shop.all(type).some(record => record.active)), []);
