@@ -8,6 +8,7 @@ import { PALETTE } from '../globalStyles/palette.js';
 import { TYPEFACE } from '../globalStyles/typography.js';
 import { useKeyboardShown } from '../hooks/useKeyboardShown.js';
 import { useIncomingTransfers } from '../pages/transfers/useIncomingTransfers.js';
+import { useRequestsToAnswer } from '../parts/approvals/useApprovals.js';
 import { AppText } from '../widgets/AppText.js';
 import { Glyph } from '../widgets/Glyph.js';
 import { AppHeader } from './AppHeader.js';
@@ -37,11 +38,12 @@ const tabOptions = ({ name, title, mainOf }, count, t) => ({
   ),
 });
 
-const Tabs = ({ tabs, counts }) => {
+const Tabs = ({ tabs, transfers }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
   const isKeyboardShown = useKeyboardShown();
   const { width } = useWindowDimensions();
+  const counts = { home: useRequestsToAnswer().length, transfers };
 
   return (
     <Tab.Navigator
@@ -62,7 +64,7 @@ const Tabs = ({ tabs, counts }) => {
           key={screen.name}
           name={screen.name}
           component={screen.component}
-          options={tabOptions(screen, counts?.[screen.mainOf], t)}
+          options={tabOptions(screen, counts[screen.mainOf], t)}
         />
       ))}
     </Tab.Navigator>
@@ -71,7 +73,7 @@ const Tabs = ({ tabs, counts }) => {
 
 // A component of its own, so that a till's tabs never ask the server for transfers.
 const TabsWithTransfers = ({ tabs }) => (
-  <Tabs tabs={tabs} counts={{ transfers: useIncomingTransfers().length }} />
+  <Tabs tabs={tabs} transfers={useIncomingTransfers().length} />
 );
 
 /** The role's bottom tabs. The bar gives its room to the keyboard. */

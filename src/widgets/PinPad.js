@@ -41,7 +41,7 @@ export const PinPad = ({ label, length, submitLabel, onSubmit }) => {
   return (
     <View style={styles.pad}>
       <View style={styles.typed}>
-        <AppText size="small" tone="secondary" style={styles.label}>
+        <AppText size="small" tone="heading" bold aria-live="polite" style={styles.label}>
           {label}
         </AppText>
         <View

@@ -96,6 +96,7 @@ test('the owner answers on Home', async () => {
   const { id } = await cashier.post('/approvals', { command: 'sale', body });
   await renderApp(standIn, 'owner');
   await screen.findByText(words("5 000 so'm under the minimum"));
+  expect(screen.getByLabelText('Home, 1')).toBeTruthy();
   await press('Allow');
   await waitUntilGone(/asks you$/);
   expect((await cashier.get(`/approvals/${id}`)).state).toBe('allowed');

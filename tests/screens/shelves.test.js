@@ -53,6 +53,7 @@ test('the owner corrects a sold unit, and its new code then finds it', async () 
   await renderApp(shop.standIn, 'owner', 'Stock');
   await press(/^Phone/);
   await press(/^S1/);
+  await press('Correct the serial');
   await type('Serial or IMEI', 'S2');
   await press('Save');
   await screen.findByText('S2 has been received before');
@@ -62,6 +63,8 @@ test('the owner corrects a sold unit, and its new code then finds it', async () 
   await press('Correct it');
   await type('Serial or IMEI', IMEI);
   await press('Save');
+  await screen.findByText('Saved');
+  await press('Back');
   await findRow(`${IMEI}, Sold`);
 
   await press('Back');

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { sendWrite } from '../../actions/commands.js';
 import { syncNow } from '../../actions/sync.js';
 import { RequestSummary } from '../../parts/approvals/RequestSummary.js';
 import { useApprovalErrorText } from '../../parts/approvals/useApprovalErrorText.js';
-import { useApprovals } from '../../parts/approvals/useApprovals.js';
+import { useRequestsToAnswer } from '../../parts/approvals/useApprovals.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
-import { selectIsOwner } from '../../selectors/session.js';
 import { ActionButton } from '../../widgets/ActionButton.js';
 import { AppText } from '../../widgets/AppText.js';
 import { ButtonRow } from '../../widgets/ButtonRow.js';
@@ -22,10 +21,7 @@ export const ApprovalRequests = () => {
   const toast = useToast();
   const format = useFormat();
   const errorText = useApprovalErrorText();
-  const isOwner = useSelector(selectIsOwner);
-  const waiting = useApprovals()
-    .filter(({ state }) => isOwner && state === 'waiting')
-    .sort((one, other) => Date.parse(one.at) - Date.parse(other.at));
+  const waiting = useRequestsToAnswer();
 
   const answer = async ({ id, byName: name }, allow) => {
     try {

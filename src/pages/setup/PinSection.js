@@ -40,7 +40,7 @@ const PinSheet = ({ hasPin, onClose }) => {
     <>
       {problem && <NoticeBanner tone="bad" text={problem} />}
       <PinPad
-        label={t('pin.title')}
+        label={first ? t('pin.again') : t('pin.title')}
         length={PIN_LENGTH}
         submitLabel={first ? t('common:save') : t('pin.next')}
         onSubmit={take}
@@ -50,9 +50,7 @@ const PinSheet = ({ hasPin, onClose }) => {
 
   return (
     <FullSheet scroll white title={t('pin.title')} footer={footer} onClose={onClose}>
-      <AppText tone="heading" bold aria-live="polite">
-        {first ? t('pin.again') : t('pin.choose', PIN_LENGTH)}
-      </AppText>
+      <AppText>{t('pin.choose', PIN_LENGTH)}</AppText>
       {hasPin && !first && (
         <ActionButton variant="danger" label={t('pin.remove')} onPress={() => save(null)} />
       )}

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { approvalStateAt, findOwnApproval } from '../../../domain/approvals.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useShop } from '../../hooks/useShop.js';
-import { selectEmployee } from '../../selectors/session.js';
+import { selectEmployee, selectIsOwner } from '../../selectors/session.js';
 
 /** The requests to the owner that this phone has, each in its state now. It draws again as they lapse. */
 export const useApprovals = () => {
@@ -22,6 +22,14 @@ export const useApprovals = () => {
   }, [nextExpiry, shop]);
 
   return approvals.map(approval => ({ ...approval, state: approvalStateAt(approval, now) }));
+};
+
+/** The requests that wait for this employee's answer, the longest wait first. */
+export const useRequestsToAnswer = () => {
+  const isOwner = useSelector(selectIsOwner);
+  return useApprovals()
+    .filter(({ state }) => isOwner && state === 'waiting')
+    .sort((one, other) => Date.parse(one.at) - Date.parse(other.at));
 };
 
 /** The employee's own request about a `command` with this body, or null. */

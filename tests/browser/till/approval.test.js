@@ -58,8 +58,7 @@ test('a phone is sold cheaply by PIN, and returned from its story once the owner
   await till.button(t('common:back')).click();
   await till.page.getByTestId('tab-Home').click();
 
-  await owner.button(t('approvals:allow')).waitFor();
-  await owner.page.mouse.wheel(0, -2000);
+  await owner.button(t('approvals:allow')).scrollIntoViewIfNeeded();
   await look(owner, '6-home');
   await owner.button(t('approvals:allow')).click();
   await till.row(/Aziz/).waitFor();
