@@ -23,7 +23,7 @@ const SEARCH_INTERVAL_MS = 300;
 const FIRST_RANGE_DAYS = 6;
 const VIEWS = ['sale', 'seller', 'product'];
 
-/** Sales by day, newest first, or their sums by seller or product, under the totals of what is shown. */
+/** Sales by day, newest first, under their totals; or their sums by seller or product. */
 export const SalesHistoryPage = ({ navigation }) => {
   const { t } = useTranslation('history');
   const format = useFormat();
@@ -70,8 +70,6 @@ export const SalesHistoryPage = ({ navigation }) => {
         header={
           <>
             <HistoryFilters filter={filter} isSearching={Boolean(searched)} onChange={setFilter} />
-            <HistoryTotals list={sales} periods={periods} isSearching={Boolean(searched)} />
-            <SalesChart by={step} items={periods} from={query.from} to={query.to ?? today} />
             {!searched && (
               <SegmentedToggle
                 label={t('view.title')}
@@ -79,6 +77,13 @@ export const SalesHistoryPage = ({ navigation }) => {
                 value={view}
                 onChange={setView}
               />
+            )}
+            {!isSummed && (
+              <>
+                {' '}
+                <HistoryTotals list={sales} periods={periods} isSearching={Boolean(searched)} />
+                <SalesChart by={step} items={periods} from={query.from} to={query.to ?? today} />
+              </>
             )}
           </>
         }

@@ -36,7 +36,7 @@ test.each(['ru'])('history is summed, charted and searched in %s', async languag
   await look('today', /530\s000/);
   await app.radio(t('history:period.range')).click();
   await page.getByRole('slider').click({ position: { x: 5, y: 30 } });
-  await app.see(/: 1\s800\s000/);
+  await look('chart', /: 1\s800\s000/);
   expect(await page.getByRole('slider').getAttribute('aria-valuetext')).toContain(
     formatDay(shiftDay(businessDay(Date.now()), -6))
   );
