@@ -2,16 +2,20 @@ import { sql } from 'kysely';
 
 import { suggestedPrice } from '../../domain/pricing.js';
 import { priceProblem } from '../../domain/saleRules.js';
+import { earlierPricesColumn } from '../products/earlierPrices.js';
 import { checkPriceCurrency } from '../products/productKind.js';
 import { noteEdits, readLaterEdits } from '../restore/laterEdits.js';
 import { precompiled } from '../storage/companyTables.js';
 
 const updatePrices = precompiled((db, ...rows) => {
-  const cases = rows.map($ => sql`when ${$.id} then cast(${$.salePrice} as bigint)`);
+  const byId = (field, type) => {
+    const cases = rows.map($ => sql`when ${$.id} then cast(${$[field]} as ${sql.raw(type)})`);
+    return sql`case id ${sql.join(cases, sql` `)} end`;
+  };
   const ids = rows.map($ => $.id);
   return db
     .updateTable('products')
-    .set({ salePrice: sql`case id ${sql.join(cases, sql` `)} end` })
+    .set({ salePrice: byId('salePrice', 'bigint'), earlierPrices: byId('earlierPrices', 'text') })
     .where('tenant', '=', rows[0].tenant)
     .where('id', 'in', ids);
 });
@@ -21,7 +25,22 @@ export const saveSalePrices = async (context, prices) => {
   for (const { id } of prices) context.touch('product', id);
   const edits = prices.map(({ id }) => ({ recordId: id, field: 'salePrice' }));
   await noteEdits(context, edits);
-  await context.tables.runForRows(updatePrices, prices);
+  const before = await context.tables.findByKey(
+    'products',
+    'id',
+    prices.map(({ id }) => id)
+  );
+  const rows = prices.map(({ id, salePrice }) => {
+    const row = before.get(id);
+    const { earlierPrices } = row;
+    return {
+      id,
+      salePrice,
+      earlierPrices,
+      ...earlierPricesColumn(row, { ...row, salePrice }, context.now),
+    };
+  });
+  await context.tables.runForRows(updatePrices, rows);
 };
 
 /**

@@ -23,7 +23,7 @@ import {
   selectParkedCarts,
 } from '../selectors/carts.js';
 import { emptyCart, lineFor } from '../till/cart.js';
-import { priceCart } from '../till/cartPricing.js';
+import { priceCart, withoutDiscounts } from '../till/cartPricing.js';
 import { serialProblem } from '../till/cartReview.js';
 import { exchangeCart } from '../till/exchange.js';
 import { agreedLineTotals, hagglingRange } from '../till/haggling.js';
@@ -52,8 +52,9 @@ export const editCart = action => (dispatch, getState, services) => {
   }
   // These throw on an amount past the limit, or on dollars with no rate.
   convert(0, edited.currency, 'UZS', edited.rate);
-  priceCart({ ...edited, discountPct: 0 });
-  viewPayment(viewCart(edited, context), context);
+  priceCart(withoutDiscounts(edited));
+  const view = viewCart(edited, context);
+  if (edited.payment.tenders || edited.exchange) viewPayment(view, context);
   if (selectCart(getState()).rate !== cart.rate) dispatch(rateApplied(cart.rate));
   dispatch(action);
   if (outdatesTenders(cart, edited)) dispatch(tendersOutdated());

@@ -12,6 +12,13 @@ import { addQty, toThousandths } from '../../domain/quantity.js';
 /** The currency that a cart is priced in. An installment is always in so'm. */
 export const saleCurrency = cart => (cart.payType === 'installment' ? 'UZS' : cart.currency);
 
+/** A cart with no percent off and no agreed total. */
+export const withoutDiscounts = cart => ({
+  ...cart,
+  discountPct: 0,
+  lines: cart.lines.map(line => (line.agreed ? { ...line, agreed: undefined } : line)),
+});
+
 /** A line's price for one unit, in the currency in which it was listed or typed. */
 const ownPrice = ({ prices, typedPrice }, { payType }) => {
   const listed = field => ({ amount: prices[field], currency: prices.priceCurrency });

@@ -1,7 +1,7 @@
 import { lowestTotal, spreadTotal } from '../../domain/discounts.js';
 import { convert } from '../../domain/money.js';
 import { listTotal } from '../../domain/pricing.js';
-import { priceCart } from './cartPricing.js';
+import { priceCart, withoutDiscounts } from './cartPricing.js';
 
 /** The smallest sum that is haggled over, in so'm and in cents. */
 const FINEST_STEP = { UZS: 500, USD: 100 };
@@ -29,12 +29,7 @@ export const roundFigures = (total, currency, lowest, most) => {
  * down to the `lowest` that the minimums in force allow.
  */
 export const hagglingRange = (cart, currency, shop) => {
-  const { rows, total } = priceCart({
-    ...cart,
-    currency,
-    discountPct: 0,
-    lines: cart.lines.map(line => ({ ...line, agreed: undefined })),
-  });
+  const { rows, total } = priceCart({ ...withoutDiscounts(cart), currency });
   const lines = rows.map(({ line, total: asked }) => {
     const prices = shop.get('product', line.productId) ?? line.prices;
     return { total: asked, minimum: listTotal(prices, 'minPrice', line.qty, currency, cart.rate) };

@@ -19,10 +19,20 @@ test('a sale keeps what a line would have cost at its list price, unless that is
   ]);
 });
 
-test('a price that rose while a sale waited on its phone is no discount', async () => {
+test.each([
+  ['an edit', salePrice => shop.owner.patch(`/products/${shop.kettle.id}`, { salePrice })],
+  [
+    'a goods receipt',
+    salePrice =>
+      shop.owner.post(
+        '/batches',
+        shop.batch([{ productId: shop.kettle.id, qty: 1, cost: 1, markupPct: 0, salePrice }])
+      ),
+  ],
+])('a price that rose by %s while a sale waited on its phone is no discount', async (_, raise) => {
   const body = shop.queued(kettles({ price: 100_000 }));
   shop.clock.advance(60_000);
-  await shop.owner.patch(`/products/${shop.kettle.id}`, { salePrice: 110_000 });
+  await raise(110_000);
   const sale = await shop.cashier.post('/sales', body);
   expect(sale.lines[0]).not.toHaveProperty('listTotal');
 });

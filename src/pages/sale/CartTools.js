@@ -21,7 +21,13 @@ const Tool = ({ icon, label, spokenLabel = label, isSet, count, onPress }) => (
       <Glyph name={icon} size={22} />
       <CountMark count={count} />
     </View>
-    <AppText size="tab" tone={isSet ? 'accent' : 'plain'} bold={isSet} numberOfLines={1}>
+    <AppText
+      size="tab"
+      tone={isSet ? 'accent' : 'plain'}
+      bold={isSet}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {label}
     </AppText>
   </Tappable>

@@ -70,5 +70,5 @@ export const KeyboardScanner = memo(UnseenField);
 
 const styles = StyleSheet.create({
   // Wide enough for a code, or each key would scroll it.
-  unseen: { position: 'absolute', width: 300, height: 1, opacity: 0, pointerEvents: 'none' },
+  unseen: { position: 'absolute', width: '70%', height: 1, opacity: 0, pointerEvents: 'none' },
 });
