@@ -16,7 +16,6 @@ import { PageStack, Stack } from './PageStack.js';
 import { RoleNavigation } from './RoleNavigation.js';
 
 const PAGE_OF_PHASE = {
-  starting: StartingPage,
   needsServer: ServerAddressPage,
   needsCompany: NewCompanyPage,
   signedOut: SignInPage,
@@ -34,6 +33,8 @@ export const AppNavigation = () => {
   const role = useSelector(selectRole);
   const EntryPage = PAGE_OF_PHASE[phase] ?? (isOfferingBiometrics ? BiometricOfferPage : null);
 
+  // With no navigator, whose drawing would hold up the reading of storage.
+  if (phase === 'starting') return <StartingPage />;
   if (!EntryPage) return <RoleNavigation key={`${sessionKey} ${role}`} role={role} />;
 
   return (
