@@ -39,7 +39,8 @@ export const PAYMENT_KINDS = {
   },
 };
 
-const excessProblem = (owed, excess, currency) => {
+/** The problem of a payment above what is `owed`, if it has an `excess`. */
+export const excessProblem = (owed, excess, currency) => {
   const message = `${formatMoney(excess, currency)} more than was owed must go back`;
   const flag = new RuleError('excess_payment', message, { owed, excess, currency });
   return excess > 0 && readsInReviewAs(flag, overpayment(owed));

@@ -57,9 +57,9 @@ const post = async (context, definition, body) => {
   if (stops.length > 0) throw Object.assign(stops[0], { stops });
 
   const { record, entries } = decision;
-  // Where the server chose the rate, only the same one gives the same debt after a restore.
-  if (record.rate && record.rate !== body.rate) context.effects.money.set('rate', record.rate);
   await flagForOwner(context, { kind: definition.kind, refId: record.id, body }, record, flags);
+  // The server may have chosen the rate, and only the same one gives the same debt after a restore.
+  if (record.flags?.includes('rate_changed')) context.effects.money.set('rate', record.rate);
   if (hasHistory) await records.markUsed();
   await writeEntries(context, entries);
   return record;

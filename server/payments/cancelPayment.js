@@ -39,9 +39,12 @@ const OWE_AGAIN = {
   },
 };
 
+export const oweAgain = (context, { kind, refId, amountUzs }) =>
+  OWE_AGAIN[kind](context, refId, amountUzs);
+
 /** Voids a payment, with any other `columns`, so what it paid off is owed again. It moves no cash. */
-export const cancelPayment = async (context, { id, kind, refId, amountUzs }, columns) => {
-  await OWE_AGAIN[kind](context, refId, amountUzs);
+export const cancelPayment = async (context, { id, ...payment }, columns) => {
+  await oweAgain(context, payment);
   await context.tables.update('payments', { id }, { voided: 1, ...columns });
   context.touch('payment', id);
 };

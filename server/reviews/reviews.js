@@ -55,9 +55,17 @@ const announce = async (context, review) => {
   return review;
 };
 
-/** Puts work that is `flagged` or `held` before the owner, with its `problems`. */
-export const openReview = async (context, { kind, refId, state, problems, body }) => {
-  const { tables, actor, seq, at } = context;
+/**
+ * Puts work that is `flagged` or `held` before the owner, with its `problems`. Unless it was
+ * `made` by another `actor` `at` another time, it is this command's.
+ */
+export const openReview = async (
+  context,
+  { kind, refId, state, problems, body },
+  made = context
+) => {
+  const { tables, seq } = context;
+  const { actor, at } = made;
   const refusals = problems.map(({ code, message, details }) => ({ code, message, details }));
   const content = {
     details: JSON.stringify(refusals),

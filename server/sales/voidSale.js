@@ -13,6 +13,7 @@ import { markRefunded, paymentsOf } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
+import { beforeLaterPayments } from '../restore/laterPayments.js';
 import { digestOf } from '../restore/proofs.js';
 import { accountsCountedSince } from '../reversals/reversals.js';
 import { closeReviewOf } from '../reviews/reviews.js';
@@ -127,8 +128,7 @@ const handMoneyBack = async (context, sale, { takings, installments, preview }, 
   return handedBack;
 };
 
-/** Reverses all that a sale did, and gives its new record. */
-export const reverseSale = async (context, sale, request) => {
+const undoSale = async (context, sale, request) => {
   const { reason, shown, nothingChangedHands } = request;
   const plan = await planVoid(context.tables, sale);
   const { debtReduction, refund } = plan.preview;
@@ -154,6 +154,10 @@ export const reverseSale = async (context, sale, request) => {
   };
   return changeSale(context, sale, { status: 'voided', void: voiding, flags: [], debtReduction });
 };
+
+/** Reverses all that a sale did, and gives its new record. */
+export const reverseSale = (context, sale, request) =>
+  beforeLaterPayments(context, sale, () => undoSale(context, sale, request));
 
 export const previewVoid = async ({ tables, id }) =>
   (await planVoid(tables, await findSale(tables, id))).preview;
