@@ -86,7 +86,7 @@ export const Till = ({ hasLines, isInstallment, misses, request, ...tools }) => 
 
   const header = (
     <View style={styles.searchRow}>
-      <TillSearchField />{' '}
+      <TillSearchField />
     </View>
   );
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -49,20 +49,31 @@ export const TotalSheet = ({ till, onScan, onClose, onAskOwner }) => {
   const { edit } = useCartActions();
   const { cart, review, context } = till;
   const [currency, setCurrency] = useState(cart.currency);
-  const [typed, setTyped] = useState({});
+  const [typed, showTyped] = useState({});
+  // A phone can hand over the last keys and Enter with no render between them.
+  const latest = useRef(typed);
+  const setTyped = entry => {
+    latest.current = entry;
+    showTyped(entry);
+  };
 
   const range = hagglingRange(cart, currency, context.shop);
-  const amount = typed.off ? range.asked - typed.off : (typed.offer ?? null);
-  const verdict = amount === null ? null : verdictOn(amount, range);
-  const canAgree = verdict === 'allowed' || verdict === 'needsOwner';
-  const mustAsk = verdict === 'needsOwner' && context.employee.role !== 'owner';
+  const judge = ({ off, offer = null }) => {
+    const amount = off ? range.asked - off : offer;
+    const verdict = amount === null ? null : verdictOn(amount, range);
+    const canAgree = verdict === 'allowed' || verdict === 'needsOwner';
+    const mustAsk = verdict === 'needsOwner' && context.employee.role !== 'owner';
+    return { amount, verdict, canAgree, mustAsk };
+  };
+  const { amount, verdict, canAgree, mustAsk } = judge(typed);
   const hasDiscount = review.total < hagglingRange(cart, cart.currency, context.shop).asked;
   const money = each => format.money(each, currency);
 
   const submit = async () => {
-    if (!canAgree || !(await agree({ amount, currency }))) return;
+    const offer = judge(latest.current);
+    if (!offer.canAgree || !(await agree({ amount: offer.amount, currency }))) return;
     onClose();
-    if (mustAsk) onAskOwner?.();
+    if (offer.mustAsk) onAskOwner?.();
   };
   const pick = async figure => {
     if (figure.isAllowed) return (await agree(figure)) && onClose();

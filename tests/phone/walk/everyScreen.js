@@ -7,6 +7,7 @@ import { signIn } from './access.js';
 const paramsOf = shop => ({
   accountId: shop.cashUzs.id,
   batchId: shop.batch.id,
+  code: '4780000000014',
   contractId: shop.contract.id,
   customerId: shop.customer.id,
   fromWh: shop.warehouse.id,

@@ -25,4 +25,13 @@ export const OVERLAYS = {
     assert.notEqual(phone.views.inputs.focused(), search);
     await tap('Close');
   },
+
+  'Setup draws the QR code for another phone': async ({ phone, open, tap, until }) => {
+    await open('Setup');
+    await tap(/^Add a phone/);
+    await until('the code', () =>
+      flatten(phone.views.roots).some(({ props }) => props.d?.includes('h1v1'))
+    );
+    await tap('Close');
+  },
 };

@@ -29,6 +29,34 @@ export const SELLING = {
     await tap('New sale');
   },
 
+  'takes a part of that sale back': async ({ shop, open, tap, see }) => {
+    await tap('tab-SalesHistory');
+    await tap(/29 000/);
+    await tap('Return or exchange');
+    await tap('Not wanted');
+    await tap(/^Soap/);
+    await tap('Take back');
+    await see('Hand back from');
+    const { lines, paidOut } = await shop.newest('/returns');
+    assert.deepEqual([lines.map(({ name }) => name), paidOut.amount], [['Soap'], 7000]);
+    await open('Sale');
+  },
+
+  'an offer whose last keys come with its Enter is agreed whole': async walk => {
+    const { phone, shop, tap, keys } = walk;
+    await tap('Name, barcode or IMEI');
+    // "kettle", with the Russian layout on.
+    await keys('луееду');
+    await tap(/^Kettle/);
+    await tap(/^Total/);
+    await tap(/off$/i);
+    await keys('40');
+    await keys('00\n', 0);
+    await payCash(walk);
+    assert.equal((await shop.newest('/sales')).total, 96_000);
+    await tap('New sale');
+  },
+
   'a sale made offline outlives a kill, and is sent once': async walk => {
     const { phone, shop, tap, find } = walk;
     const before = await shop.newest('/sales');
