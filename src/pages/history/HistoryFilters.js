@@ -38,13 +38,15 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
   return (
     <View>
       {!isSearching && (
-        <ChoiceChips
-          scroll
-          label={t('period.title')}
-          options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))}
-          value={period}
-          onChange={value => change({ period: value })}
-        />
+        <View style={styles.periods}>
+          <ChoiceChips
+            scroll
+            label={t('period.title')}
+            options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))}
+            value={period}
+            onChange={value => change({ period: value })}
+          />
+        </View>
       )}
       {!isSearching && period === 'range' && (
         <View style={styles.row}>
@@ -112,6 +114,8 @@ export const HistoryFilters = ({ filter, isSearching, onChange }) => {
 };
 
 const styles = StyleSheet.create({
+  // Out to the screen's edge, so that a chip which is cut off shows there are more.
+  periods: { marginRight: -SPACE.lg },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   date: { flexGrow: 1 },
 });

@@ -80,7 +80,6 @@ export const SalesHistoryPage = ({ navigation }) => {
             )}
             {!isSummed && (
               <>
-                {' '}
                 <HistoryTotals list={sales} periods={periods} isSearching={Boolean(searched)} />
                 <SalesChart by={step} items={periods} from={query.from} to={query.to ?? today} />
               </>
