@@ -7,7 +7,7 @@ import { presentMoment } from './accountHistory.js';
 const findHandOver = async (tables, { seq, subject }) => {
   const rows = await tables.findAll('cashOps', 'seq', [seq]);
   const row = rows.find(({ type, accountId }) => type === 'transfer' && accountId === subject);
-  return row ? { toAccountId: row.toAccountId, amount: -row.delta } : null;
+  return row && !row.reversal ? { toAccountId: row.toAccountId, amount: -row.delta } : null;
 };
 
 /** One count, as late work has left it. */

@@ -7,7 +7,7 @@ import { momentOf } from '../counts/counts.js';
 import { cancelPayment, requireStillHeld } from '../payments/cancelPayment.js';
 import { findPayment } from '../payments/paymentRecords.js';
 import { findRow, inUse } from '../records/findRecord.js';
-import { closeReviewOf, findOpenFlag } from '../reviews/reviews.js';
+import { closeReviewOf, findOpenFlag, openReviewRows, toReview } from '../reviews/reviews.js';
 import { reopenIf } from '../sales/reopenHolders.js';
 import { fromRateColumn } from '../storage/columns.js';
 import { accountsCountedSince, newReversal, requireUnreversed } from './reversals.js';
@@ -83,12 +83,23 @@ const findReversibleCashOp = async (tables, id) => {
 export const previewCashOpReversal = async ({ tables, id }) =>
   previewSides(tables, (await findReversibleCashOp(tables, id)).sides);
 
+/** Stops asking whether a hand-over came. The review of a count stays if it says anything else. */
+const closeHandOver = async (context, { seq }, note) => {
+  const { tables } = context;
+  const row = await openReviewRows(tables).where('reviews.seq', '=', seq).executeTakeFirst();
+  const review = row && toReview(row);
+  if (review?.reasons.every(code => code === 'handed_over')) {
+    await closeReviewOf(context, review.refId, note);
+  }
+};
+
 /** Undoes an income, an expense, or both sides of a transfer, by the id of either. */
 export const reverseCashOp = async (context, body) => {
   const { tables, id } = context;
   const { rows, sides } = await findReversibleCashOp(tables, id);
   const reversal = newReversal(context, body);
   await undoSides(context, rows[0].id, sides, reversal);
+  await closeHandOver(context, rows[0], body.reason);
   const columns = { reversal: JSON.stringify(reversal) };
   for (const { seq, n } of rows) {
     await tables.update('cashOps', { seq, n }, columns);

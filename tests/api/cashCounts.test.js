@@ -139,6 +139,20 @@ test('what staff hand over to the safe, with a count or alone, waits for the own
   );
 });
 
+test('a hand-over that never came is reversed, and only a difference still waits', async () => {
+  const handOver = { toAccountId: (await addAccount('Safe', 'safe')).id, amount: 100 };
+  await putIn(1000);
+  await shop.cashier.post('/cash-ops', shop.cashOp('transfer', 100, handOver));
+  await count(900, { handOver });
+  const short = await count(750, { handOver });
+  const rows = await shop.list('/cash-ops', { accountId: shop.cashUzs.id });
+  for (const { id } of rows.filter(({ type }) => type === 'transfer')) {
+    await shop.owner.post(`/cash-ops/${id}/reverse`, { reason: 'No', nothingChangedHands: false });
+  }
+  expect(await shop.list('/reviews')).toMatchObject([{ refId: short.id }]);
+  expect(await shop.owner.get(`/cash-counts/${short.id}`)).toMatchObject({ handOver: null });
+});
+
 test('a count that is refused changes nothing', async () => {
   const safe = await addAccount('Safe', 'safe');
   const send = (...body) => shop.cashier.try.post('/cash-counts', countOf(...body));
