@@ -139,6 +139,11 @@ export default [
           selector: "ImportSpecifier[imported.name='TextInput']",
           message: 'Use TextField or BareInput, which keep what a scanner types whole.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/^ +$/], JSXExpressionContainer[expression.value=" "])',
+          message: 'On a phone, even a space must be inside a text.',
+        },
       ],
     },
   },

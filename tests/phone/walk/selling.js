@@ -43,7 +43,7 @@ export const SELLING = {
   },
 
   'an offer whose last keys come with its Enter is agreed whole': async walk => {
-    const { phone, shop, tap, keys } = walk;
+    const { shop, tap, keys } = walk;
     await tap('Name, barcode or IMEI');
     // "kettle", with the Russian layout on.
     await keys('луееду');
