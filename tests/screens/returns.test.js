@@ -90,6 +90,22 @@ test('a debt that was repaid meanwhile shows the new refund before anything is s
   expect(await returns()).toMatchObject([{ offDebt: 30_000, paidOut: { amount: 70_000 } }]);
 });
 
+test('Review hands back what an offline return left its buyer owed', async () => {
+  shop = await startSampleShop();
+  const make = helpersFor(shop, Date);
+  const sale = await shop.owner.post('/sales', make.creditSale(await make.addCustomer(), 1));
+  await shop.owner.post('/payments', make.payment('debt', sale.customerId, 70_000));
+  await shop.owner.post('/returns', make.queued(make.returnOf(sale, { amount: 0 })));
+  await renderApp(shop.standIn, 'owner', 'Reviews');
+  await press(/^Return of sale/);
+  await shows('the buyer has yet to get 70 000');
+  await press(/^Hand back from/);
+  await press(/^Cash-UZS/);
+  await press(words('Hand back 70 000'));
+  await shows('Nothing to review');
+  expect(await balances(shop)).toMatchObject({ 'Cash-UZS': 0 });
+});
+
 test("a cashier's return waits for the owner's PIN", async () => {
   await openReturn(make => make.sale(), asCashier);
   await press('Not wanted', 'radio');

@@ -4,7 +4,7 @@ import { useAccounts } from '../../parts/accounts/useAccounts.js';
 import { useSale } from '../../parts/sales/useSale.js';
 import { useFormat } from '../../parts/wording/useFormat.js';
 import { HandBackForm } from './FlaggedPayment.js';
-import { FactLines } from './KindFacts.js';
+import { FactLines, SaleFacts } from './KindFacts.js';
 
 const ReturnedGoods = ({ saleId, lines = [] }) => {
   const format = useFormat();
@@ -30,6 +30,20 @@ export const ReturnFacts = ({ body }) => {
           [t('common:account'), accountOf(body.accountId)?.name],
         ]}
       />
+    </>
+  );
+};
+
+/** An exchange's new sale, and then its return. */
+export const ExchangeFacts = ({ body, total }) => {
+  const { t } = useTranslation('returns');
+  const format = useFormat();
+
+  return (
+    <>
+      <SaleFacts body={body} total={total} />
+      <FactLines facts={[[t('exchange.fromReturn'), format.money(body.exchange.towards ?? 0, body.currency)]]} />
+      <ReturnFacts body={body.exchange} />
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { CashCountFacts } from './CashCountFacts.js';
 import { ConfirmSaleForm } from './ConfirmSaleForm.js';
 import { KeepPaymentForm, ReturnPaymentSheet, isStanding } from './FlaggedPayment.js';
-import { KeepReturnForm, ReturnFacts } from './FlaggedReturn.js';
+import { ExchangeFacts, KeepReturnForm, ReturnFacts } from './FlaggedReturn.js';
 import { CountFacts, MoneyFacts, SaleFacts } from './KindFacts.js';
 import { PostHeldForm } from './PostHeldForm.js';
 import { RejectionSheet } from './RejectionSheet.js';
@@ -16,7 +16,7 @@ const KINDS = {
     Facts: SaleFacts,
     flagged: (review, t) => ({
       Form: ConfirmSaleForm,
-      Rejection: RejectionSheet,
+      Rejection: !review.body.exchange && RejectionSheet,
       rejectLabel: t('reviews:reject.flagged'),
     }),
   },
