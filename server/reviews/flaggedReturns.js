@@ -6,7 +6,10 @@ import { handBack } from './flaggedPayments.js';
 export const keepReturn = async (context, review, body) => {
   const record = await findReturn(context.tables, review.refId);
   await settleOwedBack(context, record);
-  await reopenHolders(context, { entries: record.paidOut ? [record.paidOut] : [], warehouseId: record.warehouseId });
+  await reopenHolders(context, {
+    entries: record.paidOut ? [record.paidOut] : [],
+    warehouseId: record.warehouseId,
+  });
   const source = { id: record.id, currency: 'UZS' };
   return {
     record,

@@ -42,7 +42,11 @@ export const ExchangeFacts = ({ body, total }) => {
   return (
     <>
       <SaleFacts body={body} total={total} />
-      <FactLines facts={[[t('exchange.fromReturn'), format.money(body.exchange.towards ?? 0, body.currency)]]} />
+      <FactLines
+        facts={[
+          [t('exchange.fromReturn'), format.money(body.exchange.towards ?? 0, body.currency)],
+        ]}
+      />
       <ReturnFacts body={body.exchange} />
     </>
   );

@@ -34,8 +34,10 @@ const KINDS = {
   count: { Facts: CountFacts },
 };
 
-export const factsOf = ({ kind, body }) =>
-  kind === 'count' && body.accountId ? CashCountFacts : KINDS[kind]?.Facts;
+export const factsOf = ({ kind, body }) => {
+  if (body.exchange) return ExchangeFacts;
+  return kind === 'count' && body.accountId ? CashCountFacts : KINDS[kind]?.Facts;
+};
 
 /** The `Form` that confirms a review and, if it can be rejected, its `Rejection` and `rejectLabel`. */
 export const decisionOf = (review, t) =>
