@@ -5,6 +5,7 @@ import { fromThousandths, toThousandths } from '../../domain/quantity.js';
 import { accountEntries } from '../../domain/settlement.js';
 import { costsOfSoldLines } from '../batches/costs.js';
 import { findRow } from '../records/findRecord.js';
+import { noteEarlierSales } from '../restore/resoldUnits.js';
 import { fromRateColumn, toInstant, toRateColumn } from '../storage/columns.js';
 import { indexSale } from './saleKeys.js';
 import { countSale } from './saleTotals.js';
@@ -147,6 +148,7 @@ export const saveSale = async (context, sale) => {
   const { number } = sale;
   const numbered = rows => rows.map((row, position) => ({ saleNumber: number, position, ...row }));
   const lines = await toLineRows(tables, sale);
+  await noteEarlierSales(context, sale);
 
   const resent = context.isResent ? 1 : null;
   await tables.insert('sales', { number, resent, debtReduction: 0, ...toSaleRow(sale) });

@@ -4,10 +4,12 @@ import { readScan } from '../../../domain/codes.js';
 import { useServices } from '../../hooks/useServices.js';
 import { holdsCode } from '../../parts/serials/newSerials.js';
 import { serialsType, useNewSerialsField } from '../../parts/serials/useNewSerialsField.js';
+import { useFormat } from '../../parts/wording/useFormat.js';
 
 /** `useNewSerialsField` for a product's line of a receipt, which may also buy back a unit that was sold. */
 export const useReceivedSerialsField = (productId, otherLines) => {
   const { t } = useTranslation('story');
+  const format = useFormat();
   const { shop } = useServices();
   const field = useNewSerialsField(otherLines, ({ status }) => status === 'sold');
 
@@ -32,11 +34,18 @@ export const useReceivedSerialsField = (productId, otherLines) => {
 
   const doubtOf = code => noteOf(code) ?? field.doubtOf(code);
 
-  const question = units =>
+  // A used phone's cost would otherwise reprice the new ones unnoticed.
+  const priceNote = ({ salePrice, priceCurrency }) =>
+    salePrice !== shop.get('product', productId).salePrice &&
+    t('buyBack.price', { price: format.money(salePrice, priceCurrency) });
+
+  const question = (units, line) =>
     units.flat().some(noteOf)
       ? {
           title: t('buyBack.question'),
-          text: [...units.flat().map(doubtOf).filter(Boolean), t('buyBack.text')].join('\n'),
+          text: [...units.flat().map(doubtOf), t('buyBack.text'), priceNote(line)]
+            .filter(Boolean)
+            .join('\n\n'),
           confirmLabel: t('buyBack.yes'),
           cancelLabel: t('common:back'),
         }
