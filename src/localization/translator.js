@@ -58,6 +58,27 @@ export const LANGUAGE_LABELS = { uz: 'Oʻzbekcha', ru: 'Русский', en: 'En
 const stringsOf = language =>
   Object.fromEntries(Object.entries(TOPICS).map(([name, topic]) => [name, topic[language]]));
 
+const remembering = find => {
+  const found = new Map();
+  return key => {
+    if (!found.has(key)) found.set(key, find(key));
+    return found.get(key);
+  };
+};
+
+// A look-up costs about as much as drawing its text, and most words have nothing to fill in.
+const rememberPlainWords = translator => {
+  const getFixedT = translator.getFixedT.bind(translator);
+  const fixedT = remembering(language =>
+    remembering(topic => {
+      const t = getFixedT(language, topic);
+      const plain = remembering(t);
+      return (key, options) => (options ? t(key, options) : plain(key));
+    })
+  );
+  translator.getFixedT = (language, topic) => fixedT(language)(topic);
+};
+
 /** An i18next instance in `language` (English if we lack it), with one namespace for each topic. */
 export const createTranslator = language => {
   const languages = Object.keys(LANGUAGE_LABELS);
@@ -70,5 +91,6 @@ export const createTranslator = language => {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  rememberPlainWords(translator);
   return translator;
 };

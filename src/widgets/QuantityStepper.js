@@ -34,6 +34,7 @@ const RepeatingButton = ({ icon, label, disabled, onStep }) => {
     <Tappable
       label={label}
       disabled={disabled}
+      keepsFocus
       delayLongPress={HOLD_DELAY_MS}
       onPress={onStep}
       onLongPress={() => {

@@ -2,10 +2,22 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { TOUCH_SIZE } from '../globalStyles/metrics.js';
 
+// In a browser, pressing a button would take the focus from an input or a keyboard scanner.
+const keepFocus = event => event.preventDefault();
+
 /** The base of every control: thumb-sized, labelled, and visibly pressed or disabled. */
-export const Tappable = ({ label, role = 'button', disabled, style, pressedStyle, ...rest }) => (
+export const Tappable = ({
+  label,
+  role = 'button',
+  disabled,
+  keepsFocus,
+  style,
+  pressedStyle,
+  ...rest
+}) => (
   <Pressable
     {...rest}
+    onMouseDown={keepsFocus ? keepFocus : undefined}
     role={role}
     aria-label={label}
     disabled={disabled}

@@ -29,6 +29,7 @@ const WayButton = ({ name, icon, amount, isMain, isNarrow, onPress }) => {
   return (
     <Tappable
       label={`${name}: ${amount}`}
+      keepsFocus
       aria-busy={isBusy}
       onPress={press}
       style={[styles.button, isMain && styles.main, isNarrow && styles.narrow]}

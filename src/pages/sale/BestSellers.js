@@ -49,6 +49,7 @@ const Chip = ({ product, onPick }) => {
   const { name } = product;
   return (
     <ChoiceChip
+      keepsFocus
       label={`+ ${name}`}
       spokenLabel={t('cart.add', { name })}
       onPress={() => onPick({ product })}

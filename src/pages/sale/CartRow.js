@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   },
   striped: { backgroundColor: PALETTE.ground },
   refused: { backgroundColor: PALETTE.badWash },
-  serial: { minWidth: 96, maxWidth: '45%', justifyContent: 'center' },
+  serial: { minWidth: 96, maxWidth: '45%', marginRight: SPACE.xs, justifyContent: 'center' },
   goods: {
     flex: 1,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { OwnForm } from '../../device/OwnForm.js';
 import { isTextFocused } from '../../device/textFocus.js';
 import { createListeners } from '../../utilities/listeners.js';
 import { BareInput } from '../../widgets/fields/BareInput.js';
@@ -43,22 +44,24 @@ const UnseenField = ({ onScan }) => {
   };
 
   return (
-    <BareInput
-      ref={input}
-      testID="keyboard-scanner"
-      aria-hidden
-      tabIndex={-1}
-      inputMode="none"
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      submitBehavior="submit"
-      caretHidden
-      value={typed}
-      onChangeText={setTyped}
-      onSubmit={submit}
-      style={styles.unseen}
-    />
+    <OwnForm>
+      <BareInput
+        ref={input}
+        testID="keyboard-scanner"
+        aria-hidden
+        tabIndex={-1}
+        inputMode="none"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        submitBehavior="submit"
+        caretHidden
+        value={typed}
+        onChangeText={setTyped}
+        onSubmit={submit}
+        style={styles.unseen}
+      />
+    </OwnForm>
   );
 };
 

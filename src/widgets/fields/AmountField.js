@@ -11,9 +11,6 @@ import { NumberInput } from './NumberField.js';
 import { useGroupedTyping } from './useGroupedTyping.js';
 import { useNumberText } from './useNumberText.js';
 
-// In a browser, pressing a button would take the focus, and the keyboard, from the input.
-const keepFocus = event => event.preventDefault();
-
 /** Calls `onSwitch` with the field's last state when the page changes its currency and not its value. */
 const useCurrencySwitch = (state, onSwitch) => {
   const last = useRef(state);
@@ -66,7 +63,7 @@ export const AmountField = ({
       label="000"
       tabIndex={-1}
       disabled={!value}
-      onMouseDown={keepFocus}
+      keepsFocus
       onPress={() => setAmount(value * 1000)}
     />
   );
