@@ -73,7 +73,7 @@ const rememberPlainWords = translator => {
     remembering(topic => {
       const t = getFixedT(language, topic);
       const plain = remembering(t);
-      return (key, options) => (options ? t(key, options) : plain(key));
+      return (key, options) => (options || Array.isArray(key) ? t(key, options) : plain(key));
     })
   );
   translator.getFixedT = (language, topic) => fixedT(language)(topic);

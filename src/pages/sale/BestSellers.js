@@ -13,12 +13,12 @@ import { OfferTable } from './OfferTable.js';
 const MOST_IN_STRIP = 8;
 
 /** The `offers` to show with nothing typed, priced on the cart's `terms`, and their `title`. */
-export const useBestSellers = (terms, shopVersion) => {
+export const useBestSellers = terms => {
   const { t } = useTranslation('sale');
   const bestSellers = useQuery('/best-sellers', { warehouseId: terms.warehouseId }).data?.items;
   const offers = useShop(
     shop => idleOffers(shop, terms, bestSellers?.map(item => item.productId) ?? []),
-    [bestSellers, terms, shopVersion]
+    [bestSellers, terms]
   );
   const hasSold = bestSellers?.length > 0;
   return useMemo(

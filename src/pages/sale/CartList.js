@@ -12,7 +12,11 @@ import { TillContext } from './useTill.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
 const CartLines = ({ ref, onEditPrice, onRemoved, onTyped }) => {
- const { cart: { refusal }, review, context: { shop } } = use(TillContext);
+  const {
+    cart: { refusal },
+    review,
+    context: { shop },
+  } = use(TillContext);
   const { t } = useTranslation('sale');
   const format = useFormat();
   const words = useMemo(() => ({ t, format }), [t, format]);
@@ -23,11 +27,6 @@ const CartLines = ({ ref, onEditPrice, onRemoved, onTyped }) => {
   const commitTyping = useRef(null);
   const lineIds = review.rows.map(row => row.line.id);
 
-  useImperativeHandle(ref, () => ({
-    showNewest: () => list.current.showFirst(),
-    showLine: lineId => list.current.show(lineId),
-    finishTyping: () => commitTyping.current?.(),
-  }));
   useEffect(() => {
     if (refusal?.lineId) list.current.show(refusal.lineId);
   }, [refusal]);
@@ -52,6 +51,13 @@ const CartLines = ({ ref, onEditPrice, onRemoved, onTyped }) => {
     [edit, run, toast, t, onTyped, onEditPrice, onRemoved]
   );
 
+  useImperativeHandle(ref, () => ({
+    showNewest: () => list.current.showFirst(),
+    showLine: lineId => list.current.show(lineId),
+    finishTyping: () => commitTyping.current?.(),
+    remove: handlers.remove,
+  }));
+
   const rowProps = lineId => {
     const index = lineIds.indexOf(lineId);
     const { line, price, total, listedPrice, discount, isOverride, problem } = review.rows[index];
@@ -69,12 +75,17 @@ const CartLines = ({ ref, onEditPrice, onRemoved, onTyped }) => {
   };
 
   return (
-    <GrowingList ref={list} label={t('cart.title')} ids={[...lineIds].reverse()} renderRow={lineId => <CartRow key={lineId} {...rowProps(lineId)} />} />
+    <GrowingList
+      ref={list}
+      label={t('cart.title')}
+      ids={[...lineIds].reverse()}
+      renderRow={lineId => <CartRow key={lineId} {...rowProps(lineId)} />}
+    />
   );
 };
 
 /**
- * The cart's lines, the last one scanned first. Its `ref` has `showNewest()`, `showLine(id)`, and
+ * The cart's lines, the last one scanned first. Its `ref` has `showNewest()`, `showLine(id)`, `remove(line)`, and
  * `finishTyping()`, which makes a quantity that is being typed count.
  */
 export const CartList = memo(CartLines);

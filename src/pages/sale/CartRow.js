@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.sm,
-    paddingVertical: SPACE.xs,
+    paddingVertical: 3,
     paddingLeft: SPACE.xs,
     paddingRight: SPACE.lg,
   },

@@ -14,7 +14,7 @@ import { useOverrideQuestion } from './useAgreement.js';
 import { useTillErrorText } from './useTillErrorText.js';
 
 /** Edits one line's price. Under the minimum the owner confirms it, and a cashier can ask. */
-export const PriceSheet = ({ row, till: { cart, context }, onAskOwner, onClose }) => {
+export const PriceSheet = ({ row, till: { cart, context }, onRemove, onAskOwner, onClose }) => {
   const { t } = useTranslation('sale');
   const dispatch = useDispatch();
   const confirmOverride = useOverrideQuestion();
@@ -42,6 +42,11 @@ export const PriceSheet = ({ row, till: { cart, context }, onAskOwner, onClose }
   const restore = () => {
     dispatch(editCart(priceTyped({ lineId: line.id, price: null })));
     onClose();
+  };
+
+  const remove = () => {
+    onClose();
+    onRemove(line);
   };
 
   const field = {
@@ -79,6 +84,12 @@ export const PriceSheet = ({ row, till: { cart, context }, onAskOwner, onClose }
             {(line.typedPrice || line.agreed) && (
               <ActionButton variant="outlined" label={t('price.restore')} onPress={restore} />
             )}
+            <ActionButton
+              variant="danger"
+              icon="trash-can-outline"
+              label={t('cart.remove', { name: line.name })}
+              onPress={remove}
+            />
           </>
         )}
       />

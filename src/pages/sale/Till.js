@@ -131,6 +131,7 @@ export const Till = ({ hasLines, isInstallment, misses, request, ...tools }) => 
         {sheet && (
           <TillSheet
             {...sheet}
+            onRemove={line => cartList.current.remove(line)}
             onScan={takeText}
             onAskOwner={askOwner}
             onClose={() => setSheet(null)}

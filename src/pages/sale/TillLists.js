@@ -16,9 +16,19 @@ const Results = ({ terms }) => {
   return <FoundGoods query={query} terms={terms} onPick={pick} />;
 };
 
-const Layers = ({ terms, shopVersion, isOffering, hasQuery, shifts, hasStrip, onPick, onAdd, children }) => {
+const Layers = ({
+  terms,
+  shopVersion,
+  isOffering,
+  hasQuery,
+  shifts,
+  hasStrip,
+  onPick,
+  onAdd,
+  children,
+}) => {
   const { height, fontScale } = useWindowDimensions();
-  const bestSellers = useBestSellers(terms, shopVersion);
+  const bestSellers = useBestSellers(terms);
   const isIdle = isOffering && !hasQuery;
   const isStripShown = hasStrip && height / fontScale >= LEAST_HEIGHT_FOR_STRIP;
 
@@ -68,6 +78,7 @@ export const TillLists = ({ removals, ...layers }) => {
     <SteadyLayers
       {...layers}
       terms={terms}
+      // Has the best sellers' stock catch up with the till, while a receipt still covers them.
       shopVersion={context.shop.version()}
       isOffering={isOpen || cart.lines.length === 0}
       hasQuery={query !== ''}

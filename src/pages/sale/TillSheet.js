@@ -14,7 +14,7 @@ import { TotalSheet } from './TotalSheet.js';
 import { TillContext } from './useTill.js';
 
 /** The sheet of this `name` over the till. The price sheet edits the line `lineId`. */
-export const TillSheet = ({ name, lineId, onScan, onAskOwner, onClose }) => {
+export const TillSheet = ({ name, lineId, onScan, onRemove, onAskOwner, onClose }) => {
   const { t } = useTranslation('common');
   const dispatch = useDispatch();
   const till = use(TillContext);
@@ -35,7 +35,15 @@ export const TillSheet = ({ name, lineId, onScan, onAskOwner, onClose }) => {
   if (name === 'parked')
     return <ParkedSheet shop={context.shop} onScan={onScan} onClose={onClose} />;
   if (name === 'price')
-    return <PriceSheet row={row} till={till} onAskOwner={onAskOwner} onClose={onClose} />;
+    return (
+      <PriceSheet
+        row={row}
+        onRemove={onRemove}
+        till={till}
+        onAskOwner={onAskOwner}
+        onClose={onClose}
+      />
+    );
   if (name === 'approval')
     return <CartApprovalSheet till={till} onAllowed={onClose} onClose={onClose} />;
 

@@ -36,6 +36,7 @@ const parkMeasuredGoods = async till => {
   await quantity.press('End');
   await quantity.pressSequentially(`${KETTLE}\n`);
   await till.showsTotal("106 900 so'm");
+  await till.row(/^Price of Cable/).click();
   await till.button('Remove Cable').click();
   await till.showsTotal("100 000 so'm");
   await till.button('Undo').click();
