@@ -50,6 +50,19 @@ const trade = async ({ owner, warehouse, branch, cashUzs, kettle, cable }, custo
   return { sales, transfer: await owner.post('/transfers', transfer) };
 };
 
+/** The id of one entry of each kind that can be reversed, by the first word of its paths. */
+const enterMistakes = async ({ owner, supplier, branch, cashUzs, cable }, customer) => {
+  const enter = async (path, body) => idsOf(await owner.post(path, body));
+  const money = { accountId: cashUzs.id, amount: 1000 };
+  const lines = [{ productId: cable.id, qty: 1, cost: 2400, markupPct: 25 }];
+  return {
+    payments: await enter('/payments', { kind: 'supplier', refId: supplier.id, ...money }),
+    'cash-ops': await enter('/cash-ops', { type: 'income', category: 'Other', ...money }),
+    batches: await enter('/batches', { supplierId: supplier.id, warehouseId: branch.id, lines }),
+    openings: await enter('/opening-debts', { customerId: customer.id, amount: 1_000_000 }),
+  };
+};
+
 /**
  * A shop with a record of every kind. `known` has its ids and usual figures by the field that
  * takes them, and `byPath` has the ids by the first word of the paths that do.
@@ -66,7 +79,11 @@ export const openBusyShop = async server => {
   const unused = path => owner.post(path, { name: 'Unused' });
   const lines = [{ productId: shop.kettle.id, qty: 1, price: 85_000 }];
   const body = { warehouseId: shop.warehouse.id, currency: 'UZS', lines };
+  const accountId = shop.cashUzs.id;
+  const back = { saleId: sales[1].id, lines: [{ line: 0, qty: 1 }], accountId, reason: 'Unwanted' };
   const byPath = {
+    returns: idsOf(await owner.post('/returns', back)),
+    'cash-counts': idsOf(await owner.post('/cash-counts', { accountId, counted: 2_000_000 })),
     approvals: idsOf(await cashier.post('/approvals', { command: 'sale', body })),
     warehouses: idsOf(shop.warehouse, shop.branch, await unused('/warehouses')),
     accounts: idsOf(shop.cashUzs, shop.cardUzs, shop.cashUsd),
@@ -78,7 +95,7 @@ export const openBusyShop = async server => {
     sales: idsOf(...sales),
     contracts: [sales[0].contractId],
     transfers: idsOf(transfer),
-    batches: idsOf(...(await owner.get('/batches')).items),
+    ...(await enterMistakes(shop, customer)),
     reviews: idsOf(...(await owner.get('/reviews')).items),
   };
   const { warehouses, accounts, employees, products, serials, suppliers, customers } = byPath;
@@ -98,6 +115,7 @@ export const openBusyShop = async server => {
     customerId: customers,
     body: [body],
     approvalId: byPath.approvals,
+    replaces: [...byPath.payments, ...byPath['cash-ops'], ...byPath.batches],
     qty: [1, 2],
     rate: [12_500],
     price: [120_000],
