@@ -1,9 +1,8 @@
-import { joiningSteps, readChunk } from './steps.js';
+import { MAX_WORDS, joiningSteps, readChunk } from './steps.js';
 
 // A reading is a way through all the typed words: its steps' `terms`, and the sum of their penalties.
 
 const MAX_QUERY_LENGTH = 200;
-const MAX_CHUNKS = 10;
 const MAX_READINGS = 16;
 
 const walk = (wordCount, steps) => {
@@ -48,12 +47,13 @@ export const createQueryReader = (vocabulary, ofPeople) => {
 
   // A keystroke changes the last chunk, so the others were read for the query before.
   const chunksOf = query => {
-    const texts = (query.slice(0, MAX_QUERY_LENGTH).match(/[^ ]+/g) ?? []).slice(0, MAX_CHUNKS);
-    const chunks = texts.map(
-      (text, at) =>
-        (at < texts.length - 1 && earlier?.texts[at] === text && earlier.chunks[at]) ||
-        readChunk(text, vocabulary, ofPeople)
-    );
+    const texts = query.slice(0, MAX_QUERY_LENGTH).match(/[^ ]+/g) ?? [];
+    const chunks = [];
+    for (let at = 0, wordCount = 0; at < texts.length && wordCount < MAX_WORDS; at += 1) {
+      const known = at < texts.length - 1 && earlier?.texts[at] === texts[at] && earlier.chunks[at];
+      chunks.push(known || readChunk(texts[at], vocabulary, ofPeople));
+      wordCount += chunks[at].words.length;
+    }
     earlier = { texts, chunks };
     return chunks;
   };

@@ -10,6 +10,7 @@ import { isNumber } from './vocabulary.js';
 // those of the words as they stand.
 
 const PENALTY = { regrouped: 1, otherLetters: 5 };
+export const MAX_WORDS = 10;
 const MOST_JOINED = 3;
 // Anything less means something in the other layout just by chance.
 const TELLS_ITS_LAYOUT = /\D{3}|[а-я]\d{2}/i;
@@ -18,6 +19,7 @@ const matchesSomething = ({ terms }) => terms.length > 0 && terms.every(term => 
 
 const wordsOf = text =>
   typedWords(text)
+    .slice(0, MAX_WORDS)
     .map(typed => wordSpelled(inLatin(typed), typed))
     .filter(word => word.latin);
 

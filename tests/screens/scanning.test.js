@@ -96,7 +96,7 @@ describe('the owner, with a code that is unknown,', () => {
     await meet(IMEIS[0]);
     await press('Give it to a listed product');
     await press(/^Phone/);
-    await screen.findByText(IMEIS[0]);
+    await screen.findByLabelText(`Remove ${IMEIS[0]}`);
     await press('Save');
     await showsTotal('2 500 000');
     expectNoTrouble();

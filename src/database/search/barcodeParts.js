@@ -4,6 +4,10 @@ import { positionOf } from '../../../domain/search/sortedNumbers.js';
 
 const MAY_BE_A_PART = /^\S*\d{3}\S*$/;
 
+// Most products have one barcode, and a list for each of 50,000 would hold up a keystroke.
+const linesOf = product =>
+  product.moreBarcodes?.length ? barcodesOf(product).join('\n') : (product.barcode ?? '');
+
 /** Typed text as a part of a barcode, or null. Digits may stand in groups, as they are printed. */
 export const barcodePartIn = text => {
   const unspaced = text.trim().replace(/(\d)\s+(?=\d)/g, '$1');
@@ -17,9 +21,7 @@ export const barcodePartIn = text => {
  */
 export const createBarcodePartFinder = products => {
   // One text of all barcodes is quick to search, and needs no index to be built at each start.
-  const lines = products.map(product =>
-    product.deleted ? '' : barcodesOf(product).join('\n').toUpperCase()
-  );
+  const lines = products.map(product => (product.deleted ? '' : linesOf(product).toUpperCase()));
   let end = -1;
   const ends = lines.map(line => (end += line.length + 1));
   const text = `${lines.join('\n')}\n`;
