@@ -18,7 +18,6 @@ const Results = ({ terms }) => {
 
 const Layers = ({
   terms,
-  shopVersion,
   isOffering,
   hasQuery,
   shifts,
