@@ -6,6 +6,6 @@ export const createListeners = () => {
       callbacks.add(callback);
       return () => callbacks.delete(callback);
     },
-    notify: value => [...callbacks].forEach(callback => callback(value)),
+    notify: (...values) => [...callbacks].forEach(callback => callback(...values)),
   };
 };

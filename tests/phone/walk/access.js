@@ -49,6 +49,14 @@ export const JOINING = {
     );
     await find('Sync: up to date');
   },
+
+  'Home says when the phone has left the Wi-Fi for mobile data': async walk => {
+    await walk.tap('tab-Home');
+    walk.phone.setNetwork('cellular');
+    await walk.see('mobile data');
+    walk.phone.setNetwork('wifi');
+    await walk.until('it to go', () => !walk.screenText().includes('mobile data'));
+  },
 };
 
 const promptsToOpen = async ({ phone, find }, launch = phone.launch) => {
