@@ -19,7 +19,14 @@ test("signing in ignores the login's case, and gives the token, employee and com
   expect((await signIn(' CASHIER ', PASSWORD)).body).toEqual({
     token: expect.stringMatching(/^[\w-]{43}$/),
     employee: { ...shop.cashier.employee, role: 'cashier', biometricEnabled: true },
-    company: { id: shop.company.id, name: 'Baraka', usdRate: 12_500, rateDate: '2027-03-10' },
+    company: {
+      id: shop.company.id,
+      name: 'Baraka',
+      usdRate: 12_500,
+      rateDate: '2027-03-10',
+      receiptHeader: null,
+      receiptFooter: null,
+    },
   });
 });
 

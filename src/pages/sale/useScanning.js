@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { readScan, scannedCodeOf } from '../../../domain/codes.js';
@@ -27,6 +28,12 @@ export const useScanning = (shop, onAdded) => {
   const filterFrame = useRef(null);
 
   const actions = useMemo(() => {
+    const askWhich = product => {
+      // A browser gives the focus back when a sheet closes, which would open search again.
+      Keyboard.dismiss();
+      setSerialProduct(product);
+    };
+
     const add = ({ product, serial, qty }, { isFromCamera = false } = {}) => {
       setSerialProduct(null);
       try {
@@ -36,7 +43,7 @@ export const useScanning = (shop, onAdded) => {
         if (PASSING_REFUSALS.includes(error.code)) toast(errorText(error), { tone: 'bad' });
         if (error.code !== 'serial_needed') haptics.miss();
         // The camera stays open for the serial, which is on the same box.
-        else if (!isFromCamera) setSerialProduct(product);
+        else if (!isFromCamera) askWhich(product);
         return;
       }
       haptics.hit();
