@@ -33,36 +33,53 @@ const forServersOnly = () => new x509.ExtendedKeyUsageExtension([x509.ExtendedKe
 
 const newKeys = () => crypto.subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
 
-const toPems = (certificate, { privateKey }) => ({
-  cert: `${certificate.toString('pem')}\n`,
-  key: KeyObject.from(privateKey).export({ type: 'pkcs8', format: 'pem' }),
-});
+const certificatePem = certificate => `${certificate.toString('pem')}\n`;
 
-/** A new authority's `{ cert, key }` in PEM. It can vouch only for servers at private addresses. */
+const keyPem = ({ privateKey }) =>
+  KeyObject.from(privateKey).export({ type: 'pkcs8', format: 'pem' });
+
+const certifyAuthority = async (subject, issuer, levelsBelow) =>
+  certificatePem(
+    await x509.X509CertificateGenerator.create({
+      subject: subject.name,
+      issuer: issuer.name,
+      // Every phone would have to install its successor, so it outlasts them and any wrong clock.
+      notBefore: new Date('2020-01-01'),
+      notAfter: new Date('2080-01-01'),
+      signingAlgorithm: ALGORITHM,
+      publicKey: subject.publicKey,
+      signingKey: issuer.privateKey,
+      extensions: [
+        new x509.BasicConstraintsExtension(true, levelsBelow, true),
+        new x509.KeyUsagesExtension(x509.KeyUsageFlags.keyCertSign, true),
+        forServersOnly(),
+        nameConstraints(),
+        await x509.SubjectKeyIdentifierExtension.create(subject.publicKey),
+        await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
+      ],
+    })
+  );
+
+/**
+ * A new authority, which can vouch only for servers at private addresses: the `cert` that phones
+ * install, and the `signer` under it with its `key`, in PEM. Java ignores the constraints of an
+ * installed certificate, so that one's key is never kept, and all must pass through the signer's.
+ */
 export const createAuthority = async () => {
-  const keys = await newKeys();
-  const certificate = await x509.X509CertificateGenerator.createSelfSigned({
-    // The tag tells two shops' authorities apart on one phone.
-    name: `CN=Store Warehouse ${randomBytes(3).toString('hex').toUpperCase()}, O=Store Warehouse`,
-    // Every phone would have to install its successor, so it outlasts them and any wrong clock.
-    notBefore: new Date('2020-01-01'),
-    notAfter: new Date('2080-01-01'),
-    signingAlgorithm: ALGORITHM,
-    keys,
-    extensions: [
-      new x509.BasicConstraintsExtension(true, 0, true),
-      new x509.KeyUsagesExtension(x509.KeyUsageFlags.keyCertSign, true),
-      forServersOnly(),
-      nameConstraints(),
-      await x509.SubjectKeyIdentifierExtension.create(keys.publicKey),
-    ],
-  });
-  return toPems(certificate, keys);
+  // The tag tells two shops' authorities apart on one phone.
+  const name = `O=Store Warehouse, CN=Store Warehouse ${randomBytes(3).toString('hex').toUpperCase()}`;
+  const root = { name, ...(await newKeys()) };
+  const signer = { name: `${name} signer`, ...(await newKeys()) };
+  return {
+    cert: await certifyAuthority(root, root, 1),
+    signer: await certifyAuthority(signer, root, 0),
+    key: keyPem(signer),
+  };
 };
 
 /** A server's `{ cert, key }` in PEM, for some IP addresses and host names. */
 export const signCertificate = async (authority, names, now) => {
-  const issuer = new x509.X509Certificate(authority.cert);
+  const issuer = new x509.X509Certificate(authority.signer);
   const issuerKey = createPrivateKey(authority.key).export({ type: 'pkcs8', format: 'der' });
   const keys = await newKeys();
   const certificate = await x509.X509CertificateGenerator.create({
@@ -83,5 +100,5 @@ export const signCertificate = async (authority, names, now) => {
       await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
     ],
   });
-  return toPems(certificate, keys);
+  return { cert: certificatePem(certificate) + authority.signer, key: keyPem(keys) };
 };

@@ -1,12 +1,12 @@
-import { X509Certificate } from 'node:crypto';
+import assert from 'node:assert';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createSecureContext } from 'node:tls';
 
 import { RuleError } from '../../domain/errors.js';
 import { createAuthority } from './certificates.js';
 
-const FILES = { cert: 'ca.pem', key: 'ca-key.pem' };
+const FILES = { cert: 'ca.pem', signer: 'signer.pem', key: 'signer-key.pem' };
 
 // The folder appears whole or not at all.
 const saveAuthority = (folder, authority) => {
@@ -18,16 +18,16 @@ const saveAuthority = (folder, authority) => {
   renameSync(partial, folder);
 };
 
-/** The `{ cert, key, fingerprint }` of a data folder's authority, which is made on first use. */
+/** A data folder's authority, with its `fingerprint`. It is made on first use. */
 export const openAuthority = async dataDir => {
   const folder = join(dataDir, 'lan');
   if (!existsSync(folder)) saveAuthority(folder, await createAuthority());
   try {
-    const read = part => readFileSync(join(folder, FILES[part]));
-    const authority = { cert: read('cert'), key: read('key') };
-    createSecureContext(authority);
-    const certificate = new X509Certificate(authority.cert);
-    return { ...authority, cert: String(certificate), fingerprint: certificate.fingerprint256 };
+    const read = part => readFileSync(join(folder, FILES[part]), 'utf8');
+    const [cert, signer, key] = ['cert', 'signer', 'key'].map(read);
+    const [root, signing] = [cert, signer].map(pem => new X509Certificate(pem));
+    assert(signing.verify(root.publicKey) && signing.checkPrivateKey(createPrivateKey(key)));
+    return { cert, signer, key, fingerprint: root.fingerprint256 };
   } catch (error) {
     if (error.code === 'EACCES') throw error;
     // A new one made unasked would lock out every phone.

@@ -1,6 +1,6 @@
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:https';
 import { connect as connectPlain } from 'node:net';
 import { join } from 'node:path';
@@ -68,7 +68,7 @@ describe('a server on the Wi-Fi', () => {
     expect(page).toContain(fingerprint256);
     expect(page).toContain(`href="${server.url}/"`);
     expect(serverAddressIn(joinUrl)).toBe(server.url);
-    expect(statSync(join(dataDir, 'lan/ca-key.pem')).mode & 0o077).toBe(0);
+    expect(statSync(join(dataDir, 'lan/signer-key.pem')).mode & 0o077).toBe(0);
   });
 
   test.each([
@@ -99,7 +99,7 @@ describe('a server on the Wi-Fi', () => {
     ['GET', '/api/v1/health'],
     ['POST', '/api/v1/sessions'],
     ['GET', '/index.html'],
-    ['GET', '/lan/ca-key.pem'],
+    ['GET', '/lan/signer-key.pem'],
   ])('%s %s is neither served nor redirected in the clear', async (method, path) => {
     const response = await fetch(new URL(path, joinUrl), { method, redirect: 'manual' });
     expect([response.status, await response.text()]).toEqual([404, `Use ${server.url}\n`]);
@@ -153,6 +153,13 @@ test.each([
   const found = await handshake(impostor.address().port, authority.cert, name);
   impostor.close();
   expect(found).toBe(verdict);
+});
+
+test('no key is kept that could sign directly under the certificate that phones install', async () => {
+  const dataDir = scratchFolder();
+  const { cert, key } = await openAuthority(dataDir);
+  expect(readdirSync(join(dataDir, 'lan'))).toEqual(['ca.pem', 'signer-key.pem', 'signer.pem']);
+  expect(new X509Certificate(cert).checkPrivateKey(createPrivateKey(key))).toBe(false);
 });
 
 test('a running server renews its certificate as days pass, and when its address changes', async () => {
@@ -211,7 +218,7 @@ test.each([
 ])('an authority whose key is %s is not replaced unasked', async (_, damage) => {
   const dataDir = scratchFolder();
   const { cert } = await openAuthority(dataDir);
-  damage(join(dataDir, 'lan/ca-key.pem'));
+  damage(join(dataDir, 'lan/signer-key.pem'));
   await expect(openAuthority(dataDir)).rejects.toThrow('is damaged');
   expect(authorityIn(dataDir)).toBe(cert);
 });
