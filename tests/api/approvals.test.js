@@ -19,6 +19,17 @@ const allowed = async body => (await decide(await ask(body), true)).body;
 
 const notApproved = state => refusal(403, 'forbidden', { reason: 'notApproved', state });
 
+test('a new phone loads past a request that is not for its branch', async () => {
+  await ask(cheapSale());
+  await shop.owner.patch(`/employees/${shop.storekeeper.employee.id}`, {
+    role: 'cashier',
+    warehouseId: shop.branch.id,
+  });
+  const { chunks } = await shop.storekeeper.get('/changes', { packed: true });
+  expect(JSON.stringify(chunks)).toContain('Kettle');
+  expect(JSON.stringify(chunks)).not.toContain('expiresAt');
+});
+
 describe('a sale under the minimum', () => {
   it("stays the cashier's, and its low price is logged as the owner's", async () => {
     const body = cheapSale();
