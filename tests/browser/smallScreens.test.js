@@ -36,13 +36,14 @@ test('in large text, no word of a toggle is broken or cut', async () => {
     size: SMALL_PHONE,
   });
   await tab('Sales history').click();
-  await radio('Yesterday').click();
+  await radio('Products').click();
 
   for (const scale of [1.3, 2]) {
     await page.addStyleTag({ content: `[role=radio] [dir] { zoom: ${scale} }` });
     await screenshot(`large-toggle-${scale}`);
-    const lines = await page.getByRole('radio').evaluateAll(wordBoxes);
-    expect(lines.map(each => each.length)).toEqual([1, 1, 1, 1]);
+    const segments = page.getByRole('radiogroup', { name: 'Show' }).getByRole('radio');
+    const lines = await segments.evaluateAll(wordBoxes);
+    expect(lines.map(each => each.length)).toEqual([1, 1, 1]);
     expect(Math.max(...lines.flat().map(({ right }) => right))).toBeLessThan(SMALL_PHONE.width);
   }
 });
