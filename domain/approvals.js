@@ -12,13 +12,18 @@ const OWN_IDS = { clientId: uuid.nullish(), id: uuid.nullish() };
 
 /**
  * The commands that a cashier can ask the owner about. `schema` reads what is asked. The request may
- * leave out the fields of `leftOpen(body)`: a price is agreed before the buyer pays, and an exchange
- * before they choose.
+ * leave out the fields of `leftOpen(sent, asked)`: a price is agreed before the buyer pays, and an
+ * exchange before they choose.
  */
 export const APPROVABLE = {
   sale: {
     schema: saleSchema.partial({ payType: true }).safeExtend(OWN_IDS),
-    leftOpen: () => ['reference', 'customerId', 'exchange', ...WAY_OF_PAYMENT],
+    // Short tenders and a customer would turn a sale that was shown as paid into a debt.
+    leftOpen: (sent, { accountId, tenders }) => [
+      'reference',
+      'exchange',
+      ...(accountId || tenders ? [] : ['customerId', ...WAY_OF_PAYMENT]),
+    ],
   },
   return: {
     schema: returnSchema.safeExtend({ ...OWN_IDS, forExchange: z.literal(true).nullish() }),
@@ -36,7 +41,7 @@ export const isAskedFor = (approval, command, body) => {
   if (approval.command !== command) return false;
   const { schema, leftOpen } = APPROVABLE[command];
   const { data } = schema.safeParse(body);
-  const mayBeAdded = field => leftOpen(data).includes(field) || NEVER_SHOWN.includes(field);
+  const mayBeAdded = field => [...leftOpen(data, approval.body), ...NEVER_SHOWN].includes(field);
   const agrees = field => {
     const asked = asText(approval.body[field]);
     return asked === asText(data[field]) || (asked === undefined && mayBeAdded(field));

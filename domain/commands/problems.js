@@ -40,6 +40,7 @@ const MEANINGS = {
   refund_changed:     [REFUSE, ACCEPT, HOLD, ACCEPT],
   refund_short:       [REFUSE, FLAG,  HOLD,  REFUSE],
   refund_over:        [REFUSE, FLAG,  HOLD,  REFUSE],
+  debt_differs:       [REFUSE, FLAG,  HOLD,  REFUSE],
   anyOther:           [REFUSE, HOLD,  HOLD,  REFUSE],
 };
 

@@ -8,7 +8,7 @@ import { defineCommand } from './defineCommand.js';
 import { cashEntry, madeFields } from './entries.js';
 import { checkFunds, rateKey } from './moneyChecks.js';
 import { goodsBackEntries, returnedLines, unitsBackKey } from './returnGoods.js';
-import { refundAccountId, settleReturn, unsettledProblem } from './returnMoney.js';
+import { refundAccountId, refundFlags, settleReturn } from './returnMoney.js';
 
 /** The keys of the records that `takeBack` reads. */
 export const returnReads = (request, get) => {
@@ -98,7 +98,7 @@ export const takeBack = (books, request, facts) => {
     owedBack,
     reason: request.reason,
   };
-  if (owedBack !== 0) books.note(unsettledProblem(record, request));
+  for (const flag of refundFlags(record, money.dueOffDebt, request)) books.note(flag);
 
   const entries = [...spending, ...goodsBackEntries(sale, record)];
   if (offDebt > 0) entries.push(debtEntry(debtors, offDebt));

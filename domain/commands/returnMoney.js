@@ -37,16 +37,20 @@ const refundChanged = () =>
     'What is owed on this sale has changed: look at the refund again'
   );
 
-/** The flag for a return whose buyer has yet to get `owedBack` so'm, or got too much if it is negative. */
-export const unsettledProblem = ({ id, owedBack }, request) => {
-  const sum = formatMoney(Math.abs(owedBack), 'UZS');
-  const [code, message] =
-    owedBack > 0
-      ? ['refund_short', `${sum} more must go back to the buyer`]
-      : ['refund_over', `${sum} too much was handed back`];
+/** The flags for a return in which something else was handed over than was due. */
+export const refundFlags = ({ id, offDebt, owedBack }, dueOffDebt, request) => {
   // It has a review of its own even in an exchange, which stays until the money is handed back.
   const subject = { kind: 'return', refId: id, body: request };
-  return Object.assign(new RuleError(code, message, { amount: Math.abs(owedBack) }), { subject });
+  return [
+    ['refund_short', owedBack, 'more must go back to the buyer'],
+    ['refund_over', -owedBack, 'too much was handed back'],
+    ['debt_differs', Math.abs(dueOffDebt - offDebt), 'more or less came off the debt than was due'],
+  ]
+    .filter(([, amount]) => amount > 0)
+    .map(([code, amount, words]) => {
+      const flag = new RuleError(code, `${formatMoney(amount, 'UZS')} ${words}`, { amount });
+      return Object.assign(flag, { subject });
+    });
 };
 
 /**
@@ -62,7 +66,7 @@ export const settleReturn = (books, request, { sale, totalUzs, ...debtors }, fac
   const { account } = due;
   const [amount, towards] = [request.amount ?? due.amount, request.towards ?? due.towards];
   if (amount === due.amount && towards === due.towards) {
-    return { ...due, offDebt: dueOffDebt, owedBack: 0 };
+    return { ...due, dueOffDebt, offDebt: dueOffDebt, owedBack: 0 };
   }
 
   books.note(refundChanged());
@@ -72,5 +76,5 @@ export const settleReturn = (books, request, { sale, totalUzs, ...debtors }, fac
   ];
   const rest = totalUzs - sumAmounts(given.map(each => refundedBy(each, sale, todaysRate)));
   const offDebt = Math.max(0, Math.min(rest, owed));
-  return { account, amount, towards, offDebt, owedBack: rest - offDebt };
+  return { account, amount, towards, dueOffDebt, offDebt, owedBack: rest - offDebt };
 };

@@ -57,6 +57,7 @@ describe('a sale under the minimum', () => {
     ['more units', () => ({ lines: [line(shop.kettle, 2, 85_000)] })],
     ['a total of its own', () => ({ lines: [{ ...line(shop.kettle, 1, 85_000), total: 1 }] })],
     ['another account', () => ({ accountId: shop.cardUzs.id })],
+    ['less paid', () => ({ tenders: [{ accountId: shop.cashUzs.id, amount: 1 }] })],
     ['another clientId', () => ({ clientId: randomUUID() })],
   ])('is refused with %s than was asked', async (name, change) => {
     const body = cheapSale();
@@ -146,6 +147,26 @@ describe("a cashier's return", () => {
     expect((await takeBack(shop.queued(body, DAY), approval)).status).toBe(201);
     expect((await takeBack(shop.queued(body), (await tryAsk(body)).body)).status).toBe(202);
     expect(await shop.balanceOf(shop.cashUzs)).toBe(100_000);
+  });
+
+  it('is flagged if, from the queue, it paid out what the owner saw coming off a debt', async () => {
+    const customer = await shop.addCustomer();
+    const body = shop.returnOf(await shop.cashier.post('/sales', shop.creditSale(customer, 1)));
+    const approval = await allowedReturn({ ...body, forExchange: true });
+    expect(approval.shown).toMatchObject({ offDebt: 100_000, paidOut: null });
+
+    const paidOut = { accountId: shop.cashUzs.id, amount: 100_000 };
+    const exchange = { ...body, ...paidOut, approvalId: approval.id };
+    expect(await sell(shop.sale({ exchange }), {})).toMatchObject(refusal(409, 'refund_changed'));
+    expect((await sell(shop.queued(shop.sale({ exchange })), {})).status).toBe(201);
+    const [review] = await shop.list('/reviews');
+    expect(review).toMatchObject({
+      kind: 'return',
+      details: [{ code: 'debt_differs', details: { amount: 100_000 } }],
+    });
+    await shop.owner.post(`/reviews/${review.id}/resolve`, { action: 'confirm' });
+    expect(await shop.debtOf(customer)).toBe(100_000);
+    expect(await shop.balanceOf(shop.cashUzs)).toBe(200_000);
   });
 
   it('is not put to the owner if it could not post', async () => {
