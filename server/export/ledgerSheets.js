@@ -4,14 +4,44 @@ import { costsOfSoldLines } from '../batches/costs.js';
 import { cashOpRows, toCashOps } from '../cash/cashOps.js';
 import { inWholeUnits, onShopClock, pagesOf, pagesWithin } from './reading.js';
 
-const openingBalance = async ({ tables, period }, { id, balance }) => {
+// A late entry's correction of a count has that entry's `at`, but belongs on the count's day.
+const bookedAt = ({ at, datedAt }) => Math.max(at, datedAt);
+
+/** An account's operations that are booked after their own time, from the period's start on. */
+const readPostdated = async ({ tables, period }, account) => {
+  const rows = await cashOpRows(tables)
+    .where('accountId', '=', account.id)
+    .where('datedAt', '>=', period.start)
+    .whereRef('datedAt', '>', 'at')
+    .execute();
+  return rows.sort((a, b) => a.datedAt - b.datedAt || a.seq - b.seq || a.n - b.n);
+};
+
+/** The pages of an account's operations in the period, each with the `at` at which it is booked. */
+async function* bookedPages({ tables, period }, account, postdated) {
+  let waiting = postdated.map(row => ({ ...row, at: bookedAt(row) }));
+  const takeBefore = time => {
+    const due = waiting.filter(({ at }) => at < time);
+    waiting = waiting.slice(due.length);
+    return due;
+  };
+  const rows = cashOpRows(tables).where('accountId', '=', account.id);
+  for await (const page of pagesWithin(period, rows, ['seq', 'n'])) {
+    yield page.filter(row => bookedAt(row) === row.at).flatMap(row => [...takeBefore(row.at), row]);
+  }
+  yield takeBefore(period.end);
+}
+
+const openingBalance = async ({ tables, period }, { id, balance }, postdated) => {
   const { since } = await tables
     .from('cashOps')
     .select(({ fn }) => fn.sum('delta').as('since'))
     .where('accountId', '=', id)
     .where('at', '>=', period.start)
     .executeTakeFirst();
-  return balance - (since ?? 0);
+  return postdated
+    .filter(({ at }) => at < period.start)
+    .reduce((left, { delta }) => left - delta, balance - (since ?? 0));
 };
 
 const cashRow = ({ words }, operation, balance) => {
@@ -41,14 +71,14 @@ export const CASH_SHEET = {
     'in', 'out', 'balance', 'employee', 'note',
   ],
   async *rows(books) {
-    const { tables, period, totals } = books;
+    const { tables, totals } = books;
     const accounts = tables.from('accounts').selectAll().where('removed', '=', 0);
     for (const account of await accounts.orderBy('nameKey').orderBy('id').execute()) {
-      const opening = await openingBalance(books, account);
+      const postdated = await readPostdated(books, account);
+      const opening = await openingBalance(books, account, postdated);
       const flow = { opening, in: 0, out: 0, closing: opening };
       totals.accounts.push({ account, flow });
-      const rows = cashOpRows(tables).where('accountId', '=', account.id);
-      for await (const page of pagesWithin(period, rows, ['seq', 'n'])) {
+      for await (const page of bookedPages(books, account, postdated)) {
         for (const operation of await toCashOps(tables, page)) {
           flow[operation.delta < 0 ? 'out' : 'in'] += operation.amount;
           flow.closing += operation.delta;
@@ -69,11 +99,11 @@ const readFlows = async ({ tables, period }) => {
   // In the order in which they are stored: by product, each would be a lookup.
   const movements = tables
     .from('movements')
-    .select(['seq', 'n', 'productId', 'warehouseId', 'qtyDelta', 'at'])
-    .where('at', '>=', period.start);
+    .select(['seq', 'n', 'productId', 'warehouseId', 'qtyDelta', 'at', 'datedAt'])
+    .where(eb => eb('at', '>=', period.start).or('datedAt', '>=', period.start));
   for await (const page of pagesOf(movements, ['seq', 'n'])) {
     for (const movement of page) {
-      const [shelf, { at, qtyDelta }] = [shelfOf(movement), movement];
+      const [shelf, at, { qtyDelta }] = [shelfOf(movement), bookedAt(movement), movement];
       if (!flows.has(shelf)) flows.set(shelf, { ...NO_FLOW });
       const flow = flows.get(shelf);
       if (at >= period.end) flow.later += qtyDelta;

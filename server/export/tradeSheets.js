@@ -15,7 +15,7 @@ async function* withLines({ tables, period }, documents, table, owner) {
       .from(table)
       .$call(joinById('products', `${table}.productId`))
       .selectAll(table)
-      .select('products.barcode')
+      .select(['products.barcode', 'products.service'])
       .where(owner, 'in', listOf(tables, [...linesOf.keys()], 'bigint'))
       .execute();
     for (const line of lines) linesOf.get(line[owner])[line.position] = line;
@@ -86,10 +86,11 @@ export const RETURNS_SHEET = {
     for await (const [taken, lines] of withLines(books, returns, 'returnLines', 'returnNumber')) {
       books.totals.returned += taken.totalUzs;
       for (const [position, row] of lineRows(books, taken, lines).entries()) {
+        const { service, restock } = lines[position];
         yield Object.assign(row, {
           sale: taken.saleNumber,
           employee: taken.byName,
-          goodsWent: books.words.goodsWent(lines[position].restock ? 'restocked' : 'faulty'),
+          goodsWent: service ? null : books.words.goodsWent(restock ? 'restocked' : 'faulty'),
           reason: taken.reason,
         });
       }

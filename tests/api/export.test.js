@@ -4,16 +4,16 @@ import { buffer } from 'node:stream/consumers';
 import { exportBooks } from '../../server/export/exportBooks.js';
 import { readBooks } from '../support/readBooks.js';
 import { openSampleShop } from '../support/sampleShop.js';
-import { DAY, line, startShop } from './shopFixture.js';
+import { DAY, MINUTE, line, startShop } from './shopFixture.js';
 
 const [FIRST, SECOND, THIRD] = ['2027-03-10', '2027-03-11', '2027-03-12'];
 let shop;
 
-const booksOf = async request => {
+const booksOf = async (request, { server } = shop) => {
   const output = new PassThrough();
   const [bytes] = await Promise.all([
     buffer(output),
-    exportBooks(shop.server, { login: 'owner', language: 'en', ...request }, output),
+    exportBooks(server, { login: 'owner', language: 'en', ...request }, output),
   ]);
   return readBooks(bytes);
 };
@@ -103,6 +103,43 @@ test('each sheet says what happened', async () => {
     { Debt: 'Contract', 'Owes us, UZS': 500_000, 'Overdue, UZS': 200_000, 'Next due': 46_447 },
     { Debt: 'Supplier', Name: 'Artel', 'We owe, UZS': 6_424_000 },
   ]);
+});
+
+test('a return that arrives after the next count still ends its own day right', async () => {
+  const other = await startShop();
+  const { owner, kettle, cashUzs, warehouse } = other;
+  const fitting = await owner.post('/products', {
+    name: 'Fitting',
+    salePrice: 5000,
+    service: true,
+  });
+  const sale = await owner.post('/sales', other.sale({ lines: [line(kettle, 3), line(fitting)] }));
+  const lines = [0, 1].map(index => ({ line: index, qty: 1 }));
+  const offline = other.queued(other.returnOf(sale, { lines }));
+  other.clock.advance(DAY);
+  await owner.post('/cash-counts', { accountId: cashUzs.id, counted: 200_000 });
+  const shelf = { productId: kettle.id, warehouseId: warehouse.id };
+  await owner.post('/stock-adjustments', { ...shelf, qty: 3, reason: 'Count' });
+  other.clock.advance(MINUTE);
+  await owner.post('/cash-ops', other.cashOp('expense', 9000));
+  await owner.post('/returns', offline);
+  const first = await booksOf({ to: FIRST }, other);
+  const second = await booksOf({ from: SECOND }, other);
+  await other.server.close();
+
+  const balancesIn = books => books.Cash.map(row => [row.Operation, row.Balance]);
+  const kettlesIn = books => books.Stock.find(row => row.Product === 'Kettle');
+  expect(balancesIn(first)).toEqual([
+    ['Sale', 305_000],
+    ['Return', 200_000],
+  ]);
+  expect(balancesIn(second)).toEqual([
+    ['Count', 95_000],
+    ['Count corrected', 200_000],
+    ['Expense', 191_000],
+  ]);
+  expect([kettlesIn(first)['At the end'], kettlesIn(second)['At the start']]).toEqual([3, 3]);
+  expect(first.Returns.map(row => row.Goods)).toEqual(['Back in stock', undefined]);
 });
 
 test("another company's owner gets their own books, in the language that they ask for", async () => {
