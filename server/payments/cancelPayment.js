@@ -4,11 +4,11 @@ import { addToBalance } from '../records/balances.js';
 import { findRow, inUse } from '../records/findRecord.js';
 import { reopenIf } from '../sales/reopenHolders.js';
 
-/** The so'm of a customer's repayments that no void has handed back. */
+/** The so'm of a customer's repayments that no void or return has handed back. */
 const repaidBy = async (tables, customerId) => {
   const { credit } = await tables
     .from('sales')
-    .select(({ fn }) => fn.sum('credit').as('credit'))
+    .select(eb => eb.fn.sum(eb('credit', '-', eb.ref('debtReduction'))).as('credit'))
     .where(eb => eb.and({ customerId, status: 'done' }))
     .executeTakeFirst();
   const { old } = await standingOpenings(tables, 'debt')
@@ -22,7 +22,7 @@ const repaidBy = async (tables, customerId) => {
 export const requireStillHeld = async (tables, { kind, refId, amountUzs, refundedUzs }) => {
   // Voids up to 0.2.0 did not say which repayments they handed back.
   if (refundedUzs || (kind === 'debt' && amountUzs > (await repaidBy(tables, refId)))) {
-    throw inUse('A void has handed this money back', { reason: 'handedBackByVoid' });
+    throw inUse('A void or a return has handed this money back', { reason: 'handedBackByVoid' });
   }
 };
 

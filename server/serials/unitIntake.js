@@ -60,8 +60,8 @@ export const openIntake = async (context, allGiven, isBack) => {
       .map(claims.holderOf)
       .find(each => each?.productId === productId && !earlierUnits[each.id] && isBack(each));
     if (!row) return { id, codes };
-    const { status, warehouseId, batchId, cost } = row;
-    earlierUnits[row.id] = { status, warehouseId, batchId, cost };
+    const { status, warehouseId, removed, batchId, cost } = row;
+    earlierUnits[row.id] = { status, warehouseId, removed, batchId, cost };
     return { id: row.id, codes, row };
   };
 

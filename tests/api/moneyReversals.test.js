@@ -49,6 +49,16 @@ describe('a repayment of 200,000 on a debt of 300,000', () => {
     expect(await shop.balanceOf(shop.cashUzs)).toBe(100_000);
   });
 
+  test('is refused if a void of 0.2.0 handed it back, whatever was returned since', async () => {
+    await voidSale(sale);
+    await shop.server.database.write(1, tables =>
+      tables.update('payments', { id: payment.id }, { voided: 0, refunded: 0, refundedUzs: 0 })
+    );
+    const later = await post('/sales', shop.creditSale(customer, 2));
+    await post('/returns', shop.returnOf(later, { lines: [{ line: 0, qty: 2 }] }));
+    expect(await reverse('/payments', payment)).toMatchObject(refusal(409, 'in_use'));
+  });
+
   test('that was really 20,000 explains the count, with its replacement', async () => {
     const counted = await count(20_000);
     const { countedSince } = await shop.owner.get(`/payments/${payment.id}/reverse-preview`);

@@ -140,6 +140,14 @@ test('a unit that was bought back is not returned too, even once it is sold agai
   expect((await tryReturn(resold)).status).toBe(201);
 });
 
+test('a faulty unit is written off again when the receipt that brought it back is reversed', async () => {
+  await takeBack(await sell({ lines: [shop.phoneLine('S1')] }), units(1, false));
+  const receipt = await late.post('/batches', late.receiptOf(shop.phone, 1, ['S1']));
+  await late.post(`/batches/${receipt.id}/reverse`, { reason: 'Another phone came' });
+  expect(await shop.list('/serials', { writtenOff: true })).toMatchObject([{ code: 'S1' }]);
+  expect(await shop.stockOf(shop.phone)).toBe(2);
+});
+
 test('a service comes back with no movement', async () => {
   const fitting = await shop.owner.post('/products', {
     name: 'Fitting',
