@@ -50,8 +50,11 @@ export const isAskedFor = (approval, command, body) => {
 };
 
 /** `waiting`, `allowed`, `refused`, `spent` or `lapsed`. */
-export const approvalStateAt = ({ state, expiresAt }, time) =>
-  ['waiting', 'allowed'].includes(state) && time > Date.parse(expiresAt) ? 'lapsed' : state;
+export const approvalStateAt = ({ state, at, expiresAt }, time) => {
+  // Work that is dated well before the asking is not what the owner allowed.
+  const isOutside = time > Date.parse(expiresAt) || time < Date.parse(at) - APPROVAL_MS;
+  return ['waiting', 'allowed'].includes(state) && isOutside ? 'lapsed' : state;
+};
 
 /** An employee's latest request about this very command, in its state `now`, or null. */
 export const findOwnApproval = (approvals, { command, body, employeeId, now }) => {

@@ -169,6 +169,12 @@ describe("a cashier's return", () => {
     expect(await shop.balanceOf(shop.cashUzs)).toBe(200_000);
   });
 
+  it('is held if it is queued for a day before the owner was asked', async () => {
+    const body = shop.returnOf(sale);
+    expect((await takeBack(shop.queued(body, DAY), await allowedReturn(body))).status).toBe(202);
+    expect(await shop.balanceOf(shop.cashUzs)).toBe(200_000);
+  });
+
   it('is not put to the owner if it could not post', async () => {
     const body = shop.returnOf(sale, { lines: [{ line: 0, qty: 3 }] });
     expect(await tryAsk(body)).toMatchObject(refusal(409, 'over_return', { left: 2 }));
