@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   striped: { backgroundColor: PALETTE.ground },
   pressed: { backgroundColor: PALETTE.panel },
   // Two of these never share a line, so the name and the stock each start one.
-  left: { flexGrow: 1, flexBasis: '45%', minWidth: 0 },
+  left: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
   right: { marginLeft: 'auto' },
   tag: { paddingHorizontal: 6, borderRadius: CORNER_RADIUS },
 });
