@@ -75,7 +75,7 @@ test.each(['en', 'uz', 'ru'])('the money screens fit a small phone in %s', async
   await app.press(t('money:cash.types.transfer'));
   await app.pick(t('money:cash.to'), 'Cash-USD');
   await app.typeAmount('1000000000');
-  await look('transfer', '$80 000.00');
+  await look('transfer', `$80 000${t('common:decimalMark')}00`);
   await app.press(t('common:save'));
   await look('history-pending', t('money:cash.transferTo', { name: 'Cash-USD' }));
   await app.press(t('money:cash.types.expense'));
@@ -96,7 +96,7 @@ test.each(['en', 'uz', 'ru'])('the money screens fit a small phone in %s', async
   await look('payment', t('money:payment.paidBy'));
   await app.typeAmount('333000');
   await app.radio(t('sale:way.USD')).click();
-  await look('payment-currency', '$26.64');
+  await look('payment-currency', `$26${t('common:decimalMark')}64`);
   await pay('500');
   await look(
     'payment-refused',

@@ -84,7 +84,7 @@ test('a new cashier’s morning in a second branch leaves each account with what
   await till.tender('Terminal', '300000');
   await look('rest');
   await button(`+ ${dollars}`).click();
-  await button('$100.00').click();
+  await button('$100,00').click();
   await look('mixed');
   expect(await scrollsAnywhere(till.page)).toBe(false);
   await button(t('sale:pay.complete')).click();

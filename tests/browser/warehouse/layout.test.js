@@ -65,8 +65,11 @@ const tourStock = async ({ user, t, look, close, goTo }) => {
   await user.text(IMEIS[0]).scrollIntoViewIfNeeded();
   await look('product-serials');
   await user.tapRow(IMEIS[0]);
+  await look('story');
+  await user.tap(t('shelves:correction.title'));
   await look('code-correction');
   await close();
+  await user.tap(t('common:back'));
   await user.tap(t('adjust.title'));
   await user.tap(t('common:save'));
   await look('adjustment');
