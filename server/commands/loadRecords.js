@@ -8,6 +8,7 @@ import { pricedAt } from '../products/earlierPrices.js';
 import { PRODUCT_KIND } from '../products/productKind.js';
 import { idTaken, tableOf } from '../records/findRecord.js';
 import { markUsed } from '../records/referTo.js';
+import { hasTurnedUpSince } from '../restore/foundUnits.js';
 import { takeNumber } from '../restore/numbers.js';
 import { findUnitsBack } from '../returns/unitsBack.js';
 import { toSales } from '../sales/saleRows.js';
@@ -22,9 +23,9 @@ const SEES_ALL = { role: 'owner' };
 
 const fromTable =
   (table, toRecord, column = 'id') =>
-  async (context, ids) => {
+  async (context, ids, { body }) => {
     const rows = await context.tables.findByKey(table, column, ids);
-    return ids.map(id => toRecord(rows.get(id), context));
+    return ids.map(id => toRecord(rows.get(id), context, body));
   };
 
 const named =
@@ -45,6 +46,12 @@ const oneByOne = load => async (context, ids, request) => {
   return records;
 };
 
+const toUnit = (row, context, { warehouseId }) => {
+  if (!row) return null;
+  const then = hasTurnedUpSince(context, row, warehouseId) && { warehouseId, status: 'in_stock' };
+  return toSerial({ ...row, ...then }, context.now);
+};
+
 /** For each type that a command may read, the records with some ids, as a phone's copy has them. */
 const LOADERS = {
   warehouse: named(WAREHOUSE_KIND),
@@ -59,7 +66,7 @@ const LOADERS = {
       .map(await readShelves(tables, shelves))
       .map(({ qty, countedAt }) => toStock({ qty, countedAt: moment && countedAt }));
   },
-  serial: fromTable('serials', (row, { now }) => (row ? toSerial(row, now) : null)),
+  serial: fromTable('serials', toUnit),
   serialCode: fromTable('serialCodes', row => row && { owner: row.serialId }, 'key'),
   contract: fromTable('contracts', row => row && termsOf(row)),
   sale: oneByOne(async ({ tables }, id) => {

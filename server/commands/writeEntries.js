@@ -7,11 +7,12 @@ import { savePayment } from '../payments/paymentRecords.js';
 import { addToBalance } from '../records/balances.js';
 import { findRow } from '../records/findRecord.js';
 import { changeNamed, createNamed } from '../records/namedRecords.js';
+import { hasTurnedUpSince } from '../restore/foundUnits.js';
 import { saveReturn } from '../returns/returnRows.js';
 import { saveSale } from '../sales/saleRows.js';
 import { setSerials } from '../serials/placeUnits.js';
 import { reviveUnit } from '../serials/serials.js';
-import { moveGoods } from '../stock/moveGoods.js';
+import { matchUnits, moveGoods } from '../stock/moveGoods.js';
 import { moveStock } from '../stock/stockLedger.js';
 
 const saveCustomer = async (context, { record, before }) => {
@@ -21,12 +22,18 @@ const saveCustomer = async (context, { record, before }) => {
   return changeNamed(context, CUSTOMER_KIND, row, Object.fromEntries(changes));
 };
 
-const writeUnits = async (context, entries) => {
+const writeUnits = async (context, all, [{ warehouseId, refId } = {}]) => {
+  const resentIds = context.isResent ? all.map(({ id }) => id) : [];
+  const rows = await context.tables.findAll('serials', 'id', resentIds);
+  const found = rows.filter(row => hasTurnedUpSince(context, row, warehouseId));
+  const entries = all.filter(({ id }) => !found.some(row => row.id === id));
   for (const { id, wasWrittenOff } of entries) if (wasWrittenOff) await reviveUnit(context, id);
   await setSerials(
     context,
     entries.map(({ id, changes }) => [id, { ...changes, placedAt: context.at }])
   );
+  // Finding them took them off this shelf already.
+  for (const { productId } of found) await matchUnits(context, refId, [{ productId, warehouseId }]);
 };
 
 const RECORD_WRITERS = {
@@ -52,7 +59,7 @@ export const writeEntries = async (context, entries) => {
   const incoming = ofKind('stock').filter(entry => entry.serialIds);
   await moveGoods(context, incoming, 'in_stock');
   await moveStock(context, ...ofKind('stock').filter(entry => !entry.serialIds));
-  await writeUnits(context, ofKind('serial'));
+  await writeUnits(context, ofKind('serial'), ofKind('stock'));
   for (const entry of entries.filter(({ kind }) => kind !== 'stock' && kind !== 'serial')) {
     await WRITERS[entry.kind](context, entry);
   }
