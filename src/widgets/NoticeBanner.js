@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CORNER_RADIUS, SPACE } from '../globalStyles/metrics.js';
 import { TONES } from '../globalStyles/palette.js';
@@ -14,14 +14,22 @@ const TONE_ICONS = {
   bad: 'alert-circle-outline',
 };
 
+// An IMEI's width. A button that would leave the message less goes below it.
+const LEAST_TEXT_WIDTH = 120;
+const ACTION_PERCENT = 45;
+
 /** A message in the flow of a page. It may carry an `action` button, or be tappable as a whole. */
 export const NoticeBanner = ({ text, tone = 'plain', icon, action, onPress, style }) => {
   const { color, wash } = TONES[tone];
-  const bannerStyle = [styles.banner, { backgroundColor: wash }, style];
+  const { fontScale } = useWindowDimensions();
+  const textStyle = action
+    ? [styles.textByAction, { flexBasis: LEAST_TEXT_WIDTH * fontScale }]
+    : styles.text;
+  const bannerStyle = [styles.banner, action && styles.wrapping, { backgroundColor: wash }, style];
   const message = (
     <>
       <Glyph name={icon ?? TONE_ICONS[tone]} size={20} color={color} />
-      <AppText size="small" tone={tone} role={onPress ? undefined : 'alert'} style={styles.text}>
+      <AppText size="small" tone={tone} role={onPress ? undefined : 'alert'} style={textStyle}>
         {text}
       </AppText>
     </>
@@ -35,7 +43,13 @@ export const NoticeBanner = ({ text, tone = 'plain', icon, action, onPress, styl
   ) : (
     <View aria-live="polite" style={bannerStyle}>
       {message}
-      {action && <ActionButton variant="text" {...action} style={styles.action} />}
+      {action && (
+        <ActionButton
+          variant="text"
+          {...action}
+          style={[styles.action, { maxWidth: `${Math.min(100, ACTION_PERCENT * fontScale)}%` }]}
+        />
+      )}
     </View>
   );
 };
@@ -49,5 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   text: { flex: 1, paddingVertical: SPACE.sm },
-  action: { maxWidth: '45%', paddingHorizontal: 0 },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  textByAction: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
+  action: { marginLeft: 'auto', paddingHorizontal: 0 },
 });
