@@ -36,14 +36,18 @@ test("the owner's PIN allows the cashier's cart as it stands, and no other", asy
   const shop = await openTill(setPin);
   await scan(KETTLE);
   await askFor('85000');
-  await screen.findByText(words("5 000 so'm under the minimum"));
+  await screen.findByText('Under the minimum');
+  expect(screen.queryByText(/\b5\s000/)).toBeNull();
+  await press('Under the minimum');
+  await screen.findByText(words("Under the minimum: 5 000 so'm"));
   await typePin('1111', 'Allow');
   await screen.findByText('Wrong PIN. Tries left: 4');
   await typePin(PIN, 'Allow');
   await waitUntilGone("The owner's approval");
 
   await askFor('80000');
-  await screen.findByText(words("10 000 so'm under the minimum"));
+  await press('Under the minimum');
+  await screen.findByText(words("Under the minimum: 10 000 so'm"));
   await press('Close');
   await press('Pay');
   await typePin(PIN, 'Allow');

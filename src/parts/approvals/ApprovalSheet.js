@@ -80,7 +80,7 @@ export const ApprovalSheet = ({ command, body, meanwhile, onAllowed, onClose }) 
   return (
     <FullSheet scroll white title={t('title')} footer={footer} onClose={onClose}>
       <ApprovalBanner approval={approval} action={state !== 'refused' && meanwhile} />
-      {approval && <RequestSummary approval={approval} />}
+      {approval && <RequestSummary approval={approval} isBeforeBuyer />}
     </FullSheet>
   );
 };

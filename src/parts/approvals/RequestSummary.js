@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { sumAmounts } from '../../../domain/money.js';
 import { DetailLine } from '../../widgets/DetailLine.js';
+import { HiddenFigure } from '../../widgets/HiddenFigure.js';
 import { useFormat } from '../wording/useFormat.js';
 
-const goodsOf = ({ name, qty, unit }, format) => `${name} × ${format.qty(qty, unit)}`;
+const goodsOf = ({ name, qty, unit }, format) => `${name} ×\u00a0${format.qty(qty, unit)}`;
 
-const AskedSale = ({ shown: { lines, total, currency, customerName } }) => {
+const underMinimum = ({ minTotal, total }) => (minTotal > total ? minTotal - total : 0);
+
+const AskedSale = ({ shown: { lines, total, currency, customerName }, isBeforeBuyer }) => {
   const { t } = useTranslation('approvals');
   const format = useFormat();
   const money = amount => format.money(amount, currency);
@@ -20,15 +23,21 @@ const AskedSale = ({ shown: { lines, total, currency, customerName } }) => {
         value={money(total)}
         note={listTotal > total && t('sale.listed', { total: money(listTotal) })}
       />
+      {isBeforeBuyer && (
+        <HiddenFigure
+          label={t('sale.underBy')}
+          value={money(sumAmounts(lines.map(underMinimum)))}
+        />
+      )}
       {lines.map((line, index) => {
-        const under = line.minTotal - line.total;
+        const under = underMinimum(line);
         return (
           <DetailLine
             key={index}
             label={goodsOf(line, format)}
             value={money(line.total)}
             tone={under > 0 ? 'bad' : 'heading'}
-            note={under > 0 && t('sale.under', { amount: money(under) })}
+            note={under > 0 && !isBeforeBuyer && t('sale.under', { amount: money(under) })}
           />
         );
       })}
@@ -73,6 +82,10 @@ const AskedReturn = ({ shown }) => {
   );
 };
 
-/** What the owner is asked to allow, as the server worked it out. */
-export const RequestSummary = ({ approval: { command, shown } }) =>
-  command === 'sale' ? <AskedSale shown={shown} /> : <AskedReturn shown={shown} />;
+/** What the owner is asked to allow, as the server worked it out. The buyer is not shown the minimum. */
+export const RequestSummary = ({ approval: { command, shown }, isBeforeBuyer }) =>
+  command === 'sale' ? (
+    <AskedSale shown={shown} isBeforeBuyer={isBeforeBuyer} />
+  ) : (
+    <AskedReturn shown={shown} />
+  );
