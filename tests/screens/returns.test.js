@@ -130,6 +130,9 @@ test("a cashier's exchange outlives a restart, completes offline, and takes only
   await press('Pay');
   await press(words('Cash: 2 400 000'));
   await shows('From the return');
+  await shows('Difference in the exchange');
+  // In large type, and as the receipt's cash.
+  expect(screen.getAllByText(/^2\s400\s000\sso'm$/)).toHaveLength(2);
   shop.standIn.set({ offline: false });
   await waitFor(async () => expect(await returns()).toHaveLength(1));
   expect(await balances(shop)).toMatchObject({ 'Cash-UZS': 2_500_000 });
@@ -144,6 +147,7 @@ test('an exchange for cheaper goods hands back the difference', async () => {
   await scan(KETTLE);
   await press('Pay');
   await shows('Hand back from Cash-UZS');
+  expect(screen.queryByLabelText('Cash')).toBeNull();
   await press('Complete');
   await shows('Sale completed');
   expect(await returns()).toMatchObject([

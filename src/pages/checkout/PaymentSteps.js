@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { readAmount } from '../../../domain/typedNumbers.js';
 import { SPACE } from '../../globalStyles/metrics.js';
@@ -57,6 +57,7 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
   const chosen = shop.get('customer', cart.customerId);
   const customer = chosen && { ...chosen, ...standingOf(shop, chosen) };
   const isInFull = cart.payType === 'cash';
+  const isPaidByReturn = isInFull && plan.exchange && !plan.unpaid && plan.tenders.length === 0;
 
   const change = action => {
     setFailure(null);
@@ -113,6 +114,19 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
     <CustomerField customer={customer} required={!isInFull} onPress={() => setSheet('customer')} />
   );
 
+  const chips = (
+    <>
+      {isInFull && !customer && (
+        <ChoiceChip
+          icon="account-outline"
+          label={t('common:customer')}
+          onPress={() => setSheet('customer')}
+        />
+      )}
+      {children}
+    </>
+  );
+
   return (
     <PageFrame scroll white footer={footer}>
       {!sheet && <KeyboardScanner onScan={takeScan} />}
@@ -139,6 +153,8 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
       {!isInFull && customerField}
       {ways.length === 0 ? (
         <NoticeBanner tone={isInFull ? 'bad' : 'plain'} text={t('common:noAccounts')} />
+      ) : isPaidByReturn ? (
+        <View style={styles.chips}>{chips}</View>
       ) : (
         <DoubleTapGuard changedBy={cart.misses.length}>
           <TenderRows
@@ -150,14 +166,7 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
             onProblem={noteProblem}
             onEnter={takeScanFromAmount}
           >
-            {isInFull && !customer && (
-              <ChoiceChip
-                icon="account-outline"
-                label={t('common:customer')}
-                onPress={() => setSheet('customer')}
-              />
-            )}
-            {children}
+            {chips}
           </TenderRows>
         </DoubleTapGuard>
       )}
@@ -197,4 +206,5 @@ export const PaymentSteps = ({ till, payment: { ways, plan }, onComplete, childr
 
 const styles = StyleSheet.create({
   footer: { gap: SPACE.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

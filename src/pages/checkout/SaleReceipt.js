@@ -18,6 +18,16 @@ import { NoticeBanner } from '../../widgets/NoticeBanner.js';
 import { PageFrame } from '../../widgets/PageFrame.js';
 import { KeyboardScanner } from '../sale/KeyboardScanner.js';
 
+/** The money that crosses the counter last. */
+const outcomeOf = ({ total, currency, change, exchange }, t) => {
+  if (change) return { ...change, caption: t('pay.changeFrom', { name: change.accountName }) };
+  if (!exchange) return { amount: total, currency };
+  const { paidOut } = exchange;
+  return paidOut
+    ? { ...paidOut, caption: t('returns:saved.handBack', { name: paidOut.accountName }) }
+    : { amount: total - exchange.amount, currency, caption: t('returns:exchange.difference') };
+};
+
 /** The finished sale: the change to give, and the receipt to share. A scan starts the next one. */
 export const SaleReceipt = ({ sale: completed }) => {
   const { t } = useTranslation('sale');
@@ -38,8 +48,7 @@ export const SaleReceipt = ({ sale: completed }) => {
   const state = waiting.find(command => command.clientId === sale.clientId)?.state;
   const stuck = waiting.filter(command => ['otherEmployee', 'setAside'].includes(command.state));
   const names = [...new Set(stuck.map(command => command.makerName))].join(', ');
-  const { change } = sale;
-  const toGive = change ?? sale.exchange?.paidOut;
+  const outcome = outcomeOf(sale, t);
 
   // A new title renders the whole navigator, which the change to give should not wait for.
   useEffect(() => {
@@ -61,15 +70,8 @@ export const SaleReceipt = ({ sale: completed }) => {
       <KeyboardScanner onScan={scanned => openScreen('Sale', { scanned })} />
       <CounterOutcome
         title={t('receipt.done')}
-        caption={
-          toGive &&
-          t(change ? 'pay.changeFrom' : 'returns:saved.handBack', { name: toGive.accountName })
-        }
-        amount={
-          toGive
-            ? format.money(toGive.amount, toGive.currency)
-            : format.money(sale.total, sale.currency)
-        }
+        caption={outcome.caption}
+        amount={format.money(outcome.amount, outcome.currency)}
       />
       {state && (
         <NoticeBanner
