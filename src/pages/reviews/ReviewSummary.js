@@ -48,7 +48,9 @@ export const ReviewSummary = ({ review, query }) => {
           ]}
         />
         {Facts && <Facts review={review} body={body} total={amount} />}
-        {amount && <DetailLine strong label={t('common:total')} value={amount} />}
+        {amount && kind !== 'cashCount' && (
+          <DetailLine strong label={t('common:total')} value={amount} />
+        )}
         {resolution && (
           <DetailLine
             label={t('decided')}

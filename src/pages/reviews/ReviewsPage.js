@@ -40,7 +40,15 @@ const useColumns = () => {
       {
         key: 'amount',
         align: 'right',
-        text: review => name(review).amount,
+        text: review => {
+          // Beside the word "short", all that was counted would read as what is missing.
+          const difference = review.details.find(
+            ({ code }) => code === 'count_difference'
+          )?.details;
+          return difference
+            ? format.money(difference.amount, difference.currency)
+            : name(review).amount;
+        },
         subtext: review => (review.resolution ? outcome(review) : t(`state.${review.state}`)),
       },
     ],
