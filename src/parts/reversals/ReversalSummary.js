@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailLine } from '../../widgets/DetailLine.js';
 import { DetailSection } from '../../widgets/DetailSection.js';
+import { useAccounts } from '../accounts/useAccounts.js';
 import { useFormat } from '../wording/useFormat.js';
 
 // A receipt may have hundreds of lines, and its own page lists them all.
@@ -12,11 +13,17 @@ export const ReversalSummary = ({ preview, countsStand }) => {
   const { money = [], debtDelta, goods = [], prices = [] } = preview;
   const { t } = useTranslation('reversals');
   const format = useFormat();
+  const { accountOf } = useAccounts();
 
   const countNote = id =>
     countsStand &&
     preview.countedSince.some(each => (each.accountId ?? each.productId) === id) &&
     t('correctsCount');
+
+  const overdraftNote = (accountId, delta, currency) => {
+    const left = accountOf(accountId)?.balance + delta;
+    return delta < 0 && left < 0 && t('belowZero', { amount: format.money(left, currency) });
+  };
 
   const priceNote = productId => {
     const { to, currency } = prices.find(price => price.productId === productId) ?? {};
@@ -30,7 +37,7 @@ export const ReversalSummary = ({ preview, countsStand }) => {
           key={accountId}
           label={accountName}
           value={format.signedMoney(delta, currency)}
-          note={countNote(accountId)}
+          note={countNote(accountId) || overdraftNote(accountId, delta, currency)}
           strong
         />
       ))}
