@@ -13,6 +13,8 @@ export const ContractSummary = ({ contract }) => {
   const { t } = useTranslation('money');
   const format = useFormat();
   const words = useContractWords();
+  const { total, downPayment, paid, returned } = contract;
+  const remaining = contractRemaining(contract);
 
   return (
     <DetailSection
@@ -21,12 +23,13 @@ export const ContractSummary = ({ contract }) => {
     >
       <CustomerContacts customer={contract.customer} />
       <DetailLine label={t('contract.startDate')} value={format.day(contract.startDate)} />
-      <DetailLine label={t('common:total')} value={format.money(contract.total)} />
-      <DetailLine label={t('contract.downPayment')} value={format.money(contract.downPayment)} />
-      {contract.returned > 0 && (
-        <DetailLine label={t('returns:returnedGoods')} value={format.money(contract.returned)} />
+      <DetailLine label={t('common:total')} value={format.money(total)} />
+      <DetailLine label={t('contract.downPayment')} value={format.money(downPayment)} />
+      {paid > 0 && <DetailLine label={t('contract.paidSince')} value={format.money(paid)} />}
+      {returned > 0 && (
+        <DetailLine label={t('returns:returnedGoods')} value={format.money(returned)} />
       )}
-      <DetailLine label={t('leftToPay')} value={format.money(contractRemaining(contract))} strong />
+      <DetailLine label={t('leftToPay')} value={format.money(remaining)} strong />
     </DetailSection>
   );
 };

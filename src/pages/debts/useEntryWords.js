@@ -38,7 +38,7 @@ export const useEntryWords = () => {
         note: paidWhen.subtext(payment),
         amount: paidAmount.text(payment),
         aside: paidAmount.subtext(payment),
-        isVoid: payment.voided,
+        isVoid: payment.voided && !payment.refunded,
       }),
       opening: ({ kind, note, amount, reversal }) => ({
         title: t(`old.kinds.${kind}`),

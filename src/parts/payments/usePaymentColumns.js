@@ -12,8 +12,9 @@ export const usePaymentColumns = () => {
       {
         key: 'when',
         text: payment => format.dateTime(payment.at),
+        // A collector's pocket bears their own name.
         subtext: ({ accountName, byName, note }) =>
-          [accountName, byName, note].filter(Boolean).join(' · '),
+          [accountName, byName !== accountName && byName, note].filter(Boolean).join(' · '),
       },
       {
         key: 'amount',
@@ -26,8 +27,9 @@ export const usePaymentColumns = () => {
             return t('reviews:payment.ofWhichExcess', { amount: format.money(excess, currency) });
           return currency === 'USD' && amountUzs ? format.money(amountUzs) : undefined;
         },
-        tag: ({ voided, reversal }) =>
-          voided
+        // A payment that was handed back was a true one, and its subtext says so.
+        tag: ({ voided, reversal, refunded }) =>
+          voided && !refunded
             ? { label: reversal ? t('reversals:reversed') : t('voided'), tone: 'bad' }
             : undefined,
       },
