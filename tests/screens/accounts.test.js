@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { packRecords, unpackRecords } from '../../domain/chunks.js';
 import { PASSWORD } from '../support/apiClient.js';
 import { setConnected } from '../support/native/phone.js';
 import {
@@ -101,11 +102,13 @@ test("a copy from before accounts had kinds sells offline, and then loses the sa
   const shop = await startSampleShop();
   const { standIn, owner, cardUzs } = shop;
   await fill(shop, cardUzs, 7_000_000);
-  const NEW_FIELDS = /"kind":"\w+","warehouseId":null,"holderId":null,"sorted":true,/g;
+  const asBefore = ({ kind, warehouseId, holderId, sorted, ...account }) => account;
   const fetchAsBefore = async (url, options) => {
     const answer = await standIn.fetch(url, options);
-    const text = JSON.stringify(await answer.json()).replace(NEW_FIELDS, '');
-    return { ...answer, json: async () => JSON.parse(text) };
+    const json = await answer.json();
+    const accounts = json.chunks?.find(({ table }) => table === 'account');
+    if (accounts) accounts.text = packRecords(unpackRecords(accounts.text).map(asBefore));
+    return { ...answer, json: async () => json };
   };
   await renderApp({ ...standIn, fetch: fetchAsBefore }, 'cashier');
   standIn.set({ offline: true });
