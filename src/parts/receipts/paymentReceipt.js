@@ -20,7 +20,7 @@ export const paymentReceipt = (payment, words) => {
 
   return {
     title: t(`money:cash.categories.${kind}`),
-    stamp: payment.voided && t('receipt.voided'),
+    stamp: payment.voided && !payment.refunded && t('receipt.voided'),
     sections: [
       [
         { label: format.dateTime(payment.at) },
