@@ -62,15 +62,13 @@ const anyCounter = fc
 const anyDeal = boundsOf =>
   fc.tuple(anyCounter, anyCurrency).chain(([counter, currency]) => {
     const range = counter.rangeIn(currency);
-    return fc
-      .integer(boundsOf(range))
-      .map(amount => ({
-        ...counter,
-        range,
-        amount,
-        currency,
-        cart: counter.agree(amount, currency),
-      }));
+    return fc.integer(boundsOf(range)).map(amount => ({
+      ...counter,
+      range,
+      amount,
+      currency,
+      cart: counter.agree(amount, currency),
+    }));
   });
 const anyAllowedDeal = anyDeal(({ lowest, asked }) => ({ min: lowest, max: asked }));
 

@@ -48,14 +48,18 @@ export const GrowingList = ({ ref, label, ids, renderRow }) => {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => reach(rowsIn(nativeEvent.contentOffset.y))}
-      onLayout={({ nativeEvent }) => setScreenful(Math.max(screenful, rowsIn(nativeEvent.layout.height)))}
+      onLayout={({ nativeEvent }) =>
+        setScreenful(Math.max(screenful, rowsIn(nativeEvent.layout.height)))
+      }
       style={styles.list}
     >
       {shownIds.flatMap(id => [
         id === soughtId && <View key="mark" onLayout={arrive} style={styles.mark} />,
         renderRow(id),
       ])}
-      {ids.length > shownIds.length && <View style={{ height: (ids.length - shownIds.length) * LEAST_ROW_HEIGHT }} />}
+      {ids.length > shownIds.length && (
+        <View style={{ height: (ids.length - shownIds.length) * LEAST_ROW_HEIGHT }} />
+      )}
     </ScrollView>
   );
 };

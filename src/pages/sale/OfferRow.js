@@ -23,7 +23,11 @@ const Row = ({ place, name, stock, price, tag, tagTone, onPress }) => (
       {stock}
     </AppText>
     {tag ? (
-      <AppText size="small" tone={tagTone} style={[styles.right, styles.tag, { backgroundColor: TONES[tagTone].wash }]}>
+      <AppText
+        size="small"
+        tone={tagTone}
+        style={[styles.right, styles.tag, { backgroundColor: TONES[tagTone].wash }]}
+      >
         {tag}
       </AppText>
     ) : null}

@@ -16,16 +16,7 @@ const Results = ({ terms }) => {
   return <FoundGoods query={query} terms={terms} onPick={pick} />;
 };
 
-const Layers = ({
-  terms,
-  isOffering,
-  hasQuery,
-  shifts,
-  hasStrip,
-  onPick,
-  onAdd,
-  children,
-}) => {
+const Layers = ({ terms, isOffering, hasQuery, shifts, hasStrip, onPick, onAdd, children }) => {
   const { height, fontScale } = useWindowDimensions();
   const bestSellers = useBestSellers(terms);
   const isIdle = isOffering && !hasQuery;

@@ -34,7 +34,9 @@ export const TillNotices = ({ onAskOwner }) => {
     <>
       <ChangeNotices till={till} style={styles.notice} />
       <ParkedRequests style={styles.notice} />
-      {review.needsOwner && <CartApprovalBanner till={till} onAsk={onAskOwner} style={styles.notice} />}
+      {review.needsOwner && (
+        <CartApprovalBanner till={till} onAsk={onAskOwner} style={styles.notice} />
+      )}
       {cart.exchange && <ExchangeNotice till={till} style={styles.notice} />}
       {cart.payType === 'installment' && <InstallmentNotice />}
     </>

@@ -15,7 +15,12 @@ const TillFoot = ({ hasLines, isInstallment, onHaggle, onScan, onPay }) => {
   const { t } = useTranslation('sale');
   const { edit } = useCartActions();
   const currencies = useMemo(
-    () => CURRENCIES.map(value => ({ value, label: value, disabled: value === 'USD' && isInstallment })),
+    () =>
+      CURRENCIES.map(value => ({
+        value,
+        label: value,
+        disabled: value === 'USD' && isInstallment,
+      })),
     [isInstallment]
   );
   const chooseCurrency = useCallback(currency => edit(currencySet(currency)), [edit]);

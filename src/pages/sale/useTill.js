@@ -31,7 +31,11 @@ const watchTill = (store, navigation) => {
       if (navigation.isFocused()) onChange();
       else timer = setTimeout(onChange, CATCH_UP_MS);
     };
-    const stops = [store.subscribe(hear), services.shop.subscribe(hear), navigation.addListener('focus', hear)];
+    const stops = [
+      store.subscribe(hear),
+      services.shop.subscribe(hear),
+      navigation.addListener('focus', hear),
+    ];
     return () => {
       clearTimeout(timer);
       stops.forEach(stop => stop());
