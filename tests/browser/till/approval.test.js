@@ -58,6 +58,8 @@ test('a phone is sold cheaply by PIN, and returned from its story once the owner
   await till.button(t('common:back')).click();
   await till.page.getByTestId('tab-Home').click();
 
+  // Until its next pull, the owner's Home may still show the sale that the PIN allowed.
+  await owner.text(t('approvals:return.title', { number: 1 })).waitFor();
   await owner.button(t('approvals:allow')).scrollIntoViewIfNeeded();
   await look(owner, '6-home');
   await owner.button(t('approvals:allow')).click();
