@@ -9,6 +9,7 @@ import { findRow } from '../records/findRecord.js';
 import { changeNamed, createNamed } from '../records/namedRecords.js';
 import { hasTurnedUpSince } from '../restore/foundUnits.js';
 import { saveReturn } from '../returns/returnRows.js';
+import { notBeforeTaking } from '../returns/unitsBack.js';
 import { saveSale } from '../sales/saleRows.js';
 import { setSerials } from '../serials/placeUnits.js';
 import { reviveUnit } from '../serials/serials.js';
@@ -57,7 +58,8 @@ const WRITERS = {
 export const writeEntries = async (context, entries) => {
   const ofKind = kind => entries.filter(entry => entry.kind === kind);
   const incoming = ofKind('stock').filter(entry => entry.serialIds);
-  await moveGoods(context, incoming, 'in_stock');
+  const { sale } = ofKind('record').find(entry => entry.type === 'return') ?? {};
+  await moveGoods(context, await notBeforeTaking(context, sale, incoming), 'in_stock');
   await moveStock(context, ...ofKind('stock').filter(entry => !entry.serialIds));
   await writeUnits(context, ofKind('serial'), ofKind('stock'));
   for (const entry of entries.filter(({ kind }) => kind !== 'stock' && kind !== 'serial')) {

@@ -1,4 +1,5 @@
 import { salesOfUnits } from '../sales/saleKeys.js';
+import { momentsOfTaking } from '../stock/shelfHistory.js';
 
 /**
  * The ids of a sale's units that had left their buyer by the command's time: they are in the shop
@@ -26,4 +27,22 @@ export const findUnitsBack = async ({ tables, at }, saleId) => {
     .execute();
   const inShop = rows.filter(({ status, placedAt }) => status !== 'sold' && placedAt <= at);
   return [...inShop, ...soldAgain].map(({ id }) => id).filter(id => ids.includes(id));
+};
+
+/**
+ * Dates a late return's movements so that no unit comes back before its sale took it. A sale that
+ * waited in Review takes its unit after the count that saw it, which may be after this return.
+ */
+export const notBeforeTaking = async ({ tables, moment }, sale, movements) => {
+  const ids = movements.flatMap(movement => movement.serialIds);
+  if (!moment || ids.length === 0) return movements;
+  const units = await tables.findByKey('serials', 'id', ids);
+  const productIds = movements.map(movement => movement.productId);
+  const taking = { refId: sale.id, warehouseId: sale.warehouseId };
+  const takings = await momentsOfTaking(tables, taking, productIds);
+  return movements.map(movement => {
+    const at = units.get(movement.serialIds[0])?.placedAt;
+    const isTakenLater = at > moment.at && at === takings.get(movement.productId)?.at;
+    return isTakenLater ? { ...movement, moment: { ...moment, at } } : movement;
+  });
 };

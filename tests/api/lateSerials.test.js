@@ -54,6 +54,20 @@ describe('when a count saw the one that was rung up, and missed another', () => 
   });
 });
 
+test('one that was sold and returned offline, and then counted, stays on the shelf', async () => {
+  const send = ringUp([shop.phoneLine('S1')]);
+  const back = shop.queued({ lines: [{ line: 0, qty: 1 }], reason: 'Not wanted' });
+  shop.clock.advance(MINUTE);
+  await count(shop.phone, 3);
+  const sale = await send();
+  const { reviewId } = await post('/returns', { ...back, saleId: sale.id });
+
+  await resolve(sale, 'confirm');
+  await post(`/reviews/${reviewId}/resolve`, { action: 'confirm' });
+
+  expect([await shelved(), await shop.stockOf(shop.phone)]).toEqual([['S1', 'S2', 'S3'], 3]);
+});
+
 test.each([[MISTAKE], [{}]])(
   'a count finds one that the books had sold, and a void with %j adds no second',
   async fields => {
