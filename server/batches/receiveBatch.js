@@ -7,6 +7,7 @@ import { forEachLine, referToProducts } from '../products/productLines.js';
 import { addToBalance } from '../records/balances.js';
 import { claimId } from '../records/findRecord.js';
 import { referTo } from '../records/referTo.js';
+import { readPriceTimes } from '../restore/laterReceipts.js';
 import { takePlaceOf } from '../reversals/replacements.js';
 import { isOnShelf } from '../serials/placeUnits.js';
 import { checkSerialCount } from '../serials/serials.js';
@@ -46,6 +47,7 @@ const receiveLines = async (context, batch, products, given) => {
   const productIds = products.map(product => product.id);
   const warnings = await openCostWarnings(context.tables, productIds);
   const salePrices = await openSalePrices(context, batch, productIds);
+  const priceTimes = await readPriceTimes(context.tables, productIds);
   // A count that came after this receipt may have found its units first.
   const isFound = row => row.placedAt > context.at || (context.replacedMoment && isOnShelf(row));
   const isBoughtBack = row => row.status === 'sold' && row.placedAt <= context.at;
@@ -79,7 +81,7 @@ const receiveLines = async (context, batch, products, given) => {
   const ofUnits = movements.filter((_, index) => products[index].serialTracked);
   await matchUnits(context, batchId, ofUnits);
   const prices = Object.fromEntries(products.map(({ id, salePrice }) => [id, salePrice]));
-  return { lines, earlier: { prices, units: intake.earlierUnits } };
+  return { lines, earlier: { prices, priceTimes, units: intake.earlierUnits } };
 };
 
 /** Receives goods: adds their stock and serials, sets their sale price, and owes the supplier. */

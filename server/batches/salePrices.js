@@ -5,6 +5,7 @@ import { priceProblem } from '../../domain/saleRules.js';
 import { earlierPricesColumn } from '../products/earlierPrices.js';
 import { checkPriceCurrency } from '../products/productKind.js';
 import { noteEdits, readLaterEdits } from '../restore/laterEdits.js';
+import { passToLaterReceipts } from '../restore/laterReceipts.js';
 import { precompiled } from '../storage/companyTables.js';
 
 const updatePrices = precompiled((db, ...rows) => {
@@ -20,16 +21,16 @@ const updatePrices = precompiled((db, ...rows) => {
     .where('id', 'in', ids);
 });
 
-/** Sets some products' prices, each an `{ id, salePrice }`. */
-export const saveSalePrices = async (context, prices) => {
+/** Sets some products' prices, each an `{ id, salePrice }`. One that was edited after a re-sent write stays. */
+export const saveSalePrices = async (context, given) => {
+  const ids = given.map(({ id }) => id);
+  const isEditedLater = await readLaterEdits(context, ids);
+  const prices = given.filter(({ id }) => !isEditedLater(id, 'salePrice'));
+  await passToLaterReceipts(context, given);
   for (const { id } of prices) context.touch('product', id);
   const edits = prices.map(({ id }) => ({ recordId: id, field: 'salePrice' }));
   await noteEdits(context, edits);
-  const before = await context.tables.findByKey(
-    'products',
-    'id',
-    prices.map(({ id }) => id)
-  );
+  const before = await context.tables.findByKey('products', 'id', ids);
   const rows = prices.map(({ id, salePrice }) => {
     const row = before.get(id);
     const { earlierPrices } = row;
@@ -56,9 +57,8 @@ export const openSalePrices = async (context, { currency: costCurrency, rate }, 
       checkPriceCurrency(product, line.priceCurrency);
       const salePrice =
         line.salePrice ?? suggestedPrice({ ...line, costCurrency, priceCurrency, rate });
-      if (isEditedLater(id, 'salePrice')) return salePrice;
       const problem = priceProblem(product, salePrice, { currency: priceCurrency });
-      if (problem) throw problem;
+      if (problem && !isEditedLater(id, 'salePrice')) throw problem;
       prices.set(id, { id, salePrice });
       return salePrice;
     },

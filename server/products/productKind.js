@@ -3,6 +3,7 @@ import { checkPriceOrder, PRICING_FIELDS } from '../../domain/pricing.js';
 import { isMeasured, standardUnit } from '../../domain/quantity.js';
 import { inUse } from '../records/findRecord.js';
 import { toFlag } from '../records/namedRecords.js';
+import { passToLaterReceipts } from '../restore/laterReceipts.js';
 import {
   barcodeColumns,
   findBarcodeHolders,
@@ -110,6 +111,8 @@ export const productKindWith = findHolders => ({
     ...(await countingColumns(context, body, before)),
     ...serviceColumn(body, before),
   }),
+  onEdit: (context, { id }, { salePrice }) =>
+    passToLaterReceipts(context, salePrice === undefined ? [] : [{ id, salePrice }]),
   afterSave: indexMoreBarcodes,
 });
 

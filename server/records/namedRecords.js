@@ -5,7 +5,8 @@ import { claimId, findRow, tableOf } from './findRecord.js';
 // - `type`, and `toRecord(row, actor)`
 // - `defaults`, the columns of a new row that the request need not give
 // - `toColumns(context, body, before)`, which checks a request and gives the columns it sets
-// - `checkArchivable(context, row)` and `afterSave(context, row, before)`, where needed
+// - where needed, `checkArchivable(context, row)`, `afterSave(context, row, before)`, and
+//   `onEdit(context, row, request)`, which also sees the fields that a later edit has replaced
 
 const withoutUndefined = fields =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
@@ -51,6 +52,7 @@ export const createNamed = async (context, kind, body) => {
 
 /** Applies a request to a record. Besides its kind's fields, it may set `archived` and `removed`. */
 export const changeNamed = async (context, kind, before, given) => {
+  await kind.onEdit?.(context, before, given);
   const body = await withoutLaterEdits(context, before, given);
   const columns = {
     archived: body.archived ?? before.archived,

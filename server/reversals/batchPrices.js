@@ -4,7 +4,6 @@ import { fromThousandths } from '../../domain/quantity.js';
 import { saveSalePrices } from '../batches/salePrices.js';
 import { rateInForce } from '../companies/rates.js';
 import { openCostWarnings } from '../products/costWarnings.js';
-import { readLaterEdits } from '../restore/laterEdits.js';
 import { listOf } from '../storage/companyTables.js';
 
 /** By product, the id of the first receipt after this row's that stands. */
@@ -15,6 +14,14 @@ const nextReceipts = async (tables, { seq }, productIds) => {
       .select('reversal')
       .whereRef('batches.tenant', '=', 'movements.tenant')
       .whereRef('batches.id', '=', 'movements.refId');
+  // A re-sent receipt is late in the log, but keeps the time at which it first came.
+  const { loggedAt } = await tables.find('commands', { seq });
+  const firstCame = eb =>
+    eb
+      .selectFrom('commands')
+      .select('loggedAt')
+      .whereRef('commands.tenant', '=', 'movements.tenant')
+      .whereRef('commands.seq', '=', 'movements.seq');
   const rows = await tables
     .from('movements')
     .select(['productId', 'refId', 'seq'])
@@ -22,6 +29,7 @@ const nextReceipts = async (tables, { seq }, productIds) => {
     .where('type', '<>', sql.lit('sale'))
     .where('type', '=', 'receipt')
     .where('seq', '>', seq)
+    .where(firstCame, '>=', loggedAt)
     .where('qtyDelta', '>', 0)
     .where(reversal, 'is', null)
     .execute();
@@ -86,15 +94,10 @@ const renewCostWarnings = async (context, products) => {
   await warnings.save();
 };
 
-/** Carries out `planPrices`. A price that was edited after a re-sent reversal stays. */
+/** Carries out `planPrices`. */
 export const restorePrices = async (context, { restored, handedOn, lastReceived }) => {
   const prices = restored.map(({ productId: id, to: salePrice }) => ({ id, salePrice }));
-  const ids = prices.map(price => price.id);
-  const isEditedLater = await readLaterEdits(context, ids);
-  await saveSalePrices(
-    context,
-    prices.filter(({ id }) => !isEditedLater(id, 'salePrice'))
-  );
+  await saveSalePrices(context, prices);
   await handOn(context.tables, handedOn);
   await renewCostWarnings(context, lastReceived);
 };

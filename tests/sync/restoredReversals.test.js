@@ -39,3 +39,32 @@ test.each(['owner', 'ali'])('reversals come back from a restore when %s is first
   expect(await report()).toMatchObject({ waiting: { count: 0 } });
   expect(await mismatches()).toEqual([]);
 });
+
+describe('reversing a receipt that was entered before a lost price came back', () => {
+  const path = () => `/products/${floor.kettle.id}`;
+  const edit = () => ['PATCH', path(), { salePrice: 110_000 }];
+  const priceAfter = async (lostWrite, sinceRestore) => {
+    const { owner, restore } = await openShop();
+    await write(owner, ...lostWrite);
+    await restore();
+    if (sinceRestore) await call('PATCH', path(), sinceRestore);
+    const { id } = await call('POST', '/batches', receipt(1, { salePrice: 500_000 }));
+    await owner.sync();
+    await write(owner, 'POST', `/batches/${id}/reverse`, { reason: 'Slip' });
+    return (await call('GET', path())).salePrice;
+  };
+
+  it('puts back the price of a lost edit', async () => {
+    expect(await priceAfter(edit())).toBe(110_000);
+  });
+
+  it('puts back the price of a lost receipt', async () => {
+    expect(await priceAfter(['POST', '/batches', receipt(1, { salePrice: 120_000 })])).toBe(
+      120_000
+    );
+  });
+
+  it('puts back a price that was set since the restore', async () => {
+    expect(await priceAfter(edit(), { salePrice: 130_000 })).toBe(130_000);
+  });
+});
