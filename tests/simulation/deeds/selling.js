@@ -105,7 +105,8 @@ export const saleOf = (scene, basket, { way, priceShare = 1, rate: ownRate, rung
   const body = { id: newId(), warehouseId: branch.id, currency, payType: 'cash', lines };
   const board = world.named('board');
   const isSteady = ![board, ...basket.map(({ shelf }) => shelf.product)].some(world.isHeld);
-  const isAtTagPrice = ({ shelf }, index) => shown[index].salePrice === shelf.product.salePrice;
+  const isAtTagPrice = ({ shelf }, index) =>
+    ['salePrice', 'installmentPrice'].every(price => shown[index][price] === shelf.product[price]);
   const sale = { id: body.id, basket, money, owed, tab };
   const what = basket.map(({ shelf, qty, codes }) => codes?.[0] ?? `${qty} ${shelf.product.name}`);
   return {
