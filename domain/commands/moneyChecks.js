@@ -45,12 +45,13 @@ export const rateProblem = (rate, inForce) => {
   return rate === inForce ? null : rateChanged(inForce);
 };
 
-/**
- * The rate of a command that converts, which should be the one in force. If it posts all the same,
- * it keeps a rate that the company once had, as from a phone that had not heard of the new one.
- */
+/** A command keeps a rate that the company once had, as from a phone that had not heard of the new one. */
+export const valuingRate = (sent, { inForce, wasEverInForce }) =>
+  wasEverInForce || !inForce ? sent : inForce;
+
+/** The rate that values a command that converts. It notes one that is not in force. */
 export const checkedRate = (books, body) => {
-  const { inForce, wasEverInForce } = books.get(...rateKey(body));
-  books.note(rateProblem(body.rate, inForce));
-  return wasEverInForce || !inForce ? body.rate : inForce;
+  const rates = books.get(...rateKey(body));
+  books.note(rateProblem(body.rate, rates.inForce));
+  return valuingRate(body.rate, rates);
 };

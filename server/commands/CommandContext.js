@@ -7,8 +7,8 @@ export class CommandContext {
   /** The records that changed, for the feed. */
   touched = new Set();
 
-  /** The `money` moved in each account, the `numbers` taken and the `reasons` for review, for its proof. */
-  effects = { money: new Map(), numbers: {}, reasons: [] };
+  /** For its proof: the `money` moved by account, `numbers` taken, `reasons` for review and a void's `refund`. */
+  effects = { money: new Map(), numbers: {}, reasons: [], refund: 0 };
 
   /** The moment of the wrong entry whose place this command takes, if it does. */
   replacedMoment = null;

@@ -44,6 +44,7 @@ export const firstRunOf = (context, route, { keptFingerprint, record }) => {
     makerId: actor.id === sender.id ? undefined : actor.id,
     at: statedAt === now ? undefined : statedAt,
     numbers: unlessEmpty(effects.numbers),
+    refund: effects.refund || undefined,
     keptFingerprint,
     answer: route.againWith && digestOf(record),
     ...outcomeOf(context),

@@ -1,3 +1,4 @@
+import { valuingRate } from '../../domain/commands/moneyChecks.js';
 import { overrideOf } from '../../domain/commands/sale.js';
 import { printedCodes } from '../../domain/commands/saleGoods.js';
 import { revalued } from '../../domain/commands/saleMoney.js';
@@ -70,20 +71,22 @@ const countGoods = async (context, { warehouseId, lines }, counts) => {
 
 /**
  * After a restore, a sale can arrive before its rate has come back, and is then valued at the one
- * before. Gives its figures at its own rate, if the company has turned out to have had it.
+ * before. Gives its figures at the rate that would value it if it arrived now.
  */
-const valueAtOwnRate = async (context, sale, { reasons, body }) => {
+const valueAgain = async (context, sale, { reasons, body }) => {
   const isAtOtherRate = reasons.includes('rate_changed') && body.rate && body.rate !== sale.rate;
-  if (!isAtOtherRate || !(await readRate(context, body.rate)).wasEverInForce) return {};
   // Its returns were valued as it stands.
-  if (sale.returned) return {};
+  if (!isAtOtherRate || sale.returned) return {};
+  const asQueued = { tables: context.tables, queued: true, at: Date.parse(sale.at) };
+  const rightRate = valuingRate(body.rate, await readRate(asQueued, body.rate));
+  if (rightRate === sale.rate) return {};
   const money = {
     total: sale.total,
     prepaid: sale.exchange?.amount,
     credit: sale.credit,
     entries: accountEntries(sale),
   };
-  const { rate, totalUzs, credit } = revalued(money, sale.currency, body.rate);
+  const { rate, totalUzs, credit } = revalued(money, sale.currency, rightRate);
   if (credit !== sale.credit) {
     const { balance } = await findRow(context.tables, 'customer', sale.customerId);
     // It is already repaid as it stands.
@@ -108,7 +111,7 @@ export const confirmFlaggedSale = async (context, review, { correction }) => {
       overrideOf(context, lines[details.line], details.minPrice, details.currency)
     );
   const overrides = [...sale.overrides, ...allowed];
-  const worth = await valueAtOwnRate(context, sale, review);
+  const worth = await valueAgain(context, sale, review);
   const confirmed = await changeSale(context, sale, { ...worth, lines, overrides, flags: [] });
   await reopenHolders(context, { entries: accountEntries(sale), warehouseId: sale.warehouseId });
   return confirmed;

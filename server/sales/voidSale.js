@@ -1,6 +1,7 @@
 import { businessDay } from '../../domain/businessDay.js';
 import { stockedLines } from '../../domain/commands/saleGoods.js';
 import { RuleError } from '../../domain/errors.js';
+import { sumAmounts } from '../../domain/money.js';
 import { addQty, qtyByProduct } from '../../domain/quantity.js';
 import { netByAccount, partsToRefund, refundsByAccount } from '../../domain/refunds.js';
 import { canVoidOn } from '../../domain/saleRules.js';
@@ -25,13 +26,15 @@ import { toInstant } from '../storage/columns.js';
 import { reopenHolders } from './reopenHolders.js';
 import { changeSale, findSale } from './saleRows.js';
 
-const planCreditReversal = async (tables, { credit, customerId, rate }) => {
+/** A re-sent void hands back its `firstRefund`, even if the buyer has taken more on credit since. */
+const planCreditReversal = async (tables, { credit, customerId, rate }, firstRefund = 0) => {
   const owed = credit > 0 ? (await findRow(tables, 'customer', customerId)).balance : 0;
-  const debtReduction = Math.min(credit, owed);
-  const refund = credit - debtReduction;
+  const due = Math.max(credit - owed, firstRefund);
+  const parts = due > 0 ? partsToRefund(await paymentsOf(tables, 'debt', customerId), due) : [];
+  const refund = Math.max(credit - owed, sumAmounts(parts.map(part => part.amountUzs)));
+  const debtReduction = credit - refund;
   if (refund === 0) return { debtReduction, refund, refunds: [], refundAccountId: null };
   const otherRate = rate ?? (await readCompany(tables)).usdRate;
-  const parts = partsToRefund(await paymentsOf(tables, 'debt', customerId), refund);
   const refunds = parts.map(part => ({ ...part, rate: part.rate ?? otherRate }));
   return { debtReduction, refund, refunds, refundAccountId: refunds[0].accountId };
 };
@@ -90,7 +93,7 @@ const planGoods = async (tables, { id, warehouseId, lines }) => {
  * a negative amount is change that returns. `refund` is the so'm of its credit that were repaid
  * already, and `refunds` are those repayments. `shown` changes whenever any of this does.
  */
-const planVoid = async (tables, sale) => {
+const planVoid = async (tables, sale, firstRefund) => {
   if (sale.status === 'voided') throw new RuleError('already_done', 'This sale is already voided');
   if (sale.returned || sale.exchange) {
     throw new RuleError('has_return', 'A sale with a return or an exchange cannot be voided');
@@ -101,7 +104,7 @@ const planVoid = async (tables, sale) => {
   const { goods, countedSince } = await planGoods(tables, sale);
   const preview = {
     handBack: netByAccount([...takings, ...installments]),
-    ...(await planCreditReversal(tables, sale)),
+    ...(await planCreditReversal(tables, sale, firstRefund)),
     contract: sale.contract,
     goods,
     countedSince: [...countedSince, ...(await accountsCountedSince(tables, takings))],
@@ -130,8 +133,9 @@ const handMoneyBack = async (context, sale, { takings, installments, preview }, 
 
 const undoSale = async (context, sale, request) => {
   const { reason, shown, nothingChangedHands } = request;
-  const plan = await planVoid(context.tables, sale);
+  const plan = await planVoid(context.tables, sale, context.firstRun?.refund);
   const { debtReduction, refund } = plan.preview;
+  context.effects.refund = refund;
   // A write that is sent again is held to the money that it first moved.
   if (shown && shown !== plan.preview.shown && !context.isResent) {
     throw new RuleError('preview_changed', 'What this void hands back has changed. Look again');
