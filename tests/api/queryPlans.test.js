@@ -1,3 +1,4 @@
+import { emptyImage } from '../support/emptyImage.js';
 import { ROUTE_TABLE, addBusiness, callRoute } from './routeTable.js';
 import { line, startShop } from './shopFixture.js';
 
@@ -11,7 +12,7 @@ let shop;
 let statements;
 
 beforeEach(async () => {
-  shop = await addBusiness(await startShop({ place: { memory: true } }));
+  shop = await addBusiness(await startShop({ place: { memory: await emptyImage() } }));
   const { sqlite } = shop.server.database;
   const prototype = Object.getPrototypeOf(sqlite.prepare('select 1'));
   statements = [];

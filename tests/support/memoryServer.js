@@ -1,6 +1,7 @@
 import { buildServer } from '../../server/http/buildServer.js';
 import { openDatabase } from '../../server/storage/openDatabase.js';
 import { responseOf } from './answers.js';
+import { emptyImage } from './emptyImage.js';
 
 const ADDRESS = 'http://shop.test';
 
@@ -17,7 +18,7 @@ export const startMemoryServer = async ({ clock, backup }) => {
     await app.close();
     await services.database.close();
   };
-  await start(backup ?? true);
+  await start(backup ?? (await emptyImage()));
 
   return {
     url: ADDRESS,

@@ -5,6 +5,7 @@ import pg from 'pg';
 import { buildServer } from '../../server/http/buildServer.js';
 import { openDatabase } from '../../server/storage/openDatabase.js';
 import { PASSWORD, signInClient } from './apiClient.js';
+import { emptyImage } from './emptyImage.js';
 
 export { PASSWORD };
 
@@ -35,7 +36,9 @@ const administer = async statement => {
 
 /** An empty place for `openDatabase`: in memory, or on PostgreSQL if TEST_DATABASE_URL is set. */
 export const scratchPlace = async () => {
-  if (!process.env.TEST_DATABASE_URL) return { place: { memory: true }, drop: async () => {} };
+  if (!process.env.TEST_DATABASE_URL) {
+    return { place: { memory: await emptyImage() }, drop: async () => {} };
+  }
   const name = `scratch_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name });

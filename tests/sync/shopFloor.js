@@ -6,6 +6,7 @@ import { syncNow } from '../../src/actions/sync.js';
 import { createStore } from '../../src/createStore.js';
 import { selectSessionPhase } from '../../src/selectors/session.js';
 import { selectPendingCount } from '../../src/selectors/sync.js';
+import { emptyImage } from '../support/emptyImage.js';
 import { createFakeDevice } from '../support/fakeDevice.js';
 import { openSampleShop } from '../support/sampleShop.js';
 import { createStandIn } from '../support/standIn.js';
@@ -32,7 +33,7 @@ export const createGate = () => {
 const START = '2027-03-09T06:00:00Z';
 
 const backUpSampleShop = async () => {
-  const server = await startTestServer({ now: START, place: { memory: true } });
+  const server = await startTestServer({ now: START, place: { memory: await emptyImage() } });
   const { owner, phone: handset, ...records } = await openSampleShop(server);
   for (const login of ['ali', 'bek']) {
     const cashier = { name: login, login, password: PASSWORD, role: 'cashier' };
