@@ -22,3 +22,23 @@ test('Enter leaves the focus in a search that found names', async () => {
 
   expect(await till.searchbox().inputValue()).toBe('kettle');
 });
+
+test('a key that comes with the focus replaces a number, and is not itself replaced', async () => {
+  const till = await openTill(await startShop(), 'cashier');
+  const typeAtOnce = async (field, [first, ...rest]) => {
+    await field.evaluate((input, key) => {
+      input.focus();
+      document.execCommand('insertText', false, key);
+      return new Promise(resolve => {
+        setTimeout(resolve);
+      });
+    }, first);
+    await till.page.keyboard.type(rest.join(''));
+    return (await field.inputValue()).replace(/\s/g, '');
+  };
+
+  await till.scan(KETTLE);
+  expect(await typeAtOnce(till.field('Quantity of Kettle'), '2')).toBe('2');
+  await till.pay();
+  expect(await typeAtOnce(till.field(till.t('sale:way.UZS')), '250000')).toBe('250000');
+});
