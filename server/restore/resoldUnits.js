@@ -9,11 +9,7 @@ export const noteEarlierSales = async ({ tables, effects }, { lines }) => {
     .filter(line => line.serialId)
     .map(({ serialId: id, serialCode: code }) => ({ id, code }));
   if (units.length === 0) return;
-  const { count } = await tables
-    .from('sales')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where('number', 'in', salesOfUnits(tables, units))
-    .where('status', '=', 'done')
-    .executeTakeFirst();
+  const sales = await tables.findAll('sales', 'number', await salesOfUnits(tables, units));
+  const count = sales.filter(sale => sale.status === 'done').length;
   if (count > 0) effects.money.set('earlier sales', count);
 };

@@ -1,5 +1,6 @@
 import { salesOfUnits } from '../sales/saleKeys.js';
 import { momentsOfTaking } from '../stock/shelfHistory.js';
+import { listOf } from '../storage/companyTables.js';
 
 /**
  * The ids of a sale's units that had left their buyer by the command's time: they are in the shop
@@ -13,20 +14,20 @@ export const findUnitsBack = async ({ tables, at }, saleId) => {
 
   const rows = await tables.findAll('serials', 'id', ids);
   const units = rows.map(({ id, codes }) => ({ id, code: JSON.parse(codes)[0] }));
-  const laterSales = tables
+  const laterSales = await tables
     .from('sales')
     .select('number')
-    .where('number', 'in', salesOfUnits(tables, units))
+    .where('number', 'in', listOf(tables, await salesOfUnits(tables, units), 'bigint'))
     .where(eb => eb(eb.refTuple('at', 'number'), '>', eb.tuple(sale.at, sale.number)))
     .where('at', '<=', at)
-    .where('status', '=', 'done');
-  const soldAgain = await tables
-    .from('saleLines')
-    .select('serialId as id')
-    .where('saleNumber', 'in', laterSales)
+    .where('status', '=', 'done')
     .execute();
+  const laterNumbers = laterSales.map(row => row.number);
+  const soldAgain = await tables.findAll('saleLines', 'saleNumber', laterNumbers);
   const inShop = rows.filter(({ status, placedAt }) => status !== 'sold' && placedAt <= at);
-  return [...inShop, ...soldAgain].map(({ id }) => id).filter(id => ids.includes(id));
+  return [...inShop.map(unit => unit.id), ...soldAgain.map(line => line.serialId)].filter(id =>
+    ids.includes(id)
+  );
 };
 
 /**

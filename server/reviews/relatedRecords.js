@@ -58,8 +58,8 @@ const lastTaker = async (tables, review, { productId }, { warehouseId }) => {
 const salesOfUnit = async (tables, review, { code }) => {
   const unit = code && (await tables.find('serialCodes', { key: serialKey(code) }));
   if (!unit) return [];
-  const numbers = salesOfUnits(tables, [{ id: unit.serialId, code }]);
-  const sales = await tables.from('sales').select('id').where('number', 'in', numbers).execute();
+  const numbers = await salesOfUnits(tables, [{ id: unit.serialId, code }]);
+  const sales = await tables.findAll('sales', 'number', numbers);
   return sales.map(({ id }) => ['sale', id]);
 };
 

@@ -47,25 +47,32 @@ const matching =
 /** The key that a unit's sales get when the code on their receipts stops being its first. */
 const unitKey = id => `unit ${id}`;
 
-/** A subquery of the numbers of the sales of some units, given as `{ id, code }`. */
-export const salesOfUnits = (tables, units) => {
+/**
+ * The numbers of the sales of some units, given as `{ id, code }`. Each step is a query of its own,
+ * as nested they can take PostgreSQL seconds until it has statistics.
+ */
+export const salesOfUnits = async (tables, units) => {
   const keys = units.flatMap(({ id, code }) => [serialKey(code), unitKey(id)]);
-  const candidates = tables
+  const candidates = await tables
     .from('saleCodes')
     .select('number')
     .where('tail', 'in', listOf(tables, keys.map(tailOf)))
-    .where(sql`head || tail`, 'in', listOf(tables, keys));
+    .where(sql`head || tail`, 'in', listOf(tables, keys))
+    .execute();
+  const numbers = candidates.map(row => row.number);
   const ids = units.map(({ id }) => id);
-  return tables
+  const lines = await tables
     .from('saleLines')
-    .select('saleNumber as number')
-    .where('saleNumber', 'in', candidates)
-    .where('serialId', 'in', listOf(tables, ids));
+    .select('saleNumber')
+    .where('saleNumber', 'in', listOf(tables, numbers, 'bigint'))
+    .where('serialId', 'in', listOf(tables, ids))
+    .execute();
+  return [...new Set(lines.map(line => line.saleNumber))];
 };
 
 /** Keeps a unit's sales findable by its codes. Call it with the unit as it was before they changed. */
 export const reindexSalesOfUnit = async (tables, unit) => {
-  for (const { number } of await salesOfUnits(tables, [unit]).execute()) {
+  for (const number of await salesOfUnits(tables, [unit])) {
     await tables.run(addRows, { ...split(unitKey(unit.id)), number });
   }
 };
@@ -85,12 +92,14 @@ const unitsFound = async (tables, search) => {
 export const numbersNamedBy = async ({ tables }, text) => {
   const [number, search] = [numberIn(text), codeSearch(text)];
   const units = await unitsFound(tables, search);
+  const ofUnits = units.length > 0 ? await salesOfUnits(tables, units) : [];
+  const sales = tables.from('sales').select('number');
   return tables
     .from('saleCodes')
     .select('number')
     .where(matching(tables, search, sql`head || tail`, sql.ref('tail')))
-    .$if(units.length > 0, found => found.unionAll(salesOfUnits(tables, units)))
-    .$if(number !== null, found =>
-      found.unionAll(tables.from('sales').select('number').where('number', '=', number))
-    );
+    .$if(ofUnits.length > 0, found =>
+      found.unionAll(sales.where('number', 'in', listOf(tables, ofUnits, 'bigint')))
+    )
+    .$if(number !== null, found => found.unionAll(sales.where('number', '=', number)));
 };

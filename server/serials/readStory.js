@@ -79,7 +79,8 @@ const countEvents = async (tables, { productId, codes }) => {
 };
 
 const readTrade = async ({ tables, today }, unit) => {
-  const soldIn = saleRows(tables).where('number', 'in', salesOfUnits(tables, [unit]));
+  const numbers = listOf(tables, await salesOfUnits(tables, [unit]), 'bigint');
+  const soldIn = saleRows(tables).where('number', 'in', numbers);
   const sales = await toSales(tables, await soldIn.orderBy('number').execute());
   const lines = tables.from('returnLines').select('returnNumber').where('serialId', '=', unit.id);
   const takenIn = returnRows(tables).where('returns.number', 'in', lines);
